@@ -1,0 +1,40 @@
+import { fileURLToPath } from 'node:url';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  /**
+   * Use only `tx` inside `work`. Lock rows FOR NO KEY UPDATE and in this order, so that no two
+   * transactions deadlock: user, centre, pitch, booking, match; several of one kind by id.
+   */
+  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  /** Whether an error means that the database is out of reach for now. */
+  isOutage(error: unknown): boolean;
+  close(): Promise<void>;
+}
+
+export const migrationsFolder = fileURLToPath(new URL('./migrations', import.meta.url));
+
+/**
+ * A query that Drizzle builds and PostgreSQL plans once for each connection.
+ * Building a query costs more than running it, so the busy routes use these.
+ */
+export function statement<Result>(
+  name: string,
+  build: (db: Db) => { prepare(name: string): { execute(values: Record<string, unknown>): Promise<Result> } },
+) {
+  const preparedByDb = new WeakMap<Db, ReturnType<ReturnType<typeof build>['prepare']>>();
+  return (db: Db, values: Record<string, unknown> = {}): Promise<Result> => {
+    let prepared = preparedByDb.get(db);
+    if (!prepared) preparedByDb.set(db, (prepared = build(db).prepare(name)));
+    return prepared.execute(values);
+  };
+}
+
+/** The row of a query that always has one, such as a count or an insert. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('Expected a row');
+  return row;
+}

@@ -1,0 +1,32 @@
+/** Every way the API says no, with its HTTP status. */
+export const REFUSAL_STATUS = {
+  invalid_input: 400,
+  unauthenticated: 401,
+  code_invalid: 401,
+  forbidden: 403,
+  not_member: 403,
+  not_found: 404,
+  slot_taken: 409,
+  price_changed: 409,
+  already_member: 409,
+  too_large: 413,
+  booking_limit: 422,
+  slot_unavailable: 422,
+  too_late: 422,
+  match_full: 422,
+  match_closed: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+
+export type RefusalCode = keyof typeof REFUSAL_STATUS;
+
+export interface RefusalBody {
+  code: RefusalCode;
+  message: string;
+  /** For `invalid_input`: what is wrong, by field name. */
+  fields?: Record<string, string>;
+  /** For `price_changed`: the price now. */
+  priceCents?: number;
+}
