@@ -1,0 +1,98 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { guardRoutes } from './auth/access';
+import { authRoutes } from './auth/routes';
+import { bookingRoutes } from './bookings/routes';
+import { centreRoutes } from './centres/routes';
+import type { Api } from './http/api';
+import { errorHandler, MAX_BODY_KB, refuseUnknownAddress } from './http/errors';
+import { loggerOptions, logRequests } from './http/logging';
+import { applySchemas } from './http/schemas';
+import { systemRoutes } from './http/system-routes';
+import { serveSite } from './http/web';
+import { matchRoutes } from './matches/routes';
+import { notificationRoutes } from './notifications/routes';
+import { Refusal } from './refusal';
+import { scheduleRoutes } from './schedule/routes';
+import type { Services } from './services';
+import { userRoutes } from './users/routes';
+
+const FEATURES = [
+  systemRoutes,
+  authRoutes,
+  userRoutes,
+  centreRoutes,
+  scheduleRoutes,
+  bookingRoutes,
+  matchRoutes,
+  notificationRoutes,
+];
+
+const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
+
+async function serveApi(api: Api, services: Services) {
+  // The headers that matter for JSON. Those that govern pages are on the web build.
+  await api.register(helmet, {
+    contentSecurityPolicy: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await applySchemas(api);
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  guardRoutes(api, services);
+  for (const addRoutes of FEATURES) addRoutes(api, services);
+  // Or the web build would answer these.
+  api.get('/*', { config: { access: 'public' }, schema: { hide: true } }, refuseUnknownAddress);
+}
+
+/** A page whose own name resolves to this machine must not reach a server that trusts unsigned tokens. */
+function answerLoopbackOnly(app: FastifyInstance) {
+  app.addHook('onRequest', async ({ headers }) => {
+    if (!LOOPBACK_HOST.test(headers.host ?? ''))
+      throw new Refusal('forbidden', 'Local mode answers only on localhost.');
+  });
+}
+
+/** Connections that were busy when closing began would otherwise stay open until they time out. */
+function closeConnectionsOnceIdle(app: FastifyInstance) {
+  app.addHook('preClose', async () => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    app.server.once('close', () => clearInterval(timer));
+  });
+}
+
+export async function buildApp(
+  services: Services,
+  options: { webRoot?: string; logStream?: { write(line: string): void } } = {},
+) {
+  const { settings, database } = services;
+  const handleError = errorHandler(database);
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel, options.logStream),
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_KB * 1024,
+    requestTimeout: 30_000,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    frameworkErrors: handleError,
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(refuseUnknownAddress);
+  logRequests(app);
+  closeConnectionsOnceIdle(app);
+  if (settings.isLocal) answerLoopbackOnly(app);
+
+  await app.register((api) => serveApi(api, services), { prefix: '/api' });
+  await app.register((site) => serveSite(site, services, options.webRoot));
+  return app;
+}

@@ -1,0 +1,66 @@
+// Rate limits that every API process shares, counted in the database over a sliding hour.
+import { hash } from 'node:crypto';
+import { and, count, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
+import { only, statement, type Db } from '../db/database';
+import { attempts } from '../db/schema';
+import { Refusal } from '../refusal';
+import { HOUR_MS } from '../schedule/time';
+import type { Services } from '../services';
+
+export interface Allowance {
+  /** Who is counted and for what. Only its hash is stored. */
+  subject: string;
+  perHour: number;
+  message: string;
+}
+
+export const fingerprintOf = (text: string) => hash('sha256', text, 'base64url');
+
+/** An IPv6 client can pick any address of its /64, so that network counts as one client. */
+export function networkOf(ip: string) {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  return address.toByteArray().slice(0, 8).join('.');
+}
+
+const countAttempts = statement('count_attempts', (db) =>
+  db
+    .select({ used: count() })
+    .from(attempts)
+    .where(
+      and(
+        eq(attempts.subjectHash, sql.placeholder('subjectHash')),
+        gt(attempts.expiresAt, sql.placeholder('now')),
+      ),
+    ),
+);
+
+export async function checkAllowances(db: Db, allowances: Allowance[], now: Date) {
+  for (const { subject, perHour, message } of allowances) {
+    const { used } = only(await countAttempts(db, { subjectHash: fingerprintOf(subject), now }));
+    if (used >= perHour) throw new Refusal('rate_limited', message);
+  }
+}
+
+/** Counts one attempt against every allowance or none. Returns a way to take it back. */
+export async function spendAllowances({ database, now }: Services, allowances: Allowance[]) {
+  const hashes = allowances.map(({ subject }) => fingerprintOf(subject)).sort();
+  const spent = await database.transaction(async (tx) => {
+    for (const subjectHash of hashes) {
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`);
+    }
+    await checkAllowances(tx, allowances, now());
+    const expiresAt = new Date(now().getTime() + HOUR_MS);
+    return tx
+      .insert(attempts)
+      .values(hashes.map((subjectHash) => ({ subjectHash, expiresAt })))
+      .returning({ id: attempts.id });
+  });
+  const ids = spent.map(({ id }) => id);
+  return () => database.db.delete(attempts).where(inArray(attempts.id, ids));
+}
+
+export async function forgetOldAttempts({ database, now }: Services) {
+  await database.db.delete(attempts).where(lte(attempts.expiresAt, now()));
+}

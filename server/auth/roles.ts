@@ -1,0 +1,11 @@
+import type { Me } from '../../src/types/replies';
+import { Refusal } from '../refusal';
+
+export const isStaffOf = (user: Me, centreId: string) =>
+  user.role === 'admin' || user.staffCentreId === centreId;
+
+export const staffOnly = () => new Refusal('forbidden', 'Only the staff of this centre can do that.');
+
+export function requireStaffOf(user: Me, centreId: string) {
+  if (!isStaffOf(user, centreId)) throw staffOnly();
+}

@@ -1,0 +1,106 @@
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import type { Booking, Me } from '../../src/types/replies';
+import { isStaffOf } from '../auth/roles';
+import { statement, type Db } from '../db/database';
+import { bookings, centres, matches, pitches, users } from '../db/schema';
+import { found, Refusal } from '../refusal';
+import { deadlineOf, timesOf } from '../schedule/time';
+import type { Services } from '../services';
+import { contactColumns } from '../users/names';
+
+// A literal, since a parameter would keep a prepared plan off the partial indexes.
+export const isConfirmed = sql`${bookings.status} = 'confirmed'`;
+
+/** Where and when a booking is, and its price. Needs `centres` and `pitches` joined. */
+export const sessionColumns = {
+  centreId: bookings.centreId,
+  centreName: centres.name,
+  addressText: centres.addressText,
+  timezone: centres.timezone,
+  pitchId: bookings.pitchId,
+  pitchName: pitches.name,
+  startAt: bookings.startAt,
+  endAt: bookings.endAt,
+  priceCents: bookings.priceCents,
+  currency: bookings.currency,
+};
+
+export const selectBookings = (db: Db) =>
+  db
+    .select({
+      id: bookings.id,
+      ...sessionColumns,
+      status: bookings.status,
+      cancelReason: bookings.cancelReason,
+      matchId: matches.id,
+      bookedBy: contactColumns,
+    })
+    .from(bookings)
+    .innerJoin(centres, eq(centres.id, bookings.centreId))
+    .innerJoin(pitches, eq(pitches.id, bookings.pitchId))
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .leftJoin(matches, and(eq(matches.bookingId, bookings.id), isNull(matches.cancelledAt)));
+
+export type BookingRow = Awaited<ReturnType<typeof selectBookings>>[number];
+
+export function toBooking(row: Omit<BookingRow, 'bookedBy'>, now: Date): Booking {
+  const deadline = deadlineOf(row.timezone, row.startAt, now);
+  return {
+    id: row.id,
+    centreId: row.centreId,
+    centreName: row.centreName,
+    addressText: row.addressText,
+    pitchId: row.pitchId,
+    pitchName: row.pitchName,
+    status: row.status,
+    priceCents: row.priceCents,
+    currency: row.currency,
+    cancelReason: row.cancelReason,
+    matchId: row.matchId,
+    hasStarted: row.startAt <= now,
+    ...timesOf(row.timezone, row.startAt, row.endAt),
+    ...deadline,
+    canCancel: deadline.canCancel && row.status === 'confirmed',
+  };
+}
+
+const isThisBooking = eq(bookings.id, sql.placeholder('id'));
+const selectBooking = statement('select_booking', (db) => selectBookings(db).where(isThisBooking));
+const lockBookingRow = statement('lock_booking', (db) =>
+  db.select({ id: bookings.id }).from(bookings).where(isThisBooking).for('no key update'),
+);
+const selectUpcoming = statement('select_upcoming_bookings', (db) =>
+  selectBookings(db)
+    .where(
+      and(
+        eq(bookings.userId, sql.placeholder('userId')),
+        isConfirmed,
+        gt(bookings.endAt, sql.placeholder('now')),
+      ),
+    )
+    .orderBy(bookings.startAt, bookings.id),
+);
+
+/** A booking is for its owner and the centre's staff alone. */
+async function readBookingAs(db: Db, user: Me, id: string) {
+  const row = found((await selectBooking(db, { id }))[0], 'booking');
+  if (row.bookedBy.userId !== user.id && !isStaffOf(user, row.centreId)) {
+    throw new Refusal('forbidden', 'This booking belongs to someone else.');
+  }
+  return row;
+}
+
+/** Reads after locking, to see what the previous holder of the lock wrote. */
+export async function lockBookingAs(tx: Db, user: Me, id: string) {
+  await lockBookingRow(tx, { id });
+  return readBookingAs(tx, user, id);
+}
+
+export const showBooking = async ({ database, now }: Services, user: Me, id: string) =>
+  toBooking(await readBookingAs(database.db, user, id), now());
+
+export async function listUpcomingBookings(services: Services, user: Me) {
+  const now = services.now();
+  const rows = await selectUpcoming(services.database.db, { userId: user.id, now });
+  return rows.map((row) => toBooking(row, now));
+}

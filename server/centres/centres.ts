@@ -1,0 +1,76 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
+import type { Centre, Me } from '../../src/types/replies';
+import type { CentreChanges, NewCentre } from '../../src/types/requests';
+import { requireStaffOf } from '../auth/roles';
+import { isConfirmed } from '../bookings/view';
+import { only, statement, type Db } from '../db/database';
+import { newId } from '../db/ids';
+import { bookings, centres, pitches } from '../db/schema';
+import { found, invalidField } from '../refusal';
+import { knownTimeZone } from '../schedule/time';
+import type { Services } from '../services';
+
+const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+/** As people order names: accents aside, and "Pitch 2" before "Pitch 10". */
+export const byName = (a: { id: string; name: string }, b: { id: string; name: string }) =>
+  collator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
+
+const selectCentres = statement('select_centres', (db) => db.select().from(centres));
+const selectCentre = statement('select_centre', (db) =>
+  db
+    .select()
+    .from(centres)
+    .where(eq(centres.id, sql.placeholder('id'))),
+);
+
+export const listCentres = async ({ database }: Services) => (await selectCentres(database.db)).sort(byName);
+
+export const findCentre = async (db: Db, id: string): Promise<Centre | undefined> =>
+  (await selectCentre(db, { id }))[0];
+
+export async function lockCentre(tx: Db, id: string) {
+  const [centre] = await tx.select().from(centres).where(eq(centres.id, id)).for('no key update');
+  return found(centre, 'centre');
+}
+
+function checked(centre: Centre): Centre {
+  const timezone = knownTimeZone(centre.timezone);
+  if (!timezone) throw invalidField('timezone', TIME_ZONE_PROBLEM);
+  if (!CURRENCIES.has(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
+  return { ...centre, timezone };
+}
+
+export async function createCentre({ database, now }: Services, fields: NewCentre) {
+  const centre = checked({ id: newId(now()), ...fields });
+  return only(await database.db.insert(centres).values(centre).returning());
+}
+
+export function updateCentre({ database, now }: Services, user: Me, id: string, changes: CentreChanges) {
+  requireStaffOf(user, id);
+  return database.transaction(async (tx) => {
+    const before = await lockCentre(tx, id);
+    const after = checked({ ...before, ...changes });
+    // Bookings lock their pitch, so none can slip in under the old hours or zone.
+    await tx
+      .select({ id: pitches.id })
+      .from(pitches)
+      .where(eq(pitches.centreId, id))
+      .orderBy(pitches.id)
+      .for('no key update');
+
+    if (after.timezone !== before.timezone) {
+      const upcoming = await tx.$count(
+        bookings,
+        and(eq(bookings.centreId, id), isConfirmed, gt(bookings.endAt, now())),
+      );
+      if (upcoming > 0)
+        throw invalidField('timezone', 'The time zone cannot change while the centre has future bookings.');
+    }
+    await tx.update(centres).set(after).where(eq(centres.id, id));
+    return after;
+  });
+}

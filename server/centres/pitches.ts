@@ -1,0 +1,70 @@
+import { eq, sql } from 'drizzle-orm';
+import { PLACES_BY_FORMAT } from '../../src/types/limits';
+import type { Me, Pitch } from '../../src/types/replies';
+import type { NewPitch, PitchChanges } from '../../src/types/requests';
+import { requireStaffOf } from '../auth/roles';
+import { statement, type Db } from '../db/database';
+import { newId } from '../db/ids';
+import { centres, pitches } from '../db/schema';
+import { found } from '../refusal';
+import type { Services } from '../services';
+import { byName, lockCentre } from './centres';
+
+type PitchRow = typeof pitches.$inferSelect;
+
+const toPitch = (row: PitchRow): Pitch => ({ ...row, capacity: PLACES_BY_FORMAT[row.format] });
+
+const selectVenue = statement('select_venue', (db) =>
+  db
+    .select({
+      centre: centres,
+      pitches: sql<PitchRow[]>`(
+        select coalesce(json_agg(pitch), '[]') from (
+          select id, centre_id as "centreId", name, format, price_per_slot_cents as "pricePerSlotCents", active
+          from pitches where centre_id = centres.id) pitch)`,
+    })
+    .from(centres)
+    .where(eq(centres.id, sql.placeholder('id'))),
+);
+
+/** A centre with all of its pitches, the inactive ones too. */
+export async function readVenue(db: Db, id: string) {
+  const venue = found((await selectVenue(db, { id }))[0], 'centre');
+  return { centre: venue.centre, pitches: venue.pitches.map(toPitch).sort(byName) };
+}
+
+const lockPitchRow = statement('lock_pitch', (db) =>
+  db
+    .select()
+    .from(pitches)
+    .where(eq(pitches.id, sql.placeholder('id')))
+    .for('no key update'),
+);
+
+/** Whatever takes time on a pitch, a booking or a block, holds this lock. */
+export const lockPitch = async (tx: Db, id: string) =>
+  toPitch(found((await lockPitchRow(tx, { id }))[0], 'pitch'));
+
+export async function listPitches({ database }: Services, user: Me, centreId: string) {
+  requireStaffOf(user, centreId);
+  return (await readVenue(database.db, centreId)).pitches;
+}
+
+export function createPitch({ database, now }: Services, user: Me, centreId: string, fields: NewPitch) {
+  requireStaffOf(user, centreId);
+  return database.transaction(async (tx) => {
+    await lockCentre(tx, centreId);
+    const pitch = { id: newId(now()), centreId, ...fields };
+    await tx.insert(pitches).values(pitch);
+    return toPitch(pitch);
+  });
+}
+
+export function updatePitch({ database }: Services, user: Me, id: string, changes: PitchChanges) {
+  return database.transaction(async (tx) => {
+    const pitch = await lockPitch(tx, id);
+    requireStaffOf(user, pitch.centreId);
+    if (Object.keys(changes).length > 0) await tx.update(pitches).set(changes).where(eq(pitches.id, id));
+    return toPitch({ ...pitch, ...changes });
+  });
+}

@@ -1,0 +1,31 @@
+import { and, eq } from 'drizzle-orm';
+import { users } from '../db/schema';
+import { found, Refusal } from '../refusal';
+import type { Services } from '../services';
+import { contactColumns } from '../users/names';
+import { findCentre } from './centres';
+
+export async function listStaff({ database: { db } }: Services, centreId: string) {
+  found(await findCentre(db, centreId), 'centre');
+  return db.select(contactColumns).from(users).where(eq(users.staffCentreId, centreId)).orderBy(users.email);
+}
+
+/** A person works at one centre, so this moves them from any other. */
+export async function assignStaff({ database: { db } }: Services, centreId: string, email: string) {
+  found(await findCentre(db, centreId), 'centre');
+  const [member] = await db
+    .update(users)
+    .set({ staffCentreId: centreId })
+    .where(eq(users.email, email))
+    .returning(contactColumns);
+  if (!member)
+    throw new Refusal('not_found', 'Nobody has signed in with this address yet. Ask them to sign in first.');
+  return member;
+}
+
+export async function removeStaff({ database: { db } }: Services, centreId: string, userId: string) {
+  await db
+    .update(users)
+    .set({ staffCentreId: null })
+    .where(and(eq(users.id, userId), eq(users.staffCentreId, centreId)));
+}

@@ -1,0 +1,33 @@
+import type { FastifyInstance } from 'fastify';
+
+/** Logs the root cause alone: the errors around a failed query quote its values. */
+function describeError(error: Error) {
+  let cause: NodeJS.ErrnoException = error;
+  while (cause.cause instanceof Error) cause = cause.cause;
+  const { name, code, message, stack = '' } = cause;
+  const frames = stack.split('\n').filter((line) => line.startsWith('    at '));
+  return {
+    type: name,
+    code,
+    message: String(message).replace(/\S+@\S+/g, '[email]'),
+    stack: frames.join('\n'),
+  };
+}
+
+export const loggerOptions = (level: string, stream?: { write(line: string): void }) => ({
+  level,
+  stream,
+  serializers: { err: describeError },
+});
+
+/** Logs the route's pattern and never the address, which may hold a share code. */
+export function logRequests(app: FastifyInstance) {
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'Request',
+    );
+    done();
+  });
+}

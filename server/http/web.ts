@@ -1,0 +1,56 @@
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import type { Services } from '../services';
+import type { Settings } from '../settings';
+import { refuseUnknownAddress } from './errors';
+
+const FIREBASE_HOSTS = ['https://identitytoolkit.googleapis.com', 'https://securetoken.googleapis.com'];
+
+/** What lets iOS and Android open share links in the app. Empty until the settings name the app. */
+function appLinkRoutes(site: FastifyInstance, { appleTeamId, appId, androidFingerprints }: Settings) {
+  site.get('/.well-known/apple-app-site-association', async () => ({
+    applinks: {
+      details: appleTeamId ? [{ appIDs: [`${appleTeamId}.${appId}`], components: [{ '/': '/m/*' }] }] : [],
+    },
+  }));
+
+  const target = {
+    namespace: 'android_app',
+    package_name: appId,
+    sha256_cert_fingerprints: androidFingerprints,
+  };
+  site.get('/.well-known/assetlinks.json', async () =>
+    androidFingerprints.length > 0
+      ? [{ relation: ['delegate_permission/common.handle_all_urls'], target }]
+      : [],
+  );
+}
+
+/** Everything outside `/api`: the app's web build in `webRoot`, and the link files. */
+export async function serveSite(site: FastifyInstance, { settings, firebase }: Services, webRoot?: string) {
+  const emulatorUrl = firebase.signInConfig?.emulatorUrl;
+  await site.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        connectSrc: ["'self'", ...(emulatorUrl ? [emulatorUrl] : FIREBASE_HOSTS)],
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,
+      },
+    },
+    // A Firebase key that is restricted to this site needs the origin. The path may hold a share code.
+    referrerPolicy: { policy: 'strict-origin' },
+  });
+  appLinkRoutes(site, settings);
+  if (!webRoot) return;
+
+  await site.register(fastifyStatic, { root: webRoot, serve: false, preCompressed: true });
+  site.get('/*', (request, reply) => {
+    const [path = ''] = request.url.split('?');
+    // These folders' file names hold a hash of their content.
+    if (/^\/(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+    if (path.startsWith('/.well-known/')) refuseUnknownAddress();
+    return reply.sendFile(path === '/favicon.ico' ? path : 'index.html', { maxAge: 0 });
+  });
+}

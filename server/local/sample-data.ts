@@ -1,0 +1,116 @@
+import { sql } from 'drizzle-orm';
+import { LEVELS } from '../../src/types/limits';
+import type { Me } from '../../src/types/replies';
+import { book } from '../bookings/book';
+import { createCentre } from '../centres/centres';
+import { createPitch } from '../centres/pitches';
+import { newId } from '../db/ids';
+import { centres, users } from '../db/schema';
+import { joinMatch } from '../matches/membership';
+import { calendarOf, openingDay } from '../schedule/time';
+import type { Services } from '../services';
+
+const SAMPLE_LOCK = 7_101_002;
+const PLAYERS_PER_CENTRE = 4;
+
+const PARIS = { timezone: 'Europe/Paris', currency: 'EUR', slotMinutes: 60 };
+const SAMPLE_CENTRES = [
+  {
+    name: 'Sample Arena',
+    addressText: '1 Example Street, Sampletown',
+    lat: 48.89,
+    lng: 2.35,
+    openTime: '09:00',
+    closeTime: '23:00',
+    pitches: 3,
+  },
+  {
+    name: 'Sample Dome',
+    addressText: '2 Example Avenue, Sampletown',
+    lat: 48.82,
+    lng: 2.4,
+    openTime: '10:00',
+    closeTime: '00:00',
+    pitches: 8,
+  },
+  {
+    name: 'Sample Warehouse',
+    addressText: '3 Example Quay, Sampleport',
+    lat: 45.76,
+    lng: 4.84,
+    openTime: '10:00',
+    closeTime: '02:00',
+    pitches: 2,
+  },
+];
+
+async function addPlayer({ database, now }: Services, number: number): Promise<Me> {
+  const player = {
+    id: newId(now()),
+    email: `sample${number}@example.com`,
+    displayName: `Sample Player ${number}`,
+    level: LEVELS[number % LEVELS.length] ?? null,
+    favouriteCentreId: null,
+    staffCentreId: null,
+  };
+  await database.db.insert(users).values({ ...player, authId: newId(now()), createdAt: now() });
+  return { ...player, role: 'player' };
+}
+
+async function addCentre(
+  services: Services,
+  index: number,
+  { pitches: pitchCount, ...fields }: (typeof SAMPLE_CENTRES)[number],
+) {
+  const centre = await createCentre(services, { ...PARIS, ...fields });
+  const host = await addPlayer(services, index * PLAYERS_PER_CENTRE + 1);
+  const players = [host];
+  while (players.length < PLAYERS_PER_CENTRE)
+    players.push(await addPlayer(services, index * PLAYERS_PER_CENTRE + players.length + 1));
+
+  const pitchIds = [];
+  for (const [position, letter] of [...'ABCDEFGH'.slice(0, pitchCount)].entries()) {
+    const size =
+      position % 3 === 2
+        ? ({ format: '6v6', pricePerSlotCents: 9600 } as const)
+        : ({ format: '5v5', pricePerSlotCents: 8000 } as const);
+    pitchIds.push(
+      (
+        await createPitch(services, { ...host, role: 'admin' }, centre.id, {
+          name: `Pitch ${letter}`,
+          active: true,
+          ...size,
+        })
+      ).id,
+    );
+  }
+
+  // Each player books two evenings and opens the first to everyone.
+  const { dates } = calendarOf(centre, services.now());
+  for (const [turn, player] of [...players, ...players].entries()) {
+    const slot = openingDay(centre, dates[1 + (turn % 3)] ?? '').slots.find(
+      ({ times }) => times.localStart === `${19 + Math.floor(turn / 3)}:00`,
+    );
+    const pitchId = pitchIds[turn % pitchIds.length];
+    if (!slot || !pitchId) continue;
+    const match = turn < players.length ? { isPublic: true } : undefined;
+    const { matchId } = await book(services, player, { pitchId, startAt: new Date(slot.start), match });
+    if (!matchId) continue;
+    const joiners = players.filter((other) => other !== player).slice(0, 1 + (turn % 3));
+    for (const [guestCount, joiner] of joiners.entries())
+      await joinMatch(services, joiner, '', matchId, { guestCount });
+  }
+}
+
+/** Fills an empty database, all or nothing, by the same rules as real requests. */
+export function addSampleData(base: Services) {
+  return base.database.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(${SAMPLE_LOCK})`);
+    if ((await tx.$count(centres)) > 0 || (await tx.$count(users)) > 0) return;
+    const services: Services = {
+      ...base,
+      database: { ...base.database, db: tx, transaction: (work) => work(tx) },
+    };
+    for (const [index, centre] of SAMPLE_CENTRES.entries()) await addCentre(services, index, centre);
+  });
+}

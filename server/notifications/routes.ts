@@ -1,0 +1,34 @@
+import { Notification, pageOf, UnreadCount } from '../../src/types/replies';
+import { NotificationsQuery, ReadNotificationsBody } from '../../src/types/requests';
+import { NO_REPLY, replyWith, type Api } from '../http/api';
+import type { Services } from '../services';
+import { countUnread, listNotifications, markRead } from './inbox';
+
+export function notificationRoutes(api: Api, services: Services) {
+  api.get(
+    '/notifications',
+    {
+      schema: {
+        summary: 'Notifications, newest first',
+        querystring: NotificationsQuery,
+        response: replyWith(pageOf(Notification)),
+      },
+    },
+    ({ user, query }) => listNotifications(services, user, query.cursor),
+  );
+
+  api.get(
+    '/notifications/unread',
+    { schema: { summary: 'How many notifications are unread, up to 99', response: replyWith(UnreadCount) } },
+    ({ user }) => countUnread(services, user),
+  );
+
+  api.post(
+    '/notifications/read',
+    { schema: { summary: 'Mark notifications as read', body: ReadNotificationsBody, response: NO_REPLY } },
+    async ({ user, body }, reply) => {
+      await markRead(services, user, body?.upToId);
+      return reply.code(204).send();
+    },
+  );
+}

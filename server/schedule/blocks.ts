@@ -1,0 +1,38 @@
+import { eq } from 'drizzle-orm';
+import type { Me } from '../../src/types/replies';
+import type { NewBlock } from '../../src/types/requests';
+import { requireStaffOf } from '../auth/roles';
+import { lockPitch } from '../centres/pitches';
+import { newId } from '../db/ids';
+import { blocks } from '../db/schema';
+import { found, invalidField, Refusal } from '../refusal';
+import type { Services } from '../services';
+import { readOccupations } from './occupancy';
+
+export function createBlock({ database, now }: Services, user: Me, pitchId: string, block: NewBlock) {
+  const span = { start: block.startAt.getTime(), end: block.endAt.getTime() };
+  return database.transaction(async (tx) => {
+    const { centreId } = await lockPitch(tx, pitchId);
+    requireStaffOf(user, centreId);
+    if (span.end <= span.start) throw invalidField('endAt', 'A block must end after it starts.');
+
+    const inTheWay = (await readOccupations(tx, centreId, span)).filter((other) => other.pitchId === pitchId);
+    if (inTheWay.some(({ userId }) => userId !== null)) {
+      throw new Refusal('slot_taken', 'This slot is booked. Cancel the booking first, then block it.');
+    }
+    const repeated = inTheWay.find(
+      ({ start, end }) => Math.round(start) === span.start && Math.round(end) === span.end,
+    );
+    if (repeated) return { id: repeated.id };
+
+    const id = newId(now());
+    await tx.insert(blocks).values({ id, pitchId, centreId, ...block });
+    return { id };
+  });
+}
+
+export async function removeBlock({ database: { db } }: Services, user: Me, id: string) {
+  const [block] = await db.select({ centreId: blocks.centreId }).from(blocks).where(eq(blocks.id, id));
+  requireStaffOf(user, found(block, 'block').centreId);
+  await db.delete(blocks).where(eq(blocks.id, id));
+}

@@ -1,0 +1,48 @@
+import type { Me, Schedule, Slot } from '../../src/types/replies';
+import { readVenue } from '../centres/pitches';
+import type { Services } from '../services';
+import { readOccupations, type Occupation } from './occupancy';
+import { calendarOf, deadlineOf, type OpeningDay } from './time';
+
+function toSlot(
+  { start, end, times }: OpeningDay['slots'][number],
+  onPitch: Occupation[],
+  user: Me,
+  now: number,
+): Slot {
+  let state: Slot['state'] = start <= now ? 'past' : 'free';
+  let mine = false;
+  for (const occupation of onPitch) {
+    if (occupation.start >= end || occupation.end <= start) continue;
+    if (occupation.userId !== null) state = 'taken';
+    else if (state !== 'taken') state = 'blocked';
+    mine ||= occupation.userId === user.id;
+  }
+  const { startAt, endAt, localDate, localStart, localEnd } = times;
+  return { startAt, endAt, localDate, localStart, localEnd, state, mine };
+}
+
+export async function readSchedule(
+  services: Services,
+  user: Me,
+  centreId: string,
+  date?: string,
+): Promise<Schedule> {
+  const { db } = services.database;
+  const now = services.now();
+  const { centre, pitches } = await readVenue(db, centreId);
+  const { day, dates } = calendarOf(centre, now, date);
+  const occupations = await readOccupations(db, centreId, day.open);
+  return {
+    date: day.date,
+    dates,
+    centre,
+    deadlines: day.slots.map(({ start }) => deadlineOf(centre.timezone, start, now)),
+    pitches: pitches
+      .filter((pitch) => pitch.active)
+      .map((pitch) => {
+        const onPitch = occupations.filter(({ pitchId }) => pitchId === pitch.id);
+        return { ...pitch, slots: day.slots.map((slot) => toSlot(slot, onPitch, user, now.getTime())) };
+      }),
+  };
+}

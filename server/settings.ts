@@ -1,0 +1,116 @@
+import ipaddr from 'ipaddr.js';
+import { z } from 'zod';
+import { readEmail } from '../src/types/readers';
+import { StartupError } from './startup-error';
+
+const port = z.coerce.number('must be a port number').int().min(1).max(65535);
+const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must look like ${example}` });
+const listOf = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+    .pipe(z.array(item));
+
+const email = z.string().transform((text, context) => {
+  const reading = readEmail(text);
+  if ('value' in reading) return reading.value;
+  context.addIssue({ code: 'custom', message: 'must be email addresses, separated by commas' });
+  return z.NEVER;
+});
+const proxy = z
+  .string()
+  .refine(
+    (text) => /[.:]/.test(text) && (ipaddr.isValid(text) || ipaddr.isValidCIDR(text)),
+    'must be addresses or ranges like 10.0.0.0/8',
+  );
+const fingerprint = z
+  .string('must be SHA-256 fingerprints like AB:CD:…')
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/);
+
+const Environment = z.object({
+  PORT: port.default(3000),
+  HOST: z.string().default('0.0.0.0'),
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z
+    .string('must look like postgres://user:password@host/database')
+    .regex(/^postgres(ql)?:\/\//)
+    .optional(),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host').optional(),
+  MAIL_FROM: z.string().optional(),
+  ADMIN_EMAILS: listOf(email).optional(),
+  PUBLIC_URL: url(/^https?$/, 'https://play.example.com')
+    .refine((text) => !URL.canParse(text) || new URL(text).pathname === '/', 'must have no path')
+    .optional(),
+  FIREBASE_PROJECT_ID: z.string().optional(),
+  FIREBASE_API_KEY: z.string().optional(),
+  GOOGLE_APPLICATION_CREDENTIALS: z.string().optional(),
+  AUTH_EMULATOR_PORT: port.default(9099),
+  CODES_PER_IP_HOUR: z.coerce.number('must be a whole number above 0').int().min(1).default(100),
+  TRUST_PROXY: listOf(proxy).default([]),
+  APPLE_TEAM_ID: z
+    .string('must be the 10 characters of an Apple team id')
+    .toUpperCase()
+    .regex(/^\w{10}$/)
+    .optional(),
+  APP_ID: z.string().default('com.example.indoorfootball'),
+  ANDROID_CERT_SHA256: listOf(fingerprint).default([]),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent').optional(),
+});
+
+function checkMode(env: Record<string, string | undefined>) {
+  if (!env.FIREBASE_PROJECT_ID) {
+    if (env.NODE_ENV !== 'production') return;
+    throw new StartupError(
+      'Local mode trusts unsigned tokens, so it does not run under NODE_ENV=production. Set FIREBASE_PROJECT_ID.',
+    );
+  }
+  const missing = ['DATABASE_URL', 'SMTP_URL', 'PUBLIC_URL'].filter((name) => !env[name]);
+  if (missing.length > 0) throw new StartupError(`Production mode needs ${missing.join(', ')}.`);
+}
+
+export function readSettings(environment: Record<string, string | undefined>) {
+  const given = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  checkMode(given);
+  // Read untrimmed, as the Firebase SDK reads it.
+  if (given.FIREBASE_PROJECT_ID && environment.FIREBASE_AUTH_EMULATOR_HOST) {
+    throw new StartupError(
+      'Unset FIREBASE_AUTH_EMULATOR_HOST: with it, production would trust unsigned tokens.',
+    );
+  }
+  const parsed = Environment.safeParse(given);
+  if (!parsed.success) {
+    const problems = parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
+    throw new StartupError([...new Set(problems)].join(' '));
+  }
+
+  const env = parsed.data;
+  const isLocal = env.FIREBASE_PROJECT_ID === undefined;
+  const publicUrl = new URL(env.PUBLIC_URL ?? `http://127.0.0.1:${env.PORT}`);
+  return {
+    isLocal,
+    port: env.PORT,
+    host: isLocal ? '127.0.0.1' : env.HOST,
+    dataDir: env.DATA_DIR,
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom:
+      env.MAIL_FROM ?? `Indoor Football <no-reply@${env.PUBLIC_URL ? publicUrl.hostname : 'localhost'}>`,
+    adminEmails: env.ADMIN_EMAILS ?? (isLocal ? ['admin@example.com'] : []),
+    publicUrl: publicUrl.origin,
+    firebaseProjectId: env.FIREBASE_PROJECT_ID,
+    firebaseApiKey: env.FIREBASE_API_KEY,
+    serviceAccountFile: env.GOOGLE_APPLICATION_CREDENTIALS,
+    authEmulatorPort: env.AUTH_EMULATOR_PORT,
+    codesPerIpHour: env.CODES_PER_IP_HOUR,
+    trustedProxies: env.TRUST_PROXY,
+    appleTeamId: env.APPLE_TEAM_ID,
+    appId: env.APP_ID,
+    androidFingerprints: env.ANDROID_CERT_SHA256,
+    logLevel: env.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;

@@ -1,0 +1,53 @@
+import { buildApp } from './app';
+import { connectFirebase } from './auth/firebase';
+import { smtpMailer, terminalMailer } from './auth/mailer';
+import type { Database } from './db/database';
+import { openPostgres } from './db/postgres';
+import { startHousekeeping } from './housekeeping';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import { explainListenError } from './startup-error';
+
+// Local mode's parts are imported on demand: they are large, and production never loads them.
+async function openDatabase({ databaseUrl, dataDir }: Settings) {
+  if (databaseUrl) return openPostgres(databaseUrl);
+  return (await import('./local/data-folder')).openDataFolder(dataDir);
+}
+
+async function openFirebase(settings: Settings, { db }: Database) {
+  const { firebaseProjectId, firebaseApiKey, serviceAccountFile, authEmulatorPort } = settings;
+  if (firebaseProjectId) return connectFirebase(firebaseProjectId, firebaseApiKey, serviceAccountFile);
+  return (await (await import('./local/emulator')).startEmulator(authEmulatorPort, db)).firebase;
+}
+
+/** Starts the product. Returns a function that finishes the open requests and closes the database. */
+export async function start(settings: Settings, webRoot: string, report: (step: string) => void) {
+  report('Opening and migrating the database…');
+  const database = await openDatabase(settings);
+  try {
+    report('Starting sign-in…');
+    const services: Services = {
+      settings,
+      database,
+      firebase: await openFirebase(settings, database),
+      mailer: settings.smtpUrl ? smtpMailer(settings.smtpUrl, settings.mailFrom) : terminalMailer,
+      now: () => new Date(),
+    };
+    if (settings.isLocal) await (await import('./local/sample-data')).addSampleData(services);
+
+    const app = await buildApp(services, { webRoot });
+    await app
+      .listen({ port: settings.port, host: settings.host })
+      .catch(explainListenError(settings.port, 'PORT'));
+    if (!services.firebase.signInConfig)
+      app.log.error('FIREBASE_API_KEY is not set, so the app cannot sign anyone in');
+    startHousekeeping(services, app.log);
+    return async () => {
+      await app.close();
+      await database.close();
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMatch, times } from './support/client';
+import { startWorld } from './support/world';
+
+const { signIn, addCentre, services } = await startWorld();
+
+async function readAllPages(user, path) {
+  const pages = [await user.get(path)];
+  while (pages.at(-1).nextCursor) pages.push(await user.get(`${path}&cursor=${pages.at(-1).nextCursor}`));
+  return pages.map(({ items }) => items);
+}
+
+test('Find matches filters by centre, opening day and level', async () => {
+  const [centre, elsewhere, [one, two]] = await Promise.all([
+    addCentre({ closeTime: '02:00' }),
+    addCentre({ timezone: 'Asia/Tokyo' }),
+    times(2, () => signIn()),
+  ]);
+  const matches = {
+    evening: await addMatch(one, await centre.slot('18:00', 3), { level: 'beginner' }),
+    night: await addMatch(one, await centre.slot('01:00', 3), { level: 'advanced' }),
+    nextDay: await addMatch(one, await centre.slot('10:00', 4), { level: 'intermediate' }),
+    tokyo: await addMatch(two, await elsewhere.slot('10:00', 4), { level: 'advanced' }),
+  };
+  const find = async (query) =>
+    (await two.get(`/matches?${query}`)).items.map(({ id }) =>
+      Object.keys(matches).find((name) => matches[name].id === id),
+    );
+  assert.deepEqual(await find(`centreId=${centre.id}`), ['evening', 'night', 'nextDay']);
+  assert.deepEqual(await find(`centreId=${centre.id}&date=2027-01-14`), ['evening', 'night']);
+  assert.deepEqual(await find(`centreId=${centre.id}&level=Beginner, intermediate`), ['evening', 'nextDay']);
+  assert.deepEqual(await find('date=2027-01-15'), ['tokyo', 'nextDay']);
+  assert.deepEqual(await find('level=advanced'), ['night', 'tokyo']);
+  assert.equal(await two.outcome('GET', '/matches?level=pro'), '400 invalid_input');
+});
+
+test('Find matches and Home make as many queries for 24 matches as for one, and pages miss none', async (t) => {
+  const [centre, viewer, organisers] = await Promise.all([
+    addCentre({ pitchCount: 8 }),
+    signIn(),
+    times(8, () => signIn()),
+  ]);
+  const ids = [];
+  async function addJoinedMatch(index) {
+    const { id } = await addMatch(
+      organisers[index % 8],
+      await centre.slot('18:00', 2 + Math.floor(index / 8), index % 8),
+    );
+    await viewer.post(`/matches/${id}/join`, { guestCount: 1 });
+    ids.push(id);
+  }
+  const queries = t.mock.method(services.database.db.$client, 'query').mock;
+  async function countQueries() {
+    const counts = [];
+    for (const [user, path] of [
+      [viewer, `/matches?centreId=${centre.id}`],
+      [viewer, '/matches'],
+      [viewer, '/me/matches'],
+      [organisers[0], '/me/bookings'],
+    ]) {
+      queries.resetCalls();
+      await user.get(path);
+      counts.push(queries.callCount());
+    }
+    return counts;
+  }
+
+  await addJoinedMatch(0);
+  const forOne = await countQueries();
+  for (let index = 1; index < 24; index++) await addJoinedMatch(index);
+  assert.deepEqual(await countQueries(), forOne);
+  assert.ok(
+    forOne.every((count) => count >= 2 && count <= 4),
+    String(forOne),
+  );
+
+  assert.equal((await viewer.get('/me/matches')).items.length, 24);
+  const pages = await readAllPages(viewer, `/matches?centreId=${centre.id}`);
+  assert.deepEqual(
+    pages.map(({ length }) => length),
+    [20, 4],
+  );
+  assert.deepEqual(
+    pages
+      .flat()
+      .map(({ id }) => id)
+      .sort(),
+    ids.sort(),
+  );
+});
+
+test('notifications come newest first in pages, and reading spares what came later', async () => {
+  const [centre, organiser, player] = await Promise.all([addCentre(), signIn(), signIn()]);
+  const { id } = await addMatch(organiser, await centre.slot());
+  for (let round = 0; round < 12; round++) {
+    await player.post(`/matches/${id}/join`, { guestCount: 0 });
+    await player.post(`/matches/${id}/leave`);
+  }
+  const all = (await readAllPages(organiser, '/notifications?')).flat();
+  assert.deepEqual(
+    [all.length, new Set(all.map((each) => each.id)).size, all[0].type, all[0].readAt],
+    [24, 24, 'player_left', null],
+  );
+
+  const unread = async () => (await organiser.get('/notifications/unread')).count;
+  await player.post('/notifications/read');
+  assert.equal(await unread(), 24);
+  await organiser.post('/notifications/read', { upToId: all[2].id });
+  assert.equal(await unread(), 2);
+  await organiser.post('/notifications/read');
+  assert.deepEqual(
+    [await unread(), (await organiser.get('/notifications')).items[0].readAt],
+    [0, '2027-01-11T09:00:00.000Z'],
+  );
+});

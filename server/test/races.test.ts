@@ -1,0 +1,6 @@
+import { raceCases } from './support/race-cases';
+import { startWorld } from './support/world';
+
+const { admin, signIn } = await startWorld();
+
+raceCases({ admin, addUser: signIn });

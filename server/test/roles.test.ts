@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { requestFor, ROLES, ROUTES, setScene } from './support/routes';
+import { startWorld } from './support/world';
+
+const world = await startWorld();
+const otherStaff = await world.staffOf(await world.addCentre());
+
+async function newScene() {
+  const scene = await setScene(world);
+  const [player, staff] = await Promise.all([world.signIn(), world.staffOf(scene.centre)]);
+  const { organiser, member } = scene;
+  return {
+    ...scene,
+    callers: { nobody: world.nobody, player, otherStaff, member, organiser, staff, admin: world.admin },
+  };
+}
+
+let scene = await newScene();
+
+test('the table holds every route of the API, and each has its schemas', async () => {
+  const { paths } = await world.nobody.get('/openapi.json');
+  const operations = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, operation]) => [
+      `${method.toUpperCase()} ${path.replace('/api', '')}`,
+      operation,
+    ]),
+  );
+  assert.deepEqual(operations.map(([route]) => route).sort(), Object.keys(ROUTES).sort());
+  for (const [route, { responses, security, requestBody }] of operations) {
+    assert.ok(responses[200] ?? responses[204], route);
+    assert.equal(security.length === 0, ROUTES[route].allowed.includes('nobody'), route);
+    assert.equal(Boolean(requestBody), Boolean(ROUTES[route].body), route);
+  }
+});
+
+for (const [
+  route,
+  { allowed, gives = 'ok', refusal = '403 forbidden', except = {}, usesUpScene },
+] of Object.entries(ROUTES)) {
+  test(`${route} is for ${allowed.join(', ')}`, async () => {
+    const outcomeAs = (role) => scene.callers[role].outcome(...requestFor(route, scene));
+
+    const before = await world.dump();
+    for (const role of ROLES.filter((each) => !allowed.includes(each))) {
+      assert.equal(
+        await outcomeAs(role),
+        except[role] ?? (role === 'nobody' ? '401 unauthenticated' : refusal),
+        role,
+      );
+    }
+    assert.equal(await world.dump(), before, 'a refusal changes nothing');
+
+    for (const role of allowed) {
+      assert.equal(await outcomeAs(role), gives, role);
+      if (usesUpScene && route !== 'DELETE /me') scene = await newScene();
+    }
+  });
+}

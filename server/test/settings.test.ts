@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readSettings } from '../settings';
+
+const PRODUCTION = {
+  FIREBASE_PROJECT_ID: 'five',
+  DATABASE_URL: 'postgres://db.example.com/five',
+  SMTP_URL: 'smtps://mail.example.com',
+  PUBLIC_URL: 'https://play.example.com/',
+};
+
+test('local mode stays on loopback and out of production', () => {
+  const { host, port, adminEmails, authEmulatorPort, codesPerIpHour } = readSettings({
+    HOST: '0.0.0.0',
+    PORT: '',
+  });
+  assert.deepEqual(
+    [host, port, adminEmails, authEmulatorPort, codesPerIpHour],
+    ['127.0.0.1', 3000, ['admin@example.com'], 9099, 100],
+  );
+  assert.throws(() => readSettings({ NODE_ENV: 'production' }), /Local mode trusts unsigned tokens/);
+});
+
+test('production mode needs its settings, refuses the emulator and has no default admin', () => {
+  const { adminEmails, publicUrl, trustedProxies } = readSettings(PRODUCTION);
+  assert.deepEqual([adminEmails, publicUrl, trustedProxies], [[], 'https://play.example.com', []]);
+  for (const name of ['DATABASE_URL', 'SMTP_URL', 'PUBLIC_URL'])
+    assert.throws(() => readSettings({ ...PRODUCTION, [name]: '' }), new RegExp(`needs ${name}`));
+  for (const host of ['127.0.0.1:9099', ' '])
+    assert.throws(
+      () => readSettings({ ...PRODUCTION, FIREBASE_AUTH_EMULATOR_HOST: host }),
+      /Unset FIREBASE_AUTH_EMULATOR_HOST/,
+    );
+});
+
+test('a bad setting is named, without its value', () => {
+  const bad = {
+    PORT: 'eighty',
+    ADMIN_EMAILS: 'nobody',
+    DATABASE_URL: 'mysql://u:secret@db',
+    SMTP_URL: 'secret',
+    PUBLIC_URL: 'https://example.com/app',
+    TRUST_PROXY: '1',
+    CODES_PER_IP_HOUR: '0',
+  };
+  for (const [name, value] of Object.entries(bad)) {
+    assert.throws(
+      () => readSettings({ [name]: value }),
+      ({ message }) => message.startsWith(`${name} must`) && !message.includes('secret'),
+      name,
+    );
+  }
+  assert.deepEqual(readSettings({ ADMIN_EMAILS: ' A@Example.com, b@example.com,' }).adminEmails, [
+    'a@example.com',
+    'b@example.com',
+  ]);
+});

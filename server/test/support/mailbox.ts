@@ -1,0 +1,35 @@
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { listen } from './ports';
+
+/** A real SMTP server on loopback that keeps what it is sent. */
+export async function startMailbox() {
+  const mails: { to: string[]; raw: string }[] = [];
+  const state: { refusal?: number; beforeAccepting?(): Promise<unknown> } = {};
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      done(
+        state.refusal
+          ? Object.assign(new Error(`Cannot deliver to ${address}`), { responseCode: state.refusal })
+          : null,
+      );
+    },
+    async onData(stream, { envelope }, done) {
+      mails.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+      await state.beforeAccepting?.();
+      done();
+    },
+  });
+  smtp.on('error', () => undefined);
+  return {
+    url: `smtp://127.0.0.1:${await listen(smtp.server)}`,
+    mails,
+    state,
+    codeFor: (email: string) =>
+      /code is (\d{6})/.exec(mails.findLast(({ to }) => to.includes(email))?.raw ?? '')?.[1],
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}

@@ -1,0 +1,70 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from './ports';
+
+export const FROM_SOURCE = ['--import', 'tsx', 'server/main.ts'];
+export const FROM_BUILD = ['dist/server/main.js'];
+
+export type Environment = Record<string, string | undefined>;
+
+export async function waitFor<Found>(look: () => Found | Promise<Found>, limitMs = 90_000) {
+  for (const deadline = Date.now() + limitMs; Date.now() < deadline; await sleep(50)) {
+    const found = await look();
+    if (found) return found;
+  }
+  throw new Error(`Gave up waiting for ${look.toString()}`);
+}
+
+/** Runs the product as a process of its own, with only the given settings. */
+export async function spawnServer(settings: Environment, args = FROM_SOURCE) {
+  const env = {
+    PATH: process.env.PATH,
+    PORT: String(await freePort()),
+    AUTH_EMULATOR_PORT: String(await freePort()),
+    ...settings,
+  };
+  const child = spawn(process.execPath, args, { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const killAtExit = () => child.kill('SIGKILL');
+  process.once('exit', killAtExit);
+  const printed = { stdout: '', stderr: '' };
+  const LAST_MEGABYTE = -1_000_000;
+  child.stdout.setEncoding('utf8').on('data', (text: string) => {
+    printed.stdout += text;
+    if (printed.stdout.length > -2 * LAST_MEGABYTE) printed.stdout = printed.stdout.slice(LAST_MEGABYTE);
+  });
+  child.stderr.setEncoding('utf8').on('data', (text: string) => (printed.stderr += text));
+  const exited = once(child, 'close').then(([code]) => {
+    process.off('exit', killAtExit);
+    return code as number | null;
+  });
+  const url = `http://127.0.0.1:${env.PORT}`;
+
+  return {
+    url,
+    env,
+    printed,
+    exited,
+    pid: child.pid,
+    ready: () =>
+      waitFor(() => {
+        if (child.exitCode !== null) throw new Error(`The server ended: ${printed.stderr}`);
+        return fetch(`${url}/api/health`).then(
+          (response) => response.ok,
+          () => false,
+        );
+      }),
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
+
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
+
+export async function startServer(settings: Environment, args?: string[]) {
+  const server = await spawnServer(settings, args);
+  await server.ready();
+  return server;
+}

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addCentre, addMatch, tally, times } from './client';
+
+/** The same races run in one process on either database, and through two processes on PostgreSQL. */
+export function raceCases({ admin, addUser }) {
+  test('50 users book 18:00 at once: one wins', async () => {
+    const slot = await (await addCentre(admin)).slot();
+    const users = await times(50, () => addUser());
+    const outcomes = await Promise.all(users.map((user) => user.outcome('POST', '/bookings', slot)));
+    assert.deepEqual(tally(outcomes), { ok: 1, '409 slot_taken': 49 });
+  });
+
+  test('a user with 2 bookings books 5 more at once: one is confirmed', async () => {
+    const centre = await addCentre(admin, { pitchCount: 5 });
+    for (let round = 0; round < 5; round++) {
+      const user = await addUser();
+      for (const time of ['10:00', '11:00']) await user.post('/bookings', await centre.slot(time, 2 + round));
+      const slots = await times(5, (pitch) => centre.slot('18:00', 2 + round, pitch));
+      const outcomes = await Promise.all(slots.map((slot) => user.outcome('POST', '/bookings', slot)));
+      assert.deepEqual(tally(outcomes), { ok: 1, '422 booking_limit': 4 });
+    }
+  });
+
+  test('Confirm with a match is sent many times at once: one booking, one match', async () => {
+    const slot = await (await addCentre(admin)).slot();
+    const user = await addUser();
+    const replies = await times(6, () => user.post('/bookings', { ...slot, match: { isPublic: true } }));
+    assert.equal(new Set(replies.map(({ id, matchId }) => `${id} ${matchId}`)).size, 1);
+    assert.deepEqual(
+      (await user.get('/me/matches')).items.map(({ id }) => id),
+      [replies[0].matchId],
+    );
+  });
+
+  test('a booking and a block race for a slot: never both', async () => {
+    const centre = await addCentre(admin);
+    for (let hour = 10; hour < 22; hour++) {
+      const [user, slot] = await Promise.all([addUser(), centre.slot(`${hour}:00`)]);
+      const block = {
+        startAt: slot.startAt,
+        endAt: new Date(Date.parse(slot.startAt) + 3_600_000),
+        reason: 'Repairs',
+      };
+      const outcomes = await Promise.all([
+        user.outcome('POST', '/bookings', slot),
+        admin.outcome('POST', `/pitches/${slot.pitchId}/blocks`, block),
+      ]);
+      assert.deepEqual(tally(outcomes), { ok: 1, '409 slot_taken': 1 });
+    }
+  });
+
+  test('8 of 10 places are taken and two players each join with a guest at once', async () => {
+    const centre = await addCentre(admin);
+    for (let round = 0; round < 5; round++) {
+      const [organiser, early, ...late] = await times(4, () => addUser());
+      const { id } = await addMatch(organiser, await centre.slot('18:00', 2 + round), { guests: 4 });
+      await early.post(`/matches/${id}/join`, { guestCount: 2 });
+      const outcomes = await Promise.all(
+        late.map((user) => user.outcome('POST', `/matches/${id}/join`, { guestCount: 1 })),
+      );
+      assert.deepEqual(tally(outcomes), { ok: 1, '422 match_full': 1 });
+      assert.equal((await organiser.get(`/matches/${id}`)).occupied, 10);
+      assert.deepEqual(
+        (await organiser.get('/notifications')).items.map(({ payload }) => payload.guestCount),
+        [1, 2],
+      );
+    }
+  });
+}

@@ -1,0 +1,130 @@
+import { addMatch, newEmail, PARIS, times } from './client';
+
+/** A centre in use: an organiser's private match with a member, a bare booking, a block and staff. */
+export async function setScene(world) {
+  const [centre, [organiser, member, colleague]] = await Promise.all([
+    world.addCentre(),
+    times(3, () => world.signIn()),
+  ]);
+  const match = await addMatch(organiser, await centre.slot('18:00'), { isPublic: false });
+  await member.post(`/matches/${match.id}/join`, { guestCount: 0, shareCode: match.shareCode });
+  const booking = await organiser.post('/bookings', await centre.slot('19:00'));
+  const span = { startAt: '2027-01-20T10:00:00Z', endAt: '2027-01-20T11:00:00Z', reason: 'Repairs' };
+  const block = await world.admin.post(`/pitches/${centre.pitchId}/blocks`, span);
+  return {
+    centre,
+    organiser,
+    member,
+    colleague,
+    match,
+    booking,
+    block,
+    span,
+    free: await centre.slot('20:00'),
+  };
+}
+
+const ADMIN = ['admin'];
+const STAFF = ['staff', 'admin'];
+const MEMBERS = ['member', 'organiser'];
+const SIGNED_IN = ['player', 'otherStaff', ...MEMBERS, ...STAFF];
+export const ROLES = ['nobody', ...SIGNED_IN];
+
+/** Every route: who may call it, and a request that is valid in the scene. */
+export const ROUTES = {
+  'GET /health': { allowed: ROLES },
+  'GET /openapi.json': { allowed: ROLES },
+  'GET /auth/config': { allowed: ROLES },
+  'POST /auth/code': { allowed: ROLES, body: () => ({ email: newEmail() }) },
+  'POST /auth/verify': {
+    allowed: ROLES,
+    body: () => ({ email: newEmail(), code: '123456' }),
+    gives: '401 code_invalid',
+  },
+  'GET /me': { allowed: SIGNED_IN },
+  'PATCH /me': {
+    allowed: SIGNED_IN,
+    body: (s) => ({ displayName: 'New Name', level: 'advanced', favouriteCentreId: s.centre.id }),
+  },
+  'GET /me/bookings': { allowed: SIGNED_IN },
+  'GET /me/matches': { allowed: SIGNED_IN },
+  'GET /centres': { allowed: SIGNED_IN },
+  'POST /centres': { allowed: ADMIN, body: () => ({ ...PARIS, slotMinutes: 60 }) },
+  'PATCH /centres/{id}': { allowed: STAFF, body: () => ({ ...PARIS, slotMinutes: 60 }) },
+  'GET /centres/{id}/staff': { allowed: ADMIN },
+  'POST /centres/{id}/staff': { allowed: ADMIN, body: (s) => ({ email: s.colleague.email }) },
+  'DELETE /centres/{id}/staff/{userId}': { allowed: ADMIN },
+  'GET /centres/{id}/pitches': { allowed: STAFF },
+  'POST /centres/{id}/pitches': {
+    allowed: STAFF,
+    body: () => ({ name: 'Pitch Z', format: '6v6', pricePerSlotCents: 1, active: true }),
+  },
+  'PATCH /pitches/{id}': { allowed: STAFF, body: () => ({ name: 'Pitch A', pricePerSlotCents: 8000 }) },
+  'GET /centres/{id}/schedule': { allowed: SIGNED_IN, query: ['date'] },
+  'GET /centres/{id}/reservations': { allowed: STAFF, query: ['date'] },
+  'GET /centres/{id}/clashes': { allowed: STAFF },
+  'POST /pitches/{id}/blocks': { allowed: STAFF, body: (s) => s.span },
+  'DELETE /blocks/{id}': { allowed: STAFF, usesUpScene: true },
+  'POST /bookings': {
+    allowed: SIGNED_IN,
+    body: (s) => ({ ...s.free, priceCents: 8000, match: { isPublic: true } }),
+    usesUpScene: true,
+  },
+  'GET /bookings/{id}': { allowed: ['organiser', ...STAFF] },
+  'POST /bookings/{id}/match': {
+    allowed: ['organiser'],
+    body: () => ({ isPublic: false, level: 'beginner' }),
+  },
+  'POST /bookings/{id}/cancel': {
+    allowed: ['organiser', ...STAFF],
+    body: () => ({ reason: 'Flood' }),
+    usesUpScene: true,
+  },
+  'GET /matches': { allowed: SIGNED_IN, query: ['centreId', 'date', 'level', 'cursor'] },
+  'GET /matches/{id}': { allowed: [...MEMBERS, ...STAFF], refusal: '403 not_member' },
+  'GET /match-links/{shareCode}': { allowed: SIGNED_IN },
+  'PUT /matches/{id}/guests': {
+    allowed: MEMBERS,
+    body: () => ({ guestCount: 1 }),
+    refusal: '403 not_member',
+  },
+  'POST /matches/{id}/join': {
+    allowed: STAFF,
+    body: () => ({ guestCount: 0 }),
+    refusal: '403 not_member',
+    usesUpScene: true,
+    except: { member: '409 already_member', organiser: '409 already_member' },
+  },
+  'POST /matches/{id}/leave': {
+    allowed: ['member'],
+    refusal: '403 not_member',
+    except: { organiser: '403 forbidden' },
+    usesUpScene: true,
+  },
+  'POST /matches/{id}/publish': { allowed: ['organiser'], usesUpScene: true },
+  'POST /matches/{id}/unpublish': { allowed: ['organiser'] },
+  'POST /matches/{id}/cancel': { allowed: ['organiser'], usesUpScene: true },
+  'DELETE /matches/{id}/players/{userId}': { allowed: ['organiser'], usesUpScene: true },
+  'GET /notifications': { allowed: SIGNED_IN, query: ['cursor'] },
+  'GET /notifications/unread': { allowed: SIGNED_IN },
+  'POST /notifications/read': { allowed: SIGNED_IN, body: () => ({ upToId: '1' }) },
+  // Last, since it takes the admin with it.
+  'DELETE /me': { allowed: SIGNED_IN, usesUpScene: true },
+};
+
+export function requestFor(route, scene) {
+  const [method, pattern] = route.split(' ');
+  const { centre, match, booking, block, member } = scene;
+  const id = {
+    centres: centre.id,
+    pitches: centre.pitchId,
+    blocks: block.id,
+    bookings: booking.id,
+    matches: match.id,
+  }[pattern.split('/')[1]];
+  const path = pattern
+    .replace('{id}', id)
+    .replace('{userId}', member.id)
+    .replace('{shareCode}', match.shareCode);
+  return [method, path, ROUTES[route].body?.(scene)];
+}

@@ -1,0 +1,79 @@
+import { after, beforeEach } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { buildApp } from '../../app';
+import { smtpMailer } from '../../auth/mailer';
+import { openEmbedded } from '../../db/embedded';
+import { openPostgres } from '../../db/postgres';
+import { startEmulator } from '../../local/emulator';
+import { readSettings } from '../../settings';
+import { addCentre, clientOf, signInAt } from './client';
+import { startMailbox } from './mailbox';
+import { createDatabase } from './postgres-cluster';
+
+/** A Monday, 10:00 in Paris. */
+export const START = '2027-01-11T09:00:00Z';
+
+/**
+ * The real server, database, Auth emulator and SMTP, with a clock that tests can set.
+ * The database is PostgreSQL under `npm run test:postgres`, and the embedded one otherwise.
+ */
+export async function startWorld(environment = {}) {
+  const database = process.env.TEST_DATABASE_URL
+    ? await openPostgres(await createDatabase())
+    : await openEmbedded({});
+  const emulator = await startEmulator(0, database.db);
+  const mailbox = await startMailbox();
+  const settings = readSettings({ CODES_PER_IP_HOUR: '100000', LOG_LEVEL: 'info', ...environment });
+
+  let now = new Date(START);
+  const services = {
+    settings,
+    database,
+    firebase: emulator.firebase,
+    mailer: smtpMailer(mailbox.url, settings.mailFrom),
+    now: () => now,
+  };
+  const logs = [];
+  const app = await buildApp(services, { logStream: { write: (line) => logs.push(line) } });
+  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+
+  const signIn = (profile?) => signInAt(url, mailbox.codeFor, profile);
+  const admin = await signIn({ email: 'admin@example.com' });
+
+  beforeEach(() => {
+    now = new Date(START);
+  });
+  after(async () => {
+    await app.close();
+    await Promise.all([emulator.close(), mailbox.close(), database.close()]);
+  });
+
+  const rows = async (text) => (await database.db.execute(sql.raw(text))).rows;
+  return {
+    app,
+    url,
+    services,
+    emulator,
+    mailbox,
+    logs,
+    admin,
+    signIn,
+    rows,
+    nobody: clientOf(url),
+    addCentre: (fields?) => addCentre(admin, fields),
+    setNow: (instant) => (now = new Date(instant)),
+    async staffOf(centre) {
+      const staff = await signIn();
+      await admin.post(`/centres/${centre.id}/staff`, { email: staff.email });
+      return staff;
+    },
+    /** Every row of every table, as text. */
+    async dump() {
+      const tables = await rows(`select tablename from pg_tables where schemaname = 'public' order by 1`);
+      const contents = await Promise.all(
+        tables.map(({ tablename }) => rows(`select t::text from ${tablename} t order by 1`)),
+      );
+      return JSON.stringify(contents);
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { and, eq, gt, inArray, isNotNull, isNull } from 'drizzle-orm';
+import type { Me } from '../../src/types/replies';
+import { fingerprintOf } from '../auth/allowances';
+import { releaseBooking } from '../bookings/cancel';
+import type { Db } from '../db/database';
+import { newId } from '../db/ids';
+import {
+  bookings,
+  deletionRequests,
+  matches,
+  matchPlayers,
+  notifications,
+  signInCodes,
+  users,
+} from '../db/schema';
+import { giveUpPlace } from '../matches/places';
+import { readMatch } from '../matches/view';
+import type { Services } from '../services';
+import { lockAccount } from './accounts';
+
+type OpenRequest = Pick<typeof deletionRequests.$inferSelect, 'id' | 'authId'>;
+
+async function withdrawFromFuture(tx: Db, user: Me, now: Date) {
+  const ownBookings = await tx
+    .select({ id: bookings.id, userId: bookings.userId })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.userId, user.id),
+        eq(bookings.status, 'confirmed'),
+        gt(bookings.endAt, now),
+        gt(bookings.startAt, now),
+      ),
+    )
+    .orderBy(bookings.id)
+    .for('no key update');
+
+  // An organiser is a player too, so this locks every match that is about to change, in one order.
+  const joined = tx
+    .select({ id: matchPlayers.matchId })
+    .from(matchPlayers)
+    .where(
+      and(
+        eq(matchPlayers.userId, user.id),
+        eq(matchPlayers.status, 'joined'),
+        gt(matchPlayers.matchEndAt, now),
+      ),
+    );
+  const futureMatches = await tx
+    .select({ id: matches.id, organiserId: matches.organiserId })
+    .from(matches)
+    .where(and(inArray(matches.id, joined), isNull(matches.cancelledAt), gt(matches.startAt, now)))
+    .orderBy(matches.id)
+    .for('no key update');
+
+  for (const booking of ownBookings) await releaseBooking(tx, booking, { actorId: user.id, now });
+  for (const { id, organiserId } of futureMatches) {
+    if (organiserId !== user.id) await giveUpPlace(tx, await readMatch(tx, id), user.id, 'left', now);
+  }
+}
+
+/** Takes effect at once. What is left is the user at Firebase, which `removeAtFirebase` sees to. */
+export function deleteAccount({ database, now: clock }: Services, user: Me): Promise<OpenRequest> {
+  return database.transaction(async (tx) => {
+    const { authId } = await lockAccount(tx, user);
+    const now = clock();
+    await withdrawFromFuture(tx, user, now);
+
+    // Staff write the reason freely, and it may well name the booker.
+    await tx
+      .update(bookings)
+      .set({ cancelReason: null })
+      .where(and(eq(bookings.userId, user.id), isNotNull(bookings.cancelReason)));
+    await tx.delete(notifications).where(eq(notifications.userId, user.id));
+    await tx.delete(signInCodes).where(eq(signInCodes.emailHash, fingerprintOf(user.email)));
+    await tx
+      .update(users)
+      .set({
+        authId: null,
+        email: null,
+        displayName: null,
+        level: null,
+        favouriteCentreId: null,
+        staffCentreId: null,
+        deletedAt: now,
+      })
+      .where(eq(users.id, user.id));
+
+    const request = { id: newId(now), authId };
+    await tx.insert(deletionRequests).values({ ...request, userId: user.id, requestedAt: now });
+    return request;
+  });
+}
+
+export async function removeAtFirebase({ database, firebase, now }: Services, { id, authId }: OpenRequest) {
+  if (authId) await firebase.deleteUser(authId);
+  await database.db
+    .update(deletionRequests)
+    .set({ authId: null, completedAt: now() })
+    .where(eq(deletionRequests.id, id));
+}
+
+export async function retryRemovalsAtFirebase(services: Services) {
+  const open = await services.database.db
+    .select()
+    .from(deletionRequests)
+    .where(isNull(deletionRequests.completedAt))
+    .orderBy(deletionRequests.requestedAt);
+  for (const request of open) await removeAtFirebase(services, request);
+}
