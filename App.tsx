@@ -1,0 +1,31 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useAppFonts } from './src/components/Text';
+import { ToastHost } from './src/components/ToastHost';
+import { AccountCacheProvider } from './src/contexts/AccountCacheProvider';
+import { watchConnectivity } from './src/contexts/connectivity';
+import { useRestoredSession } from './src/contexts/session';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { useIncomingShareLinks } from './src/navigation/shareLinks';
+
+void preventAutoHideAsync();
+
+export function App() {
+  const hasFonts = useAppFonts();
+  const hasSession = useRestoredSession();
+  useEffect(watchConnectivity, []);
+  useIncomingShareLinks(hasSession);
+  if (!hasFonts || !hasSession) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      <AccountCacheProvider>
+        <RootNavigator />
+      </AccountCacheProvider>
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}

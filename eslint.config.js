@@ -1,0 +1,75 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['App.tsx', 'src/**/*.{ts,tsx}', 'server/**/*.ts', 'bench/**/*.ts'];
+
+/** What each folder of the app may not import. Imports run one way, from navigation down to types. */
+const ABOVE = {
+  navigation: [],
+  screens: ['navigation'],
+  components: ['navigation', 'screens'],
+  hooks: ['navigation', 'screens', 'components'],
+  contexts: ['navigation', 'screens', 'components', 'hooks'],
+  types: ['navigation', 'screens', 'components', 'hooks', 'contexts'],
+};
+
+const restrict = (files, patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const layers = Object.entries(ABOVE).map(([layer, above]) =>
+  restrict(
+    [`src/${layer}/**`],
+    [
+      { regex: `^(\\.\\./)+(${['server', ...above].join('|')})/`, message: 'Imports run one way.' },
+      layer === 'types'
+        ? {
+            regex: '^(node:|react|expo|@react)',
+            allowTypeImports: true,
+            message: 'Types are shared with the server.',
+          }
+        : {
+            regex: '^zod$|/types/(requests|replies)$',
+            allowTypeImports: true,
+            message: 'It would put zod in the app.',
+          },
+      ...(layer === 'hooks' ? [] : [{ regex: '^axios$|/hooks/api$', message: 'Only hooks call the API.' }]),
+    ],
+  ),
+);
+
+export default defineConfig([
+  globalIgnores(['dist', '.expo', '.data', 'test-results', 'ios', 'android']),
+  expo,
+  {
+    files: SOURCE,
+    ignores: ['server/test/**'],
+    languageOptions: {
+      parser: typescript.parser,
+      parserOptions: { project: ['tsconfig.json', 'server/tsconfig.json'] },
+    },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  ...layers,
+  restrict(
+    ['server/**'],
+    [{ regex: '/src/(?!types/)', message: 'The server shares only src/types with the app.' }],
+  ),
+  // A schema and its type share a name.
+  { files: ['src/types/replies.ts'], rules: { '@typescript-eslint/no-redeclare': 'off' } },
+  // The compiler checks these, and does so faster.
+  {
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-named-as-default': 'off',
+    },
+  },
+]);

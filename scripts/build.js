@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { expo, installIfNeeded, root } from './tools.js';
+
+const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/build.js'];
+
+const filesIn = (path) =>
+  statSync(path).isFile()
+    ? [path]
+    : readdirSync(path)
+        .sort()
+        .flatMap((name) => filesIn(join(path, name)));
+
+/** Builds dist/`name` unless its inputs are as they were the last time. */
+async function buildIfChanged(name, inputs, build) {
+  const hash = createHash('sha256');
+  for (const file of [...SHARED_INPUTS, ...inputs].flatMap((input) => filesIn(join(root, input)))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  const digest = hash.digest('hex');
+  const folder = join(root, 'dist', name);
+  const stamp = `${folder}.stamp`;
+  if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+
+  console.error(`Building the ${name === 'web' ? 'app for the web' : name}…`);
+  for (const old of [stamp, folder]) rmSync(old, { recursive: true, force: true });
+  await build(folder);
+  writeFileSync(stamp, digest);
+}
+
+function buildWeb(folder) {
+  expo('export', '--platform', 'web', '--output-dir', folder);
+  for (const file of filesIn(folder).filter((path) => /\.(js|css|html|ttf)$/.test(path))) {
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+    );
+  }
+}
+
+async function buildServer(folder) {
+  const esbuild = await import('esbuild');
+  await esbuild.build({
+    entryPoints: [join(root, 'server/main.ts')],
+    outdir: folder,
+    bundle: true,
+    splitting: true,
+    packages: 'external',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+  });
+  cpSync(join(root, 'server/db/migrations'), join(folder, 'migrations'), { recursive: true });
+}
+
+export async function build() {
+  installIfNeeded();
+  await buildIfChanged('web', ['App.tsx', 'index.ts', 'app.config.ts', 'assets', 'public', 'src'], buildWeb);
+  await buildIfChanged('server', ['server', 'src/types'], buildServer);
+}

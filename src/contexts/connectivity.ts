@@ -1,0 +1,55 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { serverUrl } from './serverUrl';
+
+const PROBE_TIMEOUT_MS = 5000;
+const PROBE_AGAIN_MS = 3000;
+
+// Offline means that our server does not answer, whatever the reason, so the probe below decides.
+// NetInfo's own check, which polls Google, and TanStack's browser events are both turned off.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+onlineManager.setEventListener(() => undefined);
+
+let isWatching = false;
+let isProbing = false;
+let nextProbe: ReturnType<typeof setTimeout> | undefined;
+
+/** Asks whether the server answers, and keeps asking until it does. */
+export async function probeServer() {
+  if (isProbing || !isWatching) return;
+  isProbing = true;
+  clearTimeout(nextProbe);
+  const controller = new AbortController();
+  const timeout = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
+  const isUp = await fetch(`${serverUrl}/api/health`, { method: 'HEAD', signal: controller.signal }).then(
+    (response) => response.ok,
+    () => false,
+  );
+  clearTimeout(timeout);
+  isProbing = false;
+  onlineManager.setOnline(isUp);
+  if (!isUp && isWatching) nextProbe = setTimeout(probeServer, PROBE_AGAIN_MS);
+}
+
+export function watchConnectivity() {
+  isWatching = true;
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) onlineManager.setOnline(false);
+    void probeServer();
+  });
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    isWatching = false;
+    stopNetInfo();
+    appState.remove();
+    clearTimeout(nextProbe);
+  };
+}
+
+const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
+
+export const useIsOffline = () => useSyncExternalStore(subscribe, () => !onlineManager.isOnline());

@@ -1,0 +1,43 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { Booking, List } from '../types/replies';
+import type { NewBookingJson } from '../types/requests';
+import { api, path } from './api';
+import { forgetMatchOfBooking } from './useMatches';
+import { itemsOf, storeInList, useRead, useWrite } from './useServer';
+
+const myBookingsKey = ['my-bookings'];
+const bookingKey = (id: string) => ['booking', id];
+
+export const useMyBookings = () =>
+  useRead({
+    queryKey: myBookingsKey,
+    queryFn: () => api.get<List<Booking>>('/me/bookings'),
+    select: itemsOf,
+  });
+
+export function useBooking(id: string) {
+  const client = useQueryClient();
+  return useRead({
+    queryKey: bookingKey(id),
+    queryFn: () => api.get<Booking>(path`/bookings/${id}`),
+    initialData: () =>
+      client.getQueryData<List<Booking>>(myBookingsKey)?.items.find((booking) => booking.id === id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+function storeBooking(client: QueryClient, booking: Booking) {
+  const isConfirmed = booking.status === 'confirmed';
+  client.setQueryData(bookingKey(booking.id), booking);
+  storeInList(client, myBookingsKey, booking, isConfirmed);
+  if (!isConfirmed) forgetMatchOfBooking(client, booking.id);
+}
+
+export function useBookingWrites() {
+  const write = useWrite();
+  return {
+    book: (request: NewBookingJson) => write(api.post<Booking>('/bookings', request), storeBooking),
+    cancelBooking: (id: string, reason?: string) =>
+      write(api.post<Booking>(path`/bookings/${id}/cancel`, { reason }), storeBooking),
+  };
+}

@@ -1,0 +1,60 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import type { Centre } from '../types/replies';
+import { useCentres } from './useCentres';
+import { useRead } from './useServer';
+
+const EARTH_RADIUS_KM = 6371;
+const POSITION_MAX_AGE_MS = 5 * 60_000;
+
+type Point = Pick<Centre, 'lat' | 'lng'>;
+type Whereabouts = { state: 'unasked' | 'denied' | 'unknown' } | ({ state: 'found' } & Point);
+
+function kilometresBetween(a: Point, b: Point) {
+  const radians = (degrees: number) => (degrees * Math.PI) / 180;
+  const haversine = (degrees: number) => Math.sin(radians(degrees) / 2) ** 2;
+  const arc =
+    haversine(b.lat - a.lat) + Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lng - a.lng);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, arc)));
+}
+
+async function locate(): Promise<Whereabouts> {
+  try {
+    const { granted, status } = await getForegroundPermissionsAsync();
+    if (!granted) return { state: status === 'denied' ? 'denied' : 'unasked' };
+    const { coords } =
+      (await getLastKnownPositionAsync({ maxAge: POSITION_MAX_AGE_MS })) ??
+      (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false }));
+    return { state: 'found', lat: coords.latitude, lng: coords.longitude };
+  } catch {
+    return { state: 'unknown' };
+  }
+}
+
+/** Centres by distance when the position is known, else by name. The position is never sent or stored. */
+export function useNearbyCentres() {
+  const centres = useCentres();
+  const { data: here, refetch } = useRead({ queryKey: ['position'], queryFn: locate, networkMode: 'always' });
+  const data = centres.data
+    ?.map((centre) => ({
+      ...centre,
+      kilometres: here?.state === 'found' ? kilometresBetween(here, centre) : undefined,
+    }))
+    .sort((a, b) => (a.kilometres ?? 0) - (b.kilometres ?? 0));
+
+  async function askForLocation() {
+    await requestForegroundPermissionsAsync().catch(() => undefined);
+    await refetch();
+  }
+
+  return {
+    centres: { data, error: centres.error, refetch: centres.refetch },
+    location: here?.state,
+    askForLocation,
+  };
+}

@@ -1,0 +1,25 @@
+import type { Booking, Match } from '../types/replies';
+import { useMyBookings } from './useBookings';
+import { useMyMatches } from './useMatches';
+
+export type Fixture = Booking | Match;
+
+export const isMatch = (fixture: Fixture): fixture is Match => 'players' in fixture;
+
+/** The user's bookings and matches in order of kick-off. A booking with a match appears once, as the match. */
+export function useUpcoming() {
+  const bookings = useMyBookings();
+  const matches = useMyMatches();
+  const withMatch = new Set(matches.data?.map(({ bookingId }) => bookingId));
+  const data: Fixture[] | undefined =
+    bookings.data &&
+    matches.data &&
+    [...matches.data, ...bookings.data.filter(({ id }) => !withMatch.has(id))].sort(
+      (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt),
+    );
+  return {
+    data,
+    error: bookings.error ?? matches.error,
+    refetch: () => Promise.all([bookings.refetch(), matches.refetch()]),
+  };
+}

@@ -1,0 +1,43 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { useColors } from '../components/theme';
+import { useMe } from '../hooks/useMe';
+import { CentreScreen } from '../screens/Centre/CentreScreen';
+import { CentresScreen } from '../screens/Centres/CentresScreen';
+import { FindMatchesScreen } from '../screens/FindMatchesScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import type { TabParams } from '../types/routes';
+
+const BAR_HEIGHT = 58;
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const withIcon = (name: IconName): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => <Icon name={name} color={focused ? 'accent' : 'muted'} size={24} />,
+});
+
+export function Tabs() {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const isStaff = useMe().role !== 'player';
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={withIcon('home')} />
+      <Tab.Screen name="Centres" component={CentresScreen} options={withIcon('centre')} />
+      <Tab.Screen name="Find" component={FindMatchesScreen} options={withIcon('search')} />
+      {isStaff && <Tab.Screen name="Centre" component={CentreScreen} options={withIcon('desk')} />}
+      <Tab.Screen name="Settings" component={SettingsScreen} options={withIcon('settings')} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,19 @@
+import { Dialog, type DialogProps } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { useForm } from '../../hooks/useForm';
+import { readReason } from '../../types/readers';
+
+export function ReasonDialog({
+  hint,
+  onConfirm,
+  ...props
+}: DialogProps & { hint: string; onConfirm(reason: string): Promise<unknown> }) {
+  const form = useForm({ reason: readReason }, { reason: '' }, ({ reason }) =>
+    onConfirm(reason).then(props.onClose),
+  );
+  return (
+    <Dialog {...props} submission={form}>
+      <Field label="Reason" hint={hint} {...form.field('reason')} onSubmitEditing={form.submit} />
+    </Dialog>
+  );
+}

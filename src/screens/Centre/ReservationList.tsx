@@ -1,0 +1,51 @@
+import { Button } from '../../components/Button';
+import { ClashNotice } from '../../components/ClashNotice';
+import { List } from '../../components/Content';
+import { formatDate, plural } from '../../components/format';
+import { Card, Divider, Stack } from '../../components/layout';
+import { EmptyState } from '../../components/states';
+import { Heading, Hint, Text } from '../../components/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { ReservationDay } from '../../types/replies';
+import { BlockRow, ReservationRow } from './ReservationRow';
+
+export function ReservationList({ centreId, day }: { centreId: string; day: ReservationDay }) {
+  const navigation = useAppNavigation();
+  const entries = [...day.items, ...day.blocks].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  const pitches = day.pitches
+    .map((pitch) => ({ ...pitch, entries: entries.filter(({ pitchId }) => pitchId === pitch.id) }))
+    .filter((pitch) => pitch.active || pitch.entries.length > 0);
+
+  return (
+    <List
+      items={pitches}
+      firstItems={2}
+      header={
+        <Stack gap="m">
+          <ClashNotice centreId={centreId} />
+          <Text preset="label" color="muted">
+            {formatDate(day.date)} · {plural(day.items.length, 'reservation')}
+          </Text>
+        </Stack>
+      }
+      renderItem={(pitch) => (
+        <Card role="group" aria-label={pitch.name}>
+          <Heading>{pitch.name}</Heading>
+          {pitch.entries.length === 0 ? <Hint>No reservations</Hint> : <Divider />}
+          {pitch.entries.map((entry) =>
+            'bookedBy' in entry ? (
+              <ReservationRow key={entry.id} reservation={entry} />
+            ) : (
+              <BlockRow key={entry.id} block={entry} />
+            ),
+          )}
+        </Card>
+      )}
+      empty={
+        <EmptyState title="No open pitch" message="Players can book as soon as the centre has one.">
+          <Button label="Add a pitch" writes onPress={() => navigation.navigate('EditPitch', { centreId })} />
+        </EmptyState>
+      }
+    />
+  );
+}

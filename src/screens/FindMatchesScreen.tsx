@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { List } from '../components/Content';
+import { ANY_DAY, DateStrip } from '../components/DateStrip';
+import { FixtureCard } from '../components/FixtureCard';
+import { Row, Stack } from '../components/layout';
+import { LEVEL_OPTIONS } from '../components/levelOptions';
+import { BarePicker, centreOptions } from '../components/Picker';
+import { Screen } from '../components/Screen';
+import { EmptyState, Loaded } from '../components/states';
+import { column, space } from '../components/theme';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useCentres } from '../hooks/useCentres';
+import { useFoundMatches } from '../hooks/useMatches';
+import { useMe } from '../hooks/useMe';
+import { LEVELS, type Level } from '../types/limits';
+import type { Centre } from '../types/replies';
+
+const LEVEL_FILTERS = [
+  { value: 'near', label: 'Near my level' },
+  { value: 'any', label: 'Any level' },
+  ...LEVEL_OPTIONS,
+];
+
+function levelsFor(filter: string, own: Level | null): Level[] {
+  if (filter === 'near' && own) return LEVELS.filter((_, step) => Math.abs(step - LEVELS.indexOf(own)) <= 1);
+  return LEVELS.filter((level) => level === filter);
+}
+
+function Search({ centres, firstCentreId }: { centres: Centre[]; firstCentreId: string }) {
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const [chosenCentreId, setCentreId] = useState<string>();
+  const [levelFilter, setLevelFilter] = useState('near');
+  const [date, setDate] = useState(ANY_DAY);
+  const centreId = chosenCentreId ?? me.favouriteCentreId ?? firstCentreId;
+  const levels = levelsFor(levelFilter, me.level);
+  const query = useFoundMatches(centreId, date === ANY_DAY ? undefined : date, levels);
+
+  // The strip stays while another filter loads.
+  const [dates, setDates] = useState<string[]>([]);
+  const loadedDates = query.data?.pages[0]?.dates;
+  if (loadedDates && loadedDates[0] !== dates[0]) setDates(loadedDates);
+
+  const isFiltered = date !== ANY_DAY || (levels.length > 0 && levels.length < LEVELS.length);
+  function clearFilters() {
+    setDate(ANY_DAY);
+    setLevelFilter('any');
+  }
+
+  return (
+    <>
+      <Row wraps gap="s" style={[column, styles.filters]}>
+        <Stack style={styles.filter}>
+          <BarePicker
+            label="Centre"
+            options={centreOptions(centres)}
+            value={centreId}
+            onValueChange={setCentreId}
+          />
+        </Stack>
+        <Stack style={styles.filter}>
+          <BarePicker
+            label="Level"
+            options={LEVEL_FILTERS}
+            value={levelFilter}
+            onValueChange={setLevelFilter}
+          />
+        </Stack>
+      </Row>
+      <DateStrip dates={[ANY_DAY, ...dates]} value={date} onValueChange={setDate} />
+      <Loaded query={query}>
+        {({ pages }) => (
+          <List
+            items={pages.flatMap(({ items }) => items)}
+            pages={query}
+            renderItem={(match) => <FixtureCard fixture={match} />}
+            empty={
+              <EmptyState
+                title="No open matches"
+                message={`Try another ${isFiltered ? 'day or level' : 'centre'}, or book a pitch and start your own.`}
+              >
+                {isFiltered && <Button label="Clear filters" onPress={clearFilters} />}
+                <Button
+                  preset="secondary"
+                  label="Book a pitch"
+                  writes
+                  onPress={() => navigation.navigate('Schedule', { centreId })}
+                />
+              </EmptyState>
+            }
+          />
+        )}
+      </Loaded>
+    </>
+  );
+}
+
+export function FindMatchesScreen() {
+  return (
+    <Screen title="Find matches">
+      <Loaded query={useCentres()}>
+        {(centres) =>
+          centres[0] ? (
+            <Search centres={centres} firstCentreId={centres[0].id} />
+          ) : (
+            <EmptyState
+              title="No open matches"
+              message="They will appear here once the first centre opens."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.l, paddingTop: space.xs },
+  filter: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,76 @@
+import { Field, Labelled } from '../../components/Field';
+import { Form } from '../../components/Form';
+import { Card } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Loaded } from '../../components/states';
+import { Toggle } from '../../components/Toggle';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCentre, useCentreWrites, usePitches } from '../../hooks/useCentres';
+import { readChoice, useForm } from '../../hooks/useForm';
+import { PITCH_FORMATS, PLACES_BY_FORMAT } from '../../types/limits';
+import { readPitchName, readPrice } from '../../types/readers';
+import type { Pitch } from '../../types/replies';
+import type { ScreenProps } from '../../types/routes';
+
+const FORMATS = PITCH_FORMATS.map((value) => ({
+  value,
+  label: `${value} · ${PLACES_BY_FORMAT[value]} places`,
+}));
+
+const READERS = {
+  name: readPitchName,
+  format: readChoice(PITCH_FORMATS, 'Choose a format.'),
+  pricePerSlotCents: readPrice,
+  active: (ticked: string) => ({ value: ticked === 'true' }),
+};
+
+function PitchForm({ centreId, pitch }: { centreId: string; pitch?: Pitch }) {
+  const navigation = useAppNavigation();
+  const currency = useCentre(centreId)?.currency;
+  const { createPitch, updatePitch } = useCentreWrites();
+  const initial = {
+    name: pitch?.name ?? '',
+    format: pitch?.format ?? PITCH_FORMATS[0],
+    pricePerSlotCents: pitch ? (pitch.pricePerSlotCents / 100).toFixed(2) : '',
+    active: String(pitch?.active ?? true),
+  };
+  const form = useForm(READERS, initial, (fields, changes) =>
+    pitch ? updatePitch(pitch.id, changes) : createPitch(centreId, fields),
+  );
+  const active = form.field('active');
+
+  return (
+    <Form form={form} submitLabel="Save" onSaved={navigation.goBack}>
+      <Field label="Name" {...form.field('name')} />
+      <Labelled label="Format">
+        <Segments label="Format" options={FORMATS} {...form.field('format')} />
+      </Labelled>
+      <Field
+        label={currency ? `Price a slot, in ${currency}` : 'Price a slot'}
+        hint="Bookings already made keep their price."
+        inputMode="decimal"
+        {...form.field('pricePerSlotCents')}
+      />
+      <Card>
+        <Toggle
+          label="Open for booking"
+          hint="Closing a pitch keeps its bookings."
+          isOn={active.value === 'true'}
+          onValueChange={(isOn) => active.onValueChange(String(isOn))}
+        />
+      </Card>
+    </Form>
+  );
+}
+
+export function EditPitchScreen({ route }: ScreenProps<'EditPitch'>) {
+  const { centreId, pitchId } = route.params;
+  return (
+    <Screen title={pitchId ? 'Edit pitch' : 'New pitch'}>
+      <Loaded query={usePitches(centreId)}>
+        {(pitches) => <PitchForm centreId={centreId} pitch={pitches.find(({ id }) => id === pitchId)} />}
+      </Loaded>
+    </Screen>
+  );
+}

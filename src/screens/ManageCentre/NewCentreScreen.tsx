@@ -1,0 +1,21 @@
+import { Screen } from '../../components/Screen';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCentreWrites } from '../../hooks/useCentres';
+import type { Centre } from '../../types/replies';
+import { CentreForm } from './CentreForm';
+
+export function NewCentreScreen() {
+  const navigation = useAppNavigation();
+  const { createCentre } = useCentreWrites();
+
+  function manage({ id: centreId }: Centre) {
+    navigation.popTo('Tabs', { screen: 'Centre', params: { centreId } });
+    navigation.navigate('ManageCentre', { centreId });
+  }
+
+  return (
+    <Screen title="New centre">
+      <CentreForm submitLabel="Create centre" onSubmit={createCentre} onSaved={manage} />
+    </Screen>
+  );
+}

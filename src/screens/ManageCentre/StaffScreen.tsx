@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Button, IconButton } from '../../components/Button';
+import { Content } from '../../components/Content';
+import { ConfirmDialog } from '../../components/Dialog';
+import { EMAIL_INPUT, Field } from '../../components/Field';
+import { Card, Row, Stack } from '../../components/layout';
+import { FailureNotice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/states';
+import { Heading, Hint, Text } from '../../components/Text';
+import { useCentre, useCentreWrites, useStaff } from '../../hooks/useCentres';
+import { useForm } from '../../hooks/useForm';
+import { readEmail } from '../../types/readers';
+import type { Contact } from '../../types/replies';
+import type { ScreenProps } from '../../types/routes';
+
+export function StaffScreen({ route }: ScreenProps<'Staff'>) {
+  const { centreId } = route.params;
+  const staff = useStaff(centreId);
+  const { assignStaff, removeStaff } = useCentreWrites();
+  const [leaving, setLeaving] = useState<Contact>();
+  const form = useForm({ email: readEmail }, { email: '' }, ({ email }) => assignStaff(centreId, email));
+  const { saved, reset } = form;
+  useEffect(() => saved && reset(), [saved, reset]);
+
+  return (
+    <Screen title="Staff" subtitle={useCentre(centreId)?.name}>
+      <Content>
+        <Card>
+          <Field
+            label="Email"
+            hint="They must have signed in once. Staff of another centre move to this one."
+            {...EMAIL_INPUT}
+            autoComplete="off"
+            {...form.field('email')}
+            onSubmitEditing={form.submit}
+          />
+          <FailureNotice failure={form.failure} />
+          <Button label="Add to staff" writes isBusy={form.isBusy} onPress={form.submit} />
+        </Card>
+        <Heading>At this centre</Heading>
+        <Loaded query={staff}>
+          {(members) => (
+            <Card>
+              {members.length === 0 && <Hint>Nobody yet. Add someone by their email.</Hint>}
+              {members.map((member) => (
+                <Row key={member.userId}>
+                  <Avatar name={member.displayName} />
+                  <Stack grows>
+                    <Text preset="strong">{member.displayName}</Text>
+                    <Hint>{member.email}</Hint>
+                  </Stack>
+                  <IconButton
+                    icon="left"
+                    color="muted"
+                    label={`Remove ${member.displayName}`}
+                    writes
+                    onPress={() => setLeaving(member)}
+                  />
+                </Row>
+              ))}
+            </Card>
+          )}
+        </Loaded>
+      </Content>
+      {leaving && (
+        <ConfirmDialog
+          title={`Remove ${leaving.displayName}?`}
+          message="They lose access to this centre’s reservations at once, and keep their player account."
+          confirmLabel="Remove from staff"
+          closeLabel="Keep on staff"
+          isDestructive
+          onConfirm={() => removeStaff(centreId, leaving.userId)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

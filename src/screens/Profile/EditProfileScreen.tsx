@@ -1,0 +1,11 @@
+import { Screen } from '../../components/Screen';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ProfileForm } from './ProfileForm';
+
+export function EditProfileScreen() {
+  return (
+    <Screen title="Edit profile">
+      <ProfileForm submitLabel="Save" onSaved={useAppNavigation().goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Field } from '../../components/Field';
+import { Form } from '../../components/Form';
+import { LEVEL_OPTIONS } from '../../components/levelOptions';
+import { centreOptions, Picker } from '../../components/Picker';
+import { useCentres } from '../../hooks/useCentres';
+import { readChoice, useForm } from '../../hooks/useForm';
+import { useMe, useSaveProfile } from '../../hooks/useMe';
+import { LEVELS } from '../../types/limits';
+import { readDisplayName } from '../../types/readers';
+
+const NO_CENTRE = { value: 'none', label: 'No favourite' };
+
+const READERS = {
+  displayName: readDisplayName,
+  level: readChoice(LEVELS, 'Choose your level.'),
+  favouriteCentreId: (chosen: string) => ({ value: chosen === NO_CENTRE.value ? null : chosen }),
+};
+
+interface Props {
+  submitLabel: string;
+  onSaved?(): void;
+  children?: ReactNode;
+}
+
+export function ProfileForm({ submitLabel, onSaved, children }: Props) {
+  const me = useMe();
+  const centres = useCentres().data ?? [];
+  const saveProfile = useSaveProfile();
+  const form = useForm(
+    READERS,
+    {
+      displayName: me.displayName ?? '',
+      level: me.level ?? '',
+      favouriteCentreId: me.favouriteCentreId ?? NO_CENTRE.value,
+    },
+    saveProfile,
+  );
+  return (
+    <Form form={form} submitLabel={submitLabel} onSaved={onSaved}>
+      <Field
+        label="Name"
+        hint="Other players see this, never your email."
+        autoComplete="name"
+        autoCapitalize="words"
+        {...form.field('displayName')}
+      />
+      <Picker
+        label="Level"
+        hint="It helps you find matches that suit you."
+        options={LEVEL_OPTIONS}
+        {...form.field('level')}
+      />
+      {centres.length > 0 && (
+        <Picker
+          label="Favourite centre"
+          hint="Its schedule is then one tap from Home."
+          options={[NO_CENTRE, ...centreOptions(centres)]}
+          {...form.field('favouriteCentreId')}
+        />
+      )}
+      {children}
+    </Form>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Content } from '../../components/Content';
+import { LEVEL_NAMES } from '../../components/format';
+import { Card, Divider, Row, Stack } from '../../components/layout';
+import { Screen } from '../../components/Screen';
+import { Hint, Text } from '../../components/Text';
+import { signOut } from '../../contexts/firebase';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCentre } from '../../hooks/useCentres';
+import { useMe } from '../../hooks/useMe';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+
+const Fact = ({ label, value }: { label: string; value: string }) => (
+  <Stack>
+    <Hint>{label}</Hint>
+    <Text preset="strong">{value}</Text>
+  </Stack>
+);
+
+export function SettingsScreen() {
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const favourite = useCentre(me.favouriteCentreId);
+  const [isDeleting, setDeleting] = useState(false);
+  return (
+    <Screen title="Settings">
+      <Content>
+        <Card>
+          <Row>
+            <Avatar name={me.displayName ?? ''} />
+            <Stack grows>
+              <Text preset="heading">{me.displayName}</Text>
+              <Hint>{me.email}</Hint>
+            </Stack>
+          </Row>
+          <Divider />
+          {me.level && <Fact label="Level" value={LEVEL_NAMES[me.level]} />}
+          <Fact label="Favourite centre" value={favourite?.name ?? (me.favouriteCentreId ? '…' : 'None')} />
+          {me.role !== 'player' && (
+            <Fact label="Role" value={me.role === 'admin' ? 'Admin' : 'Centre staff'} />
+          )}
+          <Button
+            preset="secondary"
+            label="Edit profile"
+            writes
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </Card>
+        <Stack>
+          <Button preset="quiet" label="Sign out" onPress={signOut} />
+          <Button
+            preset="quietDanger"
+            label="Delete my account and data"
+            writes
+            onPress={() => setDeleting(true)}
+          />
+        </Stack>
+      </Content>
+      {isDeleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EMAIL_INPUT, Field } from '../../components/Field';
+import { FailureNotice, Notice } from '../../components/Notice';
+import { PitchLines } from '../../components/PitchLines';
+import { Text } from '../../components/Text';
+import { RADIUS, space, useColors } from '../../components/theme';
+import { useSession } from '../../contexts/session';
+import { useForm } from '../../hooks/useForm';
+import { requestCode } from '../../hooks/useSignIn';
+import { CODE_DIGITS } from '../../types/limits';
+import { readEmail } from '../../types/readers';
+
+export function EmailStep({ initialEmail }: { initialEmail: string }) {
+  const colors = useColors();
+  const hasLink = useSession(({ pendingShareCode }) => pendingShareCode !== null);
+  const form = useForm({ email: readEmail }, { email: initialEmail }, ({ email }) => requestCode(email));
+  return (
+    <>
+      <View style={[styles.hero, { backgroundColor: colors.turf }]}>
+        <PitchLines />
+        <Text preset="display" color="onTurf" maxFontSizeMultiplier={1.2} style={styles.slogan}>
+          Book a pitch.{'\n'}Fill the match.
+        </Text>
+      </View>
+      {hasLink && (
+        <Notice tone="good" icon="info" message="Sign in to open the match that was shared with you." />
+      )}
+      <Field
+        label="Email"
+        hint={`We send you a ${CODE_DIGITS}-digit code. There is no password.`}
+        {...EMAIL_INPUT}
+        {...form.field('email')}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <FailureNotice failure={form.failure} />
+      <Button label="Send code" isBusy={form.isBusy} onPress={form.submit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { height: 184, borderRadius: RADIUS, justifyContent: 'center', marginBottom: space.s },
+  slogan: { textAlign: 'center' },
+});

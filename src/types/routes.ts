@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = {
+  Home: undefined;
+  Centres: undefined;
+  Find: undefined;
+  Centre: { centreId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type RootParams = {
+  SignIn: undefined;
+  Starting: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Schedule: { centreId: string };
+  /** `date` is left out for the first bookable day. */
+  BookingConfirm: { centreId: string; date?: string; pitchId: string; startAt: string };
+  Booking: { bookingId: string };
+  Match: { matchId: string };
+  MatchLink: { shareCode: string };
+  Notifications: undefined;
+  EditProfile: undefined;
+  ManageCentre: { centreId: string };
+  NewCentre: undefined;
+  EditCentre: { centreId: string };
+  EditPitch: { centreId: string; pitchId?: string };
+  Staff: { centreId: string };
+  Clashes: { centreId: string };
+};
+
+export interface ScreenProps<Name extends keyof RootParams> {
+  route: { params: RootParams[Name] };
+}
