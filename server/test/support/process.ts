@@ -45,7 +45,7 @@ export async function spawnServer(settings: Environment, args = FROM_SOURCE) {
     env,
     printed,
     exited,
-    pid: child.pid,
+    pid: Number(child.pid),
     ready: () =>
       waitFor(() => {
         if (child.exitCode !== null) throw new Error(`The server ended: ${printed.stderr}`);

@@ -1,0 +1,173 @@
+import { addMatch, newEmail, times } from '../server/test/support/client';
+import { expect, test } from './support/fixtures';
+
+async function setUp(product) {
+  const centre = await product.addCentre();
+  const [organiser, player] = await times(2, () => product.signIn({ favouriteCentreId: centre.id }));
+  return { centre, organiser, player };
+}
+
+test('checks 5 and 6: a published search is found, and a join with guests reaches the organiser', async ({
+  openPhone,
+  product,
+}) => {
+  const { organiser, player } = await setUp(product);
+  const [host, app] = await Promise.all([
+    openPhone(organiser, { permissions: ['clipboard-read', 'clipboard-write'] }),
+    openPhone(player),
+  ]);
+  await host.openSlot();
+  await host.role('checkbox', 'Also create a match').click();
+  await host.tap(/^Confirm booking/);
+  for (const occupied of [2, 3, 4]) {
+    await host.tap('One guest more');
+    await expect(host.heading(`Players · ${occupied} of 10`)).toBeVisible();
+  }
+  await host.tap('Share link');
+  await expect(host.text('Link copied')).toBeVisible();
+  expect(await host.page.evaluate('navigator.clipboard.readText()')).toMatch(
+    new RegExp(`^${product.url}/m/\\w{10}$`),
+  );
+  await host.tap('Publish search');
+  await expect(host.button('Stop search')).toBeVisible();
+  await host.tap('Back');
+  await expect(host.button(/18:00/)).toHaveCount(1);
+
+  await app.tab('Find');
+  await app.tap(/6 places free.*€8.00 a head/);
+  await app.tap('One guest more');
+  await app.tap('One guest more');
+  await app.tap('Join with 2 guests');
+  await expect(app.heading('Players · 7 of 10')).toBeVisible();
+
+  await host.button('Notifications, 1 unread').click({ timeout: 25_000 });
+  await host.tap(new RegExp(`${player.displayName} joined with 2 guests.*New`));
+  await expect(host.heading('Players · 7 of 10')).toBeVisible();
+  await host.tap(`Remove ${player.displayName}`);
+  await host.tap('Remove player');
+  await expect(host.heading('Players · 4 of 10')).toBeVisible();
+  await expect(app.text('The organiser removed you')).toBeVisible({ timeout: 25_000 });
+  await host.tap('Back');
+  await host.tap('Back');
+  await expect(host.button('Notifications')).toBeVisible();
+});
+
+test('check 7: the last place refuses a guest, takes a player, and ends the listing', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser, player } = await setUp(product);
+  const match = await addMatch(organiser, await centre.slot(), { guests: 4 });
+  await (await product.signIn()).post(`/matches/${match.id}/join`, { guestCount: 3 });
+  const app = await openPhone(player);
+  await app.tab('Find');
+  await app.tap(/1 place free/);
+  await app.tap('One guest more');
+  await app.tap('Join with 1 guest');
+  await expect(app.text('Only 1 place is left.')).toBeVisible();
+  await app.tap('One guest fewer');
+  await app.tap('Join match');
+  await expect(app.text(/^Full$/)).toBeVisible();
+  await app.tap('Back');
+  await expect(app.heading('No open matches')).toBeVisible();
+
+  await app.tab('Home');
+  await app.tap(/Joined/);
+  await app.tap('Leave match');
+  await app.tap('Yes, leave');
+  await expect(app.heading('No matches yet')).toBeVisible();
+});
+
+test('check 8: a private link survives sign-in, a restart and setup, and Back goes Home', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser } = await setUp(product);
+  const { shareUrl } = await addMatch(organiser, await centre.slot(), { isPublic: false });
+  const [app, email] = [await openPhone(), newEmail()];
+  await app.page.goto(shareUrl);
+  await expect(app.text('Sign in to open the match')).toBeVisible();
+  await app.askForCode(email);
+  await app.page.goto('/');
+  await app.enterCode(email);
+  await app.setUpProfile('李明');
+
+  await app.tap('Join match');
+  await expect(app.heading('Players · 2 of 10')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.heading('Hi, 李明')).toBeVisible();
+  await expect(app.button(/18:00.*Joined/)).toBeVisible();
+});
+
+test('a signed-in player goes from the link to joined in 1 tap, and a dead link says why', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser, player } = await setUp(product);
+  const [open, full, cancelled] = await times(3, async (hour) =>
+    addMatch(organiser, await centre.slot(`1${hour}:00`), { isPublic: false, guests: 4 }),
+  );
+  await (
+    await product.signIn()
+  ).post(`/matches/${full.id}/join`, { guestCount: 4, shareCode: full.shareCode });
+  await organiser.post(`/matches/${cancelled.id}/cancel`);
+  const app = await openPhone(player);
+
+  await app.page.goto(`${open.shareUrl}).`);
+  await app.tap('Join match');
+  await expect(app.text('You are in')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.heading('Coming up')).toBeVisible();
+
+  const reasons = [
+    [full.shareUrl, 'This match is full.'],
+    [cancelled.shareUrl, 'This match was cancelled.'],
+    ['/m/aaaaaaaaaa', 'No match has this link.'],
+    [`/matches/${full.id}`, 'This match is private.'],
+  ];
+  for (const [url, reason] of reasons) {
+    await app.page.goto(url);
+    await expect(app.text(reason)).toBeVisible();
+    await app.tap('Find matches');
+    await expect(app.heading('Find matches')).toBeVisible();
+  }
+});
+
+test('a match is made from a booking, cancelled alone, then cancelled with its pitch', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser } = await setUp(product);
+  await organiser.post('/bookings', await centre.slot());
+  const app = await openPhone(organiser);
+  for (const releasesPitch of [false, true]) {
+    await app.tap(/Booked/);
+    await app.tap('Create match');
+    await app.role('radio', 'Beginner').click();
+    await app.role('checkbox', 'Make match public').click();
+    await app.tap('Create');
+    await expect(app.button('Stop search')).toBeVisible();
+    await app.tap('Cancel match');
+    if (releasesPitch) await app.role('checkbox', 'Release the pitch too').click();
+    await app.tap('Yes, cancel match');
+    await expect(app.text('This match was cancelled.')).toBeVisible();
+    await app.tap('Back');
+  }
+  await expect(app.heading('No matches yet')).toBeVisible();
+});
+
+test('Find matches shows the user’s level plus or minus one until it is cleared', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser } = await setUp(product);
+  for (const [day, level] of ['beginner', 'intermediate', 'advanced'].entries())
+    await addMatch(organiser, await centre.slot('18:00', 2 + day), { level });
+  const app = await openPhone(await product.signIn({ level: 'beginner', favouriteCentreId: centre.id }));
+  await app.tab('Find');
+  await expect(app.button(/places free/)).toHaveText([/Beginner/, /Intermediate/]);
+  await app.pick('Level', 'Any level');
+  await expect(app.button(/places free/)).toHaveCount(3);
+  await app.day(1 + 4).click();
+  await expect(app.button(/places free/)).toHaveText([/Advanced/]);
+});

@@ -1,0 +1,43 @@
+import { test as base, expect } from '@playwright/test';
+import { startLocalProduct } from '../../server/test/support/local-product';
+import { FROM_BUILD } from '../../server/test/support/process';
+import { phone } from './browser';
+import { Phone } from './Phone';
+
+export { expect };
+
+export const test = base.extend({
+  product: [
+    async ({ browserName: _ }, provide) => {
+      const product = await startLocalProduct(FROM_BUILD);
+      await provide(product);
+      await product.remove();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** Opens a phone of its own for each call, signed in if given a user. Any page error fails the test. */
+  async openPhone({ browser, product }, provide) {
+    const contexts = [];
+    const errors = [];
+    await provide(async (user, options = {}) => {
+      const context = await browser.newContext({ ...phone, baseURL: product.url, ...options });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => errors.push(error.message));
+      page.on(
+        'console',
+        (message) => message.text().includes('Content Security Policy') && errors.push(message.text()),
+      );
+      const opened = new Phone(page, product.mailbox.codeFor);
+      if (user) {
+        await page.goto('/');
+        await opened.signIn(user.email);
+        await expect(opened.heading(`Hi, ${user.displayName}`)).toBeVisible();
+      }
+      return opened;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,75 @@
+import { addCentre, clientOf, signInAt } from '../../server/test/support/client';
+
+const url = process.env.EXPO_PUBLIC_SERVER_URL;
+
+export const admin = clientOf(url, process.env.TEST_ADMIN_TOKEN);
+export const codeFor = async (email) =>
+  (await fetch(`${process.env.TEST_INBOX_URL}/${encodeURIComponent(email)}`)).text();
+export const newUser = (profile?) => signInAt(url, codeFor, profile);
+
+export async function newRegular() {
+  const centre = await addCentre(admin);
+  return { centre, player: await newUser({ favouriteCentreId: centre.id }) };
+}
+
+let running;
+
+export function kill() {
+  running?.cleanup();
+  running = undefined;
+}
+
+afterEach(() => {
+  kill();
+  jest.restoreAllMocks();
+});
+
+/** A cold start: every module is loaded anew, and only the device is as it was. */
+export function launch() {
+  kill();
+  jest.resetModules();
+  running = jest.requireActual('@testing-library/react-native/pure');
+  const { configure, render, fireEvent, waitFor } = running;
+  configure({ asyncUtilTimeout: 30_000 });
+  const { createElement } = jest.requireActual('react');
+  const screen = render(createElement(jest.requireActual('../../App').App));
+  // Replies come from a real server at their own pace, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+  const find = (role, name) => screen.findByRole(role, { name });
+  const tap = async (name, role = 'button') => fireEvent.press(await find(role, name));
+  const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+  async function askForCode(email) {
+    await type('Email', email);
+    await tap('Send code');
+    await screen.findByLabelText('Code');
+  }
+  const enterCode = async (email) => type('Code', await codeFor(email));
+
+  return {
+    screen,
+    waitFor,
+    find,
+    tap,
+    type,
+    askForCode,
+    enterCode,
+    see: (text) => screen.findByText(text),
+    tab: async (name) => fireEvent.press(await screen.findByText(name)),
+    isDisabled: (name) => screen.queryByRole('button', { name, disabled: true }) !== null,
+    async signIn({ email }) {
+      await askForCode(email);
+      await enterCode(email);
+    },
+    async chooseDay(index) {
+      fireEvent.press((await screen.findAllByRole('radio', { name: /^\w{3} \d+ \w{3}$/ }))[index]);
+    },
+  };
+}
+
+export async function launchAs(user) {
+  const app = launch();
+  await app.signIn(user);
+  await app.see(`Hi, ${user.displayName}`);
+  return app;
+}

@@ -1,0 +1,18 @@
+/** What outlives the app on a phone: its storage, its network and how it was opened. */
+export const device = (globalThis.testDevice ??= {
+  storage: new Map(),
+  hasNetwork: true,
+  /** Requests to addresses that match fail, as with a server that is down. */
+  unreachable: undefined,
+  launchUrl: null,
+  position: null,
+  networkListeners: new Set(),
+  linkListeners: new Set(),
+});
+
+export function setNetwork(hasNetwork) {
+  device.hasNetwork = hasNetwork;
+  for (const listener of device.networkListeners) listener({ isConnected: hasNetwork });
+}
+
+export const storedText = () => [...device.storage].flat().join('\n');
