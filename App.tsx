@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useAppFonts } from './src/components/Text';
 import { ToastHost } from './src/components/ToastHost';
 import { AccountCacheProvider } from './src/contexts/AccountCacheProvider';
+import { ColorSchemeProvider } from './src/contexts/ColorSchemeProvider';
 import { watchConnectivity } from './src/contexts/connectivity';
 import { useRestoredSession } from './src/contexts/session';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -22,10 +23,12 @@ export function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
-      <AccountCacheProvider>
-        <RootNavigator />
-      </AccountCacheProvider>
-      <ToastHost />
+      <ColorSchemeProvider>
+        <AccountCacheProvider>
+          <RootNavigator />
+        </AccountCacheProvider>
+        <ToastHost />
+      </ColorSchemeProvider>
     </SafeAreaProvider>
   );
 }

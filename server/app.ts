@@ -43,7 +43,13 @@ async function serveApi(api: Api, services: Services) {
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // Replies are small and repetitive: one quick call beats a stream for each, in time and in memory.
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: 128 * 1024,
+    zlibOptions: { level: 2 },
+  });
   await applySchemas(api);
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');

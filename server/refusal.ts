@@ -23,7 +23,9 @@ export const unavailable = (message: string, cause?: unknown) =>
 
 export const signInAgain = () => new Refusal('unauthenticated', 'Sign in again to continue.');
 
+export const notFound = (what: string) => new Refusal('not_found', `This ${what} does not exist.`);
+
 export function found<Row>(row: Row | undefined, what: string): Row {
-  if (row === undefined) throw new Refusal('not_found', `This ${what} does not exist.`);
+  if (row === undefined) throw notFound(what);
   return row;
 }

@@ -1,9 +1,8 @@
 import type { FastifyInstance } from 'fastify';
-import type { Me } from '../../src/types/replies';
 import { Refusal, signInAgain } from '../refusal';
 import type { Services } from '../services';
-import { accountReader } from '../users/accounts';
-import { staffOnly } from './roles';
+import { callerReader } from '../users/accounts';
+import { staffOnly, type Caller } from './roles';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -12,25 +11,29 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
-    user: Me;
+    user: Caller['user'];
+    catalogueRevision: Caller['catalogueRevision'];
   }
 }
 
 export function guardRoutes(api: FastifyInstance, services: Services) {
-  const readAccount = accountReader(services);
+  const readCaller = callerReader(services);
   api.decorateRequest('user');
+  api.decorateRequest('catalogueRevision', '');
   api.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
 
     const [scheme, idToken] = request.headers.authorization?.split(' ') ?? [];
     if (scheme?.toLowerCase() !== 'bearer' || !idToken) throw signInAgain();
-    const user = await readAccount(await services.firebase.verifyIdToken(idToken));
-    if (!user) throw signInAgain();
+    const caller = await readCaller(await services.firebase.verifyIdToken(idToken));
+    if (!caller) throw signInAgain();
+    const { user, catalogueRevision } = caller;
 
     if (access === 'admin' && user.role !== 'admin')
       throw new Refusal('forbidden', 'Only an admin can do that.');
     if (access === 'staff' && user.role === 'player') throw staffOnly();
     request.user = user;
+    request.catalogueRevision = catalogueRevision;
   });
 }

@@ -1,6 +1,12 @@
 import type { Me } from '../../src/types/replies';
 import { Refusal } from '../refusal';
 
+/** What is read from the database for every signed-in request. */
+export interface Caller {
+  user: Me;
+  catalogueRevision: string;
+}
+
 export const isStaffOf = (user: Me, centreId: string) =>
   user.role === 'admin' || user.staffCentreId === centreId;
 

@@ -44,7 +44,7 @@ export const selectBookings = (db: Db) =>
 export type BookingRow = Awaited<ReturnType<typeof selectBookings>>[number];
 
 export function toBooking(row: Omit<BookingRow, 'bookedBy'>, now: Date): Booking {
-  const deadline = deadlineOf(row.timezone, row.startAt, now);
+  const deadline = deadlineOf(row.timezone, row.startAt.getTime(), now);
   return {
     id: row.id,
     centreId: row.centreId,

@@ -1,10 +1,10 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
 import type { Centre, Me } from '../../src/types/replies';
 import type { CentreChanges, NewCentre } from '../../src/types/requests';
 import { requireStaffOf } from '../auth/roles';
 import { isConfirmed } from '../bookings/view';
-import { only, statement, type Db } from '../db/database';
+import { only, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings, centres, pitches } from '../db/schema';
 import { found, invalidField } from '../refusal';
@@ -13,24 +13,7 @@ import type { Services } from '../services';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
-const collator = new Intl.Collator('en', { numeric: true });
-
-/** As people order names: accents aside, and "Pitch 2" before "Pitch 10". */
-export const byName = (a: { id: string; name: string }, b: { id: string; name: string }) =>
-  collator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
-
-const selectCentres = statement('select_centres', (db) => db.select().from(centres));
-const selectCentre = statement('select_centre', (db) =>
-  db
-    .select()
-    .from(centres)
-    .where(eq(centres.id, sql.placeholder('id'))),
-);
-
-export const listCentres = async ({ database }: Services) => (await selectCentres(database.db)).sort(byName);
-
-export const findCentre = async (db: Db, id: string): Promise<Centre | undefined> =>
-  (await selectCentre(db, { id }))[0];
+export const hasCentre = async (db: Db, id: string) => (await db.$count(centres, eq(centres.id, id))) > 0;
 
 export async function lockCentre(tx: Db, id: string) {
   const [centre] = await tx.select().from(centres).where(eq(centres.id, id)).for('no key update');

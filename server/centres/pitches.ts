@@ -5,33 +5,14 @@ import type { NewPitch, PitchChanges } from '../../src/types/requests';
 import { requireStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { centres, pitches } from '../db/schema';
+import { pitches } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { byName, lockCentre } from './centres';
+import { lockCentre } from './centres';
 
 type PitchRow = typeof pitches.$inferSelect;
 
-const toPitch = (row: PitchRow): Pitch => ({ ...row, capacity: PLACES_BY_FORMAT[row.format] });
-
-const selectVenue = statement('select_venue', (db) =>
-  db
-    .select({
-      centre: centres,
-      pitches: sql<PitchRow[]>`(
-        select coalesce(json_agg(pitch), '[]') from (
-          select id, centre_id as "centreId", name, format, price_per_slot_cents as "pricePerSlotCents", active
-          from pitches where centre_id = centres.id) pitch)`,
-    })
-    .from(centres)
-    .where(eq(centres.id, sql.placeholder('id'))),
-);
-
-/** A centre with all of its pitches, the inactive ones too. */
-export async function readVenue(db: Db, id: string) {
-  const venue = found((await selectVenue(db, { id }))[0], 'centre');
-  return { centre: venue.centre, pitches: venue.pitches.map(toPitch).sort(byName) };
-}
+export const toPitch = (row: PitchRow): Pitch => ({ ...row, capacity: PLACES_BY_FORMAT[row.format] });
 
 const lockPitchRow = statement('lock_pitch', (db) =>
   db
@@ -44,11 +25,6 @@ const lockPitchRow = statement('lock_pitch', (db) =>
 /** Whatever takes time on a pitch, a booking or a block, holds this lock. */
 export const lockPitch = async (tx: Db, id: string) =>
   toPitch(found((await lockPitchRow(tx, { id }))[0], 'pitch'));
-
-export async function listPitches({ database }: Services, user: Me, centreId: string) {
-  requireStaffOf(user, centreId);
-  return (await readVenue(database.db, centreId)).pitches;
-}
 
 export function createPitch({ database, now }: Services, user: Me, centreId: string, fields: NewPitch) {
   requireStaffOf(user, centreId);

@@ -8,19 +8,19 @@ import {
   PitchChangesBody,
   UserParams,
 } from '../../src/types/requests';
+import { requireStaffOf } from '../auth/roles';
 import { ADMIN, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
-import { createCentre, listCentres, updateCentre } from './centres';
-import { createPitch, listPitches, updatePitch } from './pitches';
+import { listCentres, readVenue } from './catalogue';
+import { createCentre, updateCentre } from './centres';
+import { createPitch, updatePitch } from './pitches';
 import { assignStaff, listStaff, removeStaff } from './staff';
 
 export function centreRoutes(api: Api, services: Services) {
   api.get(
     '/centres',
     { schema: { summary: 'All centres, by name', response: replyWith(listOf(Centre)) } },
-    async () => ({
-      items: await listCentres(services),
-    }),
+    async (request) => ({ items: await listCentres(services, request) }),
   );
 
   api.post(
@@ -56,7 +56,10 @@ export function centreRoutes(api: Api, services: Services) {
         response: replyWith(listOf(Pitch)),
       },
     },
-    async ({ user, params }) => ({ items: await listPitches(services, user, params.id) }),
+    async (request) => {
+      requireStaffOf(request.user, request.params.id);
+      return { items: (await readVenue(services, request, request.params.id)).pitches };
+    },
   );
 
   api.post(

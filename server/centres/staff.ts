@@ -1,18 +1,23 @@
 import { and, eq } from 'drizzle-orm';
+import type { Db } from '../db/database';
 import { users } from '../db/schema';
-import { found, Refusal } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { contactColumns } from '../users/names';
-import { findCentre } from './centres';
+import { hasCentre } from './centres';
+
+async function requireCentre(db: Db, id: string) {
+  if (!(await hasCentre(db, id))) throw notFound('centre');
+}
 
 export async function listStaff({ database: { db } }: Services, centreId: string) {
-  found(await findCentre(db, centreId), 'centre');
+  await requireCentre(db, centreId);
   return db.select(contactColumns).from(users).where(eq(users.staffCentreId, centreId)).orderBy(users.email);
 }
 
 /** A person works at one centre, so this moves them from any other. */
 export async function assignStaff({ database: { db } }: Services, centreId: string, email: string) {
-  found(await findCentre(db, centreId), 'centre');
+  await requireCentre(db, centreId);
   const [member] = await db
     .update(users)
     .set({ staffCentreId: centreId })

@@ -12,6 +12,7 @@ import {
   text,
   timestamp,
   uniqueIndex,
+  uuid,
 } from 'drizzle-orm/pg-core';
 import { BOOKING_STATUSES, LEVELS, NOTIFICATION_TYPES, PITCH_FORMATS } from '../../src/types/limits';
 
@@ -76,6 +77,9 @@ export const pitches = pgTable(
   (pitch) => [index('pitches_centre').on(pitch.centreId)],
 );
 const pitchKey = () => key('pitch_id').references(() => pitches.id);
+
+// One row. Triggers in a custom migration renew it with each change to a centre or a pitch.
+export const catalogue = pgTable('catalogue', { revision: uuid('revision').notNull().defaultRandom() });
 
 // A custom migration adds the constraint that confirmed bookings of a pitch never overlap.
 export const bookings = pgTable(

@@ -35,7 +35,7 @@ export function matchRoutes(api: Api, services: Services) {
         response: replyWith(FoundMatches),
       },
     },
-    ({ user, query }) => findMatches(services, user, query),
+    (request) => findMatches(services, request, request.query),
   );
 
   api.post(

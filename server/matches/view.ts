@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import type { Match, MatchPlayer, Me } from '../../src/types/replies';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
@@ -11,11 +11,15 @@ import { shownName } from '../users/names';
 
 export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, 'status'>;
 
+/** Differs after any write to the match's row: `xmin` is the transaction that last wrote it. */
+export const matchVersion = sql<string>`matches.id || ' ' || matches.xmin`;
+
 /** One query, however many matches and players there are. */
 export const selectMatches = (db: Db) =>
   db
     .select({
       id: matches.id,
+      version: matchVersion,
       bookingId: matches.bookingId,
       organiserId: matches.organiserId,
       level: matches.level,
@@ -48,14 +52,15 @@ function viewerOf(match: MatchRow, user: Me): Match['viewer'] {
   return status === 'joined' ? 'player' : status === 'removed' ? 'removed' : 'visitor';
 }
 
-function statusOf(match: MatchRow, now: Date): Match['status'] {
+function statusOf(match: MatchRow, now: number): Match['status'] {
   if (match.cancelledAt) return 'cancelled';
-  if (match.endAt <= now) return 'played';
+  if (match.endAt.getTime() <= now) return 'played';
   return match.occupied < match.capacity ? 'open' : 'full';
 }
 
 export function toMatch({ settings, now: clock }: Services, user: Me, row: MatchRow): Match {
-  const now = clock();
+  const now = clock().getTime();
+  const { startAt, endAt, localDate, localStart, localEnd } = timesOf(row.timezone, row.startAt, row.endAt);
   const viewer = viewerOf(row, user);
   const isMember = viewer === 'organiser' || viewer === 'player';
   return {
@@ -75,7 +80,7 @@ export function toMatch({ settings, now: clock }: Services, user: Me, row: Match
     isPublic: row.listed,
     searchPublished: row.listed,
     status: statusOf(row, now),
-    hasStarted: row.startAt <= now,
+    hasStarted: row.startAt.getTime() <= now,
     capacity: row.capacity,
     occupied: row.occupied,
     freePlaces: row.capacity - row.occupied,
@@ -83,7 +88,11 @@ export function toMatch({ settings, now: clock }: Services, user: Me, row: Match
     viewer,
     shareCode: isMember ? row.shareCode : undefined,
     shareUrl: isMember ? `${settings.publicUrl}/m/${row.shareCode}` : undefined,
-    ...timesOf(row.timezone, row.startAt, row.endAt),
+    startAt,
+    endAt,
+    localDate,
+    localStart,
+    localEnd,
   };
 }
 
@@ -123,6 +132,33 @@ export const readMatch = async (db: Db, id: string) => found((await selectMatch(
 export async function lockMatch(tx: Db, id: string) {
   await lockMatchRow(tx, { id });
   return readMatch(tx, id);
+}
+
+/** Locks the matches that a user is in and that have not started. An organiser is a player too. */
+export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {
+  const joined = tx
+    .select({ id: matchPlayers.matchId })
+    .from(matchPlayers)
+    .where(
+      and(
+        eq(matchPlayers.userId, userId),
+        eq(matchPlayers.status, 'joined'),
+        gt(matchPlayers.matchEndAt, now),
+      ),
+    );
+  return tx
+    .select({ id: matches.id, organiserId: matches.organiserId })
+    .from(matches)
+    .where(and(inArray(matches.id, joined), isNull(matches.cancelledAt), gt(matches.startAt, now)))
+    .orderBy(matches.id)
+    .for('no key update');
+}
+
+/** Gives a player's matches a new version, so that no search shows their old name or level. */
+export async function renewMatchesOf(tx: Db, userId: string, now: Date) {
+  const ids = (await lockFutureMatchesOf(tx, userId, now)).map(({ id }) => id);
+  if (ids.length > 0)
+    await tx.update(matches).set({ occupied: matches.occupied }).where(inArray(matches.id, ids));
 }
 
 export async function showMatch(services: Services, user: Me, id: string) {

@@ -20,10 +20,8 @@ export function createBlock({ database, now }: Services, user: Me, pitchId: stri
     if (inTheWay.some(({ userId }) => userId !== null)) {
       throw new Refusal('slot_taken', 'This slot is booked. Cancel the booking first, then block it.');
     }
-    const repeated = inTheWay.find(
-      ({ start, end }) => Math.round(start) === span.start && Math.round(end) === span.end,
-    );
-    if (repeated) return { id: repeated.id };
+    const repeatedId = inTheWay.find(({ start, end }) => start === span.start && end === span.end)?.blockId;
+    if (repeatedId) return { id: repeatedId };
 
     const id = newId(now());
     await tx.insert(blocks).values({ id, pitchId, centreId, ...block });

@@ -1,14 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { SLOT_MINUTES } from '../../src/types/limits';
-import { statement, type Db } from '../db/database';
+import { only, statement, type Db } from '../db/database';
 import { blocks, bookings } from '../db/schema';
 import type { Span } from './time';
 
 export interface Occupation extends Span {
   pitchId: string;
-  /** Null for a block. */
+  /** A booking has a user, and a block has an id. */
   userId: string | null;
-  id: string;
+  blockId: string | null;
 }
 
 const centreId = sql.placeholder('centreId');
@@ -28,24 +28,16 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
   to: new Date(end),
 });
 
-const epochSpan = {
-  start: sql<number>`date_part('epoch', start_at) * 1000`,
-  end: sql<number>`date_part('epoch', end_at) * 1000`,
-};
-
+// One JSON value is far cheaper for the driver and Drizzle than a row for each.
 const selectOccupations = statement('select_occupations', (db) =>
-  db
-    .select({ id: bookings.id, pitchId: bookings.pitchId, userId: sql<string | null>`user_id`, ...epochSpan })
-    .from(bookings)
-    .where(bookingsInSpan)
-    .unionAll(
-      db
-        .select({ id: blocks.id, pitchId: blocks.pitchId, userId: sql<string | null>`null`, ...epochSpan })
-        .from(blocks)
-        .where(blocksInSpan),
-    ),
+  db.select({ all: sql<Occupation[]>`coalesce(json_agg(occupation), '[]')` }).from(sql`(
+    select "blockId", pitch_id as "pitchId", user_id as "userId",
+      (date_part('epoch', start_at) * 1000)::bigint as start, (date_part('epoch', end_at) * 1000)::bigint as "end"
+    from (
+      select null as "blockId", pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
+      union all select id, pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken) occupation`),
 );
 
 /** The confirmed bookings and the blocks of a centre that overlap a span. */
-export const readOccupations = (db: Db, centre: string, span: Span): Promise<Occupation[]> =>
-  selectOccupations(db, spanValues(centre, span));
+export const readOccupations = async (db: Db, centre: string, span: Span) =>
+  only(await selectOccupations(db, spanValues(centre, span))).all;

@@ -1,64 +1,86 @@
-import { and, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { BOOKABLE_DAYS } from '../../src/types/limits';
-import type { Me, Reservation, ReservationDay } from '../../src/types/replies';
-import { requireStaffOf } from '../auth/roles';
+import type { Reservation, ReservationDay } from '../../src/types/replies';
+import { requireStaffOf, type Caller } from '../auth/roles';
 import { selectBookings, toBooking, type BookingRow } from '../bookings/view';
-import { readVenue } from '../centres/pitches';
-import { statement, type Db } from '../db/database';
+import { readVenue, type Venue } from '../centres/catalogue';
+import { statement } from '../db/database';
 import { blocks, bookings } from '../db/schema';
 import type { Services } from '../services';
-import { blocksInSpan, bookingsInSpan, readOccupations, spanValues, type Occupation } from './occupancy';
-import { calendarOf, HOUR_MS, openingDayAt, timesOf } from './time';
+import { blocksInSpan, bookingsInSpan, spanValues } from './occupancy';
+import { calendarOf, HOUR_MS, openSpansWithin, timesOf, type Span } from './time';
 
-type Venue = Awaited<ReturnType<typeof readVenue>>;
-
-const selectReservations = (db: Db, where: SQL | undefined) =>
-  selectBookings(db).where(where).orderBy(bookings.startAt, bookings.id);
+const { placeholder } = sql;
+const ORDER = [bookings.startAt, bookings.id];
 
 const selectStartingInSpan = statement('select_reservations', (db) =>
-  selectReservations(db, and(bookingsInSpan, sql`${bookings.startAt} >= ${sql.placeholder('from')}`)),
+  selectBookings(db)
+    .where(and(bookingsInSpan, sql`${bookings.startAt} >= ${placeholder('from')}`))
+    .orderBy(...ORDER),
 );
 const selectBlocks = statement('select_blocks', (db) =>
   db.select().from(blocks).where(blocksInSpan).orderBy(blocks.startAt),
 );
+const selectClashing = statement('select_clashes', (db) =>
+  selectBookings(db)
+    .where(
+      and(
+        bookingsInSpan,
+        sql`not (${bookings.pitchId} = any(${placeholder('activePitchIds')})
+          and tstzrange(${bookings.startAt}, ${bookings.endAt}) <@ ${placeholder('openHours')}::tstzmultirange)`,
+      ),
+    )
+    .orderBy(...ORDER),
+);
 
-/** Why a booking no longer fits the centre, after its hours or pitches changed. */
-function clashOf(
-  { centre, pitches }: Venue,
-  { pitchId, start, end }: Pick<Occupation, 'pitchId' | 'start' | 'end'>,
-): Reservation['clash'] {
-  if (!pitches.some(({ id, active }) => id === pitchId && active)) return 'pitch_inactive';
-  if (centre.openTime === centre.closeTime) return null;
-  const { open } = openingDayAt(centre, new Date(start));
-  return start < open.start || end > open.end ? 'outside_hours' : null;
+/** The bookings in a span that no longer fit, since the hours changed or their pitch was closed. */
+async function findClashes({ database }: Services, { centre, pitches }: Venue, span: Span) {
+  const activePitchIds = pitches.filter(({ active }) => active).map(({ id }) => id);
+  const ranges = openSpansWithin(centre, span).map(
+    ({ start, end }) => `[${new Date(start).toISOString()},${new Date(end).toISOString()})`,
+  );
+  const rows = await selectClashing(database.db, {
+    activePitchIds,
+    openHours: `{${ranges.join()}}`,
+    ...spanValues(centre.id, span),
+  });
+  return rows.map(
+    (row) =>
+      ({ row, clash: activePitchIds.includes(row.pitchId) ? 'outside_hours' : 'pitch_inactive' }) as const,
+  );
 }
 
-function toReservation(row: BookingRow, venue: Venue, now: Date): Reservation {
+function toReservation(row: BookingRow, clash: Reservation['clash'] | undefined, now: Date): Reservation {
   const hasEnded = row.endAt <= now;
-  const clash = hasEnded
-    ? null
-    : clashOf(venue, { pitchId: row.pitchId, start: row.startAt.getTime(), end: row.endAt.getTime() });
-  return Object.assign(toBooking(row, now), { bookedBy: row.bookedBy, hasEnded, clash });
+  return Object.assign(toBooking(row, now), {
+    bookedBy: row.bookedBy,
+    hasEnded,
+    clash: (!hasEnded && clash) || null,
+  });
 }
 
 export async function readReservations(
   services: Services,
-  user: Me,
+  caller: Caller,
   centreId: string,
   date?: string,
 ): Promise<ReservationDay> {
-  requireStaffOf(user, centreId);
+  requireStaffOf(caller.user, centreId);
   const { db } = services.database;
   const now = services.now();
-  const venue = await readVenue(db, centreId);
+  const venue = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(venue.centre, now, date);
   const values = spanValues(centreId, day);
-  const [rows, blockRows] = await Promise.all([selectStartingInSpan(db, values), selectBlocks(db, values)]);
+  const [rows, blockRows, clashes] = await Promise.all([
+    selectStartingInSpan(db, values),
+    selectBlocks(db, values),
+    findClashes(services, venue, day),
+  ]);
   return {
     date: day.date,
     dates,
     pitches: venue.pitches,
-    items: rows.map((row) => toReservation(row, venue, now)),
+    items: rows.map((row) => toReservation(row, clashes.find((each) => each.row.id === row.id)?.clash, now)),
     blocks: blockRows.map((block) => ({
       ...block,
       ...timesOf(venue.centre.timezone, block.startAt, block.endAt),
@@ -66,16 +88,15 @@ export async function readReservations(
   };
 }
 
-export async function readClashes(services: Services, user: Me, centreId: string): Promise<Reservation[]> {
-  requireStaffOf(user, centreId);
-  const { db } = services.database;
+export async function readClashes(
+  services: Services,
+  caller: Caller,
+  centreId: string,
+): Promise<Reservation[]> {
+  requireStaffOf(caller.user, centreId);
   const now = services.now();
-  const venue = await readVenue(db, centreId);
   // Two days more than the window, since it was set by hours that may since have changed.
   const ahead = { start: now.getTime(), end: now.getTime() + (BOOKABLE_DAYS + 2) * 24 * HOUR_MS };
-  const ids = (await readOccupations(db, centreId, ahead))
-    .filter((occupation) => occupation.userId !== null && clashOf(venue, occupation))
-    .map(({ id }) => id);
-  const rows = ids.length > 0 ? await selectReservations(db, inArray(bookings.id, ids)) : [];
-  return rows.map((row) => toReservation(row, venue, now));
+  const clashes = await findClashes(services, await readVenue(services, caller, centreId), ahead);
+  return clashes.map(({ row, clash }) => toReservation(row, clash, now));
 }

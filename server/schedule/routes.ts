@@ -12,7 +12,7 @@ export function scheduleRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/schedule',
     { schema: { summary: 'The slots of an opening day', ...dayOfCentre, response: replyWith(Schedule) } },
-    ({ user, params, query }) => readSchedule(services, user, params.id, query.date),
+    (request) => readSchedule(services, request, request.params.id, request.query.date),
   );
 
   api.get(
@@ -25,7 +25,7 @@ export function scheduleRoutes(api: Api, services: Services) {
         response: replyWith(ReservationDay),
       },
     },
-    ({ user, params, query }) => readReservations(services, user, params.id, query.date),
+    (request) => readReservations(services, request, request.params.id, request.query.date),
   );
 
   api.get(
@@ -38,7 +38,7 @@ export function scheduleRoutes(api: Api, services: Services) {
         response: replyWith(listOf(Reservation)),
       },
     },
-    async ({ user, params }) => ({ items: await readClashes(services, user, params.id) }),
+    async (request) => ({ items: await readClashes(services, request, request.params.id) }),
   );
 
   api.post(

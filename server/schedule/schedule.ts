@@ -1,5 +1,6 @@
 import type { Me, Schedule, Slot } from '../../src/types/replies';
-import { readVenue } from '../centres/pitches';
+import type { Caller } from '../auth/roles';
+import { readVenue } from '../centres/catalogue';
 import type { Services } from '../services';
 import { readOccupations, type Occupation } from './occupancy';
 import { calendarOf, deadlineOf, type OpeningDay } from './time';
@@ -24,13 +25,13 @@ function toSlot(
 
 export async function readSchedule(
   services: Services,
-  user: Me,
+  caller: Caller,
   centreId: string,
   date?: string,
 ): Promise<Schedule> {
   const { db } = services.database;
   const now = services.now();
-  const { centre, pitches } = await readVenue(db, centreId);
+  const { centre, pitches } = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(centre, now, date);
   const occupations = await readOccupations(db, centreId, day.open);
   return {
@@ -42,7 +43,10 @@ export async function readSchedule(
       .filter((pitch) => pitch.active)
       .map((pitch) => {
         const onPitch = occupations.filter(({ pitchId }) => pitchId === pitch.id);
-        return { ...pitch, slots: day.slots.map((slot) => toSlot(slot, onPitch, user, now.getTime())) };
+        return {
+          ...pitch,
+          slots: day.slots.map((slot) => toSlot(slot, onPitch, caller.user, now.getTime())),
+        };
       }),
   };
 }

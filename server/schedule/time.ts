@@ -1,7 +1,7 @@
 // All zone arithmetic is here. It is pure, and slow enough that its answers are remembered.
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
-import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS } from '../../src/types/limits';
+import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, SLOT_MINUTES } from '../../src/types/limits';
 import type { Centre, Deadline, Times } from '../../src/types/replies';
 
 export const MINUTE_MS = 60_000;
@@ -25,10 +25,10 @@ export interface OpeningDay extends Span {
 
 function remembered<Args extends unknown[], Answer extends object>(
   max: number,
-  keyOf: (...args: Args) => string,
+  keyOf: (...args: Args) => string | number,
   compute: (...args: Args) => Answer,
 ) {
-  const answers = new LRUCache<string, Answer>({ max });
+  const answers = new LRUCache<string | number, Answer>({ max });
   return (...args: Args): Answer => {
     const key = keyOf(...args);
     let answer = answers.get(key);
@@ -49,14 +49,21 @@ export function knownTimeZone(name: string): string | undefined {
   }
 }
 
-const clockAt = remembered(
-  20_000,
-  (timezone: string, instant: number) => `${timezone} ${instant}`,
-  (timezone, instant) => {
-    const zoned = Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timezone);
-    const local = zoned.toPlainDateTime().toString();
-    return { utc: new Date(instant).toISOString(), date: local.slice(0, 10), time: local.slice(11, 16) };
-  },
+function readClock(timezone: string, instant: number) {
+  const zoned = Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timezone);
+  const local = zoned.toPlainDateTime().toString();
+  return { utc: new Date(instant).toISOString(), date: local.slice(0, 10), time: local.slice(11, 16) };
+}
+
+const clockOf = remembered(
+  50,
+  (timezone: string) => timezone,
+  (timezone) =>
+    remembered(
+      5000,
+      (instant: number) => instant,
+      (instant) => readClock(timezone, instant),
+    ),
 );
 
 /** When the clock first shows this time. If a clock change skips it, the moment of the change. */
@@ -67,15 +74,16 @@ function instantOf(timezone: string, date: string, time: string) {
   return (change ?? earliest).epochMilliseconds;
 }
 
-export function timesOf(timezone: string, start: Date | number, end: Date | number): Times {
-  const from = clockAt(timezone, Number(start));
-  const to = clockAt(timezone, Number(end));
+export function timesOf(timezone: string, start: Date, end: Date): Times {
+  const clock = clockOf(timezone);
+  const from = clock(start.getTime());
+  const to = clock(end.getTime());
   return { startAt: from.utc, endAt: to.utc, localDate: from.date, localStart: from.time, localEnd: to.time };
 }
 
-export function deadlineOf(timezone: string, start: Date | number, now: Date): Deadline {
-  const deadline = Number(start) - CANCEL_NOTICE_HOURS * HOUR_MS;
-  const { utc, date, time } = clockAt(timezone, deadline);
+export function deadlineOf(timezone: string, start: number, now: Date): Deadline {
+  const deadline = start - CANCEL_NOTICE_HOURS * HOUR_MS;
+  const { utc, date, time } = clockOf(timezone)(deadline);
   return {
     cancellableUntil: utc,
     localCancelDate: date,
@@ -100,7 +108,11 @@ export const openingDay = remembered(
     const length = slotMinutes * MINUTE_MS;
     const slots = [];
     for (let from = open.start; from + length <= open.end; from += length) {
-      slots.push({ start: from, end: from + length, times: timesOf(timezone, from, from + length) });
+      slots.push({
+        start: from,
+        end: from + length,
+        times: timesOf(timezone, new Date(from), new Date(from + length)),
+      });
     }
     return { date, start, end, open, slots };
   },
@@ -114,7 +126,16 @@ export function openingDayAt(hours: Hours, at: Date): OpeningDay {
   return day;
 }
 
-export const bookableDatesFrom = remembered(
+/** The opening hours that anything overlapping `span` could lie in. */
+export function openSpansWithin(hours: Hours, { start, end }: Span): Span[] {
+  const longestSlot = SLOT_MINUTES.max * MINUTE_MS;
+  let day = openingDayAt(hours, new Date(start - longestSlot));
+  const spans = [day.open];
+  while (day.end < end + longestSlot) spans.push((day = openingDay(hours, addDays(day.date, 1))).open);
+  return spans;
+}
+
+const bookableDatesFrom = remembered(
   16,
   (first: string) => first,
   (first) => Array.from({ length: BOOKABLE_DAYS }, (_, days) => addDays(first, days)),

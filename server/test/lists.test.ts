@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addMatch, times } from './support/client';
 import { startWorld } from './support/world';
 
-const { signIn, addCentre, services } = await startWorld();
+const { admin, signIn, addCentre, services } = await startWorld();
 
 async function readAllPages(user, path) {
   const pages = [await user.get(path)];
@@ -33,6 +33,26 @@ test('Find matches filters by centre, opening day and level', async () => {
   assert.deepEqual(await find('date=2027-01-15'), ['tokyo', 'nextDay']);
   assert.deepEqual(await find('level=advanced'), ['night', 'tokyo']);
   assert.equal(await two.outcome('GET', '/matches?level=pro'), '400 invalid_input');
+});
+
+test('Find matches shows each change at once: a player, their name, the pitch and the centre', async () => {
+  const [centre, [organiser, player]] = await Promise.all([addCentre(), times(2, () => signIn())]);
+  const { id } = await addMatch(organiser, await centre.slot());
+  const changes = [
+    () => player.post(`/matches/${id}/join`, { guestCount: 1 }),
+    () => player.patch('/me', { displayName: 'Renamed' }),
+    () => organiser.patch('/me', { level: 'advanced' }),
+    () => admin.patch(`/pitches/${centre.pitchId}`, { name: 'Show Court' }),
+    () => admin.patch(`/centres/${centre.id}`, { name: 'New Name' }),
+    () => player.delete('/me'),
+  ];
+  for (const change of changes) {
+    const before = await organiser.get(`/matches?centreId=${centre.id}`);
+    await change();
+    const { items } = await organiser.get(`/matches?centreId=${centre.id}`);
+    assert.notDeepEqual(items, before.items);
+    assert.deepEqual(items, [await organiser.get(`/matches/${id}`)]);
+  }
 });
 
 test('Find matches and Home make as many queries for 24 matches as for one, and pages miss none', async (t) => {

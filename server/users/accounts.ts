@@ -2,10 +2,12 @@ import DataLoader from 'dataloader';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/replies';
 import type { ProfileChanges } from '../../src/types/requests';
-import { findCentre } from '../centres/centres';
+import type { Caller } from '../auth/roles';
+import { hasCentre } from '../centres/centres';
 import { only, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { users } from '../db/schema';
+import { renewMatchesOf } from '../matches/view';
 import { invalidField, signInAgain } from '../refusal';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
@@ -28,17 +30,22 @@ function withRole(account: Omit<Me, 'role'>, { adminEmails }: Settings): Me {
 
 const selectAccounts = statement('select_accounts', (db) =>
   db
-    .select(accountColumns)
+    .select({ ...accountColumns, catalogueRevision: sql<string>`(select revision from catalogue)` })
     .from(users)
     .where(sql`${users.authId} = any(${sql.placeholder('authIds')})`),
 );
 
 /** Reads the account afresh for every request. Requests that arrive together share one query. */
-export function accountReader({ database, settings }: Services) {
-  const loader = new DataLoader<string, Me | undefined>(
+export function callerReader({ database, settings }: Services) {
+  const loader = new DataLoader<string, Caller | undefined>(
     async (authIds) => {
       const rows = await selectAccounts(database.db, { authIds });
-      const byAuthId = new Map(rows.map((row) => [row.authId, withRole(row, settings)]));
+      const byAuthId = new Map(
+        rows.map((row) => [
+          row.authId,
+          { user: withRole(row, settings), catalogueRevision: row.catalogueRevision },
+        ]),
+      );
       return authIds.map((authId) => byAuthId.get(authId));
     },
     { cache: false, batchScheduleFn: setImmediate },
@@ -70,14 +77,19 @@ export async function lockAccount(tx: Db, user: Me) {
   return account;
 }
 
-export async function updateProfile({ database, settings }: Services, user: Me, changes: ProfileChanges) {
+export async function updateProfile(
+  { database, settings, now }: Services,
+  user: Me,
+  changes: ProfileChanges,
+) {
   if (Object.keys(changes).length === 0) return user;
   return database.transaction(async (tx) => {
     await lockAccount(tx, user);
-    if (changes.favouriteCentreId && !(await findCentre(tx, changes.favouriteCentreId))) {
+    if (changes.favouriteCentreId && !(await hasCentre(tx, changes.favouriteCentreId))) {
       throw invalidField('favouriteCentreId', 'This centre does not exist. Choose another.');
     }
     const rows = await tx.update(users).set(changes).where(eq(users.id, user.id)).returning(accountColumns);
+    if (changes.displayName || changes.level) await renewMatchesOf(tx, user.id, now());
     return withRole(only(rows), settings);
   });
 }

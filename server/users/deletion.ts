@@ -1,20 +1,12 @@
-import { and, eq, gt, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull } from 'drizzle-orm';
 import type { Me } from '../../src/types/replies';
 import { fingerprintOf } from '../auth/allowances';
 import { releaseBooking } from '../bookings/cancel';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
-import {
-  bookings,
-  deletionRequests,
-  matches,
-  matchPlayers,
-  notifications,
-  signInCodes,
-  users,
-} from '../db/schema';
+import { bookings, deletionRequests, notifications, signInCodes, users } from '../db/schema';
 import { giveUpPlace } from '../matches/places';
-import { readMatch } from '../matches/view';
+import { lockFutureMatchesOf, readMatch } from '../matches/view';
 import type { Services } from '../services';
 import { lockAccount } from './accounts';
 
@@ -35,23 +27,8 @@ async function withdrawFromFuture(tx: Db, user: Me, now: Date) {
     .orderBy(bookings.id)
     .for('no key update');
 
-  // An organiser is a player too, so this locks every match that is about to change, in one order.
-  const joined = tx
-    .select({ id: matchPlayers.matchId })
-    .from(matchPlayers)
-    .where(
-      and(
-        eq(matchPlayers.userId, user.id),
-        eq(matchPlayers.status, 'joined'),
-        gt(matchPlayers.matchEndAt, now),
-      ),
-    );
-  const futureMatches = await tx
-    .select({ id: matches.id, organiserId: matches.organiserId })
-    .from(matches)
-    .where(and(inArray(matches.id, joined), isNull(matches.cancelledAt), gt(matches.startAt, now)))
-    .orderBy(matches.id)
-    .for('no key update');
+  // All at once and in one order, before any of them changes.
+  const futureMatches = await lockFutureMatchesOf(tx, user.id, now);
 
   for (const booking of ownBookings) await releaseBooking(tx, booking, { actorId: user.id, now });
   for (const { id, organiserId } of futureMatches) {

@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useRef, useState } from 'react';
 import { Animated, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../contexts/connectivity';
 import type { Schedule, Slot } from '../types/replies';
@@ -29,7 +29,7 @@ function useCellSize(pitchCount: number) {
   // With more pitches than fit, part of the next one shows that the grid scrolls sideways.
   const cellWidth =
     pitchCount <= fitting ? (room + GAP) / pitchCount - GAP : (room + space.l) / (fitting + 0.4) - GAP;
-  return { hoursWidth, cellWidth, cellHeight: MIN_CELL.height * scale };
+  return { hoursWidth, cellWidth, cellHeight: MIN_CELL.height * scale, pitchesInView: fitting + 1 };
 }
 
 /** Hours down and pitches across, with both headers staying in view. It opens at the next free hour. */
@@ -38,7 +38,9 @@ export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, 
   const isOffline = useIsOffline();
   const refreshControl = usePullToRefresh();
   const bottomInset = useBottomInset();
-  const { hoursWidth, cellWidth, cellHeight } = useCellSize(pitches.length);
+  const { hoursWidth, cellWidth, cellHeight, pitchesInView } = useCellSize(pitches.length);
+  // The first frame draws the pitches in view, and the rest follow at once.
+  const drawnPitches = useDeferredValue(Infinity, pitchesInView);
   const rows = pitches[0]?.slots ?? [];
 
   const [scrollX] = useState(() => new Animated.Value(0));
@@ -99,7 +101,7 @@ export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, 
             useNativeDriver: Platform.OS !== 'web',
           })}
         >
-          {pitches.map(({ id, name, pricePerSlotCents, slots }) => {
+          {pitches.slice(0, drawnPitches).map(({ id, name, pricePerSlotCents, slots }) => {
             const price = formatShortMoney(pricePerSlotCents, centre.currency);
             return (
               <View

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useIsDark } from '../contexts/ColorSchemeProvider';
 
 const light = {
   ground: '#F2F4F1',
@@ -55,5 +55,4 @@ export const DISPLAY_FONT = 'BarlowCondensed';
 /** Keeps content to a readable column in a wide browser window. */
 export const column = { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' } as const;
 
-export const useIsDark = () => useColorScheme() === 'dark';
 export const useColors = () => (useIsDark() ? dark : light);

@@ -21,7 +21,11 @@ const STORED_WHILE_RECENT: unknown[] = [
 ];
 const RECENT_QUERIES = 30;
 
-function serialize({ clientState, ...client }: PersistedClient) {
+// Opening a screen changes the cache, and writing it out must not hold up that screen's first frame.
+const WRITE_DELAY_MS = 400;
+
+async function serialize({ clientState, ...client }: PersistedClient) {
+  await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
   const newestFirst = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
   const ofKinds = (kinds: unknown[]) => newestFirst.filter(({ queryKey }) => kinds.includes(queryKey[0]));
   const queries = [...ofKinds(ALWAYS_STORED), ...ofKinds(STORED_WHILE_RECENT).slice(0, RECENT_QUERIES)].map(

@@ -75,6 +75,7 @@ function Search({ centres, firstCentreId }: { centres: Centre[]; firstCentreId: 
           <List
             items={pages.flatMap(({ items }) => items)}
             pages={query}
+            firstItems={4}
             renderItem={(match) => <FixtureCard fixture={match} />}
             empty={
               <EmptyState

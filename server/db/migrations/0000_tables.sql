@@ -29,6 +29,10 @@ CREATE TABLE "bookings" (
 	CONSTRAINT "bookings_span" CHECK (end_at > start_at)
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue" (
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "centres" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,

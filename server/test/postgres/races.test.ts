@@ -10,6 +10,19 @@ const { admin, addUser, rows } = production;
 
 raceCases(production);
 
+test('a change through one process shows at once through the other', async () => {
+  const centre = await addCentre(admin);
+  for (const pricePerSlotCents of [100, 200, 300]) {
+    await times(2, () => centre.schedule());
+    await admin.patch(`/pitches/${centre.pitchId}`, { pricePerSlotCents });
+    const days = await times(2, () => centre.schedule());
+    assert.deepEqual(
+      days.map(({ pitches }) => pitches[0].pricePerSlotCents),
+      [pricePerSlotCents, pricePerSlotCents],
+    );
+  }
+});
+
 const PLAYERS = 14;
 const MATCHES = 3;
 const AT_ONCE = 16;
@@ -19,6 +32,7 @@ const kinds = {
   guests: 16,
   leave: 12,
   remove: 5,
+  rename: 4,
   createMatch: 3,
   cancelMatch: 1,
   cancelBooking: 1,
@@ -62,6 +76,7 @@ test('a seeded storm of joins, guest changes, leaves, removals, cancellations an
         cancelMatch: [organiser, 'POST', `/matches/${id}/cancel`],
         cancelBooking: [organiser, 'POST', `/bookings/${bookingId}/cancel`],
         staffCancel: [admin, 'POST', `/bookings/${bookingId}/cancel`, { reason: 'Storm' }],
+        rename: [player, 'PATCH', '/me', { displayName: `Name ${guestCount}` }],
         deleteAccount: [player, 'DELETE', '/me'],
       }[kind];
       return caller.outcome(...request);

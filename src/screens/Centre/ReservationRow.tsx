@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
@@ -26,7 +26,7 @@ function TimedRow({ times, action, children }: { times: Times; action: ReactNode
   );
 }
 
-export function ReservationRow({ reservation }: { reservation: Reservation }) {
+export const ReservationRow = memo(function ReservationRow({ reservation }: { reservation: Reservation }) {
   const [isCancelling, setCancelling] = useState(false);
   const { bookedBy, clash, localStart } = reservation;
   return (
@@ -54,7 +54,7 @@ export function ReservationRow({ reservation }: { reservation: Reservation }) {
       )}
     </TimedRow>
   );
-}
+});
 
 function CancelReservationDialog({ reservation, onClose }: { reservation: Reservation; onClose(): void }) {
   const { cancelBooking } = useBookingWrites();
