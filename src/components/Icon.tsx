@@ -22,6 +22,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { memo } from 'react';
 import { useColors, type ColorName } from './theme';
 
 // Imported one by one: the package's index would put every icon in the bundle.
@@ -61,7 +62,7 @@ interface Props {
   isFilled?: boolean;
 }
 
-export function Icon({ name, color = 'text', size = 22, isFilled = false }: Props) {
+export const Icon = memo(function Icon({ name, color = 'text', size = 22, isFilled = false }: Props) {
   const Drawing = ICONS[name];
   const paint = useColors()[color];
   return (
@@ -73,4 +74,4 @@ export function Icon({ name, color = 'text', size = 22, isFilled = false }: Prop
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

@@ -42,7 +42,8 @@ export function useNearbyCentres() {
   const { data: here, refetch } = useRead({ queryKey: ['position'], queryFn: locate, networkMode: 'always' });
   const data = centres.data
     ?.map((centre) => ({
-      ...centre,
+      id: centre.id,
+      centre,
       kilometres: here?.state === 'found' ? kilometresBetween(here, centre) : undefined,
     }))
     .sort((a, b) => (a.kilometres ?? 0) - (b.kilometres ?? 0));

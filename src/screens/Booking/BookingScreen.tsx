@@ -19,7 +19,7 @@ function StatusNotice({ booking: { status, cancelReason } }: { booking: Booking 
   const message =
     status === 'cancelled_by_user'
       ? 'This booking was cancelled.'
-      : `Cancelled by the centre: ${cancelReason}`;
+      : `Cancelled by the centre: ${cancelReason ?? 'no reason kept'}`;
   return <Notice tone="danger" icon="cancelled" message={message} />;
 }
 

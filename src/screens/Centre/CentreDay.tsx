@@ -47,7 +47,7 @@ export function CentreDay({ centreId }: { centreId: string }) {
       <Loaded query={reservations}>
         {(day) =>
           view === 'list' ? (
-            <ReservationList centreId={centreId} day={day} />
+            <ReservationList key={day.date} centreId={centreId} day={day} />
           ) : (
             <BlockGrid centreId={centreId} date={date} day={day} />
           )

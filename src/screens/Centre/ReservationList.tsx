@@ -9,17 +9,21 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ReservationDay } from '../../types/replies';
 import { BlockRow, ReservationRow } from './ReservationRow';
 
+const ROWS_IN_VIEW = 8;
+
 export function ReservationList({ centreId, day }: { centreId: string; day: ReservationDay }) {
   const navigation = useAppNavigation();
   const entries = [...day.items, ...day.blocks].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
   const pitches = day.pitches
     .map((pitch) => ({ ...pitch, entries: entries.filter(({ pitchId }) => pitchId === pitch.id) }))
     .filter((pitch) => pitch.active || pitch.entries.length > 0);
+  // A pitch's card is as tall as its entries and two rows more.
+  const pitchesInView = Math.ceil(ROWS_IN_VIEW / (2 + entries.length / Math.max(1, pitches.length)));
 
   return (
     <List
       items={pitches}
-      firstItems={2}
+      firstItems={pitchesInView}
       header={
         <Stack gap="m">
           <ClashNotice centreId={centreId} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { FavouriteStar } from '../../components/FavouriteStar';
@@ -8,9 +9,15 @@ import { space, TARGET } from '../../components/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Centre } from '../../types/replies';
 
-export function CentreCard({ centre }: { centre: Centre & { kilometres?: number } }) {
+export const CentreCard = memo(function CentreCard({
+  centre,
+  kilometres,
+}: {
+  centre: Centre;
+  kilometres?: number;
+}) {
   const navigation = useAppNavigation();
-  const { id, name, addressText, openTime, closeTime, kilometres } = centre;
+  const { id, name, addressText, openTime, closeTime } = centre;
   const open = () => navigation.navigate('Schedule', { centreId: id });
   return (
     <Card style={styles.card}>
@@ -34,7 +41,7 @@ export function CentreCard({ centre }: { centre: Centre & { kilometres?: number 
       </Stack>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, gap: 0 },

@@ -18,7 +18,7 @@ export function CentresScreen() {
                 <LocationPrompt location={location} ask={askForLocation} />
               ) : undefined
             }
-            renderItem={(centre) => <CentreCard centre={centre} />}
+            renderItem={({ centre, kilometres }) => <CentreCard centre={centre} kilometres={kilometres} />}
             empty={
               <EmptyState
                 title="No centres yet"
