@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
