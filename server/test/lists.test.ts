@@ -79,6 +79,8 @@ test('Find matches and Home make as many queries for 24 matches as for one, and 
       [viewer, '/me/matches'],
       [organisers[0], '/me/bookings'],
     ]) {
+      // A new name renews the matches, so the search has to read them whole.
+      await viewer.patch('/me', { displayName: `Viewer ${ids.length} ${counts.length}` });
       queries.resetCalls();
       await user.get(path);
       counts.push(queries.callCount());

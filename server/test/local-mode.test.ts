@@ -39,7 +39,7 @@ test('a second start on the same data or port gets a one-line reason', async () 
   for (const [settings, reason] of cases) {
     const second = await spawnServer(settings);
     assert.equal(await second.exited, 1);
-    assert.match(second.printed.stderr.replace(/^\(.*\n/gm, ''), reason);
+    assert.match(second.printed.stderr, reason);
   }
 });
 
