@@ -1,4 +1,4 @@
 import { build } from './build.js';
 
 await build();
-await import('../dist/server/main.js');
+await import(new URL('../dist/server/main.js', import.meta.url));

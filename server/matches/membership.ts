@@ -6,8 +6,9 @@ import type { Services } from '../services';
 import { lockAccount } from '../users/accounts';
 import { NAMELESS_PLAYER } from '../users/names';
 import { findByShareCode } from './links';
+import { lockMatch } from './locks';
 import { giveUpPlace, requireNotStarted, setPlace } from './places';
-import { entryOf, lockMatch, requireAccess, toMatch, wasRemoved } from './view';
+import { entryOf, requireAccess, toMatch, wasRemoved } from './view';
 
 const notJoined = () => new Refusal('not_member', 'You are not in this match.');
 

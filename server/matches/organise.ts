@@ -5,8 +5,9 @@ import { matches, matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { found, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { lockMatch } from './locks';
 import { giveUpPlace, requireNotStarted } from './places';
-import { entryOf, lockMatch, toMatch, type MatchRow } from './view';
+import { entryOf, toMatch, type MatchRow } from './view';
 
 function asOrganiser(
   services: Services,

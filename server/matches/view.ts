@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Match, MatchPlayer, Me } from '../../src/types/replies';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
@@ -107,11 +107,8 @@ export function requireAccess(match: MatchRow, user: Me) {
 
 export const wasRemoved = () => new Refusal('not_member', 'The organiser removed you from this match.');
 
-const isThisMatch = eq(matches.id, sql.placeholder('id'));
+export const isThisMatch = eq(matches.id, sql.placeholder('id'));
 const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
-const lockMatchRow = statement('lock_match', (db) =>
-  db.select({ id: matches.id }).from(matches).where(isThisMatch).for('no key update'),
-);
 const selectUpcoming = statement('select_upcoming_matches', (db) =>
   selectMatches(db)
     .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
@@ -127,39 +124,6 @@ const selectUpcoming = statement('select_upcoming_matches', (db) =>
 );
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
-
-/** Reads after locking, to see what the previous holder of the lock wrote. */
-export async function lockMatch(tx: Db, id: string) {
-  await lockMatchRow(tx, { id });
-  return readMatch(tx, id);
-}
-
-/** Locks the matches that a user is in and that have not started. An organiser is a player too. */
-export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {
-  const joined = tx
-    .select({ id: matchPlayers.matchId })
-    .from(matchPlayers)
-    .where(
-      and(
-        eq(matchPlayers.userId, userId),
-        eq(matchPlayers.status, 'joined'),
-        gt(matchPlayers.matchEndAt, now),
-      ),
-    );
-  return tx
-    .select({ id: matches.id, organiserId: matches.organiserId })
-    .from(matches)
-    .where(and(inArray(matches.id, joined), isNull(matches.cancelledAt), gt(matches.startAt, now)))
-    .orderBy(matches.id)
-    .for('no key update');
-}
-
-/** Gives a player's matches a new version, so that no search shows their old name or level. */
-export async function renewMatchesOf(tx: Db, userId: string, now: Date) {
-  const ids = (await lockFutureMatchesOf(tx, userId, now)).map(({ id }) => id);
-  if (ids.length > 0)
-    await tx.update(matches).set({ occupied: matches.occupied }).where(inArray(matches.id, ids));
-}
 
 export async function showMatch(services: Services, user: Me, id: string) {
   const match = await readMatch(services.database.db, id);

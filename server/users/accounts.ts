@@ -7,7 +7,7 @@ import { hasCentre } from '../centres/centres';
 import { only, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { users } from '../db/schema';
-import { renewMatchesOf } from '../matches/view';
+import { renewMatchesOf } from '../matches/locks';
 import { invalidField, signInAgain } from '../refusal';
 import type { Services } from '../services';
 import type { Settings } from '../settings';

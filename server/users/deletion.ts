@@ -5,8 +5,9 @@ import { releaseBooking } from '../bookings/cancel';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings, deletionRequests, notifications, signInCodes, users } from '../db/schema';
+import { lockFutureMatchesOf } from '../matches/locks';
 import { giveUpPlace } from '../matches/places';
-import { lockFutureMatchesOf, readMatch } from '../matches/view';
+import { readMatch } from '../matches/view';
 import type { Services } from '../services';
 import { lockAccount } from './accounts';
 

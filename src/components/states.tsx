@@ -65,8 +65,6 @@ export function Pending({ query: { error, refetch } }: { query: Omit<Readable<un
 }
 
 /** Cached data outranks a failed refresh, unless the server says that it is gone or forbidden. */
-export const dataOf = <Data,>({ data, error }: Readable<Data>) => (error?.isFinal ? undefined : data);
-
 export function Loaded<Data>({
   query,
   children,
@@ -74,7 +72,7 @@ export function Loaded<Data>({
   query: Readable<Data>;
   children(data: Data): ReactNode;
 }) {
-  const data = dataOf(query);
+  const data = query.error?.isFinal ? undefined : query.data;
   return data === undefined ? <Pending query={query} /> : children(data);
 }
 

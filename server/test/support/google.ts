@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { listen } from './ports';
 
-export const PROJECT_ID = 'football-test';
+const PROJECT_ID = 'football-test';
 export const WITH_GOOGLE_STAND_IN = ['--import', './server/test/support/google-preload.js'];
 
 export const newKeyPair = () => generateKeyPairSync('rsa', { modulusLength: 2048 });

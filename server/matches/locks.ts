@@ -1,0 +1,41 @@
+import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { statement, type Db } from '../db/database';
+import { matches, matchPlayers } from '../db/schema';
+import { isThisMatch, readMatch } from './view';
+
+const lockMatchRow = statement('lock_match', (db) =>
+  db.select({ id: matches.id }).from(matches).where(isThisMatch).for('no key update'),
+);
+
+/** Reads after locking, to see what the previous holder of the lock wrote. */
+export async function lockMatch(tx: Db, id: string) {
+  await lockMatchRow(tx, { id });
+  return readMatch(tx, id);
+}
+
+/** Locks the matches that a user is in and that have not started. An organiser is a player too. */
+export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {
+  const joined = tx
+    .select({ id: matchPlayers.matchId })
+    .from(matchPlayers)
+    .where(
+      and(
+        eq(matchPlayers.userId, userId),
+        eq(matchPlayers.status, 'joined'),
+        gt(matchPlayers.matchEndAt, now),
+      ),
+    );
+  return tx
+    .select({ id: matches.id, organiserId: matches.organiserId })
+    .from(matches)
+    .where(and(inArray(matches.id, joined), isNull(matches.cancelledAt), gt(matches.startAt, now)))
+    .orderBy(matches.id)
+    .for('no key update');
+}
+
+/** Gives a player's matches a new version, so that no search shows their old name or level. */
+export async function renewMatchesOf(tx: Db, userId: string, now: Date) {
+  const ids = (await lockFutureMatchesOf(tx, userId, now)).map(({ id }) => id);
+  if (ids.length > 0)
+    await tx.update(matches).set({ occupied: matches.occupied }).where(inArray(matches.id, ids));
+}
