@@ -131,6 +131,25 @@ test('a refused token is refreshed once, and a second refusal signs the user out
   await expect(app.button('Send code')).toBeVisible();
 });
 
+test('an address opens its screen before anything is cached, and a failed start can be retried', async ({
+  openPhone,
+  product,
+}) => {
+  const app = await openPhone(await product.signIn());
+  await app.page.addInitScript(
+    `Object.keys(localStorage).filter((key) => key.startsWith('cache:')).forEach((key) => localStorage.removeItem(key))`,
+  );
+  await app.page.goto('/notifications');
+  await expect(app.heading('Nothing yet')).toBeVisible();
+
+  await app.page.route('**/api/me', (route) => route.abort());
+  await app.page.goto('/');
+  await expect(app.heading('Could not load this')).toBeVisible();
+  await app.page.unrouteAll();
+  await app.tap('Try again');
+  await expect(app.heading('No matches yet')).toBeVisible();
+});
+
 test('after A signs out and B signs in, nothing of A’s is on screen or in storage', async ({
   openPhone,
   product,

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Pending } from '../components/states';
 import { useColors } from '../components/theme';
 import { useIsDark } from '../contexts/ColorSchemeProvider';
 import { useSession } from '../contexts/session';
@@ -57,7 +59,8 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const isRestoring = useIsRestoring();
   const isSignedIn = useSession(({ authId }) => authId !== null);
-  const me = useMeQuery().data;
+  const account = useMeQuery();
+  const me = account.data;
   const hasProfile = Boolean(me?.displayName && me.level);
 
   const [hasTabs, setHasTabs] = useState(false);
@@ -65,6 +68,14 @@ export function RootNavigator() {
   useOpenPendingShareLink(navigation, hasTabs);
 
   if (isRestoring) return null;
+  // The navigator reads the browser's address once, so it waits until it knows which screens exist.
+  if (isSignedIn && !me && !account.isFetched && !account.isPaused) {
+    return (
+      <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <Pending query={account} />
+      </View>
+    );
+  }
   return (
     <NavigationContainer
       ref={navigation}

@@ -4,7 +4,7 @@ import { Pending } from '../components/states';
 import { signOut } from '../contexts/firebase';
 import { useMeQuery } from '../hooks/useMe';
 
-/** Signed in, with the account not yet loaded on this phone. */
+/** Signed in, but the account could not be loaded and none is stored. */
 export function StartingScreen() {
   const me = useMeQuery();
   return (
