@@ -38,7 +38,7 @@ test('when the signal drops just before Confirm, it fails at once and nothing is
   const { player } = await withBooking(product);
   const app = await openPhone(player);
   await app.openSlot();
-  await app.page.route('**/api/**', (route) => route.abort());
+  await app.page.route('**/api/{bookings,health}', (route) => route.abort());
   await app.tap(/^Confirm booking/);
   await expect(app.text('No connection.')).toBeVisible();
   await expect(app.button(/^Confirm booking/)).toBeDisabled();
