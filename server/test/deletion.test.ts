@@ -23,8 +23,12 @@ test('deletion cancels the future, anonymises the past and leaves no name or ema
     times(2, () => signIn()),
   ]);
   const refused = await leaver.post('/bookings', await centre.slot('10:00', 5));
-  await admin.post(`/bookings/${refused.id}/cancel`, {
-    reason: `Unmistakable Name asked, from ${leaver.email}`,
+  const reason = `Unmistakable Name asked, from ${leaver.email}`;
+  await admin.post(`/bookings/${refused.id}/cancel`, { reason });
+  await admin.post(`/pitches/${centre.pitchId}/blocks`, {
+    startAt: refused.startAt,
+    endAt: refused.endAt,
+    reason,
   });
   const past = await addMatch(leaver, await centre.slot('11:00', 0));
   const tonight = await addMatch(leaver, await centre.slot('20:00', 0));

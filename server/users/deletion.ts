@@ -4,7 +4,7 @@ import { fingerprintOf } from '../auth/allowances';
 import { releaseBooking } from '../bookings/cancel';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
-import { bookings, deletionRequests, notifications, signInCodes, users } from '../db/schema';
+import { blocks, bookings, deletionRequests, notifications, signInCodes, users } from '../db/schema';
 import { lockFutureMatchesOf } from '../matches/locks';
 import { giveUpPlace } from '../matches/places';
 import { readMatch } from '../matches/view';
@@ -37,6 +37,20 @@ async function withdrawFromFuture(tx: Db, user: Me, now: Date) {
   }
 }
 
+/** Staff write a reason freely, so it may name the booker. "Cancel booking and block" copies it to the block. */
+async function eraseCancelReasons(tx: Db, user: Me) {
+  const hasReason = and(eq(bookings.userId, user.id), isNotNull(bookings.cancelReason));
+  const isCopy = and(
+    eq(blocks.centreId, bookings.centreId),
+    eq(blocks.pitchId, bookings.pitchId),
+    gt(blocks.endAt, bookings.startAt),
+    gt(bookings.endAt, blocks.startAt),
+    eq(blocks.reason, bookings.cancelReason),
+  );
+  await tx.update(blocks).set({ reason: 'Booking cancelled' }).from(bookings).where(and(hasReason, isCopy));
+  await tx.update(bookings).set({ cancelReason: null }).where(hasReason);
+}
+
 /** Takes effect at once. What is left is the user at Firebase, which `removeAtFirebase` sees to. */
 export function deleteAccount({ database, now: clock }: Services, user: Me): Promise<OpenRequest> {
   return database.transaction(async (tx) => {
@@ -44,11 +58,7 @@ export function deleteAccount({ database, now: clock }: Services, user: Me): Pro
     const now = clock();
     await withdrawFromFuture(tx, user, now);
 
-    // Staff write the reason freely, and it may well name the booker.
-    await tx
-      .update(bookings)
-      .set({ cancelReason: null })
-      .where(and(eq(bookings.userId, user.id), isNotNull(bookings.cancelReason)));
+    await eraseCancelReasons(tx, user);
     await tx.delete(notifications).where(eq(notifications.userId, user.id));
     await tx.delete(signInCodes).where(eq(signInCodes.emailHash, fingerprintOf(user.email)));
     await tx
