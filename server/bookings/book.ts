@@ -8,7 +8,7 @@ import { newId } from '../db/ids';
 import { bookings, centres } from '../db/schema';
 import { insertMatch } from '../matches/create';
 import { Refusal } from '../refusal';
-import { readOccupations } from '../schedule/occupancy';
+import { readOccupationsOfPitch } from '../schedule/occupancy';
 import { calendarOf, openingDayAt } from '../schedule/time';
 import type { Services } from '../services';
 import { lockAccount } from '../users/accounts';
@@ -93,8 +93,7 @@ async function takeSlot(
   }
 
   const slot = slotOnGrid(centre, pitch, startAt, now);
-  if ((await readOccupations(tx, centreId, slot)).some((other) => other.pitchId === pitchId))
-    throw slotTaken();
+  if ((await readOccupationsOfPitch(tx, pitch, slot)).length > 0) throw slotTaken();
   if (notStarted >= MAX_FUTURE_BOOKINGS) {
     throw new Refusal(
       'booking_limit',

@@ -7,16 +7,17 @@ import { newId } from '../db/ids';
 import { blocks } from '../db/schema';
 import { found, invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
-import { readOccupations } from './occupancy';
+import { readOccupationsOfPitch } from './occupancy';
 
 export function createBlock({ database, now }: Services, user: Me, pitchId: string, block: NewBlock) {
   const span = { start: block.startAt.getTime(), end: block.endAt.getTime() };
   return database.transaction(async (tx) => {
-    const { centreId } = await lockPitch(tx, pitchId);
+    const pitch = await lockPitch(tx, pitchId);
+    const { centreId } = pitch;
     requireStaffOf(user, centreId);
     if (span.end <= span.start) throw invalidField('endAt', 'A block must end after it starts.');
 
-    const inTheWay = (await readOccupations(tx, centreId, span)).filter((other) => other.pitchId === pitchId);
+    const inTheWay = await readOccupationsOfPitch(tx, pitch, span);
     if (inTheWay.some(({ userId }) => userId !== null)) {
       throw new Refusal('slot_taken', 'This slot is booked. Cancel the booking first, then block it.');
     }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { SLOT_MINUTES } from '../../src/types/limits';
+import type { Pitch } from '../../src/types/replies';
 import { only, statement, type Db } from '../db/database';
 import { blocks, bookings } from '../db/schema';
 import type { Span } from './time';
@@ -41,3 +42,6 @@ const selectOccupations = statement('select_occupations', (db) =>
 /** The confirmed bookings and the blocks of a centre that overlap a span. */
 export const readOccupations = async (db: Db, centre: string, span: Span) =>
   only(await selectOccupations(db, spanValues(centre, span))).all;
+
+export const readOccupationsOfPitch = async (db: Db, pitch: Pitch, span: Span) =>
+  (await readOccupations(db, pitch.centreId, span)).filter(({ pitchId }) => pitchId === pitch.id);

@@ -3,17 +3,12 @@ import type { Booking, List } from '../types/replies';
 import type { NewBookingJson } from '../types/requests';
 import { api, path } from './api';
 import { forgetMatchOfBooking } from './useMatches';
-import { itemsOf, storeInList, useRead, useWrite } from './useServer';
+import { storeInList, useList, useRead, useWrite } from './useServer';
 
 const myBookingsKey = ['my-bookings'];
 const bookingKey = (id: string) => ['booking', id];
 
-export const useMyBookings = () =>
-  useRead({
-    queryKey: myBookingsKey,
-    queryFn: () => api.get<List<Booking>>('/me/bookings'),
-    select: itemsOf,
-  });
+export const useMyBookings = () => useList<Booking>(myBookingsKey, '/me/bookings');
 
 export function useBooking(id: string) {
   const client = useQueryClient();

@@ -1,14 +1,13 @@
 import { Failure } from '../types/failure';
-import type { Centre, Contact, List, Pitch } from '../types/replies';
+import type { Centre, Contact, Pitch } from '../types/replies';
 import type { CentreChanges, NewCentre, NewPitch, PitchChanges } from '../types/requests';
 import { api, path } from './api';
-import { itemsOf, storeInList, useRead, useWrite } from './useServer';
+import { storeInList, useList, useWrite } from './useServer';
 
 const centresKey = ['centres'];
 const pitchesKey = (centreId: string) => ['pitches', centreId];
 
-export const useCentres = () =>
-  useRead({ queryKey: centresKey, queryFn: () => api.get<List<Centre>>('/centres'), select: itemsOf });
+export const useCentres = () => useList<Centre>(centresKey, '/centres');
 
 export function useCentreQuery(centreId: string | null) {
   const { data: centres, error, isFetching, refetch } = useCentres();
@@ -21,21 +20,13 @@ export function useCentreQuery(centreId: string | null) {
   };
 }
 
-export const useCentre = (centreId: string | null) => useCentres().data?.find(({ id }) => id === centreId);
+export const useCentre = (centreId: string | null) => useCentreQuery(centreId).data;
 
 export const usePitches = (centreId: string) =>
-  useRead({
-    queryKey: pitchesKey(centreId),
-    queryFn: () => api.get<List<Pitch>>(path`/centres/${centreId}/pitches`),
-    select: itemsOf,
-  });
+  useList<Pitch>(pitchesKey(centreId), path`/centres/${centreId}/pitches`);
 
 export const useStaff = (centreId: string) =>
-  useRead({
-    queryKey: ['staff', centreId],
-    queryFn: () => api.get<List<Contact>>(path`/centres/${centreId}/staff`),
-    select: itemsOf,
-  });
+  useList<Contact>(['staff', centreId], path`/centres/${centreId}/staff`);
 
 export function useCentreWrites() {
   const write = useWrite();

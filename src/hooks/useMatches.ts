@@ -4,7 +4,7 @@ import type { Level } from '../types/limits';
 import type { FoundMatches, List, Match } from '../types/replies';
 import type { JoinRequest, NewMatch } from '../types/requests';
 import { api, path } from './api';
-import { itemsOf, LIVE, PAGED, storeInList, useRead, useWrite } from './useServer';
+import { LIVE, PAGED, storeInList, useList, useRead, useWrite } from './useServer';
 
 export type MatchAddress = { matchId: string } | { shareCode: string };
 
@@ -15,8 +15,7 @@ const matchKey = (address: MatchAddress) =>
 
 export const isMember = ({ viewer }: Match) => viewer === 'organiser' || viewer === 'player';
 
-export const useMyMatches = () =>
-  useRead({ queryKey: myMatchesKey, queryFn: () => api.get<List<Match>>('/me/matches'), select: itemsOf });
+export const useMyMatches = () => useList<Match>(myMatchesKey, '/me/matches');
 
 export function useFoundMatches(centreId: string, date?: string, levels: Level[] = []) {
   const filters = { centreId, date, level: levels.join(',') || undefined };

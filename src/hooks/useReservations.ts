@@ -1,7 +1,7 @@
-import type { List, Reservation, ReservationDay } from '../types/replies';
+import type { Reservation, ReservationDay } from '../types/replies';
 import type { NewBlockJson } from '../types/requests';
 import { api, path } from './api';
-import { itemsOf, LIVE, useRead, useWrite } from './useServer';
+import { LIVE, useList, useRead, useWrite } from './useServer';
 
 export const useReservations = (centreId: string, date?: string) =>
   useRead({
@@ -11,11 +11,7 @@ export const useReservations = (centreId: string, date?: string) =>
   });
 
 export const useClashes = (centreId: string) =>
-  useRead({
-    queryKey: ['clashes', centreId],
-    queryFn: () => api.get<List<Reservation>>(path`/centres/${centreId}/clashes`),
-    select: itemsOf,
-  });
+  useList<Reservation>(['clashes', centreId], path`/centres/${centreId}/clashes`);
 
 export function useBlockWrites() {
   const write = useWrite();

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import type { Failure } from '../types/failure';
+import type { List } from '../types/replies';
+import { api } from './api';
 
 /** How often what others can change is fetched again while it is in view. */
 export const LIVE = { refetchInterval: 10_000 };
@@ -50,7 +52,10 @@ export function storeInList<Item extends { id: string }>(
   });
 }
 
-export const itemsOf = <Item>({ items }: { items: Item[] }) => items;
+const itemsOf = <Item>({ items }: List<Item>) => items;
+
+export const useList = <Item>(queryKey: unknown[], url: string) =>
+  useRead({ queryKey, queryFn: () => api.get<List<Item>>(url), select: itemsOf<Item> });
 
 export const PAGED = {
   initialPageParam: undefined as string | undefined,
