@@ -2,12 +2,12 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useAppFonts } from './src/components/Text';
-import { ToastHost } from './src/components/ToastHost';
-import { AccountCacheProvider } from './src/contexts/AccountCacheProvider';
-import { ColorSchemeProvider } from './src/contexts/ColorSchemeProvider';
-import { watchConnectivity } from './src/contexts/connectivity';
-import { useRestoredSession } from './src/contexts/session';
+import { useAppFonts } from './src/components/primitives/Text';
+import { ToastHost } from './src/components/primitives/ToastHost';
+import { AccountCacheProvider } from './src/contexts/cache/AccountCacheProvider';
+import { ColorSchemeProvider } from './src/contexts/display/ColorSchemeProvider';
+import { watchConnectivity } from './src/contexts/network/connectivity';
+import { useRestoredSession } from './src/contexts/session/session';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useIncomingShareLinks } from './src/navigation/shareLinks';
 

@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const SOURCE = ['App.tsx', 'src/**/*.{ts,tsx}', 'server/**/*.ts', 'bench/**/*.ts'];
@@ -31,7 +31,7 @@ const layers = Object.entries(ABOVE).map(([layer, above]) =>
             message: 'Types are shared with the server.',
           }
         : {
-            regex: '^zod$|/types/(requests|replies)$',
+            regex: '^zod$|/types/api/',
             allowTypeImports: true,
             message: 'It would put zod in the app.',
           },
@@ -63,10 +63,11 @@ export default defineConfig([
     [{ regex: '/src/(?!types/)', message: 'The server shares only src/types with the app.' }],
   ),
   // A schema and its type share a name.
-  { files: ['src/types/replies.ts'], rules: { '@typescript-eslint/no-redeclare': 'off' } },
+  { files: ['src/types/api/*'], rules: { '@typescript-eslint/no-redeclare': 'off' } },
   // The compiler checks these, and does so faster.
   {
     rules: {
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-named-as-default': 'off',

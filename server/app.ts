@@ -2,7 +2,6 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { guardRoutes } from './auth/access';
-import { authRoutes } from './auth/routes';
 import { bookingRoutes } from './bookings/routes';
 import { centreRoutes } from './centres/routes';
 import type { Api } from './http/api';
@@ -16,6 +15,7 @@ import { notificationRoutes } from './notifications/routes';
 import { Refusal } from './refusal';
 import { scheduleRoutes } from './schedule/routes';
 import type { Services } from './services';
+import { authRoutes } from './sign-in/routes';
 import { userRoutes } from './users/routes';
 
 const FEATURES = [

@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetOldAttempts } from './auth/allowances';
-import { forgetOldCodes } from './auth/codes';
 import type { Services } from './services';
+import { forgetOldCodes } from './sign-in/codes';
 import { retryRemovalsAtFirebase } from './users/deletion';
 
 const INTERVAL_MS = 60_000;

@@ -1,6 +1,6 @@
-import type { Firebase } from './auth/firebase';
-import type { Mailer } from './auth/mailer';
 import type { Database } from './db/database';
+import type { Firebase } from './providers/firebase';
+import type { Mailer } from './providers/mail';
 import type { Settings } from './settings';
 
 /** All that the API needs from outside itself. */

@@ -1,9 +1,9 @@
 import { buildApp } from './app';
-import { connectFirebase } from './auth/firebase';
-import { smtpMailer, terminalMailer } from './auth/mailer';
 import type { Database } from './db/database';
 import { openPostgres } from './db/postgres';
 import { startHousekeeping } from './housekeeping';
+import { connectFirebase } from './providers/firebase';
+import { smtpMailer, terminalMailer } from './providers/mail';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { explainListenError } from './startup-error';

@@ -5,8 +5,8 @@ import ipaddr from 'ipaddr.js';
 import { only, statement, type Db } from '../db/database';
 import { attempts } from '../db/schema';
 import { Refusal } from '../refusal';
-import { HOUR_MS } from '../schedule/time';
 import type { Services } from '../services';
+import { HOUR_MS } from '../time';
 
 export interface Allowance {
   /** Who is counted and for what. Only its hash is stored. */

@@ -1,4 +1,4 @@
-import type { Me } from '../../src/types/replies';
+import type { Me } from '../../src/types/api/users';
 import { Refusal } from '../refusal';
 
 /** What is read from the database for every signed-in request. */

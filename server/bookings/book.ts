@@ -1,7 +1,8 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Booking, NewBooking } from '../../src/types/api/bookings';
+import type { Centre, Pitch } from '../../src/types/api/centres';
+import type { Me } from '../../src/types/api/users';
 import { BOOKABLE_DAYS, MAX_FUTURE_BOOKINGS } from '../../src/types/limits';
-import type { Booking, Centre, Me, Pitch } from '../../src/types/replies';
-import type { NewBooking } from '../../src/types/requests';
 import { lockPitch } from '../centres/pitches';
 import { only, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
@@ -9,8 +10,8 @@ import { bookings, centres } from '../db/schema';
 import { insertMatch } from '../matches/create';
 import { Refusal } from '../refusal';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
-import { calendarOf, openingDayAt } from '../schedule/time';
 import type { Services } from '../services';
+import { calendarOf, openingDayAt } from '../time';
 import { lockAccount } from '../users/accounts';
 import { isConfirmed, lockBookingAs, toBooking, type BookingRow } from './view';
 
@@ -60,7 +61,7 @@ const insertBooking = statement('insert_booking', (db) =>
 
 const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Pick another time or pitch.');
 
-function slotOnGrid(centre: Centre, pitch: Pitch, startAt: Date, now: Date) {
+function slotOnGrid(centre: Omit<Centre, 'isListed'>, pitch: Pitch, startAt: Date, now: Date) {
   const refuse = (message: string) => new Refusal('slot_unavailable', message);
   if (!pitch.active) throw refuse('This pitch is closed. Pick another one.');
   if (startAt <= now) throw refuse('This slot has already started. Pick a later one.');

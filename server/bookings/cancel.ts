@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
+import type { Booking } from '../../src/types/api/bookings';
+import type { Me } from '../../src/types/api/users';
 import { CANCEL_NOTICE_HOURS } from '../../src/types/limits';
-import type { Booking, Me } from '../../src/types/replies';
 import { isStaffOf } from '../auth/roles';
 import type { Db } from '../db/database';
 import { bookings } from '../db/schema';

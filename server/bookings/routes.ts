@@ -1,5 +1,6 @@
-import { Booking, listOf } from '../../src/types/replies';
-import { BookingBody, CancelBody, IdParams } from '../../src/types/requests';
+import { Booking, BookingBody, CancelBody } from '../../src/types/api/bookings';
+import { listOf } from '../../src/types/api/common';
+import { IdParams } from '../../src/types/api/inputs';
 import { replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { book } from './book';

@@ -1,11 +1,12 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
-import type { Booking, Me } from '../../src/types/replies';
+import type { Booking } from '../../src/types/api/bookings';
+import type { Me } from '../../src/types/api/users';
 import { isStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { bookings, centres, matches, pitches, users } from '../db/schema';
 import { found, Refusal } from '../refusal';
-import { deadlineOf, timesOf } from '../schedule/time';
 import type { Services } from '../services';
+import { deadlineOf, timesOf } from '../time';
 import { contactColumns } from '../users/names';
 
 // A literal, since a parameter would keep a prepared plan off the partial indexes.

@@ -1,6 +1,6 @@
 // Centres and pitches are read on most requests and seldom change, so each process keeps a copy.
 // A trigger gives them a new revision with every change, and each request reads that with its account.
-import type { Centre, Pitch } from '../../src/types/replies';
+import type { Centre, Pitch } from '../../src/types/api/centres';
 import type { Caller } from '../auth/roles';
 import type { Db } from '../db/database';
 import { centres, pitches } from '../db/schema';
@@ -23,7 +23,10 @@ const byName = (a: Centre | Pitch, b: Centre | Pitch) =>
 async function loadVenues(db: Db) {
   const [centreRows, pitchRows] = await Promise.all([db.select().from(centres), db.select().from(pitches)]);
   const venues = new Map<string, Venue>(
-    centreRows.sort(byName).map((centre) => [centre.id, { centre, pitches: [] }]),
+    centreRows
+      .map((row) => ({ ...row, isListed: true }))
+      .sort(byName)
+      .map((centre) => [centre.id, { centre, pitches: [] }]),
   );
   for (const pitch of pitchRows.map(toPitch).sort(byName)) venues.get(pitch.centreId)?.pitches.push(pitch);
   return venues;

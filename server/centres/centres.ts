@@ -1,15 +1,15 @@
 import { and, eq, gt } from 'drizzle-orm';
+import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
+import type { Me } from '../../src/types/api/users';
 import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
-import type { Centre, Me } from '../../src/types/replies';
-import type { CentreChanges, NewCentre } from '../../src/types/requests';
 import { requireStaffOf } from '../auth/roles';
 import { isConfirmed } from '../bookings/view';
-import { only, type Db } from '../db/database';
+import { type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings, centres, pitches } from '../db/schema';
 import { found, invalidField } from '../refusal';
-import { knownTimeZone } from '../schedule/time';
 import type { Services } from '../services';
+import { knownTimeZone } from '../time';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
@@ -20,16 +20,17 @@ export async function lockCentre(tx: Db, id: string) {
   return found(centre, 'centre');
 }
 
-function checked(centre: Centre): Centre {
+function checked(centre: Omit<Centre, 'isListed'>): Centre {
   const timezone = knownTimeZone(centre.timezone);
   if (!timezone) throw invalidField('timezone', TIME_ZONE_PROBLEM);
   if (!CURRENCIES.has(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
-  return { ...centre, timezone };
+  return { ...centre, timezone, isListed: true };
 }
 
 export async function createCentre({ database, now }: Services, fields: NewCentre) {
   const centre = checked({ id: newId(now()), ...fields });
-  return only(await database.db.insert(centres).values(centre).returning());
+  await database.db.insert(centres).values(centre);
+  return centre;
 }
 
 export function updateCentre({ database, now }: Services, user: Me, id: string, changes: CentreChanges) {

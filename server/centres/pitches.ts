@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
+import type { NewPitch, Pitch, PitchChanges } from '../../src/types/api/centres';
+import type { Me } from '../../src/types/api/users';
 import { PLACES_BY_FORMAT } from '../../src/types/limits';
-import type { Me, Pitch } from '../../src/types/replies';
-import type { NewPitch, PitchChanges } from '../../src/types/requests';
 import { requireStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';

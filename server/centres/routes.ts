@@ -1,13 +1,15 @@
-import { Centre, Contact, listOf, Pitch } from '../../src/types/replies';
 import {
+  Centre,
   CentreChangesBody,
-  EmailBody,
-  IdParams,
   NewCentreBody,
   NewPitchBody,
+  Pitch,
   PitchChangesBody,
-  UserParams,
-} from '../../src/types/requests';
+} from '../../src/types/api/centres';
+import { listOf } from '../../src/types/api/common';
+import { IdParams, UserParams } from '../../src/types/api/inputs';
+import { EmailBody } from '../../src/types/api/sign-in';
+import { Contact } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
 import { ADMIN, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';

@@ -7,7 +7,7 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import { NoContent, RefusalReply } from '../../src/types/replies';
+import { NoContent, RefusalReply } from '../../src/types/api/common';
 
 export type Api = FastifyInstance<
   RawServerDefault,

@@ -1,4 +1,4 @@
-import type { Page } from '../../src/types/replies';
+import type { Page } from '../../src/types/api/common';
 
 /** Expects up to one row more than a page, which shows whether another page follows. */
 export function toPage<Row>(rows: Row[], size: number, cursorOf: (last: Row) => string): Page<Row> {

@@ -5,9 +5,9 @@ import { isNotNull } from 'drizzle-orm';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { createApp } from 'firebase-tools/lib/emulator/auth/server.js';
-import { wrapFirebase } from '../auth/firebase';
 import type { Db } from '../db/database';
 import { users } from '../db/schema';
+import { wrapFirebase } from '../providers/firebase';
 import { explainListenError } from '../startup-error';
 
 // The `demo-` prefix tells Firebase's tools that no real project stands behind the name.

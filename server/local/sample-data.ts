@@ -1,19 +1,26 @@
 import { sql } from 'drizzle-orm';
+import type { Me } from '../../src/types/api/users';
 import { LEVELS } from '../../src/types/limits';
-import type { Me } from '../../src/types/replies';
 import { book } from '../bookings/book';
 import { createCentre } from '../centres/centres';
 import { createPitch } from '../centres/pitches';
 import { newId } from '../db/ids';
 import { centres, users } from '../db/schema';
 import { joinMatch } from '../matches/membership';
-import { calendarOf, openingDay } from '../schedule/time';
 import type { Services } from '../services';
+import { calendarOf, openingDay } from '../time';
 
 const SAMPLE_LOCK = 7_101_002;
 const PLAYERS_PER_CENTRE = 4;
 
-const PARIS = { timezone: 'Europe/Paris', currency: 'EUR', slotMinutes: 60 };
+const PARIS = {
+  timezone: 'Europe/Paris',
+  currency: 'EUR',
+  slotMinutes: 60,
+  phone: null,
+  info: null,
+  hidden: false,
+};
 const SAMPLE_CENTRES = [
   {
     name: 'Sample Arena',

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
+import type { NewMatch } from '../../src/types/api/matches';
+import type { Me } from '../../src/types/api/users';
 import { PLACES_BY_FORMAT } from '../../src/types/limits';
-import type { Me } from '../../src/types/replies';
-import type { NewMatch } from '../../src/types/requests';
 import { lockBookingAs, type BookingRow } from '../bookings/view';
 import { only, statement, type Db } from '../db/database';
 import { newId, newShareCode } from '../db/ids';

@@ -1,15 +1,14 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import type { FoundMatches, MatchSearch } from '../../src/types/api/matches';
 import { LEVELS } from '../../src/types/limits';
-import type { FoundMatches } from '../../src/types/replies';
-import type { MatchSearch } from '../../src/types/requests';
 import type { Caller } from '../auth/roles';
 import { listCentres, readVenue } from '../centres/catalogue';
 import { statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
-import { calendarOf, openingDay } from '../schedule/time';
 import type { Services } from '../services';
+import { calendarOf, openingDay } from '../time';
 import { matchVersion, selectMatches, toMatch, type MatchRow } from './view';
 
 const PAGE_SIZE = 20;

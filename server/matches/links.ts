@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Me } from '../../src/types/replies';
+import type { Me } from '../../src/types/api/users';
 import { checkAllowances, networkOf, spendAllowances } from '../auth/allowances';
 import { statement } from '../db/database';
 import { matches } from '../db/schema';

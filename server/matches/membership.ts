@@ -1,5 +1,5 @@
-import type { Me } from '../../src/types/replies';
-import type { JoinRequest } from '../../src/types/requests';
+import type { JoinRequest } from '../../src/types/api/matches';
+import type { Me } from '../../src/types/api/users';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';

@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import type { Me } from '../../src/types/replies';
+import type { Me } from '../../src/types/api/users';
 import type { Db } from '../db/database';
 import { matches, matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';

@@ -1,13 +1,14 @@
-import { FoundMatches, listOf, Match } from '../../src/types/replies';
+import { listOf } from '../../src/types/api/common';
+import { IdParams, UserParams } from '../../src/types/api/inputs';
 import {
   FindMatchesQuery,
+  FoundMatches,
   GuestsBody,
-  IdParams,
   JoinBody,
+  Match,
   NewMatchBody,
   ShareCodeParams,
-  UserParams,
-} from '../../src/types/requests';
+} from '../../src/types/api/matches';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { createMatch } from './create';

@@ -1,12 +1,13 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
-import type { Match, MatchPlayer, Me } from '../../src/types/replies';
+import type { Match, MatchPlayer } from '../../src/types/api/matches';
+import type { Me } from '../../src/types/api/users';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
 import { statement, type Db } from '../db/database';
 import { bookings, centres, matches, matchPlayers, pitches } from '../db/schema';
 import { found, Refusal } from '../refusal';
-import { timesOf } from '../schedule/time';
 import type { Services } from '../services';
+import { timesOf } from '../time';
 import { shownName } from '../users/names';
 
 export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, 'status'>;

@@ -1,12 +1,14 @@
 import { and, count, desc, eq, isNull, lt, lte, sql } from 'drizzle-orm';
+import type { Page } from '../../src/types/api/common';
+import type { Notification } from '../../src/types/api/notifications';
+import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/limits';
-import type { Me, Notification, Page } from '../../src/types/replies';
 import { sessionColumns } from '../bookings/view';
 import { only, statement } from '../db/database';
 import { bookings, centres, notifications, pitches } from '../db/schema';
 import { toPage } from '../http/paging';
-import { timesOf } from '../schedule/time';
 import type { Services } from '../services';
+import { timesOf } from '../time';
 import { shownName } from '../users/names';
 
 const PAGE_SIZE = 20;
@@ -62,7 +64,10 @@ export async function listNotifications(
 ): Promise<Page<Notification>> {
   const rows = await selectPage(database.db, { userId: user.id, before });
   const all = rows.map(
-    ({ notification: { id, type, bookingId, matchId, guestCount, createdAt, readAt }, ...row }) => ({
+    ({
+      notification: { id, type, bookingId, matchId, playerId, guestCount, createdAt, readAt },
+      ...row
+    }) => ({
       id: String(id),
       type,
       createdAt: createdAt.toISOString(),
@@ -71,6 +76,7 @@ export async function listNotifications(
         bookingId,
         matchId,
         guestCount,
+        playerId,
         isOwnBooking: row.bookerId === user.id,
         centreName: row.centreName,
         pitchName: row.pitchName,
@@ -80,7 +86,7 @@ export async function listNotifications(
       },
     }),
   );
-  return toPage(all, PAGE_SIZE, ({ id }) => id);
+  return toPage(all as Notification[], PAGE_SIZE, ({ id }) => id);
 }
 
 export const countUnread = async ({ database }: Services, user: Me) =>

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { NotificationType } from '../../src/types/limits';
+import type { NotificationType } from '../../src/types/api/notifications';
 import { statement, type Db } from '../db/database';
 import { notifications } from '../db/schema';
 

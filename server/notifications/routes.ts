@@ -1,5 +1,10 @@
-import { Notification, pageOf, UnreadCount } from '../../src/types/replies';
-import { NotificationsQuery, ReadNotificationsBody } from '../../src/types/requests';
+import { pageOf } from '../../src/types/api/common';
+import {
+  Notification,
+  NotificationsQuery,
+  ReadNotificationsBody,
+  UnreadCount,
+} from '../../src/types/api/notifications';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { countUnread, listNotifications, markRead } from './inbox';

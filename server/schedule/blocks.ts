@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { Me } from '../../src/types/replies';
-import type { NewBlock } from '../../src/types/requests';
+import type { NewBlock } from '../../src/types/api/schedule';
+import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
 import { lockPitch } from '../centres/pitches';
 import { newId } from '../db/ids';

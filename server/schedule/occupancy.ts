@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
+import type { Pitch } from '../../src/types/api/centres';
 import { SLOT_MINUTES } from '../../src/types/limits';
-import type { Pitch } from '../../src/types/replies';
 import { only, statement, type Db } from '../db/database';
 import { blocks, bookings } from '../db/schema';
-import type { Span } from './time';
+import type { Span } from '../time';
 
 export interface Occupation extends Span {
   pitchId: string;

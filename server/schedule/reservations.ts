@@ -1,14 +1,14 @@
 import { and, sql } from 'drizzle-orm';
+import type { Reservation, ReservationDay } from '../../src/types/api/desk';
 import { BOOKABLE_DAYS } from '../../src/types/limits';
-import type { Reservation, ReservationDay } from '../../src/types/replies';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { selectBookings, toBooking, type BookingRow } from '../bookings/view';
 import { readVenue, type Venue } from '../centres/catalogue';
 import { statement } from '../db/database';
 import { blocks, bookings } from '../db/schema';
 import type { Services } from '../services';
+import { calendarOf, HOUR_MS, openSpansWithin, timesOf, type Span } from '../time';
 import { blocksInSpan, bookingsInSpan, spanValues } from './occupancy';
-import { calendarOf, HOUR_MS, openSpansWithin, timesOf, type Span } from './time';
 
 const { placeholder } = sql;
 const ORDER = [bookings.startAt, bookings.id];
@@ -83,6 +83,7 @@ export async function readReservations(
     items: rows.map((row) => toReservation(row, clashes.find((each) => each.row.id === row.id)?.clash, now)),
     blocks: blockRows.map((block) => ({
       ...block,
+      bookingId: null,
       ...timesOf(venue.centre.timezone, block.startAt, block.endAt),
     })),
   };

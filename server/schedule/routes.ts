@@ -1,5 +1,7 @@
-import { Block, listOf, Reservation, ReservationDay, Schedule } from '../../src/types/replies';
-import { BlockBody, DateQuery, IdParams } from '../../src/types/requests';
+import { listOf } from '../../src/types/api/common';
+import { Reservation, ReservationDay } from '../../src/types/api/desk';
+import { DateQuery, IdParams } from '../../src/types/api/inputs';
+import { Block, BlockBody, Schedule } from '../../src/types/api/schedule';
 import { NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
 import { createBlock, removeBlock } from './blocks';

@@ -1,13 +1,15 @@
-import type { Me, Schedule, Slot } from '../../src/types/replies';
+import type { Schedule, Slot } from '../../src/types/api/schedule';
+import type { Me } from '../../src/types/api/users';
 import type { Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import type { Services } from '../services';
+import { calendarOf, deadlineOf, type OpeningDay } from '../time';
 import { readOccupations, type Occupation } from './occupancy';
-import { calendarOf, deadlineOf, type OpeningDay } from './time';
 
 function toSlot(
   { start, end, times }: OpeningDay['slots'][number],
   onPitch: Occupation[],
+  priceCents: number,
   user: Me,
   now: number,
 ): Slot {
@@ -20,7 +22,7 @@ function toSlot(
     mine ||= occupation.userId === user.id;
   }
   const { startAt, endAt, localDate, localStart, localEnd } = times;
-  return { startAt, endAt, localDate, localStart, localEnd, state, mine };
+  return { startAt, endAt, localDate, localStart, localEnd, state, priceCents, mine };
 }
 
 export async function readSchedule(
@@ -45,7 +47,9 @@ export async function readSchedule(
         const onPitch = occupations.filter(({ pitchId }) => pitchId === pitch.id);
         return {
           ...pitch,
-          slots: day.slots.map((slot) => toSlot(slot, onPitch, caller.user, now.getTime())),
+          slots: day.slots.map((slot) =>
+            toSlot(slot, onPitch, pitch.pricePerSlotCents, caller.user, now.getTime()),
+          ),
         };
       }),
   };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
-import { openingDay, openingDayAt } from '../schedule/time';
+import { openingDay, openingDayAt } from '../time';
 
 const ODD_ZONES = [
   'Europe/Paris',

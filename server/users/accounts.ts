@@ -1,7 +1,6 @@
 import DataLoader from 'dataloader';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { Me } from '../../src/types/replies';
-import type { ProfileChanges } from '../../src/types/requests';
+import type { Me, ProfileChanges } from '../../src/types/api/users';
 import type { Caller } from '../auth/roles';
 import { hasCentre } from '../centres/centres';
 import { only, statement, type Db } from '../db/database';

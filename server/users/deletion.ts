@@ -1,5 +1,5 @@
 import { and, eq, gt, isNotNull, isNull } from 'drizzle-orm';
-import type { Me } from '../../src/types/replies';
+import type { Me } from '../../src/types/api/users';
 import { fingerprintOf } from '../auth/allowances';
 import { releaseBooking } from '../bookings/cancel';
 import type { Db } from '../db/database';

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Me } from '../../src/types/replies';
-import { ProfileBody } from '../../src/types/requests';
+import { Me, ProfileBody } from '../../src/types/api/users';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { updateProfile } from './accounts';

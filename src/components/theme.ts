@@ -1,4 +1,4 @@
-import { useIsDark } from '../contexts/ColorSchemeProvider';
+import { useIsDark } from '../contexts/display/ColorSchemeProvider';
 
 const light = {
   ground: '#F2F4F1',

@@ -1,8 +1,8 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
-import { probeServer } from '../contexts/connectivity';
-import { getIdToken, signOut } from '../contexts/firebase';
-import { serverUrl } from '../contexts/serverUrl';
-import { useSession } from '../contexts/session';
+import { probeServer } from '../contexts/network/connectivity';
+import { serverUrl } from '../contexts/network/serverUrl';
+import { getIdToken, signOut } from '../contexts/session/firebase';
+import { useSession } from '../contexts/session/session';
 import { Failure } from '../types/failure';
 import type { RefusalBody } from '../types/refusals';
 

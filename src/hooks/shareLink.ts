@@ -1,5 +1,5 @@
 import { Share } from 'react-native';
-import { showToast } from '../contexts/toast';
+import { showToast } from '../contexts/display/toast';
 import { copyText } from './device';
 
 export function copyLink(url: string) {

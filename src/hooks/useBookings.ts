@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import type { Booking, List } from '../types/replies';
-import type { NewBookingJson } from '../types/requests';
+import type { Booking, NewBookingJson } from '../types/api/bookings';
+import type { List } from '../types/api/common';
 import { api, path } from './api';
 import { forgetMatchOfBooking } from './useMatches';
 import { storeInList, useList, useRead, useWrite } from './useServer';

@@ -1,6 +1,6 @@
+import type { Centre, CentreChanges, NewCentre, NewPitch, Pitch, PitchChanges } from '../types/api/centres';
+import type { Contact } from '../types/api/users';
 import { Failure } from '../types/failure';
-import type { Centre, Contact, Pitch } from '../types/replies';
-import type { CentreChanges, NewCentre, NewPitch, PitchChanges } from '../types/requests';
 import { api, path } from './api';
 import { storeInList, useList, useWrite } from './useServer';
 

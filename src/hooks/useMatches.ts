@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import type { List } from '../types/api/common';
+import type { FoundMatches, JoinRequest, Match, NewMatch } from '../types/api/matches';
 import type { Level } from '../types/limits';
-import type { FoundMatches, List, Match } from '../types/replies';
-import type { JoinRequest, NewMatch } from '../types/requests';
 import { api, path } from './api';
 import { LIVE, PAGED, storeInList, useList, useRead, useWrite } from './useServer';
 

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { signOut } from '../contexts/firebase';
-import { useSession } from '../contexts/session';
-import { showToast } from '../contexts/toast';
-import type { Me } from '../types/replies';
-import type { ProfileChanges } from '../types/requests';
+import { showToast } from '../contexts/display/toast';
+import { signOut } from '../contexts/session/firebase';
+import { useSession } from '../contexts/session/session';
+import type { Me, ProfileChanges } from '../types/api/users';
 import { api } from './api';
 import { useWrite } from './useServer';
 

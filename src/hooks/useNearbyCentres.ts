@@ -5,7 +5,7 @@ import {
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
-import type { Centre } from '../types/replies';
+import type { Centre } from '../types/api/centres';
 import { useCentres } from './useCentres';
 import { useRead } from './useServer';
 

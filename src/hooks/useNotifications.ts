@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Notification, Page, UnreadCount } from '../types/replies';
+import type { Page } from '../types/api/common';
+import type { Notification, UnreadCount } from '../types/api/notifications';
 import { api } from './api';
 import { LIVE, PAGED, useRead } from './useServer';
 

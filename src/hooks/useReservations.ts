@@ -1,5 +1,5 @@
-import type { Reservation, ReservationDay } from '../types/replies';
-import type { NewBlockJson } from '../types/requests';
+import type { Reservation, ReservationDay } from '../types/api/desk';
+import type { NewBlockJson } from '../types/api/schedule';
 import { api, path } from './api';
 import { LIVE, useList, useRead, useWrite } from './useServer';
 

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Schedule } from '../types/replies';
+import type { Schedule } from '../types/api/schedule';
 import { api, path } from './api';
 import { LIVE, useRead } from './useServer';
 

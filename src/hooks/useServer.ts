@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import type { List } from '../types/api/common';
 import type { Failure } from '../types/failure';
-import type { List } from '../types/replies';
 import { api } from './api';
 
 /** How often what others can change is fetched again while it is in view. */

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { signIn } from '../contexts/firebase';
-import { useSession } from '../contexts/session';
-import type { SignInConfig } from '../types/replies';
+import { signIn } from '../contexts/session/firebase';
+import { useSession } from '../contexts/session/session';
+import type { SignInConfig } from '../types/api/sign-in';
 import { publicApi, withTimeout } from './api';
 
 export async function requestCode(email: string) {

@@ -1,4 +1,5 @@
-import type { Booking, Match } from '../types/replies';
+import type { Booking } from '../types/api/bookings';
+import type { Match } from '../types/api/matches';
 import { useMyBookings } from './useBookings';
 import { useMyMatches } from './useMatches';
 

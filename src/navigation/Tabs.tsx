@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
+import { Icon, type IconName } from '../components/primitives/Icon';
 import { useColors } from '../components/theme';
 import { useMe } from '../hooks/useMe';
 import { CentreScreen } from '../screens/Centre/CentreScreen';

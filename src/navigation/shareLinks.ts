@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
-import { useSession } from '../contexts/session';
+import { useSession } from '../contexts/session/session';
 import type { RootParams } from '../types/routes';
 
 // https://host/m/code and indoorfootball://m/code, whatever a chat app has added after the code.

@@ -1,21 +1,24 @@
 import { useState } from 'react';
-import { Button } from '../components/Button';
-import { Content } from '../components/Content';
-import { formatKickOff, formatMoney } from '../components/format';
-import { Card, Divider } from '../components/layout';
-import { FailureNotice, Notice, OfflineReason } from '../components/Notice';
-import { PublicMatchToggle } from '../components/PublicMatchToggle';
-import { Footer, Screen } from '../components/Screen';
-import { EmptyState, Loaded } from '../components/states';
-import { DeadlineNotice, Ticket } from '../components/Ticket';
-import { Toggle } from '../components/Toggle';
-import { showToast } from '../contexts/toast';
+import { DeadlineNotice, Ticket } from '../components/booking/Ticket';
+import { PublicMatchToggle } from '../components/match/PublicMatchToggle';
+import { Button } from '../components/primitives/Button';
+import { Content } from '../components/primitives/Content';
+import { Card, Divider } from '../components/primitives/layout';
+import { FailureNotice, Notice, OfflineReason } from '../components/primitives/Notice';
+import { Footer, Screen } from '../components/primitives/Screen';
+import { EmptyState, Loaded } from '../components/primitives/states';
+import { Toggle } from '../components/primitives/Toggle';
+import { showToast } from '../contexts/display/toast';
 import { useAction } from '../hooks/useAction';
 import { useAppNavigation, useOpenTab } from '../hooks/useAppNavigation';
 import { useBookingWrites } from '../hooks/useBookings';
 import { useSchedule } from '../hooks/useSchedule';
+import type { Centre, Pitch } from '../types/api/centres';
+import type { Deadline } from '../types/api/common';
+import type { Schedule, Slot } from '../types/api/schedule';
 import { toFailure } from '../types/failure';
-import type { Centre, Deadline, Pitch, Schedule, Slot } from '../types/replies';
+import { formatMoney } from '../types/money';
+import { formatKickOff } from '../types/phrases';
 import type { ScreenProps } from '../types/routes';
 
 interface Offer {

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../components/Button';
-import { List } from '../components/Content';
-import { ANY_DAY, DateStrip } from '../components/DateStrip';
-import { FixtureCard } from '../components/FixtureCard';
-import { Row, Stack } from '../components/layout';
-import { LEVEL_OPTIONS } from '../components/levelOptions';
-import { BarePicker, centreOptions } from '../components/Picker';
-import { Screen } from '../components/Screen';
-import { EmptyState, Loaded } from '../components/states';
+import { FixtureCard } from '../components/match/FixtureCard';
+import { LEVEL_OPTIONS } from '../components/match/levelOptions';
+import { Button } from '../components/primitives/Button';
+import { List } from '../components/primitives/Content';
+import { ANY_DAY, DateStrip } from '../components/primitives/DateStrip';
+import { Row, Stack } from '../components/primitives/layout';
+import { BarePicker, centreOptions } from '../components/primitives/Picker';
+import { Screen } from '../components/primitives/Screen';
+import { EmptyState, Loaded } from '../components/primitives/states';
 import { column, space } from '../components/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCentres } from '../hooks/useCentres';
 import { useFoundMatches } from '../hooks/useMatches';
 import { useMe } from '../hooks/useMe';
+import type { Centre } from '../types/api/centres';
 import { LEVELS, type Level } from '../types/limits';
-import type { Centre } from '../types/replies';
 
 const LEVEL_FILTERS = [
   { value: 'near', label: 'Near my level' },

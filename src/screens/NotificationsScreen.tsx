@@ -1,35 +1,24 @@
-import { List } from '../components/Content';
-import { formatAge, formatKickOff, plural } from '../components/format';
-import { Icon, type IconName } from '../components/Icon';
-import { Card, Row, Stack } from '../components/layout';
-import { Pill } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { EmptyState, Loaded } from '../components/states';
-import { Hint, Text } from '../components/Text';
+import { formatAge } from '../components/format';
+import { List } from '../components/primitives/Content';
+import { Icon, type IconName } from '../components/primitives/Icon';
+import { Card, Row, Stack } from '../components/primitives/layout';
+import { Pill } from '../components/primitives/Notice';
+import { Screen } from '../components/primitives/Screen';
+import { EmptyState, Loaded } from '../components/primitives/states';
+import { Hint, Text } from '../components/primitives/Text';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useNotifications } from '../hooks/useNotifications';
-import type { Notification } from '../types/replies';
+import type { Notification } from '../types/api/notifications';
+import { wordingOf } from '../types/notification-wording';
 
-function describe({ type, payload }: Notification): { icon: IconName; headline: string } {
-  const guests = payload.guestCount > 0 ? ` with ${plural(payload.guestCount, 'guest')}` : '';
-  switch (type) {
-    case 'player_joined':
-      return { icon: 'joined', headline: `${payload.playerName} joined${guests}` };
-    case 'player_left':
-      return { icon: 'left', headline: `${payload.playerName} left${guests}` };
-    case 'player_removed':
-      return { icon: 'left', headline: 'The organiser removed you from a match' };
-    case 'match_cancelled':
-      return { icon: 'cancelled', headline: 'The organiser cancelled your match' };
-    case 'booking_cancelled':
-      return {
-        icon: 'cancelled',
-        headline: payload.isOwnBooking
-          ? 'The centre cancelled your booking'
-          : 'Your match is off: its booking was cancelled',
-      };
-  }
-}
+const ICONS: Partial<Record<Notification['type'], IconName>> = {
+  player_joined: 'joined',
+  guests_changed: 'joined',
+  player_left: 'left',
+  player_removed: 'left',
+  match_cancelled: 'cancelled',
+  booking_cancelled: 'cancelled',
+};
 
 function NotificationCard({
   notification,
@@ -41,24 +30,21 @@ function NotificationCard({
   now: number;
 }) {
   const navigation = useAppNavigation();
-  const { type, payload, createdAt } = notification;
-  const { icon, headline } = describe(notification);
-  const { matchId, bookingId } = payload;
-  const isAboutOwnBooking = type === 'booking_cancelled' && payload.isOwnBooking;
-  const open = () =>
-    matchId && !isAboutOwnBooking
-      ? navigation.navigate('Match', { matchId })
-      : navigation.navigate('Booking', { bookingId });
+  const { type, createdAt } = notification;
+  const { headline, details, opens } = wordingOf(notification);
+  const open =
+    opens &&
+    (() =>
+      'matchId' in opens ? navigation.navigate('Match', opens) : navigation.navigate('Booking', opens));
   return (
     <Card onPress={open}>
       <Row>
-        <Icon name={icon} color={type === 'player_joined' ? 'accent' : 'muted'} />
+        <Icon name={ICONS[type] ?? 'bell'} color={type === 'player_joined' ? 'accent' : 'muted'} />
         <Stack grows>
           <Text preset="strong">{headline}</Text>
-          {payload.reason !== null && <Text preset="caption">Reason: {payload.reason}</Text>}
-          <Hint>
-            {formatKickOff(payload)} · {payload.centreName}
-          </Hint>
+          {details.map((line) => (
+            <Hint key={line}>{line}</Hint>
+          ))}
           <Hint>{formatAge(createdAt, now)}</Hint>
         </Stack>
         {isNew && <Pill tone="good" label="New" />}

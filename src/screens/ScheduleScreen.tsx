@@ -1,14 +1,14 @@
 import { useCallback } from 'react';
-import { DateStrip } from '../components/DateStrip';
-import { FavouriteStar } from '../components/FavouriteStar';
-import { formatDate } from '../components/format';
-import { Screen } from '../components/Screen';
-import { SlotGrid } from '../components/SlotGrid';
-import { Loaded } from '../components/states';
+import { SlotGrid } from '../components/booking/SlotGrid';
+import { FavouriteStar } from '../components/centre/FavouriteStar';
+import { DateStrip } from '../components/primitives/DateStrip';
+import { Screen } from '../components/primitives/Screen';
+import { Loaded } from '../components/primitives/states';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCentre } from '../hooks/useCentres';
 import { useBookableDay } from '../hooks/useSchedule';
-import type { Slot } from '../types/replies';
+import type { Slot } from '../types/api/schedule';
+import { formatDate } from '../types/phrases';
 import type { ScreenProps } from '../types/routes';
 
 const isFree = ({ state }: Slot) => state === 'free';

@@ -1,7 +1,7 @@
-import { Button } from '../components/Button';
-import { Footer, Screen } from '../components/Screen';
-import { Pending } from '../components/states';
-import { signOut } from '../contexts/firebase';
+import { Button } from '../components/primitives/Button';
+import { Footer, Screen } from '../components/primitives/Screen';
+import { Pending } from '../components/primitives/states';
+import { signOut } from '../contexts/session/firebase';
 import { useMeQuery } from '../hooks/useMe';
 
 /** Signed in, but the account could not be loaded and none is stored. */

@@ -7,29 +7,28 @@ export const PLACES_BY_FORMAT: Record<PitchFormat, number> = { '5v5': 10, '6v6':
 
 export const BOOKING_STATUSES = ['confirmed', 'cancelled_by_user', 'cancelled_by_centre'] as const;
 
-export const NOTIFICATION_TYPES = [
-  'player_joined',
-  'player_left',
-  'player_removed',
-  'booking_cancelled',
-  'match_cancelled',
-] as const;
-export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+export const DELETED_PLAYER = 'Deleted player';
 
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
 export const CENTRE_NAME_LENGTH = { min: 2, max: 60 };
 export const ADDRESS_LENGTH = { min: 2, max: 200 };
 export const PITCH_NAME_LENGTH = { min: 1, max: 30 };
 export const REASON_LENGTH = { min: 1, max: 200 };
+export const CENTRE_INFO_LENGTH = { min: 1, max: 500 };
+export const PHONE_DIGITS = { min: 4, max: 15 };
 export const MAX_EMAIL_LENGTH = 254;
 
 export const CODE_DIGITS = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 
 export const SLOT_MINUTES = { min: 15, max: 240, usual: 60 };
-export const MAX_PRICE_CENTS = 100_000_000;
+export const MAX_PRICE_CENTS = 100_000_000_000;
+export const MAX_PITCHES = 40;
+export const MAX_CANCELLED_BY_BLOCK = 100;
 export const BOOKABLE_DAYS = 14;
 export const MAX_FUTURE_BOOKINGS = 3;
 export const CANCEL_NOTICE_HOURS = 24;
 export const MAX_GUESTS = 4;
+export const JOINS_PER_MATCH_HOUR = 5;
+export const SHARE_CODE_LENGTH = 10;
 export const MAX_UNREAD_COUNT = 99;

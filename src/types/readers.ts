@@ -1,14 +1,19 @@
 import {
   ADDRESS_LENGTH,
+  CENTRE_INFO_LENGTH,
   CENTRE_NAME_LENGTH,
   CODE_DIGITS,
+  DELETED_PLAYER,
   DISPLAY_NAME_LENGTH,
   MAX_EMAIL_LENGTH,
   MAX_PRICE_CENTS,
+  PHONE_DIGITS,
   PITCH_NAME_LENGTH,
   REASON_LENGTH,
+  SHARE_CODE_LENGTH,
   SLOT_MINUTES,
 } from './limits';
+import { smallestUnitOf } from './money';
 
 export type Reading<T> = { value: T } | { problem: string };
 
@@ -17,20 +22,54 @@ export type Reader<T> = (typed: string) => Reading<T>;
 
 // Control characters, broken surrogates, and the overrides that reverse the text around them.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
-const INVISIBLE = /[\s\p{Cf}\u115F\u1160\u2800\u3164\uFFA0]/gu;
+const INVISIBLE = /[\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\u{1D159}]/gu;
+// A mark is drawn on the letter before it, and is nothing alone.
+const MARKS = /\p{M}/gu;
 
-function textReader(what: string, { min, max }: { min: number; max: number }): Reader<string> {
+const asSeen = (text: string) => text.replace(INVISIBLE, '').replace(MARKS, '');
+
+const onOneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+const onItsLines = (text: string) =>
+  text
+    .split(/[\r\n]/)
+    .map(onOneLine)
+    .filter(Boolean)
+    .join('\n');
+
+function textReader(
+  what: string,
+  { min, max }: { min: number; max: number },
+  tidy = onOneLine,
+): Reader<string> {
   return (typed) => {
-    const value = typed.normalize('NFC').replace(/\s+/g, ' ').trim();
-    if (value.replace(INVISIBLE, '') === '') return { problem: `Enter ${what}.` };
-    if (UNPRINTABLE.test(value)) return { problem: 'Remove the hidden characters from this text.' };
-    const { length } = [...value];
-    if (length < min || length > max) return { problem: `Use ${min} to ${max} characters.` };
+    const value = tidy(typed.normalize('NFC'));
+    if (asSeen(value) === '') return { problem: `Enter ${what}.` };
+    if (UNPRINTABLE.test(onOneLine(value)))
+      return { problem: 'Remove the hidden characters from this text.' };
+    if ([...value.replace(INVISIBLE, '')].length < min || [...value].length > max)
+      return { problem: `Use ${min} to ${max} characters.` };
     return { value };
   };
 }
 
-export const readDisplayName = textReader('your name', DISPLAY_NAME_LENGTH);
+/** For a field that may be left empty. */
+const optional =
+  <T>(read: Reader<T>): Reader<T | null> =>
+  (typed) =>
+    asSeen(typed) === '' ? { value: null } : read(typed);
+
+const readName = textReader('your name', DISPLAY_NAME_LENGTH);
+const lettersOf = (text: string) =>
+  asSeen(text.normalize('NFKD'))
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .toLowerCase();
+
+export const readDisplayName: Reader<string> = (typed) =>
+  lettersOf(typed) === lettersOf(DELETED_PLAYER)
+    ? { problem: `“${DELETED_PLAYER}” marks deleted accounts. Choose another name.` }
+    : readName(typed);
+
+export const readCentreInfo = optional(textReader('the information', CENTRE_INFO_LENGTH, onItsLines));
 export const readCentreName = textReader('the name of the centre', CENTRE_NAME_LENGTH);
 export const readAddress = textReader('the address', ADDRESS_LENGTH);
 export const readPitchName = textReader('the name of the pitch', PITCH_NAME_LENGTH);
@@ -73,25 +112,48 @@ const PLAIN_AMOUNT = /^(?<whole>\d+)(?:[.,](?<fraction>\d{1,2}))?$/;
 const GROUPED_AMOUNT =
   /^(?<whole>\d{1,3}(?<mark>[., ])\d{3}(?:\k<mark>\d{3})*)(?:(?!\k<mark>)[.,](?<fraction>\d{1,2}))?$/;
 
-/** Reads an amount, with a decimal point or comma, as cents. */
-export const readPrice: Reader<number> = (typed) => {
-  const text = typed
-    .replace(/\s+/g, ' ')
-    .replace(/^ ?[€£$]|[€£$] ?$/g, '')
-    .trim();
-  if (text === '') return { problem: 'Enter a price.' };
-  if (/^[-−–]/.test(text)) return { problem: 'A price cannot be negative.' };
-  if (/^\d+[.,]\d{3}$/.test(text)) {
-    return {
-      problem: `“${text}” could mean thousands or decimals. Use at most 2 decimals and no thousands mark.`,
-    };
-  }
-  const { whole, fraction = '' } = (PLAIN_AMOUNT.exec(text) ?? GROUPED_AMOUNT.exec(text))?.groups ?? {};
-  if (whole === undefined) return { problem: 'Enter an amount like 80 or 79.90.' };
-  const value = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
-  return value > MAX_PRICE_CENTS
-    ? { problem: `A price can be at most ${MAX_PRICE_CENTS / 100}.` }
-    : { value };
+/** Reads an amount of a currency, with a decimal point or comma, as hundredths. */
+export const priceReader =
+  (currency: string): Reader<number> =>
+  (typed) => {
+    const text = onOneLine(typed.replace(/^\s*\p{Sc}|\p{Sc}\s*$/gu, ''));
+    if (text === '') return { problem: 'Enter a price.' };
+    if (/^[-−–]/.test(text)) return { problem: 'A price cannot be negative.' };
+    if (smallestUnitOf(currency) === 1 && /^\d+[.,]\d{3}$/.test(text)) {
+      return {
+        problem: `“${text}” could mean thousands or decimals. Use at most 2 decimals and no thousands mark.`,
+      };
+    }
+    const { whole, fraction = '' } = (PLAIN_AMOUNT.exec(text) ?? GROUPED_AMOUNT.exec(text))?.groups ?? {};
+    if (whole === undefined) return { problem: 'Enter an amount like 80 or 79.90.' };
+    return checkPrice(Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0')), currency);
+  };
+
+export function checkPrice(value: number, currency: string): Reading<number> {
+  if (value > MAX_PRICE_CENTS) return { problem: `A price can be at most ${MAX_PRICE_CENTS / 100}.` };
+  return value % smallestUnitOf(currency) === 0
+    ? { value }
+    : { problem: `${currency} has no decimals. Enter a whole amount.` };
+}
+
+/** Keeps a number as it was written, since people read it in their own groups of digits. */
+export const readPhone = optional((typed) => {
+  const value = onOneLine(
+    typed
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\p{Pd}/gu, '-'),
+  );
+  const { length } = value.replace(/\D/g, '');
+  return /^\(?\+?[\d ()./-]{1,30}$/.test(value) && length >= PHONE_DIGITS.min && length <= PHONE_DIGITS.max
+    ? { value }
+    : { problem: 'Enter a phone number like +33 1 23 45 67 89.' };
+});
+
+/** Drops whatever a chat app has stuck to either end of the code. */
+export const readShareCode: Reader<string> = (typed) => {
+  const value = /[a-z\d]+/.exec(typed.toLowerCase())?.[0].slice(0, SHARE_CODE_LENGTH);
+  return value ? { value } : { problem: 'This is not a match link.' };
 };
 
 export const readSlotMinutes: Reader<number> = (typed) => {
@@ -114,6 +176,19 @@ function degreesReader(max: number, example: string): Reader<number> {
 
 export const readLatitude = degreesReader(MAX_LATITUDE, '48.8566');
 export const readLongitude = degreesReader(MAX_LONGITUDE, '2.3522');
+
+/** Reads both at once, as a map gives them: `45.7640, 4.8357`, or `45,7640 4,8357` with decimal commas. */
+export const readCoordinates: Reader<{ lat: number; lng: number }> = (typed) => {
+  const text = typed.replace(/[()]/g, '').trim();
+  const parts = text.split(/\s*;\s*|\s*,\s+|\s+,?/);
+  const [first, second, extra] = parts.length === 1 && text.includes('.') ? text.split(',') : parts;
+  if (!first || !second || extra !== undefined)
+    return { problem: 'Enter the latitude, then the longitude, like 48.8566, 2.3522.' };
+  const [lat, lng] = [readLatitude(first), readLongitude(second)];
+  if ('problem' in lat) return { problem: `Latitude: ${lat.problem}` };
+  if ('problem' in lng) return { problem: `Longitude: ${lng.problem}` };
+  return { value: { lat: lat.value, lng: lng.value } };
+};
 
 export const CURRENCY_PROBLEM = 'Enter a currency code like EUR or GBP.';
 

@@ -9,12 +9,16 @@ export const REFUSAL_STATUS = {
   slot_taken: 409,
   price_changed: 409,
   already_member: 409,
+  withdrawn: 409,
   too_large: 413,
   booking_limit: 422,
   slot_unavailable: 422,
   too_late: 422,
   match_full: 422,
   match_closed: 422,
+  pitch_limit: 422,
+  key_reused: 422,
+  app_too_old: 426,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,
@@ -27,6 +31,8 @@ export interface RefusalBody {
   message: string;
   /** For `invalid_input`: what is wrong, by field name. */
   fields?: Record<string, string>;
-  /** For `price_changed`: the price now. */
+  /** For `price_changed`: the slot as it is now. */
   priceCents?: number;
+  currency?: string;
+  endAt?: string;
 }

@@ -2,8 +2,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { listen } from '../../server/test/support/ports';
 import { startLocalProduct } from '../../server/test/support/local-product';
+import { listen } from '../../server/test/support/ports';
 
 const product = await startLocalProduct();
 const inbox = createServer(({ url }, response) =>

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addCentre, clientOf, newEmail, tally, times } from '../support/client';
 import { newKeyPair } from '../support/google';
 import { waitFor } from '../support/process';

@@ -1,7 +1,8 @@
 // Calls the API over HTTP as the app does. Shared by the server's, the screens' and the browser's tests.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import type { Pitch, Slot } from '../../../src/types/replies';
+import type { Pitch } from '../../../src/types/api/centres';
+import type { Slot } from '../../../src/types/api/schedule';
 
 export const PARIS = {
   name: 'Test Centre',

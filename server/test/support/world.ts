@@ -1,10 +1,10 @@
 import { after, beforeEach } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { buildApp } from '../../app';
-import { smtpMailer } from '../../auth/mailer';
 import { openEmbedded } from '../../db/embedded';
 import { openPostgres } from '../../db/postgres';
 import { startEmulator } from '../../local/emulator';
+import { smtpMailer } from '../../providers/mail';
 import { readSettings } from '../../settings';
 import { addCentre, clientOf, signInAt } from './client';
 import { startMailbox } from './mailbox';

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Content } from '../../components/Content';
-import { ConfirmDialog } from '../../components/Dialog';
-import { formatKickOff } from '../../components/format';
-import { Notice, OfflineReason } from '../../components/Notice';
-import { Footer, Screen } from '../../components/Screen';
-import { Loaded } from '../../components/states';
-import { DeadlineNotice, Ticket } from '../../components/Ticket';
+import { DeadlineNotice, Ticket } from '../../components/booking/Ticket';
+import { Button } from '../../components/primitives/Button';
+import { Content } from '../../components/primitives/Content';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { Notice, OfflineReason } from '../../components/primitives/Notice';
+import { Footer, Screen } from '../../components/primitives/Screen';
+import { Loaded } from '../../components/primitives/states';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBooking, useBookingWrites } from '../../hooks/useBookings';
-import type { Booking } from '../../types/replies';
+import type { Booking } from '../../types/api/bookings';
+import { formatKickOff } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
 import { CreateMatchDialog } from './CreateMatchDialog';
 

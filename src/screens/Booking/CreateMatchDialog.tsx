@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ConfirmDialog } from '../../components/Dialog';
-import { Labelled } from '../../components/Field';
-import { LEVEL_OPTIONS } from '../../components/levelOptions';
-import { PublicMatchToggle } from '../../components/PublicMatchToggle';
-import { Segments } from '../../components/Segments';
+import { LEVEL_OPTIONS } from '../../components/match/levelOptions';
+import { PublicMatchToggle } from '../../components/match/PublicMatchToggle';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { Labelled } from '../../components/primitives/Field';
+import { Segments } from '../../components/primitives/Segments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMatchWrites } from '../../hooks/useMatches';
 import { useMe } from '../../hooks/useMe';

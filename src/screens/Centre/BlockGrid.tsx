@@ -1,11 +1,13 @@
 import { useCallback, useState } from 'react';
-import { formatKickOff } from '../../components/format';
-import { SlotGrid } from '../../components/SlotGrid';
-import { Loaded } from '../../components/states';
+import { SlotGrid } from '../../components/booking/SlotGrid';
+import { Loaded } from '../../components/primitives/states';
 import { useBookingWrites } from '../../hooks/useBookings';
 import { useBlockWrites } from '../../hooks/useReservations';
 import { useLiveSchedule } from '../../hooks/useSchedule';
-import type { ReservationDay, Slot, Times } from '../../types/replies';
+import type { Times } from '../../types/api/common';
+import type { ReservationDay } from '../../types/api/desk';
+import type { Slot } from '../../types/api/schedule';
+import { formatKickOff } from '../../types/phrases';
 import { ReasonDialog } from './ReasonDialog';
 import { UnblockDialog } from './ReservationRow';
 

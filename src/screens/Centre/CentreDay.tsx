@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DateStrip } from '../../components/DateStrip';
-import { Stack } from '../../components/layout';
-import { Segments } from '../../components/Segments';
-import { Loaded } from '../../components/states';
+import { DateStrip } from '../../components/primitives/DateStrip';
+import { Stack } from '../../components/primitives/layout';
+import { Segments } from '../../components/primitives/Segments';
+import { Loaded } from '../../components/primitives/states';
 import { column, space } from '../../components/theme';
 import { useReservations } from '../../hooks/useReservations';
 import { BlockGrid } from './BlockGrid';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
-import { Row, Stack } from '../../components/layout';
-import { BarePicker, centreOptions } from '../../components/Picker';
-import { Screen } from '../../components/Screen';
-import { EmptyState, Loaded } from '../../components/states';
+import { Button, IconButton } from '../../components/primitives/Button';
+import { Row, Stack } from '../../components/primitives/layout';
+import { BarePicker, centreOptions } from '../../components/primitives/Picker';
+import { Screen } from '../../components/primitives/Screen';
+import { EmptyState, Loaded } from '../../components/primitives/states';
 import { column, space } from '../../components/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentres } from '../../hooks/useCentres';

@@ -1,10 +1,10 @@
-import { List } from '../../components/Content';
-import { formatDate } from '../../components/format';
-import { Card } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { EmptyState, Loaded } from '../../components/states';
-import { Heading } from '../../components/Text';
+import { List } from '../../components/primitives/Content';
+import { Card } from '../../components/primitives/layout';
+import { Screen } from '../../components/primitives/Screen';
+import { EmptyState, Loaded } from '../../components/primitives/states';
+import { Heading } from '../../components/primitives/Text';
 import { useClashes } from '../../hooks/useReservations';
+import { formatDate } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
 import { ReservationRow } from './ReservationRow';
 

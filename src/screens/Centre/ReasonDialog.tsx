@@ -1,5 +1,5 @@
-import { Dialog, type DialogProps } from '../../components/Dialog';
-import { Field } from '../../components/Field';
+import { Dialog, type DialogProps } from '../../components/primitives/Dialog';
+import { Field } from '../../components/primitives/Field';
 import { useForm } from '../../hooks/useForm';
 import { readReason } from '../../types/readers';
 

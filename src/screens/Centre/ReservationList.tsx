@@ -1,12 +1,12 @@
-import { Button } from '../../components/Button';
-import { ClashNotice } from '../../components/ClashNotice';
-import { List } from '../../components/Content';
-import { formatDate, plural } from '../../components/format';
-import { Card, Divider, Stack } from '../../components/layout';
-import { EmptyState } from '../../components/states';
-import { Heading, Hint, Text } from '../../components/Text';
+import { ClashNotice } from '../../components/centre/ClashNotice';
+import { Button } from '../../components/primitives/Button';
+import { List } from '../../components/primitives/Content';
+import { Card, Divider, Stack } from '../../components/primitives/layout';
+import { EmptyState } from '../../components/primitives/states';
+import { Heading, Hint, Text } from '../../components/primitives/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ReservationDay } from '../../types/replies';
+import type { ReservationDay } from '../../types/api/desk';
+import { formatDate, plural } from '../../types/phrases';
 import { BlockRow, ReservationRow } from './ReservationRow';
 
 const ROWS_IN_VIEW = 8;

@@ -1,14 +1,17 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { ConfirmDialog } from '../../components/Dialog';
-import { formatKickOff, formatMoney } from '../../components/format';
-import { Row, Stack } from '../../components/layout';
-import { Pill } from '../../components/Notice';
-import { Hint, Text } from '../../components/Text';
+import { IconButton } from '../../components/primitives/Button';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { Row, Stack } from '../../components/primitives/layout';
+import { Pill } from '../../components/primitives/Notice';
+import { Hint, Text } from '../../components/primitives/Text';
 import { useBookingWrites } from '../../hooks/useBookings';
 import { useBlockWrites } from '../../hooks/useReservations';
-import type { Block, Reservation, Times } from '../../types/replies';
+import type { Times } from '../../types/api/common';
+import type { Reservation } from '../../types/api/desk';
+import type { Block } from '../../types/api/schedule';
+import { formatMoney } from '../../types/money';
+import { formatKickOff } from '../../types/phrases';
 import { ReasonDialog } from './ReasonDialog';
 
 const CLASHES = { outside_hours: 'Outside opening hours', pitch_inactive: 'Pitch is closed' };

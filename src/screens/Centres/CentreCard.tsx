@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { FavouriteStar } from '../../components/FavouriteStar';
+import { FavouriteStar } from '../../components/centre/FavouriteStar';
 import { formatDistance } from '../../components/format';
-import { Card, Row, Stack, Tap } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { Button } from '../../components/primitives/Button';
+import { Card, Row, Stack, Tap } from '../../components/primitives/layout';
+import { Hint, Text } from '../../components/primitives/Text';
 import { space, TARGET } from '../../components/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { Centre } from '../../types/replies';
+import type { Centre } from '../../types/api/centres';
 
 export const CentreCard = memo(function CentreCard({
   centre,

@@ -1,6 +1,6 @@
-import { List } from '../../components/Content';
-import { Screen } from '../../components/Screen';
-import { EmptyState, Loaded } from '../../components/states';
+import { List } from '../../components/primitives/Content';
+import { Screen } from '../../components/primitives/Screen';
+import { EmptyState, Loaded } from '../../components/primitives/states';
 import { useNearbyCentres } from '../../hooks/useNearbyCentres';
 import { CentreCard } from './CentreCard';
 import { LocationPrompt } from './LocationPrompt';

@@ -1,5 +1,5 @@
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/primitives/Button';
+import { Notice } from '../../components/primitives/Notice';
 import { openAppSettings } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 

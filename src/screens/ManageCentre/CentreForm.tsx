@@ -1,7 +1,8 @@
-import { Field } from '../../components/Field';
-import { Form } from '../../components/Form';
-import { Heading } from '../../components/Text';
+import { Field } from '../../components/primitives/Field';
+import { Form } from '../../components/primitives/Form';
+import { Heading } from '../../components/primitives/Text';
 import { useForm } from '../../hooks/useForm';
+import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
 import { SLOT_MINUTES } from '../../types/limits';
 import {
   readAddress,
@@ -13,8 +14,6 @@ import {
   readSlotMinutes,
   readTimeZone,
 } from '../../types/readers';
-import type { Centre } from '../../types/replies';
-import type { CentreChanges, NewCentre } from '../../types/requests';
 
 const READERS = {
   name: readCentreName,

@@ -1,5 +1,5 @@
-import { Screen } from '../../components/Screen';
-import { Loaded } from '../../components/states';
+import { Screen } from '../../components/primitives/Screen';
+import { Loaded } from '../../components/primitives/states';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentreQuery, useCentreWrites } from '../../hooks/useCentres';
 import type { ScreenProps } from '../../types/routes';

@@ -1,16 +1,16 @@
-import { Field, Labelled } from '../../components/Field';
-import { Form } from '../../components/Form';
-import { Card } from '../../components/layout';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { Loaded } from '../../components/states';
-import { Toggle } from '../../components/Toggle';
+import { Field, Labelled } from '../../components/primitives/Field';
+import { Form } from '../../components/primitives/Form';
+import { Card } from '../../components/primitives/layout';
+import { Screen } from '../../components/primitives/Screen';
+import { Segments } from '../../components/primitives/Segments';
+import { Loaded } from '../../components/primitives/states';
+import { Toggle } from '../../components/primitives/Toggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentre, useCentreWrites, usePitches } from '../../hooks/useCentres';
 import { readChoice, useForm } from '../../hooks/useForm';
+import type { Pitch } from '../../types/api/centres';
 import { PITCH_FORMATS, PLACES_BY_FORMAT } from '../../types/limits';
-import { readPitchName, readPrice } from '../../types/readers';
-import type { Pitch } from '../../types/replies';
+import { priceReader, readPitchName } from '../../types/readers';
 import type { ScreenProps } from '../../types/routes';
 
 const FORMATS = PITCH_FORMATS.map((value) => ({
@@ -21,7 +21,6 @@ const FORMATS = PITCH_FORMATS.map((value) => ({
 const READERS = {
   name: readPitchName,
   format: readChoice(PITCH_FORMATS, 'Choose a format.'),
-  pricePerSlotCents: readPrice,
   active: (ticked: string) => ({ value: ticked === 'true' }),
 };
 
@@ -35,8 +34,10 @@ function PitchForm({ centreId, pitch }: { centreId: string; pitch?: Pitch }) {
     pricePerSlotCents: pitch ? (pitch.pricePerSlotCents / 100).toFixed(2) : '',
     active: String(pitch?.active ?? true),
   };
-  const form = useForm(READERS, initial, (fields, changes) =>
-    pitch ? updatePitch(pitch.id, changes) : createPitch(centreId, fields),
+  const form = useForm(
+    { ...READERS, pricePerSlotCents: priceReader(currency ?? 'EUR') },
+    initial,
+    (fields, changes) => (pitch ? updatePitch(pitch.id, changes) : createPitch(centreId, fields)),
   );
   const active = form.field('active');
 

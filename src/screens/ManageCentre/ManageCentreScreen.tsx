@@ -1,15 +1,15 @@
-import { Button } from '../../components/Button';
-import { ClashNotice } from '../../components/ClashNotice';
-import { Content } from '../../components/Content';
-import { formatMoney } from '../../components/format';
-import { LinkRow } from '../../components/LinkRow';
-import { Pill } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Loaded } from '../../components/states';
-import { Heading, Hint } from '../../components/Text';
+import { ClashNotice } from '../../components/centre/ClashNotice';
+import { Button } from '../../components/primitives/Button';
+import { Content } from '../../components/primitives/Content';
+import { LinkRow } from '../../components/primitives/LinkRow';
+import { Pill } from '../../components/primitives/Notice';
+import { Screen } from '../../components/primitives/Screen';
+import { Loaded } from '../../components/primitives/states';
+import { Heading, Hint } from '../../components/primitives/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentreQuery, usePitches } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
+import { formatMoney } from '../../types/money';
 import type { ScreenProps } from '../../types/routes';
 
 export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {

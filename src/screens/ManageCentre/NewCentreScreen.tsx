@@ -1,7 +1,7 @@
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/primitives/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentreWrites } from '../../hooks/useCentres';
-import type { Centre } from '../../types/replies';
+import type { Centre } from '../../types/api/centres';
 import { CentreForm } from './CentreForm';
 
 export function NewCentreScreen() {

@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
-import { Avatar } from '../../components/Avatar';
-import { Button, IconButton } from '../../components/Button';
-import { Content } from '../../components/Content';
-import { ConfirmDialog } from '../../components/Dialog';
-import { EMAIL_INPUT, Field } from '../../components/Field';
-import { Card, Row, Stack } from '../../components/layout';
-import { FailureNotice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { Loaded } from '../../components/states';
-import { Heading, Hint, Text } from '../../components/Text';
+import { Avatar } from '../../components/people/Avatar';
+import { Button, IconButton } from '../../components/primitives/Button';
+import { Content } from '../../components/primitives/Content';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { EMAIL_INPUT, Field } from '../../components/primitives/Field';
+import { Card, Row, Stack } from '../../components/primitives/layout';
+import { FailureNotice } from '../../components/primitives/Notice';
+import { Screen } from '../../components/primitives/Screen';
+import { Loaded } from '../../components/primitives/states';
+import { Heading, Hint, Text } from '../../components/primitives/Text';
 import { useCentre, useCentreWrites, useStaff } from '../../hooks/useCentres';
 import { useForm } from '../../hooks/useForm';
+import type { Contact } from '../../types/api/users';
 import { readEmail } from '../../types/readers';
-import type { Contact } from '../../types/replies';
 import type { ScreenProps } from '../../types/routes';
 
 export function StaffScreen({ route }: ScreenProps<'Staff'>) {

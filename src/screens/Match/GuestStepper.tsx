@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { plural } from '../../components/format';
-import { Row, Stack } from '../../components/layout';
-import { Hint, Text } from '../../components/Text';
+import { IconButton } from '../../components/primitives/Button';
+import { Row, Stack } from '../../components/primitives/layout';
+import { Hint, Text } from '../../components/primitives/Text';
 import { RADIUS, useColors } from '../../components/theme';
 import { MAX_GUESTS } from '../../types/limits';
+import { plural } from '../../types/phrases';
 
 interface Props {
   count: number;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { plural } from '../../components/format';
-import { FailureNotice, OfflineReason } from '../../components/Notice';
-import { showToast } from '../../contexts/toast';
+import { Button } from '../../components/primitives/Button';
+import { FailureNotice, OfflineReason } from '../../components/primitives/Notice';
+import { showToast } from '../../contexts/display/toast';
 import { useAction } from '../../hooks/useAction';
 import { useMatchWrites } from '../../hooks/useMatches';
-import type { Match } from '../../types/replies';
+import type { Match } from '../../types/api/matches';
+import { plural } from '../../types/phrases';
 import { GuestStepper } from './GuestStepper';
 
 export function JoinBar({ match, shareCode }: { match: Match; shareCode?: string }) {

@@ -1,17 +1,18 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/Dialog';
-import { formatDeadline } from '../../components/format';
-import { Card, Stack } from '../../components/layout';
-import { LinkRow } from '../../components/LinkRow';
-import { FailureNotice } from '../../components/Notice';
-import { Hint, Text } from '../../components/Text';
-import { Toggle } from '../../components/Toggle';
+import { Button } from '../../components/primitives/Button';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { Card, Stack } from '../../components/primitives/layout';
+import { LinkRow } from '../../components/primitives/LinkRow';
+import { FailureNotice } from '../../components/primitives/Notice';
+import { Hint, Text } from '../../components/primitives/Text';
+import { Toggle } from '../../components/primitives/Toggle';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBooking, useBookingWrites } from '../../hooks/useBookings';
 import { useMatchWrites } from '../../hooks/useMatches';
-import type { Booking, Match } from '../../types/replies';
+import type { Booking } from '../../types/api/bookings';
+import type { Match } from '../../types/api/matches';
+import { formatDeadline } from '../../types/phrases';
 
 function SearchCard({ match: { id, searchPublished } }: { match: Match }) {
   const { publish, unpublish } = useMatchWrites();

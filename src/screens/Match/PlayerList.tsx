@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/Button';
-import { ConfirmDialog } from '../../components/Dialog';
-import { LEVEL_NAMES, plural } from '../../components/format';
-import { Card, Row, Stack } from '../../components/layout';
-import { Heading, Hint, Text } from '../../components/Text';
+import { LEVEL_NAMES } from '../../components/format';
+import { Avatar } from '../../components/people/Avatar';
+import { IconButton } from '../../components/primitives/Button';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { Card, Row, Stack } from '../../components/primitives/layout';
+import { Heading, Hint, Text } from '../../components/primitives/Text';
 import { useMatchWrites } from '../../hooks/useMatches';
-import type { Match, MatchPlayer } from '../../types/replies';
+import type { Match, MatchPlayer } from '../../types/api/matches';
+import { plural } from '../../types/phrases';
 
 export function PlayerList({ match, canRemove }: { match: Match; canRemove: boolean }) {
   const { removePlayer } = useMatchWrites();

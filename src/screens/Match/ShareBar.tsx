@@ -1,8 +1,8 @@
-import { Button } from '../../components/Button';
-import { formatKickOff } from '../../components/format';
-import { Row, Stack } from '../../components/layout';
+import { Button } from '../../components/primitives/Button';
+import { Row, Stack } from '../../components/primitives/layout';
 import { copyLink, shareLink } from '../../hooks/shareLink';
-import type { Match } from '../../types/replies';
+import type { Match } from '../../types/api/matches';
+import { formatKickOff } from '../../types/phrases';
 
 export function ShareBar({ match, url }: { match: Match; url: string }) {
   const invitation = `Football at ${match.centreName}, ${formatKickOff(match)}. Join here:`;

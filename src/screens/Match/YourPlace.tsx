@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/Dialog';
-import { plural } from '../../components/format';
-import { Card, Divider, Stack } from '../../components/layout';
-import { FailureNotice } from '../../components/Notice';
-import { Hint, Text } from '../../components/Text';
-import { showToast } from '../../contexts/toast';
+import { Button } from '../../components/primitives/Button';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { Card, Divider, Stack } from '../../components/primitives/layout';
+import { FailureNotice } from '../../components/primitives/Notice';
+import { Hint, Text } from '../../components/primitives/Text';
+import { showToast } from '../../contexts/display/toast';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMatchWrites } from '../../hooks/useMatches';
 import { useMe } from '../../hooks/useMe';
-import type { Match } from '../../types/replies';
+import type { Match } from '../../types/api/matches';
+import { plural } from '../../types/phrases';
 import { GuestStepper } from './GuestStepper';
 
 export function YourPlace({ match }: { match: Match }) {

@@ -1,4 +1,4 @@
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/primitives/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ProfileForm } from './ProfileForm';
 

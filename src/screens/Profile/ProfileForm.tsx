@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Field } from '../../components/Field';
-import { Form } from '../../components/Form';
-import { LEVEL_OPTIONS } from '../../components/levelOptions';
-import { centreOptions, Picker } from '../../components/Picker';
+import { LEVEL_OPTIONS } from '../../components/match/levelOptions';
+import { Field } from '../../components/primitives/Field';
+import { Form } from '../../components/primitives/Form';
+import { centreOptions, Picker } from '../../components/primitives/Picker';
 import { useCentres } from '../../hooks/useCentres';
 import { readChoice, useForm } from '../../hooks/useForm';
 import { useMe, useSaveProfile } from '../../hooks/useMe';

@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { signOut } from '../../contexts/firebase';
+import { Button } from '../../components/primitives/Button';
+import { Screen } from '../../components/primitives/Screen';
+import { signOut } from '../../contexts/session/firebase';
 import { useMe } from '../../hooks/useMe';
 import { ProfileForm } from './ProfileForm';
 

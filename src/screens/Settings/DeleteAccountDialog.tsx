@@ -1,8 +1,8 @@
-import { ConfirmDialog } from '../../components/Dialog';
-import { formatKickOff } from '../../components/format';
-import { Notice } from '../../components/Notice';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { Notice } from '../../components/primitives/Notice';
 import { deleteAccount } from '../../hooks/useMe';
 import { isMatch, useUpcoming, type Fixture } from '../../hooks/useUpcoming';
+import { formatKickOff } from '../../types/phrases';
 
 function consequenceFor(fixture: Fixture) {
   const where = `${formatKickOff(fixture)} at ${fixture.centreName}`;

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Stack } from '../../components/layout';
-import { FailureNotice } from '../../components/Notice';
-import { Heading, Text } from '../../components/Text';
+import { Button } from '../../components/primitives/Button';
+import { Field } from '../../components/primitives/Field';
+import { Stack } from '../../components/primitives/layout';
+import { FailureNotice } from '../../components/primitives/Notice';
+import { Heading, Text } from '../../components/primitives/Text';
 import { DISPLAY_FONT } from '../../components/theme';
-import { showToast } from '../../contexts/toast';
+import { showToast } from '../../contexts/display/toast';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { abandonCode, requestCode, useSubmitCode } from '../../hooks/useSignIn';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { EMAIL_INPUT, Field } from '../../components/Field';
-import { FailureNotice, Notice } from '../../components/Notice';
-import { PitchLines } from '../../components/PitchLines';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/primitives/Button';
+import { EMAIL_INPUT, Field } from '../../components/primitives/Field';
+import { FailureNotice, Notice } from '../../components/primitives/Notice';
+import { PitchLines } from '../../components/primitives/PitchLines';
+import { Text } from '../../components/primitives/Text';
 import { RADIUS, space, useColors } from '../../components/theme';
-import { useSession } from '../../contexts/session';
+import { useSession } from '../../contexts/session/session';
 import { useForm } from '../../hooks/useForm';
 import { requestCode } from '../../hooks/useSignIn';
 import { CODE_DIGITS } from '../../types/limits';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Content } from '../../components/Content';
-import { Screen } from '../../components/Screen';
-import { useSession } from '../../contexts/session';
+import { Content } from '../../components/primitives/Content';
+import { Screen } from '../../components/primitives/Screen';
+import { useSession } from '../../contexts/session/session';
 import { CODE_LIFETIME_MINUTES } from '../../types/limits';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';

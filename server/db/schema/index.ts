@@ -1,0 +1,6 @@
+export * from './bookings';
+export * from './centres';
+export * from './matches';
+export * from './notifications';
+export * from './sign-in';
+export * from './users';

@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { LEVELS } from '../../../src/types/limits';
+import { bookingKey } from './bookings';
+import { centreKey } from './centres';
+import { instant, key, span } from './columns';
+import { userKey } from './users';
+
+// A match repeats its booking's centre and times, which never change, so that one index serves a search.
+export const matches = pgTable(
+  'matches',
+  {
+    id: key('id').primaryKey(),
+    bookingId: bookingKey().notNull(),
+    centreId: centreKey().notNull(),
+    organiserId: userKey('organiser_id').notNull(),
+    ...span(),
+    level: text('level', { enum: LEVELS }).notNull(),
+    listed: boolean('listed').notNull(),
+    capacity: integer('capacity').notNull(),
+    occupied: integer('occupied').notNull(),
+    shareCode: key('share_code').notNull().unique(),
+    cancelledAt: instant('cancelled_at'),
+  },
+  (match) => [
+    uniqueIndex('matches_live')
+      .on(match.bookingId)
+      .where(sql`cancelled_at is null`),
+    index('matches_listed_at_centre')
+      .on(match.centreId, match.startAt, match.id)
+      .where(sql`listed and cancelled_at is null`),
+    index('matches_listed')
+      .on(match.startAt, match.id)
+      .where(sql`listed and cancelled_at is null`),
+    check('matches_capacity', sql`occupied between 1 and capacity`),
+  ],
+);
+export const matchKey = () => key('match_id').references(() => matches.id);
+
+export const matchPlayers = pgTable(
+  'match_players',
+  {
+    matchId: matchKey().notNull(),
+    userId: userKey().notNull(),
+    guestCount: integer('guest_count').notNull(),
+    status: text('status', { enum: ['joined', 'left', 'removed'] }).notNull(),
+    joinedAt: instant('joined_at').notNull(),
+    // Lets Home find a player's upcoming matches without reading the past ones.
+    matchEndAt: instant('match_end_at').notNull(),
+  },
+  (player) => [
+    primaryKey({ columns: [player.matchId, player.userId] }),
+    index('match_players_user').on(player.userId, player.matchEndAt),
+  ],
+);

@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import type { NotificationType } from '../../../src/types/api/notifications';
+import { bookingKey } from './bookings';
+import { instant, serialId } from './columns';
+import { matchKey } from './matches';
+import { userKey } from './users';
+
+// Holds ids alone. Names are looked up when the list is read, so none outlives its account.
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: serialId(),
+    userId: userKey().notNull(),
+    type: text('type').$type<NotificationType>().notNull(),
+    bookingId: bookingKey().notNull(),
+    matchId: matchKey(),
+    playerId: userKey('player_id'),
+    guestCount: integer('guest_count').notNull(),
+    createdAt: instant('created_at').notNull(),
+    readAt: instant('read_at'),
+  },
+  (notification) => [
+    index('notifications_user').on(notification.userId, notification.id),
+    index('notifications_unread')
+      .on(notification.userId)
+      .where(sql`read_at is null`),
+  ],
+);

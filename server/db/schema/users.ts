@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { LEVELS } from '../../../src/types/limits';
+import { centreKey } from './centres';
+import { instant, key } from './columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: key('id').primaryKey(),
+    authId: key('auth_id'),
+    email: key('email'),
+    displayName: text('display_name'),
+    level: text('level', { enum: LEVELS }),
+    favouriteCentreId: centreKey('favourite_centre_id'),
+    staffCentreId: centreKey('staff_centre_id'),
+    createdAt: instant('created_at').notNull(),
+    deletedAt: instant('deleted_at'),
+  },
+  // The unique indexes are partial so that clearing these columns never blocks a foreign key check.
+  (user) => [
+    uniqueIndex('users_auth_id')
+      .on(user.authId)
+      .where(sql`auth_id is not null`),
+    uniqueIndex('users_email')
+      .on(user.email)
+      .where(sql`email is not null`),
+    index('users_staff')
+      .on(user.staffCentreId)
+      .where(sql`staff_centre_id is not null`),
+  ],
+);
+export const userKey = (name = 'user_id') => key(name).references(() => users.id);
+
+export const deletionRequests = pgTable(
+  'deletion_requests',
+  {
+    id: key('id').primaryKey(),
+    userId: userKey().notNull(),
+    // Kept only until Firebase has removed that user.
+    authId: key('auth_id'),
+    requestedAt: instant('requested_at').notNull(),
+    completedAt: instant('completed_at'),
+  },
+  (request) => [
+    index('deletion_requests_open')
+      .on(request.requestedAt)
+      .where(sql`completed_at is null`),
+  ],
+);

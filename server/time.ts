@@ -1,0 +1,149 @@
+// All zone arithmetic is here. It is pure, and slow enough that its answers are remembered.
+import { LRUCache } from 'lru-cache';
+import { Temporal } from 'temporal-polyfill';
+import type { Centre } from '../src/types/api/centres';
+import type { Deadline, Times } from '../src/types/api/common';
+import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, SLOT_MINUTES } from '../src/types/limits';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+export type Hours = Pick<Centre, 'timezone' | 'openTime' | 'closeTime' | 'slotMinutes'>;
+
+/** From `start` up to but not including `end`, in epoch milliseconds. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** Opening days follow each other without a gap, so every instant belongs to exactly one. */
+export interface OpeningDay extends Span {
+  date: string;
+  open: Span;
+  slots: (Span & { times: Times })[];
+}
+
+function remembered<Args extends unknown[], Answer extends object>(
+  max: number,
+  keyOf: (...args: Args) => string | number,
+  compute: (...args: Args) => Answer,
+) {
+  const answers = new LRUCache<string | number, Answer>({ max });
+  return (...args: Args): Answer => {
+    const key = keyOf(...args);
+    let answer = answers.get(key);
+    if (!answer) answers.set(key, (answer = compute(...args)));
+    return answer;
+  };
+}
+
+const utcDate = (instant: number) => new Date(instant).toISOString().slice(0, 10);
+const addDays = (date: string, days: number) => utcDate(Date.parse(date) + days * DAY_MS);
+
+/** The zone's name as the database of zones spells it, or undefined if there is no such zone. */
+export function knownTimeZone(name: string): string | undefined {
+  try {
+    return Temporal.Instant.fromEpochMilliseconds(0).toZonedDateTimeISO(name).timeZoneId;
+  } catch {
+    return undefined;
+  }
+}
+
+function readClock(timezone: string, instant: number) {
+  const zoned = Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timezone);
+  const local = zoned.toPlainDateTime().toString();
+  return { utc: new Date(instant).toISOString(), date: local.slice(0, 10), time: local.slice(11, 16) };
+}
+
+const clockOf = remembered(
+  50,
+  (timezone: string) => timezone,
+  (timezone) =>
+    remembered(
+      5000,
+      (instant: number) => instant,
+      (instant) => readClock(timezone, instant),
+    ),
+);
+
+/** When the clock first shows this time. If a clock change skips it, the moment of the change. */
+function instantOf(timezone: string, date: string, time: string) {
+  const wanted = Temporal.PlainDateTime.from(`${date}T${time}`);
+  const earliest = wanted.toZonedDateTime(timezone, { disambiguation: 'earlier' });
+  const change = earliest.toPlainDateTime().equals(wanted) ? null : earliest.getTimeZoneTransition('next');
+  return (change ?? earliest).epochMilliseconds;
+}
+
+export function timesOf(timezone: string, start: Date, end: Date): Times {
+  const clock = clockOf(timezone);
+  const from = clock(start.getTime());
+  const to = clock(end.getTime());
+  return { startAt: from.utc, endAt: to.utc, localDate: from.date, localStart: from.time, localEnd: to.time };
+}
+
+export function deadlineOf(timezone: string, start: number, now: Date): Deadline {
+  const deadline = start - CANCEL_NOTICE_HOURS * HOUR_MS;
+  const { utc, date, time } = clockOf(timezone)(deadline);
+  return {
+    cancellableUntil: utc,
+    localCancelDate: date,
+    localCancelTime: time,
+    canCancel: now.getTime() <= deadline,
+  };
+}
+
+export const openingDay = remembered(
+  2000,
+  (hours: Hours, date: string) =>
+    `${hours.timezone} ${hours.openTime} ${hours.closeTime} ${hours.slotMinutes} ${date}`,
+  ({ timezone, openTime, closeTime, slotMinutes }, date): OpeningDay => {
+    const closesNextDay = closeTime <= openTime;
+    const turnOfDay = closesNextDay ? closeTime : '00:00';
+    const start = instantOf(timezone, date, turnOfDay);
+    const end = instantOf(timezone, addDays(date, 1), turnOfDay);
+    const open = {
+      start: instantOf(timezone, date, openTime),
+      end: closesNextDay ? end : instantOf(timezone, date, closeTime),
+    };
+    const length = slotMinutes * MINUTE_MS;
+    const slots = [];
+    for (let from = open.start; from + length <= open.end; from += length) {
+      slots.push({
+        start: from,
+        end: from + length,
+        times: timesOf(timezone, new Date(from), new Date(from + length)),
+      });
+    }
+    return { date, start, end, open, slots };
+  },
+);
+
+export function openingDayAt(hours: Hours, at: Date): OpeningDay {
+  const instant = at.getTime();
+  let day = openingDay(hours, utcDate(instant));
+  while (instant < day.start) day = openingDay(hours, addDays(day.date, -1));
+  while (instant >= day.end) day = openingDay(hours, addDays(day.date, 1));
+  return day;
+}
+
+/** The opening hours that anything overlapping `span` could lie in. */
+export function openSpansWithin(hours: Hours, { start, end }: Span): Span[] {
+  const longestSlot = SLOT_MINUTES.max * MINUTE_MS;
+  let day = openingDayAt(hours, new Date(start - longestSlot));
+  const spans = [day.open];
+  while (day.end < end + longestSlot) spans.push((day = openingDay(hours, addDays(day.date, 1))).open);
+  return spans;
+}
+
+const bookableDatesFrom = remembered(
+  16,
+  (first: string) => first,
+  (first) => Array.from({ length: BOOKABLE_DAYS }, (_, days) => addDays(first, days)),
+);
+
+/** The bookable dates, and the opening day that was asked for or else the first of them. */
+export function calendarOf(hours: Hours, now: Date, date?: string) {
+  const today = openingDayAt(hours, now);
+  return { dates: bookableDatesFrom(today.date), day: date ? openingDay(hours, date) : today };
+}

@@ -1,9 +1,0 @@
-import { Toggle } from './Toggle';
-
-export const PublicMatchToggle = (props: { isOn: boolean; onValueChange(isOn: boolean): void }) => (
-  <Toggle
-    label="Make match public"
-    hint="Anyone can find it and join. Otherwise only people with your link can."
-    {...props}
-  />
-);

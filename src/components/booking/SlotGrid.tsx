@@ -1,0 +1,142 @@
+import { memo, useDeferredValue, useRef, useState } from 'react';
+import { Animated, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsOffline } from '../../contexts/network/connectivity';
+import type { Schedule, Slot } from '../../types/api/schedule';
+import { formatShortMoney } from '../../types/money';
+import { usePullToRefresh } from '../primitives/Content';
+import { useBottomInset } from '../primitives/Screen';
+import { EmptyState } from '../primitives/states';
+import { Text } from '../primitives/Text';
+import { column, MAX_WIDTH, space, useColors } from '../theme';
+import { SlotCell } from './SlotCell';
+
+const GAP = 6;
+const HOURS_WIDTH = 64;
+const MIN_CELL = { width: 82, height: 48 };
+
+interface Props {
+  schedule: Schedule;
+  canPress(slot: Slot): boolean;
+  onPress(pitchId: string, slot: Slot): void;
+}
+
+function useCellSize(pitchCount: number) {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(1.5, Math.max(1, fontScale));
+  const hoursWidth = HOURS_WIDTH * scale;
+  const room = Math.min(width, MAX_WIDTH) - hoursWidth - space.l;
+  const fitting = Math.max(1, Math.floor((room + GAP) / (MIN_CELL.width * scale + GAP)));
+  // With more pitches than fit, part of the next one shows that the grid scrolls sideways.
+  const cellWidth =
+    pitchCount <= fitting ? (room + GAP) / pitchCount - GAP : (room + space.l) / (fitting + 0.4) - GAP;
+  return { hoursWidth, cellWidth, cellHeight: MIN_CELL.height * scale, pitchesInView: fitting + 1 };
+}
+
+/** Hours down and pitches across, with both headers staying in view. It opens at the next free hour. */
+export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, canPress, onPress }: Props) {
+  const colors = useColors();
+  const isOffline = useIsOffline();
+  const refreshControl = usePullToRefresh();
+  const bottomInset = useBottomInset();
+  const { hoursWidth, cellWidth, cellHeight, pitchesInView } = useCellSize(pitches.length);
+  // The first frame draws the pitches in view, and the rest follow at once.
+  const drawnPitches = useDeferredValue(Infinity, pitchesInView);
+  const rows = pitches[0]?.slots ?? [];
+
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [headerShift] = useState(() => Animated.multiply(scrollX, -1));
+  const hours = useRef<ScrollView>(null);
+  const [firstFreeRow] = useState(() =>
+    Math.max(
+      0,
+      rows.findIndex((_, row) => pitches.some(({ slots }) => slots[row]?.state === 'free')),
+    ),
+  );
+
+  if (rows.length === 0)
+    return <EmptyState title="No slots on this day" message="This centre has no pitch open for booking." />;
+
+  return (
+    <View style={[column, styles.grid]}>
+      <View style={[styles.header, { marginLeft: hoursWidth }]}>
+        <Animated.View style={[styles.across, { transform: [{ translateX: headerShift }] }]}>
+          {pitches.map(({ id, name, format }) => (
+            <View key={id} style={[styles.pitchName, { width: cellWidth }]}>
+              <Text preset="label" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.centred}>
+                {name}
+              </Text>
+              <Text preset="small" color="muted" maxFontSizeMultiplier={1.5}>
+                {format}
+              </Text>
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+      <ScrollView
+        ref={hours}
+        tabIndex={0}
+        refreshControl={refreshControl}
+        style={[styles.body, { borderColor: colors.line }]}
+        contentContainerStyle={[styles.bodyContent, { paddingBottom: space.l + bottomInset }]}
+        onContentSizeChange={() =>
+          hours.current?.scrollTo({ y: firstFreeRow * (cellHeight + GAP), animated: false })
+        }
+      >
+        <View aria-hidden style={[styles.hours, { width: hoursWidth }]}>
+          {rows.map(({ startAt, localStart }) => (
+            <View key={startAt} style={[styles.hour, { height: cellHeight }]}>
+              <Text preset="figure" maxFontSizeMultiplier={1.5}>
+                {localStart}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <Animated.ScrollView
+          horizontal
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          contentContainerStyle={styles.across}
+          onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+            useNativeDriver: Platform.OS !== 'web',
+          })}
+        >
+          {pitches.slice(0, drawnPitches).map(({ id, name, pricePerSlotCents, slots }) => {
+            const price = formatShortMoney(pricePerSlotCents, centre.currency);
+            return (
+              <View
+                key={id}
+                style={[styles.pitch, { width: cellWidth, height: rows.length * (cellHeight + GAP) - GAP }]}
+              >
+                {slots.map((slot) => (
+                  <SlotCell
+                    key={slot.startAt}
+                    pitchId={id}
+                    pitchName={name}
+                    price={price}
+                    slot={slot}
+                    isDisabled={isOffline}
+                    onPress={canPress(slot) ? onPress : undefined}
+                  />
+                ))}
+              </View>
+            );
+          })}
+        </Animated.ScrollView>
+      </ScrollView>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  header: { overflow: 'hidden', paddingVertical: space.s, flexDirection: 'row' },
+  across: { flexDirection: 'row', gap: GAP, paddingRight: space.l },
+  pitchName: { alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { textAlign: 'center' },
+  body: { flex: 1, borderTopWidth: 1 },
+  bodyContent: { flexDirection: 'row', paddingTop: GAP },
+  hours: { gap: GAP, paddingLeft: space.l },
+  hour: { justifyContent: 'center' },
+  pitch: { gap: GAP },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import type { Booking } from '../../types/api/bookings';
+import type { Deadline, Times } from '../../types/api/common';
+import { CANCEL_NOTICE_HOURS } from '../../types/limits';
+import { formatMoney } from '../../types/money';
+import { formatDate, formatDeadline, formatHours } from '../../types/phrases';
+import { formatDuration } from '../format';
+import { Card, Row, Stack } from '../primitives/layout';
+import { Notice } from '../primitives/Notice';
+import { Hint, Text } from '../primitives/Text';
+import { space, useColors } from '../theme';
+
+type Props = Times & Pick<Booking, 'centreName' | 'addressText' | 'pitchName' | 'priceCents' | 'currency'>;
+
+/** When, where and how much: the same before and after booking. */
+export function Ticket(ticket: Props) {
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.part, { backgroundColor: useColors().turf }]}>
+        <Text preset="strong" color="onTurfMuted">
+          {formatDate(ticket.localDate)} · {formatDuration(ticket)}
+        </Text>
+        <Text preset="display" color="onTurf" maxFontSizeMultiplier={1.3}>
+          {formatHours(ticket)}
+        </Text>
+      </View>
+      <Stack gap="m" style={styles.part}>
+        <View>
+          <Text preset="strong">
+            {ticket.pitchName} · {ticket.centreName}
+          </Text>
+          <Hint>{ticket.addressText}</Hint>
+        </View>
+        <Row wraps style={styles.spread}>
+          <Text color="muted">Pay at the centre</Text>
+          <Text preset="title">{formatMoney(ticket.priceCents, ticket.currency)}</Text>
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+export function DeadlineNotice({ deadline }: { deadline: Deadline }) {
+  return deadline.canCancel ? (
+    <Notice message={`You can cancel until ${formatDeadline(deadline)}.`} />
+  ) : (
+    <Notice
+      tone="warning"
+      message={`The start is less than ${CANCEL_NOTICE_HOURS} hours away, so this booking cannot be cancelled.`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  part: { padding: space.l },
+  spread: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,110 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsOffline } from '../../contexts/network/connectivity';
+import { RADIUS, space, TARGET, useColors, type ColorName } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './layout';
+import { Text } from './Text';
+
+export const OFFLINE_REASON = 'Not available while you are offline.';
+
+const PRESETS = {
+  primary: { fill: 'accent', ink: 'onAccent' },
+  secondary: { fill: 'accentSoft', ink: 'accent' },
+  danger: { fill: 'dangerSoft', ink: 'danger' },
+  quiet: { fill: undefined, ink: 'accent' },
+  quietDanger: { fill: undefined, ink: 'danger' },
+} satisfies Record<string, { fill?: ColorName; ink: ColorName }>;
+
+interface Pressing {
+  onPress(): void;
+  /** It changes something on the server, or leads only to that, so it is disabled offline. */
+  writes?: boolean;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+function usePressing({ onPress, writes = false, isBusy = false, isDisabled = false }: Pressing) {
+  const isCutOff = useIsOffline() && writes;
+  const isOff = isDisabled || isCutOff;
+  const tap = {
+    onPress,
+    disabled: isOff || isBusy,
+    'aria-busy': isBusy,
+    accessibilityHint: isCutOff ? OFFLINE_REASON : undefined,
+  };
+  return { isOff, tap };
+}
+
+interface ButtonProps extends Pressing {
+  label: string;
+  /** For screen readers, where the label alone does not say what it acts on. */
+  fullLabel?: string;
+  preset?: keyof typeof PRESETS;
+  icon?: IconName;
+  isCompact?: boolean;
+}
+
+export function Button({ label, fullLabel, preset = 'primary', icon, isCompact, ...pressing }: ButtonProps) {
+  const colors = useColors();
+  const { isOff, tap } = usePressing(pressing);
+  const { fill, ink } = PRESETS[preset];
+  const color = isOff ? 'muted' : ink;
+  return (
+    <Tap
+      {...tap}
+      aria-label={fullLabel ?? label}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        fill && { backgroundColor: colors[isOff ? 'sunken' : fill] },
+      ]}
+    >
+      {pressing.isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} size={20} />
+      )}
+      <Text preset="strong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+interface IconButtonProps extends Pressing {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  isFilled?: boolean;
+}
+
+export function IconButton({ icon, label, color = 'text', isFilled, ...pressing }: IconButtonProps) {
+  const colors = useColors();
+  const { isOff, tap } = usePressing(pressing);
+  return (
+    <Tap {...tap} aria-label={label} style={[styles.icon, isOff && styles.off]}>
+      {pressing.isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon name={icon} color={color} size={24} isFilled={isFilled} />
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 50,
+    borderRadius: RADIUS,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+  },
+  compact: { minHeight: TARGET },
+  label: { flexShrink: 1, textAlign: 'center' },
+  icon: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
+  off: { opacity: 0.35 },
+});

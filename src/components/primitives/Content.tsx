@@ -1,0 +1,107 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  FlatList,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  type ScrollViewProps,
+} from 'react-native';
+import { useIsOffline } from '../../contexts/network/connectivity';
+import { useRefresh } from '../../hooks/useServer';
+import { column, space, useColors } from '../theme';
+import { Button } from './Button';
+import { useBottomInset } from './Screen';
+
+export function usePullToRefresh() {
+  const colors = useColors();
+  const refresh = useRefresh();
+  const isOffline = useIsOffline();
+  const [isRefreshing, setRefreshing] = useState(false);
+  const onRefresh = () => {
+    setRefreshing(true);
+    void refresh().finally(() => setRefreshing(false));
+  };
+  return (
+    <RefreshControl
+      refreshing={isRefreshing && !isOffline}
+      onRefresh={onRefresh}
+      tintColor={colors.muted}
+      colors={[colors.turf]}
+    />
+  );
+}
+
+function useScrolling(): ScrollViewProps {
+  return {
+    style: styles.scroller,
+    contentContainerStyle: [column, styles.content, { paddingBottom: space.xl + useBottomInset() }],
+    keyboardShouldPersistTaps: 'handled',
+    // So that a keyboard can scroll it in a browser, even when it holds no button.
+    tabIndex: 0,
+  };
+}
+
+/** The scrolling body of a screen. A form has nothing to refresh. */
+export function Content({ isForm = false, children }: { isForm?: boolean; children: ReactNode }) {
+  const refreshControl = usePullToRefresh();
+  return (
+    <ScrollView {...useScrolling()} refreshControl={isForm ? undefined : refreshControl}>
+      {children}
+    </ScrollView>
+  );
+}
+
+interface ListProps<Item> {
+  items: Item[];
+  renderItem(item: Item): ReactElement;
+  header?: ReactElement;
+  empty: ReactElement;
+  /** How many items fill the screen. The rest are drawn after it has opened. */
+  firstItems?: number;
+  pages?: {
+    hasNextPage: boolean;
+    isFetching: boolean;
+    isFetchNextPageError: boolean;
+    fetchNextPage(): unknown;
+  };
+}
+
+/** The body of a screen whose list can be long. With `pages`, it loads more as the end comes near. */
+export function List<Item extends { id: string }>({
+  items,
+  renderItem,
+  header,
+  empty,
+  firstItems = 6,
+  pages,
+}: ListProps<Item>) {
+  const colors = useColors();
+  const isOffline = useIsOffline();
+  const loadMore = () => void (pages?.hasNextPage && !pages.isFetching && pages.fetchNextPage());
+  const more = pages?.isFetchNextPageError ? (
+    <Button preset="quiet" label="Load more" onPress={loadMore} />
+  ) : (
+    <ActivityIndicator aria-label="Loading more" color={colors.accent} />
+  );
+  return (
+    <FlatList
+      {...useScrolling()}
+      refreshControl={usePullToRefresh()}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderItem(item)}
+      initialNumToRender={firstItems}
+      windowSize={7}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={pages?.hasNextPage && !isOffline ? more : undefined}
+      onEndReached={pages?.isFetchNextPageError ? undefined : loadMore}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: space.l, paddingTop: space.s, gap: space.m },
+});

@@ -1,0 +1,81 @@
+import { memo, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { dateParts, formatDate } from '../../types/phrases';
+import { column, RADIUS, space, useColors } from '../theme';
+import { Tap } from './layout';
+import { Text } from './Text';
+
+const DAY_WIDTH = 54;
+export const ANY_DAY = 'any';
+
+interface Props {
+  /** May start with `ANY_DAY`. */
+  dates: string[];
+  value: string | undefined;
+  onValueChange(date: string): void;
+}
+
+const Day = memo(function Day({
+  date,
+  isChosen,
+  onValueChange,
+}: {
+  date: string;
+  isChosen: boolean;
+  onValueChange: Props['onValueChange'];
+}) {
+  const colors = useColors();
+  const isAny = date === ANY_DAY;
+  const { weekday, day } = isAny ? { weekday: 'Any', day: 'day' } : dateParts(date);
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={isAny ? 'Any day' : formatDate(date)}
+      onPress={() => onValueChange(date)}
+      style={[
+        styles.day,
+        {
+          backgroundColor: isChosen ? colors.accent : colors.surface,
+          borderColor: isChosen ? colors.accent : colors.line,
+        },
+      ]}
+    >
+      <Text preset="small" color={isChosen ? 'onAccent' : 'muted'} maxFontSizeMultiplier={1.4}>
+        {weekday}
+      </Text>
+      <Text preset="heading" color={isChosen ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.4}>
+        {day}
+      </Text>
+    </Tap>
+  );
+});
+
+export function DateStrip({ dates, value, onValueChange }: Props) {
+  const strip = useRef<ScrollView>(null);
+  const daysBefore = Math.max(0, dates.indexOf(value ?? '') - 1);
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      role="radiogroup"
+      aria-label="Day"
+      showsHorizontalScrollIndicator={false}
+      style={[column, styles.strip]}
+      contentContainerStyle={styles.days}
+      onContentSizeChange={() =>
+        strip.current?.scrollTo({ x: daysBefore * (DAY_WIDTH + space.s), animated: false })
+      }
+    >
+      {dates.map((date) => (
+        <Day key={date} date={date} isChosen={date === value} onValueChange={onValueChange} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  days: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
+  day: { width: DAY_WIDTH, paddingVertical: 6, borderRadius: RADIUS, borderWidth: 1, alignItems: 'center' },
+});

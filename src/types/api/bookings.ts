@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { BOOKING_STATUSES } from '../limits';
+import { readCurrency, readReason } from '../readers';
+import { Deadline, place, price, text, Times } from './common';
+import { id, instant, priceCents, typed } from './inputs';
+import { NewMatchBody } from './matches';
+
+export const Booking = z.object({
+  id: text,
+  ...place,
+  ...Times.shape,
+  ...price,
+  ...Deadline.shape,
+  status: z.enum(BOOKING_STATUSES),
+  hasStarted: z.boolean(),
+  cancelReason: text.nullable(),
+  matchId: text.nullable(),
+});
+export type Booking = z.infer<typeof Booking>;
+
+export const BookingBody = z.object({
+  pitchId: id,
+  startAt: instant,
+  // What the player was shown. Any that differs now is refused as `price_changed`.
+  endAt: instant.optional(),
+  priceCents: priceCents.optional(),
+  currency: typed(readCurrency).optional(),
+  match: NewMatchBody.optional(),
+});
+export type NewBooking = z.output<typeof BookingBody>;
+export type NewBookingJson = z.input<typeof BookingBody>;
+
+export const CancelBody = z.object({ reason: typed(readReason).optional() }).nullish();

@@ -1,0 +1,50 @@
+// The app imports only the types of this folder, which keeps zod out of its bundle.
+import { z } from 'zod';
+import { LEVELS } from '../limits';
+import { REFUSAL_STATUS } from '../refusals';
+
+export const text = z.string();
+export const count = z.int();
+export const level = z.enum(LEVELS, `Choose ${LEVELS.join(', ')}.`);
+
+export const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item) });
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  listOf(item).extend({ nextCursor: text.nullable() });
+export interface List<Item> {
+  items: Item[];
+}
+export interface Page<Item> extends List<Item> {
+  nextCursor: string | null;
+}
+
+export const NoContent = z.undefined();
+
+export const RefusalReply = z.object({
+  code: z.enum(Object.keys(REFUSAL_STATUS)),
+  message: text,
+  fields: z.record(text, text).optional(),
+  priceCents: count.optional(),
+  currency: text.optional(),
+  endAt: text.optional(),
+});
+
+export const Times = z.object({
+  startAt: text,
+  endAt: text,
+  localDate: text,
+  localStart: text,
+  localEnd: text,
+});
+export type Times = z.infer<typeof Times>;
+
+/** When a player's right to cancel ends, in UTC and on the centre's clock. */
+export const Deadline = z.object({
+  cancellableUntil: text,
+  localCancelDate: text,
+  localCancelTime: text,
+  canCancel: z.boolean(),
+});
+export type Deadline = z.infer<typeof Deadline>;
+
+export const place = { centreId: text, centreName: text, addressText: text, pitchId: text, pitchName: text };
+export const price = { priceCents: count, currency: text };

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { count, text, Times } from './common';
+import { serial } from './inputs';
+
+const AboutBooking = z.object({
+  bookingId: text,
+  matchId: text.nullable(),
+  isOwnBooking: z.boolean(),
+  centreName: text,
+  pitchName: text,
+  ...Times.shape,
+  playerName: text.nullable().describe('Who joined, left or changed their guests'),
+  guestCount: count,
+  reason: text.nullable().describe('Set when the centre cancelled'),
+});
+
+const ofTypes = <const Type extends string, Payload extends z.ZodType>(types: Type[], payload: Payload) =>
+  z.object({ id: text, type: z.enum(types), payload, createdAt: text, readAt: text.nullable() });
+
+/** The type decides the payload. Later releases add types, so a client must expect ones it does not know. */
+export const Notification = z.discriminatedUnion('type', [
+  ofTypes(
+    ['player_joined', 'player_left', 'guests_changed'],
+    AboutBooking.extend({ matchId: text, playerId: text, playerName: text }),
+  ),
+  ofTypes(['player_removed', 'match_cancelled'], AboutBooking.extend({ matchId: text })),
+  ofTypes(['booking_cancelled'], AboutBooking),
+]);
+export type Notification = z.infer<typeof Notification>;
+export type NotificationType = Notification['type'];
+
+export const UnreadCount = z.object({ count });
+export type UnreadCount = z.infer<typeof UnreadCount>;
+
+export const NotificationsQuery = z.object({ cursor: serial.optional() });
+export const ReadNotificationsBody = z.object({ upToId: serial.optional() }).nullish();

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { readCode, readEmail } from '../readers';
+import { text } from './common';
+import { typed } from './inputs';
+
+/** What the app needs to start the Firebase SDK. None of it is secret. */
+export const SignInConfig = z.object({ apiKey: text, projectId: text, emulatorUrl: text.nullable() });
+export type SignInConfig = z.infer<typeof SignInConfig>;
+
+export const EmailBody = z.object({ email: typed(readEmail) });
+export const VerifyBody = EmailBody.extend({ code: typed(readCode) });

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { readDisplayName } from '../readers';
+import { level, text } from './common';
+import { id, typed } from './inputs';
+
+export const Me = z.object({
+  id: text,
+  email: text,
+  displayName: text.nullable(),
+  level: level.nullable(),
+  favouriteCentreId: text.nullable(),
+  role: z.enum(['player', 'staff', 'admin']),
+  staffCentreId: text.nullable(),
+});
+export type Me = z.infer<typeof Me>;
+
+/** Someone as a centre's staff see them. A deleted account has no email. */
+export const Contact = z.object({ userId: text, displayName: text, email: text.nullable() });
+export type Contact = z.infer<typeof Contact>;
+
+export const ProfileBody = z
+  .object({ displayName: typed(readDisplayName), level, favouriteCentreId: id.nullable() })
+  .partial();
+export type ProfileChanges = z.output<typeof ProfileBody>;

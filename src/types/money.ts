@@ -1,0 +1,27 @@
+// Every amount is in hundredths of its currency, also where the currency has no such coin.
+
+// Making a formatter is slow, and a grid shows a hundred prices.
+const currencies = new Map<string, { decimals: number; format: Intl.NumberFormat }>();
+
+function describe(currency: string) {
+  let known = currencies.get(currency);
+  if (!known) {
+    const format = new Intl.NumberFormat('en-GB', { style: 'currency', currency });
+    const { maximumFractionDigits: decimals = 2 } = format.resolvedOptions();
+    currencies.set(currency, (known = { decimals, format }));
+  }
+  return known;
+}
+
+/** The smallest amount that can be paid: 1 for EUR, and 100 for JPY. */
+export const smallestUnitOf = (currency: string) => 10 ** Math.max(0, 2 - describe(currency).decimals);
+
+export function roundUpToUnit(cents: number, currency: string) {
+  const unit = smallestUnitOf(currency);
+  return Math.ceil(cents / unit) * unit;
+}
+
+export const formatMoney = (cents: number, currency: string) => describe(currency).format.format(cents / 100);
+
+export const formatShortMoney = (cents: number, currency: string) =>
+  formatMoney(cents, currency).replace(/\.0+$/, '');

@@ -1,0 +1,55 @@
+// What a notification says and where it leads, for the list, a push and an email alike.
+import type { Notification } from './api/notifications';
+import { formatKickOff, plural } from './phrases';
+
+export interface Wording {
+  headline: string;
+  details: string[];
+  /** What a tap opens. */
+  opens?: { matchId: string } | { bookingId: string };
+}
+
+type AboutBooking = Extract<Notification, { type: 'booking_cancelled' }>['payload'];
+
+const whenAndWhere = (payload: AboutBooking) => `${formatKickOff(payload)} · ${payload.centreName}`;
+
+const withGuests = (count: number) => (count > 0 ? ` with ${plural(count, 'guest')}` : '');
+
+const aboutMatch = (payload: AboutBooking & { matchId: string }, headline: string): Wording => ({
+  headline,
+  details: [whenAndWhere(payload)],
+  opens: { matchId: payload.matchId },
+});
+
+function bookingCancelled(payload: AboutBooking): Wording {
+  const { isOwnBooking, reason, matchId, bookingId } = payload;
+  return {
+    headline: isOwnBooking
+      ? 'The centre cancelled your booking'
+      : 'Your match is off: its booking was cancelled',
+    details: [...(reason ? [`Reason: ${reason}`] : []), whenAndWhere(payload)],
+    opens: matchId && !isOwnBooking ? { matchId } : { bookingId },
+  };
+}
+
+export function wordingOf({ type, payload }: Notification): Wording {
+  switch (type) {
+    case 'player_joined':
+      return aboutMatch(payload, `${payload.playerName} joined${withGuests(payload.guestCount)}`);
+    case 'player_left':
+      return aboutMatch(payload, `${payload.playerName} left${withGuests(payload.guestCount)}`);
+    case 'guests_changed': {
+      const guests = payload.guestCount > 0 ? plural(payload.guestCount, 'guest') : 'no guests';
+      return aboutMatch(payload, `${payload.playerName} now brings ${guests}`);
+    }
+    case 'player_removed':
+      return aboutMatch(payload, 'The organiser removed you from a match');
+    case 'match_cancelled':
+      return aboutMatch(payload, 'The organiser cancelled your match');
+    case 'booking_cancelled':
+      return bookingCancelled(payload);
+    default:
+      // A newer server sends types that this app has never heard of.
+      return { headline: 'Something new happened', details: ['Update the app to see what.'] };
+  }
+}
