@@ -1,23 +1,25 @@
 import type { Centre, CentreChanges, NewCentre, NewPitch, Pitch, PitchChanges } from '../types/api/centres';
 import type { Contact } from '../types/api/users';
-import { Failure } from '../types/failure';
 import { api, path } from './api';
-import { storeInList, useList, useWrite } from './useServer';
+import { storeInList, useList, useRead, useWrite } from './useServer';
 
 const centresKey = ['centres'];
 const pitchesKey = (centreId: string) => ['pitches', centreId];
 
 export const useCentres = () => useList<Centre>(centresKey, '/centres');
 
+/** A centre that is hidden or has no pitch is missing from a player's list, and is read by itself. */
 export function useCentreQuery(centreId: string | null) {
-  const { data: centres, error, isFetching, refetch } = useCentres();
-  const data = centres?.find(({ id }) => id === centreId);
-  const isUnknown = centres && !data && !isFetching;
-  return {
-    data,
-    refetch,
-    error: isUnknown ? new Failure({ code: 'not_found', message: 'This centre does not exist.' }) : error,
-  };
+  const list = useCentres();
+  const listed = list.data?.find(({ id }) => id === centreId);
+  const isUnlisted = centreId !== null && list.data !== undefined && !listed;
+  const single = useRead({
+    queryKey: ['centre', centreId],
+    queryFn: () => api.get<Centre>(path`/centres/${centreId ?? ''}`),
+    enabled: isUnlisted,
+  });
+  const { error, refetch } = isUnlisted ? single : list;
+  return { data: isUnlisted ? single.data : listed, error, refetch };
 }
 
 export const useCentre = (centreId: string | null) => useCentreQuery(centreId).data;

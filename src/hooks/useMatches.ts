@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import type { List } from '../types/api/common';
-import type { FoundMatches, JoinRequest, Match, NewMatch } from '../types/api/matches';
+import type { FoundMatches, JoinRequest, Match, MatchChanges, NewMatch } from '../types/api/matches';
 import type { Level } from '../types/limits';
 import { api, path } from './api';
 import { LIVE, PAGED, storeInList, useList, useRead, useWrite } from './useServer';
@@ -77,6 +77,8 @@ export function useMatchWrites() {
     publish: (id: string) => writeMatch(api.post(path`/matches/${id}/publish`)),
     unpublish: (id: string) => writeMatch(api.post(path`/matches/${id}/unpublish`)),
     cancelMatch: (id: string) => writeMatch(api.post(path`/matches/${id}/cancel`)),
+    changeMatch: (id: string, changes: MatchChanges) => writeMatch(api.patch(path`/matches/${id}`, changes)),
+    replaceLink: (id: string) => writeMatch(api.post(path`/matches/${id}/link`)),
     removePlayer: (id: string, userId: string) =>
       writeMatch(api.delete(path`/matches/${id}/players/${userId}`)),
   };

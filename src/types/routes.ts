@@ -13,7 +13,7 @@ export type RootParams = {
   Starting: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Schedule: { centreId: string };
+  Schedule: { centreId: string; date?: string };
   /** `date` is left out for the first bookable day. */
   BookingConfirm: { centreId: string; date?: string; pitchId: string; startAt: string };
   Booking: { bookingId: string };

@@ -3,7 +3,7 @@ import { SlotGrid } from '../../components/booking/SlotGrid';
 import { Loaded } from '../../components/primitives/states';
 import { useBookingWrites } from '../../hooks/useBookings';
 import { useBlockWrites } from '../../hooks/useReservations';
-import { useLiveSchedule } from '../../hooks/useSchedule';
+import { useSchedule } from '../../hooks/useSchedule';
 import type { Times } from '../../types/api/common';
 import type { ReservationDay } from '../../types/api/desk';
 import type { Slot } from '../../types/api/schedule';
@@ -64,7 +64,7 @@ export function BlockGrid({ centreId, date, day }: { centreId: string; date?: st
   const choose = useCallback((pitchId: string, slot: Slot) => setChoice({ pitchId, slot }), []);
   return (
     <>
-      <Loaded query={useLiveSchedule(centreId, date)}>
+      <Loaded query={useSchedule(centreId, date)}>
         {(schedule) => (
           <SlotGrid key={schedule.date} schedule={schedule} canPress={isNotPast} onPress={choose} />
         )}
