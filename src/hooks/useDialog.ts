@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import {
+  closeDialog,
+  isShown,
+  showDialog,
+  useEnclosingDialog,
+  type OpenDialog,
+} from '../contexts/display/dialog';
+import { showToast } from '../contexts/display/toast';
+import { toFailure } from '../types/failure';
+
+/**
+ * Opens a dialog in the app's one host. It keeps the props that it was opened with, so its meaning never
+ * changes. It closes when the caller unmounts or its screen is left.
+ */
+export function useDialog() {
+  const navigation = useNavigation<OpenDialog['opener']>();
+  const opened = useRef<OpenDialog>(undefined);
+  useEffect(() => {
+    const close = () => opened.current && closeDialog(opened.current);
+    const stopListening = navigation.addListener('blur', close);
+    return () => {
+      stopListening();
+      close();
+    };
+  }, [navigation]);
+
+  return useCallback(
+    (content: ReactNode) => {
+      opened.current = showDialog(content, navigation);
+    },
+    [navigation],
+  );
+}
+
+/**
+ * For a dialog's own work. Success closes the dialog, and `onDone` runs after it has gone, unless the user
+ * has left the screen. A failure that comes after the user closed it is shown as a toast.
+ */
+export function useFinishDialog<Reply>(onDone?: (reply: Reply) => void) {
+  const dialog = useEnclosingDialog();
+  return async (work: Promise<Reply> | Reply) => {
+    let reply: Reply;
+    try {
+      reply = await work;
+    } catch (error) {
+      if (!isShown(dialog)) showToast(toFailure(error).message);
+      throw error;
+    }
+    closeDialog(dialog);
+    await dialog.gone;
+    if (dialog.opener.isFocused()) onDone?.(reply);
+  };
+}
