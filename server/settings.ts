@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { readEmail } from '../src/types/readers';
 import { StartupError } from './startup-error';
+import { canonicalAddress } from './users/addresses';
 
 const port = z.coerce.number('must be a port number').int().min(1).max(65535);
 const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must look like ${example}` });
@@ -13,7 +14,7 @@ const listOf = (item: z.ZodType<string, string>) =>
 
 const email = z.string().transform((text, context) => {
   const reading = readEmail(text);
-  if ('value' in reading) return reading.value;
+  if ('value' in reading) return canonicalAddress(reading.value);
   context.addIssue({ code: 'custom', message: 'must be email addresses, separated by commas' });
   return z.NEVER;
 });

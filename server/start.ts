@@ -7,6 +7,7 @@ import { smtpMailer, terminalMailer } from './providers/mail';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { explainListenError } from './startup-error';
+import { respellStoredAddresses } from './users/addresses';
 
 // Local mode's parts are imported on demand: they are large, and production never loads them.
 async function openDatabase({ databaseUrl, dataDir }: Settings) {
@@ -25,6 +26,7 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
   report('Opening and migrating the database…');
   const database = await openDatabase(settings);
   try {
+    await respellStoredAddresses(database);
     report('Starting sign-in…');
     const services: Services = {
       settings,

@@ -36,10 +36,22 @@ const countAttempts = statement('count_attempts', (db) =>
     ),
 );
 
+export const countUses = async (db: Db, subject: string, now: Date) =>
+  only(await countAttempts(db, { subjectHash: fingerprintOf(subject), now })).used;
+
+export const recordUse = (db: Db, subject: string, expiresAt: Date) =>
+  db.insert(attempts).values({ subjectHash: fingerprintOf(subject), expiresAt });
+
+export const forgetUses = (db: Db, subject: string) =>
+  db.delete(attempts).where(eq(attempts.subjectHash, fingerprintOf(subject)));
+
+/** Makes the transactions that count one subject take turns. */
+export const lockSubject = (tx: Db, subjectHash: string) =>
+  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`);
+
 export async function checkAllowances(db: Db, allowances: Allowance[], now: Date) {
   for (const { subject, perHour, message } of allowances) {
-    const { used } = only(await countAttempts(db, { subjectHash: fingerprintOf(subject), now }));
-    if (used >= perHour) throw new Refusal('rate_limited', message);
+    if ((await countUses(db, subject, now)) >= perHour) throw new Refusal('rate_limited', message);
   }
 }
 
@@ -47,9 +59,7 @@ export async function checkAllowances(db: Db, allowances: Allowance[], now: Date
 export async function spendAllowances({ database, now }: Services, allowances: Allowance[]) {
   const hashes = allowances.map(({ subject }) => fingerprintOf(subject)).sort();
   const spent = await database.transaction(async (tx) => {
-    for (const subjectHash of hashes) {
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`);
-    }
+    for (const subjectHash of hashes) await lockSubject(tx, subjectHash);
     await checkAllowances(tx, allowances, now());
     const expiresAt = new Date(now().getTime() + HOUR_MS);
     return tx

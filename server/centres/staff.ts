@@ -3,6 +3,7 @@ import type { Db } from '../db/database';
 import { users } from '../db/schema';
 import { notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { storedAddress } from '../users/addresses';
 import { contactColumns } from '../users/names';
 import { hasCentre } from './centres';
 
@@ -21,7 +22,7 @@ export async function assignStaff({ database: { db } }: Services, centreId: stri
   const [member] = await db
     .update(users)
     .set({ staffCentreId: centreId })
-    .where(eq(users.email, email))
+    .where(eq(users.email, await storedAddress(db, email)))
     .returning(contactColumns);
   if (!member)
     throw new Refusal('not_found', 'Nobody has signed in with this address yet. Ask them to sign in first.');

@@ -1,24 +1,68 @@
 import { createTransport } from 'nodemailer';
 import { CODE_LIFETIME_MINUTES } from '../../src/types/limits';
-import { invalidField, unavailable } from '../refusal';
+import { isLoopback } from '../loopback';
+import { invalidField, Refusal } from '../refusal';
 
 export interface Mailer {
   sendCode(email: string, code: string): Promise<void>;
 }
 
+interface SmtpError {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+  syscall?: string;
+}
+
 const SMTP_TIMEOUT_MS = 8000;
+
+// As in `550 5.1.1 No such user` (RFC 3463).
+const enhancedStatusOf = ({ response = '' }: SmtpError) => /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response)?.[1];
+
+/** A fault on our side or the mail server's, and not in the address. */
+export class MailOutage extends Refusal {
+  /** The connection broke or fell silent, so the server may have taken the email. */
+  readonly mayStillArrive: boolean;
+
+  constructor(error: SmtpError) {
+    const { code, command, responseCode, syscall } = error;
+    // The server's own words may quote the address, so they stay out of the log.
+    const facts = ['SMTP', code, command, responseCode, enhancedStatusOf(error)].filter(Boolean);
+    super('unavailable', 'We could not send the email. Try again.', {}, new Error(facts.join(' ')));
+    const hasConnected = code !== 'EDNS' && syscall !== 'connect';
+    this.mayStillArrive = command === 'DATA' || (command === 'CONN' && hasConnected && !responseCode);
+  }
+}
+
+/** Servers also answer the recipient when they refuse to relay, or refuse the sender or our sign-in. */
+function isAboutRecipient(error: SmtpError) {
+  const { command, response = '', responseCode = 0 } = error;
+  if (command !== 'RCPT TO' || responseCode < 500) return false;
+  const status = enhancedStatusOf(error);
+  if (status) return /^5\.(1\.([0-46]|10)|2\.[12])$/.test(status) && !/sender/i.test(response);
+  return [501, 550, 551, 553].includes(responseCode) && !/relay|auth|sender|rcpthosts/i.test(response);
+}
+
+/** Off this machine the password and the codes travel only under TLS, whatever the URL's options say. */
+export function withRequiredTls(smtpUrl: string) {
+  const url = new URL(smtpUrl);
+  if (isLoopback(url.hostname)) return smtpUrl;
+  url.searchParams.set('requireTLS', 'true');
+  return url.href;
+}
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
-    url,
+    url: withRequiredTls(url),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
     async sendCode(email, code) {
-      try {
-        await transport.sendMail({
+      await transport
+        .sendMail({
           from,
           to: { name: '', address: email },
           subject: `${code} is your Indoor Football code`,
@@ -27,22 +71,11 @@ export function smtpMailer(url: string, from: string): Mailer {
             `It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
             'If you did not ask for it, ignore this email.',
           ].join('\n\n'),
-        });
-      } catch (error) {
-        const {
-          code: kind,
-          command,
-          responseCode = 0,
-        } = error as { code?: string; command?: string; responseCode?: number };
-        if (command === 'RCPT TO' && responseCode >= 500) {
+        })
+        .catch((error: SmtpError) => {
+          if (!isAboutRecipient(error)) throw new MailOutage(error);
           throw invalidField('email', 'We cannot send email to this address. Check it for mistakes.');
-        }
-        // The server's own words may quote the address, so they stay out of the log.
-        throw unavailable(
-          'We could not send the email. Try again.',
-          new Error(`SMTP ${kind} ${responseCode}`),
-        );
-      }
+        });
     },
   };
 }

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { EmailBody, SignInConfig, VerifyBody } from '../../src/types/api/sign-in';
+import { EmailBody, SignInConfig, VerifyBody, VerifyHeaders } from '../../src/types/api/sign-in';
+import { CODE_DIGITS_HEADER } from '../../src/types/limits';
 import { NO_REPLY, PUBLIC, replyWith, type Api } from '../http/api';
 import { unavailable } from '../refusal';
 import type { Services } from '../services';
-import { exchangeCode, sendCode } from './codes';
+import { sendCode } from './send';
+import { exchangeCode } from './verify';
 
 export function authRoutes(api: Api, services: Services) {
   api.get(
@@ -19,9 +21,18 @@ export function authRoutes(api: Api, services: Services) {
 
   api.post(
     '/auth/code',
-    { config: PUBLIC, schema: { summary: 'Email a sign-in code', body: EmailBody, response: NO_REPLY } },
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Email a sign-in code',
+        description: `The ${CODE_DIGITS_HEADER} header of the reply is the length of the code.`,
+        body: EmailBody,
+        response: NO_REPLY,
+      },
+    },
     async ({ body, ip }, reply) => {
-      await sendCode(services, body.email, ip);
+      const digits = await sendCode(services, body.email, ip);
+      reply.header(CODE_DIGITS_HEADER, digits);
       return reply.code(204).send();
     },
   );
@@ -32,10 +43,12 @@ export function authRoutes(api: Api, services: Services) {
       config: PUBLIC,
       schema: {
         summary: 'Exchange a code for a Firebase custom token',
+        headers: VerifyHeaders,
         body: VerifyBody,
         response: replyWith(z.object({ customToken: z.string() })),
       },
     },
-    ({ body }) => exchangeCode(services, body.email, body.code),
+    ({ body, ip, headers }) =>
+      exchangeCode(services, { ...body, ip, idempotencyKey: headers['idempotency-key'] }),
   );
 }

@@ -95,7 +95,9 @@ test('codes, degrees, zones and minutes forgive spaces, case and commas', () => 
   assertReads(readers.readCode, [
     [' 123 456\n', '123456'],
     ['１２３-４５６', '123456'],
+    ['1234 5678 9012', '123456789012'],
     ['12345', /6 digits/],
+    ['1234567', /code from the email/],
   ]);
   assertReads(readers.readLatitude, [
     ['48,85', 48.85],

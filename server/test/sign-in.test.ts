@@ -140,7 +140,7 @@ test('an IPv6 network counts as one client', () => {
 });
 
 test('old codes and counts are cleared away', async () => {
-  minutesLater(1000);
+  minutesLater(367 * 24 * 60);
   await doChores(world.services, world.app.log);
   assert.deepEqual(await world.rows('select 1 from sign_in_codes union all select 1 from attempts'), []);
 });

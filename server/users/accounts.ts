@@ -10,6 +10,7 @@ import { renewMatchesOf } from '../matches/locks';
 import { invalidField, signInAgain } from '../refusal';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
+import { canonicalAddress } from './addresses';
 
 // Only a deleted account lacks an email and an auth id, and none is read through these.
 const accountColumns = {
@@ -23,7 +24,11 @@ const accountColumns = {
 };
 
 function withRole(account: Omit<Me, 'role'>, { adminEmails }: Settings): Me {
-  const role = adminEmails.includes(account.email) ? 'admin' : account.staffCentreId ? 'staff' : 'player';
+  const role = adminEmails.includes(canonicalAddress(account.email))
+    ? 'admin'
+    : account.staffCentreId
+      ? 'staff'
+      : 'player';
   return { ...account, role };
 }
 

@@ -1,14 +1,14 @@
 import { and, eq, gt, isNotNull, isNull } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { fingerprintOf } from '../auth/allowances';
 import { releaseBooking } from '../bookings/cancel';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
-import { blocks, bookings, deletionRequests, notifications, signInCodes, users } from '../db/schema';
+import { blocks, bookings, deletionRequests, notifications, users } from '../db/schema';
 import { lockFutureMatchesOf } from '../matches/locks';
 import { giveUpPlace } from '../matches/places';
 import { readMatch } from '../matches/view';
 import type { Services } from '../services';
+import { eraseSignInRecords } from '../sign-in/codes';
 import { lockAccount } from './accounts';
 
 type OpenRequest = Pick<typeof deletionRequests.$inferSelect, 'id' | 'authId'>;
@@ -60,7 +60,7 @@ export function deleteAccount({ database, now: clock }: Services, user: Me): Pro
 
     await eraseCancelReasons(tx, user);
     await tx.delete(notifications).where(eq(notifications.userId, user.id));
-    await tx.delete(signInCodes).where(eq(signInCodes.emailHash, fingerprintOf(user.email)));
+    await eraseSignInRecords(tx, user.email);
     await tx
       .update(users)
       .set({

@@ -19,6 +19,10 @@ export const PHONE_DIGITS = { min: 4, max: 15 };
 export const MAX_EMAIL_LENGTH = 254;
 
 export const CODE_DIGITS = 6;
+/** For an address whose codes have been guessed at. */
+export const LONG_CODE_DIGITS = 12;
+/** The header in which `POST /auth/code` says how long the mailed code is. */
+export const CODE_DIGITS_HEADER = 'code-digits';
 export const CODE_LIFETIME_MINUTES = 10;
 
 export const SLOT_MINUTES = { min: 15, max: 240, usual: 60 };

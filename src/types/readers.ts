@@ -5,6 +5,7 @@ import {
   CODE_DIGITS,
   DELETED_PLAYER,
   DISPLAY_NAME_LENGTH,
+  LONG_CODE_DIGITS,
   MAX_EMAIL_LENGTH,
   MAX_PRICE_CENTS,
   PHONE_DIGITS,
@@ -89,8 +90,10 @@ export const readEmail: Reader<string> = (typed) => {
 
 export const readCode: Reader<string> = (typed) => {
   const value = typed.normalize('NFKC').replace(INVISIBLE, '').replace(/-/g, '');
-  if (value.length === CODE_DIGITS && /^\d+$/.test(value)) return { value };
-  return { problem: `Enter the ${CODE_DIGITS} digits from the email.` };
+  if ([CODE_DIGITS, LONG_CODE_DIGITS].includes(value.length) && /^\d+$/.test(value)) return { value };
+  return {
+    problem: `Enter the ${value.length > CODE_DIGITS ? 'code' : `${CODE_DIGITS} digits`} from the email.`,
+  };
 };
 
 /** Reads `9`, `9:00`, `9.30`, `9h30`, `0930` and `9pm` as `HH:mm`. */

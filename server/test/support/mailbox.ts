@@ -5,7 +5,7 @@ import { listen } from './ports';
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox() {
   const mails: { to: string[]; raw: string }[] = [];
-  const state: { refusal?: number; beforeAccepting?(): Promise<unknown> } = {};
+  const state: { refusal?: number; reason?: string; beforeAccepting?(): Promise<unknown> } = {};
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -13,7 +13,9 @@ export async function startMailbox() {
     onRcptTo({ address }, _session, done) {
       done(
         state.refusal
-          ? Object.assign(new Error(`Cannot deliver to ${address}`), { responseCode: state.refusal })
+          ? Object.assign(new Error(`${state.reason ?? 'Cannot deliver to'} ${address}`), {
+              responseCode: state.refusal,
+            })
           : null,
       );
     },
@@ -29,7 +31,7 @@ export async function startMailbox() {
     mails,
     state,
     codeFor: (email: string) =>
-      /code is (\d{6})/.exec(mails.findLast(({ to }) => to.includes(email))?.raw ?? '')?.[1],
+      /code is (\d+)/.exec(mails.findLast(({ to }) => to.includes(email))?.raw ?? '')?.[1],
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }

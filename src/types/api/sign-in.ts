@@ -9,3 +9,6 @@ export type SignInConfig = z.infer<typeof SignInConfig>;
 
 export const EmailBody = z.object({ email: typed(readEmail) });
 export const VerifyBody = EmailBody.extend({ code: typed(readCode) });
+export const VerifyHeaders = z.looseObject({
+  'idempotency-key': z.string('Use an Idempotency-Key of 1 to 255 characters.').min(1).max(255).optional(),
+});
