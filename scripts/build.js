@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { expo, installIfNeeded, root } from './tools.js';
 
@@ -42,6 +42,20 @@ function buildWeb(folder) {
   }
 }
 
+// The Auth emulator is a small part of firebase-tools, which installs 330 MB, so that part is built in.
+// The server's own packages stay outside, and so does a native module that the emulator never calls.
+const onlyTheEmulator = {
+  name: 'only-the-emulator',
+  setup(build) {
+    build.onResolve({ filter: /^[^./]/ }, ({ path, importer, kind }) => {
+      const isOurs = !relative(root, importer).startsWith('node_modules');
+      const isBuiltIn =
+        kind === 'entry-point' || (isOurs ? path.startsWith('firebase-tools/') : path !== 're2');
+      return isBuiltIn ? undefined : { external: true };
+    });
+  },
+};
+
 async function buildServer(folder) {
   const esbuild = await import('esbuild');
   await esbuild.build({
@@ -49,7 +63,11 @@ async function buildServer(folder) {
     outdir: folder,
     bundle: true,
     splitting: true,
-    packages: 'external',
+    plugins: [onlyTheEmulator],
+    // The emulator is CommonJS.
+    banner: {
+      js: "import nodeModule from 'node:module';\nconst require = nodeModule.createRequire(import.meta.url);",
+    },
     platform: 'node',
     format: 'esm',
     target: 'node20',
