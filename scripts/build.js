@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { expo, installIfNeeded, root } from './tools.js';
 
@@ -42,35 +42,30 @@ function buildWeb(folder) {
   }
 }
 
-// The Auth emulator is a small part of firebase-tools, which installs 330 MB, so that part is built in.
-// The server's own packages stay outside, and so does a native module that the emulator never calls.
-const onlyTheEmulator = {
-  name: 'only-the-emulator',
-  setup(build) {
-    build.onResolve({ filter: /^[^./]/ }, ({ path, importer, kind }) => {
-      const isOurs = !relative(root, importer).startsWith('node_modules');
-      const isBuiltIn =
-        kind === 'entry-point' || (isOurs ? path.startsWith('firebase-tools/') : path !== 're2');
-      return isBuiltIn ? undefined : { external: true };
-    });
-  },
-};
+const EMULATOR_SOURCE = 'firebase-tools/lib/emulator/auth/server.js';
+const EMULATOR_BUILD = './auth-emulator.cjs';
 
 async function buildServer(folder) {
   const esbuild = await import('esbuild');
+  const forNode = { bundle: true, platform: 'node', target: 'node20' };
+  // firebase-tools installs 330 MB, so the package carries only its Auth emulator.
   await esbuild.build({
+    ...forNode,
+    stdin: { contents: `export { createApp } from '${EMULATOR_SOURCE}';`, resolveDir: root },
+    outfile: join(folder, EMULATOR_BUILD),
+    format: 'cjs',
+    // A native module that is optional there.
+    external: ['re2'],
+  });
+  await esbuild.build({
+    ...forNode,
     entryPoints: [join(root, 'server/main.ts')],
     outdir: folder,
-    bundle: true,
-    splitting: true,
-    plugins: [onlyTheEmulator],
-    // The emulator is CommonJS.
-    banner: {
-      js: "import nodeModule from 'node:module';\nconst require = nodeModule.createRequire(import.meta.url);",
-    },
-    platform: 'node',
     format: 'esm',
-    target: 'node20',
+    splitting: true,
+    packages: 'external',
+    alias: { [EMULATOR_SOURCE]: EMULATOR_BUILD },
+    external: [EMULATOR_BUILD],
   });
   cpSync(join(root, 'server/db/migrations'), join(folder, 'migrations'), { recursive: true });
 }
