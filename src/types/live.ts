@@ -13,8 +13,9 @@ export type Topic =
   | 'staff'
   /** The booking `id`, and the user's list of bookings. */
   | 'booking'
-  /** The match `id`, and the user's list of matches. */
+  /** The match `id`. */
   | 'match'
+  | 'my-matches'
   /** The listed matches of the centre `id`. */
   | 'listings'
   | 'notifications';
