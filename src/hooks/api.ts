@@ -1,21 +1,25 @@
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { APP_VERSION, useIsTooOld } from '../contexts/network/appVersion';
 import { probeServer } from '../contexts/network/connectivity';
 import { serverUrl } from '../contexts/network/serverUrl';
-import { getIdToken, signOut } from '../contexts/session/firebase';
+import { dropRefusedSession, getIdToken } from '../contexts/session/firebase';
 import { useSession } from '../contexts/session/session';
-import { Failure } from '../types/failure';
+import { Failure, noConnection } from '../types/failure';
 import type { RefusalBody } from '../types/refusals';
 
 const TIMEOUT_MS = 10_000;
 
-const client = create({ baseURL: `${serverUrl}/api` });
+const client = create({ baseURL: `${serverUrl}/api`, headers: { 'App-Version': APP_VERSION } });
 
 /** Gives up after 10 s. The signal then keeps a request that has not left yet from leaving later. */
 export function withTimeout<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
   const controller = new AbortController();
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
-      reject(new Failure({ code: 'timeout', message: 'That took too long. Try again.' }));
+      reject(
+        new Failure({ code: 'timeout', message: 'That took too long. Try again.', isOutcomeUnknown: true }),
+      );
+      void probeServer();
       controller.abort();
     }, TIMEOUT_MS);
     work(controller.signal)
@@ -24,53 +28,64 @@ export function withTimeout<Result>(work: (signal: AbortSignal) => Promise<Resul
   });
 }
 
-async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-  try {
-    return (await client.request<Reply>(request)).data;
-  } catch (error) {
-    // A proxy or a hotspot may answer with a page of its own, which is no refusal.
-    const refusal = isAxiosError<RefusalBody | undefined>(error) ? error.response?.data : undefined;
-    if (!refusal?.code || refusal.code === 'unavailable') void probeServer();
-    throw new Failure(
-      refusal?.code
-        ? refusal
-        : { code: 'unreachable', message: 'No connection. Check your signal and try again.' },
-    );
-  }
+const isJson = ({ headers }: AxiosResponse) => String(headers['content-type']).startsWith('application/json');
+
+async function send<Reply>(request: AxiosRequestConfig): Promise<AxiosResponse<Reply>> {
+  const response = await client.request({ ...request, validateStatus: null }).catch(() => undefined);
+  // A proxy or a hotspot may answer with a page of its own, which is neither a reply nor a refusal.
+  const body: unknown = response && isJson(response) && typeof response.data === 'object' && response.data;
+  if (response && response.status < 300 && (body || response.status === 204)) return response;
+
+  const refusal = (body || {}) as Partial<RefusalBody>;
+  const { code, message } = refusal;
+  if (!code || code === 'unavailable') void probeServer();
+  if (!response || !code || !message) throw noConnection(true);
+  if (code === 'app_too_old') useIsTooOld.setState(true);
+  throw new Failure({ ...refusal, code, message, isOutcomeUnknown: response.status >= 500 });
 }
 
 const isTokenRefused = (error: unknown) => error instanceof Failure && error.code === 'unauthenticated';
 
-async function sendSignedIn<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+async function sendSignedIn<Reply>(request: AxiosRequestConfig): Promise<AxiosResponse<Reply>> {
   const { authId } = useSession.getState();
   const attempt = async (forceRefresh: boolean) =>
     send<Reply>({
       ...request,
-      headers: { Authorization: `Bearer ${await getIdToken(authId, forceRefresh)}` },
+      headers: { ...request.headers, Authorization: `Bearer ${await getIdToken(authId, forceRefresh)}` },
     });
   try {
     return await attempt(false).catch((error: unknown) =>
       isTokenRefused(error) ? attempt(true) : Promise.reject(error),
     );
   } catch (error) {
-    if (isTokenRefused(error) && authId && useSession.getState().authId === authId) await signOut();
+    if (isTokenRefused(error) && authId && useSession.getState().authId === authId)
+      await dropRefusedSession();
     throw error;
   }
 }
 
+export type Change = [method: 'POST' | 'PUT' | 'PATCH' | 'DELETE', url: string, body?: object];
+
+/** It only has to differ from this user's other keys. */
+export const newIdempotencyKey = () =>
+  [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36)).join('-');
+
 function methodsOf(sender: typeof send) {
   const call = <Reply>(request: AxiosRequestConfig) =>
     withTimeout((signal) => sender<Reply>({ ...request, signal }));
-  const write =
-    (method: string) =>
-    <Reply = void>(url: string, data: object = {}) =>
-      call<Reply>({ method, url, data });
+  const exchange = <Reply>([method, url, body = {}]: Change, key?: string) =>
+    call<Reply>({
+      method,
+      url,
+      data: method === 'DELETE' ? undefined : body,
+      headers: key ? { 'Idempotency-Key': key } : {},
+    });
   return {
-    get: <Reply>(url: string, params?: object) => call<Reply>({ url, params }),
-    delete: <Reply = void>(url: string) => call<Reply>({ method: 'DELETE', url }),
-    post: write('POST'),
-    put: write('PUT'),
-    patch: write('PATCH'),
+    get: async <Reply>(url: string, params?: object) => (await call<Reply>({ url, params })).data,
+    /** What a user changes goes through `useWrite`, which also deals with a lost reply. */
+    send: async <Reply = void>(change: Change, key?: string) => (await exchange<Reply>(change, key)).data,
+    /** Like `send`, with the reply's headers. */
+    exchange,
   };
 }
 

@@ -1,23 +1,41 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import type { Booking, NewBookingJson } from '../types/api/bookings';
-import type { List } from '../types/api/common';
+import type { Hint } from '../types/live';
 import { api, path } from './api';
+import { bookingMoments } from './moments';
 import { forgetMatchOfBooking } from './useMatches';
-import { storeInList, useList, useRead, useWrite } from './useServer';
+import { seedFromLists, storeInList, useList, useRead } from './useServer';
+import { useWrite } from './useWrite';
 
 const myBookingsKey = ['my-bookings'];
 const bookingKey = (id: string) => ['booking', id];
 
-export const useMyBookings = () => useList<Booking>(myBookingsKey, '/me/bookings');
+/** All that a booking shows in, as it comes or goes. */
+export const BOOKING_HINTS: Hint[] = [
+  { topic: 'booking' },
+  { topic: 'match' },
+  { topic: 'my-matches' },
+  { topic: 'listings' },
+  { topic: 'schedule' },
+  { topic: 'desk' },
+];
+
+export const useMyBookings = () =>
+  useList<Booking>({
+    queryKey: myBookingsKey,
+    url: '/me/bookings',
+    meta: { follows: [{ topic: 'booking' }, { topic: 'centres' }], stored: 'always', isKeptFresh: true },
+    changesAt: ({ items }, readAt) => items.flatMap((booking) => bookingMoments(booking, readAt)),
+  });
 
 export function useBooking(id: string) {
-  const client = useQueryClient();
-  return useRead({
-    queryKey: bookingKey(id),
-    queryFn: () => api.get<Booking>(path`/bookings/${id}`),
-    initialData: () =>
-      client.getQueryData<List<Booking>>(myBookingsKey)?.items.find((booking) => booking.id === id),
-    initialDataUpdatedAt: 0,
+  const queryKey = bookingKey(id);
+  return useRead<Booking>({
+    queryKey,
+    queryFn: () => api.get(path`/bookings/${id}`),
+    meta: { follows: [{ topic: 'booking', id }, { topic: 'centres' }], stored: 'recent' },
+    changesAt: bookingMoments,
+    ...seedFromLists<Booking>(useQueryClient(), { queryKey, listKeys: [myBookingsKey], id }),
   });
 }
 
@@ -30,9 +48,15 @@ function storeBooking(client: QueryClient, booking: Booking) {
 
 export function useBookingWrites() {
   const write = useWrite();
+  const effects = { hints: BOOKING_HINTS, store: storeBooking };
   return {
-    book: (request: NewBookingJson) => write(api.post<Booking>('/bookings', request), storeBooking),
+    book: (booking: NewBookingJson) =>
+      write({ what: 'Your booking', request: ['POST', '/bookings', booking], ...effects }),
     cancelBooking: (id: string, reason?: string) =>
-      write(api.post<Booking>(path`/bookings/${id}/cancel`, { reason }), storeBooking),
+      write({
+        what: 'Cancelling the booking',
+        request: ['POST', path`/bookings/${id}/cancel`, { reason }],
+        ...effects,
+      }),
   };
 }

@@ -1,12 +1,19 @@
 import type { Centre, CentreChanges, NewCentre, NewPitch, Pitch, PitchChanges } from '../types/api/centres';
 import type { Contact } from '../types/api/users';
-import { api, path } from './api';
-import { storeInList, useList, useRead, useWrite } from './useServer';
+import type { Hint } from '../types/live';
+import { api, path, type Change } from './api';
+import { storeInList, useList, useRead } from './useServer';
+import { useWrite } from './useWrite';
 
 const centresKey = ['centres'];
 const pitchesKey = (centreId: string) => ['pitches', centreId];
 
-export const useCentres = () => useList<Centre>(centresKey, '/centres');
+const CENTRES: Hint[] = [{ topic: 'centres' }];
+// Whoever is assigned leaves the centre that they worked at.
+const STAFF: Hint[] = [{ topic: 'staff' }, { topic: 'me' }];
+
+export const useCentres = () =>
+  useList<Centre>({ queryKey: centresKey, url: '/centres', meta: { follows: CENTRES, stored: 'always' } });
 
 /** A centre that is hidden or has no pitch is missing from a player's list, and is read by itself. */
 export function useCentreQuery(centreId: string | null) {
@@ -16,6 +23,7 @@ export function useCentreQuery(centreId: string | null) {
   const single = useRead({
     queryKey: ['centre', centreId],
     queryFn: () => api.get<Centre>(path`/centres/${centreId ?? ''}`),
+    meta: { follows: CENTRES, stored: 'recent' },
     enabled: isUnlisted,
   });
   const { error, refetch } = isUnlisted ? single : list;
@@ -25,27 +33,54 @@ export function useCentreQuery(centreId: string | null) {
 export const useCentre = (centreId: string | null) => useCentreQuery(centreId).data;
 
 export const usePitches = (centreId: string) =>
-  useList<Pitch>(pitchesKey(centreId), path`/centres/${centreId}/pitches`);
+  useList<Pitch>({
+    queryKey: pitchesKey(centreId),
+    url: path`/centres/${centreId}/pitches`,
+    meta: { follows: CENTRES, stored: 'recent', needs: { staffAt: centreId } },
+  });
 
 export const useStaff = (centreId: string) =>
-  useList<Contact>(['staff', centreId], path`/centres/${centreId}/staff`);
+  useList<Contact>({
+    queryKey: ['staff', centreId],
+    url: path`/centres/${centreId}/staff`,
+    meta: { follows: [{ topic: 'staff', id: centreId }], needs: 'admin' },
+  });
 
 export function useCentreWrites() {
   const write = useWrite();
-  const writeCentre = (request: Promise<Centre>) =>
-    write(request, (client, centre) => storeInList(client, centresKey, centre));
-  const writePitch = (request: Promise<Pitch>) =>
-    write(request, (client, pitch) => storeInList(client, pitchesKey(pitch.centreId), pitch));
+  const writeCentre = (what: string, ...request: Change) =>
+    write<Centre>({
+      what,
+      request,
+      hints: CENTRES,
+      store: (client, centre) => storeInList(client, centresKey, centre),
+    });
+  const writePitch = (what: string, ...request: Change) =>
+    write<Pitch>({
+      what,
+      request,
+      hints: CENTRES,
+      store: (client, pitch) => storeInList(client, pitchesKey(pitch.centreId), pitch),
+    });
   return {
-    createCentre: (fields: NewCentre) => writeCentre(api.post('/centres', fields)),
+    createCentre: (fields: NewCentre) => writeCentre('Creating the centre', 'POST', '/centres', fields),
     updateCentre: (id: string, changes: CentreChanges) =>
-      writeCentre(api.patch(path`/centres/${id}`, changes)),
+      writeCentre('Your change to the centre', 'PATCH', path`/centres/${id}`, changes),
     createPitch: (centreId: string, fields: NewPitch) =>
-      writePitch(api.post(path`/centres/${centreId}/pitches`, fields)),
-    updatePitch: (id: string, changes: PitchChanges) => writePitch(api.patch(path`/pitches/${id}`, changes)),
+      writePitch('Adding the pitch', 'POST', path`/centres/${centreId}/pitches`, fields),
+    updatePitch: (id: string, changes: PitchChanges) =>
+      writePitch('Your change to the pitch', 'PATCH', path`/pitches/${id}`, changes),
     assignStaff: (centreId: string, email: string) =>
-      write(api.post<Contact>(path`/centres/${centreId}/staff`, { email })),
+      write<Contact>({
+        what: 'Adding the member of staff',
+        request: ['POST', path`/centres/${centreId}/staff`, { email }],
+        hints: STAFF,
+      }),
     removeStaff: (centreId: string, userId: string) =>
-      write(api.delete(path`/centres/${centreId}/staff/${userId}`)),
+      write({
+        what: 'Removing the member of staff',
+        request: ['DELETE', path`/centres/${centreId}/staff/${userId}`],
+        hints: STAFF,
+      }),
   };
 }

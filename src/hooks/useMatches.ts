@@ -1,10 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { watch } from '../contexts/network/liveSocket';
 import type { List } from '../types/api/common';
 import type { FoundMatches, JoinRequest, Match, MatchChanges, NewMatch } from '../types/api/matches';
 import type { Level } from '../types/limits';
-import { api, path } from './api';
-import { LIVE, PAGED, storeInList, useList, useRead, useWrite } from './useServer';
+import type { Hint } from '../types/live';
+import { api, path, type Change } from './api';
+import { matchMoments, nextPossibleDayStart } from './moments';
+import { itemsOf, seedFromLists, storeInList, usePages, useRead } from './useServer';
+import { useWrite } from './useWrite';
 
 export type MatchAddress = { matchId: string } | { shareCode: string };
 
@@ -15,38 +20,63 @@ const matchKey = (address: MatchAddress) =>
 
 export const isMember = ({ viewer }: Match) => viewer === 'organiser' || viewer === 'player';
 
-export const useMyMatches = () => useList<Match>(myMatchesKey, '/me/matches');
-
-export function useFoundMatches(centreId: string, date?: string, levels: Level[] = []) {
-  const filters = { centreId, date, level: levels.join(',') || undefined };
-  return useInfiniteQuery({
-    queryKey: [...foundKey, filters],
-    queryFn: ({ pageParam }) => api.get<FoundMatches>('/matches', { ...filters, cursor: pageParam }),
-    subscribed: useIsFocused(),
-    ...PAGED,
+/** Only its members may read a private roster, so the copy of a match goes when the user's place does. */
+function forgetMatchesExcept(client: QueryClient, own: Match[]) {
+  client.removeQueries({
+    queryKey: ['match'],
+    type: 'inactive',
+    predicate: ({ state }) => {
+      const match = state.data as Match | undefined;
+      return match !== undefined && isMember(match) && !own.some(({ id }) => id === match.id);
+    },
   });
 }
 
-function matchInLists(client: QueryClient, id: string) {
-  const found = client
-    .getQueriesData<InfiniteData<FoundMatches>>({ queryKey: foundKey })
-    .flatMap(([, data]) => data?.pages ?? []);
-  const lists = [client.getQueryData<List<Match>>(myMatchesKey), ...found];
-  return lists.flatMap((list) => list?.items ?? []).find((match) => match.id === id);
+export const useMyMatches = () =>
+  useRead({
+    queryKey: myMatchesKey,
+    async queryFn({ client }) {
+      const list = await api.get<List<Match>>('/me/matches');
+      forgetMatchesExcept(client, list.items);
+      return list;
+    },
+    select: itemsOf<Match>,
+    meta: { follows: [{ topic: 'my-matches' }, { topic: 'centres' }], stored: 'always', isKeptFresh: true },
+    changesAt: ({ items }) => items.flatMap(matchMoments),
+  });
+
+export function useFoundMatches(centreId: string, date?: string, levels: Level[] = []) {
+  const params = { centreId, date, level: levels.join(',') || undefined };
+  return usePages<FoundMatches>({
+    queryKey: [...foundKey, params],
+    url: '/matches',
+    params,
+    meta: { follows: [{ topic: 'listings', id: centreId }, { topic: 'centres' }], stored: 'recent' },
+    changesAt: ({ items }, readAt) => [...items.flatMap(matchMoments), nextPossibleDayStart(readAt)],
+  });
 }
 
 export function useMatch(address: MatchAddress) {
   const client = useQueryClient();
-  return useRead({
-    queryKey: matchKey(address),
+  const queryKey = matchKey(address);
+  const shareCode = 'shareCode' in address ? address.shareCode : undefined;
+  useFocusEffect(useCallback(() => (shareCode ? watch(`link:${shareCode}`) : undefined), [shareCode]));
+  const id = 'matchId' in address ? address.matchId : undefined;
+  // A link names its match once it has loaded. Asking again for a wrong one would count as guessing.
+  const known = client.getQueryState<Match>(queryKey);
+  const isWrongLink = !id && known?.error && !known.data;
+  const follows: Hint[] = isWrongLink
+    ? []
+    : [{ topic: 'match', id: id ?? known?.data?.id }, { topic: 'centres' }];
+  return useRead<Match>({
+    queryKey,
     queryFn: () =>
-      api.get<Match>(
+      api.get(
         'matchId' in address ? path`/matches/${address.matchId}` : path`/match-links/${address.shareCode}`,
       ),
-    initialData: () => ('matchId' in address ? matchInLists(client, address.matchId) : undefined),
-    initialDataUpdatedAt: 0,
-    // Polling a wrong link would count as guessing.
-    refetchInterval: ({ state }) => !state.error?.isFinal && LIVE.refetchInterval,
+    meta: { follows, stored: 'recent' },
+    changesAt: matchMoments,
+    ...(id && seedFromLists<Match>(client, { queryKey, listKeys: [myMatchesKey, foundKey], id })),
   });
 }
 
@@ -63,23 +93,40 @@ export function forgetMatchOfBooking(client: QueryClient, bookingId: string) {
   );
 }
 
+const hintsOf = (id?: string): Hint[] => [
+  { topic: 'match', id },
+  { topic: 'my-matches' },
+  { topic: 'listings' },
+];
+
 export function useMatchWrites() {
   const write = useWrite();
-  const writeMatch = (request: Promise<Match>) => write(request, storeMatch);
+  const change = (what: string, id: string, ...request: Change) =>
+    write({ what, request, hints: hintsOf(id), store: storeMatch });
+  /** A booking names its match. */
+  const startOrEnd = (what: string, ...request: Change) =>
+    write({ what, request, hints: [...hintsOf(), { topic: 'booking' }], store: storeMatch });
   return {
     createMatch: (bookingId: string, match: NewMatch) =>
-      writeMatch(api.post(path`/bookings/${bookingId}/match`, match)),
-    join: (id: string, request: JoinRequest) => writeMatch(api.post(path`/matches/${id}/join`, request)),
+      startOrEnd('Creating the match', 'POST', path`/bookings/${bookingId}/match`, match),
+    cancelMatch: (id: string) => startOrEnd('Cancelling the match', 'POST', path`/matches/${id}/cancel`),
+    join: (id: string, request: JoinRequest) =>
+      change('Joining the match', id, 'POST', path`/matches/${id}/join`, request),
     setGuests: (id: string, guestCount: number) =>
-      writeMatch(api.put(path`/matches/${id}/guests`, { guestCount })),
+      change('Changing your guests', id, 'PUT', path`/matches/${id}/guests`, { guestCount }),
     leave: ({ id, bookingId }: Match) =>
-      write(api.post(path`/matches/${id}/leave`), (client) => forgetMatchOfBooking(client, bookingId)),
-    publish: (id: string) => writeMatch(api.post(path`/matches/${id}/publish`)),
-    unpublish: (id: string) => writeMatch(api.post(path`/matches/${id}/unpublish`)),
-    cancelMatch: (id: string) => writeMatch(api.post(path`/matches/${id}/cancel`)),
-    changeMatch: (id: string, changes: MatchChanges) => writeMatch(api.patch(path`/matches/${id}`, changes)),
-    replaceLink: (id: string) => writeMatch(api.post(path`/matches/${id}/link`)),
+      write({
+        what: 'Leaving the match',
+        request: ['POST', path`/matches/${id}/leave`],
+        hints: hintsOf(id),
+        store: (client) => forgetMatchOfBooking(client, bookingId),
+      }),
+    publish: (id: string) => change('Publishing the search', id, 'POST', path`/matches/${id}/publish`),
+    unpublish: (id: string) => change('Stopping the search', id, 'POST', path`/matches/${id}/unpublish`),
+    changeMatch: (id: string, changes: MatchChanges) =>
+      change('Your change to the match', id, 'PATCH', path`/matches/${id}`, changes),
+    replaceLink: (id: string) => change('Replacing the link', id, 'POST', path`/matches/${id}/link`),
     removePlayer: (id: string, userId: string) =>
-      writeMatch(api.delete(path`/matches/${id}/players/${userId}`)),
+      change('Removing the player', id, 'DELETE', path`/matches/${id}/players/${userId}`),
   };
 }

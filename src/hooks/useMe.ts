@@ -1,20 +1,31 @@
-import { useQuery } from '@tanstack/react-query';
 import { showToast } from '../contexts/display/toast';
 import { signOut } from '../contexts/session/firebase';
 import { useSession } from '../contexts/session/session';
 import type { Me, ProfileChanges } from '../types/api/users';
 import { api } from './api';
-import { useWrite } from './useServer';
+import { useAmbientRead } from './useServer';
+import { useWrite } from './useWrite';
 
 const meKey = ['me'];
 
+/** A role that this version does not know counts as a player's. */
+export const worksAtDesk = ({ role }: Me) => role === 'staff' || role === 'admin';
+
+/** Differs whenever what the user may manage does. */
+export const postOf = ({ role, staffCentreId }: Me) =>
+  role === 'staff' ? `staff at ${staffCentreId}` : role;
+
 export function useMeQuery() {
   const isSignedIn = useSession(({ authId }) => authId !== null);
-  return useQuery({
+  return useAmbientRead({
     queryKey: meKey,
     queryFn: () => api.get<Me>('/me'),
+    meta: { follows: [{ topic: 'me' }], stored: 'always', isAmbient: true },
     enabled: isSignedIn,
+    // Nearly every screen reads it, and opening one is no reason to ask again.
     staleTime: 30_000,
+    refetchOnWindowFocus: 'always',
+    refetchOnReconnect: 'always',
   });
 }
 
@@ -28,11 +39,20 @@ export function useMe(): Me {
 export function useSaveProfile() {
   const write = useWrite();
   return (changes: ProfileChanges) =>
-    write(api.patch<Me>('/me', changes), (client, me) => client.setQueryData(meKey, me));
+    write<Me>({
+      what: 'Your change to your profile',
+      request: ['PATCH', '/me', changes],
+      // Rosters show the name and the level.
+      hints: [{ topic: 'me' }, { topic: 'match' }, { topic: 'my-matches' }],
+      store: (client, me) => client.setQueryData(meKey, me),
+    });
 }
 
-export async function deleteAccount() {
-  await api.delete('/me');
-  await signOut();
-  showToast('Your account and data were deleted.');
+export function useDeleteAccount() {
+  const write = useWrite();
+  return async () => {
+    await write({ what: 'Deleting your account', request: ['DELETE', '/me'], hints: [], endsAccount: true });
+    await signOut();
+    showToast('Your account and data were deleted.');
+  };
 }

@@ -1,26 +1,30 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { refresh } from '../contexts/cache/refresh';
+import { reportError } from '../contexts/errors/reportError';
 import type { Page } from '../types/api/common';
 import type { Notification, UnreadCount } from '../types/api/notifications';
+import type { Hint } from '../types/live';
 import { api } from './api';
-import { LIVE, PAGED, useRead } from './useServer';
+import { usePages, useRead } from './useServer';
 
-const unreadKey = ['unread'];
+const follows: Hint[] = [{ topic: 'notifications' }];
 
 export const useUnreadCount = () =>
-  useRead({ queryKey: unreadKey, queryFn: () => api.get<UnreadCount>('/notifications/unread'), ...LIVE }).data
-    ?.count ?? 0;
+  useRead({
+    queryKey: ['unread'],
+    queryFn: () => api.get<UnreadCount>('/notifications/unread'),
+    meta: { follows, stored: 'always', isAmbient: true },
+  }).data?.count ?? 0;
 
 /** Showing the list reads it. `isNew` goes on marking what was unread for as long as the screen is open. */
 export function useNotifications() {
   const client = useQueryClient();
-  const query = useInfiniteQuery({
+  const query = usePages<Page<Notification>>({
     queryKey: ['notifications'],
-    queryFn: ({ pageParam }) => api.get<Page<Notification>>('/notifications', { cursor: pageParam }),
-    subscribed: useIsFocused(),
+    url: '/notifications',
+    meta: { follows, stored: 'always' },
     staleTime: 0,
-    ...PAGED,
   });
 
   const all = query.data?.pages.flatMap(({ items }) => items) ?? [];
@@ -32,11 +36,11 @@ export function useNotifications() {
   const [upToId] = unreadIds;
   useEffect(() => {
     if (!upToId) return;
-    // If this fails, the badge stays and the next visit tries again.
-    api.post('/notifications/read', { upToId }).then(
-      () => client.invalidateQueries({ queryKey: unreadKey }),
-      () => undefined,
-    );
+    // Nobody waits for this. If it was not done, the badge stays and the next visit tries again.
+    api
+      .send(['POST', '/notifications/read', { upToId }])
+      .finally(() => refresh(client, follows))
+      .catch(reportError);
   }, [client, upToId]);
 
   return { query, isNew: ({ id }: Notification) => newIds.includes(id) };

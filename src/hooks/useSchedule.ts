@@ -2,18 +2,26 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Schedule } from '../types/api/schedule';
 import { api, path } from './api';
-import { LIVE, useRead } from './useServer';
+import { deadlineMoments, momentIf, nextPossibleDayStart } from './moments';
+import { useRead, type Read } from './useServer';
 
 /** No date means the first bookable day, which only the server knows. */
-const scheduleQuery = (centreId: string, date?: string) => ({
+const scheduleRead = (centreId: string, date?: string): Read<Schedule> => ({
   queryKey: ['schedule', centreId, date ?? null],
-  queryFn: () => api.get<Schedule>(path`/centres/${centreId}/schedule`, { date }),
+  queryFn: () => api.get(path`/centres/${centreId}/schedule`, { date }),
+  meta: { follows: [{ topic: 'schedule', id: centreId }, { topic: 'centres' }], stored: 'recent' },
+  changesAt: ({ pitches, deadlines }, readAt) => [
+    ...pitches.flatMap(({ slots }) =>
+      slots.flatMap(({ state, startAt }) => momentIf(state === 'free', startAt)),
+    ),
+    ...deadlines.flatMap(deadlineMoments),
+    nextPossibleDayStart(readAt),
+  ],
 });
 
-export const useSchedule = (centreId: string, date?: string) =>
-  useRead({ ...scheduleQuery(centreId, date), ...LIVE });
+export const useSchedule = (centreId: string, date?: string) => useRead(scheduleRead(centreId, date));
 
 export function usePrefetchSchedule(centreId: string) {
   const client = useQueryClient();
-  useEffect(() => void client.prefetchQuery(scheduleQuery(centreId)), [client, centreId]);
+  useEffect(() => void client.prefetchQuery(scheduleRead(centreId)), [client, centreId]);
 }

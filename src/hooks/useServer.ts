@@ -1,32 +1,107 @@
+// How every resource is read. Its hook file declares a `Read`, and the rest follows from that.
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, useQueryClient, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
-import type { List } from '../types/api/common';
+import {
+  focusManager,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type QueryState,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { QueryRules } from '../contexts/cache/queryRules';
+import type { List, Page } from '../types/api/common';
 import type { Failure } from '../types/failure';
 import { api } from './api';
 
-/** How often what others can change is fetched again while it is in view. */
-export const LIVE = { refetchInterval: 10_000 };
+const RETRY_MS = 10_000;
+/** How soon to ask again when the phone's clock says that a moment has come and the server's does not. */
+const AHEAD_OF_SERVER_MS = 20_000;
+const LONGEST_WAIT_MS = 3_600_000;
+const SHORTEST_WAIT_MS = 300;
 
-/** A query that refreshes when its screen comes into view, and rests while it is out of view. */
-export function useRead<Reply, Data = Reply>(options: UseQueryOptions<Reply, Failure, Data>) {
-  return useQuery({ ...options, subscribed: useIsFocused() });
+interface Timed<Reply> {
+  /** The moments, still ahead when it was read, at which the clock alone changes a reply. */
+  changesAt?(reply: Reply, readAt: number): number[];
 }
 
-/**
- * Writes bypass TanStack's mutations, so none is ever held back and sent later.
- * `store` puts the reply where screens will see it at once. Everything is then refreshed, also after a refusal.
- */
-export function useWrite() {
-  const client = useQueryClient();
-  return async <Reply>(request: Promise<Reply>, store?: (client: QueryClient, reply: Reply) => void) => {
-    try {
-      const reply = await request;
-      await client.cancelQueries();
-      store?.(client, reply);
-      return reply;
-    } finally {
-      void client.invalidateQueries();
+export type Read<Reply, Data = Reply> = UseQueryOptions<Reply, Failure, Data> & Timed<Reply>;
+
+/** No hint comes for the passing of time, nor a second one for a refresh that failed. */
+function waitBeforeRefetch<Reply>(state: QueryState<Reply, Failure>, changesAt: Timed<Reply>['changesAt']) {
+  const { data, error, dataUpdatedAt, fetchStatus } = state;
+  if (fetchStatus !== 'idle' || !focusManager.isFocused()) return false;
+  if (error) return !error.isFinal && RETRY_MS;
+  if (data === undefined || !changesAt) return false;
+  const next = Math.min(...changesAt(data, dataUpdatedAt), dataUpdatedAt + LONGEST_WAIT_MS);
+  const dueAt = next > dataUpdatedAt ? next + SHORTEST_WAIT_MS : dataUpdatedAt + AHEAD_OF_SERVER_MS;
+  return Math.max(dueAt - Date.now(), SHORTEST_WAIT_MS);
+}
+
+/** For a query that belongs to no one screen. */
+export const useAmbientRead = <Reply, Data = Reply>({ changesAt, ...options }: Read<Reply, Data>) =>
+  useQuery({ ...options, refetchInterval: ({ state }) => waitBeforeRefetch(state, changesAt) });
+
+/** A query that refreshes when its screen comes into view, and rests while it is out of view. */
+export const useRead = <Reply, Data = Reply>(read: Read<Reply, Data>) =>
+  useAmbientRead({ meta: { follows: [] }, ...read, subscribed: useIsFocused() });
+
+interface ListRead<Item> extends Timed<List<Item>> {
+  queryKey: unknown[];
+  url: string;
+  meta: QueryRules;
+}
+
+export const itemsOf = <Item>({ items }: List<Item>) => items;
+
+export const useList = <Item>({ url, ...read }: ListRead<Item>) =>
+  useRead({ ...read, queryFn: () => api.get<List<Item>>(url), select: itemsOf<Item> });
+
+interface PagedRead<Reply> extends Timed<Reply> {
+  queryKey: unknown[];
+  url: string;
+  params?: object;
+  meta: QueryRules;
+  staleTime?: number;
+}
+
+export function usePages<Reply extends Page<unknown>>({ url, params, changesAt, ...read }: PagedRead<Reply>) {
+  const anyPageChangesAt =
+    changesAt &&
+    (({ pages }: InfiniteData<Reply, unknown>, readAt: number) =>
+      pages.flatMap((page) => changesAt(page, readAt)));
+  return useInfiniteQuery({
+    ...read,
+    queryFn: ({ pageParam }) => api.get<Reply>(url, { ...params, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    refetchInterval: ({ state }) => waitBeforeRefetch(state, anyPageChangesAt),
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Opens an item with its copy from a list, if one is cached and the server has not refused the item since. */
+export function seedFromLists<Item extends { id: string }>(
+  client: QueryClient,
+  { queryKey, listKeys, id }: { queryKey: unknown[]; listKeys: unknown[][]; id: string },
+) {
+  function find() {
+    if (client.getQueryState(queryKey)?.errorUpdateCount) return undefined;
+    for (const listKey of listKeys) {
+      for (const { state } of client.getQueryCache().findAll({ queryKey: listKey })) {
+        const data = state.data as List<Item> | InfiniteData<List<Item>> | undefined;
+        const lists = data && 'pages' in data ? data.pages : [data];
+        const item = lists.flatMap((list) => list?.items ?? []).find((listed) => listed.id === id);
+        if (item) return { item, readAt: state.dataUpdatedAt };
+      }
     }
+    return undefined;
+  }
+  return {
+    initialData: () => find()?.item,
+    initialDataUpdatedAt: () => find()?.readAt,
+    refetchOnMount: 'always' as const,
   };
 }
 
@@ -51,13 +126,3 @@ export function storeInList<Item extends { id: string }>(
     return { ...list, items: belongs ? items : items.filter((other) => other !== item) };
   });
 }
-
-const itemsOf = <Item>({ items }: List<Item>) => items;
-
-export const useList = <Item>(queryKey: unknown[], url: string) =>
-  useRead({ queryKey, queryFn: () => api.get<List<Item>>(url), select: itemsOf<Item> });
-
-export const PAGED = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: ({ nextCursor }: { nextCursor: string | null }) => nextCursor,
-};

@@ -1,26 +1,42 @@
-import { useRef } from 'react';
+import { onlineManager } from '@tanstack/react-query';
 import { signIn } from '../contexts/session/firebase';
-import { useSession } from '../contexts/session/session';
+import { useSession, type CodeRequest } from '../contexts/session/session';
 import type { SignInConfig } from '../types/api/sign-in';
-import { publicApi, withTimeout } from './api';
+import { Failure, noConnection } from '../types/failure';
+import { CODE_DIGITS_HEADER } from '../types/limits';
+import { newIdempotencyKey, publicApi, withTimeout } from './api';
 
+/** An earlier code still works at the limit, and an email may arrive although no reply did. */
+function doubtFrom(error: unknown): CodeRequest['doubt'] {
+  if (error instanceof Failure && error.code === 'rate_limited')
+    return `No new code was sent. ${error.message}`;
+  if (error instanceof Failure && error.isOutcomeUnknown)
+    return 'We could not confirm that the email was sent. If none arrives in a minute, send a new code.';
+  throw error;
+}
+
+/** Leads to the code step whenever a code may be in the mailbox. Returns whether one surely is. */
 export async function requestCode(email: string) {
-  await publicApi.post('/auth/code', { email });
-  useSession.setState({ codeRequest: { email, sentAt: Date.now() } });
+  if (!onlineManager.isOnline()) throw noConnection();
+  const outcome: Pick<CodeRequest, 'digits' | 'doubt'> = await publicApi
+    .exchange(['POST', '/auth/code', { email }])
+    .then(
+      ({ headers }) => ({ digits: Number(headers[CODE_DIGITS_HEADER]) || null }),
+      (error: unknown) => ({ digits: null, doubt: doubtFrom(error) }),
+    );
+  const key = useSession.getState().codeRequest?.key ?? newIdempotencyKey();
+  useSession.setState({ codeRequest: { email, key, sentAt: Date.now(), ...outcome } });
+  return !outcome.doubt;
 }
 
 export const abandonCode = () => useSession.setState({ codeRequest: null });
 
-export function useSubmitCode(email: string) {
-  // A code works once, so a retry after Firebase failed must reuse the token that the code bought.
-  const bought = useRef<{ code: string; config: SignInConfig; customToken: string }>(undefined);
-  return async (code: string) => {
-    if (bought.current?.code !== code) {
-      const config = await publicApi.get<SignInConfig>('/auth/config');
-      const { customToken } = await publicApi.post<{ customToken: string }>('/auth/verify', { email, code });
-      bought.current = { code, config, customToken };
-    }
-    const { config, customToken } = bought.current;
-    await withTimeout(() => signIn(config, customToken));
-  };
+/** A code works once, but again under the same key, so this can be retried after any failure. */
+export async function submitCode({ email, key }: CodeRequest, code: string) {
+  const config = await publicApi.get<SignInConfig>('/auth/config');
+  const { customToken } = await publicApi.send<{ customToken: string }>(
+    ['POST', '/auth/verify', { email, code }],
+    key,
+  );
+  await withTimeout(() => signIn(config, customToken));
 }

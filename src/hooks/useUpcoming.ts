@@ -2,6 +2,7 @@ import type { Booking } from '../types/api/bookings';
 import type { Match } from '../types/api/matches';
 import { useMyBookings } from './useBookings';
 import { useMyMatches } from './useMatches';
+import { useNow } from './useNow';
 
 export type Fixture = Booking | Match;
 
@@ -11,13 +12,15 @@ export const isMatch = (fixture: Fixture): fixture is Match => 'players' in fixt
 export function useUpcoming() {
   const bookings = useMyBookings();
   const matches = useMyMatches();
+  // A stored list may be days old.
+  const now = useNow();
   const withMatch = new Set(matches.data?.map(({ bookingId }) => bookingId));
   const data: Fixture[] | undefined =
     bookings.data &&
     matches.data &&
-    [...matches.data, ...bookings.data.filter(({ id }) => !withMatch.has(id))].sort(
-      (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt),
-    );
+    [...matches.data, ...bookings.data.filter(({ id }) => !withMatch.has(id))]
+      .filter(({ endAt }) => Date.parse(endAt) > now)
+      .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
   return {
     data,
     error: bookings.error ?? matches.error,

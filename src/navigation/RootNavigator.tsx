@@ -8,7 +8,9 @@ import { Pending } from '../components/primitives/states';
 import { useColors } from '../components/theme';
 import { useIsDark } from '../contexts/display/ColorSchemeProvider';
 import { useSession } from '../contexts/session/session';
-import { useMeQuery } from '../hooks/useMe';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
+import { useRoleChanges } from '../hooks/useRoleChanges';
 import { BookingScreen } from '../screens/Booking/BookingScreen';
 import { BookingConfirmScreen } from '../screens/BookingConfirmScreen';
 import { ClashesScreen } from '../screens/Centre/ClashesScreen';
@@ -25,8 +27,9 @@ import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StartingScreen } from '../screens/StartingScreen';
 import type { RootParams } from '../types/routes';
+import { useOpenPendingDestination } from './destination';
 import { linking } from './linking';
-import { useOpenPendingShareLink } from './shareLinks';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -62,10 +65,12 @@ export function RootNavigator() {
   const account = useMeQuery();
   const me = account.data;
   const hasProfile = Boolean(me?.displayName && me.level);
+  useLiveUpdates();
+  useRoleChanges(me);
 
   const [hasTabs, setHasTabs] = useState(false);
   const noteScreens = () => setHasTabs(navigation.getRootState()?.routeNames.includes('Tabs') ?? false);
-  useOpenPendingShareLink(navigation, hasTabs);
+  useOpenPendingDestination(navigation, hasTabs);
 
   if (isRestoring) return null;
   // The navigator reads the browser's address once, so it waits until it knows which screens exist.
@@ -88,7 +93,7 @@ export function RootNavigator() {
         void hideAsync();
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {isSignedIn && !me && <Stack.Screen name="Starting" component={StartingScreen} />}
         {me && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
@@ -104,13 +109,14 @@ export function RootNavigator() {
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           </>
         )}
-        {hasProfile && me?.role !== 'player' && (
-          <>
+        {hasProfile && me && worksAtDesk(me) && (
+          // A new key closes the screens of the centre that the user has left.
+          <Stack.Group navigationKey={postOf(me)}>
             <Stack.Screen name="ManageCentre" component={ManageCentreScreen} />
             <Stack.Screen name="EditCentre" component={EditCentreScreen} />
             <Stack.Screen name="EditPitch" component={EditPitchScreen} />
             <Stack.Screen name="Clashes" component={ClashesScreen} />
-          </>
+          </Stack.Group>
         )}
         {hasProfile && me?.role === 'admin' && (
           <>

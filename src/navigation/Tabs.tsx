@@ -2,13 +2,14 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/primitives/Icon';
 import { useColors } from '../components/theme';
-import { useMe } from '../hooks/useMe';
+import { useMe, worksAtDesk } from '../hooks/useMe';
 import { CentreScreen } from '../screens/Centre/CentreScreen';
 import { CentresScreen } from '../screens/Centres/CentresScreen';
 import { FindMatchesScreen } from '../screens/FindMatchesScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { TabParams } from '../types/routes';
+import { screenLayout } from './screenLayout';
 
 const BAR_HEIGHT = 58;
 
@@ -21,9 +22,10 @@ const withIcon = (name: IconName): BottomTabNavigationOptions => ({
 export function Tabs() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const isStaff = useMe().role !== 'player';
+  const isStaff = worksAtDesk(useMe());
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

@@ -8,6 +8,7 @@ import { EmptyState, Loaded } from '../components/primitives/states';
 import { Hint, Text } from '../components/primitives/Text';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useNotifications } from '../hooks/useNotifications';
+import { useNow } from '../hooks/useNow';
 import type { Notification } from '../types/api/notifications';
 import { wordingOf } from '../types/notification-wording';
 
@@ -55,6 +56,7 @@ function NotificationCard({
 
 export function NotificationsScreen() {
   const { query, isNew } = useNotifications();
+  const now = Math.max(useNow(), query.dataUpdatedAt);
   return (
     <Screen title="Notifications">
       <Loaded query={query}>
@@ -62,9 +64,7 @@ export function NotificationsScreen() {
           <List
             items={pages.flatMap(({ items }) => items)}
             pages={query}
-            renderItem={(item) => (
-              <NotificationCard notification={item} isNew={isNew(item)} now={query.dataUpdatedAt} />
-            )}
+            renderItem={(item) => <NotificationCard notification={item} isNew={isNew(item)} now={now} />}
             empty={
               <EmptyState
                 title="Nothing yet"

@@ -1,27 +1,34 @@
 import type { RefusalBody, RefusalCode } from './refusals';
 
+/**
+ * `undecided`: the same write is still being found out. `abandoned`: nobody waits for this one any more.
+ * A newer server may send a code that is not listed; its message still says what is wrong.
+ */
+type FailureCode = RefusalCode | 'unreachable' | 'timeout' | 'undecided' | 'abandoned';
+
+interface Details extends Omit<RefusalBody, 'code'> {
+  code: FailureCode;
+  isOutcomeUnknown?: boolean;
+}
+
 /** Any way that a request can fail in the app: a refusal, or no answer at all. */
 export class Failure extends Error {
-  readonly code: RefusalCode | 'unreachable' | 'timeout';
+  readonly code: FailureCode;
   readonly fields: Record<string, string>;
   readonly priceCents: number | undefined;
   readonly currency: string | undefined;
   readonly endAt: string | undefined;
+  /** The request left and was not refused, so the server may have carried it out. */
+  readonly isOutcomeUnknown: boolean;
 
-  constructor({
-    code,
-    message,
-    fields = {},
-    priceCents,
-    currency,
-    endAt,
-  }: Omit<RefusalBody, 'code'> & { code: Failure['code'] }) {
-    super(message);
-    this.code = code;
-    this.fields = fields;
-    this.priceCents = priceCents;
-    this.currency = currency;
-    this.endAt = endAt;
+  constructor(details: Details) {
+    super(details.message);
+    this.code = details.code;
+    this.fields = details.fields ?? {};
+    this.priceCents = details.priceCents;
+    this.currency = details.currency;
+    this.endAt = details.endAt;
+    this.isOutcomeUnknown = details.isOutcomeUnknown ?? false;
   }
 
   /** The thing is gone or not this user's to see, so an older copy of it must not be shown either. */
@@ -29,6 +36,13 @@ export class Failure extends Error {
     return this.code === 'not_found' || this.code === 'forbidden' || this.code === 'not_member';
   }
 }
+
+export const noConnection = (isOutcomeUnknown = false) =>
+  new Failure({
+    code: 'unreachable',
+    message: 'No connection. Check your signal and try again.',
+    isOutcomeUnknown,
+  });
 
 export const toFailure = (error: unknown) =>
   error instanceof Failure

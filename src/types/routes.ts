@@ -29,6 +29,13 @@ export type RootParams = {
   Clashes: { centreId: string };
 };
 
+/** The screens that a link or a push can lead to. Each only shows something, so opening one is always safe. */
+export const DESTINATIONS = ['MatchLink', 'Match', 'Booking', 'Schedule', 'Notifications'] as const;
+
+export type Destination = {
+  [Name in keyof RootParams]: { name: Name; params: RootParams[Name] };
+}[(typeof DESTINATIONS)[number]];
+
 export interface ScreenProps<Name extends keyof RootParams> {
   route: { params: RootParams[Name] };
 }

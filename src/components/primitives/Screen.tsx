@@ -2,12 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsOffline } from '../../contexts/network/connectivity';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { column, space, useColors } from '../theme';
+import { Banners } from './Banners';
 import { IconButton } from './Button';
-import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Hint, Text } from './Text';
 
@@ -20,24 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-function OfflineBanner() {
-  const colors = useColors();
-  if (!useIsOffline()) return null;
-  return (
-    <View role="status" aria-live="polite" style={{ backgroundColor: colors.warningSoft }}>
-      <Row style={[column, styles.banner]}>
-        <Icon name="offline" color="warning" size={18} />
-        <Stack grows>
-          <Text preset="caption" color="warning">
-            You are offline. Booking, joining and changes are off until you reconnect.
-          </Text>
-        </Stack>
-      </Row>
-    </View>
-  );
-}
-
-/** The frame of every screen: safe areas, header, offline banner and room for the keyboard. */
+/** The frame of every screen: safe areas, header, banners and room for the keyboard. */
 export function Screen({ title, subtitle, isFirst = false, action, children }: Props) {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
@@ -60,7 +42,7 @@ export function Screen({ title, subtitle, isFirst = false, action, children }: P
         {action}
         {isTab && <NotificationBell />}
       </Row>
-      <OfflineBanner />
+      <Banners />
       {children}
     </KeyboardAvoidingView>
   );
@@ -93,7 +75,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { minHeight: 60, paddingVertical: space.s, paddingLeft: space.l, paddingRight: space.s },
   headerWithBack: { paddingLeft: space.xs },
-  banner: { paddingHorizontal: space.l, paddingVertical: space.s },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingHorizontal: space.l, paddingVertical: space.m },
 });

@@ -1,18 +1,22 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
-import type { Failure } from '../../types/failure';
+import { reportError } from '../errors/reportError';
 import { useSession } from '../session/session';
 import { persistOptionsFor, wipeCachesExcept } from './cacheStorage';
+import { refresh } from './refresh';
 
-declare module '@tanstack/react-query' {
-  interface Register {
-    defaultError: Failure;
-  }
-}
-
-const createClient = () =>
-  new QueryClient({
+function createClient() {
+  const client: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, query) {
+        reportError(error);
+        if (!error.isFinal) return;
+        query.setState({ data: undefined });
+        // The user's role may be what changed.
+        if (query.meta?.needs) refresh(client, [{ topic: 'me' }]);
+      },
+    }),
     defaultOptions: {
       queries: {
         gcTime: Infinity,
@@ -21,11 +25,13 @@ const createClient = () =>
       },
     },
   });
+  return client;
+}
 
 function CacheOfAccount({ authId, children }: { authId: string | null; children: ReactNode }) {
   const [client] = useState(createClient);
   const [persistOptions] = useState(() => persistOptionsFor(authId));
-  useEffect(() => void wipeCachesExcept(authId), [authId]);
+  useEffect(() => void wipeCachesExcept(authId).catch(reportError), [authId]);
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
       {children}

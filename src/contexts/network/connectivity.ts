@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { create } from 'zustand';
 import { serverUrl } from './serverUrl';
 
 const PROBE_TIMEOUT_MS = 5000;
@@ -33,14 +34,18 @@ export async function probeServer() {
   if (!isUp && isWatching) nextProbe = setTimeout(probeServer, PROBE_AGAIN_MS);
 }
 
+/** Wi-Fi, cellular and so on. */
+export const useNetworkKind = create<string | undefined>(() => undefined);
+
 export function watchConnectivity() {
   isWatching = true;
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected, type }) => {
+    useNetworkKind.setState(type);
     if (isConnected === false) onlineManager.setOnline(false);
     void probeServer();
   });
   const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
+    focusManager.setFocused(state !== 'background'),
   );
   return () => {
     isWatching = false;
@@ -53,3 +58,7 @@ export function watchConnectivity() {
 const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
 
 export const useIsOffline = () => useSyncExternalStore(subscribe, () => !onlineManager.isOnline());
+
+const subscribeToFocus = (onChange: () => void) => focusManager.subscribe(onChange);
+
+export const useIsInForeground = () => useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());

@@ -32,7 +32,7 @@ function authFor({ apiKey, projectId, emulatorUrl }: SignInConfig) {
   if (emulatorUrl) connectAuthEmulator(auth, emulatorUrl, { disableWarnings: true });
   onAuthStateChanged(auth, (user) => {
     const { authId } = useSession.getState();
-    if (authId && user?.uid !== authId) endSession();
+    if (authId && user?.uid !== authId) endSession(true);
   });
   authByName.set(name, auth);
   return auth;
@@ -49,11 +49,14 @@ export async function signIn(signInConfig: SignInConfig, customToken: string) {
   useSession.setState({ authId: user.uid, signInConfig, codeRequest: null });
 }
 
-export async function signOut() {
+async function leave(wasRefused: boolean) {
   const { signInConfig } = useSession.getState();
-  endSession();
+  endSession(wasRefused);
   if (signInConfig) await signOutOfFirebase(authFor(signInConfig));
 }
+
+export const signOut = () => leave(false);
+export const dropRefusedSession = () => leave(true);
 
 /** The ID token of the account `authId`, which must still be the one that is signed in. */
 export async function getIdToken(authId: string | null, forceRefresh: boolean) {

@@ -3,28 +3,71 @@ import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { SignInConfig } from '../../types/api/sign-in';
+import { CODE_DIGITS } from '../../types/limits';
+import type { Destination } from '../../types/routes';
+
+export interface CodeRequest {
+  email: string;
+  sentAt: number;
+  /** How long the code is. Null when no reply said so. */
+  digits: number | null;
+  /** Why no new code may be on its way. */
+  doubt?: string;
+  /** Sent with each try, so that a code whose reply was lost works again. */
+  key?: string;
+}
+
+/** A write that has left and has not been answered. */
+export interface PendingWrite {
+  key: string;
+  /** Its method and path. */
+  target: string;
+  /** Opens a sentence that ends "went through", as in "Your booking". */
+  what: string;
+  /** If it was done, the server no longer knows the user who asks. */
+  endsAccount?: boolean;
+  /** Its reply was lost. */
+  isUnknown?: boolean;
+}
 
 interface Session {
   /** Stored beside Firebase's own record, so that the app opens without waiting for the network. */
   authId: string | null;
   signInConfig: SignInConfig | null;
-  /** These two outlive the app, which may be killed while its user fetches the code. */
-  codeRequest: { email: string; sentAt: number } | null;
-  pendingShareCode: string | null;
+  /** The last session was ended by the server or by Firebase, and not by its user. */
+  wasRefused: boolean;
+  /** The rest outlives the app, which may be killed while its user fetches the code or waits for a reply. */
+  codeRequest: CodeRequest | null;
+  pendingWrites: PendingWrite[];
+  /** Opened as soon as someone can see it, whoever that turns out to be. */
+  pendingDestination: Destination | null;
 }
 
-const NOBODY = { authId: null, codeRequest: null, pendingShareCode: null };
+const NOBODY = { authId: null, codeRequest: null, pendingWrites: [] };
+
+const EMPTY: Session = { ...NOBODY, signInConfig: null, wasRefused: false, pendingDestination: null };
+
+function fromVersion1(stored: unknown): Session {
+  const { pendingShareCode: shareCode, ...session } = stored as Session & { pendingShareCode: string | null };
+  return {
+    ...EMPTY,
+    ...session,
+    codeRequest: session.codeRequest && { ...session.codeRequest, digits: CODE_DIGITS },
+    pendingDestination: shareCode ? { name: 'MatchLink', params: { shareCode } } : null,
+  };
+}
 
 export const useSession = create<Session>()(
-  persist((): Session => ({ ...NOBODY, signInConfig: null }), {
+  persist(() => EMPTY, {
     name: 'session',
-    version: 1,
+    version: 2,
+    migrate: fromVersion1,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),
 );
 
-export const endSession = () => useSession.setState(NOBODY);
+export const endSession = (wasRefused: boolean) => useSession.setState({ ...NOBODY, wasRefused });
 
 export function useRestoredSession() {
   const [isRestored, setRestored] = useState(false);

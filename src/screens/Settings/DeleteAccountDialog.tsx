@@ -1,6 +1,6 @@
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { Notice } from '../../components/primitives/Notice';
-import { deleteAccount } from '../../hooks/useMe';
+import { useDeleteAccount } from '../../hooks/useMe';
 import { isMatch, useUpcoming, type Fixture } from '../../hooks/useUpcoming';
 import { formatKickOff } from '../../types/phrases';
 
@@ -13,6 +13,7 @@ function consequenceFor(fixture: Fixture) {
 }
 
 export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
+  const deleteAccount = useDeleteAccount();
   const affected = useUpcoming().data?.filter(({ hasStarted }) => !hasStarted);
   return (
     <ConfirmDialog

@@ -8,12 +8,11 @@ import { RADIUS, space, useColors } from '../../components/theme';
 import { useSession } from '../../contexts/session/session';
 import { useForm } from '../../hooks/useForm';
 import { requestCode } from '../../hooks/useSignIn';
-import { CODE_DIGITS } from '../../types/limits';
 import { readEmail } from '../../types/readers';
 
 export function EmailStep({ initialEmail }: { initialEmail: string }) {
   const colors = useColors();
-  const hasLink = useSession(({ pendingShareCode }) => pendingShareCode !== null);
+  const destination = useSession(({ pendingDestination }) => pendingDestination?.name);
   const form = useForm({ email: readEmail }, { email: initialEmail }, ({ email }) => requestCode(email));
   return (
     <>
@@ -23,12 +22,16 @@ export function EmailStep({ initialEmail }: { initialEmail: string }) {
           Book a pitch.{'\n'}Fill the match.
         </Text>
       </View>
-      {hasLink && (
-        <Notice tone="good" icon="info" message="Sign in to open the match that was shared with you." />
+      {destination && (
+        <Notice
+          tone="good"
+          icon="info"
+          message={`Sign in to open ${destination === 'MatchLink' ? 'the match that was shared with you' : 'your link'}.`}
+        />
       )}
       <Field
         label="Email"
-        hint={`We send you a ${CODE_DIGITS}-digit code. There is no password.`}
+        hint="We send you a code. There is no password."
         {...EMAIL_INPUT}
         {...form.field('email')}
         enterKeyHint="send"

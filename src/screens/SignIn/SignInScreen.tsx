@@ -16,7 +16,7 @@ export function SignInScreen() {
   return (
     <Screen title="Indoor Football" isFirst>
       <Content isForm>
-        {isCodeAlive ? <CodeStep email={codeRequest.email} /> : <EmailStep initialEmail={lastEmail} />}
+        {isCodeAlive ? <CodeStep request={codeRequest} /> : <EmailStep initialEmail={lastEmail} />}
       </Content>
     </Screen>
   );

@@ -1,0 +1,93 @@
+// What every screen says, under its header, about how far it can be trusted.
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../contexts/display/announcer';
+import { useIsOffline } from '../../contexts/network/connectivity';
+import { dismiss, useNews } from '../../contexts/session/news';
+import { useUnknownWrite } from '../../contexts/writes/pendingWrites';
+import { useNow } from '../../hooks/useNow';
+import { useStaleSince } from '../../hooks/useStaleSince';
+import { formatAge } from '../format';
+import { column, space, useColors } from '../theme';
+import { Button } from './Button';
+import { findingOutMessage } from './FindingOutNotice';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+const TONES = {
+  good: { fill: 'accentSoft', ink: 'accent', icon: 'check' },
+  warning: { fill: 'warningSoft', ink: 'warning', icon: 'alert' },
+} as const;
+
+interface BannerProps {
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  message: string;
+  detail?: ReactNode;
+  action?: ReactNode;
+}
+
+function Banner({ tone = 'warning', icon, message, detail, action }: BannerProps) {
+  const { fill, ink, icon: usualIcon } = TONES[tone];
+  useAnnouncement(useIsFocused() ? message : undefined);
+  return (
+    <View role="status" style={{ backgroundColor: useColors()[fill] }}>
+      <Row style={[column, styles.banner, action !== undefined && styles.withAction]}>
+        <Icon name={icon ?? usualIcon} color={ink} size={18} />
+        <Stack grows style={styles.words}>
+          <Text preset="caption" color={ink}>
+            {message}
+          </Text>
+          {detail}
+        </Stack>
+        {action}
+      </Row>
+    </View>
+  );
+}
+
+const Age = ({ readAt }: { readAt: number }) => (
+  <Text preset="label" color="warning">
+    Last updated {formatAge(new Date(readAt).toISOString(), Math.max(useNow(), readAt)).toLowerCase()}.
+  </Text>
+);
+
+function StaleBanner() {
+  const isOffline = useIsOffline();
+  const readAt = useStaleSince();
+  const age = readAt !== undefined && <Age readAt={readAt} />;
+  if (isOffline) {
+    const message = 'You are offline. Booking, joining and changes are off until you reconnect.';
+    return <Banner icon="offline" message={message} detail={age} />;
+  }
+  return age && <Banner message="This could not be refreshed, and may be out of date." detail={age} />;
+}
+
+export function Banners() {
+  const { news } = useNews();
+  const unknown = useUnknownWrite();
+  return (
+    <>
+      <StaleBanner />
+      {unknown && <Banner icon="info" message={findingOutMessage(unknown)} />}
+      {news.map((item) => (
+        <Banner
+          key={item.subject}
+          tone={item.tone}
+          message={item.message}
+          action={
+            <Button preset="quiet" isCompact label="OK" fullLabel="Dismiss" onPress={() => dismiss(item)} />
+          }
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.l },
+  withAction: { paddingRight: 0 },
+  words: { paddingVertical: space.s },
+});

@@ -1,0 +1,61 @@
+// Learning what became of a write whose reply was lost.
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { refreshAll } from '../contexts/cache/refresh';
+import { reportError } from '../contexts/errors/reportError';
+import { tell, type News } from '../contexts/session/news';
+import { useSession, type PendingWrite } from '../contexts/session/session';
+import { forgetPending, notePending } from '../contexts/writes/pendingWrites';
+import type { Settlement } from '../types/api/writes';
+import { Failure } from '../types/failure';
+import { api } from './api';
+
+const LONGEST_PAUSE_MS = 5000;
+
+/** Ends early when the server is back or the session has changed. */
+function pause(tries: number) {
+  return new Promise<void>((resolve) => {
+    const timer = setTimeout(wake, Math.min(500 * 2 ** tries, LONGEST_PAUSE_MS));
+    const subscriptions = [onlineManager.subscribe(wake), useSession.subscribe(wake)];
+    function wake() {
+      clearTimeout(timer);
+      for (const stop of subscriptions) stop();
+      resolve();
+    }
+  });
+}
+
+/** Asks until the server answers. Asking also keeps a request that is still on its way from being done. */
+export async function findOut(write: PendingWrite, authId: string | null): Promise<Settlement> {
+  const isSameUser = () => useSession.getState().authId === authId;
+  if (isSameUser()) notePending({ ...write, isUnknown: true });
+  for (let tries = 0; isSameUser(); tries++) {
+    const settlement =
+      onlineManager.isOnline() &&
+      (await api.send<Settlement>(['POST', '/writes/settle', { key: write.key }]).catch(reportError));
+    if (settlement) return settlement;
+    if (isSameUser()) await pause(tries);
+  }
+  if (write.endsAccount && useSession.getState().wasRefused) return { isDone: true };
+  throw new Failure({ code: 'abandoned', message: 'Sign in again to see whether it went through.' });
+}
+
+export const newsOf = ({ what, target }: PendingWrite, isDone: boolean): News =>
+  isDone
+    ? { subject: target, tone: 'good', message: `${what} went through.` }
+    : { subject: target, tone: 'warning', message: `${what} did not go through.` };
+
+/** Follows up the writes that were unanswered when the app was last closed. */
+export function useUnfinishedWrites() {
+  const client = useQueryClient();
+  useEffect(() => {
+    const { authId, pendingWrites } = useSession.getState();
+    async function finish(write: PendingWrite) {
+      const { isDone } = await findOut(write, authId);
+      forgetPending(write);
+      tell(newsOf(write, isDone));
+      refreshAll(client);
+    }
+    for (const write of pendingWrites) finish(write).catch(reportError);
+  }, [client]);
+}

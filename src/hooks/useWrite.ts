@@ -1,0 +1,89 @@
+// How every resource is changed. Writes bypass TanStack's mutations, so none is held back and sent later.
+import { NavigationContext } from '@react-navigation/native';
+import { onlineManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { use, type ContextType } from 'react';
+import { isHintedBy, refresh } from '../contexts/cache/refresh';
+import { showToast } from '../contexts/display/toast';
+import { tell } from '../contexts/session/news';
+import { useSession, type PendingWrite } from '../contexts/session/session';
+import { forgetPending, notePending } from '../contexts/writes/pendingWrites';
+import { Failure, noConnection } from '../types/failure';
+import type { Hint } from '../types/live';
+import { api, newIdempotencyKey, type Change } from './api';
+import { findOut, newsOf } from './findOut';
+
+export interface Write<Reply> extends Pick<PendingWrite, 'what' | 'endsAccount'> {
+  request: Change;
+  /** What it changes. Those queries are refreshed after a refusal too, as the screen was out of date. */
+  hints: Hint[];
+  /** Puts the reply where screens see it at once. */
+  store?(client: QueryClient, reply: Reply): void;
+}
+
+/** Called while a screen is in view. The result tells what has become of that screen since. */
+function trackScreen(navigation: ContextType<typeof NavigationContext>) {
+  const { routes, index } = navigation?.getState() ?? {};
+  const key = routes?.[index ?? 0]?.key;
+  return () => {
+    if (!navigation || navigation.isFocused()) return 'inView';
+    return navigation.getState().routes.some((route) => route.key === key) ? 'covered' : 'closed';
+  };
+}
+
+function refuseIfUnsafe({ target, what }: PendingWrite) {
+  if (!onlineManager.isOnline()) throw noConnection();
+  if (useSession.getState().pendingWrites.some((other) => other.isUnknown && other.target === target))
+    throw new Failure({
+      code: 'undecided',
+      message: `${what} may already have gone through. Wait a moment.`,
+    });
+}
+
+/**
+ * A write's promise ends on the truth. If the reply is lost, the request is never sent again:
+ * the promise waits until the server has said whether it was done.
+ */
+export function useWrite() {
+  const client = useQueryClient();
+  const navigation = use(NavigationContext);
+
+  return async <Reply = void>({ request, hints, store, ...about }: Write<Reply>) => {
+    const { authId } = useSession.getState();
+    const whereabouts = trackScreen(navigation);
+    const pending = { ...about, key: newIdempotencyKey(), target: `${request[0]} ${request[1]}` };
+
+    async function accept(reply: Reply) {
+      // A read that began before the write would put the old data back.
+      await client.cancelQueries({ predicate: isHintedBy(hints) });
+      store?.(client, reply);
+      return reply;
+    }
+
+    async function recover() {
+      const { isDone, reply } = await findOut(pending, authId);
+      const news = newsOf(pending, isDone);
+      if (isDone) await accept(reply as Reply);
+      const place = whereabouts();
+      if (place === 'inView') showToast(news.message);
+      else tell(news);
+      // What a closed screen would do next, such as opening another, must not happen.
+      if (place === 'closed' && !pending.endsAccount)
+        throw new Failure({ code: 'abandoned', message: news.message });
+      if (!isDone) throw new Failure({ code: 'withdrawn', message: 'Nothing was changed. Try again.' });
+      return reply as Reply;
+    }
+
+    refuseIfUnsafe(pending);
+    notePending(pending);
+    try {
+      return await api
+        .send<Reply>(request, pending.key)
+        .then(accept, (error: unknown) =>
+          error instanceof Failure && error.isOutcomeUnknown ? recover() : Promise.reject(error),
+        );
+    } finally {
+      forgetPending(pending);
+      refresh(client, hints);
+    }
+  };
+}

@@ -1,0 +1,33 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { readShareCode } from '../types/readers';
+import type { RootParams } from '../types/routes';
+
+/** A chat app may have stuck anything to the code. */
+function cleanShareCode(text: string) {
+  const reading = readShareCode(text);
+  return 'value' in reading ? reading.value : text;
+}
+
+/** The address of each screen, in a browser and in a link. */
+export const addresses: LinkingOptions<RootParams>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    SignIn: 'sign-in',
+    Starting: 'starting',
+    ProfileSetup: 'welcome',
+    Tabs: { screens: { Home: '', Centres: 'centres', Find: 'find', Centre: 'desk', Settings: 'settings' } },
+    Schedule: 'centres/:centreId',
+    BookingConfirm: 'centres/:centreId/book',
+    Booking: 'bookings/:bookingId',
+    Match: 'matches/:matchId',
+    MatchLink: { path: 'm/:shareCode', parse: { shareCode: cleanShareCode } },
+    Notifications: 'notifications',
+    EditProfile: 'settings/profile',
+    NewCentre: 'desk/new',
+    ManageCentre: 'desk/:centreId',
+    EditCentre: 'desk/:centreId/details',
+    EditPitch: 'desk/:centreId/pitch',
+    Staff: 'desk/:centreId/staff',
+    Clashes: 'desk/:centreId/clashes',
+  },
+};
