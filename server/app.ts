@@ -5,8 +5,10 @@ import { guardRoutes } from './auth/access';
 import { bookingRoutes } from './bookings/routes';
 import { centreRoutes } from './centres/routes';
 import type { Api } from './http/api';
+import { closeConnectionsInTime } from './http/closing';
 import { errorHandler, MAX_BODY_KB, refuseUnknownAddress } from './http/errors';
 import { loggerOptions, logRequests } from './http/logging';
+import { dropForwardedPorts } from './http/proxies';
 import { applySchemas } from './http/schemas';
 import { systemRoutes } from './http/system-routes';
 import { serveSite } from './http/web';
@@ -69,14 +71,6 @@ function answerLoopbackOnly(app: FastifyInstance) {
   });
 }
 
-/** Connections that were busy when closing began would otherwise stay open until they time out. */
-function closeConnectionsOnceIdle(app: FastifyInstance) {
-  app.addHook('preClose', async () => {
-    const timer = setInterval(() => app.server.closeIdleConnections(), 100).unref();
-    app.server.once('close', () => clearInterval(timer));
-  });
-}
-
 export async function buildApp(
   services: Services,
   options: { webRoot?: string; logStream?: { write(line: string): void } } = {},
@@ -95,7 +89,8 @@ export async function buildApp(
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(refuseUnknownAddress);
   logRequests(app);
-  closeConnectionsOnceIdle(app);
+  closeConnectionsInTime(app);
+  dropForwardedPorts(app);
   if (settings.isLocal) answerLoopbackOnly(app);
 
   await app.register((api) => serveApi(api, services), { prefix: '/api' });

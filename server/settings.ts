@@ -1,6 +1,7 @@
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { readEmail } from '../src/types/readers';
+import { isLoopback } from './loopback';
 import { StartupError } from './startup-error';
 import { canonicalAddress } from './users/addresses';
 
@@ -22,8 +23,12 @@ const proxy = z
   .string()
   .refine(
     (text) => /[.:]/.test(text) && (ipaddr.isValid(text) || ipaddr.isValidCIDR(text)),
-    'must be addresses or ranges like 10.0.0.0/8',
+    'must be addresses or ranges like 10.0.0.0/8, or none',
   );
+const proxies = z
+  .string()
+  .transform((list) => (list.toLowerCase() === 'none' ? '' : list))
+  .pipe(listOf(proxy));
 const fingerprint = z
   .string('must be SHA-256 fingerprints like AB:CD:…')
   .toUpperCase()
@@ -48,7 +53,7 @@ const Environment = z.object({
   GOOGLE_APPLICATION_CREDENTIALS: z.string().optional(),
   AUTH_EMULATOR_PORT: port.default(9099),
   CODES_PER_IP_HOUR: z.coerce.number('must be a whole number above 0').int().min(1).default(100),
-  TRUST_PROXY: listOf(proxy).default([]),
+  TRUST_PROXY: proxies.default([]),
   APPLE_TEAM_ID: z
     .string('must be the 10 characters of an Apple team id')
     .toUpperCase()
@@ -68,6 +73,12 @@ function checkMode(env: Record<string, string | undefined>) {
   }
   const missing = ['DATABASE_URL', 'SMTP_URL', 'PUBLIC_URL'].filter((name) => !env[name]);
   if (missing.length > 0) throw new StartupError(`Production mode needs ${missing.join(', ')}.`);
+  // Behind a proxy that is not named, everyone would share one network's limits.
+  if (!/\w/.test(env.TRUST_PROXY ?? '')) {
+    throw new StartupError(
+      'Production mode needs TRUST_PROXY: the addresses of the proxy in front of it, or none if there is no proxy.',
+    );
+  }
 }
 
 export function readSettings(environment: Record<string, string | undefined>) {
@@ -90,6 +101,11 @@ export function readSettings(environment: Record<string, string | undefined>) {
   const env = parsed.data;
   const isLocal = env.FIREBASE_PROJECT_ID === undefined;
   const publicUrl = new URL(env.PUBLIC_URL ?? `http://127.0.0.1:${env.PORT}`);
+  if (isLocal && !isLoopback(publicUrl.hostname)) {
+    throw new StartupError(
+      'Local mode trusts unsigned tokens, so PUBLIC_URL must be on this machine. Set FIREBASE_PROJECT_ID.',
+    );
+  }
   return {
     isLocal,
     port: env.PORT,

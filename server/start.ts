@@ -35,12 +35,15 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
       mailer: settings.smtpUrl ? smtpMailer(settings.smtpUrl, settings.mailFrom) : terminalMailer,
       now: () => new Date(),
     };
-    if (settings.isLocal) await (await import('./local/sample-data')).addSampleData(services);
+    // A database that was named may be a real one.
+    if (settings.isLocal && !settings.databaseUrl)
+      await (await import('./local/sample-data')).addSampleData(services);
 
     const app = await buildApp(services, { webRoot });
     await app
       .listen({ port: settings.port, host: settings.host })
       .catch(explainListenError(settings.port, 'PORT'));
+    app.log.info({ node: process.versions.node, zoneRules: process.versions.tz }, 'Started');
     if (!services.firebase.signInConfig)
       app.log.error('FIREBASE_API_KEY is not set, so the app cannot sign anyone in');
     startHousekeeping(services, app.log);

@@ -14,7 +14,19 @@ function describeError(error: Error) {
   };
 }
 
-export const loggerOptions = (level: string, stream?: { write(line: string): void }) => ({
+const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
+
+/** Drops the lines that cannot be written. Pino's own output retries for ever when the disk is full. */
+function lossyStdout() {
+  const stdout = process.stdout.on('error', () => undefined);
+  return {
+    write(line: string) {
+      if (stdout.writableLength < MAX_UNWRITTEN_BYTES) stdout.write(line);
+    },
+  };
+}
+
+export const loggerOptions = (level: string, stream = lossyStdout()) => ({
   level,
   stream,
   serializers: { err: describeError },

@@ -33,7 +33,12 @@ export async function serveSite(site: FastifyInstance, { settings, firebase }: S
   await site.register(helmet, {
     contentSecurityPolicy: {
       directives: {
-        connectSrc: ["'self'", ...(emulatorUrl ? [emulatorUrl] : FIREBASE_HOSTS)],
+        // Older Safari does not count the site's own WebSocket as 'self'.
+        connectSrc: [
+          "'self'",
+          settings.publicUrl.replace(/^http/, 'ws'),
+          ...(emulatorUrl ? [emulatorUrl] : FIREBASE_HOSTS),
+        ],
         fontSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,
@@ -46,6 +51,12 @@ export async function serveSite(site: FastifyInstance, { settings, firebase }: S
   if (!webRoot) return;
 
   await site.register(fastifyStatic, { root: webRoot, serve: false, preCompressed: true });
+  // Node never closes the replies that queue behind another on a dropped connection, so a file
+  // is opened only once its reply has the socket.
+  site.addHook('onRequest', (_request, { raw }, done) => {
+    if (raw.socket) done();
+    else raw.once('socket', () => setImmediate(done));
+  });
   site.get('/*', (request, reply) => {
     const [path = ''] = request.url.split('?');
     // These folders' file names hold a hash of their content.

@@ -7,6 +7,7 @@ const PRODUCTION = {
   DATABASE_URL: 'postgres://db.example.com/five',
   SMTP_URL: 'smtps://mail.example.com',
   PUBLIC_URL: 'https://play.example.com/',
+  TRUST_PROXY: 'none',
 };
 
 test('local mode stays on loopback and out of production', () => {
@@ -21,10 +22,25 @@ test('local mode stays on loopback and out of production', () => {
   assert.throws(() => readSettings({ NODE_ENV: 'production' }), /Local mode trusts unsigned tokens/);
 });
 
+test('production settings without a Firebase project do not start local mode', () => {
+  assert.throws(() => readSettings({ ...PRODUCTION, FIREBASE_PROJECT_ID: '' }), /Set FIREBASE_PROJECT_ID/);
+  for (const PUBLIC_URL of ['http://192.168.1.5:3000', 'http://0.0.0.0', 'https://localhost.example.com'])
+    assert.throws(() => readSettings({ PUBLIC_URL }), /PUBLIC_URL must be on this machine/);
+  for (const PUBLIC_URL of ['http://localhost:8081', 'http://127.0.0.1:3000', 'http://[::1]:3000'])
+    assert.equal(readSettings({ PUBLIC_URL }).publicUrl, PUBLIC_URL);
+});
+
+test('production is told its proxies or that there is none, and not both', () => {
+  const proxiesOf = (TRUST_PROXY) => readSettings({ ...PRODUCTION, TRUST_PROXY }).trustedProxies;
+  assert.deepEqual([proxiesOf(' None '), proxiesOf('10.0.0.0/8, ::1')], [[], ['10.0.0.0/8', '::1']]);
+  for (const unclear of [undefined, ',', 'none, 127.0.0.1'])
+    assert.throws(() => proxiesOf(unclear), /TRUST_PROXY/);
+});
+
 test('production mode needs its settings, refuses the emulator and has no default admin', () => {
   const { adminEmails, publicUrl, trustedProxies } = readSettings(PRODUCTION);
   assert.deepEqual([adminEmails, publicUrl, trustedProxies], [[], 'https://play.example.com', []]);
-  for (const name of ['DATABASE_URL', 'SMTP_URL', 'PUBLIC_URL'])
+  for (const name of ['DATABASE_URL', 'SMTP_URL', 'PUBLIC_URL', 'TRUST_PROXY'])
     assert.throws(() => readSettings({ ...PRODUCTION, [name]: '' }), new RegExp(`needs ${name}`));
   for (const host of ['127.0.0.1:9099', ' '])
     assert.throws(

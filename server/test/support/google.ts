@@ -15,9 +15,10 @@ const encode = (part: object) => Buffer.from(JSON.stringify(part)).toString('bas
 /** A made-up Firebase project: a service account, a key server on loopback, and ID tokens that it signs. */
 export async function startGoogle() {
   const { publicKey, privateKey } = newKeyPair();
-  const state = { areKeysDown: false };
+  const state = { areKeysDown: false, isSilent: false };
   const keys = JSON.stringify({ key1: publicKey.export({ type: 'spki', format: 'pem' }) });
   const server = createServer((_request, response) => {
+    if (state.isSilent) return;
     if (state.areKeysDown) response.writeHead(500).end();
     else
       response
@@ -47,6 +48,7 @@ export async function startGoogle() {
       GOOGLE_STAND_IN: url,
       METADATA_SERVER_DETECTION: 'none',
       PUBLIC_URL: 'https://play.example.com',
+      TRUST_PROXY: 'none',
       ADMIN_EMAILS: 'admin@example.com',
     },
     /** With a `key` of null the token is unsigned, as the emulator's are. */

@@ -17,23 +17,27 @@ export async function waitFor<Found>(look: () => Found | Promise<Found>, limitMs
 }
 
 /** Runs the product as a process of its own, with only the given settings. */
-export async function spawnServer(settings: Environment, args = FROM_SOURCE) {
+export async function spawnServer(
+  settings: Environment,
+  args = FROM_SOURCE,
+  output: 'pipe' | number = 'pipe',
+) {
   const env = {
     PATH: process.env.PATH,
     PORT: String(await freePort()),
     AUTH_EMULATOR_PORT: String(await freePort()),
     ...settings,
   };
-  const child = spawn(process.execPath, args, { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(process.execPath, args, { env, stdio: ['ignore', output, 'pipe'] });
   const killAtExit = () => child.kill('SIGKILL');
   process.once('exit', killAtExit);
   const printed = { stdout: '', stderr: '' };
   const LAST_MEGABYTE = -1_000_000;
-  child.stdout.setEncoding('utf8').on('data', (text: string) => {
+  child.stdout?.setEncoding('utf8').on('data', (text: string) => {
     printed.stdout += text;
     if (printed.stdout.length > -2 * LAST_MEGABYTE) printed.stdout = printed.stdout.slice(LAST_MEGABYTE);
   });
-  child.stderr.setEncoding('utf8').on('data', (text: string) => (printed.stderr += text));
+  child.stderr?.setEncoding('utf8').on('data', (text: string) => (printed.stderr += text));
   const exited = once(child, 'close').then(([code]) => {
     process.off('exit', killAtExit);
     return code as number | null;
