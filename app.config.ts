@@ -69,7 +69,8 @@ const config: ExpoConfig = {
           'Your location puts the nearest centres first. It never leaves your phone.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links CoreMotion, and the App Store refuses an upload that does so without this text.
+        motionUsagePermission: 'The app does not use your motion or fitness data, and never asks for it.',
       },
     ],
   ],

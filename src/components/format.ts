@@ -2,11 +2,20 @@ import type { Times } from '../types/api/common';
 import type { Level } from '../types/limits';
 import { plural } from '../types/phrases';
 
-export const LEVEL_NAMES: Record<Level, string> = {
+const LEVEL_NAMES: Record<Level, string> = {
   beginner: 'Beginner',
   intermediate: 'Intermediate',
   advanced: 'Advanced',
 };
+
+/** A newer server may send a value that this app has no entry for. */
+export const lookUp = <Key extends string, Entry>(table: Record<Key, Entry>, key: Key): Entry | undefined =>
+  Object.hasOwn(table, key) ? table[key] : undefined;
+
+export const levelName = (level: Level) => lookUp(LEVEL_NAMES, level) ?? 'Other level';
+
+export const overlap = (a: Times, b: Times) =>
+  Date.parse(a.startAt) < Date.parse(b.endAt) && Date.parse(b.startAt) < Date.parse(a.endAt);
 
 export const formatDuration = ({ startAt, endAt }: Times) =>
   `${(Date.parse(endAt) - Date.parse(startAt)) / 60_000} minutes`;

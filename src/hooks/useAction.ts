@@ -1,26 +1,40 @@
 import { useRef, useState } from 'react';
+import { reportError } from '../contexts/errors/reportError';
+import { useIsOffline } from '../contexts/network/connectivity';
 import { toFailure, type Failure } from '../types/failure';
 
-/** Runs one write at a time for a button or a screen, and keeps how the last one failed. */
-export function useAction<Name extends string = 'main'>() {
+/**
+ * Runs one write at a time for a button or a screen, and keeps how the last one failed for as long as that
+ * can be true: until one of the `facts` that it rested on changes, or a lost connection is back.
+ */
+export function useAction(facts: (string | number | boolean)[] = []) {
   const isRunning = useRef(false);
-  const [running, setRunning] = useState<Name | 'main'>();
+  const [isBusy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure>();
 
-  async function run(work: () => Promise<unknown>, name: Name | 'main' = 'main') {
+  const now = { facts: JSON.stringify(facts), isOffline: useIsOffline() };
+  const [seen, setSeen] = useState(now);
+  if (seen.facts !== now.facts || seen.isOffline !== now.isOffline) {
+    setSeen(now);
+    if (seen.facts !== now.facts || (seen.isOffline && failure?.code === 'unreachable'))
+      setFailure(undefined);
+  }
+
+  async function run(work: () => Promise<unknown>) {
     if (isRunning.current) return;
     isRunning.current = true;
-    setRunning(name);
+    setBusy(true);
     setFailure(undefined);
     try {
       await work();
     } catch (error) {
+      reportError(error);
       setFailure(toFailure(error));
     } finally {
       isRunning.current = false;
-      setRunning(undefined);
+      setBusy(false);
     }
   }
 
-  return { run, running, isBusy: running !== undefined, failure };
+  return { run, isBusy, failure };
 }

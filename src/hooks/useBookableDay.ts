@@ -5,13 +5,17 @@ import { useSchedule } from './useSchedule';
 const hasFreeSlot = ({ pitches }: Schedule) =>
   pitches.some(({ slots }) => slots.some(({ state }) => state === 'free'));
 
-/** The day that a player is looking at. It opens on the next day when the first has nothing left to book. */
-export function useBookableDay(centreId: string) {
+/**
+ * The day that a player is looking at: `wanted`, if it can be booked. Otherwise it opens on the first day, or
+ * on the next when the first has nothing left to book.
+ */
+export function useBookableDay(centreId: string, wanted: string | undefined) {
   const first = useSchedule(centreId).data;
-  const [chosen, choose] = useState<string>();
   const dates = first?.dates ?? [];
   // Chosen once, so that the day never changes under a finger.
-  if (first && !dates.includes(chosen ?? '')) choose(hasFreeSlot(first) ? first.date : dates[1]);
+  const [opening, setOpening] = useState<string>();
+  if (first && !dates.includes(opening ?? '')) setOpening(hasFreeSlot(first) ? first.date : dates[1]);
+  const chosen = dates.find((day) => day === wanted) ?? opening;
   const date = chosen === dates[0] ? undefined : chosen;
-  return { dates, chosen, choose, date, schedule: useSchedule(centreId, date) };
+  return { dates, chosen, date, schedule: useSchedule(centreId, date) };
 }

@@ -45,7 +45,9 @@ export function useFinishDialog<Reply>(onDone?: (reply: Reply) => void) {
     try {
       reply = await work;
     } catch (error) {
-      if (!isShown(dialog)) showToast(toFailure(error).message);
+      const { code, message } = toFailure(error);
+      // A write whose reply was lost has told its own outcome.
+      if (!isShown(dialog) && code !== 'withdrawn' && code !== 'abandoned') showToast(message);
       throw error;
     }
     closeDialog(dialog);

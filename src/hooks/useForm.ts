@@ -1,4 +1,4 @@
-import { useFormik } from 'formik';
+import { useFormik, validateYupSchema, yupToFormErrors } from 'formik';
 import { useState } from 'react';
 import { object, string } from 'yup';
 import type { Reader } from '../types/readers';
@@ -28,46 +28,53 @@ export const readChoice =
     return value === undefined ? { problem } : { value };
   };
 
-/** Holds the text as typed, checks it with the server's own readers, and submits the clean values. */
+/** For a tick box, which a form holds as `true` or `false` in text. */
+export const readTick: Reader<boolean> = (typed) => ({ value: typed === 'true' });
+
+export const asTick = ({ value, onValueChange }: FieldState) => ({
+  isOn: value === 'true',
+  onValueChange: (isOn: boolean) => onValueChange(String(isOn)),
+});
+
+/**
+ * Holds the text that the user has edited, checks it with the server's own readers, and submits the clean
+ * values. Every other field follows `current`, and is left out of `changes`, so others' edits to it stand.
+ */
 export function useForm<Values extends object, Reply>(
   readers: Readers<Values>,
-  initial: NoInfer<Record<keyof Values, string>>,
+  current: NoInfer<Record<keyof Values, string>>,
   onSubmit: (values: Values, changes: Partial<Values>) => Promise<Reply>,
 ) {
-  const action = useAction();
-  const [submitted, setSubmitted] = useState<Texts>();
+  const stored: Texts = current;
   const [saved, setSaved] = useState<{ reply: Reply }>();
   const entries = Object.entries<Reader<unknown>>(readers);
+  const isEdited = (edits: Texts, name: string) => edits[name] !== undefined && edits[name] !== stored[name];
 
   const formik = useFormik<Texts>({
-    initialValues: initial,
-    validationSchema: object(Object.fromEntries(entries.map(([name, read]) => [name, ruleOf(read)]))),
-    onSubmit: (texts): Promise<void> => {
+    initialValues: {},
+    validate(edits) {
+      // What is stored stands, even a value that only a newer server knows.
+      const checked = entries.filter(([name]) => isEdited(edits, name) || stored[name] === '');
+      const schema = object(Object.fromEntries(checked.map(([name, read]) => [name, ruleOf(read)])));
+      return validateYupSchema(edits, schema).then(() => ({}), yupToFormErrors);
+    },
+    onSubmit(edits): Promise<void> {
       const clean = entries.flatMap(([name, read]) => {
-        const reading = read(texts[name] ?? '');
+        const reading = read(edits[name] ?? stored[name] ?? '');
         return 'value' in reading ? [[name, reading.value] as const] : [];
       });
-      // Sending only what changed leaves a colleague's edits to the other fields alone.
-      const changed = clean.filter(([name]) => texts[name] !== formik.initialValues[name]);
-      setSubmitted(texts);
-      return action.run(async () =>
-        setSaved({
-          reply: await onSubmit(
-            Object.fromEntries(clean) as Values,
-            Object.fromEntries(changed) as Partial<Values>,
-          ),
-        }),
-      );
+      const values = Object.fromEntries(clean) as Values;
+      const changes = Object.fromEntries(clean.filter(([name]) => isEdited(edits, name))) as Partial<Values>;
+      return action.run(async () => setSaved({ reply: await onSubmit(values, changes) }));
     },
   });
+  const action = useAction([JSON.stringify(formik.values)]);
 
   function field(name: keyof Values & string): FieldState {
-    const value = formik.values[name] ?? '';
-    const fromServer = submitted?.[name] === value ? action.failure?.fields[name] : undefined;
     return {
-      value,
-      problem: (formik.touched[name] ? formik.errors[name] : undefined) ?? fromServer,
-      onValueChange: (text) => formik.setFieldValue(name, text),
+      value: formik.values[name] ?? current[name],
+      problem: (formik.submitCount > 0 ? formik.errors[name] : undefined) ?? action.failure?.fields[name],
+      onValueChange: (text) => formik.setFieldValue(name, text === current[name] ? undefined : text),
     };
   }
 
@@ -78,7 +85,7 @@ export function useForm<Values extends object, Reply>(
     reset: formik.resetForm,
     saved,
     isBusy: action.isBusy,
-    isDirty: formik.dirty,
+    isDirty: entries.some(([name]) => isEdited(formik.values, name)),
     hasProblems: entries.some(([name]) => field(name as keyof Values & string).problem),
     failure: isShownAtField ? undefined : action.failure,
   };

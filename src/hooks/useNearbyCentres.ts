@@ -6,6 +6,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import type { Centre } from '../types/api/centres';
+import { isRefusedForGood } from './device';
 import { useCentres } from './useCentres';
 import { useRead } from './useServer';
 
@@ -25,8 +26,8 @@ function kilometresBetween(a: Point, b: Point) {
 
 async function locate(): Promise<Whereabouts> {
   try {
-    const { granted, status } = await getForegroundPermissionsAsync();
-    if (!granted) return { state: status === 'denied' ? 'denied' : 'unasked' };
+    const permission = await getForegroundPermissionsAsync();
+    if (!permission.granted) return { state: isRefusedForGood(permission) ? 'denied' : 'unasked' };
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: POSITION_MAX_AGE_MS })) ??
       (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false }));
@@ -41,7 +42,8 @@ export function useNearbyCentres() {
   const centres = useCentres();
   const { data: here, refetch } = useRead({ queryKey: ['position'], queryFn: locate, networkMode: 'always' });
   const data = centres.data
-    ?.map((centre) => ({
+    ?.filter(({ isListed }) => isListed)
+    .map((centre) => ({
       id: centre.id,
       centre,
       kilometres: here?.state === 'found' ? kilometresBetween(here, centre) : undefined,

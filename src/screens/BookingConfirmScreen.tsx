@@ -1,5 +1,8 @@
 import { useState } from 'react';
 import { DeadlineNotice, Ticket } from '../components/booking/Ticket';
+import { lookUp } from '../components/format';
+import { LevelChoice, useNewMatchLevel } from '../components/match/LevelChoice';
+import { OverlapNotice } from '../components/match/OverlapNotice';
 import { PublicMatchToggle } from '../components/match/PublicMatchToggle';
 import { Button } from '../components/primitives/Button';
 import { Content } from '../components/primitives/Content';
@@ -11,14 +14,15 @@ import { Toggle } from '../components/primitives/Toggle';
 import { showToast } from '../contexts/display/toast';
 import { useAction } from '../hooks/useAction';
 import { useAppNavigation, useOpenTab } from '../hooks/useAppNavigation';
+import { useBookingLimit } from '../hooks/useBookingLimit';
 import { useBookingWrites } from '../hooks/useBookings';
 import { useSchedule } from '../hooks/useSchedule';
 import type { Centre, Pitch } from '../types/api/centres';
 import type { Deadline } from '../types/api/common';
 import type { Schedule, Slot } from '../types/api/schedule';
-import { toFailure } from '../types/failure';
+import { Failure, toFailure } from '../types/failure';
 import { formatMoney } from '../types/money';
-import { formatKickOff } from '../types/phrases';
+import { formatHours, formatKickOff } from '../types/phrases';
 import type { ScreenProps } from '../types/routes';
 
 interface Offer {
@@ -40,50 +44,66 @@ function findOffer(
 }
 
 const GONE = {
+  free: false,
   taken: 'Slot just taken. Pick another time or pitch.',
   blocked: 'The centre has just blocked this slot. Pick another time or pitch.',
   past: 'This slot has already started. Pick a later one.',
-};
+} as const;
 
-function ConfirmOffer({ centre, pitch, slot, deadline }: Offer) {
+const goneReason = ({ state }: Slot) => lookUp(GONE, state) ?? 'This slot cannot be booked. Pick another.';
+
+/** What the player agrees to. */
+const termsOf = ({ slot, centre }: Offer) => ({ ...slot, currency: centre.currency });
+type Terms = ReturnType<typeof termsOf>;
+
+function describeChange(before: Terms, after: Terms) {
+  const price = formatMoney(after.priceCents, after.currency);
+  if (before.endAt !== after.endAt)
+    return `This slot is now ${formatHours(after)}, for ${price}. Confirm again to book it.`;
+  return `The price has changed to ${price}. Confirm again to book at this price.`;
+}
+
+function ConfirmOffer({ offer, reload }: { offer: Offer; reload(): Promise<Offer | undefined> }) {
+  const { centre, pitch, slot, deadline } = offer;
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const { book } = useBookingWrites();
-  const { run, isBusy, failure } = useAction();
-  // The price that the player saw. It changes only with a notice, never by a refresh.
-  const [priceCents, setPriceCents] = useState(pitch.pricePerSlotCents);
+  const limit = useBookingLimit();
+  const { run, isBusy, failure } = useAction([slot.state, limit !== undefined]);
+  // The terms that the player saw. They change only with a notice, never by a refresh.
+  const [terms, setTerms] = useState(termsOf(offer));
   const [wantsMatch, setWantsMatch] = useState(false);
   const [isPublic, setPublic] = useState(false);
+  const [level, setLevel] = useNewMatchLevel();
+
+  async function askAgainIfChanged(error: unknown): Promise<never> {
+    const fresh = toFailure(error).code === 'price_changed' && (await reload());
+    if (!fresh) throw error;
+    setTerms(termsOf(fresh));
+    throw new Failure({ code: 'price_changed', message: describeChange(terms, termsOf(fresh)) });
+  }
 
   async function confirm() {
-    const match = wantsMatch ? { isPublic } : undefined;
-    const booking = await book({ pitchId: pitch.id, startAt: slot.startAt, priceCents, match }).catch(
-      (error: unknown) => {
-        setPriceCents(toFailure(error).priceCents ?? priceCents);
-        throw error;
-      },
+    const { startAt, endAt, priceCents, currency } = terms;
+    const match = wantsMatch ? { isPublic, level } : undefined;
+    const booking = await book({ pitchId: pitch.id, startAt, endAt, priceCents, currency, match }).catch(
+      askAgainIfChanged,
     );
     showToast(`Booked: ${booking.pitchName}, ${formatKickOff(booking)}`);
+    if (!navigation.isFocused()) return;
     openTab('Home');
     if (booking.matchId) navigation.navigate('Match', { matchId: booking.matchId });
   }
 
   const isRefused = failure?.code === 'slot_taken' || failure?.code === 'slot_unavailable';
-  const gone = isRefused ? failure.message : slot.state !== 'free' && !slot.mine && GONE[slot.state];
-  const price = formatMoney(priceCents, centre.currency);
+  const gone = isRefused ? failure.message : !slot.mine && goneReason(slot);
 
   return (
     <>
       <Content isForm>
-        <Ticket
-          {...slot}
-          centreName={centre.name}
-          addressText={centre.addressText}
-          pitchName={pitch.name}
-          priceCents={priceCents}
-          currency={centre.currency}
-        />
+        <Ticket {...terms} centreName={centre.name} addressText={centre.addressText} pitchName={pitch.name} />
         <DeadlineNotice deadline={deadline} />
+        {!slot.mine && <OverlapNotice times={terms} pitchId={pitch.id} />}
         <Card>
           <Toggle
             label="Also create a match"
@@ -99,6 +119,7 @@ function ConfirmOffer({ centre, pitch, slot, deadline }: Offer) {
               if (isOn) setWantsMatch(true);
             }}
           />
+          {wantsMatch && <LevelChoice value={level} onValueChange={setLevel} />}
         </Card>
       </Content>
       {gone && !isBusy ? (
@@ -108,15 +129,14 @@ function ConfirmOffer({ centre, pitch, slot, deadline }: Offer) {
         </Footer>
       ) : (
         <Footer>
-          {failure?.code === 'price_changed' ? (
-            <Notice
-              tone="danger"
-              message={`The price has changed to ${price}. Confirm again to book at this price.`}
-            />
-          ) : (
-            <FailureNotice failure={failure} />
-          )}
-          <Button label={`Confirm booking · ${price}`} writes isBusy={isBusy} onPress={() => run(confirm)} />
+          <FailureNotice failure={failure} />
+          {limit && !slot.mine && !isBusy && !failure && <Notice tone="warning" message={limit} />}
+          <Button
+            label={`Confirm booking · ${formatMoney(terms.priceCents, terms.currency)}`}
+            writes
+            isBusy={isBusy}
+            onPress={() => run(confirm)}
+          />
           <OfflineReason />
         </Footer>
       )}
@@ -127,12 +147,17 @@ function ConfirmOffer({ centre, pitch, slot, deadline }: Offer) {
 export function BookingConfirmScreen({ route }: ScreenProps<'BookingConfirm'>) {
   const { centreId, date, pitchId, startAt } = route.params;
   const navigation = useAppNavigation();
+  const query = useSchedule(centreId, date);
+  async function reload() {
+    const { data, error } = await query.refetch();
+    return data && !error ? findOffer(data, pitchId, startAt) : undefined;
+  }
   return (
     <Screen title="Confirm booking">
-      <Loaded query={useSchedule(centreId, date)}>
+      <Loaded query={query}>
         {(schedule) => {
           const offer = findOffer(schedule, pitchId, startAt);
-          if (offer) return <ConfirmOffer {...offer} />;
+          if (offer) return <ConfirmOffer offer={offer} reload={reload} />;
           return (
             <EmptyState title="This slot is gone" message="It is no longer on the centre’s schedule.">
               <Button label="Pick another slot" onPress={navigation.goBack} />

@@ -24,7 +24,8 @@ const LEVEL_FILTERS = [
 ];
 
 function levelsFor(filter: string, own: Level | null): Level[] {
-  if (filter === 'near' && own) return LEVELS.filter((_, step) => Math.abs(step - LEVELS.indexOf(own)) <= 1);
+  if (filter === 'near' && own && LEVELS.includes(own))
+    return LEVELS.filter((_, step) => Math.abs(step - LEVELS.indexOf(own)) <= 1);
   return LEVELS.filter((level) => level === filter);
 }
 
@@ -34,7 +35,9 @@ function Search({ centres, firstCentreId }: { centres: Centre[]; firstCentreId: 
   const [chosenCentreId, setCentreId] = useState<string>();
   const [levelFilter, setLevelFilter] = useState('near');
   const [date, setDate] = useState(ANY_DAY);
-  const centreId = chosenCentreId ?? me.favouriteCentreId ?? firstCentreId;
+  const centreId =
+    [chosenCentreId, me.favouriteCentreId].find((wanted) => centres.some(({ id }) => id === wanted)) ??
+    firstCentreId;
   const levels = levelsFor(levelFilter, me.level);
   const query = useFoundMatches(centreId, date === ANY_DAY ? undefined : date, levels);
 
@@ -42,6 +45,7 @@ function Search({ centres, firstCentreId }: { centres: Centre[]; firstCentreId: 
   const [dates, setDates] = useState<string[]>([]);
   const loadedDates = query.data?.pages[0]?.dates;
   if (loadedDates && loadedDates[0] !== dates[0]) setDates(loadedDates);
+  if (date !== ANY_DAY && !dates.includes(date)) setDate(ANY_DAY);
 
   const isFiltered = date !== ANY_DAY || (levels.length > 0 && levels.length < LEVELS.length);
   function clearFilters() {
@@ -102,16 +106,17 @@ export function FindMatchesScreen() {
   return (
     <Screen title="Find matches">
       <Loaded query={useCentres()}>
-        {(centres) =>
-          centres[0] ? (
+        {(all) => {
+          const centres = all.filter(({ isListed }) => isListed);
+          return centres[0] ? (
             <Search centres={centres} firstCentreId={centres[0].id} />
           ) : (
             <EmptyState
               title="No open matches"
               message="They will appear here once the first centre opens."
             />
-          )
-        }
+          );
+        }}
       </Loaded>
     </Screen>
   );

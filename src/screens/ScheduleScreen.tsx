@@ -2,25 +2,32 @@ import { useCallback } from 'react';
 import { SlotGrid } from '../components/booking/SlotGrid';
 import { FavouriteStar } from '../components/centre/FavouriteStar';
 import { DateStrip } from '../components/primitives/DateStrip';
-import { Screen } from '../components/primitives/Screen';
+import { Notice } from '../components/primitives/Notice';
+import { Footer, Screen } from '../components/primitives/Screen';
 import { Loaded } from '../components/primitives/states';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useBookableDay } from '../hooks/useBookableDay';
+import { useBookingLimit } from '../hooks/useBookingLimit';
 import { useCentre } from '../hooks/useCentres';
 import type { Slot } from '../types/api/schedule';
 import { formatDate } from '../types/phrases';
 import type { ScreenProps } from '../types/routes';
 
-const isFree = ({ state }: Slot) => state === 'free';
+const isFreeOrMine = ({ state, bookingId }: Slot) => state === 'free' || bookingId !== undefined;
 
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>) {
   const { centreId } = route.params;
   const navigation = useAppNavigation();
-  const { dates, chosen, choose, date, schedule } = useBookableDay(centreId);
+  const { dates, chosen, date, schedule } = useBookableDay(centreId, route.params.date);
+  const limit = useBookingLimit();
   const centre = useCentre(centreId) ?? schedule.data?.centre;
-  const confirm = useCallback(
-    (pitchId: string, { startAt }: Slot) =>
-      navigation.navigate('BookingConfirm', { centreId, pitchId, startAt, ...(date && { date }) }),
+  // In the route, so that a reload keeps the day.
+  const choose = useCallback((day: string) => navigation.setParams({ date: day }), [navigation]);
+  const open = useCallback(
+    (pitchId: string, { startAt, bookingId }: Slot) =>
+      bookingId
+        ? navigation.navigate('Booking', { bookingId })
+        : navigation.navigate('BookingConfirm', { centreId, pitchId, startAt, ...(date && { date }) }),
     [navigation, centreId, date],
   );
 
@@ -32,8 +39,13 @@ export function ScheduleScreen({ route }: ScreenProps<'Schedule'>) {
     >
       {dates.length > 0 && <DateStrip dates={dates} value={chosen} onValueChange={choose} />}
       <Loaded query={schedule}>
-        {(day) => <SlotGrid key={day.date} schedule={day} canPress={isFree} onPress={confirm} />}
+        {(day) => <SlotGrid key={day.date} schedule={day} canPress={isFreeOrMine} onPress={open} />}
       </Loaded>
+      {limit && (
+        <Footer>
+          <Notice tone="warning" message={limit} />
+        </Footer>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Slot } from '../../types/api/schedule';
+import { formatShortMoney } from '../../types/money';
+import { lookUp } from '../format';
 import { Tap } from '../primitives/layout';
 import { Text } from '../primitives/Text';
 import { useColors } from '../theme';
@@ -12,11 +14,13 @@ const LOOKS = {
   blocked: { word: 'Blocked', fill: 'warningSoft', ink: 'warning' },
   past: { word: 'Past', fill: 'ground', ink: 'muted' },
 } as const;
+const UNKNOWN = { ...LOOKS.taken, word: 'Closed' };
 
 interface Props {
   pitchId: string;
   pitchName: string;
-  price: string;
+  currency: string;
+  isAfterMidnight: boolean;
   slot: Slot;
   isDisabled: boolean;
   /** Left out where a tap would do nothing. */
@@ -26,16 +30,18 @@ interface Props {
 export const SlotCell = memo(function SlotCell({
   pitchId,
   pitchName,
-  price,
+  currency,
+  isAfterMidnight,
   slot,
   isDisabled,
   onPress,
 }: Props) {
   const colors = useColors();
-  const { word, fill, ink } = LOOKS[slot.mine ? 'mine' : slot.state];
+  const { word, fill, ink } = lookUp(LOOKS, slot.mine ? 'mine' : slot.state) ?? UNKNOWN;
+  const price = formatShortMoney(slot.priceCents, currency);
   const isGreyed = isDisabled && !word;
   const cell = {
-    'aria-label': `${pitchName}, ${slot.localStart}, ${word ?? `free, ${price}`}`,
+    'aria-label': `${pitchName}, ${slot.localStart}, ${word ?? `free, ${price}`}${isAfterMidnight ? ', after midnight' : ''}`,
     style: [styles.cell, { backgroundColor: colors[isGreyed ? 'surface' : fill] }],
     children: (
       <Text preset={word ? 'caption' : 'figure'} color={isGreyed ? 'muted' : ink} maxFontSizeMultiplier={1.5}>

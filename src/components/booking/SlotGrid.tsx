@@ -2,15 +2,16 @@ import { memo, useDeferredValue, useRef, useState } from 'react';
 import { Animated, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import type { Schedule, Slot } from '../../types/api/schedule';
-import { formatShortMoney } from '../../types/money';
 import { usePullToRefresh } from '../primitives/Content';
 import { useBottomInset } from '../primitives/Screen';
 import { EmptyState } from '../primitives/states';
 import { Text } from '../primitives/Text';
 import { column, MAX_WIDTH, space, useColors } from '../theme';
+import { LateMark } from './LateMark';
 import { SlotCell } from './SlotCell';
 
 const GAP = 6;
+const LONG_NAME = 16;
 const HOURS_WIDTH = 64;
 const MIN_CELL = { width: 82, height: 48 };
 
@@ -33,7 +34,11 @@ function useCellSize(pitchCount: number) {
 }
 
 /** Hours down and pitches across, with both headers staying in view. It opens at the next free hour. */
-export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, canPress, onPress }: Props) {
+export const SlotGrid = memo(function SlotGrid({
+  schedule: { pitches, centre, date },
+  canPress,
+  onPress,
+}: Props) {
   const colors = useColors();
   const isOffline = useIsOffline();
   const refreshControl = usePullToRefresh();
@@ -42,6 +47,8 @@ export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, 
   // The first frame draws the pitches in view, and the rest follow at once.
   const drawnPitches = useDeferredValue(Infinity, pitchesInView);
   const rows = pitches[0]?.slots ?? [];
+  // Names are never cut short, since they may differ only at the end.
+  const hasLongName = pitches.some(({ name }) => name.length > LONG_NAME);
 
   const [scrollX] = useState(() => new Animated.Value(0));
   const [headerShift] = useState(() => Animated.multiply(scrollX, -1));
@@ -62,7 +69,11 @@ export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, 
         <Animated.View style={[styles.across, { transform: [{ translateX: headerShift }] }]}>
           {pitches.map(({ id, name, format }) => (
             <View key={id} style={[styles.pitchName, { width: cellWidth }]}>
-              <Text preset="label" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.centred}>
+              <Text
+                preset={hasLongName ? 'small' : 'label'}
+                maxFontSizeMultiplier={1.5}
+                style={styles.centred}
+              >
                 {name}
               </Text>
               <Text preset="small" color="muted" maxFontSizeMultiplier={1.5}>
@@ -83,11 +94,12 @@ export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, 
         }
       >
         <View aria-hidden style={[styles.hours, { width: hoursWidth }]}>
-          {rows.map(({ startAt, localStart }) => (
-            <View key={startAt} style={[styles.hour, { height: cellHeight }]}>
+          {rows.map((row) => (
+            <View key={row.startAt} style={[styles.hour, { height: cellHeight }]}>
               <Text preset="figure" maxFontSizeMultiplier={1.5}>
-                {localStart}
+                {row.localStart}
               </Text>
+              <LateMark times={row} openingDay={date} />
             </View>
           ))}
         </View>
@@ -101,27 +113,25 @@ export const SlotGrid = memo(function SlotGrid({ schedule: { pitches, centre }, 
             useNativeDriver: Platform.OS !== 'web',
           })}
         >
-          {pitches.slice(0, drawnPitches).map(({ id, name, pricePerSlotCents, slots }) => {
-            const price = formatShortMoney(pricePerSlotCents, centre.currency);
-            return (
-              <View
-                key={id}
-                style={[styles.pitch, { width: cellWidth, height: rows.length * (cellHeight + GAP) - GAP }]}
-              >
-                {slots.map((slot) => (
-                  <SlotCell
-                    key={slot.startAt}
-                    pitchId={id}
-                    pitchName={name}
-                    price={price}
-                    slot={slot}
-                    isDisabled={isOffline}
-                    onPress={canPress(slot) ? onPress : undefined}
-                  />
-                ))}
-              </View>
-            );
-          })}
+          {pitches.slice(0, drawnPitches).map(({ id, name, slots }) => (
+            <View
+              key={id}
+              style={[styles.pitch, { width: cellWidth, height: rows.length * (cellHeight + GAP) - GAP }]}
+            >
+              {slots.map((slot) => (
+                <SlotCell
+                  key={slot.startAt}
+                  pitchId={id}
+                  pitchName={name}
+                  currency={centre.currency}
+                  isAfterMidnight={slot.localDate > date}
+                  slot={slot}
+                  isDisabled={isOffline && !slot.mine}
+                  onPress={canPress(slot) ? onPress : undefined}
+                />
+              ))}
+            </View>
+          ))}
         </Animated.ScrollView>
       </ScrollView>
     </View>

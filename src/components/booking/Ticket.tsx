@@ -13,7 +13,7 @@ import { space, useColors } from '../theme';
 type Props = Times & Pick<Booking, 'centreName' | 'addressText' | 'pitchName' | 'priceCents' | 'currency'>;
 
 /** When, where and how much: the same before and after booking. */
-export function Ticket(ticket: Props) {
+export function Ticket({ isCancelled, ...ticket }: Props & { isCancelled?: boolean }) {
   return (
     <Card style={styles.card}>
       <View style={[styles.part, { backgroundColor: useColors().turf }]}>
@@ -31,10 +31,12 @@ export function Ticket(ticket: Props) {
           </Text>
           <Hint>{ticket.addressText}</Hint>
         </View>
-        <Row wraps style={styles.spread}>
-          <Text color="muted">Pay at the centre</Text>
-          <Text preset="title">{formatMoney(ticket.priceCents, ticket.currency)}</Text>
-        </Row>
+        {!isCancelled && (
+          <Row wraps style={styles.spread}>
+            <Text color="muted">Pay at the centre</Text>
+            <Text preset="title">{formatMoney(ticket.priceCents, ticket.currency)}</Text>
+          </Row>
+        )}
       </Stack>
     </Card>
   );
@@ -46,7 +48,7 @@ export function DeadlineNotice({ deadline }: { deadline: Deadline }) {
   ) : (
     <Notice
       tone="warning"
-      message={`The start is less than ${CANCEL_NOTICE_HOURS} hours away, so this booking cannot be cancelled.`}
+      message={`The start is less than ${CANCEL_NOTICE_HOURS} hours away, so this booking cannot be cancelled. If you cannot come, tell the centre.`}
     />
   );
 }

@@ -4,13 +4,13 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isMatch, type Fixture } from '../../hooks/useUpcoming';
 import { formatMoney } from '../../types/money';
 import { formatDate } from '../../types/phrases';
-import { LEVEL_NAMES } from '../format';
+import { levelName, lookUp } from '../format';
 import { Card, Row, Stack } from '../primitives/layout';
 import { Pill } from '../primitives/Notice';
 import { Hint, Text } from '../primitives/Text';
 import { PlacesBar, PlacesSummary } from './Places';
 
-const PARTS = { organiser: 'Your match', player: 'Joined', removed: undefined, visitor: undefined };
+const PARTS = { organiser: 'Your match', player: 'Joined', removed: 'Removed', visitor: undefined };
 
 /** A match or a booking in a list. */
 export const FixtureCard = memo(function FixtureCard({ fixture }: { fixture: Fixture }) {
@@ -19,9 +19,9 @@ export const FixtureCard = memo(function FixtureCard({ fixture }: { fixture: Fix
     isMatch(fixture)
       ? navigation.navigate('Match', { matchId: fixture.id })
       : navigation.navigate('Booking', { bookingId: fixture.id });
-  const part = isMatch(fixture) ? PARTS[fixture.viewer] : 'Booked';
+  const part = isMatch(fixture) ? lookUp(PARTS, fixture.viewer) : 'Booked';
   const detail = isMatch(fixture)
-    ? LEVEL_NAMES[fixture.level]
+    ? levelName(fixture.level)
     : formatMoney(fixture.priceCents, fixture.currency);
   return (
     <Card onPress={open}>
@@ -37,7 +37,7 @@ export const FixtureCard = memo(function FixtureCard({ fixture }: { fixture: Fix
             <Text preset="strong" style={styles.name}>
               {fixture.centreName}
             </Text>
-            {part && <Pill tone="good" label={part} />}
+            {part && <Pill tone={part === PARTS.removed ? 'warning' : 'good'} label={part} />}
           </Row>
           <Hint>
             {fixture.pitchName} · {detail}

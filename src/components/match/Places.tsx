@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { plural } from '../../types/phrases';
-import { initialOf } from '../format';
+import { initialOf, lookUp } from '../format';
 import { Row, Stack } from '../primitives/layout';
 import { PitchLines } from '../primitives/PitchLines';
 import { Hint, Text } from '../primitives/Text';
@@ -25,9 +25,8 @@ const describe = ({ players, occupied, freePlaces }: Match) =>
   `${plural(players.length, 'player')}, ${plural(occupied - players.length, 'guest')}, ${freePlaces} free`;
 
 function placesHeadline({ status, freePlaces }: Match) {
-  if (status === 'cancelled') return 'Cancelled';
-  if (status === 'played') return 'Played';
-  return status === 'full' ? 'Full' : `${plural(freePlaces, 'place')} free`;
+  const open = `${plural(freePlaces, 'place')} free`;
+  return lookUp({ open, full: 'Full', cancelled: 'Cancelled', played: 'Played' }, status) ?? 'Not open';
 }
 
 export function PlacesSummary({ match }: { match: Match }) {

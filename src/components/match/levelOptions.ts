@@ -1,4 +1,4 @@
 import { LEVELS } from '../../types/limits';
-import { LEVEL_NAMES } from '../format';
+import { levelName } from '../format';
 
-export const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: LEVEL_NAMES[value] }));
+export const LEVEL_OPTIONS = LEVELS.map((value) => ({ value, label: levelName(value) }));

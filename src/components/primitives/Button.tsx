@@ -21,13 +21,16 @@ interface Pressing {
   writes?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Quick taps each count, as on a stepper. */
+  repeats?: boolean;
 }
 
-function usePressing({ onPress, writes = false, isBusy = false, isDisabled = false }: Pressing) {
+function usePressing({ onPress, writes = false, isBusy = false, isDisabled = false, repeats }: Pressing) {
   const isCutOff = useIsOffline() && writes;
   const isOff = isDisabled || isCutOff;
   const tap = {
     onPress,
+    repeats,
     disabled: isOff || isBusy,
     'aria-busy': isBusy,
     accessibilityHint: isCutOff ? OFFLINE_REASON : undefined,

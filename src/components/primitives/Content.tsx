@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -52,6 +52,28 @@ export function Content({ isForm = false, children }: { isForm?: boolean; childr
   );
 }
 
+interface Pages {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage(): unknown;
+}
+
+/** A list reports its end only once, so a page asked for during a refresh is fetched after it. */
+function useLoadMore(pages: Pages | undefined) {
+  const isWaiting = useRef(false);
+  const loadMore = () => {
+    if (!pages?.hasNextPage || pages.isFetchingNextPage) return;
+    isWaiting.current = pages.isFetching;
+    if (!pages.isFetching) pages.fetchNextPage();
+  };
+  useEffect(() => {
+    if (isWaiting.current) loadMore();
+  });
+  return loadMore;
+}
+
 interface ListProps<Item> {
   items: Item[];
   renderItem(item: Item): ReactElement;
@@ -59,12 +81,7 @@ interface ListProps<Item> {
   empty: ReactElement;
   /** How many items fill the screen. The rest are drawn after it has opened. */
   firstItems?: number;
-  pages?: {
-    hasNextPage: boolean;
-    isFetching: boolean;
-    isFetchNextPageError: boolean;
-    fetchNextPage(): unknown;
-  };
+  pages?: Pages;
 }
 
 /** The body of a screen whose list can be long. With `pages`, it loads more as the end comes near. */
@@ -78,7 +95,7 @@ export function List<Item extends { id: string }>({
 }: ListProps<Item>) {
   const colors = useColors();
   const isOffline = useIsOffline();
-  const loadMore = () => void (pages?.hasNextPage && !pages.isFetching && pages.fetchNextPage());
+  const loadMore = useLoadMore(pages);
   const more = pages?.isFetchNextPageError ? (
     <Button preset="quiet" label="Load more" onPress={loadMore} />
   ) : (

@@ -1,46 +1,32 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { closeDialog, useEnclosingDialog } from '../../contexts/display/dialog';
 import { useAction } from '../../hooks/useAction';
+import { useFinishDialog } from '../../hooks/useDialog';
 import type { Failure } from '../../types/failure';
 import { column, space, useColors } from '../theme';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
+import { FindingOutNotice } from './FindingOutNotice';
 import { Stack } from './layout';
 import { FailureNotice, OfflineReason } from './Notice';
 import { Text } from './Text';
 
-export interface DialogProps {
+interface SheetProps {
   title: string;
-  message: string;
-  confirmLabel: string;
   closeLabel: string;
-  isDestructive?: boolean;
-  /** Confirming needs no server. */
-  isLocal?: boolean;
-  onClose(): void;
   children?: ReactNode;
 }
 
-interface Submission {
-  submit(): void;
-  isBusy: boolean;
-  failure: Failure | undefined;
-}
-
-/** A sheet that asks one question. It is open for as long as it is rendered. */
-export function Dialog({ submission, ...props }: DialogProps & { submission: Submission }) {
+/** The frame of whatever `useDialog` opens. It can always be closed. */
+export function Sheet({ title, closeLabel, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const close = () => !submission.isBusy && props.onClose();
+  const dialog = useEnclosingDialog();
+  const close = () => closeDialog(dialog);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={props.title}
-      onRequestClose={close}
-    >
+    <DialogLayer title={title} onRequestClose={close}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
@@ -49,45 +35,68 @@ export function Dialog({ submission, ...props }: DialogProps & { submission: Sub
           keyboardShouldPersistTaps="handled"
           style={[column, styles.sheet, { backgroundColor: colors.surface }]}
         >
-          <Stack gap="m" style={[styles.content, { paddingBottom: space.l + insets.bottom }]}>
-            <Text preset="title" role="heading" aria-level={2}>
-              {props.title}
-            </Text>
-            <Text color="muted">{props.message}</Text>
-            {props.children}
-            <FailureNotice failure={submission.failure} />
-            <Stack gap="xs">
-              <Button
-                preset={props.isDestructive ? 'danger' : 'primary'}
-                label={props.confirmLabel}
-                writes={!props.isLocal}
-                isBusy={submission.isBusy}
-                onPress={submission.submit}
-              />
-              {!props.isLocal && <OfflineReason />}
-              <Button
-                preset="quiet"
-                label={props.closeLabel}
-                isDisabled={submission.isBusy}
-                onPress={close}
-              />
+          <Stack gap="xs" style={[styles.content, { paddingBottom: space.l + insets.bottom }]}>
+            <Stack gap="m">
+              <Text preset="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {children}
             </Stack>
+            <Button preset="quiet" label={closeLabel} onPress={close} />
           </Stack>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogLayer>
   );
 }
 
-/** A dialog with nothing to type. It closes once `onConfirm` has succeeded. */
-export function ConfirmDialog({ onConfirm, ...props }: DialogProps & { onConfirm(): Promise<unknown> }) {
-  const { run, isBusy, failure } = useAction();
+export interface DialogProps extends SheetProps {
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** Confirming needs no server. */
+  isLocal?: boolean;
+}
+
+interface Submission {
+  submit(): void;
+  isBusy: boolean;
+  failure: Failure | undefined;
+}
+
+/** A sheet that asks one question. Closing it does not call off a write, so it then stops offering "Keep". */
+export function Dialog({ submission, ...props }: DialogProps & { submission: Submission }) {
   return (
-    <Dialog
-      {...props}
-      submission={{ isBusy, failure, submit: () => run(() => onConfirm().then(props.onClose)) }}
-    />
+    <Sheet title={props.title} closeLabel={submission.isBusy ? 'Close' : props.closeLabel}>
+      <Text color="muted">{props.message}</Text>
+      {props.children}
+      <FindingOutNotice />
+      <FailureNotice failure={submission.failure} />
+      <Stack gap="xs">
+        <Button
+          preset={props.isDestructive ? 'danger' : 'primary'}
+          label={props.confirmLabel}
+          writes={!props.isLocal}
+          isBusy={submission.isBusy}
+          onPress={submission.submit}
+        />
+        {!props.isLocal && !submission.isBusy && <OfflineReason />}
+      </Stack>
+    </Sheet>
   );
+}
+
+interface ConfirmProps<Reply> extends DialogProps {
+  onConfirm(): Promise<Reply> | Reply;
+  /** Runs after the dialog has closed. Navigate here. */
+  onDone?(reply: Reply): void;
+}
+
+/** A dialog with nothing to type. It closes once `onConfirm` has succeeded. */
+export function ConfirmDialog<Reply>({ onConfirm, onDone, ...props }: ConfirmProps<Reply>) {
+  const finish = useFinishDialog(onDone);
+  const { run, isBusy, failure } = useAction();
+  return <Dialog {...props} submission={{ isBusy, failure, submit: () => run(() => finish(onConfirm())) }} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../contexts/display/announcer';
 import type { FieldState } from '../../hooks/useForm';
 import { RADIUS, space, useColors } from '../theme';
 import { Stack } from './layout';
@@ -12,12 +13,13 @@ export interface Labelling {
 }
 
 export function Labelled({ label, hint, problem, children }: Labelling & { children: ReactNode }) {
+  useAnnouncement(problem && `${label}: ${problem}`);
   return (
     <Stack gap="xs">
       <Text preset="label">{label}</Text>
       {children}
       {problem ? (
-        <Text preset="caption" color="danger" role="alert" aria-live="polite">
+        <Text preset="caption" color="danger" role="alert">
           {problem}
         </Text>
       ) : (
@@ -56,6 +58,7 @@ export function Field({ label, hint, problem, onValueChange, style, ...input }: 
         style={[
           useBoxStyle(problem),
           styles.input,
+          input.multiline && styles.lines,
           { color: colors.text, outlineColor: colors.accent },
           style,
         ]}
@@ -68,4 +71,5 @@ export function Field({ label, hint, problem, onValueChange, style, ...input }: 
 const styles = StyleSheet.create({
   box: { minHeight: 48, borderWidth: 1, borderRadius: RADIUS, paddingHorizontal: space.m },
   input: { fontSize: 16 },
+  lines: { minHeight: 96, paddingVertical: space.m, textAlignVertical: 'top' },
 });

@@ -1,6 +1,8 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useIsFindingOut } from '../../contexts/writes/pendingWrites';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDialog } from '../../hooks/useDialog';
 import type { FormState } from '../../hooks/useForm';
 import { Button } from './Button';
 import { Content } from './Content';
@@ -9,22 +11,22 @@ import { FailureNotice, Notice, OfflineReason } from './Notice';
 import { Footer } from './Screen';
 
 /** Asks before typed text is lost. */
-function DiscardGuard({ hasUnsavedText }: { hasUnsavedText: boolean }) {
+function useDiscardGuard(hasUnsavedText: boolean) {
   const navigation = useAppNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedText, ({ data }) => setLeaving(data.action));
-  if (!leaving) return null;
-  return (
-    <ConfirmDialog
-      title="Discard your changes?"
-      message="What you typed has not been saved."
-      confirmLabel="Discard"
-      closeLabel="Keep editing"
-      isDestructive
-      isLocal
-      onConfirm={async () => navigation.dispatch(leaving)}
-      onClose={() => setLeaving(undefined)}
-    />
+  const openDialog = useDialog();
+  usePreventRemove(hasUnsavedText, ({ data }) =>
+    openDialog(
+      <ConfirmDialog
+        title="Discard your changes?"
+        message="What you typed has not been saved."
+        confirmLabel="Discard"
+        closeLabel="Keep editing"
+        isDestructive
+        isLocal
+        onConfirm={() => data.action}
+        onDone={navigation.dispatch}
+      />,
+    ),
   );
 }
 
@@ -39,6 +41,9 @@ interface Props<Reply> {
 /** The body of a screen that is one form. */
 export function Form<Reply>({ form, submitLabel, onSaved, children }: Props<Reply>) {
   const { saved } = form;
+  // A save whose reply was lost may have gone through, and finding out can take long.
+  const isFindingOut = useIsFindingOut() && form.isBusy;
+  useDiscardGuard(form.isDirty && !saved && !isFindingOut);
   const reportSaved = useEffectEvent((reply: Reply) => onSaved?.(reply));
   useEffect(() => {
     if (saved) reportSaved(saved.reply);
@@ -53,7 +58,6 @@ export function Form<Reply>({ form, submitLabel, onSaved, children }: Props<Repl
         <Button label={submitLabel} writes isBusy={form.isBusy} onPress={form.submit} />
         <OfflineReason />
       </Footer>
-      <DiscardGuard hasUnsavedText={form.isDirty && !saved} />
     </>
   );
 }

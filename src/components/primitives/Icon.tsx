@@ -12,6 +12,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
@@ -51,6 +53,8 @@ const ICONS = {
   cancelled: CalendarX,
   unblock: LockOpen,
   manage: SlidersHorizontal,
+  call: Phone,
+  directions: Navigation,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../contexts/display/announcer';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import type { Failure } from '../../types/failure';
 import { RADIUS, space, useColors } from '../theme';
@@ -26,6 +27,7 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', icon, message, children }: NoticeProps) {
   const { fill, ink, icon: usualIcon } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
@@ -33,7 +35,7 @@ export function Notice({ tone = 'info', icon, message, children }: NoticeProps) 
     >
       <Icon name={icon ?? usualIcon} color={ink} size={20} />
       <Stack grows>
-        <Text preset="caption" color={ink} aria-live={tone === 'danger' ? 'polite' : undefined}>
+        <Text preset="caption" color={ink}>
           {message}
         </Text>
       </Stack>

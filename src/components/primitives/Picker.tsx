@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { RADIUS, space, useColors } from '../theme';
 import { Labelled, useBoxStyle, type Labelling } from './Field';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { nameMenu } from './nameMenu';
+import { SpokenPicker } from './SpokenPicker';
 import { Text } from './Text';
 
 export interface Option<Value extends string = string> {
@@ -16,11 +17,14 @@ export interface Option<Value extends string = string> {
 export const centreOptions = (centres: { id: string; name: string }[]): Option[] =>
   centres.map(({ id, name }) => ({ value: id, label: name }));
 
-interface Props extends Labelling {
+export interface Choosing {
+  label: string;
   options: Option[];
   value: string;
   onValueChange(value: string): void;
 }
+
+type Props = Choosing & Labelling;
 
 /** Wraps the dropdown, which has no roles of its own for screen readers. */
 export function BarePicker({ label, problem, options, value, onValueChange }: Props) {
@@ -29,36 +33,39 @@ export function BarePicker({ label, problem, options, value, onValueChange }: Pr
   const optionsJson = JSON.stringify(options);
   const data = useMemo(() => JSON.parse(optionsJson) as Option[], [optionsJson]);
   const chosen = options.find((option) => option.value === value);
+  const name = `${label}: ${chosen?.label ?? 'choose'}`;
   return (
-    <Dropdown
-      data={data}
-      labelField="label"
-      valueField="value"
-      value={value}
-      onChange={(option: Option) => onValueChange(option.value)}
-      placeholder="Choose"
-      autoScroll={false}
-      style={useBoxStyle(problem)}
-      selectedTextProps={{
-        role: 'button',
-        'aria-label': `${label}: ${chosen?.label ?? 'choose'}`,
-        numberOfLines: 1,
-      }}
-      selectedTextStyle={[styles.text, { color: colors.text }]}
-      placeholderStyle={[styles.text, { color: colors.muted }]}
-      containerStyle={[styles.menu, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-      activeColor={colors.accentSoft}
-      flatListProps={{ role: 'group', 'aria-label': label }}
-      renderRightIcon={() => <Icon name="down" color="muted" />}
-      renderItem={(option: Option) => (
-        <Row ref={(item) => nameMenu?.(item, label)} accessible role="button" style={styles.option}>
-          <Stack grows>
-            <Text>{option.label}</Text>
-          </Stack>
-          {option.value === value && <Icon name="check" color="accent" />}
-        </Row>
-      )}
-    />
+    <SpokenPicker name={name} label={label} options={options} value={value} onValueChange={onValueChange}>
+      <Dropdown
+        data={data}
+        labelField="label"
+        valueField="value"
+        value={value}
+        onChange={(option: Option) => onValueChange(option.value)}
+        placeholder="Choose"
+        autoScroll={false}
+        style={useBoxStyle(problem)}
+        selectedTextProps={{
+          role: 'button',
+          'aria-label': name,
+          numberOfLines: 1,
+        }}
+        selectedTextStyle={[styles.text, { color: colors.text }]}
+        placeholderStyle={[styles.text, { color: colors.muted }]}
+        containerStyle={[styles.menu, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+        activeColor={colors.accentSoft}
+        flatListProps={{ role: 'group', 'aria-label': label }}
+        renderRightIcon={() => <Icon name="down" color="muted" />}
+        renderItem={(option: Option) => (
+          <Row ref={(item) => nameMenu?.(item, label)} accessible role="button" style={styles.option}>
+            <Stack grows>
+              <Text>{option.label}</Text>
+            </Stack>
+            {option.value === value && <Icon name="check" color="accent" />}
+          </Row>
+        )}
+      />
+    </SpokenPicker>
   );
 }
 
@@ -70,6 +77,12 @@ export const Picker = (props: Props) => (
 
 const styles = StyleSheet.create({
   text: { fontSize: 16, lineHeight: 46, textAlign: 'left' },
-  menu: { borderRadius: RADIUS, borderWidth: 1, overflow: 'hidden' },
+  menu: {
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    overflow: 'hidden',
+    // On Android the dropdown adds the status bar's height, which an edge-to-edge window already counts.
+    transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }],
+  },
   option: { minHeight: 48, paddingHorizontal: space.m, paddingVertical: space.s },
 });

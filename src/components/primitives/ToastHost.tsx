@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from '../../contexts/display/announcer';
 import { hideToast, useToast } from '../../contexts/display/toast';
 import { RADIUS, space, useColors } from '../theme';
 import { Text } from './Text';
@@ -14,25 +15,32 @@ export function ToastHost() {
   const { toast } = useToast();
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announce(toast.message);
     const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + ABOVE_BARS }]}>
-      {toast && (
-        <View style={[styles.toast, { backgroundColor: colors.text }]}>
-          <Text preset="label" color="ground">
-            {toast.message}
-          </Text>
-        </View>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
+      <View role="status" style={{ marginBottom: bottom + ABOVE_BARS }}>
+        {toast && (
+          <View style={[styles.toast, { backgroundColor: colors.text }]}>
+            <Text preset="label" color="ground">
+              {toast.message}
+            </Text>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: space.l, right: space.l, alignItems: 'center', pointerEvents: 'none' },
+  host: {
+    paddingHorizontal: space.l,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
   toast: { borderRadius: RADIUS, paddingHorizontal: space.l, paddingVertical: space.m },
 });

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps, type ViewProps } from 'react-native';
+import { claimTap } from '../../contexts/display/lastTap';
 import { RADIUS, space, useColors } from '../theme';
 
 interface BoxProps extends ViewProps {
@@ -17,10 +18,22 @@ export const Row = ({ gap = 'm', wraps, style, ...props }: BoxProps & { wraps?: 
   <Stack gap={gap} style={[styles.row, wraps && styles.wraps, style]} {...props} />
 );
 
-/** Anything that can be tapped: it has a role, and dims while pressed. */
-export const Tap = ({ style, ...props }: Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>) => (
-  <Pressable role="button" style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
-);
+interface TapProps extends Omit<PressableProps, 'style'>, Pick<ViewProps, 'style'> {
+  /** Quick taps each count, as on a stepper. So they do on anything but a button. */
+  repeats?: boolean;
+}
+
+/** Anything that can be tapped: it has a role, dims while pressed, and takes a double tap as one. */
+export function Tap({ style, role = 'button', repeats = role !== 'button', onPress, ...props }: TapProps) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={(event) => (repeats || claimTap(event)) && onPress?.(event)}
+      {...props}
+    />
+  );
+}
 
 export function Card({ onPress, style, ...props }: ViewProps & { onPress?(): void }) {
   const colors = useColors();

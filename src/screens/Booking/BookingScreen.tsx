@@ -1,8 +1,10 @@
-import { useState } from 'react';
 import { DeadlineNotice, Ticket } from '../../components/booking/Ticket';
+import { CentreContact } from '../../components/centre/CentreContact';
+import { lookUp } from '../../components/format';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { DialogButton } from '../../components/primitives/DialogButton';
 import { Notice, OfflineReason } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
@@ -16,54 +18,61 @@ import { CreateMatchDialog } from './CreateMatchDialog';
 function StatusNotice({ booking: { status, cancelReason } }: { booking: Booking }) {
   if (status === 'confirmed')
     return <Notice tone="good" message="Confirmed. The centre has your reservation." />;
-  const message =
-    status === 'cancelled_by_user'
-      ? 'This booking was cancelled.'
-      : `Cancelled by the centre: ${cancelReason ?? 'no reason kept'}`;
+  const messages = {
+    cancelled_by_user: 'This booking was cancelled.',
+    cancelled_by_centre: `Cancelled by the centre: ${cancelReason ?? 'no reason kept'}`,
+  };
+  const message = lookUp(messages, status);
+  if (!message)
+    return <Notice message="Update the app, or ask the centre, to see how this booking stands." />;
   return <Notice tone="danger" icon="cancelled" message={message} />;
 }
 
 function BookingDetail({ booking }: { booking: Booking }) {
   const navigation = useAppNavigation();
   const { cancelBooking } = useBookingWrites();
-  const [dialog, setDialog] = useState<'cancel' | 'match'>();
-  const close = () => setDialog(undefined);
   const { id, matchId } = booking;
+  const openMatch = (matchId: string) => navigation.popTo('Match', { matchId });
   const isAhead = booking.status === 'confirmed' && !booking.hasStarted;
 
   return (
     <>
       <Content>
         <StatusNotice booking={booking} />
-        <Ticket {...booking} />
+        <Ticket {...booking} isCancelled={booking.status.startsWith('cancelled')} />
         {isAhead && <DeadlineNotice deadline={booking} />}
+        <CentreContact centreId={booking.centreId} />
         {booking.canCancel && (
-          <Button preset="quietDanger" label="Cancel booking" writes onPress={() => setDialog('cancel')} />
+          <DialogButton
+            preset="quietDanger"
+            label="Cancel booking"
+            dialog={
+              <ConfirmDialog
+                title="Cancel this booking?"
+                message={`${booking.pitchName} on ${formatKickOff(booking)} becomes free for others.${matchId ? ' Its match is cancelled too, and the players are told.' : ''}`}
+                confirmLabel="Yes, cancel booking"
+                closeLabel="Keep booking"
+                isDestructive
+                onConfirm={() => cancelBooking(id)}
+              />
+            }
+          />
         )}
       </Content>
       {matchId ? (
         <Footer>
-          <Button label="Open match" onPress={() => navigation.popTo('Match', { matchId })} />
+          <Button label="Open match" onPress={() => openMatch(matchId)} />
         </Footer>
       ) : (
         isAhead && (
           <Footer>
-            <Button label="Create match" writes onPress={() => setDialog('match')} />
+            <DialogButton
+              label="Create match"
+              dialog={<CreateMatchDialog bookingId={id} onDone={openMatch} />}
+            />
             <OfflineReason />
           </Footer>
         )
-      )}
-      {dialog === 'match' && <CreateMatchDialog bookingId={id} onClose={close} />}
-      {dialog === 'cancel' && (
-        <ConfirmDialog
-          title="Cancel this booking?"
-          message={`${booking.pitchName} on ${formatKickOff(booking)} becomes free for others.${matchId ? ' Its match is cancelled too, and the players are told.' : ''}`}
-          confirmLabel="Yes, cancel booking"
-          closeLabel="Keep booking"
-          isDestructive
-          onConfirm={() => cancelBooking(id)}
-          onClose={close}
-        />
       )}
     </>
   );

@@ -1,23 +1,19 @@
 import { useState } from 'react';
-import { LEVEL_OPTIONS } from '../../components/match/levelOptions';
+import { LevelChoice, useNewMatchLevel } from '../../components/match/LevelChoice';
 import { PublicMatchToggle } from '../../components/match/PublicMatchToggle';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { Labelled } from '../../components/primitives/Field';
-import { Segments } from '../../components/primitives/Segments';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMatchWrites } from '../../hooks/useMatches';
-import { useMe } from '../../hooks/useMe';
 
-export function CreateMatchDialog({ bookingId, onClose }: { bookingId: string; onClose(): void }) {
-  const navigation = useAppNavigation();
+export function CreateMatchDialog({
+  bookingId,
+  onDone,
+}: {
+  bookingId: string;
+  onDone(matchId: string): void;
+}) {
   const { createMatch } = useMatchWrites();
-  const [level, setLevel] = useState(useMe().level ?? 'intermediate');
+  const [level, setLevel] = useNewMatchLevel();
   const [isPublic, setPublic] = useState(false);
-
-  async function create() {
-    const match = await createMatch(bookingId, { isPublic, level });
-    navigation.popTo('Match', { matchId: match.id });
-  }
 
   return (
     <ConfirmDialog
@@ -25,12 +21,10 @@ export function CreateMatchDialog({ bookingId, onClose }: { bookingId: string; o
       message="You get a link for your friends to join with."
       confirmLabel="Create"
       closeLabel="Not now"
-      onConfirm={create}
-      onClose={onClose}
+      onConfirm={() => createMatch(bookingId, { isPublic, level })}
+      onDone={({ id }) => onDone(id)}
     >
-      <Labelled label="Level">
-        <Segments label="Level" options={LEVEL_OPTIONS} value={level} onValueChange={setLevel} />
-      </Labelled>
+      <LevelChoice value={level} onValueChange={setLevel} />
       <PublicMatchToggle isOn={isPublic} onValueChange={setPublic} />
     </ConfirmDialog>
   );

@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { SlotGrid } from '../../components/booking/SlotGrid';
+import { overlap } from '../../components/format';
 import { Loaded } from '../../components/primitives/states';
-import { useBookingWrites } from '../../hooks/useBookings';
+import { useDialog } from '../../hooks/useDialog';
 import { useBlockWrites } from '../../hooks/useReservations';
 import { useSchedule } from '../../hooks/useSchedule';
 import type { Times } from '../../types/api/common';
@@ -11,29 +12,18 @@ import { formatKickOff } from '../../types/phrases';
 import { ReasonDialog } from './ReasonDialog';
 import { UnblockDialog } from './ReservationRow';
 
-interface Choice {
-  pitchId: string;
-  slot: Slot;
-}
+const isChangeable = ({ state }: Slot) => state === 'free' || state === 'taken' || state === 'blocked';
 
-const isNotPast = ({ state }: Slot) => state !== 'past';
-
-/** What it offers follows the day's data, so it turns to "cancel first" if someone books while it is open. */
-function SlotDialog({ day, pitchId, slot, onClose }: Choice & { day: ReservationDay; onClose(): void }) {
+/** `day` is as it was at the tap. A booking made since then refuses the block, and is never cancelled by it. */
+function SlotDialog({ day, pitchId, slot }: { day: ReservationDay; pitchId: string; slot: Slot }) {
   const { block } = useBlockWrites();
-  const { cancelBooking } = useBookingWrites();
-  const overlaps = (other: Times & { pitchId: string }) =>
-    other.pitchId === pitchId && other.startAt < slot.endAt && other.endAt > slot.startAt;
-  const existing = day.blocks.find(overlaps);
-  if (existing && slot.state === 'blocked') return <UnblockDialog block={existing} onClose={onClose} />;
+  const isInTheWay = (other: Times & { pitchId: string }) =>
+    other.pitchId === pitchId && overlap(other, slot);
+  const existing = day.blocks.find(isInTheWay);
+  if (existing && slot.state === 'blocked') return <UnblockDialog block={existing} />;
 
-  const booked = day.items.filter(overlaps);
+  const booked = slot.state === 'free' ? [] : day.items.filter(isInTheWay);
   const where = `${day.pitches.find(({ id }) => id === pitchId)?.name} on ${formatKickOff(slot)}`;
-  async function cancelAndBlock(reason: string) {
-    for (const { id } of booked) await cancelBooking(id, reason);
-    await block(pitchId, { startAt: slot.startAt, endAt: slot.endAt, reason });
-  }
-
   const wording =
     booked.length === 0
       ? {
@@ -48,28 +38,29 @@ function SlotDialog({ day, pitchId, slot, onClose }: Choice & { day: Reservation
           hint: 'The booker and the players see it.',
           confirmLabel: 'Cancel booking and block',
         };
+  const { startAt, endAt } = slot;
+  const cancelBookingIds = booked.map(({ id }) => id);
   return (
     <ReasonDialog
       {...wording}
       closeLabel="Leave as it is"
       isDestructive={booked.length > 0}
-      onConfirm={cancelAndBlock}
-      onClose={onClose}
+      onConfirm={(reason) => block(pitchId, { startAt, endAt, reason, cancelBookingIds })}
     />
   );
 }
 
 export function BlockGrid({ centreId, date, day }: { centreId: string; date?: string; day: ReservationDay }) {
-  const [choice, setChoice] = useState<Choice>();
-  const choose = useCallback((pitchId: string, slot: Slot) => setChoice({ pitchId, slot }), []);
+  const openDialog = useDialog();
+  const choose = useCallback(
+    (pitchId: string, slot: Slot) => openDialog(<SlotDialog day={day} pitchId={pitchId} slot={slot} />),
+    [openDialog, day],
+  );
   return (
-    <>
-      <Loaded query={useSchedule(centreId, date)}>
-        {(schedule) => (
-          <SlotGrid key={schedule.date} schedule={schedule} canPress={isNotPast} onPress={choose} />
-        )}
-      </Loaded>
-      {choice && <SlotDialog {...choice} day={day} onClose={() => setChoice(undefined)} />}
-    </>
+    <Loaded query={useSchedule(centreId, date)}>
+      {(schedule) => (
+        <SlotGrid key={schedule.date} schedule={schedule} canPress={isChangeable} onPress={choose} />
+      )}
+    </Loaded>
   );
 }

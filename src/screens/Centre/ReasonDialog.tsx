@@ -1,5 +1,6 @@
 import { Dialog, type DialogProps } from '../../components/primitives/Dialog';
 import { Field } from '../../components/primitives/Field';
+import { useFinishDialog } from '../../hooks/useDialog';
 import { useForm } from '../../hooks/useForm';
 import { readReason } from '../../types/readers';
 
@@ -8,9 +9,8 @@ export function ReasonDialog({
   onConfirm,
   ...props
 }: DialogProps & { hint: string; onConfirm(reason: string): Promise<unknown> }) {
-  const form = useForm({ reason: readReason }, { reason: '' }, ({ reason }) =>
-    onConfirm(reason).then(props.onClose),
-  );
+  const finish = useFinishDialog();
+  const form = useForm({ reason: readReason }, { reason: '' }, ({ reason }) => finish(onConfirm(reason)));
   return (
     <Dialog {...props} submission={form}>
       <Field label="Reason" hint={hint} {...form.field('reason')} onSubmitEditing={form.submit} />

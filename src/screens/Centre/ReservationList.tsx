@@ -1,10 +1,12 @@
 import { ClashNotice } from '../../components/centre/ClashNotice';
+import { UnlistedNotice } from '../../components/centre/UnlistedNotice';
 import { Button } from '../../components/primitives/Button';
 import { List } from '../../components/primitives/Content';
 import { Card, Divider, Stack } from '../../components/primitives/layout';
 import { EmptyState } from '../../components/primitives/states';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCentre } from '../../hooks/useCentres';
 import type { ReservationDay } from '../../types/api/desk';
 import { formatDate, plural } from '../../types/phrases';
 import { BlockRow, ReservationRow } from './ReservationRow';
@@ -13,6 +15,7 @@ const ROWS_IN_VIEW = 8;
 
 export function ReservationList({ centreId, day }: { centreId: string; day: ReservationDay }) {
   const navigation = useAppNavigation();
+  const centre = useCentre(centreId);
   const entries = [...day.items, ...day.blocks].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
   const pitches = day.pitches
     .map((pitch) => ({ ...pitch, entries: entries.filter(({ pitchId }) => pitchId === pitch.id) }))
@@ -26,6 +29,7 @@ export function ReservationList({ centreId, day }: { centreId: string; day: Rese
       firstItems={pitchesInView}
       header={
         <Stack gap="m">
+          <UnlistedNotice centre={centre} />
           <ClashNotice centreId={centreId} />
           <Text preset="label" color="muted">
             {formatDate(day.date)} · {plural(day.items.length, 'reservation')}
@@ -38,9 +42,9 @@ export function ReservationList({ centreId, day }: { centreId: string; day: Rese
           {pitch.entries.length === 0 ? <Hint>No reservations</Hint> : <Divider />}
           {pitch.entries.map((entry) =>
             'bookedBy' in entry ? (
-              <ReservationRow key={entry.id} reservation={entry} />
+              <ReservationRow key={entry.id} reservation={entry} openingDay={day.date} />
             ) : (
-              <BlockRow key={entry.id} block={entry} />
+              <BlockRow key={entry.id} block={entry} openingDay={day.date} />
             ),
           )}
         </Card>

@@ -1,11 +1,14 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { LateMark } from '../../components/booking/LateMark';
+import { lookUp } from '../../components/format';
 import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { useBookingWrites } from '../../hooks/useBookings';
+import { useDialog } from '../../hooks/useDialog';
 import { useBlockWrites } from '../../hooks/useReservations';
 import type { Times } from '../../types/api/common';
 import type { Reservation } from '../../types/api/desk';
@@ -16,12 +19,23 @@ import { ReasonDialog } from './ReasonDialog';
 
 const CLASHES = { outside_hours: 'Outside opening hours', pitch_inactive: 'Pitch is closed' };
 
-function TimedRow({ times, action, children }: { times: Times; action: ReactNode; children: ReactNode }) {
+interface UnderDay {
+  /** The day that the list shows, if the row does not stand under its own date. */
+  openingDay?: string;
+}
+
+function TimedRow({
+  times,
+  openingDay,
+  action,
+  children,
+}: UnderDay & { times: Times; action: ReactNode; children: ReactNode }) {
   return (
     <Row>
       <Stack style={styles.times}>
         <Text preset="heading">{times.localStart}</Text>
         <Hint>{times.localEnd}</Hint>
+        {openingDay && <LateMark times={times} openingDay={openingDay} />}
       </Stack>
       <Stack grows>{children}</Stack>
       {action}
@@ -29,12 +43,16 @@ function TimedRow({ times, action, children }: { times: Times; action: ReactNode
   );
 }
 
-export const ReservationRow = memo(function ReservationRow({ reservation }: { reservation: Reservation }) {
-  const [isCancelling, setCancelling] = useState(false);
+export const ReservationRow = memo(function ReservationRow({
+  reservation,
+  openingDay,
+}: UnderDay & { reservation: Reservation }) {
+  const openDialog = useDialog();
   const { bookedBy, clash, localStart } = reservation;
   return (
     <TimedRow
       times={reservation}
+      openingDay={openingDay}
       action={
         !reservation.hasEnded && (
           <IconButton
@@ -42,7 +60,7 @@ export const ReservationRow = memo(function ReservationRow({ reservation }: { re
             color="danger"
             label={`Cancel ${bookedBy.displayName} at ${localStart}`}
             writes
-            onPress={() => setCancelling(true)}
+            onPress={() => openDialog(<CancelReservationDialog reservation={reservation} />)}
           />
         )
       }
@@ -51,15 +69,12 @@ export const ReservationRow = memo(function ReservationRow({ reservation }: { re
         {bookedBy.displayName} · {formatMoney(reservation.priceCents, reservation.currency)}
       </Text>
       {bookedBy.email !== null && <Hint selectable>{bookedBy.email}</Hint>}
-      {clash && <Pill tone="warning" label={CLASHES[clash]} />}
-      {isCancelling && (
-        <CancelReservationDialog reservation={reservation} onClose={() => setCancelling(false)} />
-      )}
+      {clash && <Pill tone="warning" label={lookUp(CLASHES, clash) ?? 'Clashes with the schedule'} />}
     </TimedRow>
   );
 });
 
-function CancelReservationDialog({ reservation, onClose }: { reservation: Reservation; onClose(): void }) {
+function CancelReservationDialog({ reservation }: { reservation: Reservation }) {
   const { cancelBooking } = useBookingWrites();
   return (
     <ReasonDialog
@@ -70,12 +85,11 @@ function CancelReservationDialog({ reservation, onClose }: { reservation: Reserv
       closeLabel="Keep reservation"
       isDestructive
       onConfirm={(reason) => cancelBooking(reservation.id, reason)}
-      onClose={onClose}
     />
   );
 }
 
-export function UnblockDialog({ block, onClose }: { block: Block; onClose(): void }) {
+export function UnblockDialog({ block }: { block: Block }) {
   const { unblock } = useBlockWrites();
   return (
     <ConfirmDialog
@@ -84,23 +98,23 @@ export function UnblockDialog({ block, onClose }: { block: Block; onClose(): voi
       confirmLabel="Unblock"
       closeLabel="Keep blocked"
       onConfirm={() => unblock(block.id)}
-      onClose={onClose}
     />
   );
 }
 
-export function BlockRow({ block }: { block: Block }) {
-  const [isUnblocking, setUnblocking] = useState(false);
+export function BlockRow({ block, openingDay }: UnderDay & { block: Block }) {
+  const openDialog = useDialog();
   return (
     <TimedRow
       times={block}
+      openingDay={openingDay}
       action={
         <IconButton
           icon="unblock"
           color="muted"
           label={`Unblock ${block.localStart}`}
           writes
-          onPress={() => setUnblocking(true)}
+          onPress={() => openDialog(<UnblockDialog block={block} />)}
         />
       }
     >
@@ -108,7 +122,6 @@ export function BlockRow({ block }: { block: Block }) {
         Blocked
       </Text>
       <Hint>{block.reason}</Hint>
-      {isUnblocking && <UnblockDialog block={block} onClose={() => setUnblocking(false)} />}
     </TimedRow>
   );
 }

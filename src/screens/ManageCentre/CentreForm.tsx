@@ -1,16 +1,19 @@
 import { Field } from '../../components/primitives/Field';
 import { Form } from '../../components/primitives/Form';
+import { Card } from '../../components/primitives/layout';
 import { Heading } from '../../components/primitives/Text';
-import { useForm } from '../../hooks/useForm';
+import { Toggle } from '../../components/primitives/Toggle';
+import { asTick, readTick, useForm } from '../../hooks/useForm';
 import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
 import { SLOT_MINUTES } from '../../types/limits';
 import {
   readAddress,
+  readCentreInfo,
   readCentreName,
   readClockTime,
+  readCoordinates,
   readCurrency,
-  readLatitude,
-  readLongitude,
+  readPhone,
   readSlotMinutes,
   readTimeZone,
 } from '../../types/readers';
@@ -18,13 +21,15 @@ import {
 const READERS = {
   name: readCentreName,
   addressText: readAddress,
-  lat: readLatitude,
-  lng: readLongitude,
+  coordinates: readCoordinates,
+  phone: readPhone,
+  info: readCentreInfo,
   timezone: readTimeZone,
   currency: readCurrency,
   openTime: readClockTime,
   closeTime: readClockTime,
   slotMinutes: readSlotMinutes,
+  hidden: readTick,
 };
 
 // The number pads have no colon and no minus sign.
@@ -41,15 +46,19 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
   const initial = {
     name: centre?.name ?? '',
     addressText: centre?.addressText ?? '',
-    lat: String(centre?.lat ?? ''),
-    lng: String(centre?.lng ?? ''),
+    coordinates: centre ? `${centre.lat}, ${centre.lng}` : '',
+    phone: centre?.phone ?? '',
+    info: centre?.info ?? '',
     timezone: centre?.timezone ?? '',
     currency: centre?.currency ?? '',
     openTime: centre?.openTime ?? '',
     closeTime: centre?.closeTime ?? '',
     slotMinutes: String(centre?.slotMinutes ?? SLOT_MINUTES.usual),
+    hidden: String(centre?.hidden ?? false),
   };
-  const form = useForm(READERS, initial, onSubmit);
+  const form = useForm(READERS, initial, ({ coordinates, ...fields }, { coordinates: moved, ...changes }) =>
+    onSubmit({ ...fields, ...coordinates }, { ...changes, ...moved }),
+  );
   return (
     <Form form={form} submitLabel={submitLabel} onSaved={onSaved}>
       <Field label="Name" {...form.field('name')} />
@@ -65,12 +74,11 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
       <Heading>Place</Heading>
       <Field label="Address" autoComplete="street-address" {...form.field('addressText')} />
       <Field
-        label="Latitude"
-        hint="Like 48.8566. It sorts centres by distance."
+        label="Latitude and longitude"
+        hint="Paste them from a map, like 48.8566, 2.3522."
         {...WITH_PUNCTUATION}
-        {...form.field('lat')}
+        {...form.field('coordinates')}
       />
-      <Field label="Longitude" hint="Like 2.3522." {...WITH_PUNCTUATION} {...form.field('lng')} />
       <Field
         label="Time zone"
         hint="Like Europe/Paris."
@@ -85,6 +93,26 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
         autoCorrect={false}
         {...form.field('currency')}
       />
+      <Heading>For players</Heading>
+      <Field
+        label="Phone"
+        hint="Optional. Players can call it from a booking or a match."
+        inputMode="tel"
+        {...form.field('phone')}
+      />
+      <Field
+        label="Information"
+        hint="Optional. A few lines, such as parking and footwear."
+        multiline
+        {...form.field('info')}
+      />
+      <Card>
+        <Toggle
+          label="Hide this centre"
+          hint="Players cannot find or book it. Its bookings stand."
+          {...asTick(form.field('hidden'))}
+        />
+      </Card>
     </Form>
   );
 }

@@ -6,10 +6,11 @@ import { Segments } from '../../components/primitives/Segments';
 import { Loaded } from '../../components/primitives/states';
 import { Toggle } from '../../components/primitives/Toggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentre, useCentreWrites, usePitches } from '../../hooks/useCentres';
-import { readChoice, useForm } from '../../hooks/useForm';
-import type { Pitch } from '../../types/api/centres';
+import { useCentreQuery, useCentreWrites, usePitches } from '../../hooks/useCentres';
+import { asTick, readChoice, readTick, useForm } from '../../hooks/useForm';
+import type { Centre, Pitch } from '../../types/api/centres';
 import { PITCH_FORMATS, PLACES_BY_FORMAT } from '../../types/limits';
+import { smallestUnitOf } from '../../types/money';
 import { priceReader, readPitchName } from '../../types/readers';
 import type { ScreenProps } from '../../types/routes';
 
@@ -21,25 +22,25 @@ const FORMATS = PITCH_FORMATS.map((value) => ({
 const READERS = {
   name: readPitchName,
   format: readChoice(PITCH_FORMATS, 'Choose a format.'),
-  active: (ticked: string) => ({ value: ticked === 'true' }),
+  active: readTick,
 };
 
-function PitchForm({ centreId, pitch }: { centreId: string; pitch?: Pitch }) {
+function PitchForm({ centre: { id: centreId, currency }, pitch }: { centre: Centre; pitch?: Pitch }) {
   const navigation = useAppNavigation();
-  const currency = useCentre(centreId)?.currency;
   const { createPitch, updatePitch } = useCentreWrites();
   const initial = {
     name: pitch?.name ?? '',
     format: pitch?.format ?? PITCH_FORMATS[0],
-    pricePerSlotCents: pitch ? (pitch.pricePerSlotCents / 100).toFixed(2) : '',
+    pricePerSlotCents: pitch
+      ? (pitch.pricePerSlotCents / 100).toFixed(smallestUnitOf(currency) === 1 ? 2 : 0)
+      : '',
     active: String(pitch?.active ?? true),
   };
   const form = useForm(
-    { ...READERS, pricePerSlotCents: priceReader(currency ?? 'EUR') },
+    { ...READERS, pricePerSlotCents: priceReader(currency) },
     initial,
     (fields, changes) => (pitch ? updatePitch(pitch.id, changes) : createPitch(centreId, fields)),
   );
-  const active = form.field('active');
 
   return (
     <Form form={form} submitLabel="Save" onSaved={navigation.goBack}>
@@ -48,7 +49,7 @@ function PitchForm({ centreId, pitch }: { centreId: string; pitch?: Pitch }) {
         <Segments label="Format" options={FORMATS} {...form.field('format')} />
       </Labelled>
       <Field
-        label={currency ? `Price a slot, in ${currency}` : 'Price a slot'}
+        label={`Price a slot, in ${currency}`}
         hint="Bookings already made keep their price."
         inputMode="decimal"
         {...form.field('pricePerSlotCents')}
@@ -57,8 +58,7 @@ function PitchForm({ centreId, pitch }: { centreId: string; pitch?: Pitch }) {
         <Toggle
           label="Open for booking"
           hint="Closing a pitch keeps its bookings."
-          isOn={active.value === 'true'}
-          onValueChange={(isOn) => active.onValueChange(String(isOn))}
+          {...asTick(form.field('active'))}
         />
       </Card>
     </Form>
@@ -67,10 +67,15 @@ function PitchForm({ centreId, pitch }: { centreId: string; pitch?: Pitch }) {
 
 export function EditPitchScreen({ route }: ScreenProps<'EditPitch'>) {
   const { centreId, pitchId } = route.params;
+  const pitches = usePitches(centreId);
   return (
     <Screen title={pitchId ? 'Edit pitch' : 'New pitch'}>
-      <Loaded query={usePitches(centreId)}>
-        {(pitches) => <PitchForm centreId={centreId} pitch={pitches.find(({ id }) => id === pitchId)} />}
+      <Loaded query={useCentreQuery(centreId)}>
+        {(centre) => (
+          <Loaded query={pitches}>
+            {(items) => <PitchForm centre={centre} pitch={items.find(({ id }) => id === pitchId)} />}
+          </Loaded>
+        )}
       </Loaded>
     </Screen>
   );

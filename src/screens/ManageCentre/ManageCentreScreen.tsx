@@ -1,11 +1,12 @@
 import { ClashNotice } from '../../components/centre/ClashNotice';
+import { UnlistedNotice } from '../../components/centre/UnlistedNotice';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { LinkRow } from '../../components/primitives/LinkRow';
 import { Pill } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
-import { Heading, Hint } from '../../components/primitives/Text';
+import { Heading } from '../../components/primitives/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentreQuery, usePitches } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
@@ -24,6 +25,7 @@ export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {
       <Loaded query={centre}>
         {({ openTime, closeTime, slotMinutes, currency }) => (
           <Content>
+            <UnlistedNotice centre={centre.data} />
             <ClashNotice centreId={centreId} />
             <LinkRow
               title="Hours and details"
@@ -41,7 +43,6 @@ export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {
             <Loaded query={pitches}>
               {(items) => (
                 <>
-                  {items.length === 0 && <Hint>Players can book as soon as the centre has a pitch.</Hint>}
                   {items.map(({ id, name, format, pricePerSlotCents, active }) => (
                     <LinkRow
                       key={id}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Avatar } from '../../components/people/Avatar';
 import { Button, IconButton } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
@@ -10,16 +10,33 @@ import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
 import { useCentre, useCentreWrites, useStaff } from '../../hooks/useCentres';
+import { useDialog } from '../../hooks/useDialog';
 import { useForm } from '../../hooks/useForm';
 import type { Contact } from '../../types/api/users';
 import { readEmail } from '../../types/readers';
 import type { ScreenProps } from '../../types/routes';
 
+function RemoveButton({ centreId, member }: { centreId: string; member: Contact }) {
+  const { removeStaff } = useCentreWrites();
+  const openDialog = useDialog();
+  const ask = () =>
+    openDialog(
+      <ConfirmDialog
+        title={`Remove ${member.displayName}?`}
+        message="They lose access to this centre’s reservations at once, and keep their player account."
+        confirmLabel="Remove from staff"
+        closeLabel="Keep on staff"
+        isDestructive
+        onConfirm={() => removeStaff(centreId, member.userId)}
+      />,
+    );
+  return <IconButton icon="left" color="muted" label={`Remove ${member.displayName}`} writes onPress={ask} />;
+}
+
 export function StaffScreen({ route }: ScreenProps<'Staff'>) {
   const { centreId } = route.params;
   const staff = useStaff(centreId);
-  const { assignStaff, removeStaff } = useCentreWrites();
-  const [leaving, setLeaving] = useState<Contact>();
+  const { assignStaff } = useCentreWrites();
   const form = useForm({ email: readEmail }, { email: '' }, ({ email }) => assignStaff(centreId, email));
   const { saved, reset } = form;
   useEffect(() => saved && reset(), [saved, reset]);
@@ -51,30 +68,13 @@ export function StaffScreen({ route }: ScreenProps<'Staff'>) {
                     <Text preset="strong">{member.displayName}</Text>
                     <Hint>{member.email}</Hint>
                   </Stack>
-                  <IconButton
-                    icon="left"
-                    color="muted"
-                    label={`Remove ${member.displayName}`}
-                    writes
-                    onPress={() => setLeaving(member)}
-                  />
+                  <RemoveButton centreId={centreId} member={member} />
                 </Row>
               ))}
             </Card>
           )}
         </Loaded>
       </Content>
-      {leaving && (
-        <ConfirmDialog
-          title={`Remove ${leaving.displayName}?`}
-          message="They lose access to this centre’s reservations at once, and keep their player account."
-          confirmLabel="Remove from staff"
-          closeLabel="Keep on staff"
-          isDestructive
-          onConfirm={() => removeStaff(centreId, leaving.userId)}
-          onClose={() => setLeaving(undefined)}
-        />
-      )}
     </Screen>
   );
 }

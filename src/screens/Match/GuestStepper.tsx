@@ -3,22 +3,27 @@ import { IconButton } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { RADIUS, useColors } from '../../components/theme';
+import { announce } from '../../contexts/display/announcer';
 import { MAX_GUESTS } from '../../types/limits';
 import { plural } from '../../types/phrases';
 
 interface Props {
   count: number;
   onValueChange(count: number): void;
-  /** The count that is being saved. */
-  saving?: number;
+  /** How many guests the match has places for. */
+  room?: number;
 }
 
-export function GuestStepper({ count, onValueChange, saving = count }: Props) {
+export function GuestStepper({ count, onValueChange, room = Infinity }: Props) {
+  function step(by: number) {
+    announce(plural(count + by, 'guest'));
+    onValueChange(count + by);
+  }
   return (
     <Row>
       <Stack grows>
         <Text preset="strong">Your guests</Text>
-        <Hint>They need no account.</Hint>
+        <Hint>{count < room ? 'They need no account.' : 'No place is free for another.'}</Hint>
       </Stack>
       <Row gap="xs" style={[styles.stepper, { borderColor: useColors().outline }]}>
         <IconButton
@@ -26,25 +31,19 @@ export function GuestStepper({ count, onValueChange, saving = count }: Props) {
           label="One guest fewer"
           writes
           isDisabled={count === 0}
-          isBusy={saving < count}
-          onPress={() => onValueChange(count - 1)}
+          repeats
+          onPress={() => step(-1)}
         />
-        <Text
-          preset="heading"
-          role="status"
-          aria-label={plural(count, 'guest')}
-          aria-live="polite"
-          style={styles.count}
-        >
+        <Text preset="heading" role="status" aria-label={plural(count, 'guest')} style={styles.count}>
           {count}
         </Text>
         <IconButton
           icon="plus"
           label="One guest more"
           writes
-          isDisabled={count === MAX_GUESTS}
-          isBusy={saving > count}
-          onPress={() => onValueChange(count + 1)}
+          isDisabled={count >= Math.min(room, MAX_GUESTS)}
+          repeats
+          onPress={() => step(1)}
         />
       </Row>
     </Row>

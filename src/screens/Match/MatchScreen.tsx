@@ -1,32 +1,39 @@
-import { LEVEL_NAMES } from '../../components/format';
+import { useState } from 'react';
+import { CentreContact } from '../../components/centre/CentreContact';
 import { PlacesOnPitch, PlacesSummary } from '../../components/match/Places';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
-import { Card, Row, Stack } from '../../components/primitives/layout';
-import { Notice, Pill } from '../../components/primitives/Notice';
+import { Card, Stack } from '../../components/primitives/layout';
+import { Notice } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
-import { Hint, Text } from '../../components/primitives/Text';
+import { Hint } from '../../components/primitives/Text';
 import { useOpenTab } from '../../hooks/useAppNavigation';
-import { isMember, useMatch } from '../../hooks/useMatches';
+import { isMember, useMatch, type MatchAddress } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
-import { formatDate, formatHours } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
 import { JoinBar } from './JoinBar';
+import { MatchHeader } from './MatchHeader';
 import { OrganiserTools } from './OrganiserTools';
 import { PlayerList } from './PlayerList';
 import { ShareBar } from './ShareBar';
 import { YourPlace } from './YourPlace';
 
+function cancellation({ cancelledBy, cancelReason, viewer }: Match) {
+  if (cancelledBy === 'centre') return `The centre cancelled it${cancelReason ? `: ${cancelReason}` : '.'}`;
+  if (cancelledBy !== 'organiser') return '';
+  return viewer === 'organiser' ? 'You called it off.' : 'The organiser called it off.';
+}
+
 /** Why there is nothing more for this user to do with the match, if so. */
 function closedReason(match: Match) {
-  if (match.status === 'cancelled') return 'This match was cancelled.';
+  if (match.status === 'cancelled') return `This match was cancelled. ${cancellation(match)}`.trim();
   if (match.status === 'played') return 'This match has been played.';
   if (match.hasStarted) return 'This match has already kicked off.';
   if (match.viewer === 'removed') return 'The organiser removed you from this match.';
-  if (match.status === 'full' && !isMember(match)) return 'This match is full.';
-  return undefined;
+  if (isMember(match) || match.status === 'open') return undefined;
+  return match.status === 'full' ? 'This match is full.' : 'This match is not open to join.';
 }
 
 function FindMatchesButton() {
@@ -40,33 +47,21 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
   return (
     <>
       <Content>
-        <Stack gap="xs">
-          <Text preset="title">
-            {formatDate(match.localDate)} · {formatHours(match)}
-          </Text>
-          <Stack>
-            <Text preset="strong">
-              {match.pitchName} · {match.centreName}
-            </Text>
-            <Hint>{match.addressText}</Hint>
-          </Stack>
-          <Row wraps gap="s">
-            <Pill label={LEVEL_NAMES[match.level]} />
-            <Pill label={match.searchPublished ? 'Public' : 'Private'} />
-            {isMember(match) && match.status !== 'cancelled' && (
-              <Pill tone="good" label={isOrganiser ? 'Your match' : 'You are in'} />
-            )}
-          </Row>
-        </Stack>
-        <Card>
-          <PlacesOnPitch match={match} />
-          <Stack>
-            <PlacesSummary match={match} />
-            <Hint>The pitch costs {formatMoney(match.priceCents, match.currency)}, paid at the centre.</Hint>
-          </Stack>
-        </Card>
+        <MatchHeader match={match} />
+        {match.status !== 'cancelled' && (
+          <Card>
+            <PlacesOnPitch match={match} />
+            <Stack>
+              <PlacesSummary match={match} />
+              <Hint>
+                The pitch costs {formatMoney(match.priceCents, match.currency)}, paid at the centre.
+              </Hint>
+            </Stack>
+          </Card>
+        )}
         <PlayerList match={match} canRemove={isOrganiser && !closed} />
         {isMember(match) && !closed && <YourPlace match={match} />}
+        <CentreContact centreId={match.centreId} />
         {isOrganiser && <OrganiserTools match={match} isClosed={closed !== undefined} />}
       </Content>
       <Footer>
@@ -85,8 +80,17 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
   );
 }
 
-export function MatchScreen({ route: { params } }: ScreenProps<'Match' | 'MatchLink'>) {
-  const query = useMatch(params);
+/** Once its user is in, a match is read by its id, which outlives a link that the organiser replaces. */
+function useOpenedMatch(address: MatchAddress) {
+  const [joined, setJoined] = useState<Match>();
+  const query = useMatch(joined ? { matchId: joined.id } : address);
+  const { data, error } = query;
+  if (!joined && 'shareCode' in address && data && !error && isMember(data)) setJoined(data);
+  return { ...query, data: data ?? joined };
+}
+
+function OpenedMatch({ params }: { params: MatchAddress }) {
+  const query = useOpenedMatch(params);
   const { error } = query;
   const shareCode = 'shareCode' in params ? params.shareCode : undefined;
   const isUnknown = error?.code === 'not_found' || error?.code === 'invalid_input';
@@ -107,3 +111,7 @@ export function MatchScreen({ route: { params } }: ScreenProps<'Match' | 'MatchL
     </Screen>
   );
 }
+
+export const MatchScreen = ({ route: { params } }: ScreenProps<'Match' | 'MatchLink'>) => (
+  <OpenedMatch key={JSON.stringify(params)} params={params} />
+);

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { LevelChoice } from '../../components/match/LevelChoice';
 import { Button } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { DialogButton } from '../../components/primitives/DialogButton';
 import { Card, Stack } from '../../components/primitives/layout';
 import { LinkRow } from '../../components/primitives/LinkRow';
 import { FailureNotice } from '../../components/primitives/Notice';
@@ -10,13 +12,12 @@ import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBooking, useBookingWrites } from '../../hooks/useBookings';
 import { useMatchWrites } from '../../hooks/useMatches';
-import type { Booking } from '../../types/api/bookings';
 import type { Match } from '../../types/api/matches';
 import { formatDeadline } from '../../types/phrases';
 
 function SearchCard({ match: { id, searchPublished } }: { match: Match }) {
   const { publish, unpublish } = useMatchWrites();
-  const { run, isBusy, failure } = useAction();
+  const { run, isBusy, failure } = useAction([searchPublished]);
   return (
     <Card>
       <Stack>
@@ -39,30 +40,39 @@ function SearchCard({ match: { id, searchPublished } }: { match: Match }) {
   );
 }
 
-function CancelMatchDialog({
-  match,
-  booking,
-  onClose,
-}: {
-  match: Match;
-  booking?: Booking;
-  onClose(): void;
-}) {
+function LevelDialog({ match }: { match: Match }) {
+  const { changeMatch } = useMatchWrites();
+  const [level, setLevel] = useState(match.level);
+  return (
+    <ConfirmDialog
+      title="Change the level"
+      message="It helps players find the match, and keeps nobody out."
+      confirmLabel="Save level"
+      closeLabel="Keep level"
+      onConfirm={() => changeMatch(match.id, { level })}
+    >
+      <LevelChoice value={level} onValueChange={setLevel} />
+    </ConfirmDialog>
+  );
+}
+
+function CancelMatchDialog({ match }: { match: Match }) {
+  const booking = useBooking(match.bookingId).data;
   const { cancelMatch } = useMatchWrites();
   const { cancelBooking } = useBookingWrites();
   const [releasesPitch, setReleasesPitch] = useState(false);
-  const isReleasing = releasesPitch && booking?.canCancel;
   return (
     <ConfirmDialog
       title="Cancel this match?"
-      message={`The players are told. ${isReleasing ? 'The pitch becomes free for others.' : 'You keep the booking of the pitch.'}`}
+      message={`The players are told. ${releasesPitch ? 'The pitch becomes free for others.' : 'You keep the booking of the pitch.'}`}
       confirmLabel="Yes, cancel match"
       closeLabel="Keep match"
       isDestructive
-      onConfirm={() => (isReleasing ? cancelBooking(match.bookingId) : cancelMatch(match.id))}
-      onClose={onClose}
+      onConfirm={async () => {
+        await (releasesPitch ? cancelBooking(match.bookingId) : cancelMatch(match.id));
+      }}
     >
-      {booking?.canCancel && (
+      {booking && (booking.canCancel || releasesPitch) && (
         <Toggle
           label="Release the pitch too"
           hint={`Cancels your booking. Possible until ${formatDeadline(booking)}.`}
@@ -78,20 +88,23 @@ export function OrganiserTools({ match, isClosed }: { match: Match; isClosed: bo
   const navigation = useAppNavigation();
   const { bookingId } = match;
   const booking = useBooking(bookingId).data;
-  const [isCancelling, setCancelling] = useState(false);
   return (
     <>
       {!isClosed && <SearchCard match={match} />}
       <LinkRow
         title="Your booking"
-        detail={booking && booking.status !== 'confirmed' ? 'Cancelled' : 'Price and cancellation'}
+        detail={booking?.status.startsWith('cancelled') ? 'Cancelled' : 'Price and cancellation'}
         onPress={() => navigation.navigate('Booking', { bookingId })}
       />
       {!isClosed && (
-        <Button preset="quietDanger" label="Cancel match" writes onPress={() => setCancelling(true)} />
-      )}
-      {isCancelling && (
-        <CancelMatchDialog match={match} booking={booking} onClose={() => setCancelling(false)} />
+        <Stack>
+          <DialogButton preset="quiet" label="Change level" dialog={<LevelDialog match={match} />} />
+          <DialogButton
+            preset="quietDanger"
+            label="Cancel match"
+            dialog={<CancelMatchDialog match={match} />}
+          />
+        </Stack>
       )}
     </>
   );

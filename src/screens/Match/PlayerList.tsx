@@ -1,17 +1,29 @@
-import { useState } from 'react';
-import { LEVEL_NAMES } from '../../components/format';
+import { levelName } from '../../components/format';
 import { Avatar } from '../../components/people/Avatar';
 import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
+import { useDialog } from '../../hooks/useDialog';
 import { useMatchWrites } from '../../hooks/useMatches';
 import type { Match, MatchPlayer } from '../../types/api/matches';
 import { plural } from '../../types/phrases';
 
 export function PlayerList({ match, canRemove }: { match: Match; canRemove: boolean }) {
   const { removePlayer } = useMatchWrites();
-  const [leaving, setLeaving] = useState<MatchPlayer>();
+  // Held by the list and not by the row, so that a player who leaves meanwhile can still be kept out.
+  const openDialog = useDialog();
+  const askToRemove = ({ userId, displayName, guestCount }: MatchPlayer) =>
+    openDialog(
+      <ConfirmDialog
+        title={`Remove ${displayName}?`}
+        message={`This frees ${plural(1 + guestCount, 'place')}. They are told, and cannot join this match again.`}
+        confirmLabel="Remove player"
+        closeLabel="Keep player"
+        isDestructive
+        onConfirm={() => removePlayer(match.id, userId)}
+      />,
+    );
   return (
     <Card>
       <Heading>{`Players · ${match.occupied} of ${match.capacity}`}</Heading>
@@ -20,7 +32,7 @@ export function PlayerList({ match, canRemove }: { match: Match; canRemove: bool
         const isOrganiser = userId === match.organiserId;
         const facts = [
           isOrganiser && 'Organiser',
-          level && LEVEL_NAMES[level],
+          level && levelName(level),
           guestCount > 0 && `+${plural(guestCount, 'guest')}`,
         ];
         return (
@@ -36,23 +48,12 @@ export function PlayerList({ match, canRemove }: { match: Match; canRemove: bool
                 color="muted"
                 label={`Remove ${displayName}`}
                 writes
-                onPress={() => setLeaving(player)}
+                onPress={() => askToRemove(player)}
               />
             )}
           </Row>
         );
       })}
-      {leaving && (
-        <ConfirmDialog
-          title={`Remove ${leaving.displayName}?`}
-          message={`This frees ${plural(1 + leaving.guestCount, 'place')}. They are told, and cannot join this match again.`}
-          confirmLabel="Remove player"
-          closeLabel="Keep player"
-          isDestructive
-          onConfirm={() => removePlayer(match.id, leaving.userId)}
-          onClose={() => setLeaving(undefined)}
-        />
-      )}
     </Card>
   );
 }

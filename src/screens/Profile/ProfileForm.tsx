@@ -3,7 +3,7 @@ import { LEVEL_OPTIONS } from '../../components/match/levelOptions';
 import { Field } from '../../components/primitives/Field';
 import { Form } from '../../components/primitives/Form';
 import { centreOptions, Picker } from '../../components/primitives/Picker';
-import { useCentres } from '../../hooks/useCentres';
+import { useCentre, useCentres } from '../../hooks/useCentres';
 import { readChoice, useForm } from '../../hooks/useForm';
 import { useMe, useSaveProfile } from '../../hooks/useMe';
 import { LEVELS } from '../../types/limits';
@@ -25,7 +25,9 @@ interface Props {
 
 export function ProfileForm({ submitLabel, onSaved, children }: Props) {
   const me = useMe();
-  const centres = useCentres().data ?? [];
+  const listed = useCentres().data?.filter(({ isListed }) => isListed) ?? [];
+  const favourite = useCentre(me.favouriteCentreId);
+  const centres = favourite && !favourite.isListed ? [favourite, ...listed] : listed;
   const saveProfile = useSaveProfile();
   const form = useForm(
     READERS,
@@ -34,7 +36,7 @@ export function ProfileForm({ submitLabel, onSaved, children }: Props) {
       level: me.level ?? '',
       favouriteCentreId: me.favouriteCentreId ?? NO_CENTRE.value,
     },
-    saveProfile,
+    (_, changes) => saveProfile(changes),
   );
   return (
     <Form form={form} submitLabel={submitLabel} onSaved={onSaved}>

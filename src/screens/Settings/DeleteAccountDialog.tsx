@@ -12,7 +12,7 @@ function consequenceFor(fixture: Fixture) {
     : `Your place in the match on ${where} is given up.`;
 }
 
-export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
+export function DeleteAccountDialog() {
   const deleteAccount = useDeleteAccount();
   const affected = useUpcoming().data?.filter(({ hasStarted }) => !hasStarted);
   return (
@@ -23,7 +23,6 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }) {
       closeLabel="Keep my account"
       isDestructive
       onConfirm={deleteAccount}
-      onClose={onClose}
     >
       {affected?.map((fixture) => (
         <Notice key={fixture.id} tone="warning" icon="cancelled" message={consequenceFor(fixture)} />

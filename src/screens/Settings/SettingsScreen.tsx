@@ -1,8 +1,8 @@
-import { useState } from 'react';
-import { LEVEL_NAMES } from '../../components/format';
+import { levelName, lookUp } from '../../components/format';
 import { Avatar } from '../../components/people/Avatar';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
+import { DialogButton } from '../../components/primitives/DialogButton';
 import { Card, Divider, Row, Stack } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
 import { Hint, Text } from '../../components/primitives/Text';
@@ -23,7 +23,6 @@ export function SettingsScreen() {
   const navigation = useAppNavigation();
   const me = useMe();
   const favourite = useCentre(me.favouriteCentreId);
-  const [isDeleting, setDeleting] = useState(false);
   return (
     <Screen title="Settings">
       <Content>
@@ -36,10 +35,13 @@ export function SettingsScreen() {
             </Stack>
           </Row>
           <Divider />
-          {me.level && <Fact label="Level" value={LEVEL_NAMES[me.level]} />}
+          {me.level && <Fact label="Level" value={levelName(me.level)} />}
           <Fact label="Favourite centre" value={favourite?.name ?? (me.favouriteCentreId ? '…' : 'None')} />
           {me.role !== 'player' && (
-            <Fact label="Role" value={me.role === 'admin' ? 'Admin' : 'Centre staff'} />
+            <Fact
+              label="Role"
+              value={lookUp({ admin: 'Admin', staff: 'Centre staff' }, me.role) ?? 'Other role'}
+            />
           )}
           <Button
             preset="secondary"
@@ -50,15 +52,13 @@ export function SettingsScreen() {
         </Card>
         <Stack>
           <Button preset="quiet" label="Sign out" onPress={signOut} />
-          <Button
+          <DialogButton
             preset="quietDanger"
             label="Delete my account and data"
-            writes
-            onPress={() => setDeleting(true)}
+            dialog={<DeleteAccountDialog />}
           />
         </Stack>
       </Content>
-      {isDeleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

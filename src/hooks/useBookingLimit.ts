@@ -1,0 +1,14 @@
+import { MAX_FUTURE_BOOKINGS } from '../types/limits';
+import { useMyBookings } from './useBookings';
+import { useNow } from './useNow';
+
+/** Says that the user can book nothing more, if so. The server has the last word. */
+export function useBookingLimit() {
+  const now = useNow();
+  const ahead = useMyBookings().data?.filter(
+    ({ hasStarted, startAt }) => !hasStarted && Date.parse(startAt) > now,
+  );
+  return ahead && ahead.length >= MAX_FUTURE_BOOKINGS
+    ? `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`
+    : undefined;
+}
