@@ -1,10 +1,6 @@
 import { newEmail } from '../server/test/support/client';
 import { expect, test } from './support/fixtures';
-
-async function setUp(product) {
-  const centre = await product.addCentre();
-  return { centre, player: await product.signIn({ favouriteCentreId: centre.id }) };
-}
+import { setUp } from './support/scenes';
 
 test('check 1: a new user signs in, sets up a profile and sees the empty Home', async ({
   openPhone,
@@ -50,7 +46,7 @@ test('check 2: a booked slot shows as taken, and reaches the open Centre tab by 
   await expect(app.button(/18:00.*Booked.*Pitch A/)).toHaveCount(1);
   await app.tap(/^Your centre/);
   await app.day(3).click();
-  await expect(app.role('img', 'Pitch A, 18:00, Yours')).toBeVisible();
+  await expect(app.button('Pitch A, 18:00, Yours')).toBeVisible();
 
   await expect(desk.role('group', 'Pitch A')).toContainText(
     new RegExp(`18:00.*${player.displayName}.*${player.email}`),
@@ -125,6 +121,7 @@ test('a price that rises while Confirm is open is asked again', async ({ openPho
   const { centre, player } = await setUp(product);
   const app = await openPhone(player);
   await app.openSlot();
+  await app.button(/^Confirm booking/).waitFor();
   await product.admin.patch(`/pitches/${centre.pitchId}`, { pricePerSlotCents: 9500 });
   await app.tap('Confirm booking · €80.00');
   await expect(app.text('The price has changed to €95.00')).toBeVisible();

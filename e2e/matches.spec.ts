@@ -1,11 +1,6 @@
 import { addMatch, newEmail, times } from '../server/test/support/client';
 import { expect, test } from './support/fixtures';
-
-async function setUp(product) {
-  const centre = await product.addCentre();
-  const [organiser, player] = await times(2, () => product.signIn({ favouriteCentreId: centre.id }));
-  return { centre, organiser, player };
-}
+import { rewriteReplies, setUp } from './support/scenes';
 
 test('checks 5 and 6: a published search is found, and a join with guests reaches the organiser', async ({
   openPhone,
@@ -170,4 +165,88 @@ test('Find matches shows the user’s level plus or minus one until it is cleare
   await expect(app.button(/places free/)).toHaveCount(3);
   await app.day(1 + 4).click();
   await expect(app.button(/places free/)).toHaveText([/Advanced/]);
+});
+
+test('a level is chosen when booking and changed later, and a new link keeps the players in', async ({
+  openPhone,
+  product,
+}) => {
+  const { organiser, player } = await setUp(product);
+  const [host, app] = await Promise.all([openPhone(organiser), openPhone(player)]);
+  await host.openSlot();
+  await host.role('checkbox', 'Also create a match').click();
+  await host.role('radio', 'Advanced').click();
+  await host.tap(/^Confirm booking/);
+  await host.button('Share link').waitFor();
+  const [{ level, shareUrl }] = (await organiser.get('/me/matches')).items;
+  expect(level).toBe('advanced');
+  await app.page.goto(shareUrl);
+  await app.tap('Join match');
+  await expect(app.text('You are in')).toBeVisible();
+
+  await host.tap('Replace link');
+  await host.tap('Yes, replace link');
+  await host.tap('Change level');
+  await host.role('radio', 'Beginner').click();
+  await host.tap('Save level');
+  await expect(app.text('Beginner')).toBeVisible();
+  const [replaced] = (await organiser.get('/me/matches')).items;
+  expect(replaced.shareUrl).not.toBe(shareUrl);
+  await expect(app.text(replaced.shareUrl)).toBeVisible();
+});
+
+test('a cancelled match says who cancelled it and why, and nothing of paying', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser, player } = await setUp(product);
+  const [first, second] = await times(2, async (hour) =>
+    addMatch(organiser, await centre.slot(`1${hour}:00`)),
+  );
+  for (const { id } of [first, second]) await player.post(`/matches/${id}/join`);
+  await organiser.post(`/matches/${first.id}/cancel`);
+  await product.admin.post(`/bookings/${second.bookingId}/cancel`, { reason: 'Roof leak' });
+  const app = await openPhone(player);
+  for (const [{ id }, cause] of [
+    [first, 'The organiser called it off.'],
+    [second, 'The centre cancelled it: Roof leak'],
+  ]) {
+    await app.page.goto(`/matches/${id}`);
+    await expect(app.text(cause)).toBeVisible();
+    await expect(app.text(/Public|paid at the centre/)).toHaveCount(0);
+  }
+});
+
+test('joining warns of a match at the same hour, and "no room" goes when there is room', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser, player } = await setUp(product);
+  const joined = await addMatch(organiser, await centre.slot('18:00', 3, 0));
+  const other = await addMatch(organiser, await centre.slot('18:00', 3, 1), { guests: 4 });
+  await player.post(`/matches/${joined.id}/join`);
+  await (await product.signIn()).post(`/matches/${other.id}/join`, { guestCount: 3 });
+  const app = await openPhone(player);
+  await app.page.goto(`/matches/${other.id}`);
+  await expect(app.text('You already have a match at this time: 18:00–19:00')).toBeVisible();
+  await app.tap('One guest more');
+  await Promise.all([app.page.waitForResponse('**/join'), app.tap('Join with 1 guest')]);
+  await expect(app.text('Only 1 place is left.')).toBeVisible();
+  await organiser.put(`/matches/${other.id}/guests`, { guestCount: 0 });
+  await expect(app.text('5 places free')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toHaveCount(0);
+});
+
+test('Find drops a day that has passed from its filter', async ({ openPhone, product }) => {
+  const { centre, organiser, player } = await setUp(product);
+  await addMatch(organiser, await centre.slot());
+  const app = await openPhone(player);
+  await app.tab('Find');
+  await app.day(1).click();
+  await expect(app.heading('No open matches')).toBeVisible();
+  await rewriteReplies(app, '**/api/matches?*', (text) => text.replace(/("dates":\[)"[\d-]+",/, '$1'));
+  await app.pick('Level', 'Any level');
+  await expect(app.role('radio', 'Any day')).toBeChecked();
+  await expect(app.button(/places free/)).toHaveCount(1);
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -10,7 +10,14 @@ const LOOKS = {
 };
 
 async function setScene(product, name) {
-  const centre = await product.addCentre({ name, addressText: '4 Example Road, Sampletown', pitchCount: 8 });
+  const centre = await product.addCentre({
+    name,
+    addressText: '4 Example Road, Sampletown',
+    pitchCount: 8,
+    phone: '+33 1 99 00 12 34',
+    info: 'Free parking behind the hall.\nFlat soles only, no studs.',
+  });
+  await product.admin.patch(`/pitches/${centre.pitches[2].id}`, { name: 'Upper Hall Competition Court 3' });
   const [host, ...others] = await times(5, (index) =>
     product.signIn({ displayName: `Sample Player ${index + 1}` }),
   );
@@ -94,12 +101,20 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.tap('Cancel match');
     await see('cancel-match', app.button('Keep match'));
     await app.tap('Keep match');
+    await app.tap('Change level');
+    await see('change-level', app.button('Keep level'));
+    await app.tap('Keep level');
+    await app.tap('Replace link');
+    await see('replace-link', app.button('Keep link'));
+    await app.tap('Keep link');
     await app.tap('Back');
     await app.openSlot('17:00');
     await app.tap(/^Confirm booking/);
     await app.tap(/Booked/);
     await app.page.reload();
     await see('booking', app.button('Create match'));
+    await app.button('Cancel booking').scrollIntoViewIfNeeded();
+    await see('booking-contact', app.button('Call'));
     await app.tap('Create match');
     await see('create-match', app.button('Not now'));
     await app.tap('Not now');
@@ -108,6 +123,17 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.tap(/^Your centre/);
     await app.day(3).click();
     await see('schedule', app.role('img', 'Pitch A, 12:00, Blocked'));
+    await app.tap(/^Pitch B, 19:00, free/);
+    await app.tap(/^Confirm booking/);
+    await app.tab('Find');
+    await app.tap(/5 places free/);
+    await see('match-overlap', app.text('You already have a booking'));
+    await app.tap('Back');
+    await app.tab('Home');
+    await app.openSlot('17:00', 'Pitch B');
+    await see('confirm-limit', app.text('at most 3'));
+    await app.tap('Back');
+    await see('schedule-limit', app.text('at most 3'));
     await app.tap('Back');
     await app.tap(/^Notifications/);
     await see('notifications', app.text('joined with 2 guests'));
@@ -129,8 +155,21 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.tap('Back');
 
     const admin = await product.newAdmin();
+    const { bookingId } = await admin.get(`/matches/${matchId}`);
+    await admin.post(`/bookings/${bookingId}/cancel`, { reason: 'The roof is leaking over this pitch.' });
+    await app.page.goto(`/matches/${matchId}`);
+    await see('match-cancelled', app.text('The centre cancelled it'));
+    const late = await product.addCentre({
+      name: 'Example Night Hall',
+      openTime: '21:00',
+      closeTime: '03:00',
+    });
+    await app.page.goto(`/centres/${late.id}`);
+    await see('schedule-late', app.button(/after midnight/));
+    await app.tap('Back');
+
     await admin.patch('/me', { favouriteCentreId: centre.id });
-    await admin.patch(`/centres/${centre.id}`, { closeTime: '22:00' });
+    await admin.patch(`/centres/${centre.id}`, { closeTime: '22:00', hidden: true });
     await admin.post(`/centres/${centre.id}/staff`, { email });
     await app.tab('Settings');
     await app.tap('Sign out');
@@ -156,6 +195,10 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await see(screen, app.text(text));
       await app.tap('Back');
     }
+    await app.tap(/^Hours and details/);
+    await app.role('checkbox', 'Hide this centre').scrollIntoViewIfNeeded();
+    await see('edit-centre-players', app.field('Phone'));
+    await app.tap('Back');
     await app.tap('Back');
     await app.tap('New centre');
     await app.tap('Create centre');

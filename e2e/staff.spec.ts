@@ -13,8 +13,7 @@ test('an admin creates a centre, adds a pitch, and assigns and removes staff', a
     Opens: '9:00',
     Closes: '23h',
     Address: '1 Test Street',
-    Latitude: '48,85',
-    Longitude: '2.35',
+    'Latitude and longitude': '48,85 2.35',
     'Time zone': 'Europe/Atlantis',
     Currency: 'eur',
   };
@@ -23,7 +22,7 @@ test('an admin creates a centre, adds a pitch, and assigns and removes staff', a
   await expect(app.text('Enter a time zone like Europe/Paris.')).toBeVisible();
   await app.tap('Back');
   await app.tap('Keep editing');
-  await expect(app.field('Latitude')).toHaveValue('48,85');
+  await expect(app.field('Latitude and longitude')).toHaveValue('48,85 2.35');
   await app.field('Time zone').fill('europe/paris');
   await app.tap('Create centre');
 
@@ -63,9 +62,7 @@ test('staff block, unblock, cancel before blocking, and review a clash', async (
   const [centre, player] = await Promise.all([product.addCentre(), product.signIn()]);
   for (const time of ['18:00', '22:00']) await player.post('/bookings', await centre.slot(time));
   const desk = await openPhone(await product.staffOf(centre));
-  await desk.tab('Centre');
-  await desk.day(7 + 3).click();
-  await desk.role('radio', 'Block slots').click();
+  await desk.openDeskGrid();
 
   await desk.tap(/^Pitch B, 12:00, free/);
   await desk.tap('Block slot');

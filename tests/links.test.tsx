@@ -16,10 +16,12 @@ test('a new user opens a link, the app is killed during sign-in, and setup lands
   const app = launch();
   await app.enterCode(email);
   await app.type('Name', "Zoë O'Neil");
-  // The dropdown opens only once it has been measured, which needs a real screen.
+  // The dropdown's menu needs a real screen to be measured on, so this goes a screen reader's way.
   jest
     .requireActual('@testing-library/react-native/pure')
-    .fireEvent(await app.find('button', 'Level: choose'), 'change', { value: 'beginner' });
+    .fireEvent(await app.find('button', 'Level: choose'), 'accessibilityTap');
+  await app.tap('Beginner', 'radio');
+  await app.find('button', 'Level: Beginner');
   await app.tap('Continue');
   await app.tap('Join match');
   await app.see('Players · 2 of 10');

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -21,6 +21,21 @@ export class Phone {
   tab = (name: string) => this.role('tab', name).click();
   day = (index: number) => this.role('radiogroup', 'Day').getByRole('radio').nth(index);
   storage = () => this.page.evaluate<string>('JSON.stringify(localStorage)');
+
+  /** Two taps on one spot, with the second landing just after the first has brought up `result`. */
+  async doubleTap(name: Name, result: Locator) {
+    await this.button(name).tap({ trial: true });
+    const { x, y, width, height } = (await this.button(name).boundingBox())!;
+    const tapThere = () => this.page.touchscreen.tap(x + width / 2, y + height - 8);
+    // However long the result takes on a busy machine, the pause between the taps is short to the app.
+    await this.page.evaluate(
+      `window.usualTimeout = setTimeout; setTimeout = (run, ms) => usualTimeout(run, ms > 100 ? ms + 3000 : ms)`,
+    );
+    await tapThere();
+    await this.page.evaluate('setTimeout = usualTimeout');
+    await result.waitFor();
+    await tapThere();
+  }
 
   async pick(picker: string, option: string) {
     await this.tap(new RegExp(`^${picker}: `));
@@ -54,5 +69,18 @@ export class Phone {
     await this.tap(/^Your centre/);
     await this.day(3).click();
     await this.tap(new RegExp(`^${pitch}, ${time}, free`));
+  }
+
+  /** From a tab to the staff's grid, three days ahead. */
+  async openDeskGrid() {
+    await this.tab('Centre');
+    await this.day(7 + 3).click();
+    await this.role('radio', 'Block slots').click();
+  }
+
+  async openCentreForm() {
+    await this.tab('Centre');
+    await this.tap('Manage centre');
+    await this.tap(/^Hours and details/);
   }
 }
