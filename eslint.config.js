@@ -14,6 +14,31 @@ const ABOVE = {
   types: ['navigation', 'screens', 'components', 'hooks', 'contexts'],
 };
 
+/** The server's folders, from the top. Each imports only from those after it. */
+const SERVER_LADDER = [
+  'local',
+  'flows',
+  'matches',
+  'bookings',
+  'schedule',
+  'centres',
+  'notifications',
+  'sign-in',
+  'users',
+  'writes',
+  'live',
+  'jobs',
+  'auth',
+  'http',
+  'db',
+  'providers',
+];
+const SERVER_COMMON = ['loopback', 'refusal', 'services', 'settings', 'startup-error', 'time'];
+const ONLY_TYPES_OF_APP = {
+  regex: '/src/(?!types/)',
+  message: 'The server shares only src/types with the app.',
+};
+
 const restrict = (files, patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -40,6 +65,19 @@ const layers = Object.entries(ABOVE).map(([layer, above]) =>
   ),
 );
 
+const rungs = SERVER_LADDER.map((folder, rung) =>
+  restrict(
+    [`server/${folder}/**`],
+    [
+      ONLY_TYPES_OF_APP,
+      {
+        regex: `^\\.\\./(?!(${[...SERVER_LADDER.slice(rung + 1), '\\.\\.'].join('|')})/|(${SERVER_COMMON.join('|')})$)`,
+        message: 'Imports run one way. What needs two features stands above both.',
+      },
+    ],
+  ),
+);
+
 export default defineConfig([
   globalIgnores(['dist', '.expo', '.data', 'test-results', 'ios', 'android']),
   expo,
@@ -58,10 +96,8 @@ export default defineConfig([
     },
   },
   ...layers,
-  restrict(
-    ['server/**'],
-    [{ regex: '/src/(?!types/)', message: 'The server shares only src/types with the app.' }],
-  ),
+  restrict(['server/**'], [ONLY_TYPES_OF_APP]),
+  ...rungs,
   // A schema and its type share a name.
   { files: ['src/types/api/*'], rules: { '@typescript-eslint/no-redeclare': 'off' } },
   // The compiler checks these, and does so faster.

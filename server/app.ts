@@ -2,9 +2,13 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { guardRoutes } from './auth/access';
+import { callerReader } from './auth/callers';
 import { bookingRoutes } from './bookings/routes';
 import { centreRoutes } from './centres/routes';
+import { ANSWER_WITHIN_MS } from './db/deadline';
+import { deskRoutes, playerFlowRoutes } from './flows/routes';
 import type { Api } from './http/api';
+import { refuseOldApps } from './http/app-version';
 import { closeConnectionsInTime } from './http/closing';
 import { errorHandler, MAX_BODY_KB, refuseUnknownAddress } from './http/errors';
 import { loggerOptions, logRequests } from './http/logging';
@@ -12,6 +16,7 @@ import { dropForwardedPorts } from './http/proxies';
 import { applySchemas } from './http/schemas';
 import { systemRoutes } from './http/system-routes';
 import { serveSite } from './http/web';
+import { serveLive } from './live/routes';
 import { matchRoutes } from './matches/routes';
 import { notificationRoutes } from './notifications/routes';
 import { Refusal } from './refusal';
@@ -19,6 +24,7 @@ import { scheduleRoutes } from './schedule/routes';
 import type { Services } from './services';
 import { authRoutes } from './sign-in/routes';
 import { userRoutes } from './users/routes';
+import { serveWrites } from './writes/requests';
 
 const FEATURES = [
   systemRoutes,
@@ -29,6 +35,8 @@ const FEATURES = [
   bookingRoutes,
   matchRoutes,
   notificationRoutes,
+  playerFlowRoutes,
+  deskRoutes,
 ];
 
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
@@ -57,7 +65,13 @@ async function serveApi(api: Api, services: Services) {
     reply.header('cache-control', 'no-store');
     done();
   });
-  guardRoutes(api, services);
+  api.addHook('onRoute', (route) => void (route.handlerTimeout = ANSWER_WITHIN_MS));
+  refuseOldApps(api, services.settings.minAppVersion);
+  const readCaller = callerReader(services);
+  // Before the guard, since the plugin's own hook has to see a request that is then refused.
+  await serveLive(api, services, readCaller);
+  guardRoutes(api, services, readCaller);
+  serveWrites(api, services);
   for (const addRoutes of FEATURES) addRoutes(api, services);
   // Or the web build would answer these.
   api.get('/*', { config: { access: 'public' }, schema: { hide: true } }, refuseUnknownAddress);

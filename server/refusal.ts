@@ -7,7 +7,7 @@ export class Refusal extends Error {
   constructor(
     code: RefusalCode,
     message: string,
-    details: Pick<RefusalBody, 'fields' | 'priceCents'> = {},
+    details: Omit<RefusalBody, 'code' | 'message'> = {},
     cause?: unknown,
   ) {
     super(message, { cause });

@@ -1,4 +1,5 @@
 import type { Database } from './db/database';
+import type { Queue } from './jobs/queue';
 import type { Firebase } from './providers/firebase';
 import type { Mailer } from './providers/mail';
 import type { Settings } from './settings';
@@ -7,6 +8,7 @@ import type { Settings } from './settings';
 export interface Services {
   settings: Settings;
   database: Database;
+  jobs: Queue;
   mailer: Mailer;
   firebase: Firebase;
   /** The only source of the time: SQL never reads its own clock. */

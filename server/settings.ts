@@ -1,9 +1,9 @@
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { readEmail } from '../src/types/readers';
+import { canonicalAddress } from './auth/address';
 import { isLoopback } from './loopback';
 import { StartupError } from './startup-error';
-import { canonicalAddress } from './users/addresses';
 
 const port = z.coerce.number('must be a port number').int().min(1).max(65535);
 const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must look like ${example}` });
@@ -61,6 +61,10 @@ const Environment = z.object({
     .optional(),
   APP_ID: z.string().default('com.example.indoorfootball'),
   ANDROID_CERT_SHA256: listOf(fingerprint).default([]),
+  MIN_APP_VERSION: z
+    .string('must be a version like 0.2.0')
+    .regex(/^\d+\.\d+\.\d+$/)
+    .default('0.0.0'),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent').optional(),
 });
 
@@ -126,6 +130,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     appleTeamId: env.APPLE_TEAM_ID,
     appId: env.APP_ID,
     androidFingerprints: env.ANDROID_CERT_SHA256,
+    minAppVersion: env.MIN_APP_VERSION,
     logLevel: env.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
   };
 }

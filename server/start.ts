@@ -1,7 +1,8 @@
 import { buildApp } from './app';
+import { JOBS, startBackground } from './background';
 import type { Database } from './db/database';
 import { openPostgres } from './db/postgres';
-import { startHousekeeping } from './housekeeping';
+import { openQueue } from './jobs/queue';
 import { connectFirebase } from './providers/firebase';
 import { smtpMailer, terminalMailer } from './providers/mail';
 import type { Services } from './services';
@@ -31,6 +32,7 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
     const services: Services = {
       settings,
       database,
+      jobs: await openQueue(database, JOBS),
       firebase: await openFirebase(settings, database),
       mailer: settings.smtpUrl ? smtpMailer(settings.smtpUrl, settings.mailFrom) : terminalMailer,
       now: () => new Date(),
@@ -46,9 +48,9 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
     app.log.info({ node: process.versions.node, zoneRules: process.versions.tz }, 'Started');
     if (!services.firebase.signInConfig)
       app.log.error('FIREBASE_API_KEY is not set, so the app cannot sign anyone in');
-    startHousekeeping(services, app.log);
+    const stopBackground = await startBackground(services, app.log);
     return async () => {
-      await app.close();
+      await Promise.all([app.close(), stopBackground()]);
       await database.close();
     };
   } catch (error) {

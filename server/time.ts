@@ -17,6 +17,10 @@ export interface Span {
   end: number;
 }
 
+/** A span as PostgreSQL writes a `tstzrange`. */
+export const rangeOf = ({ start, end }: Span) =>
+  `[${new Date(start).toISOString()},${new Date(end).toISOString()})`;
+
 /** Opening days follow each other without a gap, so every instant belongs to exactly one. */
 export interface OpeningDay extends Span {
   date: string;
@@ -75,6 +79,17 @@ function instantOf(timezone: string, date: string, time: string) {
   return (change ?? earliest).epochMilliseconds;
 }
 
+/** The span that reads on the clock of `to` as this one does on the clock of `from`. */
+export function onSameClock({ start, end }: Span, from: string, to: string): Span {
+  const move = (instant: number) => {
+    const { date, time } = readClock(from, instant);
+    return instantOf(to, date, time) + (instant % MINUTE_MS);
+  };
+  const moved = { start: move(start), end: move(end) };
+  // A clock change in the new zone may skip all of it.
+  return moved.end > moved.start ? moved : { start: moved.start, end: moved.start + end - start };
+}
+
 export function timesOf(timezone: string, start: Date, end: Date): Times {
   const clock = clockOf(timezone);
   const from = clock(start.getTime());
@@ -93,13 +108,23 @@ export function deadlineOf(timezone: string, start: number, now: Date): Deadline
   };
 }
 
+/** The time at which one opening day becomes the next. */
+export const turnOfDayOf = ({ openTime, closeTime }: Hours) => (closeTime <= openTime ? closeTime : '00:00');
+
+export function leavesASlot({ openTime, closeTime, slotMinutes }: Hours) {
+  const sinceMidnight = (time: string) => Date.parse(`1970-01-01T${time}Z`);
+  const open = sinceMidnight(closeTime) - sinceMidnight(openTime);
+  return (open > 0 ? open : open + DAY_MS) >= slotMinutes * MINUTE_MS;
+}
+
 export const openingDay = remembered(
   2000,
   (hours: Hours, date: string) =>
     `${hours.timezone} ${hours.openTime} ${hours.closeTime} ${hours.slotMinutes} ${date}`,
-  ({ timezone, openTime, closeTime, slotMinutes }, date): OpeningDay => {
+  (hours, date): OpeningDay => {
+    const { timezone, openTime, closeTime, slotMinutes } = hours;
     const closesNextDay = closeTime <= openTime;
-    const turnOfDay = closesNextDay ? closeTime : '00:00';
+    const turnOfDay = turnOfDayOf(hours);
     const start = instantOf(timezone, date, turnOfDay);
     const end = instantOf(timezone, addDays(date, 1), turnOfDay);
     const open = {

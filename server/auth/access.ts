@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { Refusal, signInAgain } from '../refusal';
 import type { Services } from '../services';
-import { callerReader } from '../users/accounts';
+import type { CallerReader } from './callers';
 import { staffOnly, type Caller } from './roles';
 
 declare module 'fastify' {
@@ -16,8 +16,7 @@ declare module 'fastify' {
   }
 }
 
-export function guardRoutes(api: FastifyInstance, services: Services) {
-  const readCaller = callerReader(services);
+export function guardRoutes(api: FastifyInstance, services: Services, readCaller: CallerReader) {
   api.decorateRequest('user');
   api.decorateRequest('catalogueRevision', '');
   api.addHook('onRequest', async (request) => {

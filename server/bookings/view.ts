@@ -1,10 +1,8 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Booking } from '../../src/types/api/bookings';
 import type { Me } from '../../src/types/api/users';
-import { isStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { bookings, centres, matches, pitches, users } from '../db/schema';
-import { found, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { deadlineOf, timesOf } from '../time';
 import { contactColumns } from '../users/names';
@@ -65,11 +63,6 @@ export function toBooking(row: Omit<BookingRow, 'bookedBy'>, now: Date): Booking
   };
 }
 
-const isThisBooking = eq(bookings.id, sql.placeholder('id'));
-const selectBooking = statement('select_booking', (db) => selectBookings(db).where(isThisBooking));
-const lockBookingRow = statement('lock_booking', (db) =>
-  db.select({ id: bookings.id }).from(bookings).where(isThisBooking).for('no key update'),
-);
 const selectUpcoming = statement('select_upcoming_bookings', (db) =>
   selectBookings(db)
     .where(
@@ -81,24 +74,6 @@ const selectUpcoming = statement('select_upcoming_bookings', (db) =>
     )
     .orderBy(bookings.startAt, bookings.id),
 );
-
-/** A booking is for its owner and the centre's staff alone. */
-async function readBookingAs(db: Db, user: Me, id: string) {
-  const row = found((await selectBooking(db, { id }))[0], 'booking');
-  if (row.bookedBy.userId !== user.id && !isStaffOf(user, row.centreId)) {
-    throw new Refusal('forbidden', 'This booking belongs to someone else.');
-  }
-  return row;
-}
-
-/** Reads after locking, to see what the previous holder of the lock wrote. */
-export async function lockBookingAs(tx: Db, user: Me, id: string) {
-  await lockBookingRow(tx, { id });
-  return readBookingAs(tx, user, id);
-}
-
-export const showBooking = async ({ database, now }: Services, user: Me, id: string) =>
-  toBooking(await readBookingAs(database.db, user, id), now());
 
 export async function listUpcomingBookings(services: Services, user: Me) {
   const now = services.now();

@@ -1,11 +1,13 @@
 // Centres and pitches are read on most requests and seldom change, so each process keeps a copy.
 // A trigger gives them a new revision with every change, and each request reads that with its account.
 import type { Centre, Pitch } from '../../src/types/api/centres';
-import type { Caller } from '../auth/roles';
+import { isStaffOf, type Caller } from '../auth/roles';
 import type { Db } from '../db/database';
 import { centres, pitches } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
+import { turnOfDayOf } from '../time';
+import { toCentre } from './centres';
 import { toPitch } from './pitches';
 
 /** A centre with all of its pitches, the inactive ones too. */
@@ -17,35 +19,42 @@ export interface Venue {
 const collator = new Intl.Collator('en', { numeric: true });
 
 /** As people order names: accents aside, and "Pitch 2" before "Pitch 10". */
-const byName = (a: Centre | Pitch, b: Centre | Pitch) =>
+const byName = <Named extends { id: string; name: string }>(a: Named, b: Named) =>
   collator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
 
-async function loadVenues(db: Db) {
+async function loadCatalogue(db: Db) {
   const [centreRows, pitchRows] = await Promise.all([db.select().from(centres), db.select().from(pitches)]);
-  const venues = new Map<string, Venue>(
-    centreRows
-      .map((row) => ({ ...row, isListed: true }))
-      .sort(byName)
-      .map((centre) => [centre.id, { centre, pitches: [] }]),
-  );
-  for (const pitch of pitchRows.map(toPitch).sort(byName)) venues.get(pitch.centreId)?.pitches.push(pitch);
-  return venues;
+  const pitchesOf = new Map<string, Pitch[]>(centreRows.map(({ id }) => [id, []]));
+  for (const pitch of pitchRows.map(toPitch).sort(byName)) pitchesOf.get(pitch.centreId)?.push(pitch);
+  const venues = centreRows.sort(byName).map((row): Venue => {
+    const own = pitchesOf.get(row.id) ?? [];
+    return { centre: toCentre(row, own), pitches: own };
+  });
+  return {
+    centres: venues.map(({ centre }) => centre),
+    venues: new Map(venues.map((venue) => [venue.centre.id, venue])),
+    /** One centre's hours for each way that a day is cut, however many centres share it. */
+    dayKinds: [...new Map(centreRows.map((row) => [`${row.timezone} ${turnOfDayOf(row)}`, row]))],
+  };
 }
 
-const copies = new WeakMap<Db, { revision: string; venues: Promise<Map<string, Venue>> }>();
+const copies = new WeakMap<Db, { revision: string; catalogue: ReturnType<typeof loadCatalogue> }>();
 
 /** At least as new as the request itself. Not for use in a transaction, which must read under its locks. */
-function readVenues({ database: { db } }: Services, { catalogueRevision: revision }: Caller) {
+export function readCatalogue({ database: { db } }: Services, { catalogueRevision: revision }: Caller) {
   let copy = copies.get(db);
   if (copy?.revision !== revision) {
-    copies.set(db, (copy = { revision, venues: loadVenues(db) }));
-    copy.venues.catch(() => copies.delete(db));
+    copies.set(db, (copy = { revision, catalogue: loadCatalogue(db) }));
+    copy.catalogue.catch(() => copies.delete(db));
   }
-  return copy.venues;
+  return copy.catalogue;
 }
 
 export const readVenue = async (services: Services, caller: Caller, centreId: string) =>
-  found((await readVenues(services, caller)).get(centreId), 'centre');
+  found((await readCatalogue(services, caller)).venues.get(centreId), 'centre');
 
+/** Staff also see their centre while players do not. */
 export const listCentres = async (services: Services, caller: Caller) =>
-  Array.from((await readVenues(services, caller)).values(), ({ centre }) => centre);
+  (await readCatalogue(services, caller)).centres.filter(
+    ({ id, isListed }) => isListed || isStaffOf(caller.user, id),
+  );

@@ -1,14 +1,15 @@
 import { eq, sql } from 'drizzle-orm';
 import type { NewPitch, Pitch, PitchChanges } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { PLACES_BY_FORMAT } from '../../src/types/limits';
+import { MAX_PITCHES, PLACES_BY_FORMAT } from '../../src/types/limits';
+import { checkPrice } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { pitches } from '../db/schema';
-import { found } from '../refusal';
-import type { Services } from '../services';
-import { lockCentre } from './centres';
+import { found, invalidField, Refusal } from '../refusal';
+import type { Write } from '../writes/write';
+import { hintCentres, lockCentre, readCentre } from './centres';
 
 type PitchRow = typeof pitches.$inferSelect;
 
@@ -26,21 +27,34 @@ const lockPitchRow = statement('lock_pitch', (db) =>
 export const lockPitch = async (tx: Db, id: string) =>
   toPitch(found((await lockPitchRow(tx, { id }))[0], 'pitch'));
 
-export function createPitch({ database, now }: Services, user: Me, centreId: string, fields: NewPitch) {
-  requireStaffOf(user, centreId);
-  return database.transaction(async (tx) => {
-    await lockCentre(tx, centreId);
-    const pitch = { id: newId(now()), centreId, ...fields };
-    await tx.insert(pitches).values(pitch);
-    return toPitch(pitch);
-  });
+function requirePayable(priceCents: number, currency: string) {
+  const reading = checkPrice(priceCents, currency);
+  if ('problem' in reading) throw invalidField('pricePerSlotCents', reading.problem);
 }
 
-export function updatePitch({ database }: Services, user: Me, id: string, changes: PitchChanges) {
-  return database.transaction(async (tx) => {
-    const pitch = await lockPitch(tx, id);
-    requireStaffOf(user, pitch.centreId);
-    if (Object.keys(changes).length > 0) await tx.update(pitches).set(changes).where(eq(pitches.id, id));
-    return toPitch({ ...pitch, ...changes });
-  });
+export async function createPitch(w: Write, user: Me, centreId: string, fields: NewPitch) {
+  requireStaffOf(user, centreId);
+  const { currency } = await lockCentre(w.tx, centreId);
+  requirePayable(fields.pricePerSlotCents, currency);
+  if ((await w.tx.$count(pitches, eq(pitches.centreId, centreId))) >= MAX_PITCHES) {
+    throw new Refusal(
+      'pitch_limit',
+      `A centre can have at most ${MAX_PITCHES} pitches. Rename and reopen a closed one instead.`,
+    );
+  }
+  const pitch = { id: newId(w.now()), centreId, ...fields };
+  await w.tx.insert(pitches).values(pitch);
+  hintCentres(w);
+  return toPitch(pitch);
+}
+
+export async function updatePitch(w: Write, user: Me, id: string, changes: PitchChanges) {
+  const pitch = await lockPitch(w.tx, id);
+  requireStaffOf(user, pitch.centreId);
+  if (Object.keys(changes).length === 0) return pitch;
+  if (changes.pricePerSlotCents !== undefined)
+    requirePayable(changes.pricePerSlotCents, (await readCentre(w.tx, pitch.centreId)).currency);
+  await w.tx.update(pitches).set(changes).where(eq(pitches.id, id));
+  hintCentres(w);
+  return toPitch({ ...pitch, ...changes });
 }

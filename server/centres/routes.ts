@@ -1,11 +1,4 @@
-import {
-  Centre,
-  CentreChangesBody,
-  NewCentreBody,
-  NewPitchBody,
-  Pitch,
-  PitchChangesBody,
-} from '../../src/types/api/centres';
+import { Centre, NewCentreBody, NewPitchBody, Pitch, PitchChangesBody } from '../../src/types/api/centres';
 import { listOf } from '../../src/types/api/common';
 import { IdParams, UserParams } from '../../src/types/api/inputs';
 import { EmailBody } from '../../src/types/api/sign-in';
@@ -14,14 +7,16 @@ import { requireStaffOf } from '../auth/roles';
 import { ADMIN, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
 import { listCentres, readVenue } from './catalogue';
-import { createCentre, updateCentre } from './centres';
+import { createCentre } from './centres';
 import { createPitch, updatePitch } from './pitches';
 import { assignStaff, listStaff, removeStaff } from './staff';
 
 export function centreRoutes(api: Api, services: Services) {
   api.get(
     '/centres',
-    { schema: { summary: 'All centres, by name', response: replyWith(listOf(Centre)) } },
+    {
+      schema: { summary: 'The centres that the user may see, by name', response: replyWith(listOf(Centre)) },
+    },
     async (request) => ({ items: await listCentres(services, request) }),
   );
 
@@ -31,21 +26,13 @@ export function centreRoutes(api: Api, services: Services) {
       config: ADMIN,
       schema: { summary: 'Create a centre', body: NewCentreBody, response: replyWith(Centre) },
     },
-    ({ body }) => createCentre(services, body),
+    ({ write, body }) => write((w) => createCentre(w, body)),
   );
 
-  api.patch(
+  api.get(
     '/centres/:id',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Change a centre',
-        params: IdParams,
-        body: CentreChangesBody,
-        response: replyWith(Centre),
-      },
-    },
-    ({ user, params, body }) => updateCentre(services, user, params.id, body),
+    { schema: { summary: 'One centre, listed or not', params: IdParams, response: replyWith(Centre) } },
+    async (request) => (await readVenue(services, request, request.params.id)).centre,
   );
 
   api.get(
@@ -70,7 +57,7 @@ export function centreRoutes(api: Api, services: Services) {
       config: STAFF,
       schema: { summary: 'Add a pitch', params: IdParams, body: NewPitchBody, response: replyWith(Pitch) },
     },
-    ({ user, params, body }) => createPitch(services, user, params.id, body),
+    ({ write, user, params, body }) => write((w) => createPitch(w, user, params.id, body)),
   );
 
   api.patch(
@@ -84,7 +71,7 @@ export function centreRoutes(api: Api, services: Services) {
         response: replyWith(Pitch),
       },
     },
-    ({ user, params, body }) => updatePitch(services, user, params.id, body),
+    ({ write, user, params, body }) => write((w) => updatePitch(w, user, params.id, body)),
   );
 
   api.get(
@@ -107,15 +94,12 @@ export function centreRoutes(api: Api, services: Services) {
         response: replyWith(Contact),
       },
     },
-    ({ params, body }) => assignStaff(services, params.id, body.email),
+    ({ write, params, body }) => write((w) => assignStaff(w, params.id, body.email)),
   );
 
   api.delete(
     '/centres/:id/staff/:userId',
     { config: ADMIN, schema: { summary: 'Remove staff', params: UserParams, response: NO_REPLY } },
-    async ({ params }, reply) => {
-      await removeStaff(services, params.id, params.userId);
-      return reply.code(204).send();
-    },
+    ({ write, params }) => write((w) => removeStaff(w, params.id, params.userId)),
   );
 }

@@ -3,13 +3,25 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
+export interface Listener {
+  onMessage(payload: string): void;
+  /** While it is false, messages are missed. */
+  onListening(isListening: boolean): void;
+}
+
 export interface Database {
   db: Db;
   /**
-   * Use only `tx` inside `work`. Lock rows FOR NO KEY UPDATE and in this order, so that no two
-   * transactions deadlock: user, centre, pitch, booking, match; several of one kind by id.
+   * Use only `tx` inside `work`, which runs again if it meets a lock that is held for long.
+   * Nothing is committed after `deadline`, a time of `performance.now()`.
+   * Lock rows FOR NO KEY UPDATE and in this order, so that no two transactions deadlock:
+   * user, centre, pitch, booking, match; several of one kind by id.
    */
-  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  transaction<Result>(work: (tx: Db) => Promise<Result>, deadline?: number): Promise<Result>;
+  /** Runs a library's own SQL on `db` or a `tx`. Without values it may hold several statements. */
+  runSql(on: Db, text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** Hears the NOTIFY of every process on a channel. Returns a way to stop. */
+  listen(channel: string, listener: Listener): Promise<() => Promise<void>>;
   /** Whether an error means that the database is out of reach for now. */
   isOutage(error: unknown): boolean;
   close(): Promise<void>;

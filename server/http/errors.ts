@@ -19,6 +19,8 @@ function invalidInput(issues: NonNullable<FastifyError['validation']>): RefusalB
 function explain(error: FastifyError, database: Database): RefusalBody {
   if (error instanceof Refusal) return error.body;
   if (error.validation) return invalidInput(error.validation);
+  if (error.code === 'FST_ERR_HANDLER_TIMEOUT')
+    return { code: 'unavailable', message: 'That took too long. Try again.' };
   if (error.statusCode === 413)
     return { code: 'too_large', message: `A request can be at most ${MAX_BODY_KB} KB.` };
   if (error.statusCode && error.statusCode < 500) return invalidInput([]);

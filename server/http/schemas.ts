@@ -4,6 +4,21 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import { idempotencyKey } from '../../src/types/api/writes';
+
+function compileWriter(schema: z.ZodType) {
+  const json = z.toJSONSchema(schema, {
+    target: 'openapi-3.0',
+    unrepresentable: 'any',
+    // The writer would validate each value to pick its branch, so a union's values are written as they are.
+    override: ({ jsonSchema }) => void delete jsonSchema.oneOf,
+  });
+  return fastJson(json as AnySchema);
+}
+
+const WriteHeaders = z.object({
+  'Idempotency-Key': idempotencyKey.optional().describe('A repeat with the same key gets the first result'),
+});
 
 /** Makes the routes' zod schemas check each request, write each reply and describe the API. */
 export async function applySchemas(api: FastifyInstance) {
@@ -12,9 +27,7 @@ export async function applySchemas(api: FastifyInstance) {
   // A compiled writer sends only the fields of the schema, as zod would, at a fraction of the cost.
   const writers = new Map<z.ZodType, (reply: unknown) => string>();
   api.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    const write =
-      writers.get(schema) ??
-      fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' }) as AnySchema);
+    const write = writers.get(schema) ?? compileWriter(schema);
     writers.set(schema, write);
     return write;
   });
@@ -34,9 +47,11 @@ export async function applySchemas(api: FastifyInstance) {
       },
     },
     transform: (document) => {
-      const { schema, url } = jsonSchemaTransform(document);
-      const security = document.route.config?.access === 'public' ? [] : [{ idToken: [] }];
-      return { url, schema: { ...schema, security } };
+      const { method, config } = document.route;
+      const isPublic = config?.access === 'public';
+      const headers = isPublic || method === 'GET' ? document.schema.headers : WriteHeaders;
+      const { schema, url } = jsonSchemaTransform({ ...document, schema: { ...document.schema, headers } });
+      return { url, schema: { ...schema, security: isPublic ? [] : [{ idToken: [] }] } };
     },
   });
 }

@@ -1,14 +1,15 @@
 import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { LEVELS } from '../../src/types/limits';
-import { book } from '../bookings/book';
 import { createCentre } from '../centres/centres';
 import { createPitch } from '../centres/pitches';
 import { newId } from '../db/ids';
 import { centres, users } from '../db/schema';
+import { bookWithMatch } from '../flows/book-with-match';
 import { joinMatch } from '../matches/membership';
 import type { Services } from '../services';
 import { calendarOf, openingDay } from '../time';
+import { runWrite, type Write } from '../writes/write';
 
 const SAMPLE_LOCK = 7_101_002;
 const PLAYERS_PER_CENTRE = 4;
@@ -51,7 +52,7 @@ const SAMPLE_CENTRES = [
   },
 ];
 
-async function addPlayer({ database, now }: Services, number: number): Promise<Me> {
+async function addPlayer({ tx, now }: Write, number: number): Promise<Me> {
   const player = {
     id: newId(now()),
     email: `sample${number}@example.com`,
@@ -60,20 +61,20 @@ async function addPlayer({ database, now }: Services, number: number): Promise<M
     favouriteCentreId: null,
     staffCentreId: null,
   };
-  await database.db.insert(users).values({ ...player, authId: newId(now()), createdAt: now() });
+  await tx.insert(users).values({ ...player, authId: newId(now()), createdAt: now() });
   return { ...player, role: 'player' };
 }
 
 async function addCentre(
-  services: Services,
+  w: Write,
   index: number,
   { pitches: pitchCount, ...fields }: (typeof SAMPLE_CENTRES)[number],
 ) {
-  const centre = await createCentre(services, { ...PARIS, ...fields });
-  const host = await addPlayer(services, index * PLAYERS_PER_CENTRE + 1);
+  const centre = await createCentre(w, { ...PARIS, ...fields });
+  const host = await addPlayer(w, index * PLAYERS_PER_CENTRE + 1);
   const players = [host];
   while (players.length < PLAYERS_PER_CENTRE)
-    players.push(await addPlayer(services, index * PLAYERS_PER_CENTRE + players.length + 1));
+    players.push(await addPlayer(w, index * PLAYERS_PER_CENTRE + players.length + 1));
 
   const pitchIds = [];
   for (const [position, letter] of [...'ABCDEFGH'.slice(0, pitchCount)].entries()) {
@@ -83,7 +84,7 @@ async function addCentre(
         : ({ format: '5v5', pricePerSlotCents: 8000 } as const);
     pitchIds.push(
       (
-        await createPitch(services, { ...host, role: 'admin' }, centre.id, {
+        await createPitch(w, { ...host, role: 'admin' }, centre.id, {
           name: `Pitch ${letter}`,
           active: true,
           ...size,
@@ -93,7 +94,7 @@ async function addCentre(
   }
 
   // Each player books two evenings and opens the first to everyone.
-  const { dates } = calendarOf(centre, services.now());
+  const { dates } = calendarOf(centre, w.now());
   for (const [turn, player] of [...players, ...players].entries()) {
     const slot = openingDay(centre, dates[1 + (turn % 3)] ?? '').slots.find(
       ({ times }) => times.localStart === `${19 + Math.floor(turn / 3)}:00`,
@@ -101,23 +102,22 @@ async function addCentre(
     const pitchId = pitchIds[turn % pitchIds.length];
     if (!slot || !pitchId) continue;
     const match = turn < players.length ? { isPublic: true } : undefined;
-    const { matchId } = await book(services, player, { pitchId, startAt: new Date(slot.start), match });
+    const { matchId } = await bookWithMatch(w, player, { pitchId, startAt: new Date(slot.start), match });
     if (!matchId) continue;
     const joiners = players.filter((other) => other !== player).slice(0, 1 + (turn % 3));
-    for (const [guestCount, joiner] of joiners.entries())
-      await joinMatch(services, joiner, '', matchId, { guestCount });
+    for (const [guestCount, joiner] of joiners.entries()) await joinMatch(w, joiner, matchId, { guestCount });
   }
 }
 
 /** Fills an empty database, all or nothing, by the same rules as real requests. */
-export function addSampleData(base: Services) {
-  return base.database.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(${SAMPLE_LOCK})`);
-    if ((await tx.$count(centres)) > 0 || (await tx.$count(users)) > 0) return;
-    const services: Services = {
-      ...base,
-      database: { ...base.database, db: tx, transaction: (work) => work(tx) },
-    };
-    for (const [index, centre] of SAMPLE_CENTRES.entries()) await addCentre(services, index, centre);
-  });
+export function addSampleData(services: Services) {
+  return runWrite(
+    services,
+    async (w) => {
+      await w.tx.execute(sql`select pg_advisory_xact_lock(${SAMPLE_LOCK})`);
+      if ((await w.tx.$count(centres)) > 0 || (await w.tx.$count(users)) > 0) return;
+      for (const [index, centre] of SAMPLE_CENTRES.entries()) await addCentre(w, index, centre);
+    },
+    Infinity,
+  );
 }

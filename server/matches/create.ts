@@ -2,13 +2,16 @@ import { eq, sql } from 'drizzle-orm';
 import type { NewMatch } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { PLACES_BY_FORMAT } from '../../src/types/limits';
-import { lockBookingAs, type BookingRow } from '../bookings/view';
-import { only, statement, type Db } from '../db/database';
+import { lockBookingAs } from '../bookings/access';
+import { hintBooking } from '../bookings/hints';
+import type { BookingRow } from '../bookings/view';
+import { only, statement } from '../db/database';
 import { newId, newShareCode } from '../db/ids';
 import { matches, pitches } from '../db/schema';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
 import { lockAccount } from '../users/accounts';
+import type { Write } from '../writes/write';
+import { hintMatch } from './hints';
 import { writePlace } from './places';
 import { readMatch, toMatch } from './view';
 
@@ -32,13 +35,14 @@ const insertMatchRow = statement('insert_match', (db) =>
 
 /** Adds a match to a booking that this transaction has made or locked, and returns its id. */
 export async function insertMatch(
-  tx: Db,
+  w: Write,
   organiser: Me,
   { id: bookingId, centreId, startAt, endAt }: Pick<BookingRow, 'id' | 'centreId' | 'startAt' | 'endAt'>,
   capacity: number,
   { isPublic, level = organiser.level ?? 'intermediate' }: NewMatch,
-  now: Date,
-) {
+): Promise<string> {
+  const { tx } = w;
+  const now = w.now();
   const id = newId(now);
   const shareCode = newShareCode();
   await insertMatchRow(tx, {
@@ -62,28 +66,28 @@ export async function insertMatch(
     occupied: 1,
     now,
   });
+  hintMatch(w, { id, centreId, shareCode, listed: isPublic, roster: [] }, organiser.id);
   return id;
 }
 
 /** Asking again for a booking that has a live match returns that match. */
-export function createMatch(services: Services, user: Me, bookingId: string, request: NewMatch) {
-  return services.database.transaction(async (tx) => {
-    await lockAccount(tx, user);
-    const booking = await lockBookingAs(tx, user, bookingId);
-    const now = services.now();
-    if (booking.bookedBy.userId !== user.id)
-      throw new Refusal('forbidden', 'Only whoever booked can create the match.');
-    if (booking.status !== 'confirmed')
-      throw new Refusal('match_closed', 'This booking was cancelled. Book another slot.');
+export async function createMatch(w: Write, user: Me, bookingId: string, request: NewMatch) {
+  const { tx } = w;
+  await lockAccount(tx, user);
+  const booking = await lockBookingAs(tx, user, bookingId);
+  if (booking.bookedBy.userId !== user.id)
+    throw new Refusal('forbidden', 'Only whoever booked can create the match.');
+  if (booking.status !== 'confirmed')
+    throw new Refusal('match_closed', 'This booking was cancelled. Book another slot.');
 
-    let { matchId } = booking;
-    if (!matchId) {
-      if (booking.startAt <= now) throw new Refusal('match_closed', 'This booking has already started.');
-      const { format } = only(
-        await tx.select({ format: pitches.format }).from(pitches).where(eq(pitches.id, booking.pitchId)),
-      );
-      matchId = await insertMatch(tx, user, booking, PLACES_BY_FORMAT[format], request, now);
-    }
-    return toMatch(services, user, await readMatch(tx, matchId));
-  });
+  let { matchId } = booking;
+  if (!matchId) {
+    if (booking.startAt <= w.now()) throw new Refusal('match_closed', 'This booking has already started.');
+    const { format } = only(
+      await tx.select({ format: pitches.format }).from(pitches).where(eq(pitches.id, booking.pitchId)),
+    );
+    matchId = await insertMatch(w, user, booking, PLACES_BY_FORMAT[format], request);
+    hintBooking(w, booking, user.id);
+  }
+  return toMatch(w, user, await readMatch(tx, matchId));
 }

@@ -1,68 +1,46 @@
 import { and, sql, type SQL } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import type { FoundMatches, MatchSearch } from '../../src/types/api/matches';
 import { LEVELS } from '../../src/types/limits';
 import type { Caller } from '../auth/roles';
-import { listCentres, readVenue } from '../centres/catalogue';
-import { statement, type Db } from '../db/database';
+import { readCatalogue, readVenue } from '../centres/catalogue';
+import { statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
-import { calendarOf, openingDay } from '../time';
-import { matchVersion, selectMatches, toMatch, type MatchRow } from './view';
+import { calendarOf, openingDay, rangeOf, type Span } from '../time';
+import { selectMatches, toMatch } from './view';
 
 const PAGE_SIZE = 20;
-const FAR_FUTURE = Date.parse('2200-01-01');
+const ALWAYS = { start: 0, end: Date.parse('2200-01-01') };
 const { placeholder } = sql;
 
-// Many players look at the same few matches, and reading their players is most of a search's cost.
-// A search therefore asks which versions it finds, and reads them whole only if one is new here.
-const knownMatches = new LRUCache<string, MatchRow>({ max: 5000 });
-
-function search(name: string, where: SQL | undefined) {
-  // One lower bound, so that the index scan starts there and never in the history.
-  const isFound = and(
-    sql`matches.listed and matches.cancelled_at is null and matches.occupied < matches.capacity
-      and matches.level = any(${placeholder('levels')})
-      and (matches.start_at, matches.id) > (${placeholder('afterStart')}, ${placeholder('afterId')})`,
-    where,
-  );
-  const order = [matches.startAt, matches.id];
-  const selectVersions = statement(`${name}_versions`, (db) =>
-    db
-      .select({ version: matchVersion })
-      .from(matches)
-      .where(isFound)
-      .orderBy(...order)
-      .limit(PAGE_SIZE + 1),
-  );
-  const selectWhole = statement(name, (db) =>
+// One lower bound, so that the index scan starts there and never in the history.
+const search = (name: string, where?: SQL) =>
+  statement(name, (db) =>
     selectMatches(db)
-      .where(isFound)
-      .orderBy(...order)
+      .where(
+        and(
+          sql`matches.listed and matches.cancelled_at is null and matches.occupied < matches.capacity
+            and matches.level = any(${placeholder('levels')})
+            and (matches.start_at, matches.id) > (${placeholder('afterStart')}, ${placeholder('afterId')})
+            and matches.start_at < ${placeholder('before')}
+            and matches.id not in (select match_id from match_players
+              where user_id = ${placeholder('userId')} and match_end_at > ${placeholder('afterStart')} and status = 'removed')`,
+          where,
+        ),
+      )
+      .orderBy(matches.startAt, matches.id)
       .limit(PAGE_SIZE + 1),
   );
 
-  return async (db: Db, { catalogueRevision }: Caller, values: Record<string, unknown>) => {
-    const keyOf = ({ version }: { version: string }) => `${version} ${catalogueRevision}`;
-    const known = (await selectVersions(db, values)).map((row) => knownMatches.get(keyOf(row)));
-    if (known.every((row) => row !== undefined)) return known;
-    const rows = await selectWhole(db, values);
-    for (const row of rows) knownMatches.set(keyOf(row), row);
-    return rows;
-  };
-}
+const searchCentre = search('find_at_centre', sql`matches.centre_id = ${placeholder('centreId')}`);
+const searchEverywhere = search('find_everywhere');
 
-const searchCentre = search(
-  'find_at_centre',
-  sql`matches.centre_id = ${placeholder('centreId')} and matches.start_at < ${placeholder('before')}`,
-);
-const searchEverywhere = search('find_everywhere', undefined);
+// The key is that of `dayKinds`: the zone, and the time at which one opening day becomes the next.
 const searchDayEverywhere = search(
   'find_day_everywhere',
-  sql`exists (
-    select from json_to_recordset(${placeholder('days')}) as day(centre text, "from" timestamptz, "to" timestamptz)
-    where day.centre = matches.centre_id and matches.start_at >= day."from" and matches.start_at < day."to")`,
+  sql`matches.start_at <@ (${placeholder('days')}::jsonb ->> (centres.timezone || ' ' ||
+    case when centres.close_time <= centres.open_time then centres.close_time else '00:00' end))::tstzrange`,
 );
 
 /** Where a page starts: after the cursor, and no earlier than `earliest`. */
@@ -81,28 +59,29 @@ export async function findMatches(
 ): Promise<FoundMatches> {
   const { db } = services.database;
   const now = services.now();
-  const valuesFrom = (start = 0) => ({
+  const within = ({ start, end }: Span) => ({
+    userId: caller.user.id,
     levels: level?.length ? level : LEVELS,
+    before: new Date(end),
     ...startOfPage(cursor, Math.max(start, now.getTime() + 1)),
   });
 
   const centre = centreId ? (await readVenue(services, caller, centreId)).centre : undefined;
   let rows;
   if (centre) {
-    const day = date ? openingDay(centre, date) : undefined;
-    rows = await searchCentre(db, caller, {
-      centreId,
-      before: new Date(day?.end ?? FAR_FUTURE),
-      ...valuesFrom(day?.start),
-    });
+    rows = await searchCentre(db, { centreId, ...within(date ? openingDay(centre, date) : ALWAYS) });
   } else if (date) {
-    const days = (await listCentres(services, caller)).map((each) => {
-      const { start, end } = openingDay(each, date);
-      return { centre: each.id, from: new Date(start), to: new Date(end) };
+    const { dayKinds } = await readCatalogue(services, caller);
+    const days = dayKinds.map(([kind, hours]) => ({ kind, ...openingDay(hours, date) }));
+    rows = await searchDayEverywhere(db, {
+      days: JSON.stringify(Object.fromEntries(days.map((day) => [day.kind, rangeOf(day)]))),
+      ...within({
+        start: Math.min(ALWAYS.end, ...days.map(({ start }) => start)),
+        end: Math.max(ALWAYS.start, ...days.map(({ end }) => end)),
+      }),
     });
-    rows = await searchDayEverywhere(db, caller, { days: JSON.stringify(days), ...valuesFrom() });
   } else {
-    rows = await searchEverywhere(db, caller, valuesFrom());
+    rows = await searchEverywhere(db, within(ALWAYS));
   }
 
   const { items, nextCursor } = toPage(rows, PAGE_SIZE, (last) => `${last.startAt.getTime()}.${last.id}`);

@@ -1,35 +1,54 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { checkAllowances, networkOf, spendAllowances } from '../auth/allowances';
-import { statement } from '../db/database';
+import { statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import { requireAccess } from './access';
 import { selectMatches, toMatch } from './view';
 
-const WRONG_LINKS_PER_USER_HOUR = 20;
-const WRONG_LINKS_PER_IP_HOUR = 200;
+const WRONG_LINKS_AN_HOUR = { bystander: 3, user: 20, network: 200 };
 
-const selectByShareCode = statement('select_match_by_code', (db) =>
-  selectMatches(db).where(eq(matches.shareCode, sql.placeholder('shareCode'))),
+const hasShareCode = eq(matches.shareCode, sql.placeholder('shareCode'));
+const selectByShareCode = statement('select_match_by_code', (db) => selectMatches(db).where(hasShareCode));
+const selectIdByShareCode = statement('select_match_id_by_code', (db) =>
+  db.select({ id: matches.id }).from(matches).where(hasShareCode),
 );
 
-/** Wrong codes are counted. Past the limit a right one is refused too, or guessing would still pay. */
-export async function findByShareCode(services: Services, user: Me, ip: string, shareCode: string) {
-  const { db } = services.database;
-  const message = 'Too many match links that do not exist were tried. Try again in an hour.';
-  const allowances = [
-    { subject: `link by ${user.id}`, perHour: WRONG_LINKS_PER_USER_HOUR, message },
-    { subject: `link from ${networkOf(ip)}`, perHour: WRONG_LINKS_PER_IP_HOUR, message },
-  ];
-  await checkAllowances(db, allowances, services.now());
-  const [match] = await selectByShareCode(db, { shareCode });
-  if (!match) await spendAllowances(services, allowances);
-  return match;
-}
+/**
+ * Wrong codes are counted. Past the limit a right one is refused too, or guessing would still pay.
+ * A network's limit binds only the users on it who have guessed, so it never stops a bystander.
+ */
+const lookUpWith =
+  <Row>(select: (db: Db, values: { shareCode: string }) => Promise<Row[]>) =>
+  async (services: Services, user: Me, ip: string, shareCode: string) => {
+    const { db } = services.database;
+    const message = 'Too many match links that do not exist were tried. Try again in an hour.';
+    const byUser = { subject: `link by ${user.id}`, perHour: WRONG_LINKS_AN_HOUR.user, message };
+    const byNetwork = {
+      subject: `link from ${networkOf(ip)}`,
+      perHour: WRONG_LINKS_AN_HOUR.network,
+      message,
+    };
+    await checkAllowances(db, [{ ...byUser, perHour: WRONG_LINKS_AN_HOUR.bystander }], services.now()).catch(
+      () => checkAllowances(db, [byUser, byNetwork], services.now()),
+    );
+    const [match] = await select(db, { shareCode });
+    if (!match) await spendAllowances(services, [byUser, { ...byNetwork, perHour: Infinity }]);
+    return match;
+  };
+
+export const countWrongLink = lookUpWith(selectIdByShareCode);
+const findByShareCode = lookUpWith(selectByShareCode);
 
 export async function openLink(services: Services, user: Me, ip: string, shareCode: string) {
   const match = await findByShareCode(services, user, ip, shareCode);
-  if (!match) throw new Refusal('not_found', 'No match has this link. Check that you have all of it.');
+  if (!match)
+    throw new Refusal(
+      'not_found',
+      'No match has this link. Check that you have all of it, or ask for the newest.',
+    );
+  requireAccess(match, user, shareCode);
   return toMatch(services, user, match);
 }

@@ -32,10 +32,3 @@ export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {
     .orderBy(matches.id)
     .for('no key update');
 }
-
-/** Gives a player's matches a new version, so that no search shows their old name or level. */
-export async function renewMatchesOf(tx: Db, userId: string, now: Date) {
-  const ids = (await lockFutureMatchesOf(tx, userId, now)).map(({ id }) => id);
-  if (ids.length > 0)
-    await tx.update(matches).set({ occupied: matches.occupied }).where(inArray(matches.id, ids));
-}

@@ -1,71 +1,84 @@
+import { and, eq } from 'drizzle-orm';
 import type { JoinRequest } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
+import { JOINS_PER_MATCH_HOUR } from '../../src/types/limits';
+import { only } from '../db/database';
+import { matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import { HOUR_MS } from '../time';
 import { lockAccount } from '../users/accounts';
 import { NAMELESS_PLAYER } from '../users/names';
-import { findByShareCode } from './links';
+import type { Write } from '../writes/write';
+import { requireAccess, wasRemoved } from './access';
 import { lockMatch } from './locks';
-import { giveUpPlace, requireNotStarted, setPlace } from './places';
-import { entryOf, requireAccess, toMatch, wasRemoved } from './view';
+import { aboutMatch, giveUpPlace, requireNotStarted, setPlace } from './places';
+import { entryOf, toMatch } from './view';
 
 const notJoined = () => new Refusal('not_member', 'You are not in this match.');
 
-export async function joinMatch(
-  services: Services,
-  user: Me,
-  ip: string,
-  id: string,
-  { guestCount, shareCode }: JoinRequest,
-) {
-  const hasLink =
-    shareCode !== undefined && (await findByShareCode(services, user, ip, shareCode))?.id === id;
-  return services.database.transaction(async (tx) => {
-    await lockAccount(tx, user);
-    const match = await lockMatch(tx, id);
-    const now = services.now();
-    if (!hasLink) requireAccess(match, user);
-    const status = entryOf(match, user.id)?.status;
-    if (status === 'removed') throw wasRemoved();
-    requireNotStarted(match, now);
-    if (status === 'joined') throw new Refusal('already_member', 'You are already in this match.');
+/** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
+async function countReturn({ tx, now }: Write, matchId: string, userId: string) {
+  const isThisPlace = and(eq(matchPlayers.matchId, matchId), eq(matchPlayers.userId, userId));
+  const place = only(await tx.select().from(matchPlayers).where(isThisPlace));
+  const earlierJoins = [...(place.earlierJoins ?? []), place.joinedAt.getTime()].filter(
+    (joinedAt) => joinedAt > now().getTime() - HOUR_MS,
+  );
+  if (earlierJoins.length >= JOINS_PER_MATCH_HOUR) {
+    throw new Refusal(
+      'rate_limited',
+      `You have joined this match ${JOINS_PER_MATCH_HOUR} times in the last hour. Try again later.`,
+    );
+  }
+  await tx.update(matchPlayers).set({ earlierJoins }).where(isThisPlace);
+}
 
-    const player = { userId: user.id, displayName: user.displayName ?? NAMELESS_PLAYER, level: user.level };
-    const after = await setPlace(tx, match, { ...player, guestCount, status: 'joined' }, now);
-    const event = {
-      type: 'player_joined',
-      bookingId: match.bookingId,
-      matchId: id,
+export async function joinMatch(w: Write, user: Me, id: string, { guestCount, shareCode }: JoinRequest) {
+  await lockAccount(w.tx, user);
+  const match = await lockMatch(w.tx, id);
+  requireAccess(match, user, shareCode);
+  const status = entryOf(match, user.id)?.status;
+  if (status === 'removed') throw wasRemoved();
+  requireNotStarted(match, w.now());
+  if (status === 'joined') throw new Refusal('already_member', 'You are already in this match.');
+  if (status === 'left') await countReturn(w, id, user.id);
+
+  const player = { userId: user.id, displayName: user.displayName ?? NAMELESS_PLAYER, level: user.level };
+  const after = await setPlace(w, match, { ...player, guestCount, status: 'joined' });
+  await notify(w, [match.organiserId], {
+    type: 'player_joined',
+    ...aboutMatch(match),
+    playerId: user.id,
+    guestCount,
+  });
+  return toMatch(w, user, after);
+}
+
+export async function changeGuests(w: Write, user: Me, id: string, guestCount: number) {
+  const match = await lockMatch(w.tx, id);
+  const entry = entryOf(match, user.id);
+  if (entry?.status !== 'joined') throw notJoined();
+  requireNotStarted(match, w.now());
+  if (guestCount === entry.guestCount) return toMatch(w, user, match);
+
+  const after = await setPlace(w, match, { ...entry, guestCount });
+  if (user.id !== match.organiserId)
+    await notify(w, [match.organiserId], {
+      type: 'guests_changed',
+      ...aboutMatch(match),
       playerId: user.id,
       guestCount,
-    } as const;
-    await notify(tx, [match.organiserId], event, now);
-    return toMatch(services, user, after);
-  });
+    });
+  return toMatch(w, user, after);
 }
 
-export function changeGuests(services: Services, user: Me, id: string, guestCount: number) {
-  return services.database.transaction(async (tx) => {
-    const match = await lockMatch(tx, id);
-    const now = services.now();
-    const entry = entryOf(match, user.id);
-    if (entry?.status !== 'joined') throw notJoined();
-    requireNotStarted(match, now);
-    return toMatch(services, user, await setPlace(tx, match, { ...entry, guestCount }, now));
-  });
-}
-
-export function leaveMatch(services: Services, user: Me, id: string) {
-  return services.database.transaction(async (tx) => {
-    const match = await lockMatch(tx, id);
-    const now = services.now();
-    const status = entryOf(match, user.id)?.status;
-    if (status === 'left') return;
-    if (status !== 'joined') throw notJoined();
-    if (match.organiserId === user.id)
-      throw new Refusal('forbidden', 'An organiser cannot leave. Cancel the match instead.');
-    requireNotStarted(match, now);
-    await giveUpPlace(tx, match, user.id, 'left', now);
-  });
+export async function leaveMatch(w: Write, user: Me, id: string) {
+  const match = await lockMatch(w.tx, id);
+  const entry = entryOf(match, user.id);
+  if (entry?.status === 'left') return;
+  if (entry?.status !== 'joined') throw notJoined();
+  if (match.organiserId === user.id)
+    throw new Refusal('forbidden', 'An organiser cannot leave. Cancel the match instead.');
+  requireNotStarted(match, w.now());
+  await giveUpPlace(w, match, entry);
 }

@@ -1,67 +1,80 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import type { MatchChanges } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import type { Db } from '../db/database';
-import { matches, matchPlayers } from '../db/schema';
+import { hintBooking } from '../bookings/hints';
+import { newShareCode } from '../db/ids';
+import { matches } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { found, Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Write } from '../writes/write';
+import { hintMatch } from './hints';
 import { lockMatch } from './locks';
-import { giveUpPlace, requireNotStarted } from './places';
-import { entryOf, toMatch, type MatchRow } from './view';
+import { aboutMatch, requireNotStarted, setPlace } from './places';
+import { entryOf, memberIdsOf, readMatch, toMatch, type MatchRow } from './view';
 
-function asOrganiser(
-  services: Services,
-  user: Me,
-  id: string,
-  change: (tx: Db, match: MatchRow, now: Date) => Promise<MatchRow>,
-) {
-  return services.database.transaction(async (tx) => {
-    const match = await lockMatch(tx, id);
-    if (match.organiserId !== user.id) throw new Refusal('forbidden', 'Only the organiser can do that.');
-    return toMatch(services, user, await change(tx, match, services.now()));
-  });
+async function asOrganiser(w: Write, user: Me, id: string, change: (match: MatchRow) => Promise<MatchRow>) {
+  const match = await lockMatch(w.tx, id);
+  if (match.organiserId !== user.id) throw new Refusal('forbidden', 'Only the organiser can do that.');
+  return toMatch(w, user, await change(match));
 }
 
-export const setListed = (services: Services, user: Me, id: string, listed: boolean) =>
-  asOrganiser(services, user, id, async (tx, match, now) => {
-    if (listed) requireNotStarted(match, now);
-    await tx.update(matches).set({ listed }).where(eq(matches.id, id));
-    return { ...match, listed };
+async function update(
+  w: Write,
+  match: MatchRow,
+  changes: Partial<Pick<MatchRow, 'listed' | 'level' | 'shareCode'>>,
+) {
+  await w.tx.update(matches).set(changes).where(eq(matches.id, match.id));
+  hintMatch(w, { ...match, listed: match.listed || changes.listed === true });
+  return { ...match, ...changes };
+}
+
+export const setListed = (w: Write, user: Me, id: string, listed: boolean) =>
+  asOrganiser(w, user, id, (match) => {
+    if (listed) requireNotStarted(match, w.now());
+    return update(w, match, { listed });
   });
 
-export const removePlayer = (services: Services, user: Me, id: string, playerId: string) =>
-  asOrganiser(services, user, id, (tx, match, now) => {
+export const changeMatch = (w: Write, user: Me, id: string, changes: MatchChanges) =>
+  asOrganiser(w, user, id, (match) => {
+    requireNotStarted(match, w.now());
+    return update(w, match, changes);
+  });
+
+export const replaceLink = (w: Write, user: Me, id: string) =>
+  asOrganiser(w, user, id, (match) => update(w, match, { shareCode: newShareCode() }));
+
+/** Someone who has just left is removed all the same, so that they cannot come back. */
+export const removePlayer = (w: Write, user: Me, id: string, playerId: string) =>
+  asOrganiser(w, user, id, async (match) => {
     if (playerId === user.id)
       throw new Refusal('forbidden', 'You cannot remove yourself. Cancel the match instead.');
-    found(entryOf(match, playerId), 'player');
-    requireNotStarted(match, now);
-    return giveUpPlace(tx, match, playerId, 'removed', now);
+    const entry = found(entryOf(match, playerId), 'player');
+    requireNotStarted(match, w.now());
+    if (entry.status === 'removed') return match;
+    await notify(w, [playerId], { type: 'player_removed', ...aboutMatch(match) });
+    return setPlace(w, match, { ...entry, status: 'removed' });
   });
 
-/** Cancels a booking's live match, if it has one, and returns who was in it. */
-export async function callOffMatch(tx: Db, bookingId: string, now: Date) {
-  const [match] = await tx
+/** Cancels a booking's live match, if it has one, and returns it. */
+export async function callOffMatch(w: Write, bookingId: string, cancelledBy: 'organiser' | 'centre') {
+  const [cancelled] = await w.tx
     .update(matches)
-    .set({ cancelledAt: now })
+    .set({ cancelledAt: w.now(), cancelledBy })
     .where(and(eq(matches.bookingId, bookingId), isNull(matches.cancelledAt)))
     .returning({ id: matches.id });
-  if (!match) return undefined;
-  const players = await tx
-    .select({ userId: matchPlayers.userId })
-    .from(matchPlayers)
-    .where(and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.status, 'joined')));
-  return { id: match.id, playerIds: players.map(({ userId }) => userId) };
+  const match = cancelled && (await readMatch(w.tx, cancelled.id));
+  if (match) hintMatch(w, match);
+  return match;
 }
 
 /** Keeps the booking. */
-export const cancelMatch = (services: Services, user: Me, id: string) =>
-  asOrganiser(services, user, id, async (tx, match, now) => {
-    if (match.cancelledAt) return match;
-    requireNotStarted(match, now);
-    const { bookingId } = match;
-    const others = (await callOffMatch(tx, bookingId, now))?.playerIds.filter(
-      (playerId) => playerId !== user.id,
-    );
-    await notify(tx, others ?? [], { type: 'match_cancelled', bookingId, matchId: id }, now);
-    return { ...match, cancelledAt: now };
+export const cancelMatch = (w: Write, user: Me, id: string) =>
+  asOrganiser(w, user, id, async (match) => {
+    if (match.cancelledBy) return match;
+    requireNotStarted(match, w.now());
+    const cancelled = found(await callOffMatch(w, match.bookingId, 'organiser'), 'match');
+    const others = memberIdsOf(match).filter((playerId) => playerId !== user.id);
+    await notify(w, others, { type: 'match_cancelled', ...aboutMatch(match) });
+    hintBooking(w, { id: match.bookingId, centreId: match.centreId }, user.id);
+    return cancelled;
   });

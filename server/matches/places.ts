@@ -1,9 +1,11 @@
 // The one place where a locked match's players change, so that `occupied` always agrees with them.
 import { eq, sql } from 'drizzle-orm';
-import { statement, type Db } from '../db/database';
+import { statement } from '../db/database';
 import { matches, matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
+import type { Write } from '../writes/write';
+import { hintMatch } from './hints';
 import { entryOf, type MatchRow, type RosterEntry } from './view';
 
 const { placeholder } = sql;
@@ -32,7 +34,7 @@ export const writePlace = statement('write_place', (db) =>
       set: {
         guestCount: sql`excluded.guest_count`,
         status: sql`excluded.status`,
-        joinedAt: sql`case when match_players.status = 'joined' then match_players.joined_at else excluded.joined_at end`,
+        joinedAt: sql`case when match_players.status = 'left' and excluded.status = 'joined' then excluded.joined_at else match_players.joined_at end`,
       },
     }),
 );
@@ -48,17 +50,18 @@ function matchFull(free: number) {
 }
 
 export function requireNotStarted(match: MatchRow, now: Date) {
-  if (match.cancelledAt) throw new Refusal('match_closed', 'This match was cancelled.');
+  if (match.cancelledBy) throw new Refusal('match_closed', 'This match was cancelled.');
   if (match.endAt <= now) throw new Refusal('match_closed', 'This match has been played.');
   if (match.startAt <= now) throw new Refusal('match_closed', 'This match has already kicked off.');
 }
 
 /** Returns the match as it is afterwards. */
-export async function setPlace(tx: Db, match: MatchRow, entry: RosterEntry, now: Date): Promise<MatchRow> {
+export async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<MatchRow> {
   const before = entryOf(match, entry.userId);
   const occupied = match.occupied - placesOf(before) + placesOf(entry);
   if (occupied > match.capacity) throw matchFull(match.capacity - match.occupied);
-  await writePlace(tx, { ...entry, matchId: match.id, matchEndAt: match.endAt, occupied, now });
+  await writePlace(w.tx, { ...entry, matchId: match.id, matchEndAt: match.endAt, occupied, now: w.now() });
+  hintMatch(w, match, entry.userId);
   const roster =
     before?.status === 'joined'
       ? match.roster.map((other) => (other === before ? entry : other))
@@ -66,25 +69,11 @@ export async function setPlace(tx: Db, match: MatchRow, entry: RosterEntry, now:
   return { ...match, occupied, roster };
 }
 
-/** Frees a player's places and tells whoever did not choose it. Does nothing if they have already gone. */
-export async function giveUpPlace(
-  tx: Db,
-  match: MatchRow,
-  userId: string,
-  status: 'left' | 'removed',
-  now: Date,
-) {
-  const entry = entryOf(match, userId);
-  if (entry?.status !== 'joined') return match;
-  const after = await setPlace(tx, match, { ...entry, status }, now);
-  const about = { bookingId: match.bookingId, matchId: match.id };
-  if (status === 'removed') await notify(tx, [userId], { type: 'player_removed', ...about }, now);
-  else
-    await notify(
-      tx,
-      [match.organiserId],
-      { type: 'player_left', ...about, playerId: userId, guestCount: entry.guestCount },
-      now,
-    );
-  return after;
+export const aboutMatch = ({ id, bookingId }: MatchRow) => ({ bookingId, matchId: id });
+
+/** Frees a member's places and tells the organiser. */
+export async function giveUpPlace(w: Write, match: MatchRow, entry: RosterEntry) {
+  const { userId: playerId, guestCount } = entry;
+  await setPlace(w, match, { ...entry, status: 'left' });
+  await notify(w, [match.organiserId], { type: 'player_left', ...aboutMatch(match), playerId, guestCount });
 }

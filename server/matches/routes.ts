@@ -6,17 +6,19 @@ import {
   GuestsBody,
   JoinBody,
   Match,
+  MatchChangesBody,
   NewMatchBody,
   ShareCodeParams,
 } from '../../src/types/api/matches';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
+import { showMatch } from './access';
 import { createMatch } from './create';
 import { findMatches } from './find';
-import { openLink } from './links';
+import { countWrongLink, openLink } from './links';
 import { changeGuests, joinMatch, leaveMatch } from './membership';
-import { cancelMatch, removePlayer, setListed } from './organise';
-import { listUpcomingMatches, showMatch } from './view';
+import { cancelMatch, changeMatch, removePlayer, replaceLink, setListed } from './organise';
+import { readUpcomingMatches, toMatch } from './view';
 
 export function matchRoutes(api: Api, services: Services) {
   const oneMatch = { params: IdParams, response: replyWith(Match) };
@@ -24,7 +26,10 @@ export function matchRoutes(api: Api, services: Services) {
   api.get(
     '/me/matches',
     { schema: { summary: 'The user’s matches that have not ended', response: replyWith(listOf(Match)) } },
-    async ({ user }) => ({ items: await listUpcomingMatches(services, user) }),
+    async ({ user }) => {
+      const rows = await readUpcomingMatches(services.database.db, user.id, services.now());
+      return { items: rows.map((row) => toMatch(services, user, row)) };
+    },
   );
 
   api.get(
@@ -42,7 +47,7 @@ export function matchRoutes(api: Api, services: Services) {
   api.post(
     '/bookings/:id/match',
     { schema: { summary: 'Create the match of a booking', ...oneMatch, body: NewMatchBody } },
-    ({ user, params, body }) => createMatch(services, user, params.id, body),
+    ({ write, user, params, body }) => write((w) => createMatch(w, user, params.id, body)),
   );
 
   api.get('/matches/:id', { schema: { summary: 'One match', ...oneMatch } }, ({ user, params }) =>
@@ -58,45 +63,57 @@ export function matchRoutes(api: Api, services: Services) {
   api.post(
     '/matches/:id/join',
     { schema: { summary: 'Join a match', ...oneMatch, body: JoinBody } },
-    ({ user, ip, params, body }) => joinMatch(services, user, ip, params.id, body),
+    async ({ write, user, ip, params, body }) => {
+      if (body.shareCode) await countWrongLink(services, user, ip, body.shareCode);
+      return write((w) => joinMatch(w, user, params.id, body));
+    },
   );
 
   api.put(
     '/matches/:id/guests',
     { schema: { summary: 'Change the number of guests', ...oneMatch, body: GuestsBody } },
-    ({ user, params, body }) => changeGuests(services, user, params.id, body.guestCount),
+    ({ write, user, params, body }) => write((w) => changeGuests(w, user, params.id, body.guestCount)),
   );
 
   api.post(
     '/matches/:id/leave',
     { schema: { summary: 'Leave a match', params: IdParams, response: NO_REPLY } },
-    async ({ user, params }, reply) => {
-      await leaveMatch(services, user, params.id);
-      return reply.code(204).send();
-    },
+    ({ write, user, params }) => write((w) => leaveMatch(w, user, params.id)),
+  );
+
+  api.patch(
+    '/matches/:id',
+    { schema: { summary: 'Change the level', ...oneMatch, body: MatchChangesBody } },
+    ({ write, user, params, body }) => write((w) => changeMatch(w, user, params.id, body)),
+  );
+
+  api.post(
+    '/matches/:id/link',
+    { schema: { summary: 'Replace the share link, so that the old one opens nothing', ...oneMatch } },
+    ({ write, user, params }) => write((w) => replaceLink(w, user, params.id)),
   );
 
   api.post(
     '/matches/:id/publish',
     { schema: { summary: 'Publish a search for players', ...oneMatch } },
-    ({ user, params }) => setListed(services, user, params.id, true),
+    ({ write, user, params }) => write((w) => setListed(w, user, params.id, true)),
   );
 
   api.post(
     '/matches/:id/unpublish',
     { schema: { summary: 'Stop the search', ...oneMatch } },
-    ({ user, params }) => setListed(services, user, params.id, false),
+    ({ write, user, params }) => write((w) => setListed(w, user, params.id, false)),
   );
 
   api.post(
     '/matches/:id/cancel',
     { schema: { summary: 'Cancel a match and keep its booking', ...oneMatch } },
-    ({ user, params }) => cancelMatch(services, user, params.id),
+    ({ write, user, params }) => write((w) => cancelMatch(w, user, params.id)),
   );
 
   api.delete(
     '/matches/:id/players/:userId',
     { schema: { summary: 'Remove a player', ...oneMatch, params: UserParams } },
-    ({ user, params }) => removePlayer(services, user, params.id, params.userId),
+    ({ write, user, params }) => write((w) => removePlayer(w, user, params.id, params.userId)),
   );
 }

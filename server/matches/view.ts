@@ -1,26 +1,23 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
+import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
 import { statement, type Db } from '../db/database';
 import { bookings, centres, matches, matchPlayers, pitches } from '../db/schema';
-import { found, Refusal } from '../refusal';
+import { found } from '../refusal';
 import type { Services } from '../services';
 import { timesOf } from '../time';
 import { shownName } from '../users/names';
 
 export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, 'status'>;
 
-/** Differs after any write to the match's row: `xmin` is the transaction that last wrote it. */
-export const matchVersion = sql<string>`matches.id || ' ' || matches.xmin`;
-
 /** One query, however many matches and players there are. */
 export const selectMatches = (db: Db) =>
   db
     .select({
       id: matches.id,
-      version: matchVersion,
       bookingId: matches.bookingId,
       organiserId: matches.organiserId,
       level: matches.level,
@@ -28,7 +25,8 @@ export const selectMatches = (db: Db) =>
       capacity: matches.capacity,
       occupied: matches.occupied,
       shareCode: matches.shareCode,
-      cancelledAt: matches.cancelledAt,
+      cancelledBy: matches.cancelledBy,
+      cancelReason: bookings.cancelReason,
       ...sessionColumns,
       roster: sql<RosterEntry[]>`(
         select json_agg(entry) from (
@@ -47,6 +45,9 @@ export type MatchRow = Awaited<ReturnType<typeof selectMatches>>[number];
 export const entryOf = (match: MatchRow, userId: string) =>
   match.roster.find((entry) => entry.userId === userId);
 
+export const memberIdsOf = ({ roster }: Pick<MatchRow, 'roster'>) =>
+  roster.filter(({ status }) => status === 'joined').map(({ userId }) => userId);
+
 function viewerOf(match: MatchRow, user: Me): Match['viewer'] {
   if (match.organiserId === user.id) return 'organiser';
   const status = entryOf(match, user.id)?.status;
@@ -54,16 +55,22 @@ function viewerOf(match: MatchRow, user: Me): Match['viewer'] {
 }
 
 function statusOf(match: MatchRow, now: number): Match['status'] {
-  if (match.cancelledAt) return 'cancelled';
+  if (match.cancelledBy) return 'cancelled';
   if (match.endAt.getTime() <= now) return 'played';
   return match.occupied < match.capacity ? 'open' : 'full';
 }
 
-export function toMatch({ settings, now: clock }: Services, user: Me, row: MatchRow): Match {
+export function toMatch(
+  { settings, now: clock }: Pick<Services, 'settings' | 'now'>,
+  user: Me,
+  row: MatchRow,
+): Match {
   const now = clock().getTime();
   const { startAt, endAt, localDate, localStart, localEnd } = timesOf(row.timezone, row.startAt, row.endAt);
   const viewer = viewerOf(row, user);
   const isMember = viewer === 'organiser' || viewer === 'player';
+  // Staff write it freely, so it may name the booker.
+  const seesReason = row.cancelledBy === 'centre' && (isMember || isStaffOf(user, row.centreId));
   return {
     id: row.id,
     bookingId: row.bookingId,
@@ -76,11 +83,13 @@ export function toMatch({ settings, now: clock }: Services, user: Me, row: Match
     priceCents: row.priceCents,
     currency: row.currency,
     // Rounded up, so that a full match always covers the pitch.
-    pricePerHeadCents: Math.ceil(row.priceCents / row.capacity),
+    pricePerHeadCents: roundUpToUnit(row.priceCents / row.capacity, row.currency),
     level: row.level,
     isPublic: row.listed,
     searchPublished: row.listed,
     status: statusOf(row, now),
+    cancelledBy: row.cancelledBy ?? undefined,
+    cancelReason: seesReason ? (row.cancelReason ?? undefined) : undefined,
     hasStarted: row.startAt.getTime() <= now,
     capacity: row.capacity,
     occupied: row.occupied,
@@ -96,17 +105,6 @@ export function toMatch({ settings, now: clock }: Services, user: Me, row: Match
     localEnd,
   };
 }
-
-/** Without its share code, an unlisted match is for its members and the centre's staff alone. */
-export function requireAccess(match: MatchRow, user: Me) {
-  const status = entryOf(match, user.id)?.status;
-  if (match.listed || status === 'joined' || isStaffOf(user, match.centreId)) return;
-  throw status === 'removed'
-    ? wasRemoved()
-    : new Refusal('not_member', 'This match is private. Ask the organiser for its link.');
-}
-
-export const wasRemoved = () => new Refusal('not_member', 'The organiser removed you from this match.');
 
 export const isThisMatch = eq(matches.id, sql.placeholder('id'));
 const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
@@ -126,13 +124,4 @@ const selectUpcoming = statement('select_upcoming_matches', (db) =>
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
 
-export async function showMatch(services: Services, user: Me, id: string) {
-  const match = await readMatch(services.database.db, id);
-  requireAccess(match, user);
-  return toMatch(services, user, match);
-}
-
-export async function listUpcomingMatches(services: Services, user: Me) {
-  const rows = await selectUpcoming(services.database.db, { userId: user.id, now: services.now() });
-  return rows.map((row) => toMatch(services, user, row));
-}
+export const readUpcomingMatches = (db: Db, userId: string, now: Date) => selectUpcoming(db, { userId, now });

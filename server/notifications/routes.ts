@@ -31,9 +31,6 @@ export function notificationRoutes(api: Api, services: Services) {
   api.post(
     '/notifications/read',
     { schema: { summary: 'Mark notifications as read', body: ReadNotificationsBody, response: NO_REPLY } },
-    async ({ user, body }, reply) => {
-      await markRead(services, user, body?.upToId);
-      return reply.code(204).send();
-    },
+    ({ write, user, body }) => write((w) => markRead(w, user, body?.upToId)),
   );
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import { SLOT_MINUTES } from '../../src/types/limits';
 import { only, statement, type Db } from '../db/database';
@@ -7,9 +7,9 @@ import type { Span } from '../time';
 
 export interface Occupation extends Span {
   pitchId: string;
-  /** A booking has a user, and a block has an id. */
+  id: string;
+  /** A booking has a user, and a block has none. */
   userId: string | null;
-  blockId: string | null;
 }
 
 const centreId = sql.placeholder('centreId');
@@ -17,9 +17,11 @@ const from = sql`${sql.placeholder('from')}::timestamptz`;
 const to = sql`${sql.placeholder('to')}::timestamptz`;
 
 /** No booking is longer than the longest slot, which keeps the index scan clear of the history. */
-export const bookingsInSpan = sql`${bookings.centreId} = ${centreId} and ${bookings.status} = 'confirmed'
-  and ${bookings.startAt} > ${from} - interval '${sql.raw(String(SLOT_MINUTES.max))} minutes'
-  and ${bookings.startAt} < ${to} and ${bookings.endAt} > ${from}`;
+export const bookingsEndingAfter = (centre: string | SQLWrapper, instant: Date | SQLWrapper) =>
+  sql`${bookings.centreId} = ${centre} and ${bookings.status} = 'confirmed' and ${bookings.endAt} > ${instant}
+    and ${bookings.startAt} > ${instant}::timestamptz - interval '${sql.raw(String(SLOT_MINUTES.max))} minutes'`;
+
+export const bookingsInSpan = sql`${bookingsEndingAfter(centreId, from)} and ${bookings.startAt} < ${to}`;
 
 export const blocksInSpan = sql`${blocks.centreId} = ${centreId} and ${blocks.endAt} > ${from} and ${blocks.startAt} < ${to}`;
 
@@ -32,10 +34,10 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
 // One JSON value is far cheaper for the driver and Drizzle than a row for each.
 const selectOccupations = statement('select_occupations', (db) =>
   db.select({ all: sql<Occupation[]>`coalesce(json_agg(occupation), '[]')` }).from(sql`(
-    select "blockId", pitch_id as "pitchId", user_id as "userId",
+    select id, pitch_id as "pitchId", user_id as "userId",
       (date_part('epoch', start_at) * 1000)::bigint as start, (date_part('epoch', end_at) * 1000)::bigint as "end"
     from (
-      select null as "blockId", pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
+      select id, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
       union all select id, pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken) occupation`),
 );
 

@@ -1,10 +1,11 @@
 import type { Schedule, Slot } from '../../src/types/api/schedule';
 import type { Me } from '../../src/types/api/users';
-import type { Caller } from '../auth/roles';
+import { isStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import type { Services } from '../services';
 import { calendarOf, deadlineOf, type OpeningDay } from '../time';
 import { readOccupations, type Occupation } from './occupancy';
+import { slotPriceOf } from './prices';
 
 function toSlot(
   { start, end, times }: OpeningDay['slots'][number],
@@ -14,15 +15,25 @@ function toSlot(
   now: number,
 ): Slot {
   let state: Slot['state'] = start <= now ? 'past' : 'free';
-  let mine = false;
+  let bookingId;
   for (const occupation of onPitch) {
     if (occupation.start >= end || occupation.end <= start) continue;
     if (occupation.userId !== null) state = 'taken';
     else if (state !== 'taken') state = 'blocked';
-    mine ||= occupation.userId === user.id;
+    if (occupation.userId === user.id) bookingId = occupation.id;
   }
   const { startAt, endAt, localDate, localStart, localEnd } = times;
-  return { startAt, endAt, localDate, localStart, localEnd, state, priceCents, mine };
+  return {
+    startAt,
+    endAt,
+    localDate,
+    localStart,
+    localEnd,
+    state,
+    priceCents,
+    mine: bookingId !== undefined,
+    bookingId,
+  };
 }
 
 export async function readSchedule(
@@ -36,20 +47,20 @@ export async function readSchedule(
   const { centre, pitches } = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(centre, now, date);
   const occupations = await readOccupations(db, centreId, day.open);
+  const isOpenToCaller = !centre.hidden || isStaffOf(caller.user, centreId);
   return {
     date: day.date,
     dates,
     centre,
     deadlines: day.slots.map(({ start }) => deadlineOf(centre.timezone, start, now)),
     pitches: pitches
-      .filter((pitch) => pitch.active)
+      .filter((pitch) => pitch.active && isOpenToCaller)
       .map((pitch) => {
         const onPitch = occupations.filter(({ pitchId }) => pitchId === pitch.id);
+        const priceCents = slotPriceOf(centre, pitch);
         return {
           ...pitch,
-          slots: day.slots.map((slot) =>
-            toSlot(slot, onPitch, pitch.pricePerSlotCents, caller.user, now.getTime()),
-          ),
+          slots: day.slots.map((slot) => toSlot(slot, onPitch, priceCents, caller.user, now.getTime())),
         };
       }),
   };

@@ -2,12 +2,12 @@
 import { scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { eq, lte } from 'drizzle-orm';
+import { canonicalAddress } from '../auth/address';
 import { fingerprintOf, forgetUses, lockSubject, networkOf } from '../auth/allowances';
 import type { Db } from '../db/database';
 import { signInCodes } from '../db/schema';
 import type { Services } from '../services';
 import { HOUR_MS } from '../time';
-import { canonicalAddress } from '../users/addresses';
 import { shortTriesSubject } from './guessing';
 
 // For this long after its end, whoever types a code is told why it no longer works.

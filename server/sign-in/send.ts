@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { and, eq, lt } from 'drizzle-orm';
 import { CODE_LIFETIME_MINUTES } from '../../src/types/limits';
+import { canonicalAddress } from '../auth/address';
 import { networkOf, spendAllowances } from '../auth/allowances';
 import { only, type Db } from '../db/database';
 import { signInCodes } from '../db/schema';
@@ -8,7 +9,6 @@ import { MailOutage } from '../providers/mail';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { MINUTE_MS } from '../time';
-import { canonicalAddress } from '../users/addresses';
 import { emailHashOf, hashCode, lockCodes, networkHashOf } from './codes';
 import { digitsFor, GUESSING, type StoredCode } from './guessing';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { canonicalAddress, respellStoredAddresses } from '../users/addresses';
+import { canonicalAddress } from '../auth/address';
+import { respellStoredAddresses } from '../users/addresses';
 import { signInAt, tally, times } from './support/client';
 import { startWorld } from './support/world';
 

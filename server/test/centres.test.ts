@@ -53,7 +53,15 @@ test('a centre is cleaned up as typed, and a change leaves its other fields alon
     openTime: '9:00',
     slotMinutes: 90,
   });
-  assert.deepEqual(centre, { ...PARIS, id: centre.id, slotMinutes: 90 });
+  assert.deepEqual(centre, {
+    ...PARIS,
+    id: centre.id,
+    slotMinutes: 90,
+    phone: null,
+    info: null,
+    hidden: false,
+    isListed: false,
+  });
   assert.deepEqual(await admin.patch(`/centres/${centre.id}`, { closeTime: '24:00' }), {
     ...centre,
     closeTime: '00:00',

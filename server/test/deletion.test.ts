@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { doChores } from '../housekeeping';
 import { addMatch, clientOf, exchangeAtEmulator, times } from './support/client';
 import { startWorld } from './support/world';
 
@@ -43,6 +42,7 @@ test('deletion cancels the future, anonymises the past and leaves no name or ema
   assert.equal((await leaver.call('DELETE', '/me')).status, 204);
 
   assert.equal(await leaver.outcome('GET', '/me'), '401 unauthenticated');
+  await world.jobsDone();
   assert.doesNotMatch(await world.dump(), new RegExp(`Unmistakable|${leaver.email}|${authId}`, 'i'));
   await assert.rejects(emulator.auth.getUser(authId), { code: 'auth/user-not-found' });
   assert.deepEqual(await requestOf(leaver), { auth_id: null, done: true });
@@ -88,9 +88,8 @@ test('removal at Firebase is retried until it succeeds', async (t) => {
   t.mock.method(emulator.auth, 'deleteUser', () => Promise.reject(new Error('down')), { times: 2 });
   await leaver.delete('/me');
   assert.equal(await leaver.outcome('GET', '/me'), '401 unauthenticated');
-  await doChores(world.services, world.app.log);
   assert.deepEqual(await requestOf(leaver), { auth_id: authId, done: false });
-  await doChores(world.services, world.app.log);
+  await world.jobsDone();
   assert.deepEqual(await requestOf(leaver), { auth_id: null, done: true });
   await assert.rejects(emulator.auth.getUser(authId), { code: 'auth/user-not-found' });
 });

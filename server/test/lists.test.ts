@@ -79,11 +79,13 @@ test('Find matches and Home make as many queries for 24 matches as for one, and 
       [viewer, '/me/matches'],
       [organisers[0], '/me/bookings'],
     ]) {
-      // A new name renews the matches, so the search has to read them whole.
-      await viewer.patch('/me', { displayName: `Viewer ${ids.length} ${counts.length}` });
+      // The first request after a change also reads the centres.
+      await user.get(path);
       queries.resetCalls();
       await user.get(path);
-      counts.push(queries.callCount());
+      counts.push(
+        queries.calls.filter(({ arguments: [query] }) => !(query.text ?? query).includes('pgboss')).length,
+      );
     }
     return counts;
   }
@@ -115,9 +117,9 @@ test('Find matches and Home make as many queries for 24 matches as for one, and 
 test('notifications come newest first in pages, and reading spares what came later', async () => {
   const [centre, organiser, player] = await Promise.all([addCentre(), signIn(), signIn()]);
   const { id } = await addMatch(organiser, await centre.slot());
-  for (let round = 0; round < 12; round++) {
-    await player.post(`/matches/${id}/join`, { guestCount: 0 });
-    await player.post(`/matches/${id}/leave`);
+  for (const each of [player, ...(await times(11, () => signIn()))]) {
+    await each.post(`/matches/${id}/join`, { guestCount: 0 });
+    await each.post(`/matches/${id}/leave`);
   }
   const all = (await readAllPages(organiser, '/notifications?')).flat();
   assert.deepEqual(

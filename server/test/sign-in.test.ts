@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { networkOf } from '../auth/allowances';
-import { doChores } from '../housekeeping';
+import { doChores } from '../background';
 import { clientOf, exchangeAtEmulator, newEmail, tally, times } from './support/client';
 import { START, startWorld } from './support/world';
 

@@ -1,61 +1,12 @@
-import DataLoader from 'dataloader';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Me, ProfileChanges } from '../../src/types/api/users';
-import type { Caller } from '../auth/roles';
-import { hasCentre } from '../centres/centres';
+import { accountColumns, withRole } from '../auth/callers';
 import { only, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { users } from '../db/schema';
-import { renewMatchesOf } from '../matches/locks';
-import { invalidField, signInAgain } from '../refusal';
-import type { Services } from '../services';
-import type { Settings } from '../settings';
-import { canonicalAddress } from './addresses';
-
-// Only a deleted account lacks an email and an auth id, and none is read through these.
-const accountColumns = {
-  id: users.id,
-  authId: sql<string>`${users.authId}`,
-  email: sql<string>`${users.email}`,
-  displayName: users.displayName,
-  level: users.level,
-  favouriteCentreId: users.favouriteCentreId,
-  staffCentreId: users.staffCentreId,
-};
-
-function withRole(account: Omit<Me, 'role'>, { adminEmails }: Settings): Me {
-  const role = adminEmails.includes(canonicalAddress(account.email))
-    ? 'admin'
-    : account.staffCentreId
-      ? 'staff'
-      : 'player';
-  return { ...account, role };
-}
-
-const selectAccounts = statement('select_accounts', (db) =>
-  db
-    .select({ ...accountColumns, catalogueRevision: sql<string>`(select revision from catalogue)` })
-    .from(users)
-    .where(sql`${users.authId} = any(${sql.placeholder('authIds')})`),
-);
-
-/** Reads the account afresh for every request. Requests that arrive together share one query. */
-export function callerReader({ database, settings }: Services) {
-  const loader = new DataLoader<string, Caller | undefined>(
-    async (authIds) => {
-      const rows = await selectAccounts(database.db, { authIds });
-      const byAuthId = new Map(
-        rows.map((row) => [
-          row.authId,
-          { user: withRole(row, settings), catalogueRevision: row.catalogueRevision },
-        ]),
-      );
-      return authIds.map((authId) => byAuthId.get(authId));
-    },
-    { cache: false, batchScheduleFn: setImmediate },
-  );
-  return (authId: string) => loader.load(authId);
-}
+import { mailboxOf, users } from '../db/schema';
+import { toUser } from '../live/hints';
+import { signInAgain } from '../refusal';
+import type { Write } from '../writes/write';
 
 /** Returns the account's Firebase uid. Firebase is given that and never the email. */
 export async function findOrCreateAccount(tx: Db, email: string, now: Date) {
@@ -74,26 +25,31 @@ const lockAccountRow = statement('lock_account', (db) =>
   db.select({ authId: accountColumns.authId }).from(users).where(isLiveAccount).for('no key update'),
 );
 
-/** Makes one user's writes take turns, and refuses those that were waiting behind the account's deletion. */
-export async function lockAccount(tx: Db, user: Me) {
-  const [account] = await lockAccountRow(tx, { userId: user.id });
+const lockMailboxAndAccountRow = statement('lock_mailbox', (db) =>
+  db
+    .select({
+      authId: accountColumns.authId,
+      lock: sql`pg_advisory_xact_lock(hashtextextended(${mailboxOf(users.email)}, 1))::text`,
+    })
+    .from(users)
+    .where(isLiveAccount)
+    .for('no key update'),
+);
+
+const lockWith = (lockRow: typeof lockAccountRow) => async (tx: Db, user: Pick<Me, 'id'>) => {
+  const [account] = await lockRow(tx, { userId: user.id });
   if (!account) throw signInAgain();
   return account;
-}
+};
 
-export async function updateProfile(
-  { database, settings, now }: Services,
-  user: Me,
-  changes: ProfileChanges,
-) {
-  if (Object.keys(changes).length === 0) return user;
-  return database.transaction(async (tx) => {
-    await lockAccount(tx, user);
-    if (changes.favouriteCentreId && !(await hasCentre(tx, changes.favouriteCentreId))) {
-      throw invalidField('favouriteCentreId', 'This centre does not exist. Choose another.');
-    }
-    const rows = await tx.update(users).set(changes).where(eq(users.id, user.id)).returning(accountColumns);
-    if (changes.displayName || changes.level) await renewMatchesOf(tx, user.id, now());
-    return withRole(only(rows), settings);
-  });
+/** Makes one user's writes take turns, and refuses those that were waiting behind the account's deletion. */
+export const lockAccount = lockWith(lockAccountRow);
+
+/** As `lockAccount`, and also takes turns with the accounts whose address differs only by a `+tag`. */
+export const lockMailbox = lockWith(lockMailboxAndAccountRow);
+
+export async function changeAccount({ tx, settings, hint }: Write, user: Me, changes: ProfileChanges) {
+  const rows = await tx.update(users).set(changes).where(eq(users.id, user.id)).returning(accountColumns);
+  hint([toUser(user.id)], { topic: 'me' });
+  return withRole(only(rows), settings);
 }

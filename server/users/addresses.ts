@@ -1,20 +1,9 @@
-// One mailbox has many spellings: `bücher.test`, `xn--bcher-kva.test` and `ｂücher.test` are one domain.
-import { domainToASCII, domainToUnicode } from 'node:url';
 import { and, eq, sql } from 'drizzle-orm';
+import { canonicalAddress, INTERNATIONAL } from '../auth/address';
 import type { Database, Db } from '../db/database';
 import { users } from '../db/schema';
 
 const RESPELLING_LOCK = 7_101_008;
-
-// Only these addresses have a second spelling. JavaScript and PostgreSQL read the pattern alike.
-const INTERNATIONAL = /@.*([^ -~]|xn--)/;
-
-/** The one spelling of an address that `readEmail` accepted. A domain that cannot exist stays as it is. */
-export function canonicalAddress(email: string) {
-  if (!INTERNATIONAL.test(email)) return email;
-  const [name, domain = ''] = email.split('@');
-  return `${name}@${domainToUnicode(domainToASCII(domain)) || domain}`;
-}
 
 /**
  * The spelling under which the account of this address is stored, or would be. Where 0.1 made two

@@ -37,7 +37,9 @@ export const blocks = pgTable(
     pitchId: pitchKey().notNull(),
     centreId: centreKey().notNull(),
     ...span(),
-    reason: text('reason').notNull(),
+    // A note of the staff's, or else the booking that was cancelled for it.
+    reason: text('reason'),
+    bookingId: bookingKey(),
   },
   (block) => [
     index('blocks_centre').on(block.centreId, block.endAt),

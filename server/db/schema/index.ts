@@ -4,3 +4,4 @@ export * from './matches';
 export * from './notifications';
 export * from './sign-in';
 export * from './users';
+export * from './writes';

@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import { LEVELS } from '../../../src/types/limits';
 import { bookingKey } from './bookings';
 import { centreKey } from './centres';
@@ -21,6 +31,7 @@ export const matches = pgTable(
     occupied: integer('occupied').notNull(),
     shareCode: key('share_code').notNull().unique(),
     cancelledAt: instant('cancelled_at'),
+    cancelledBy: text('cancelled_by', { enum: ['organiser', 'centre'] }),
   },
   (match) => [
     uniqueIndex('matches_live')
@@ -45,6 +56,8 @@ export const matchPlayers = pgTable(
     guestCount: integer('guest_count').notNull(),
     status: text('status', { enum: ['joined', 'left', 'removed'] }).notNull(),
     joinedAt: instant('joined_at').notNull(),
+    // The joins before the latest that still count toward the hourly limit.
+    earlierJoins: jsonb('earlier_joins').$type<number[]>(),
     // Lets Home find a player's upcoming matches without reading the past ones.
     matchEndAt: instant('match_end_at').notNull(),
   },

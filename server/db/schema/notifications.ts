@@ -13,7 +13,7 @@ export const notifications = pgTable(
     id: serialId(),
     userId: userKey().notNull(),
     type: text('type').$type<NotificationType>().notNull(),
-    bookingId: bookingKey().notNull(),
+    bookingId: bookingKey(),
     matchId: matchKey(),
     playerId: userKey('player_id'),
     guestCount: integer('guest_count').notNull(),

@@ -1,8 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { LEVELS } from '../../../src/types/limits';
 import { centreKey } from './centres';
 import { instant, key } from './columns';
+
+/** An address without its `+tag`, as SQL. All such addresses reach one person. */
+export const mailboxOf = (email: SQLWrapper) => sql`regexp_replace(${email}, '[+][^@]*@', '@')`;
 
 export const users = pgTable(
   'users',
@@ -25,6 +28,7 @@ export const users = pgTable(
     uniqueIndex('users_email')
       .on(user.email)
       .where(sql`email is not null`),
+    index('users_mailbox').on(mailboxOf(sql`email`)),
     index('users_staff')
       .on(user.staffCentreId)
       .where(sql`staff_centre_id is not null`),

@@ -1,14 +1,17 @@
 import { after, beforeEach } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { buildApp } from '../../app';
+import { JOBS, startBackground } from '../../background';
 import { openEmbedded } from '../../db/embedded';
 import { openPostgres } from '../../db/postgres';
+import { openQueue } from '../../jobs/queue';
 import { startEmulator } from '../../local/emulator';
 import { smtpMailer } from '../../providers/mail';
 import { readSettings } from '../../settings';
 import { addCentre, clientOf, signInAt } from './client';
 import { startMailbox } from './mailbox';
 import { createDatabase } from './postgres-cluster';
+import { waitFor } from './process';
 
 /** A Monday, 10:00 in Paris. */
 export const START = '2027-01-11T09:00:00Z';
@@ -29,6 +32,7 @@ export async function startWorld(environment = {}) {
   const services = {
     settings,
     database,
+    jobs: await openQueue(database, JOBS),
     firebase: emulator.firebase,
     mailer: smtpMailer(mailbox.url, settings.mailFrom),
     now: () => now,
@@ -37,6 +41,8 @@ export async function startWorld(environment = {}) {
   const app = await buildApp(services, { logStream: { write: (line) => logs.push(line) } });
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
 
+  const stopBackground = await startBackground(services, app.log);
+
   const signIn = (profile?) => signInAt(url, mailbox.codeFor, profile);
   const admin = await signIn({ email: 'admin@example.com' });
 
@@ -44,7 +50,7 @@ export async function startWorld(environment = {}) {
     now = new Date(START);
   });
   after(async () => {
-    await app.close();
+    await Promise.all([app.close(), stopBackground()]);
     await Promise.all([emulator.close(), mailbox.close(), database.close()]);
   });
 
@@ -67,9 +73,13 @@ export async function startWorld(environment = {}) {
       await admin.post(`/centres/${centre.id}/staff`, { email: staff.email });
       return staff;
     },
+    /** Waits until no job is left to run. */
+    jobsDone: () => waitFor(async () => (await rows('select 1 from pgboss.job')).length === 0),
     /** Every row of every table, as text. */
     async dump() {
-      const tables = await rows(`select tablename from pg_tables where schemaname = 'public' order by 1`);
+      const tables = await rows(
+        `select schemaname || '.' || tablename as tablename from pg_tables where schemaname in ('public', 'pgboss') order by 1`,
+      );
       const contents = await Promise.all(
         tables.map(({ tablename }) => rows(`select t::text from ${tablename} t order by 1`)),
       );

@@ -5,10 +5,11 @@ import { requireStaffOf, type Caller } from '../auth/roles';
 import { selectBookings, toBooking, type BookingRow } from '../bookings/view';
 import { readVenue, type Venue } from '../centres/catalogue';
 import { statement } from '../db/database';
-import { blocks, bookings } from '../db/schema';
+import { bookings } from '../db/schema';
+import { readBlocks } from '../schedule/blocks';
+import { bookingsInSpan, spanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
-import { calendarOf, HOUR_MS, openSpansWithin, timesOf, type Span } from '../time';
-import { blocksInSpan, bookingsInSpan, spanValues } from './occupancy';
+import { calendarOf, HOUR_MS, openSpansWithin, rangeOf, type Span } from '../time';
 
 const { placeholder } = sql;
 const ORDER = [bookings.startAt, bookings.id];
@@ -17,9 +18,6 @@ const selectStartingInSpan = statement('select_reservations', (db) =>
   selectBookings(db)
     .where(and(bookingsInSpan, sql`${bookings.startAt} >= ${placeholder('from')}`))
     .orderBy(...ORDER),
-);
-const selectBlocks = statement('select_blocks', (db) =>
-  db.select().from(blocks).where(blocksInSpan).orderBy(blocks.startAt),
 );
 const selectClashing = statement('select_clashes', (db) =>
   selectBookings(db)
@@ -36,9 +34,7 @@ const selectClashing = statement('select_clashes', (db) =>
 /** The bookings in a span that no longer fit, since the hours changed or their pitch was closed. */
 async function findClashes({ database }: Services, { centre, pitches }: Venue, span: Span) {
   const activePitchIds = pitches.filter(({ active }) => active).map(({ id }) => id);
-  const ranges = openSpansWithin(centre, span).map(
-    ({ start, end }) => `[${new Date(start).toISOString()},${new Date(end).toISOString()})`,
-  );
+  const ranges = openSpansWithin(centre, span).map(rangeOf);
   const rows = await selectClashing(database.db, {
     activePitchIds,
     openHours: `{${ranges.join()}}`,
@@ -71,9 +67,9 @@ export async function readReservations(
   const venue = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(venue.centre, now, date);
   const values = spanValues(centreId, day);
-  const [rows, blockRows, clashes] = await Promise.all([
+  const [rows, blocks, clashes] = await Promise.all([
     selectStartingInSpan(db, values),
-    selectBlocks(db, values),
+    readBlocks(db, venue.centre, day),
     findClashes(services, venue, day),
   ]);
   return {
@@ -81,11 +77,7 @@ export async function readReservations(
     dates,
     pitches: venue.pitches,
     items: rows.map((row) => toReservation(row, clashes.find((each) => each.row.id === row.id)?.clash, now)),
-    blocks: blockRows.map((block) => ({
-      ...block,
-      bookingId: null,
-      ...timesOf(venue.centre.timezone, block.startAt, block.endAt),
-    })),
+    blocks,
   };
 }
 

@@ -1,0 +1,34 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { forgetOldAttempts } from './auth/allowances';
+import type { Job } from './jobs/queue';
+import { startWorker } from './jobs/worker';
+import type { Services } from './services';
+import { forgetOldCodes } from './sign-in/codes';
+import { removeAtFirebase, resumeRemovals } from './users/erase';
+import { forgetOldReceipts } from './writes/receipts';
+
+/** Every kind of job. One that is missing here has no queue, and cannot be enqueued. */
+export const JOBS: Job[] = [removeAtFirebase];
+
+const CHORES = [forgetOldCodes, forgetOldAttempts, forgetOldReceipts];
+const CHORES_EVERY_MS = 60_000;
+
+/** Every chore can safely run in several processes at once. */
+export async function doChores(services: Services, log: FastifyBaseLogger) {
+  for (const chore of CHORES) {
+    await chore(services).catch((err: unknown) =>
+      log.warn({ err, chore: chore.name }, 'A chore failed and will be retried'),
+    );
+  }
+}
+
+/** Runs the jobs and the chores until the returned function is called. */
+export async function startBackground(services: Services, log: FastifyBaseLogger) {
+  await resumeRemovals(services);
+  const stopWorker = startWorker(services, log);
+  const timer = setInterval(() => void doChores(services, log), CHORES_EVERY_MS).unref();
+  return () => {
+    clearInterval(timer);
+    return stopWorker();
+  };
+}

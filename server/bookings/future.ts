@@ -1,0 +1,22 @@
+import { and, eq, gt } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { bookings } from '../db/schema';
+import { bookingsEndingAfter } from '../schedule/occupancy';
+import { isConfirmed } from './view';
+
+export async function hasFutureBookings(db: Db, centreId: string, now: Date) {
+  const some = await db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(bookingsEndingAfter(centreId, now))
+    .limit(1);
+  return some.length > 0;
+}
+
+export const lockFutureBookingsOf = (tx: Db, userId: string, now: Date) =>
+  tx
+    .select({ id: bookings.id, centreId: bookings.centreId, userId: bookings.userId })
+    .from(bookings)
+    .where(and(eq(bookings.userId, userId), isConfirmed, gt(bookings.endAt, now), gt(bookings.startAt, now)))
+    .orderBy(bookings.id)
+    .for('no key update');

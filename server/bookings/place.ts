@@ -1,0 +1,90 @@
+// Taking and freeing time on a pitch, whoever asks. What a player may ask for is in policy.ts.
+import { eq, sql } from 'drizzle-orm';
+import type { Pitch } from '../../src/types/api/centres';
+import type { CentreRow } from '../centres/centres';
+import { statement } from '../db/database';
+import { newId } from '../db/ids';
+import { bookings } from '../db/schema';
+import { toUser } from '../live/hints';
+import { Refusal } from '../refusal';
+import { hintOccupancy } from '../schedule/hints';
+import { readOccupationsOfPitch } from '../schedule/occupancy';
+import type { Span } from '../time';
+import type { Write } from '../writes/write';
+import { hintBooking } from './hints';
+import type { BookingRow } from './view';
+
+const { placeholder } = sql;
+
+const insertBooking = statement('insert_booking', (db) =>
+  db
+    .insert(bookings)
+    .values({
+      id: placeholder('id'),
+      pitchId: placeholder('pitchId'),
+      centreId: placeholder('centreId'),
+      userId: placeholder('userId'),
+      startAt: placeholder('startAt'),
+      endAt: placeholder('endAt'),
+      status: 'confirmed',
+      priceCents: placeholder('priceCents'),
+      currency: placeholder('currency'),
+      createdAt: placeholder('now'),
+    })
+    .onConflictDoNothing()
+    .returning({ id: bookings.id }),
+);
+
+const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Pick another time or pitch.');
+
+interface Placing {
+  centre: CentreRow;
+  /** Locked by this transaction. */
+  pitch: Pitch;
+  span: Span;
+  userId: string;
+  priceCents: number;
+}
+
+export async function placeBooking(w: Write, { centre, pitch, span, userId, priceCents }: Placing) {
+  if ((await readOccupationsOfPitch(w.tx, pitch, span)).length > 0) throw slotTaken();
+  const now = w.now();
+  const booking: Omit<BookingRow, 'bookedBy'> = {
+    id: newId(now),
+    centreId: centre.id,
+    centreName: centre.name,
+    addressText: centre.addressText,
+    timezone: centre.timezone,
+    pitchId: pitch.id,
+    pitchName: pitch.name,
+    startAt: new Date(span.start),
+    endAt: new Date(span.end),
+    priceCents,
+    currency: centre.currency,
+    status: 'confirmed',
+    cancelReason: null,
+    matchId: null,
+  };
+  if ((await insertBooking(w.tx, { ...booking, userId, now })).length === 0) throw slotTaken();
+  hintOccupancy(w, centre.id);
+  w.hint([toUser(userId)], { topic: 'booking', id: booking.id });
+  return booking;
+}
+
+export interface HeldBooking {
+  id: string;
+  centreId: string;
+  userId: string;
+}
+
+/** Frees a locked booking's time. With a reason, it is the centre that cancels. */
+export async function releaseBooking(w: Write, booking: HeldBooking, reason?: string) {
+  const outcome = {
+    status: reason ? 'cancelled_by_centre' : 'cancelled_by_user',
+    cancelReason: reason ?? null,
+  } as const;
+  await w.tx.update(bookings).set(outcome).where(eq(bookings.id, booking.id));
+  hintOccupancy(w, booking.centreId);
+  hintBooking(w, booking, booking.userId);
+  return outcome;
+}

@@ -1,0 +1,106 @@
+// What a player may book: a slot of the grid, inside the window, within their limit, as it was shown.
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { NewBooking } from '../../src/types/api/bookings';
+import type { Pitch } from '../../src/types/api/centres';
+import type { Me } from '../../src/types/api/users';
+import { BOOKABLE_DAYS, MAX_FUTURE_BOOKINGS } from '../../src/types/limits';
+import type { CentreRow } from '../centres/centres';
+import { only, statement } from '../db/database';
+import { bookings, centres, mailboxOf, users } from '../db/schema';
+import { Refusal } from '../refusal';
+import { slotPriceOf } from '../schedule/prices';
+import { calendarOf, openingDayAt } from '../time';
+import type { Write } from '../writes/write';
+import { lockBookingAs } from './access';
+import { placeBooking } from './place';
+import { isConfirmed, type BookingRow } from './view';
+
+const { placeholder } = sql;
+
+const selectSituation = statement('select_booking_situation', (db) => {
+  const held = db
+    .select({
+      notStarted: sql<number>`count(*) filter (where start_at > ${placeholder('now')})::int`.as(
+        'not_started',
+      ),
+      repeatedId: sql<string | null>`min(bookings.id) filter (where user_id = ${placeholder('userId')}
+        and pitch_id = ${placeholder('pitchId')} and start_at = ${placeholder('startAt')})`.as('repeated_id'),
+    })
+    .from(users)
+    .innerJoin(bookings, eq(bookings.userId, users.id))
+    .where(
+      and(
+        eq(mailboxOf(users.email), mailboxOf(placeholder('email'))),
+        isConfirmed,
+        gt(bookings.endAt, placeholder('now')),
+      ),
+    )
+    .as('held');
+  return db
+    .select({ centre: centres, notStarted: held.notStarted, repeatedId: held.repeatedId })
+    .from(centres)
+    .crossJoin(held)
+    .where(eq(centres.id, placeholder('centreId')));
+});
+
+function slotOnGrid(centre: CentreRow, pitch: Pitch, startAt: Date, now: Date) {
+  const refuse = (message: string) => new Refusal('slot_unavailable', message);
+  if (centre.hidden) throw refuse('This centre is not taking bookings. Pick another one.');
+  if (!pitch.active) throw refuse('This pitch is closed. Pick another one.');
+  if (startAt <= now) throw refuse('This slot has already started. Pick a later one.');
+  const day = openingDayAt(centre, startAt);
+  if (!calendarOf(centre, now).dates.includes(day.date)) {
+    throw refuse(`You can book up to ${BOOKABLE_DAYS} days ahead. Pick an earlier day.`);
+  }
+  const slot = day.slots.find(({ start }) => start === startAt.getTime());
+  if (!slot) throw refuse('This time is not on the centre’s schedule. Pick another slot.');
+  return slot;
+}
+
+function requireAsShown(shown: NewBooking, terms: { priceCents: number; currency: string; endAt: string }) {
+  const { priceCents = terms.priceCents, currency = terms.currency } = shown;
+  const isSamePrice = priceCents === terms.priceCents && currency === terms.currency;
+  if (isSamePrice && (!shown.endAt || shown.endAt.toISOString() === terms.endAt)) return;
+  const what = isSamePrice ? 'length' : 'price';
+  throw new Refusal(
+    'price_changed',
+    `The ${what} of this slot has changed. Check it and confirm again.`,
+    terms,
+  );
+}
+
+/** Needs the user's mailbox and the pitch locked. A slot that the user already holds returns that booking. */
+export async function bookSlot(
+  w: Write,
+  user: Me,
+  pitch: Pitch,
+  request: NewBooking,
+): Promise<Omit<BookingRow, 'bookedBy'>> {
+  const { startAt } = request;
+  const now = w.now();
+  const { centre, notStarted, repeatedId } = only(
+    await selectSituation(w.tx, {
+      userId: user.id,
+      email: user.email,
+      centreId: pitch.centreId,
+      pitchId: pitch.id,
+      startAt,
+      now,
+    }),
+  );
+  if (repeatedId) {
+    const repeated = await lockBookingAs(w.tx, user, repeatedId);
+    return repeated.status === 'confirmed' ? repeated : bookSlot(w, user, pitch, request);
+  }
+
+  const slot = slotOnGrid(centre, pitch, startAt, now);
+  if (notStarted >= MAX_FUTURE_BOOKINGS) {
+    throw new Refusal(
+      'booking_limit',
+      `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`,
+    );
+  }
+  const priceCents = slotPriceOf(centre, pitch);
+  requireAsShown(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
+  return placeBooking(w, { centre, pitch, span: slot, userId: user.id, priceCents });
+}

@@ -1,0 +1,14 @@
+import { unavailable } from '../refusal';
+
+// The app gives up after 10 s. A commit that starts in time still has 2 s to be answered before the server does.
+export const COMMIT_WITHIN_MS = 7000;
+export const ANSWER_WITHIN_MS = 9000;
+
+export const deadlineFromNow = () => performance.now() + COMMIT_WITHIN_MS;
+
+export const tookTooLong = (cause?: unknown) =>
+  unavailable('That took too long, so nothing was changed. Try again.', cause);
+
+export function requireTimeLeft(deadline: number) {
+  if (performance.now() > deadline) throw tookTooLong();
+}

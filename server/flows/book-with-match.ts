@@ -1,0 +1,17 @@
+import type { NewBooking } from '../../src/types/api/bookings';
+import type { Me } from '../../src/types/api/users';
+import { bookSlot } from '../bookings/policy';
+import { toBooking } from '../bookings/view';
+import { lockPitch } from '../centres/pitches';
+import { insertMatch } from '../matches/create';
+import { lockMailbox } from '../users/accounts';
+import type { Write } from '../writes/write';
+
+export async function bookWithMatch(w: Write, user: Me, request: NewBooking) {
+  await lockMailbox(w.tx, user);
+  const pitch = await lockPitch(w.tx, request.pitchId);
+  const booking = await bookSlot(w, user, pitch, request);
+  if (request.match && !booking.matchId && booking.startAt > w.now())
+    booking.matchId = await insertMatch(w, user, booking, pitch.capacity, request.match);
+  return toBooking(booking, w.now());
+}

@@ -1,0 +1,20 @@
+import { lockFutureBookingsOf } from '../bookings/future';
+import { lockFutureMatchesOf } from '../matches/locks';
+import { giveUpPlace } from '../matches/places';
+import { entryOf, readMatch } from '../matches/view';
+import type { Write } from '../writes/write';
+import { cancelWithMatch } from './cancel-booking';
+
+/** Cancels a locked account's future bookings, inside the deadline too, and frees its places in matches. */
+export async function withdrawFromFuture(w: Write, userId: string) {
+  // All at once and in one order, before any of them changes.
+  const ownBookings = await lockFutureBookingsOf(w.tx, userId, w.now());
+  const futureMatches = await lockFutureMatchesOf(w.tx, userId, w.now());
+
+  for (const booking of ownBookings) await cancelWithMatch(w, booking, userId);
+  for (const { id } of futureMatches.filter(({ organiserId }) => organiserId !== userId)) {
+    const match = await readMatch(w.tx, id);
+    const entry = entryOf(match, userId);
+    if (entry?.status === 'joined') await giveUpPlace(w, match, entry);
+  }
+}

@@ -1,0 +1,58 @@
+import { EventEmitter } from 'node:events';
+import { sql } from 'drizzle-orm';
+import PgBoss from 'pg-boss';
+import type { Database, Db } from '../db/database';
+import type { Services } from '../services';
+
+/** Work that must happen after a commit. It runs until it succeeds, so running twice must do no harm. */
+export interface Job<Data extends object = object> {
+  name: string;
+  /** `data` is stored, so it holds ids and nothing that a deletion must erase. */
+  run(services: Services, data: Data): Promise<void>;
+}
+
+export interface Order {
+  name: string;
+  data: object;
+}
+
+/** A job that has run for this long counts as lost with its process, and runs again. */
+export const JOB_LIMIT_SECONDS = 20;
+
+const QUEUES_LOCK = 7_101_003;
+
+// The pause doubles from 1 second to about a day, and never gives up.
+const RETRIES = { retryLimit: 100_000, retryDelay: 1, retryBackoff: true, retentionDays: 36_500 };
+
+/** pg-boss on the product's own connections, with a queue for each kind of job. */
+export async function openQueue(database: Database, kinds: Job[]) {
+  const through = (db: Db): PgBoss.Db => ({
+    executeSql: (text, values) => database.runSql(db, text, values),
+  });
+  const boss = new PgBoss({ db: through(database.db), schedule: false, supervise: false });
+  await boss.start();
+  await database.transaction(async (tx) => {
+    // Processes that create a queue together would deadlock.
+    await tx.execute(sql`select pg_advisory_xact_lock(${QUEUES_LOCK})`);
+    const inTransaction = new PgBoss({ db: through(tx) });
+    for (const { name } of kinds)
+      await inTransaction.createQueue(name, { name, ...RETRIES, expireInSeconds: JOB_LIMIT_SECONDS });
+  }, Infinity);
+
+  const wakes = new EventEmitter();
+  return {
+    boss,
+    kinds,
+    wakes,
+    async add(tx: Db, orders: Order[]) {
+      // pg-boss would drop it in silence.
+      const unknown = orders.find(({ name }) => !kinds.some((kind) => kind.name === name));
+      if (unknown) throw new Error(`There is no queue for ${unknown.name}`);
+      await boss.insert(orders, { db: through(tx) });
+    },
+    /** Spares this process's own jobs the wait for the next look at the queue. */
+    wake: (name: string) => void wakes.emit(name),
+  };
+}
+
+export type Queue = Awaited<ReturnType<typeof openQueue>>;

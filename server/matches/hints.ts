@@ -1,0 +1,21 @@
+import { EVERYONE, toStaffOf, toUser } from '../live/hints';
+import type { Write } from '../writes/write';
+import { memberIdsOf, readUpcomingMatches, type MatchRow } from './view';
+
+type Readable = Pick<MatchRow, 'id' | 'centreId' | 'listed' | 'shareCode' | 'roster'>;
+
+/** Tells whoever could read the match as it is given, and `others` whose place in it has changed. */
+export function hintMatch({ hint }: Write, match: Readable, ...others: string[]) {
+  const { id, centreId } = match;
+  hint([...memberIdsOf(match), ...others].map(toUser), { topic: 'match', id }, { topic: 'my-matches' });
+  if (match.listed) hint([EVERYONE], { topic: 'match', id }, { topic: 'listings', id: centreId });
+  else hint([`link:${match.shareCode}`, ...toStaffOf(centreId)], { topic: 'match', id });
+}
+
+/** For a change to how a player appears in rosters, and in the organisers' notifications. */
+export async function hintMatchesOf(w: Write, userId: string) {
+  for (const match of await readUpcomingMatches(w.tx, userId, w.now())) {
+    hintMatch(w, match);
+    w.hint([toUser(match.organiserId)], { topic: 'notifications' });
+  }
+}

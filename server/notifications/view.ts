@@ -1,0 +1,61 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Notification } from '../../src/types/api/notifications';
+import type { Db } from '../db/database';
+import { bookings, centres, notifications, pitches } from '../db/schema';
+import { timesOf } from '../time';
+import { shownName } from '../users/names';
+
+export const selectNotifications = (db: Db) =>
+  db
+    .select({
+      id: notifications.id,
+      userId: notifications.userId,
+      type: notifications.type,
+      bookingId: notifications.bookingId,
+      matchId: notifications.matchId,
+      playerId: notifications.playerId,
+      guestCount: notifications.guestCount,
+      createdAt: notifications.createdAt,
+      readAt: notifications.readAt,
+      playerName: sql<
+        string | null
+      >`(select ${shownName} from users where users.id = notifications.player_id)`,
+      bookerId: bookings.userId,
+      reason: bookings.cancelReason,
+      startAt: bookings.startAt,
+      endAt: bookings.endAt,
+      centreName: centres.name,
+      timezone: centres.timezone,
+      pitchName: pitches.name,
+    })
+    .from(notifications)
+    .leftJoin(bookings, eq(bookings.id, notifications.bookingId))
+    .leftJoin(centres, eq(centres.id, bookings.centreId))
+    .leftJoin(pitches, eq(pitches.id, bookings.pitchId));
+
+type Row = Awaited<ReturnType<typeof selectNotifications>>[number];
+
+function payloadOf(row: Row) {
+  const { playerId, playerName, timezone, startAt, endAt } = row;
+  const player = { playerId: playerId ?? undefined, playerName };
+  if (!timezone || !startAt || !endAt) return player;
+  return Object.assign(timesOf(timezone, startAt, endAt), player, {
+    bookingId: row.bookingId,
+    matchId: row.matchId,
+    guestCount: row.guestCount,
+    isOwnBooking: row.bookerId === row.userId,
+    centreName: row.centreName,
+    pitchName: row.pitchName,
+    reason: row.type === 'booking_cancelled' ? row.reason : null,
+  });
+}
+
+/** Each type has the columns that its payload needs, since `notify` takes no event without them. */
+export const toNotification = (row: Row) =>
+  ({
+    id: String(row.id),
+    type: row.type,
+    payload: payloadOf(row),
+    createdAt: row.createdAt.toISOString(),
+    readAt: row.readAt?.toISOString() ?? null,
+  }) as Notification;
