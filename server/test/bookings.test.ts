@@ -152,3 +152,18 @@ test('the database itself refuses overlapping confirmed bookings', async () => {
     end_at + interval '30 minutes', status, price_cents, currency, null, created_at from bookings where id = '${id}'`;
   await assert.rejects(rows(copyLater), (error) => error.cause.code === '23P01');
 });
+
+test('a slot whose length or currency is not as shown is asked again', async () => {
+  for (const [changes, terms] of [
+    [{ slotMinutes: 30 }, { endAt: '2027-01-14T09:30:00.000Z' }],
+    [{ currency: 'GBP' }, { currency: 'GBP' }],
+  ]) {
+    const [centre, player] = await setUp();
+    const shown = { priceCents: 8000, currency: 'EUR', endAt: '2027-01-14T10:00:00.000Z' };
+    const slot = await centre.slot('10:00');
+    await admin.patch(`/centres/${centre.id}`, changes);
+    const { status, body: { code, message: _, ...now } } = await player.call('POST', '/bookings', { ...slot, ...shown });
+    assert.deepEqual([status, code, now], [409, 'price_changed', { ...shown, ...terms }]);
+    assert.equal(await player.outcome('POST', '/bookings', { ...slot, ...now }), 'ok');
+  }
+});

@@ -103,3 +103,35 @@ test('the two .well-known files come from the settings', async () => {
     sha256_cert_fingerprints: [FINGERPRINT],
   });
 });
+
+test('a removed player is told so and sees no players, and a replaced link opens nothing', async () => {
+  const { organiser, stranger, match } = await setUp();
+  const { id, shareCode } = match;
+  await stranger.post(`/matches/${id}/join`, { shareCode });
+  await organiser.delete(`/matches/${id}/players/${stranger.id}`);
+  assert.deepEqual((await stranger.call('GET', `/match-links/${shareCode}`)).body, {
+    code: 'not_member',
+    message: 'The organiser removed you from this match.',
+  });
+
+  const [replaced, friend] = [await organiser.post(`/matches/${id}/link`), await world.signIn()];
+  assert.equal(await friend.outcome('GET', `/match-links/${shareCode}`), '404 not_found');
+  assert.equal(await friend.outcome('POST', `/matches/${id}/join`, { shareCode }), '403 not_member');
+  assert.equal(await friend.outcome('POST', `/matches/${id}/join`, { shareCode: replaced.shareCode }), 'ok');
+});
+
+test('a code opens with whatever a chat app has stuck to it', async () => {
+  const { stranger, match } = await setUp();
+  for (const text of [`${match.shareCode}_`, `_${match.shareCode}_`, `${match.shareCode}-)`, `${match.shareCode}See`])
+    assert.equal((await stranger.get(`/match-links/${text}`)).id, match.id);
+});
+
+test('once a network has guessed too often, its guessers are stopped and a bystander is not', async () => {
+  const { stranger, match } = await setUp();
+  const open = (user, shareCode) => user.outcome('GET', `/match-links/${shareCode}`);
+  const guessers = await times(10, () => world.signIn());
+  for (let guess = 0; guess < 20; guess++) await Promise.all(guessers.map((user) => open(user, `guess${guess}`)));
+  assert.deepEqual([await open(stranger, 'typo'), await open(stranger, match.shareCode)], ['404 not_found', 'ok']);
+  for (const code of ['second', 'third']) await open(stranger, code);
+  assert.equal(await open(stranger, match.shareCode), '429 rate_limited');
+});

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMatch, times } from './support/client';
-import { startWorld } from './support/world';
+import { START, startWorld } from './support/world';
 
 const { admin, signIn, addCentre, staffOf, setNow } = await startWorld();
 
@@ -181,4 +181,78 @@ test('level never refuses a join, and players never see an email', async () => {
     await organiser.get('/me/matches'),
   ];
   assert.doesNotMatch(JSON.stringify(seen), /@/);
+});
+
+test('a player who leaves just before being removed is kept out', async () => {
+  const { organiser, player, path } = await setUp();
+  await player.post(`${path}/join`, { guestCount: 2 });
+  await player.post(`${path}/leave`);
+  assert.equal((await organiser.delete(`${path}/players/${player.id}`)).occupied, 1);
+  assert.equal(await player.outcome('POST', `${path}/join`, {}), '403 not_member');
+});
+
+test('a removed player does not find the match in the list', async () => {
+  const { organiser, other, listed, path } = await setUp();
+  await other.post(`${path}/join`, {});
+  await organiser.delete(`${path}/players/${other.id}`);
+  assert.deepEqual(await listed(), []);
+});
+
+test('a change of guests tells the organiser, and replaces an unread one about that player', async () => {
+  const { organiser, player, other, path } = await setUp();
+  for (const user of [player, other]) await user.post(`${path}/join`, {});
+  const bring = (user, guestCount) => user.put(`${path}/guests`, { guestCount });
+  const changes = async () =>
+    (await organiser.get('/notifications')).items
+      .filter(({ type }) => type === 'guests_changed')
+      .map(({ payload }) => [payload.playerId, payload.guestCount]);
+  for (const [user, count] of [[player, 4], [other, 1], [other, 1], [player, 0], [organiser, 1]]) await bring(user, count);
+  assert.deepEqual(await changes(), [[player.id, 0], [other.id, 1]]);
+  await organiser.post('/notifications/read');
+  await bring(player, 2);
+  assert.deepEqual(await changes(), [[player.id, 2], [player.id, 0], [other.id, 1]]);
+});
+
+test('a player joins one match at most 5 times in any hour', async () => {
+  const { player, path } = await setUp();
+  async function visitAfter(minutes) {
+    setNow(Date.parse(START) + minutes * 60_000);
+    const outcome = await player.outcome('POST', `${path}/join`, {});
+    await player.post(`${path}/leave`);
+    return outcome;
+  }
+  const outcomes = [];
+  for (const minutes of [0, 30, 31, 32, 33, 59, 60, 61]) outcomes.push(await visitAfter(minutes));
+  assert.deepEqual(outcomes, [...Array(5).fill('ok'), '429 rate_limited', 'ok', '429 rate_limited']);
+});
+
+test('a cancelled match says who cancelled, and gives the centre’s reason to its members alone', async () => {
+  const [own, flooded] = [await setUp(), await setUp()];
+  await own.organiser.post(`${own.path}/cancel`);
+  await flooded.player.post(`${flooded.path}/join`, {});
+  for (const { match } of [own, flooded]) await admin.post(`/bookings/${match.bookingId}/cancel`, { reason: 'Flood' });
+  const seenBy = (user, path) => user.get(path).then(({ cancelledBy, cancelReason }) => [cancelledBy, cancelReason]);
+  assert.deepEqual(
+    [await seenBy(own.organiser, own.path), await seenBy(flooded.player, flooded.path), await seenBy(flooded.other, flooded.path)],
+    [['organiser', undefined], ['centre', 'Flood'], ['centre', undefined]],
+  );
+});
+
+test('the organiser changes the level until kick-off', async () => {
+  const { organiser, player, match, path } = await setUp();
+  await organiser.patch(path, { level: 'advanced' });
+  assert.equal((await player.get(path)).level, 'advanced');
+  setNow(match.startAt);
+  assert.equal(await organiser.outcome('PATCH', path, { level: 'beginner' }), '422 match_closed');
+});
+
+test('prices follow the currency’s smallest unit, and may be large', async () => {
+  for (const [currency, pricePerSlotCents, perHead] of [['JPY', 1_234_500, 123_500], ['VND', 120_000_000, 12_000_000], ['IDR', 9_000_000_000, 900_000_000]]) {
+    const centre = await addCentre({ currency });
+    await admin.patch(`/pitches/${centre.pitchId}`, { pricePerSlotCents });
+    const match = await addMatch(await signIn(), await centre.slot());
+    assert.deepEqual([match.priceCents, match.pricePerHeadCents], [pricePerSlotCents, perHead]);
+  }
+  const { pitchId } = await addCentre({ currency: 'JPY' });
+  assert.equal(await admin.outcome('PATCH', `/pitches/${pitchId}`, { pricePerSlotCents: 1250 }), '400 invalid_input');
 });

@@ -3,4 +3,4 @@ import { startWorld } from './support/world';
 
 const { admin, signIn } = await startWorld();
 
-raceCases({ admin, addUser: signIn });
+raceCases({ admin, addUser: (email) => signIn({ email }) });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startWorld } from './support/world';
 
-const { admin, signIn, addCentre, staffOf, setNow } = await startWorld();
+const { admin, signIn, addCentre, staffOf, setNow, rows } = await startWorld();
 
 const slotsOf = async (centre, date?, viewer?) => (await centre.schedule(date, viewer)).pitches[0].slots;
 const at = (slots, time) => slots.find(({ localStart }) => localStart === time);
@@ -139,4 +139,38 @@ test('a block and a booking exclude each other, until one is removed', async () 
   assert.equal(await admin.outcome('POST', blocks, block), '409 slot_taken');
   assert.equal(await admin.outcome('POST', blocks, { ...block, startAt: '2027-01-14T18:00:00Z' }), 'ok');
   assert.equal(await admin.outcome('POST', blocks, { ...block, endAt: block.startAt }), '400 invalid_input');
+});
+
+test('a slot has its price, and its booker gets the booking’s id', async () => {
+  const [centre, player] = await Promise.all([addCentre(), signIn()]);
+  const { id } = await player.post('/bookings', await centre.slot());
+  const seenBy = async (viewer) => at(await slotsOf(centre, DAY, viewer), '18:00');
+  assert.deepEqual([(await seenBy(player)).priceCents, (await seenBy(player)).bookingId, (await seenBy(admin)).bookingId], [8000, id, undefined]);
+});
+
+test('cancelling and blocking is one step, for the named bookings alone, and the block refers to the booking', async () => {
+  const [centre, first, second] = await Promise.all([addCentre(), signIn(), signIn()]);
+  const early = await first.post('/bookings', await centre.slot('18:00'));
+  const late = await second.post('/bookings', await centre.slot('19:00'));
+  const outside = await first.post('/bookings', await centre.slot('10:00'));
+  const block = (cancelBookingIds) =>
+    admin.outcome('POST', `/pitches/${centre.pitchId}/blocks`, { startAt: early.startAt, endAt: late.endAt, reason: 'Roof leak', cancelBookingIds });
+  const day = () => admin.get(`/centres/${centre.id}/reservations?date=${DAY}`);
+
+  assert.equal(await block([early.id]), '409 slot_taken');
+  assert.deepEqual([(await day()).items.length, (await first.get('/notifications')).items], [3, []]);
+
+  assert.deepEqual([await block([early.id, late.id, outside.id]), await block([early.id, late.id])], ['ok', 'ok']);
+  const { items, blocks } = await day();
+  assert.deepEqual([items.map(({ id }) => id), blocks.map(({ reason }) => reason)], [[outside.id], ['Roof leak']]);
+  assert.equal((await second.get('/notifications')).items[0].payload.reason, 'Roof leak');
+  assert.deepEqual(await rows(`select reason from blocks where id = '${blocks[0].id}'`), [{ reason: null }]);
+});
+
+test('a block stays at 18:00 when the centre’s zone changes', async () => {
+  const centre = await addCentre();
+  await admin.post(`/pitches/${centre.pitchId}/blocks`, { startAt: '2027-01-14T17:00:00Z', endAt: '2027-01-14T18:00:00Z', reason: 'League' });
+  await admin.patch(`/centres/${centre.id}`, { timezone: 'Europe/London' });
+  const blocked = (await slotsOf(centre, DAY)).filter(({ state }) => state === 'blocked');
+  assert.deepEqual(blocked.map(({ localStart, startAt }) => [localStart, startAt]), [['18:00', '2027-01-14T18:00:00.000Z']]);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addCentre, addMatch, tally, times } from './client';
+import { addCentre, addMatch, tally, times, unique } from './client';
 
 /** The same races run in one process on either database, and through two processes on PostgreSQL. */
 export function raceCases({ admin, addUser }) {
@@ -20,6 +20,15 @@ export function raceCases({ admin, addUser }) {
       const outcomes = await Promise.all(slots.map((slot) => user.outcome('POST', '/bookings', slot)));
       assert.deepEqual(tally(outcomes), { ok: 1, '422 booking_limit': 4 });
     }
+  });
+
+  test('addresses that differ only by a +tag share the limit of 3, also when they book at once', async () => {
+    const centre = await addCentre(admin, { pitchCount: 8 });
+    const name = unique();
+    const users = await times(8, (n) => addUser(`${name}${n ? `+${n}` : ''}@example.com`));
+    const slots = await times(8, (pitch) => centre.slot('18:00', 3, pitch));
+    const outcomes = await times(8, (n) => users[n].outcome('POST', '/bookings', slots[n]));
+    assert.deepEqual(tally(outcomes), { ok: 3, '422 booking_limit': 5 });
   });
 
   test('Confirm with a match is sent many times at once: one booking, one match', async () => {

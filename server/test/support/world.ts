@@ -20,10 +20,9 @@ export const START = '2027-01-11T09:00:00Z';
  * The real server, database, Auth emulator and SMTP, with a clock that tests can set.
  * The database is PostgreSQL under `npm run test:postgres`, and the embedded one otherwise.
  */
-export async function startWorld(environment = {}) {
-  const database = process.env.TEST_DATABASE_URL
-    ? await openPostgres(await createDatabase())
-    : await openEmbedded({});
+export async function startWorld(environment = {}, opened = undefined) {
+  const database =
+    opened ?? (process.env.TEST_DATABASE_URL ? await openPostgres(await createDatabase()) : await openEmbedded({}));
   const emulator = await startEmulator(0, database.db);
   const mailbox = await startMailbox();
   const settings = readSettings({ CODES_PER_IP_HOUR: '100000', LOG_LEVEL: 'info', ...environment });
@@ -44,7 +43,8 @@ export async function startWorld(environment = {}) {
   const stopBackground = await startBackground(services, app.log);
 
   const signIn = (profile?) => signInAt(url, mailbox.codeFor, profile);
-  const admin = await signIn({ email: 'admin@example.com' });
+  const signInAgain = (email) => signIn({ email, displayName: undefined, level: undefined });
+  const admin = await (opened ? signInAgain('admin@example.com') : signIn({ email: 'admin@example.com' }));
 
   beforeEach(() => {
     now = new Date(START);
@@ -64,6 +64,7 @@ export async function startWorld(environment = {}) {
     logs,
     admin,
     signIn,
+    signInAgain,
     rows,
     nobody: clientOf(url),
     addCentre: (fields?) => addCentre(admin, fields),

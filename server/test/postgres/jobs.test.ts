@@ -1,0 +1,22 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { clientOf } from '../support/client';
+import { waitFor } from '../support/process';
+import { startProduction } from '../support/production';
+
+const { addUser, addServer, google, rows, servers } = await startProduction();
+
+test('kill -9 after a commit loses no job, whether it had started or was still waiting', async () => {
+  const [doomed] = servers;
+  google.state.areDeletionsHanging = true;
+  // More than run at once.
+  for (let leavers = 0; leavers < 12; leavers++) await clientOf(doomed.url, (await addUser()).token).delete('/me');
+  const states = async () => (await rows('select distinct state::text from pgboss.job order by 1')).map(({ state }) => state);
+  assert.deepEqual(await states(), ['active', 'created']);
+  await doomed.stop('SIGKILL');
+
+  google.state.areDeletionsHanging = false;
+  await addServer();
+  await waitFor(async () => (await states()).length === 0);
+  assert.deepEqual(await rows('select count(completed_at)::int as done from deletion_requests'), [{ done: 12 }]);
+});
