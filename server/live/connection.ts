@@ -16,6 +16,8 @@ const SOCKETS_PER_USER = 20;
 const MAX_UNSENT_BYTES = 256 * 1024;
 
 const READY = JSON.stringify({ type: 'ready' } satisfies ServerMessage);
+// What is newly watched may have changed since the app read it. No id is named, or it would confirm a guess.
+const CATCH_UP = JSON.stringify({ type: 'hints', hints: [{ topic: 'match' }] } satisfies ServerMessage);
 const TokenMessage = z.object({ token: z.string() });
 const WatchMessage = z.object({
   watch: z.array(z.templateLiteral(['link:', z.string().max(64)])).max(MAX_WATCHES),
@@ -94,8 +96,10 @@ export function serveConnection(
   function watch(text: string) {
     const wanted = parse(WatchMessage, text)?.watch;
     if (!wanted) return socket.close(CLOSED_BY_POLICY);
+    const isWider = wanted.some((each) => !watches.includes(each));
     watches = wanted;
     subscribe();
+    if (isWider && user) subscriber.send(CATCH_UP);
   }
 
   socket.once('message', (first: Buffer) => {

@@ -162,7 +162,10 @@ test('a slot whose length or currency is not as shown is asked again', async () 
     const shown = { priceCents: 8000, currency: 'EUR', endAt: '2027-01-14T10:00:00.000Z' };
     const slot = await centre.slot('10:00');
     await admin.patch(`/centres/${centre.id}`, changes);
-    const { status, body: { code, message: _, ...now } } = await player.call('POST', '/bookings', { ...slot, ...shown });
+    const {
+      status,
+      body: { code, message: _, ...now },
+    } = await player.call('POST', '/bookings', { ...slot, ...shown });
     assert.deepEqual([status, code, now], [409, 'price_changed', { ...shown, ...terms }]);
     assert.equal(await player.outcome('POST', '/bookings', { ...slot, ...now }), 'ok');
   }

@@ -126,25 +126,43 @@ test('the zone cannot change while there are future bookings', async () => {
 test('players see a centre only while it has an open pitch and is not hidden', async () => {
   const [centre, player] = await Promise.all([addCentre({ pitchCount: 0 }), signIn()]);
   const staff = await staffOf(centre);
-  const seenBy = () => Promise.all([player, staff].map(async (user) => (await user.get('/centres')).items.some(({ id }) => id === centre.id)));
+  const seenBy = () =>
+    Promise.all(
+      [player, staff].map(async (user) =>
+        (await user.get('/centres')).items.some(({ id }) => id === centre.id),
+      ),
+    );
   assert.deepEqual(await seenBy(), [false, true]);
-  const pitch = await staff.post(`/centres/${centre.id}/pitches`, { name: 'A', format: '5v5', pricePerSlotCents: 1 });
+  const pitch = await staff.post(`/centres/${centre.id}/pitches`, {
+    name: 'A',
+    format: '5v5',
+    pricePerSlotCents: 1,
+  });
   assert.deepEqual(await seenBy(), [true, true]);
   const book = (startAt) => player.outcome('POST', '/bookings', { pitchId: pitch.id, startAt });
   assert.equal(await book('2027-01-14T17:00:00Z'), 'ok');
 
   assert.equal((await staff.patch(`/centres/${centre.id}`, { hidden: true })).isListed, false);
   assert.deepEqual(await seenBy(), [false, true]);
-  assert.deepEqual([await book('2027-01-14T18:00:00Z'), (await centre.schedule(undefined, player)).pitches], ['422 slot_unavailable', []]);
+  assert.deepEqual(
+    [await book('2027-01-14T18:00:00Z'), (await centre.schedule(undefined, player)).pitches],
+    ['422 slot_unavailable', []],
+  );
   assert.equal((await player.get('/me/bookings')).items.length, 1);
 });
 
 test('a centre’s phone and lines of information reach players, and can be cleared', async () => {
   const [{ id }, player] = await Promise.all([addCentre(), signIn()]);
-  await admin.patch(`/centres/${id}`, { phone: ' +33 1 23‑45 67 89 ', info: 'Free parking. \r\n\r\nNo studs.' });
+  await admin.patch(`/centres/${id}`, {
+    phone: ' +33 1 23‑45 67 89 ',
+    info: 'Free parking. \r\n\r\nNo studs.',
+  });
   const seen = () => player.get(`/centres/${id}`).then(({ phone, info }) => [phone, info]);
   assert.deepEqual(await seen(), ['+33 1 23-45 67 89', 'Free parking.\nNo studs.']);
-  assert.equal(await admin.outcome('PATCH', `/centres/${id}`, { phone: 'javascript:1234' }), '400 invalid_input');
+  assert.equal(
+    await admin.outcome('PATCH', `/centres/${id}`, { phone: 'javascript:1234' }),
+    '400 invalid_input',
+  );
   await admin.patch(`/centres/${id}`, { phone: ' ', info: null });
   assert.deepEqual(await seen(), [null, null]);
 });
@@ -153,12 +171,21 @@ test('hours that leave no slot are refused', async () => {
   const { id } = await addCentre();
   const { body } = await admin.call('PATCH', `/centres/${id}`, { closeTime: '09:30' });
   assert.match(body.fields.closeTime, /no room for a slot of 60 minutes/);
-  assert.equal(await admin.outcome('POST', '/centres', { ...PARIS, openTime: '23:30', closeTime: '00:15' }), '400 invalid_input');
+  assert.equal(
+    await admin.outcome('POST', '/centres', { ...PARIS, openTime: '23:30', closeTime: '00:15' }),
+    '400 invalid_input',
+  );
   assert.equal(await admin.outcome('PATCH', `/centres/${id}`, { closeTime: '09:30', slotMinutes: 30 }), 'ok');
 });
 
 test('a centre has at most 40 pitches', async () => {
   const { id } = await addCentre({ pitchCount: 0 });
-  const outcomes = await times(42, (n) => admin.outcome('POST', `/centres/${id}/pitches`, { name: `Pitch ${n}`, format: '5v5', pricePerSlotCents: 1 }));
+  const outcomes = await times(42, (n) =>
+    admin.outcome('POST', `/centres/${id}/pitches`, {
+      name: `Pitch ${n}`,
+      format: '5v5',
+      pricePerSlotCents: 1,
+    }),
+  );
   assert.deepEqual(tally(outcomes), { ok: 40, '422 pitch_limit': 2 });
 });

@@ -21,7 +21,10 @@ const jobNamed = (name) => ({
 const [first, second] = [jobNamed('first'), jobNamed('second')];
 
 // Two queues and workers on one database, as two processes have.
-const processes = await times(2, async () => ({ ...world.services, jobs: await openQueue(world.services.database, [first, second]) }));
+const processes = await times(2, async () => ({
+  ...world.services,
+  jobs: await openQueue(world.services.database, [first, second]),
+}));
 const stops = processes.map((services) => startWorker(services, world.app.log));
 after(() => Promise.all(stops.map((stop) => stop())));
 
@@ -53,4 +56,5 @@ test('a failing job is retried, and neither it nor hanging ones hold up another'
   assert.deepEqual(['failing', 'healthy', 'hanging'].map(runsOf), [3, 1, 20]);
 });
 
-test('a job with no queue fails its transaction', () => assert.rejects(enqueue(jobNamed('unknown'), 'lost'), /no queue/));
+test('a job with no queue fails its transaction', () =>
+  assert.rejects(enqueue(jobNamed('unknown'), 'lost'), /no queue/));

@@ -122,7 +122,12 @@ test('a removed player is told so and sees no players, and a replaced link opens
 
 test('a code opens with whatever a chat app has stuck to it', async () => {
   const { stranger, match } = await setUp();
-  for (const text of [`${match.shareCode}_`, `_${match.shareCode}_`, `${match.shareCode}-)`, `${match.shareCode}See`])
+  for (const text of [
+    `${match.shareCode}_`,
+    `_${match.shareCode}_`,
+    `${match.shareCode}-)`,
+    `${match.shareCode}See`,
+  ])
     assert.equal((await stranger.get(`/match-links/${text}`)).id, match.id);
 });
 
@@ -130,8 +135,12 @@ test('once a network has guessed too often, its guessers are stopped and a bysta
   const { stranger, match } = await setUp();
   const open = (user, shareCode) => user.outcome('GET', `/match-links/${shareCode}`);
   const guessers = await times(10, () => world.signIn());
-  for (let guess = 0; guess < 20; guess++) await Promise.all(guessers.map((user) => open(user, `guess${guess}`)));
-  assert.deepEqual([await open(stranger, 'typo'), await open(stranger, match.shareCode)], ['404 not_found', 'ok']);
+  for (let guess = 0; guess < 20; guess++)
+    await Promise.all(guessers.map((user) => open(user, `guess${guess}`)));
+  assert.deepEqual(
+    [await open(stranger, 'typo'), await open(stranger, match.shareCode)],
+    ['404 not_found', 'ok'],
+  );
   for (const code of ['second', 'third']) await open(stranger, code);
   assert.equal(await open(stranger, match.shareCode), '429 rate_limited');
 });

@@ -27,8 +27,18 @@ async function hintsOf(sockets, change) {
 }
 
 async function setUp(isPublic) {
-  const [centre, elsewhere, [organiser, player, stranger]] = await Promise.all([addCentre(), addCentre(), times(3, () => signIn())]);
-  const people = { organiser, player, stranger, staff: await staffOf(centre), otherStaff: await staffOf(elsewhere) };
+  const [centre, elsewhere, [organiser, player, stranger]] = await Promise.all([
+    addCentre(),
+    addCentre(),
+    times(3, () => signIn()),
+  ]);
+  const people = {
+    organiser,
+    player,
+    stranger,
+    staff: await staffOf(centre),
+    otherStaff: await staffOf(elsewhere),
+  };
   const match = await addMatch(organiser, await centre.slot(), { isPublic });
   await player.post(`/matches/${match.id}/join`, { shareCode: match.shareCode });
   const sockets = {};
@@ -39,13 +49,16 @@ async function setUp(isPublic) {
 test('a cancellation is hinted to each person only as far as they may read it, and with no data', async () => {
   const { centre, match, staff, sockets } = await setUp(false);
   const [booking, game, slots] = [`booking ${match.bookingId}`, `match ${match.id}`, `schedule ${centre.id}`];
-  assert.deepEqual(await hintsOf(sockets, () => staff.post(`/bookings/${match.bookingId}/cancel`, { reason: 'Flood' })), {
-    organiser: [booking, game, 'my-matches', 'notifications', slots],
-    player: [game, 'my-matches', 'notifications', slots],
-    staff: [booking, `desk ${centre.id}`, game, slots],
-    stranger: [slots],
-    otherStaff: [slots],
-  });
+  assert.deepEqual(
+    await hintsOf(sockets, () => staff.post(`/bookings/${match.bookingId}/cancel`, { reason: 'Flood' })),
+    {
+      organiser: [booking, game, 'my-matches', 'notifications', slots],
+      player: [game, 'my-matches', 'notifications', slots],
+      staff: [booking, `desk ${centre.id}`, game, slots],
+      stranger: [slots],
+      otherStaff: [slots],
+    },
+  );
   assert.doesNotMatch(JSON.stringify(sockets.organiser.messages), /Flood|cancel/);
 });
 
@@ -54,19 +67,28 @@ test('a listed match is hinted to everyone, also as it leaves the list, and a re
   const listing = [`listings ${centre.id}`, `match ${match.id}`];
   const strangerHears = async (change) => (await hintsOf(sockets, change)).stranger;
   assert.deepEqual(await strangerHears(() => organiser.post(`/matches/${match.id}/unpublish`)), listing);
-  assert.deepEqual(await strangerHears(() => organiser.put(`/matches/${match.id}/guests`, { guestCount: 1 })), []);
+  assert.deepEqual(
+    await strangerHears(() => organiser.put(`/matches/${match.id}/guests`, { guestCount: 1 })),
+    [],
+  );
   assert.deepEqual(await strangerHears(() => organiser.post(`/matches/${match.id}/publish`)), listing);
   assert.deepEqual(await strangerHears(() => organiser.patch('/me', { displayName: 'Renamed' })), listing);
-  assert.deepEqual(await strangerHears(async () => stranger.call('POST', '/bookings', await centre.slot())), []);
+  assert.deepEqual(
+    await strangerHears(async () => stranger.call('POST', '/bookings', await centre.slot())),
+    [],
+  );
 });
 
 test('someone with the link hears of a private match until the link is replaced', async () => {
   const { match, organiser, player, sockets } = await setUp(false);
   sockets.stranger.send({ watch: [`link:${match.shareCode}`] });
+  await sockets.stranger.hears('match');
   const strangerHears = async (change) => (await hintsOf(sockets, change)).stranger;
   const bringGuests = (guestCount) => () => player.put(`/matches/${match.id}/guests`, { guestCount });
   assert.deepEqual(await strangerHears(bringGuests(1)), [`match ${match.id}`]);
-  assert.deepEqual(await strangerHears(() => organiser.post(`/matches/${match.id}/link`)), [`match ${match.id}`]);
+  assert.deepEqual(await strangerHears(() => organiser.post(`/matches/${match.id}/link`)), [
+    `match ${match.id}`,
+  ]);
   assert.deepEqual(await strangerHears(bringGuests(2)), []);
 });
 
@@ -78,27 +100,40 @@ test('an open socket follows a role as it is gained and lost', async () => {
   });
   assert.deepEqual([changed.staff, changed.stranger, changed.player], [['me'], ['me'], []]);
   const booked = await hintsOf(sockets, async () => player.post('/bookings', await centre.slot('10:00')));
-  assert.deepEqual([booked.staff, booked.stranger], [[`schedule ${centre.id}`], [`desk ${centre.id}`, `schedule ${centre.id}`]]);
+  assert.deepEqual(
+    [booked.staff, booked.stranger],
+    [[`schedule ${centre.id}`], [`desk ${centre.id}`, `schedule ${centre.id}`]],
+  );
 });
 
 test('an announcement too large for one NOTIFY reaches its last listener', async () => {
   const user = await signIn();
   const socket = await listenAs(url, user);
   const crowd = Array.from({ length: 2000 }, (_, n) => toUser(String(n).padStart(64, 'x')));
-  await runWrite(world.services, async ({ hint }) => hint([...crowd, toUser(user.id)], { topic: 'notifications' }));
+  await runWrite(world.services, async ({ hint }) =>
+    hint([...crowd, toUser(user.id)], { topic: 'notifications' }),
+  );
   assert.ok(await socket.hears('notifications'));
 });
 
 test('a socket with no token, a bad one or a deleted account is closed, having heard nothing', async () => {
   const leaver = await signIn();
-  const [silent, forged, garbled, deleted] = await Promise.all([openSocket(url), openSocket(url, 'nonsense'), openSocket(url), listenAs(url, leaver)]);
+  const [silent, forged, garbled, deleted] = await Promise.all([
+    openSocket(url),
+    openSocket(url, 'nonsense'),
+    openSocket(url),
+    listenAs(url, leaver),
+  ]);
   garbled.sendRaw('{');
   await leaver.delete('/me');
   await addCentre();
   const late = await openSocket(url, leaver.token);
   const codes = await Promise.all([silent, forged, garbled, deleted, late].map(({ closed }) => closed));
   assert.deepEqual(codes, Array(5).fill(CLOSED_UNAUTHENTICATED));
-  assert.deepEqual([silent, forged, garbled, late].flatMap(({ messages }) => messages), []);
+  assert.deepEqual(
+    [silent, forged, garbled, late].flatMap(({ messages }) => messages),
+    [],
+  );
 });
 
 test('a socket cannot watch an audience of its choice, send without limit, or be one of very many', async () => {

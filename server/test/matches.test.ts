@@ -206,11 +206,25 @@ test('a change of guests tells the organiser, and replaces an unread one about t
     (await organiser.get('/notifications')).items
       .filter(({ type }) => type === 'guests_changed')
       .map(({ payload }) => [payload.playerId, payload.guestCount]);
-  for (const [user, count] of [[player, 4], [other, 1], [other, 1], [player, 0], [organiser, 1]]) await bring(user, count);
-  assert.deepEqual(await changes(), [[player.id, 0], [other.id, 1]]);
+  for (const [user, count] of [
+    [player, 4],
+    [other, 1],
+    [other, 1],
+    [player, 0],
+    [organiser, 1],
+  ])
+    await bring(user, count);
+  assert.deepEqual(await changes(), [
+    [player.id, 0],
+    [other.id, 1],
+  ]);
   await organiser.post('/notifications/read');
   await bring(player, 2);
-  assert.deepEqual(await changes(), [[player.id, 2], [player.id, 0], [other.id, 1]]);
+  assert.deepEqual(await changes(), [
+    [player.id, 2],
+    [player.id, 0],
+    [other.id, 1],
+  ]);
 });
 
 test('a player joins one match at most 5 times in any hour', async () => {
@@ -230,11 +244,21 @@ test('a cancelled match says who cancelled, and gives the centre’s reason to i
   const [own, flooded] = [await setUp(), await setUp()];
   await own.organiser.post(`${own.path}/cancel`);
   await flooded.player.post(`${flooded.path}/join`, {});
-  for (const { match } of [own, flooded]) await admin.post(`/bookings/${match.bookingId}/cancel`, { reason: 'Flood' });
-  const seenBy = (user, path) => user.get(path).then(({ cancelledBy, cancelReason }) => [cancelledBy, cancelReason]);
+  for (const { match } of [own, flooded])
+    await admin.post(`/bookings/${match.bookingId}/cancel`, { reason: 'Flood' });
+  const seenBy = (user, path) =>
+    user.get(path).then(({ cancelledBy, cancelReason }) => [cancelledBy, cancelReason]);
   assert.deepEqual(
-    [await seenBy(own.organiser, own.path), await seenBy(flooded.player, flooded.path), await seenBy(flooded.other, flooded.path)],
-    [['organiser', undefined], ['centre', 'Flood'], ['centre', undefined]],
+    [
+      await seenBy(own.organiser, own.path),
+      await seenBy(flooded.player, flooded.path),
+      await seenBy(flooded.other, flooded.path),
+    ],
+    [
+      ['organiser', undefined],
+      ['centre', 'Flood'],
+      ['centre', undefined],
+    ],
   );
 });
 
@@ -247,12 +271,19 @@ test('the organiser changes the level until kick-off', async () => {
 });
 
 test('prices follow the currency’s smallest unit, and may be large', async () => {
-  for (const [currency, pricePerSlotCents, perHead] of [['JPY', 1_234_500, 123_500], ['VND', 120_000_000, 12_000_000], ['IDR', 9_000_000_000, 900_000_000]]) {
+  for (const [currency, pricePerSlotCents, perHead] of [
+    ['JPY', 1_234_500, 123_500],
+    ['VND', 120_000_000, 12_000_000],
+    ['IDR', 9_000_000_000, 900_000_000],
+  ]) {
     const centre = await addCentre({ currency });
     await admin.patch(`/pitches/${centre.pitchId}`, { pricePerSlotCents });
     const match = await addMatch(await signIn(), await centre.slot());
     assert.deepEqual([match.priceCents, match.pricePerHeadCents], [pricePerSlotCents, perHead]);
   }
   const { pitchId } = await addCentre({ currency: 'JPY' });
-  assert.equal(await admin.outcome('PATCH', `/pitches/${pitchId}`, { pricePerSlotCents: 1250 }), '400 invalid_input');
+  assert.equal(
+    await admin.outcome('PATCH', `/pitches/${pitchId}`, { pricePerSlotCents: 1250 }),
+    '400 invalid_input',
+  );
 });

@@ -127,14 +127,20 @@ test('a name cannot look blank or pose as a deleted account', () =>
   ]));
 
 test('a price in a currency with no decimals may have a thousands mark, and no fraction', () => {
-  assertReads(readers.priceReader('JPY'), [['12,345', 1_234_500], ['¥12345', 1_234_500], ['12.50', /no decimals/]]);
+  assertReads(readers.priceReader('JPY'), [
+    ['12,345', 1_234_500],
+    ['¥12345', 1_234_500],
+    ['12.50', /no decimals/],
+  ]);
   assertReads(readers.priceReader('VND'), [['1.200.000 ₫', 120_000_000]]);
 });
 
 test('coordinates are read as a map gives them', () => {
   const lyon = { lat: 45.764, lng: 4.8357 };
   assertReads(readers.readCoordinates, [
-    ...['45.7640, 4.8357', '45.7640,4.8357', '(45.7640 4.8357)', '45,7640; 4,8357', '45,7640, 4,8357'].map((typed) => [typed, lyon]),
+    ...['45.7640, 4.8357', '45.7640,4.8357', '(45.7640 4.8357)', '45,7640; 4,8357', '45,7640, 4,8357'].map(
+      (typed) => [typed, lyon],
+    ),
     ['45,7640', /then the longitude/],
     ['145.7, 4.8', /Latitude: .*-90 to 90/],
   ]);

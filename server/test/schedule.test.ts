@@ -145,7 +145,10 @@ test('a slot has its price, and its booker gets the booking’s id', async () =>
   const [centre, player] = await Promise.all([addCentre(), signIn()]);
   const { id } = await player.post('/bookings', await centre.slot());
   const seenBy = async (viewer) => at(await slotsOf(centre, DAY, viewer), '18:00');
-  assert.deepEqual([(await seenBy(player)).priceCents, (await seenBy(player)).bookingId, (await seenBy(admin)).bookingId], [8000, id, undefined]);
+  assert.deepEqual(
+    [(await seenBy(player)).priceCents, (await seenBy(player)).bookingId, (await seenBy(admin)).bookingId],
+    [8000, id, undefined],
+  );
 });
 
 test('cancelling and blocking is one step, for the named bookings alone, and the block refers to the booking', async () => {
@@ -154,23 +157,41 @@ test('cancelling and blocking is one step, for the named bookings alone, and the
   const late = await second.post('/bookings', await centre.slot('19:00'));
   const outside = await first.post('/bookings', await centre.slot('10:00'));
   const block = (cancelBookingIds) =>
-    admin.outcome('POST', `/pitches/${centre.pitchId}/blocks`, { startAt: early.startAt, endAt: late.endAt, reason: 'Roof leak', cancelBookingIds });
+    admin.outcome('POST', `/pitches/${centre.pitchId}/blocks`, {
+      startAt: early.startAt,
+      endAt: late.endAt,
+      reason: 'Roof leak',
+      cancelBookingIds,
+    });
   const day = () => admin.get(`/centres/${centre.id}/reservations?date=${DAY}`);
 
   assert.equal(await block([early.id]), '409 slot_taken');
   assert.deepEqual([(await day()).items.length, (await first.get('/notifications')).items], [3, []]);
 
-  assert.deepEqual([await block([early.id, late.id, outside.id]), await block([early.id, late.id])], ['ok', 'ok']);
+  assert.deepEqual(
+    [await block([early.id, late.id, outside.id]), await block([early.id, late.id])],
+    ['ok', 'ok'],
+  );
   const { items, blocks } = await day();
-  assert.deepEqual([items.map(({ id }) => id), blocks.map(({ reason }) => reason)], [[outside.id], ['Roof leak']]);
+  assert.deepEqual(
+    [items.map(({ id }) => id), blocks.map(({ reason }) => reason)],
+    [[outside.id], ['Roof leak']],
+  );
   assert.equal((await second.get('/notifications')).items[0].payload.reason, 'Roof leak');
   assert.deepEqual(await rows(`select reason from blocks where id = '${blocks[0].id}'`), [{ reason: null }]);
 });
 
 test('a block stays at 18:00 when the centre’s zone changes', async () => {
   const centre = await addCentre();
-  await admin.post(`/pitches/${centre.pitchId}/blocks`, { startAt: '2027-01-14T17:00:00Z', endAt: '2027-01-14T18:00:00Z', reason: 'League' });
+  await admin.post(`/pitches/${centre.pitchId}/blocks`, {
+    startAt: '2027-01-14T17:00:00Z',
+    endAt: '2027-01-14T18:00:00Z',
+    reason: 'League',
+  });
   await admin.patch(`/centres/${centre.id}`, { timezone: 'Europe/London' });
   const blocked = (await slotsOf(centre, DAY)).filter(({ state }) => state === 'blocked');
-  assert.deepEqual(blocked.map(({ localStart, startAt }) => [localStart, startAt]), [['18:00', '2027-01-14T18:00:00.000Z']]);
+  assert.deepEqual(
+    blocked.map(({ localStart, startAt }) => [localStart, startAt]),
+    [['18:00', '2027-01-14T18:00:00.000Z']],
+  );
 });

@@ -24,10 +24,20 @@ test('each user of 0.1 gets every reply that it gave, field for field', async ()
 });
 
 test('every account, booking, block, match, place and notification keeps its stored values', async () => {
-  for (const table of ['users', 'centres', 'pitches', 'bookings', 'blocks', 'matches', 'match_players', 'notifications']) {
+  for (const table of [
+    'users',
+    'centres',
+    'pitches',
+    'bookings',
+    'blocks',
+    'matches',
+    'match_players',
+    'notifications',
+  ]) {
     const stored = recorded.tables[table];
     const columns = Object.keys(stored[0]).join();
-    const lost = await world.rows(`select ${columns} from json_populate_recordset(null::${table}, $json$${JSON.stringify(stored)}$json$)
+    const lost =
+      await world.rows(`select ${columns} from json_populate_recordset(null::${table}, $json$${JSON.stringify(stored)}$json$)
       except select ${columns} from ${table}`);
     assert.deepEqual(lost, [], table);
   }
@@ -35,7 +45,9 @@ test('every account, booking, block, match, place and notification keeps its sto
 
 test('matches that were cancelled under 0.1 say by whom', async () => {
   const cancelled = recorded.tables.matches.filter((match) => match.cancelled_at);
-  const seen = await Promise.all(cancelled.map(({ id }) => users['player1@example.com'].get(`/matches/${id}`)));
+  const seen = await Promise.all(
+    cancelled.map(({ id }) => users['player1@example.com'].get(`/matches/${id}`)),
+  );
   assert.deepEqual(seen.map(({ cancelledBy, cancelReason }) => [cancelledBy, cancelReason]).sort(), [
     ['centre', 'Roof leak'],
     ['organiser', undefined],

@@ -45,7 +45,10 @@ test('repeats that arrive together make one centre, and a key belongs to one use
 
 test('a request that was settled as not done is refused when it arrives late', async () => {
   const [slot, player, key] = [await (await addCentre()).slot(), await signIn(), unique()];
-  assert.deepEqual(await times(2, () => player.post('/writes/settle', { key })), [{ isDone: false }, { isDone: false }]);
+  assert.deepEqual(await times(2, () => player.post('/writes/settle', { key })), [
+    { isDone: false },
+    { isDone: false },
+  ]);
   assert.equal(await withKey(player, key).outcome('POST', '/bookings', slot), '409 withdrawn');
   assert.deepEqual((await player.get('/me/bookings')).items, []);
 });
@@ -57,12 +60,19 @@ test('a request and its settling that race agree on what happened', async () => 
     const booking = withKey(player, key).outcome('POST', '/bookings', slot);
     await times(hour % 3, () => player.get('/me/matches'));
     const { isDone } = await player.post('/writes/settle', { key });
-    assert.deepEqual([await booking, (await player.get('/me/bookings')).items.length], isDone ? ['ok', 1] : ['409 withdrawn', 0]);
+    assert.deepEqual(
+      [await booking, (await player.get('/me/bookings')).items.length],
+      isDone ? ['ok', 1] : ['409 withdrawn', 0],
+    );
   }
 });
 
 test('a refusal is not remembered, and a stored reply keeps no name readable', async () => {
-  const [centre, organiser, player] = await Promise.all([addCentre(), signIn({ displayName: 'Unmistakable Name' }), signIn()]);
+  const [centre, organiser, player] = await Promise.all([
+    addCentre(),
+    signIn({ displayName: 'Unmistakable Name' }),
+    signIn(),
+  ]);
   const { id } = await addMatch(organiser, await centre.slot(), { isPublic: false });
   const keyed = withKey(player);
   assert.equal(await keyed.outcome('POST', `/matches/${id}/join`, {}), '403 not_member');
@@ -73,6 +83,12 @@ test('a refusal is not remembered, and a stored reply keeps no name readable', a
 });
 
 test('an app older than MIN_APP_VERSION is told so, and a program that names no version is not', async () => {
-  const as = (version) => clientOf(url, admin.token, version && { 'app-version': version }).outcome('GET', '/me');
-  assert.deepEqual(await Promise.all(['0.9.9', '0.10.0', '1.0.0', undefined].map(as)), ['426 app_too_old', 'ok', 'ok', 'ok']);
+  const as = (version) =>
+    clientOf(url, admin.token, version && { 'app-version': version }).outcome('GET', '/me');
+  assert.deepEqual(await Promise.all(['0.9.9', '0.10.0', '1.0.0', undefined].map(as)), [
+    '426 app_too_old',
+    'ok',
+    'ok',
+    'ok',
+  ]);
 });

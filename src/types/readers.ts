@@ -140,7 +140,7 @@ export function checkPrice(value: number, currency: string): Reading<number> {
 }
 
 /** Keeps a number as it was written, since people read it in their own groups of digits. */
-export const readPhone = optional((typed) => {
+export const readPhone = optional<string>((typed) => {
   const value = onOneLine(
     typed
       .normalize('NFKC')

@@ -4,19 +4,25 @@ import { clientOf } from '../support/client';
 import { waitFor } from '../support/process';
 import { startProduction } from '../support/production';
 
-const { addUser, addServer, google, rows, servers } = await startProduction();
+const { admin, addUser, addServer, google, rows, servers } = await startProduction();
 
 test('kill -9 after a commit loses no job, whether it had started or was still waiting', async () => {
   const [doomed] = servers;
-  google.state.areDeletionsHanging = true;
+  // The signing keys are fetched while Google still answers.
+  await admin.get('/me');
+  google.state.isSilent = true;
   // More than run at once.
-  for (let leavers = 0; leavers < 12; leavers++) await clientOf(doomed.url, (await addUser()).token).delete('/me');
-  const states = async () => (await rows('select distinct state::text from pgboss.job order by 1')).map(({ state }) => state);
+  for (let leavers = 0; leavers < 12; leavers++)
+    await clientOf(doomed.url, (await addUser()).token).delete('/me');
+  const states = async () =>
+    (await rows('select distinct state::text from pgboss.job order by 1')).map(({ state }) => state);
   assert.deepEqual(await states(), ['active', 'created']);
   await doomed.stop('SIGKILL');
 
-  google.state.areDeletionsHanging = false;
+  google.state.isSilent = false;
   await addServer();
   await waitFor(async () => (await states()).length === 0);
-  assert.deepEqual(await rows('select count(completed_at)::int as done from deletion_requests'), [{ done: 12 }]);
+  assert.deepEqual(await rows('select count(completed_at)::int as done from deletion_requests'), [
+    { done: 12 },
+  ]);
 });

@@ -22,7 +22,10 @@ test('a hint crosses to another process, also after its listening connection was
   assert.equal(await before.closed, 1013, 'a socket that may miss a hint is closed');
   const again = await waitFor(async () => {
     const socket = await openSocket(there, admin.token);
-    await Promise.race([socket.closed, waitFor(() => socket.messages.length > 0, 3000).catch(() => undefined)]);
+    await Promise.race([
+      socket.closed,
+      waitFor(() => socket.messages.length > 0, 3000).catch(() => undefined),
+    ]);
     return socket.messages.length > 0 && socket;
   });
   await book('11:00');
@@ -31,13 +34,17 @@ test('a hint crosses to another process, also after its listening connection was
 
 test('a socket is closed when its token expires', async () => {
   const { id } = await addUser();
-  const socket = await listenAs(here, { token: google.idToken(id, { exp: Math.floor(Date.now() / 1000) + 4 }) });
+  const socket = await listenAs(here, {
+    token: google.idToken(id, { exp: Math.floor(Date.now() / 1000) + 4 }),
+  });
   assert.equal(await socket.closed, CLOSED_UNAUTHENTICATED);
 });
 
 test('repeats of one key through two processes make one centre', async () => {
   const [headers, name] = [{ 'idempotency-key': unique() }, `Once ${unique()}`];
-  const replies = await times(12, (n) => clientOf(n % 2 ? here : there, admin.token, headers).post('/centres', { ...PARIS, name }));
+  const replies = await times(12, (n) =>
+    clientOf(n % 2 ? here : there, admin.token, headers).post('/centres', { ...PARIS, name }),
+  );
   assert.deepEqual(await rows('select id from centres where name = $1', [name]), [{ id: replies[0].id }]);
   assert.deepEqual(replies, Array(12).fill(replies[0]));
 });
@@ -51,7 +58,9 @@ test('a stuck lock fails only the requests that need it, and none of them commit
   await holder.query(`begin; select from pitches where id = '${stuckSlot.pitchId}' for update`);
 
   let answered = 0;
-  const stuck = players.map((player) => player.outcome('POST', '/bookings', stuckSlot).finally(() => answered++));
+  const stuck = players.map((player) =>
+    player.outcome('POST', '/bookings', stuckSlot).finally(() => answered++),
+  );
   await waitFor(async () => (await rows(`select from pg_locks where not granted`)).length > 0);
   const others = [
     await clientOf(here).outcome('GET', '/health'),

@@ -50,5 +50,14 @@ export async function startProduction({ processes = 1, postgresUrl = undefined, 
     return { id, email, token, ...Object.fromEntries(verbs.map((verb) => [verb, viaNext(verb)])) };
   }
 
-  return { google, mailbox, servers, addServer, addUser, rows, admin: await addUser('admin@example.com') };
+  return {
+    databaseUrl,
+    google,
+    mailbox,
+    servers,
+    addServer,
+    addUser,
+    rows,
+    admin: await addUser('admin@example.com'),
+  };
 }

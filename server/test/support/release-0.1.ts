@@ -37,7 +37,10 @@ export async function openUpgraded() {
   cpSync(migrationsFolder, released.migrationsFolder, { recursive: true });
   const journalFile = join(released.migrationsFolder, 'meta/_journal.json');
   const journal = JSON.parse(readFileSync(journalFile, 'utf8'));
-  writeFileSync(journalFile, JSON.stringify({ ...journal, entries: journal.entries.slice(0, RELEASED_MIGRATIONS) }));
+  writeFileSync(
+    journalFile,
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, RELEASED_MIGRATIONS) }),
+  );
 
   if (process.env.TEST_DATABASE_URL) {
     const url = await createDatabase();

@@ -22,7 +22,8 @@ export const START = '2027-01-11T09:00:00Z';
  */
 export async function startWorld(environment = {}, opened = undefined) {
   const database =
-    opened ?? (process.env.TEST_DATABASE_URL ? await openPostgres(await createDatabase()) : await openEmbedded({}));
+    opened ??
+    (process.env.TEST_DATABASE_URL ? await openPostgres(await createDatabase()) : await openEmbedded({}));
   const emulator = await startEmulator(0, database.db);
   const mailbox = await startMailbox();
   const settings = readSettings({ CODES_PER_IP_HOUR: '100000', LOG_LEVEL: 'info', ...environment });
