@@ -11,7 +11,7 @@ import { explainListenError } from './startup-error';
 import { respellStoredAddresses } from './users/addresses';
 
 // Local mode's parts are imported on demand: they are large, and production never loads them.
-async function openDatabase({ databaseUrl, dataDir }: Settings) {
+export async function openDatabase({ databaseUrl, dataDir }: Settings) {
   if (databaseUrl) return openPostgres(databaseUrl);
   return (await import('./local/data-folder')).openDataFolder(dataDir);
 }
@@ -22,6 +22,17 @@ async function openFirebase(settings: Settings, { db }: Database) {
   return (await (await import('./local/emulator')).startEmulator(authEmulatorPort, db)).firebase;
 }
 
+export async function openServices(settings: Settings, database: Database): Promise<Services> {
+  return {
+    settings,
+    database,
+    jobs: await openQueue(database, JOBS),
+    firebase: await openFirebase(settings, database),
+    mailer: settings.smtpUrl ? smtpMailer(settings.smtpUrl, settings.mailFrom) : terminalMailer,
+    now: () => new Date(),
+  };
+}
+
 /** Starts the product. Returns a function that finishes the open requests and closes the database. */
 export async function start(settings: Settings, webRoot: string, report: (step: string) => void) {
   report('Opening and migrating the database…');
@@ -29,14 +40,7 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
   try {
     await respellStoredAddresses(database);
     report('Starting sign-in…');
-    const services: Services = {
-      settings,
-      database,
-      jobs: await openQueue(database, JOBS),
-      firebase: await openFirebase(settings, database),
-      mailer: settings.smtpUrl ? smtpMailer(settings.smtpUrl, settings.mailFrom) : terminalMailer,
-      now: () => new Date(),
-    };
+    const services = await openServices(settings, database);
     // A database that was named may be a real one.
     if (settings.isLocal && !settings.databaseUrl)
       await (await import('./local/sample-data')).addSampleData(services);

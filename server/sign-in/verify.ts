@@ -44,11 +44,13 @@ function endOf(stored: StoredCode, attempt: Try, now: Date): Cause | undefined {
 async function checkCode(tx: Db, attempt: Try, now: Date) {
   const codes = await lockCodes(tx, emailHashOf(attempt.email));
   if (!codes[0]) return 'wrong';
-  const codeHash = await hashCode(attempt.code, codes[0].salt);
   const networkHash = networkHashOf(attempt.email, attempt.ip);
   const live = codes.filter((stored) => !endOf(stored, attempt, now));
   const open = live.filter((stored) => hasTriesLeft(stored, networkHash));
+  // Before the slow hash, so that a flood of tries cannot keep the owner waiting for the lock.
+  if (live.length > 0 && open.length === 0) return 'exhausted';
 
+  const codeHash = await hashCode(attempt.code, codes[0].salt);
   const right = open.find((stored) => stored.codeHash === codeHash);
   if (right) {
     const authId = await findOrCreateAccount(tx, await storedAddress(tx, attempt.email), now);
@@ -60,9 +62,7 @@ async function checkCode(tx: Db, attempt: Try, now: Date) {
   await rememberShortTry(tx, open, now);
   // A live code that is out of tries answers the same, guessed or not.
   const typed = codes.find((stored) => stored.codeHash === codeHash);
-  return (
-    (typed && endOf(typed, attempt, now)) ?? (live.length > 0 && open.length === 0 ? 'exhausted' : 'wrong')
-  );
+  return (typed && endOf(typed, attempt, now)) ?? 'wrong';
 }
 
 async function spendCode(tx: Db, attempt: Try, codeId: number) {

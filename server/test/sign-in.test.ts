@@ -122,6 +122,17 @@ test('a code survives a Firebase failure', async (t) => {
   assert.equal(await verify(email, code), 'ok');
 });
 
+test('Firebase has a user only once the custom token has been exchanged', async () => {
+  const email = newEmail();
+  const { customToken } = await nobody.post('/auth/verify', { email, code: await codeFor(email) });
+  const authIds = (await world.rows(`select auth_id from users where email = '${email}'`)).map(
+    (row) => row.auth_id,
+  );
+  assert.equal((await world.services.firebase.findMissing(authIds)).length, 1);
+  await exchangeAtEmulator(world.url, customToken);
+  assert.deepEqual(await world.services.firebase.findMissing(authIds), []);
+});
+
 test('an IP address gets CODES_PER_IP_HOUR codes, whatever it claims to forward', async () => {
   minutesLater(600);
   const outcomes = await times(63, (n) =>

@@ -1,5 +1,5 @@
-// Loaded before a server in production mode. It sends the Admin SDK's two calls to Google, for the
-// signing keys and to delete a user, to a stand-in on loopback. Both hooks are internal to the SDK.
+// Loaded before a server in production mode. It sends the Admin SDK's calls to Google, for the signing
+// keys and to look up or delete users, to a stand-in on loopback. The hooks are internal to the SDK.
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { Auth, getAuth } from 'firebase-admin/auth';
 
@@ -17,4 +17,10 @@ keyFetcher.fetchPublicKeys = function () {
 
 Auth.prototype.deleteUser = async (uid) => {
   await (await fetch(`${standIn}/users/${uid}`, { method: 'DELETE' })).text();
+};
+
+Auth.prototype.getUsers = async (identifiers) => {
+  if (identifiers.length > 100) throw new Error('The SDK looks up at most 100 users at once');
+  const uids = await (await fetch(`${standIn}/users`)).json();
+  return { users: identifiers.filter(({ uid }) => uids.includes(uid)) };
 };

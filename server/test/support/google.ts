@@ -15,11 +15,14 @@ const encode = (part: object) => Buffer.from(JSON.stringify(part)).toString('bas
 /** A made-up Firebase project: a service account, a key server on loopback, and ID tokens that it signs. */
 export async function startGoogle() {
   const { publicKey, privateKey } = newKeyPair();
-  const state = { areKeysDown: false, isSilent: false };
+  // `users` are the uids that the project has. Without them a look-up fails.
+  const state = { areKeysDown: false, isSilent: false, users: undefined as string[] | undefined };
   const keys = JSON.stringify({ key1: publicKey.export({ type: 'spki', format: 'pem' }) });
-  const server = createServer((_request, response) => {
+  const server = createServer((request, response) => {
     if (state.isSilent) return;
-    if (state.areKeysDown) response.writeHead(500).end();
+    if (request.url === '/users')
+      response.writeHead(state.users ? 200 : 500).end(JSON.stringify(state.users));
+    else if (state.areKeysDown) response.writeHead(500).end();
     else
       response
         .writeHead(200, { 'content-type': 'application/json', 'cache-control': 'max-age=3600' })

@@ -1,0 +1,84 @@
+// A restored backup brings back the accounts that were deleted since. Firebase remembers: it lacks their ids.
+import { hash } from 'node:crypto';
+import { and, eq, exists, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { accountColumns, withRole } from '../auth/callers';
+import { bookings, matchPlayers, users } from '../db/schema';
+import { deleteAccount } from '../flows/delete-account';
+import type { Services } from '../services';
+import { StartupError } from '../startup-error';
+import { runWrite } from '../writes/write';
+
+export interface EraseOptions {
+  /** The digest that was printed under the list. */
+  confirm?: string;
+  includeUnused?: boolean;
+}
+
+async function findMissingAccounts({ database: { db }, firebase, settings }: Services) {
+  // Only a request with an ID token leaves one of these behind.
+  const isUsed = or(
+    isNotNull(users.displayName),
+    isNotNull(users.level),
+    isNotNull(users.favouriteCentreId),
+    exists(db.select().from(bookings).where(eq(bookings.userId, users.id))),
+    exists(db.select().from(matchPlayers).where(eq(matchPlayers.userId, users.id))),
+  );
+  const accounts = await db
+    .select({ ...accountColumns, isUsed: sql<boolean>`${isUsed}` })
+    .from(users)
+    .where(and(isNull(users.deletedAt), isNotNull(users.authId)))
+    .orderBy(users.email);
+
+  const missing = new Set(
+    await firebase.findMissing(accounts.map(({ authId }) => authId)).catch((error: Error) => {
+      throw new StartupError(`Firebase could not be asked, so nothing was erased: ${error.message}`);
+    }),
+  );
+  if (missing.size > 0 && missing.size === accounts.length) {
+    throw new StartupError(
+      'Firebase has none of the accounts, so nothing was erased. Check FIREBASE_PROJECT_ID and DATABASE_URL.',
+    );
+  }
+  return {
+    total: accounts.length,
+    missing: accounts
+      .filter(({ authId }) => missing.has(authId))
+      .map((account) => ({ ...withRole(account, settings), isUsed: account.isUsed })),
+  };
+}
+
+/** Lists the accounts, and erases them only when given the digest of that very list. */
+export async function eraseDeleted(
+  services: Services,
+  { confirm, includeUnused = false }: EraseOptions,
+  print: (line: string) => void,
+) {
+  const { total, missing } = await findMissingAccounts(services);
+  const doomed = missing.filter(({ isUsed }) => isUsed || includeUnused);
+  const digest = hash('sha256', doomed.map(({ id }) => id).join()).slice(0, 6);
+
+  if (confirm !== undefined) {
+    if (confirm.trim().toLowerCase() !== digest)
+      throw new StartupError(
+        'That is not the value for the present list, so nothing was erased. List it again.',
+      );
+    for (const account of doomed) {
+      await runWrite(services, (w) => deleteAccount(w, account));
+      print(`Erased ${account.email}`);
+    }
+    return;
+  }
+
+  const list = (heading: string, accounts: typeof missing) => {
+    if (accounts.length > 0)
+      print([heading, ...accounts.map(({ email, role }) => `  ${email} (${role})`)].join('\n'));
+  };
+  print(`Firebase lacks ${missing.length} of ${total} accounts.`);
+  list('To erase:', doomed);
+  list(
+    'Never used, so either deleted or never fully signed in. Kept, unless you add --include-unused:',
+    missing.filter((account) => !doomed.includes(account)),
+  );
+  if (doomed.length > 0)
+    print(`Nothing has been erased yet. To erase, run this again with --confirm ${digest}`);
+}
