@@ -203,7 +203,7 @@ test('a cancelled match says who cancelled it and why, and nothing of paying', a
   const [first, second] = await times(2, async (hour) =>
     addMatch(organiser, await centre.slot(`1${hour}:00`)),
   );
-  for (const { id } of [first, second]) await player.post(`/matches/${id}/join`);
+  for (const { id } of [first, second]) await player.post(`/matches/${id}/join`, {});
   await organiser.post(`/matches/${first.id}/cancel`);
   await product.admin.post(`/bookings/${second.bookingId}/cancel`, { reason: 'Roof leak' });
   const app = await openPhone(player);
@@ -224,7 +224,7 @@ test('joining warns of a match at the same hour, and "no room" goes when there i
   const { centre, organiser, player } = await setUp(product);
   const joined = await addMatch(organiser, await centre.slot('18:00', 3, 0));
   const other = await addMatch(organiser, await centre.slot('18:00', 3, 1), { guests: 4 });
-  await player.post(`/matches/${joined.id}/join`);
+  await player.post(`/matches/${joined.id}/join`, {});
   await (await product.signIn()).post(`/matches/${other.id}/join`, { guestCount: 3 });
   const app = await openPhone(player);
   await app.page.goto(`/matches/${other.id}`);

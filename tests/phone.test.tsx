@@ -60,7 +60,7 @@ test('the dropdown’s menu takes back the status bar’s height', async () => {
 
 test('a dialog is no native Modal, hides the screen from readers, and is gone before its screen', async () => {
   const [{ centre, player }, host] = await Promise.all([newRegular(), newUser()]);
-  await player.post(`/matches/${(await addMatch(host, await centre.slot())).id}/join`);
+  await player.post(`/matches/${(await addMatch(host, await centre.slot())).id}/join`, {});
   const app = await launchAs(player);
   await app.tap(/^Joined$/);
   const onBack = jest.spyOn(native().BackHandler, 'addEventListener');
