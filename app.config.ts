@@ -7,9 +7,13 @@ const APP_ID = process.env.APP_ID ?? 'com.example.indoorfootball';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const projectId = process.env.EAS_PROJECT_ID;
 const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).hostname : undefined;
+// These builds carry their bundle, and have no development server to find the API by.
+const isRelease = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
 
-if (process.env.EAS_BUILD_PROFILE === 'production' && (!linkHost || !process.env.APP_ID)) {
-  throw new Error('A store build needs APP_ID and an https EXPO_PUBLIC_SERVER_URL. See docs/deploying.md.');
+if (isRelease && (!linkHost || !process.env.APP_ID)) {
+  throw new Error(
+    'A preview or store build needs APP_ID and an https EXPO_PUBLIC_SERVER_URL. See docs/deploying.md.',
+  );
 }
 
 const config: ExpoConfig = {

@@ -125,8 +125,10 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('schedule', app.role('img', 'Pitch A, 12:00, Blocked'));
     await app.tap(/^Pitch B, 19:00, free/);
     await app.tap(/^Confirm booking/);
+    await app.heading('Coming up').waitFor();
+    await expect(app.text('Booked: ')).toHaveCount(0);
     await app.tab('Find');
-    await app.tap(/5 places free/);
+    await app.tap(/^19:00.*5 places free/);
     await see('match-overlap', app.text('You already have a booking'));
     await app.tap('Back');
     await app.tab('Home');

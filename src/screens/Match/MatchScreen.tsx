@@ -17,6 +17,7 @@ import { JoinBar } from './JoinBar';
 import { MatchHeader } from './MatchHeader';
 import { OrganiserTools } from './OrganiserTools';
 import { PlayerList } from './PlayerList';
+import { SearchCard } from './SearchCard';
 import { ShareBar } from './ShareBar';
 import { YourPlace } from './YourPlace';
 
@@ -61,6 +62,7 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
         )}
         <PlayerList match={match} canRemove={isOrganiser && !closed} />
         {isMember(match) && !closed && <YourPlace match={match} />}
+        {isOrganiser && !closed && <SearchCard match={match} />}
         <CentreContact centreId={match.centreId} />
         {isOrganiser && <OrganiserTools match={match} isClosed={closed !== undefined} />}
       </Content>

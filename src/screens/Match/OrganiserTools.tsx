@@ -1,44 +1,15 @@
 import { useState } from 'react';
 import { LevelChoice } from '../../components/match/LevelChoice';
-import { Button } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
-import { Card, Stack } from '../../components/primitives/layout';
+import { Stack } from '../../components/primitives/layout';
 import { LinkRow } from '../../components/primitives/LinkRow';
-import { FailureNotice } from '../../components/primitives/Notice';
-import { Hint, Text } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
-import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBooking, useBookingWrites } from '../../hooks/useBookings';
 import { useMatchWrites } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import { formatDeadline } from '../../types/phrases';
-
-function SearchCard({ match: { id, searchPublished } }: { match: Match }) {
-  const { publish, unpublish } = useMatchWrites();
-  const { run, isBusy, failure } = useAction([searchPublished]);
-  return (
-    <Card>
-      <Stack>
-        <Text preset="strong">{searchPublished ? 'Your search is published' : 'Short of players?'}</Text>
-        <Hint>
-          {searchPublished
-            ? 'The match shows in Find matches while it has free places.'
-            : 'Publish a search, and anyone can find this match and join.'}
-        </Hint>
-      </Stack>
-      <FailureNotice failure={failure} />
-      <Button
-        preset="secondary"
-        label={searchPublished ? 'Stop search' : 'Publish search'}
-        writes
-        isBusy={isBusy}
-        onPress={() => run(() => (searchPublished ? unpublish(id) : publish(id)))}
-      />
-    </Card>
-  );
-}
 
 function LevelDialog({ match }: { match: Match }) {
   const { changeMatch } = useMatchWrites();
@@ -90,7 +61,6 @@ export function OrganiserTools({ match, isClosed }: { match: Match; isClosed: bo
   const booking = useBooking(bookingId).data;
   return (
     <>
-      {!isClosed && <SearchCard match={match} />}
       <LinkRow
         title="Your booking"
         detail={booking?.status.startsWith('cancelled') ? 'Cancelled' : 'Price and cancellation'}

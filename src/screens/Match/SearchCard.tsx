@@ -1,0 +1,32 @@
+import { Button } from '../../components/primitives/Button';
+import { Card, Stack } from '../../components/primitives/layout';
+import { FailureNotice } from '../../components/primitives/Notice';
+import { Hint, Text } from '../../components/primitives/Text';
+import { useAction } from '../../hooks/useAction';
+import { useMatchWrites } from '../../hooks/useMatches';
+import type { Match } from '../../types/api/matches';
+
+export function SearchCard({ match: { id, searchPublished } }: { match: Match }) {
+  const { publish, unpublish } = useMatchWrites();
+  const { run, isBusy, failure } = useAction([searchPublished]);
+  return (
+    <Card>
+      <Stack>
+        <Text preset="strong">{searchPublished ? 'Your search is published' : 'Short of players?'}</Text>
+        <Hint>
+          {searchPublished
+            ? 'The match shows in Find matches while it has free places.'
+            : 'Publish a search, and anyone can find this match and join.'}
+        </Hint>
+      </Stack>
+      <FailureNotice failure={failure} />
+      <Button
+        preset="secondary"
+        label={searchPublished ? 'Stop search' : 'Publish search'}
+        writes
+        isBusy={isBusy}
+        onPress={() => run(() => (searchPublished ? unpublish(id) : publish(id)))}
+      />
+    </Card>
+  );
+}
