@@ -72,6 +72,19 @@ async function buildServer(folder) {
 
 export async function build() {
   installIfNeeded();
-  await buildIfChanged('web', ['App.tsx', 'index.ts', 'app.config.ts', 'assets', 'public', 'src'], buildWeb);
+  await buildIfChanged(
+    'web',
+    [
+      'App.tsx',
+      'index.ts',
+      'app.config.ts',
+      'metro.config.cjs',
+      'scripts/dropdown-lodash.js',
+      'assets',
+      'public',
+      'src',
+    ],
+    buildWeb,
+  );
   await buildIfChanged('server', ['server', 'src/types'], buildServer);
 }
