@@ -73,14 +73,19 @@ export function useWrite() {
       return reply as Reply;
     }
 
+    function fail(error: unknown) {
+      if (!(error instanceof Failure)) throw error;
+      if (error.isOutcomeUnknown) return recover();
+      const news = newsOf(pending, false);
+      if (whereabouts() !== 'inView' && useSession.getState().authId === authId)
+        tell({ ...news, message: `${news.message} ${error.message}` });
+      throw error;
+    }
+
     refuseIfUnsafe(pending);
     notePending(pending);
     try {
-      return await api
-        .send<Reply>(request, pending.key)
-        .then(accept, (error: unknown) =>
-          error instanceof Failure && error.isOutcomeUnknown ? recover() : Promise.reject(error),
-        );
+      return await api.send<Reply>(request, pending.key).then(accept, fail);
     } finally {
       forgetPending(pending);
       refresh(client, hints);

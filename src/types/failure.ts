@@ -6,7 +6,7 @@ import type { RefusalBody, RefusalCode } from './refusals';
  */
 type FailureCode = RefusalCode | 'unreachable' | 'timeout' | 'undecided' | 'abandoned';
 
-interface Details extends Omit<RefusalBody, 'code'> {
+interface Details extends Pick<RefusalBody, 'message' | 'fields'> {
   code: FailureCode;
   isOutcomeUnknown?: boolean;
 }
@@ -15,9 +15,6 @@ interface Details extends Omit<RefusalBody, 'code'> {
 export class Failure extends Error {
   readonly code: FailureCode;
   readonly fields: Record<string, string>;
-  readonly priceCents: number | undefined;
-  readonly currency: string | undefined;
-  readonly endAt: string | undefined;
   /** The request left and was not refused, so the server may have carried it out. */
   readonly isOutcomeUnknown: boolean;
 
@@ -25,9 +22,6 @@ export class Failure extends Error {
     super(details.message);
     this.code = details.code;
     this.fields = details.fields ?? {};
-    this.priceCents = details.priceCents;
-    this.currency = details.currency;
-    this.endAt = details.endAt;
     this.isOutcomeUnknown = details.isOutcomeUnknown ?? false;
   }
 

@@ -1,4 +1,5 @@
 import { addCentre, clientOf, signInAt } from '../../server/test/support/client';
+import { device } from './device';
 
 const url = process.env.EXPO_PUBLIC_SERVER_URL;
 
@@ -16,11 +17,14 @@ let running;
 
 export function kill() {
   running?.cleanup();
+  device.kills++;
   running = undefined;
 }
 
-afterEach(() => {
+afterEach(async () => {
   kill();
+  // What the app put off to the next tick must run while its modules still exist.
+  await new Promise((resolve) => setTimeout(resolve, 10));
   jest.restoreAllMocks();
 });
 

@@ -6,23 +6,46 @@ import { device as mockDevice } from './device';
 const node = runInThisContext('globalThis');
 for (const name of ['Request', 'Response', 'Headers', 'ReadableStream', 'URL', 'URLSearchParams'])
   globalThis[name] = node[name];
+const isCutOff = (url) => !mockDevice.hasNetwork || mockDevice.unreachable?.test(url);
 const phoneFetch = async (input, init) => {
-  if (!mockDevice.hasNetwork || mockDevice.unreachable?.test(input.url ?? input))
-    throw new TypeError('Network request failed');
-  return node.fetch(input, init);
+  if (isCutOff(input.url ?? input)) throw new TypeError('Network request failed');
+  const request = new node.Request(input, init);
+  return mockDevice.intercept ? mockDevice.intercept(request, node.fetch) : node.fetch(request);
 };
+
+// By its path, as the package's name leads to a stub under the phone's export conditions.
+const NodeWebSocket = jest.requireActual('../../node_modules/ws/index.js');
+class PhoneWebSocket extends NodeWebSocket {
+  constructor(url) {
+    super(url);
+    mockDevice.sockets.add(this);
+    this.on('close', () => mockDevice.sockets.delete(this));
+    // A phone reports an error by closing, where ws would throw.
+    this.on('error', () => undefined);
+    if (isCutOff(url)) this.terminate();
+  }
+}
 
 beforeEach(() => {
   globalThis.fetch = phoneFetch;
+  globalThis.WebSocket = PhoneWebSocket;
   mockDevice.storage.clear();
-  Object.assign(mockDevice, { hasNetwork: true, unreachable: undefined, launchUrl: null, position: null });
+  Object.assign(mockDevice, {
+    hasNetwork: true,
+    unreachable: undefined,
+    intercept: undefined,
+    launchUrl: null,
+    position: null,
+  });
 });
 
 jest.mock('@react-native-async-storage/async-storage', () => {
-  const { storage } = mockDevice;
+  const { storage, kills } = mockDevice;
+  // A killed app's timers still run here, and must write nothing.
+  const isAlive = () => kills === mockDevice.kills;
   return {
     getItem: async (key) => storage.get(key) ?? null,
-    setItem: async (key, value) => void storage.set(key, value),
+    setItem: async (key, value) => void (isAlive() && storage.set(key, value)),
     removeItem: async (key) => void storage.delete(key),
     getAllKeys: async () => [...storage.keys()],
     multiRemove: async (keys) => keys.forEach((key) => storage.delete(key)),
@@ -35,6 +58,17 @@ jest.mock('@react-native-community/netinfo', () => ({
     mockDevice.networkListeners.add(listener);
     listener({ isConnected: mockDevice.hasNetwork });
     return () => mockDevice.networkListeners.delete(listener);
+  },
+}));
+
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: {
+    currentState: 'active',
+    addEventListener(_type, listener) {
+      mockDevice.appStateListeners.add(listener);
+      return { remove: () => mockDevice.appStateListeners.delete(listener) };
+    },
   },
 }));
 

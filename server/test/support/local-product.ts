@@ -6,7 +6,7 @@ import { startMailbox } from './mailbox';
 import { startServer } from './process';
 
 /** The product in local mode, with its real emulator and an SMTP server. */
-export async function startLocalProduct(args?: string[]) {
+export async function startLocalProduct(args?: string[], moreSettings = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'football-product-'));
   const mailbox = await startMailbox();
   const admins = Array.from({ length: 20 }, (_, index) => `admin${index}@example.com`);
@@ -15,6 +15,7 @@ export async function startLocalProduct(args?: string[]) {
     SMTP_URL: mailbox.url,
     CODES_PER_IP_HOUR: '10000',
     ADMIN_EMAILS: admins.join(),
+    ...moreSettings,
   };
   let server = await startServer(settings, args);
   const signIn = (profile?: object) => signInAt(server.url, mailbox.codeFor, profile);

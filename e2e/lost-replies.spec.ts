@@ -1,0 +1,380 @@
+// Every write that a screen makes, over a network that loses first its request and then its reply.
+import { addMatch, newEmail, unique } from '../server/test/support/client';
+import { test as base, expect } from './support/fixtures';
+import { lossyNetwork } from './support/lossy';
+import { tapSocket } from './support/socket';
+
+const FINDING_OUT = /may have gone through/;
+const NOT_DONE = /did not go through|Nothing was changed/;
+
+const test = base.extend({
+  async scene({ openPhone, product }, provide) {
+    const centre = await product.addCentre();
+    const user = await product.signIn({ favouriteCentreId: centre.id });
+    const app = await openPhone();
+    const socket = await tapSocket(app.page);
+    async function open(address = '/', who = user) {
+      await app.page.goto('/');
+      await app.signIn(who.email);
+      await expect(app.heading(`Hi, ${who.displayName}`)).toBeVisible();
+      if (address !== '/') await app.page.goto(address);
+    }
+    const slot = await centre.slot();
+    const { dates } = await centre.schedule();
+    await provide({
+      product,
+      centre,
+      slot,
+      user,
+      app,
+      socket,
+      open,
+      openAsStaff: async (address) => open(address, await product.staffOf(centre)),
+      openAsAdmin: async (address) => open(address, await product.newAdmin()),
+      deskDay: () => product.admin.get(`/centres/${centre.id}/reservations?date=${dates[3]}`),
+      async openOwnMatch(options) {
+        const match = await addMatch(user, slot, options);
+        await open(`/matches/${match.id}`);
+        return { match, read: () => user.get(`/matches/${match.id}`) };
+      },
+    });
+  },
+});
+
+const count = (items, test = (_item) => true) => items.filter(test).length;
+
+async function openGrid({ app, openAsStaff }) {
+  await openAsStaff('/desk');
+  await app.day(7 + 3).click();
+  await app.role('radio', 'Block slots').click();
+}
+
+/**
+ * Each leads up to a write. It returns the `button` that sends it, what the screen `shows` once it is done,
+ * and how many `times` the server has done it.
+ */
+const WRITES = {
+  async 'book a slot'({ app, open, user }) {
+    await open();
+    await app.openSlot();
+    const times = async () => count((await user.get('/me/bookings')).items);
+    return { button: /^Confirm booking/, shows: app.button(/18:00.*Booked/), times };
+  },
+
+  async 'book with a match'({ app, open, user }) {
+    await open();
+    await app.openSlot();
+    await app.role('checkbox', 'Also create a match').click();
+    const times = async () => count((await user.get('/me/matches')).items);
+    return { button: /^Confirm booking/, shows: app.heading('Players · 1 of 10'), times };
+  },
+
+  async 'cancel a booking'({ app, open, user, slot }) {
+    const { id } = await user.post('/bookings', slot);
+    await open(`/bookings/${id}`);
+    await app.tap('Cancel booking');
+    const times = async () => 1 - count((await user.get('/me/bookings')).items);
+    return { button: 'Yes, cancel booking', shows: app.text('This booking was cancelled.'), times };
+  },
+
+  async 'create a match'({ app, open, user, slot }) {
+    const { id } = await user.post('/bookings', slot);
+    await open(`/bookings/${id}`);
+    await app.tap('Create match');
+    const times = async () => count((await user.get('/me/matches')).items);
+    return { button: 'Create', shows: app.heading('Players · 1 of 10'), times };
+  },
+
+  async 'join a match'({ app, open, product, slot }) {
+    const host = await product.signIn();
+    await open(`/m/${(await addMatch(host, slot, { isPublic: false })).shareCode}`);
+    const times = async () => count((await host.get('/notifications')).items);
+    return { button: 'Join match', shows: app.text('You are in'), times };
+  },
+
+  async 'leave a match'({ app, open, product, slot, user }) {
+    const host = await product.signIn();
+    const { id, shareCode } = await addMatch(host, slot, { isPublic: false });
+    await user.post(`/matches/${id}/join`, { shareCode });
+    await open();
+    await app.tap(/Joined/);
+    await app.tap('Leave match');
+    const times = async () =>
+      count((await host.get('/notifications')).items, ({ type }) => type === 'player_left');
+    return { button: 'Yes, leave', shows: app.heading('No matches yet'), times };
+  },
+
+  async 'bring a guest'({ app, openOwnMatch }) {
+    const { read } = await openOwnMatch();
+    const times = async () => (await read()).occupied - 1;
+    return { button: 'One guest more', shows: app.heading('Players · 2 of 10'), times };
+  },
+
+  async 'publish a search'({ app, openOwnMatch }) {
+    const { read } = await openOwnMatch({ isPublic: false });
+    const times = async () => Number((await read()).searchPublished);
+    return { button: 'Publish search', shows: app.button('Stop search'), times };
+  },
+
+  async 'stop a search'({ app, openOwnMatch }) {
+    const { read } = await openOwnMatch();
+    const times = async () => Number(!(await read()).searchPublished);
+    return { button: 'Stop search', shows: app.button('Publish search'), times };
+  },
+
+  async 'change a match’s level'({ app, openOwnMatch }) {
+    const { read } = await openOwnMatch();
+    await app.tap('Change level');
+    await app.role('radio', 'Advanced').click();
+    const times = async () => Number((await read()).level === 'advanced');
+    return { button: 'Save level', shows: app.text(/^Advanced$/), times };
+  },
+
+  async 'replace a link'({ app, openOwnMatch }) {
+    const { match, read } = await openOwnMatch();
+    await app.tap('Replace link');
+    const times = async () => Number((await read()).shareCode !== match.shareCode);
+    return { button: 'Yes, replace link', shows: app.text(new RegExp(`/m/(?!${match.shareCode})`)), times };
+  },
+
+  async 'remove a player'({ app, openOwnMatch, product }) {
+    const [{ match }, player] = await Promise.all([openOwnMatch(), product.signIn()]);
+    await player.post(`/matches/${match.id}/join`, {});
+    await app.page.reload();
+    await app.tap(`Remove ${player.displayName}`);
+    const times = async () => count((await player.get('/notifications')).items);
+    return { button: 'Remove player', shows: app.heading('Players · 1 of 10'), times };
+  },
+
+  async 'cancel a match'({ app, openOwnMatch }) {
+    const { read } = await openOwnMatch();
+    await app.tap('Cancel match');
+    const times = async () => Number((await read()).status === 'cancelled');
+    return { button: 'Yes, cancel match', shows: app.button('Find matches'), times };
+  },
+
+  async 'set up a profile'({ app }) {
+    const name = `New ${unique()}`;
+    await app.page.goto('/');
+    const asked = app.page.waitForRequest('**/api/me');
+    await app.signIn(newEmail());
+    const { authorization } = (await asked).headers();
+    await app.field('Name').fill(name);
+    await app.pick('Level', 'Beginner');
+    const read = async () => (await app.page.request.get('/api/me', { headers: { authorization } })).json();
+    const times = async () => Number((await read()).displayName === name);
+    return { button: 'Continue', shows: app.heading(`Hi, ${name}`), times };
+  },
+
+  async 'edit the profile'({ app, open, user }) {
+    await open('/settings/profile');
+    await app.field('Name').fill('Renamed');
+    const times = async () => Number((await user.get('/me')).displayName === 'Renamed');
+    return { button: 'Save', shows: app.heading('Hi, Renamed'), times };
+  },
+
+  async 'unstar a centre'({ app, open, user, centre: { id, name } }) {
+    await open(`/centres/${id}`);
+    const times = async () => Number((await user.get('/me')).favouriteCentreId === null);
+    return { button: `Remove ${name} as favourite`, shows: app.button(`Make ${name} your favourite`), times };
+  },
+
+  async 'delete the account'({ app, open, user }) {
+    await open('/settings');
+    await app.tap('Delete my account and data');
+    const times = async () => Number((await user.outcome('GET', '/me')) === '401 unauthenticated');
+    return {
+      button: 'Delete for good',
+      shows: app.text('Your account and data were deleted.'),
+      times,
+      signsOut: true,
+    };
+  },
+
+  async 'cancel a reservation'({ app, openAsStaff, user, slot }) {
+    await user.post('/bookings', slot);
+    await openAsStaff('/desk');
+    await app.day(7 + 3).click();
+    await app.tap(`Cancel ${user.displayName} at 18:00`);
+    await app.field('Reason').fill('Roof leak');
+    const times = async () => count((await user.get('/notifications')).items);
+    return { button: 'Cancel reservation', shows: app.text('0 reservations'), times };
+  },
+
+  async 'block a slot'(scene) {
+    const { app, deskDay } = scene;
+    await openGrid(scene);
+    await app.tap(/^Pitch A, 18:00, free/);
+    await app.field('Reason').fill('New turf');
+    const times = async () => count((await deskDay()).blocks);
+    return { button: 'Block slot', shows: app.button('Pitch A, 18:00, Blocked'), times };
+  },
+
+  async 'cancel a booking and block its slot'(scene) {
+    const { app, user, slot } = scene;
+    await user.post('/bookings', slot);
+    await openGrid(scene);
+    await app.tap('Pitch A, 18:00, Taken');
+    await app.field('Reason').fill('Roof leak');
+    const times = async () => count((await user.get('/notifications')).items);
+    return { button: 'Cancel booking and block', shows: app.button('Pitch A, 18:00, Blocked'), times };
+  },
+
+  async 'unblock a slot'(scene) {
+    const { app, product, slot, deskDay } = scene;
+    const endAt = new Date(Date.parse(slot.startAt) + 3_600_000);
+    await product.admin.post(`/pitches/${slot.pitchId}/blocks`, {
+      startAt: slot.startAt,
+      endAt,
+      reason: 'New turf',
+    });
+    await openGrid(scene);
+    await app.tap('Pitch A, 18:00, Blocked');
+    const times = async () => 1 - count((await deskDay()).blocks);
+    return { button: 'Unblock', shows: app.button(/^Pitch A, 18:00, free/), times };
+  },
+
+  async 'create a centre'({ app, openAsAdmin, product }) {
+    const Name = `Typed ${unique()}`;
+    await openAsAdmin('/desk/new');
+    const typed = {
+      Name,
+      Opens: '9:00',
+      Closes: '23:00',
+      Address: '1 Test Street',
+      'Latitude and longitude': '48.85, 2.35',
+      'Time zone': 'Europe/Paris',
+      Currency: 'EUR',
+    };
+    for (const [label, text] of Object.entries(typed)) await app.field(label).fill(text);
+    const times = async () => count((await product.admin.get('/centres')).items, ({ name }) => name === Name);
+    return { button: 'Create centre', shows: app.heading('Manage centre'), times };
+  },
+
+  async 'edit a centre'({ app, openAsStaff, centre }) {
+    await openAsStaff(`/desk/${centre.id}`);
+    await app.tap(/^Hours and details/);
+    await app.field('Closes').fill('21:00');
+    const times = async () => Number((await centre.schedule()).centre.closeTime === '21:00');
+    return { button: 'Save', shows: app.text('09:00–21:00'), times };
+  },
+
+  async 'add a pitch'({ app, openAsStaff, centre }) {
+    await openAsStaff(`/desk/${centre.id}`);
+    await app.tap('Add a pitch');
+    await app.field('Name').fill('Court 9');
+    await app.field(/^Price/).fill('70');
+    const times = async () => count((await centre.schedule()).pitches, ({ name }) => name === 'Court 9');
+    return { button: 'Save', shows: app.button(/^Court 9/), times };
+  },
+
+  async 'edit a pitch'({ app, openAsStaff, centre }) {
+    await openAsStaff(`/desk/${centre.id}`);
+    await app.tap(/^Pitch A/);
+    await app.field('Name').fill('Court 9');
+    const times = async () => count((await centre.schedule()).pitches, ({ name }) => name === 'Court 9');
+    return { button: 'Save', shows: app.button(/^Court 9/), times };
+  },
+
+  async 'add a member of staff'({ app, openAsAdmin, centre, user }) {
+    await openAsAdmin(`/desk/${centre.id}/staff`);
+    await app.field('Email').fill(user.email);
+    const times = async () => Number((await user.get('/me')).role === 'staff');
+    return { button: 'Add to staff', shows: app.button(`Remove ${user.displayName}`), times };
+  },
+
+  async 'remove a member of staff'({ app, openAsAdmin, centre, product }) {
+    const worker = await product.staffOf(centre);
+    await openAsAdmin(`/desk/${centre.id}/staff`);
+    await app.tap(`Remove ${worker.displayName}`);
+    const times = async () => Number((await worker.get('/me')).role === 'player');
+    return { button: 'Remove from staff', shows: app.text('Nobody yet.'), times };
+  },
+};
+
+async function loseAndRecover(scene, arrange) {
+  const { app } = scene;
+  const { button, shows, times, signsOut } = await arrange(scene);
+  const network = await lossyNetwork(app.page);
+
+  network.loseNext('request');
+  await app.tap(button);
+  await expect(app.text(FINDING_OUT).first()).toBeVisible();
+  network.mend();
+  await expect(app.text(NOT_DONE).first()).toBeVisible();
+  expect((await network.deliverLate(network.writes[0])).ok()).toBe(false);
+  expect(await times()).toBe(0);
+
+  network.loseNext('reply');
+  await app.tap(button);
+  await expect.poll(times).toBe(1);
+  if (!signsOut) await expect(app.text(FINDING_OUT).first()).toBeVisible();
+  network.mend();
+  await expect(shows).toBeVisible();
+  await expect(app.text(FINDING_OUT)).toHaveCount(0);
+  await expect(app.text(NOT_DONE)).toHaveCount(0);
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  expect([network.writes.length, await times()]).toEqual([2, 1]);
+}
+
+for (const [name, arrange] of Object.entries(WRITES)) {
+  test(`${name}: a lost request is not done, and a lost reply is done once`, async ({ scene }) => {
+    await scene.socket.cut();
+    await loseAndRecover(scene, arrange);
+  });
+}
+
+for (const name of ['book a slot', 'leave a match', 'cancel a reservation', 'delete the account']) {
+  test(`${name}: the same, when a hint outruns the answer`, ({ scene }) =>
+    loseAndRecover(scene, WRITES[name]));
+}
+
+for (const [kind, reply] of Object.entries({
+  'a proxy’s 502': { status: 502, contentType: 'text/html', body: '<h1>Bad gateway</h1>' },
+  'a hotspot’s page': { status: 200, contentType: 'text/html', body: '<h1>Welcome</h1>' },
+  'a 500': { status: 500, json: { code: 'internal', message: 'Something went wrong.' } },
+})) {
+  test(`${kind} in place of a booking’s reply is not believed`, async ({ scene }) => {
+    const { button, shows, times } = await WRITES['book a slot'](scene);
+    await scene.app.page.route('**/api/bookings', (route) => route.fetch().then(() => route.fulfill(reply)));
+    await scene.app.tap(button);
+    await expect(shows).toBeVisible();
+    expect(await times()).toBe(1);
+  });
+}
+
+test('whoever leaves the screen while offline is told later, and stays where they are', async ({ scene }) => {
+  const { app } = scene;
+  const { button } = await WRITES['book with a match'](scene);
+  await app.page.route('**/api/bookings', async (route) => {
+    await route.fetch();
+    await app.page.context().setOffline(true);
+    await route.abort();
+  });
+  await app.tap(button);
+  await expect(app.text(FINDING_OUT)).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Back');
+  await app.tab('Settings');
+
+  await app.page.context().setOffline(false);
+  await expect(app.text('Your booking went through.')).toBeVisible();
+  await expect(app.heading('Settings')).toBeVisible();
+  await app.tap('Dismiss');
+  await app.tab('Home');
+  await expect(app.button(/18:00/)).toBeVisible();
+});
+
+test('reading the notifications clears the bell although its reply is lost', async ({ scene }) => {
+  const { app, open, socket, user, slot, product } = scene;
+  const { id } = await user.post('/bookings', slot);
+  await product.admin.post(`/bookings/${id}/cancel`, { reason: 'Roof leak' });
+  await socket.cut();
+  await open();
+  const network = await lossyNetwork(app.page);
+  network.loseNext('reply');
+  await app.tap('Notifications, 1 unread');
+  await expect.poll(() => user.get('/notifications/unread')).toEqual({ count: 0 });
+  await app.tap('Back');
+  await expect(app.button('Notifications')).toBeVisible();
+});
