@@ -18,7 +18,11 @@ const ABOVE = {
 const SERVER_LADDER = [
   'local',
   'flows',
+  'chat',
+  'invites',
   'matches',
+  'friends',
+  'moderation',
   'bookings',
   'schedule',
   'centres',

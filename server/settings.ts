@@ -7,6 +7,11 @@ import { StartupError } from './startup-error';
 
 const port = z.coerce.number('must be a port number').int().min(1).max(65535);
 const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `must look like ${example}` });
+const webUrl = url(/^https?$/, 'https://example.com/page');
+/** Where a secret is sent. */
+const serviceUrl = webUrl
+  .refine((text) => !URL.canParse(text) || text.startsWith('https:') || isLoopback(new URL(text).hostname), 'must be https')
+  .transform((text) => text.replace(/\/+$/, ''));
 const listOf = (item: z.ZodType<string, string>) =>
   z
     .string()
@@ -61,6 +66,17 @@ const Environment = z.object({
     .optional(),
   APP_ID: z.string().default('com.example.indoorfootball'),
   ANDROID_CERT_SHA256: listOf(fingerprint).default([]),
+  TERMS_URL: webUrl.optional(),
+  PRIVACY_URL: webUrl.optional(),
+  SUPPORT_EMAIL: email.optional(),
+  ONESIGNAL_APP_ID: z.guid('must be the UUID of a OneSignal app').optional(),
+  ONESIGNAL_API_KEY: z.string().optional(),
+  ONESIGNAL_API_URL: serviceUrl.default('https://api.onesignal.com'),
+  HERE_API_KEY: z.string().optional(),
+  MAP_TILE_URL: webUrl
+    .refine((text) => ['{z}', '{x}', '{y}'].every((part) => text.includes(part)), 'must hold {z}, {x} and {y}')
+    .optional(),
+  MAP_ATTRIBUTION: z.string().optional(),
   MIN_APP_VERSION: z
     .string('must be a version like 0.2.0')
     .regex(/^\d+\.\d+\.\d+$/)
@@ -83,6 +99,20 @@ function checkMode(env: Record<string, string | undefined>) {
       'Production mode needs TRUST_PROXY: the addresses of the proxy in front of it, or none if there is no proxy.',
     );
   }
+}
+
+type Given = z.output<typeof Environment>;
+
+/** A service that is half set up would fail only when it is first needed. */
+function allOrNone<Name extends keyof Given, Service>(
+  env: Given,
+  names: Name[],
+  build: (set: Required<Pick<Given, Name>>) => Service,
+) {
+  const missing = names.filter((name) => env[name] === undefined);
+  if (missing.length === names.length) return undefined;
+  if (missing.length > 0) throw new StartupError(`${names.join(', ')} are set together. Missing: ${missing.join(', ')}.`);
+  return build(env as Required<Given>);
 }
 
 export function readSettings(environment: Record<string, string | undefined>) {
@@ -130,6 +160,15 @@ export function readSettings(environment: Record<string, string | undefined>) {
     appleTeamId: env.APPLE_TEAM_ID,
     appId: env.APP_ID,
     androidFingerprints: env.ANDROID_CERT_SHA256,
+    termsUrl: env.TERMS_URL,
+    privacyUrl: env.PRIVACY_URL,
+    supportEmail: env.SUPPORT_EMAIL,
+    oneSignal: allOrNone(env, ['ONESIGNAL_APP_ID', 'ONESIGNAL_API_KEY'], (set) => ({
+      appId: set.ONESIGNAL_APP_ID,
+      apiKey: set.ONESIGNAL_API_KEY,
+      apiUrl: env.ONESIGNAL_API_URL,
+    })),
+    map: { apiKey: env.HERE_API_KEY, template: env.MAP_TILE_URL, attribution: env.MAP_ATTRIBUTION },
     minAppVersion: env.MIN_APP_VERSION,
     logLevel: env.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
   };

@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { AppConfig } from '../../src/types/api/config';
+import { mapTilesOf } from '../providers/here';
 import type { Services } from '../services';
 import { PUBLIC, replyWith, type Api } from './api';
 
-export function systemRoutes(api: Api, { database }: Services) {
+export function systemRoutes(api: Api, { database, settings, now }: Services) {
   api.get(
     '/health',
     {
@@ -17,6 +19,18 @@ export function systemRoutes(api: Api, { database }: Services) {
       await database.db.execute(sql`select 1`);
       return { status: 'ok' };
     },
+  );
+
+  api.get(
+    '/config',
+    { config: PUBLIC, schema: { summary: 'What the operator has turned on', response: replyWith(AppConfig) } },
+    async () => ({
+      termsUrl: settings.termsUrl ?? null,
+      privacyUrl: settings.privacyUrl ?? null,
+      supportEmail: settings.supportEmail ?? null,
+      oneSignalAppId: settings.oneSignal?.appId ?? null,
+      mapTiles: mapTilesOf(settings.map, now()),
+    }),
   );
 
   api.get('/openapi.json', { config: PUBLIC, schema: { summary: 'This document' } }, async () =>

@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { mapTilesOf } from '../providers/here';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { refuseUnknownAddress } from './errors';
@@ -11,7 +12,7 @@ const FIREBASE_HOSTS = ['https://identitytoolkit.googleapis.com', 'https://secur
 function appLinkRoutes(site: FastifyInstance, { appleTeamId, appId, androidFingerprints }: Settings) {
   site.get('/.well-known/apple-app-site-association', async () => ({
     applinks: {
-      details: appleTeamId ? [{ appIDs: [`${appleTeamId}.${appId}`], components: [{ '/': '/m/*' }] }] : [],
+      details: appleTeamId ? [{ appIDs: [`${appleTeamId}.${appId}`], components: [{ '/': '/m/*' }, { '/': '/u/*' }] }] : [],
     },
   }));
 
@@ -28,17 +29,22 @@ function appLinkRoutes(site: FastifyInstance, { appleTeamId, appId, androidFinge
 }
 
 /** Everything outside `/api`: the app's web build in `webRoot`, and the link files. */
-export async function serveSite(site: FastifyInstance, { settings, firebase }: Services, webRoot?: string) {
+export async function serveSite(site: FastifyInstance, { settings, firebase, now }: Services, webRoot?: string) {
   const emulatorUrl = firebase.signInConfig?.emulatorUrl;
+  const tiles = mapTilesOf(settings.map, now());
   await site.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         // Older Safari does not count the site's own WebSocket as 'self'.
         connectSrc: [
           "'self'",
+          // A photo that was just picked.
+          'blob:',
+          'data:',
           settings.publicUrl.replace(/^http/, 'ws'),
           ...(emulatorUrl ? [emulatorUrl] : FIREBASE_HOSTS),
         ],
+        imgSrc: ["'self'", 'data:', 'blob:', ...(tiles ? [new URL(tiles.light).origin, new URL(tiles.dark).origin] : [])],
         fontSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,

@@ -10,6 +10,8 @@ type AboutPlace = AboutMatch & { playerId: string; guestCount: number };
 type Event =
   | ({ type: 'player_joined' | 'player_left' | 'guests_changed' } & AboutPlace)
   | ({ type: 'player_removed' | 'match_cancelled' } & AboutMatch)
+  | ({ type: 'invite' | 'chat_message'; playerId: string } & AboutMatch)
+  | { type: 'friend_request' | 'friend_accepted'; playerId: string }
   | { type: 'booking_cancelled'; bookingId: string; matchId: string | null };
 
 const NOTHING = { bookingId: null, matchId: null, playerId: null, guestCount: 0 };

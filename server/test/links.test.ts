@@ -95,7 +95,7 @@ test('guessing codes is limited on both routes, and then a right guess pays noth
 test('the two .well-known files come from the settings', async () => {
   const read = async (name) => (await fetch(`${world.url}/.well-known/${name}`)).json();
   assert.deepEqual((await read('apple-app-site-association')).applinks.details, [
-    { appIDs: ['ABCDE12345.com.example.five'], components: [{ '/': '/m/*' }] },
+    { appIDs: ['ABCDE12345.com.example.five'], components: [{ '/': '/m/*' }, { '/': '/u/*' }] },
   ]);
   assert.deepEqual((await read('assetlinks.json'))[0].target, {
     namespace: 'android_app',

@@ -7,7 +7,7 @@ import { receipts } from '../db/schema';
 import type { Services } from '../services';
 import { HOUR_MS } from '../time';
 
-const KEPT_MS = 7 * 24 * HOUR_MS;
+const KEPT_MS = 30 * 24 * HOUR_MS;
 const CIPHER = 'aes-256-ctr';
 const IV_BYTES = 16;
 const { placeholder } = sql;

@@ -18,7 +18,17 @@ export type Topic =
   | 'my-matches'
   /** The listed matches of the centre `id`. */
   | 'listings'
-  | 'notifications';
+  | 'notifications'
+  /** The profile of the player `id`. */
+  | 'player'
+  /** The user's friends, requests and blocked players, and so each profile's `friendship`. */
+  | 'friends'
+  /** The invites that the user has received or sent. */
+  | 'invites'
+  /** For admins: reports and suspensions. */
+  | 'moderation'
+  /** The messages of the match `id`, and the user's unread threads. */
+  | 'chat';
 
 /** Says that something changed, and never how. */
 export interface Hint {
@@ -30,7 +40,7 @@ export interface Hint {
 export type ClientMessage = { token: string } | { watch: Watch[] };
 
 /** What someone may read only because they hold its key, so that the server cannot know of their interest. */
-export type Watch = `link:${string}`;
+export type Watch = `link:${string}` | `player:${string}`;
 
 /** `ready` comes once, and every later change is hinted. Empty hints are the heartbeat. */
 export type ServerMessage = { type: 'ready' } | { type: 'hints'; hints: Hint[] };

@@ -6,7 +6,16 @@ export interface Wording {
   headline: string;
   details: string[];
   /** What a tap opens. */
-  opens?: { matchId: string } | { bookingId: string };
+  opens?: Opens;
+}
+
+export type Opens = { matchId: string } | { bookingId: string } | { chatOfMatchId: string } | { userId: string };
+
+/** What a push carries beside its text. */
+export interface PushData {
+  type: Notification['type'];
+  matchId?: string;
+  opens?: Opens;
 }
 
 type AboutBooking = Extract<Notification, { type: 'booking_cancelled' }>['payload'];
@@ -20,6 +29,8 @@ const aboutMatch = (payload: AboutBooking & { matchId: string }, headline: strin
   details: [whenAndWhere(payload)],
   opens: { matchId: payload.matchId },
 });
+
+const aboutPlayer = ({ playerId }: { playerId: string }, headline: string): Wording => ({ headline, details: [], opens: { userId: playerId } });
 
 function bookingCancelled(payload: AboutBooking): Wording {
   const { isOwnBooking, reason, matchId, bookingId } = payload;
@@ -48,6 +59,14 @@ export function wordingOf({ type, payload }: Notification): Wording {
       return aboutMatch(payload, 'The organiser cancelled your match');
     case 'booking_cancelled':
       return bookingCancelled(payload);
+    case 'invite':
+      return aboutMatch(payload, `${payload.playerName} invited you to a match`);
+    case 'chat_message':
+      return { ...aboutMatch(payload, `${payload.playerName} wrote in the match chat`), opens: { chatOfMatchId: payload.matchId } };
+    case 'friend_request':
+      return aboutPlayer(payload, `${payload.playerName} wants to be your friend`);
+    case 'friend_accepted':
+      return aboutPlayer(payload, `${payload.playerName} is now your friend`);
     default:
       // A newer server sends types that this app has never heard of.
       return { headline: 'Something new happened', details: ['Update the app to see what.'] };

@@ -5,6 +5,8 @@ export const REFUSAL_STATUS = {
   code_invalid: 401,
   forbidden: 403,
   not_member: 403,
+  suspended: 403,
+  not_friends: 403,
   not_found: 404,
   slot_taken: 409,
   price_changed: 409,

@@ -34,6 +34,7 @@ export const ROLES = ['nobody', ...SIGNED_IN];
 export const ROUTES = {
   'GET /health': { allowed: ROLES },
   'GET /openapi.json': { allowed: ROLES },
+  'GET /config': { allowed: ROLES },
   'GET /auth/config': { allowed: ROLES },
   'POST /auth/code': { allowed: ROLES, body: () => ({ email: newEmail() }) },
   'POST /auth/verify': {

@@ -14,17 +14,20 @@ const AboutBooking = z.object({
   reason: text.nullable().describe('Set when the centre cancelled'),
 });
 
+const AboutPlayer = z.object({ playerId: text, playerName: text, playerPhotoUrl: text.nullable() });
+
 const ofTypes = <const Type extends string, Payload extends z.ZodType>(types: Type[], payload: Payload) =>
   z.object({ id: text, type: z.enum(types), payload, createdAt: text, readAt: text.nullable() });
 
 /** The type decides the payload. Later releases add types, so a client must expect ones it does not know. */
 export const Notification = z.discriminatedUnion('type', [
   ofTypes(
-    ['player_joined', 'player_left', 'guests_changed'],
-    AboutBooking.extend({ matchId: text, playerId: text, playerName: text }),
+    ['player_joined', 'player_left', 'guests_changed', 'invite', 'chat_message'],
+    AboutBooking.extend({ matchId: text, ...AboutPlayer.shape }),
   ),
   ofTypes(['player_removed', 'match_cancelled'], AboutBooking.extend({ matchId: text })),
   ofTypes(['booking_cancelled'], AboutBooking),
+  ofTypes(['friend_request', 'friend_accepted'], AboutPlayer),
 ]);
 export type Notification = z.infer<typeof Notification>;
 export type NotificationType = Notification['type'];

@@ -14,6 +14,10 @@ export const Me = z.object({
 });
 export type Me = z.infer<typeof Me>;
 
+/** Someone as other players see them. `photoUrl` is a path on the server; in a list it is the small photo. */
+export const Player = z.object({ id: text, displayName: text, level: level.nullable(), photoUrl: text.nullable() });
+export type Player = z.infer<typeof Player>;
+
 /** Someone as a centre's staff see them. A deleted account has no email. */
 export const Contact = z.object({ userId: text, displayName: text, email: text.nullable() });
 export type Contact = z.infer<typeof Contact>;

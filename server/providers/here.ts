@@ -1,0 +1,24 @@
+import type { AppConfig } from '../../src/types/api/config';
+
+// HERE's Raster Tile API v3.
+const TILES = 'https://maps.hereapi.com/v3/base/mc/{z}/{x}/{y}/png8';
+
+interface MapSettings {
+  apiKey?: string;
+  /** Replaces HERE's template. It may hold `{style}` and `{apiKey}`. */
+  template?: string;
+  attribution?: string;
+}
+
+export function mapTilesOf({ apiKey, template, attribution }: MapSettings, now: Date): AppConfig['mapTiles'] {
+  if (!apiKey && !template) return null;
+  const withStyle = (style: string) =>
+    (template ?? `${TILES}?style={style}&size=512&apiKey={apiKey}`)
+      .replace('{style}', style)
+      .replace('{apiKey}', encodeURIComponent(apiKey ?? ''));
+  return {
+    light: withStyle('explore.day'),
+    dark: withStyle('explore.night'),
+    attribution: attribution ?? `© ${now.getUTCFullYear()} HERE`,
+  };
+}

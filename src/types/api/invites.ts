@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { text } from './common';
+import { guestCount, Match } from './matches';
+import { Player } from './users';
+
+export const Invite = z.object({
+  id: text,
+  matchId: text,
+  fromUserId: text,
+  toUserId: text,
+  status: z.enum(['sent', 'accepted', 'declined']),
+});
+export type Invite = z.infer<typeof Invite>;
+
+export const ReceivedInvite = Invite.extend({ from: Player, match: Match });
+export type ReceivedInvite = z.infer<typeof ReceivedInvite>;
+
+export const SentInvite = Invite.extend({ to: Player });
+export type SentInvite = z.infer<typeof SentInvite>;
+
+export const AcceptInviteBody = z.object({ guestCount: guestCount.default(0) }).nullish();

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { readEmail, readReason } from '../readers';
+import { text } from './common';
+import { cursor, id, typed } from './inputs';
+import { Contact } from './users';
+
+/** Someone as an admin sees them. `photoUrl` is the large photo. */
+export const Account = Contact.extend({ photoUrl: text.nullable(), suspensionId: text.nullable() });
+export type Account = z.infer<typeof Account>;
+
+export const Report = z.object({
+  id: text,
+  userId: text,
+  account: Account,
+  reporterName: text,
+  reason: text,
+  quote: text.nullable().describe('The chat message that was reported'),
+  createdAt: text,
+});
+export type Report = z.infer<typeof Report>;
+
+export const Suspension = z.object({
+  id: text,
+  account: Account,
+  reason: text.nullable().describe('Null once the account has been deleted'),
+  createdAt: text,
+});
+export type Suspension = z.infer<typeof Suspension>;
+
+export const ReasonBody = z.object({ reason: typed(readReason) });
+export const ReportBody = ReasonBody.extend({ userId: id });
+export const AccountQuery = z.object({ email: typed(readEmail) });
+export const ModerationQuery = z.object({ cursor: cursor.regex(/^\w{1,32}$/).optional() });
