@@ -6,7 +6,9 @@ import { callerReader } from './auth/callers';
 import { bookingRoutes } from './bookings/routes';
 import { centreRoutes } from './centres/routes';
 import { ANSWER_WITHIN_MS } from './db/deadline';
+import { peopleFlowRoutes } from './flows/people-routes';
 import { deskRoutes, playerFlowRoutes } from './flows/routes';
+import { friendRoutes } from './friends/routes';
 import type { Api } from './http/api';
 import { refuseOldApps } from './http/app-version';
 import { closeConnectionsInTime } from './http/closing';
@@ -16,8 +18,10 @@ import { dropForwardedPorts } from './http/proxies';
 import { applySchemas } from './http/schemas';
 import { systemRoutes } from './http/system-routes';
 import { serveSite } from './http/web';
+import { inviteRoutes } from './invites/routes';
 import { serveLive } from './live/routes';
 import { matchRoutes } from './matches/routes';
+import { moderationRoutes } from './moderation/routes';
 import { notificationRoutes } from './notifications/routes';
 import { Refusal } from './refusal';
 import { scheduleRoutes } from './schedule/routes';
@@ -34,6 +38,10 @@ const FEATURES = [
   scheduleRoutes,
   bookingRoutes,
   matchRoutes,
+  friendRoutes,
+  inviteRoutes,
+  moderationRoutes,
+  peopleFlowRoutes,
   notificationRoutes,
   playerFlowRoutes,
   deskRoutes,

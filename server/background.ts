@@ -1,14 +1,23 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetOldAttempts } from './auth/allowances';
+import { emailConfirmation } from './bookings/confirmation';
 import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
+import { emailNotification } from './notifications/email';
+import { pushNotification, removeAtOneSignal } from './notifications/push';
 import type { Services } from './services';
 import { forgetOldCodes } from './sign-in/codes';
 import { removeAtFirebase, resumeRemovals } from './users/erase';
 import { forgetOldReceipts } from './writes/receipts';
 
 /** Every kind of job. One that is missing here has no queue, and cannot be enqueued. */
-export const JOBS: Job[] = [removeAtFirebase];
+export const JOBS: Job[] = [
+  removeAtFirebase,
+  removeAtOneSignal,
+  pushNotification,
+  emailNotification,
+  emailConfirmation,
+];
 
 const CHORES = [forgetOldCodes, forgetOldAttempts, forgetOldReceipts];
 const CHORES_EVERY_MS = 60_000;

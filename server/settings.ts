@@ -10,7 +10,10 @@ const url = (protocol: RegExp, example: string) => z.url({ protocol, error: `mus
 const webUrl = url(/^https?$/, 'https://example.com/page');
 /** Where a secret is sent. */
 const serviceUrl = webUrl
-  .refine((text) => !URL.canParse(text) || text.startsWith('https:') || isLoopback(new URL(text).hostname), 'must be https')
+  .refine(
+    (text) => !URL.canParse(text) || text.startsWith('https:') || isLoopback(new URL(text).hostname),
+    'must be https',
+  )
   .transform((text) => text.replace(/\/+$/, ''));
 const listOf = (item: z.ZodType<string, string>) =>
   z
@@ -74,7 +77,10 @@ const Environment = z.object({
   ONESIGNAL_API_URL: serviceUrl.default('https://api.onesignal.com'),
   HERE_API_KEY: z.string().optional(),
   MAP_TILE_URL: webUrl
-    .refine((text) => ['{z}', '{x}', '{y}'].every((part) => text.includes(part)), 'must hold {z}, {x} and {y}')
+    .refine(
+      (text) => ['{z}', '{x}', '{y}'].every((part) => text.includes(part)),
+      'must hold {z}, {x} and {y}',
+    )
     .optional(),
   MAP_ATTRIBUTION: z.string().optional(),
   MIN_APP_VERSION: z
@@ -111,8 +117,9 @@ function allOrNone<Name extends keyof Given, Service>(
 ) {
   const missing = names.filter((name) => env[name] === undefined);
   if (missing.length === names.length) return undefined;
-  if (missing.length > 0) throw new StartupError(`${names.join(', ')} are set together. Missing: ${missing.join(', ')}.`);
-  return build(env as Required<Given>);
+  if (missing.length > 0)
+    throw new StartupError(`${names.join(', ')} are set together. Missing: ${missing.join(', ')}.`);
+  return build(env as Pick<Given, Name> as Required<Pick<Given, Name>>);
 }
 
 export function readSettings(environment: Record<string, string | undefined>) {

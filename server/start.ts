@@ -42,8 +42,9 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
     report('Starting sign-in…');
     const services = await openServices(settings, database);
     // A database that was named may be a real one.
-    if (settings.isLocal && !settings.databaseUrl)
-      await (await import('./local/sample-data')).addSampleData(services);
+    const samples =
+      settings.isLocal && !settings.databaseUrl ? await import('./local/sample-data') : undefined;
+    await samples?.addSampleData(services);
 
     const app = await buildApp(services, { webRoot });
     await app
@@ -53,7 +54,9 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
     if (!services.firebase.signInConfig)
       app.log.error('FIREBASE_API_KEY is not set, so the app cannot sign anyone in');
     const stopBackground = await startBackground(services, app.log);
+    const stopSamples = samples?.startSampleFriends(services, app.log);
     return async () => {
+      stopSamples?.();
       await Promise.all([app.close(), stopBackground()]);
       await database.close();
     };

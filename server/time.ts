@@ -7,7 +7,7 @@ import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, SLOT_MINUTES } from '../src/types/l
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export type Hours = Pick<Centre, 'timezone' | 'openTime' | 'closeTime' | 'slotMinutes'>;
 

@@ -2,12 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal, signInAgain } from '../refusal';
 import type { Services } from '../services';
 import type { CallerReader } from './callers';
-import { staffOnly, type Caller } from './roles';
+import { staffOnly, suspended, type Caller } from './roles';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Left out, a route is for anyone who is signed in. */
-    access?: 'public' | 'staff' | 'admin';
+    access?: 'public' | 'even-suspended' | 'staff' | 'admin';
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -29,6 +29,7 @@ export function guardRoutes(api: FastifyInstance, services: Services, readCaller
     if (!caller) throw signInAgain();
     const { user, catalogueRevision } = caller;
 
+    if (caller.suspendedFor && access !== 'even-suspended') throw suspended(caller.suspendedFor);
     if (access === 'admin' && user.role !== 'admin')
       throw new Refusal('forbidden', 'Only an admin can do that.');
     if (access === 'staff' && user.role === 'player') throw staffOnly();

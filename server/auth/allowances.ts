@@ -1,4 +1,4 @@
-// Rate limits that every API process shares, counted in the database over a sliding hour.
+// Rate limits that every API process shares, counted in the database over a sliding window.
 import { hash } from 'node:crypto';
 import { and, count, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
@@ -6,12 +6,14 @@ import { only, statement, type Db } from '../db/database';
 import { attempts } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { HOUR_MS } from '../time';
+import { DAY_MS, HOUR_MS } from '../time';
 
 export interface Allowance {
   /** Who is counted and for what. Only its hash is stored. */
   subject: string;
-  perHour: number;
+  limit: number;
+  /** An hour, if left out. */
+  withinMs?: number;
   message: string;
 }
 
@@ -50,25 +52,36 @@ export const lockSubject = (tx: Db, subjectHash: string) =>
   tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`);
 
 export async function checkAllowances(db: Db, allowances: Allowance[], now: Date) {
-  for (const { subject, perHour, message } of allowances) {
-    if ((await countUses(db, subject, now)) >= perHour) throw new Refusal('rate_limited', message);
+  for (const { subject, limit, message } of allowances) {
+    if ((await countUses(db, subject, now)) >= limit) throw new Refusal('rate_limited', message);
   }
+}
+
+async function spend(tx: Db, allowances: Allowance[], now: Date) {
+  const uses = allowances.map(({ subject, withinMs = HOUR_MS }) => ({
+    subjectHash: fingerprintOf(subject),
+    expiresAt: new Date(now.getTime() + withinMs),
+  }));
+  for (const subjectHash of uses.map((use) => use.subjectHash).sort()) await lockSubject(tx, subjectHash);
+  await checkAllowances(tx, allowances, now);
+  return tx.insert(attempts).values(uses).returning({ id: attempts.id });
 }
 
 /** Counts one attempt against every allowance or none. Returns a way to take it back. */
 export async function spendAllowances({ database, now }: Services, allowances: Allowance[]) {
-  const hashes = allowances.map(({ subject }) => fingerprintOf(subject)).sort();
-  const spent = await database.transaction(async (tx) => {
-    for (const subjectHash of hashes) await lockSubject(tx, subjectHash);
-    await checkAllowances(tx, allowances, now());
-    const expiresAt = new Date(now().getTime() + HOUR_MS);
-    return tx
-      .insert(attempts)
-      .values(hashes.map((subjectHash) => ({ subjectHash, expiresAt })))
-      .returning({ id: attempts.id });
-  });
-  const ids = spent.map(({ id }) => id);
+  const ids = (await database.transaction((tx) => spend(tx, allowances, now()))).map(({ id }) => id);
   return () => database.db.delete(attempts).where(inArray(attempts.id, ids));
+}
+
+/** Counts something that a user sends, in the transaction that sends it. */
+export async function spendDaily(
+  { tx, now }: { tx: Db; now(): Date },
+  subject: string,
+  limit: number,
+  things: string,
+) {
+  const message = `You can send ${limit} ${things} a day. Try again tomorrow.`;
+  await spend(tx, [{ subject, limit, message, withinMs: DAY_MS }], now());
 }
 
 export async function forgetOldAttempts({ database, now }: Services) {

@@ -2,13 +2,13 @@ import DataLoader from 'dataloader';
 import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { statement } from '../db/database';
-import { users } from '../db/schema';
+import { largePhotoUrl, smallPhotoUrl, users } from '../db/schema';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { canonicalAddress } from './address';
 import type { Caller } from './roles';
 
-// Only a deleted account lacks an email and an auth id, and none is read through these.
+// Only a deleted account lacks an email, an auth id and a push id, and none is read through these.
 export const accountColumns = {
   id: users.id,
   authId: sql<string>`${users.authId}`,
@@ -17,15 +17,27 @@ export const accountColumns = {
   level: users.level,
   favouriteCentreId: users.favouriteCentreId,
   staffCentreId: users.staffCentreId,
+  photoUrl: largePhotoUrl,
+  thumbnailUrl: smallPhotoUrl,
+  pushId: sql<string>`${users.pushId}`,
+  notify: users.notify,
+  suspendedFor: users.suspendedFor,
 };
 
-export function withRole(account: Omit<Me, 'role'>, { adminEmails }: Settings): Me {
-  const role = adminEmails.includes(canonicalAddress(account.email))
-    ? 'admin'
-    : account.staffCentreId
-      ? 'staff'
-      : 'player';
-  return { ...account, role };
+type AccountRow = Omit<Me, 'role' | 'profileUrl' | 'notify'> & { notify: Partial<Me['notify']> | null };
+
+const ALL_ON = { matches: true, friends: true, chat: true, email: true };
+
+export const isAdminAddress = (email: string, { adminEmails }: Settings) =>
+  adminEmails.includes(canonicalAddress(email));
+
+export function toMe(account: AccountRow, settings: Settings): Me {
+  return {
+    ...account,
+    role: isAdminAddress(account.email, settings) ? 'admin' : account.staffCentreId ? 'staff' : 'player',
+    profileUrl: `${settings.publicUrl}/u/${account.id}`,
+    notify: account.notify ? { ...ALL_ON, ...account.notify } : ALL_ON,
+  };
 }
 
 const selectAccounts = statement('select_accounts', (db) =>
@@ -37,13 +49,17 @@ const selectAccounts = statement('select_accounts', (db) =>
 
 /** Reads the account afresh for every request. Requests that arrive together share one query. */
 export function callerReader({ database, settings }: Services) {
-  const loader = new DataLoader<string, Caller | undefined>(
+  const loader = new DataLoader<string, (Caller & { suspendedFor: string | null }) | undefined>(
     async (authIds) => {
       const rows = await selectAccounts(database.db, { authIds });
       const byAuthId = new Map(
         rows.map((row) => [
           row.authId,
-          { user: withRole(row, settings), catalogueRevision: row.catalogueRevision },
+          {
+            user: toMe(row, settings),
+            suspendedFor: row.suspendedFor,
+            catalogueRevision: row.catalogueRevision,
+          },
         ]),
       );
       return authIds.map((authId) => byAuthId.get(authId));

@@ -15,3 +15,6 @@ export const staffOnly = () => new Refusal('forbidden', 'Only the staff of this 
 export function requireStaffOf(user: Me, centreId: string) {
   if (!isStaffOf(user, centreId)) throw staffOnly();
 }
+
+export const suspended = (reason: string) =>
+  new Refusal('suspended', `Your account is suspended. Reason: ${reason}`);

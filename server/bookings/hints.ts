@@ -2,11 +2,11 @@ import { and, eq, gt } from 'drizzle-orm';
 import { bookings } from '../db/schema';
 import { toStaffOf, toUser } from '../live/hints';
 import { hintDesk } from '../schedule/hints';
-import { HOUR_MS } from '../time';
+import { DAY_MS } from '../time';
 import type { Write } from '../writes/write';
 
 // As far back as the desk's strip of days reaches.
-const RECENT_MS = 8 * 24 * HOUR_MS;
+const RECENT_MS = 8 * DAY_MS;
 
 export const hintBooking = (
   { hint }: Write,

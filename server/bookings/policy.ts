@@ -12,6 +12,7 @@ import { slotPriceOf } from '../schedule/prices';
 import { calendarOf, openingDayAt } from '../time';
 import type { Write } from '../writes/write';
 import { lockBookingAs } from './access';
+import { emailConfirmation } from './confirmation';
 import { placeBooking } from './place';
 import { isConfirmed, type BookingRow } from './view';
 
@@ -102,5 +103,7 @@ export async function bookSlot(
   }
   const priceCents = slotPriceOf(centre, pitch);
   requireAsShown(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
-  return placeBooking(w, { centre, pitch, span: slot, userId: user.id, priceCents });
+  const booking = await placeBooking(w, { centre, pitch, span: slot, userId: user.id, priceCents });
+  if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: booking.id });
+  return booking;
 }

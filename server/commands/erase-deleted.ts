@@ -1,7 +1,7 @@
 // A restored backup brings back the accounts that were deleted since. Firebase remembers: it lacks their ids.
 import { hash } from 'node:crypto';
 import { and, eq, exists, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import { accountColumns, withRole } from '../auth/callers';
+import { accountColumns, toMe } from '../auth/callers';
 import { bookings, matchPlayers, users } from '../db/schema';
 import { deleteAccount } from '../flows/delete-account';
 import type { Services } from '../services';
@@ -43,7 +43,7 @@ async function findMissingAccounts({ database: { db }, firebase, settings }: Ser
     total: accounts.length,
     missing: accounts
       .filter(({ authId }) => missing.has(authId))
-      .map((account) => ({ ...withRole(account, settings), isUsed: account.isUsed })),
+      .map((account) => ({ ...toMe(account, settings), isUsed: account.isUsed })),
   };
 }
 

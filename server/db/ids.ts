@@ -7,3 +7,6 @@ const randomText = customAlphabet('23456789abcdefghjkmnpqrstuvwxyz');
 export const newId = (now: Date) => now.getTime().toString(36).padStart(9, '0') + randomText(13);
 
 export const newShareCode = () => randomText(10);
+
+/** Over 120 random bits, for an address that is its own permission. */
+export const newSecret = () => randomText(25);

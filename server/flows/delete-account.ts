@@ -1,27 +1,37 @@
 import type { Me } from '../../src/types/api/users';
 import { eraseCancelReasons } from '../bookings/erase';
+import { eraseFriendships } from '../friends/friendships';
+import { eraseInvites } from '../invites/invites';
+import { eraseReports } from '../moderation/reports';
 import { eraseNotifications } from '../notifications/erase';
+import { signInAgain } from '../refusal';
 import { eraseSignInRecords } from '../sign-in/codes';
-import { lockAccount } from '../users/accounts';
+import { lockEvenSuspended } from '../users/accounts';
+import { eraseBlocks } from '../users/blocking';
 import { eraseAccount } from '../users/erase';
+import { erasePhoto } from '../users/photos';
 import type { Write } from '../writes/write';
 import { hintAppearance } from './profile';
 import { withdrawFromFuture } from './withdraw';
 
-type Leaver = Pick<Me, 'id' | 'email' | 'staffCentreId'>;
-
 /** Each feature erases its own part of a user. */
-const ERASERS: ((w: Write, user: Leaver) => Promise<void>)[] = [
+const ERASERS: ((w: Write, user: Pick<Me, 'id' | 'email' | 'pushId'>) => Promise<void>)[] = [
+  eraseInvites,
+  eraseFriendships,
+  eraseReports,
   eraseCancelReasons,
   eraseNotifications,
   ({ tx }, { email }) => eraseSignInRecords(tx, email),
+  eraseBlocks,
+  erasePhoto,
 ];
 
 /** Takes effect at once. Jobs then remove the user from the outside services. */
-export async function deleteAccount(w: Write, user: Leaver) {
-  const { authId } = await lockAccount(w.tx, user);
-  await withdrawFromFuture(w, user.id);
-  await hintAppearance(w, user);
-  for (const erase of ERASERS) await erase(w, user);
-  await eraseAccount(w, user, authId);
+export async function deleteAccount(w: Write, { id }: Pick<Me, 'id'>) {
+  const account = await lockEvenSuspended(w.tx, id);
+  if (!account) throw signInAgain();
+  await withdrawFromFuture(w, id);
+  await hintAppearance(w, account);
+  for (const erase of ERASERS) await erase(w, account);
+  await eraseAccount(w, account, account.authId);
 }

@@ -1,16 +1,23 @@
 import type { Me, ProfileChanges } from '../../src/types/api/users';
 import { hintDesksOf } from '../bookings/hints';
 import { hasCentre } from '../centres/centres';
-import { ADMINS } from '../live/hints';
+import { hintFriendsOf } from '../friends/friendships';
+import { ADMINS, toUser } from '../live/hints';
 import { hintMatchesOf } from '../matches/hints';
-import { invalidField } from '../refusal';
-import { changeAccount, lockAccount } from '../users/accounts';
+import { hintModeration } from '../moderation/reports';
+import { found, invalidField } from '../refusal';
+import { changeAccount, lockAccount, lockEvenSuspended } from '../users/accounts';
+import type { Jpegs } from '../users/images';
+import { storePhoto } from '../users/photos';
 import type { Write } from '../writes/write';
 
 /** Tells everyone whose screen may show this person. */
 export async function hintAppearance(w: Write, user: Pick<Me, 'id' | 'staffCentreId'>) {
   await hintMatchesOf(w, user.id);
   await hintDesksOf(w, user.id);
+  await hintFriendsOf(w, user.id);
+  w.hint([`player:${user.id}`, toUser(user.id)], { topic: 'player', id: user.id });
+  hintModeration(w);
   if (user.staffCentreId) w.hint([ADMINS], { topic: 'staff', id: user.staffCentreId });
 }
 
@@ -21,4 +28,16 @@ export async function updateProfile(w: Write, user: Me, changes: ProfileChanges)
     throw invalidField('favouriteCentreId', 'This centre does not exist. Choose another.');
   if (changes.displayName ?? changes.level) await hintAppearance(w, user);
   return changeAccount(w, user, changes);
+}
+
+async function setPhoto(w: Write, account: Pick<Me, 'id' | 'staffCentreId'>, jpegs: Jpegs | null) {
+  await hintAppearance(w, account);
+  return changeAccount(w, account, { photoId: await storePhoto(w, account, jpegs) });
+}
+
+export const changePhoto = async (w: Write, user: Me, jpegs: Jpegs | null) =>
+  setPhoto(w, await lockAccount(w.tx, user), jpegs);
+
+export async function removePhotoOf(w: Write, userId: string) {
+  await setPhoto(w, found(await lockEvenSuspended(w.tx, userId), 'player'), null);
 }

@@ -5,7 +5,7 @@ import { Reservation, ReservationDay } from '../../src/types/api/desk';
 import { DateQuery, IdParams } from '../../src/types/api/inputs';
 import { Block, BlockBody } from '../../src/types/api/schedule';
 import { Me, ProfileBody } from '../../src/types/api/users';
-import { NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
+import { EVEN_SUSPENDED, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
 import { blockTime } from './block-time';
 import { bookWithMatch } from './book-with-match';
@@ -24,7 +24,7 @@ export function playerFlowRoutes(api: Api) {
 
   api.delete(
     '/me',
-    { schema: { summary: 'Delete the account and its data', response: NO_REPLY } },
+    { config: EVEN_SUSPENDED, schema: { summary: 'Delete the account and its data', response: NO_REPLY } },
     ({ write, user }) => write((w) => deleteAccount(w, user)),
   );
 

@@ -18,6 +18,7 @@ export type Api = FastifyInstance<
 >;
 
 export const PUBLIC = { access: 'public' } as const;
+export const EVEN_SUSPENDED = { access: 'even-suspended' } as const;
 export const STAFF = { access: 'staff' } as const;
 export const ADMIN = { access: 'admin' } as const;
 

@@ -16,13 +16,16 @@ function invalidInput(issues: NonNullable<FastifyError['validation']>): RefusalB
   return { code: 'invalid_input', message: Object.values(fields)[0] ?? UNREADABLE, fields };
 }
 
-function explain(error: FastifyError, database: Database): RefusalBody {
+function explain(error: FastifyError, database: Database, request: FastifyRequest): RefusalBody {
   if (error instanceof Refusal) return error.body;
   if (error.validation) return invalidInput(error.validation);
   if (error.code === 'FST_ERR_HANDLER_TIMEOUT')
     return { code: 'unavailable', message: 'That took too long. Try again.' };
-  if (error.statusCode === 413)
-    return { code: 'too_large', message: `A request can be at most ${MAX_BODY_KB} KB.` };
+  if (error.statusCode === 413) {
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    const most = kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+    return { code: 'too_large', message: `This can be at most ${most}. Send something smaller.` };
+  }
   if (error.statusCode && error.statusCode < 500) return invalidInput([]);
   if (database.isOutage(error))
     return { code: 'unavailable', message: 'We cannot be reached right now. Try again in a moment.' };
@@ -31,7 +34,7 @@ function explain(error: FastifyError, database: Database): RefusalBody {
 
 export const errorHandler =
   (database: Database) => (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
-    const body = explain(error, database);
+    const body = explain(error, database, request);
     const status = REFUSAL_STATUS[body.code];
     if (status >= 500) request.log.error({ err: error }, 'Request failed');
     void reply.code(status).send(body);

@@ -23,7 +23,10 @@ export function systemRoutes(api: Api, { database, settings, now }: Services) {
 
   api.get(
     '/config',
-    { config: PUBLIC, schema: { summary: 'What the operator has turned on', response: replyWith(AppConfig) } },
+    {
+      config: PUBLIC,
+      schema: { summary: 'What the operator has turned on', response: replyWith(AppConfig) },
+    },
     async () => ({
       termsUrl: settings.termsUrl ?? null,
       privacyUrl: settings.privacyUrl ?? null,

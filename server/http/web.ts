@@ -12,7 +12,9 @@ const FIREBASE_HOSTS = ['https://identitytoolkit.googleapis.com', 'https://secur
 function appLinkRoutes(site: FastifyInstance, { appleTeamId, appId, androidFingerprints }: Settings) {
   site.get('/.well-known/apple-app-site-association', async () => ({
     applinks: {
-      details: appleTeamId ? [{ appIDs: [`${appleTeamId}.${appId}`], components: [{ '/': '/m/*' }, { '/': '/u/*' }] }] : [],
+      details: appleTeamId
+        ? [{ appIDs: [`${appleTeamId}.${appId}`], components: [{ '/': '/m/*' }, { '/': '/u/*' }] }]
+        : [],
     },
   }));
 
@@ -29,7 +31,11 @@ function appLinkRoutes(site: FastifyInstance, { appleTeamId, appId, androidFinge
 }
 
 /** Everything outside `/api`: the app's web build in `webRoot`, and the link files. */
-export async function serveSite(site: FastifyInstance, { settings, firebase, now }: Services, webRoot?: string) {
+export async function serveSite(
+  site: FastifyInstance,
+  { settings, firebase, now }: Services,
+  webRoot?: string,
+) {
   const emulatorUrl = firebase.signInConfig?.emulatorUrl;
   const tiles = mapTilesOf(settings.map, now());
   await site.register(helmet, {
@@ -44,7 +50,12 @@ export async function serveSite(site: FastifyInstance, { settings, firebase, now
           settings.publicUrl.replace(/^http/, 'ws'),
           ...(emulatorUrl ? [emulatorUrl] : FIREBASE_HOSTS),
         ],
-        imgSrc: ["'self'", 'data:', 'blob:', ...(tiles ? [new URL(tiles.light).origin, new URL(tiles.dark).origin] : [])],
+        imgSrc: [
+          "'self'",
+          'data:',
+          'blob:',
+          ...(tiles ? [new URL(tiles.light).origin, new URL(tiles.dark).origin] : []),
+        ],
         fontSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: settings.publicUrl.startsWith('https:') ? [] : null,

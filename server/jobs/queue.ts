@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
 import type { Database, Db } from '../db/database';
 import type { Services } from '../services';
@@ -8,7 +9,7 @@ import type { Services } from '../services';
 export interface Job<Data extends object = object> {
   name: string;
   /** `data` is stored, so it holds ids and nothing that a deletion must erase. */
-  run(services: Services, data: Data): Promise<void>;
+  run(services: Services, data: Data, log: FastifyBaseLogger): Promise<void>;
 }
 
 export interface Order {
@@ -29,7 +30,10 @@ export async function openQueue(database: Database, kinds: Job[]) {
   const through = (db: Db): PgBoss.Db => ({
     executeSql: (text, values) => database.runSql(db, text, values),
   });
-  const boss = new PgBoss({ db: through(database.db), schedule: false, supervise: false });
+  // pg-boss reads the database's own message to tell that another process has just made its tables.
+  const executeSql: PgBoss.Db['executeSql'] = (text, values) =>
+    database.runSql(database.db, text, values).catch((error: Error) => Promise.reject(error.cause ?? error));
+  const boss = new PgBoss({ db: { executeSql }, schedule: false, supervise: false });
   await boss.start();
   await database.transaction(async (tx) => {
     // Processes that create a queue together would deadlock.

@@ -23,7 +23,7 @@ function workOn(job: Job, services: Services, log: FastifyBaseLogger) {
       timer = setTimeout(() => reject(new Error('The job took too long')), 750 * JOB_LIMIT_SECONDS).unref();
     });
     try {
-      await Promise.race([job.run(services, data), overdue]);
+      await Promise.race([job.run(services, data, log), overdue]);
       await boss.deleteJob(job.name, id);
     } catch (err) {
       log.warn({ err, job: job.name }, 'A job failed and will be retried');

@@ -17,7 +17,10 @@ const MAX_UNSENT_BYTES = 256 * 1024;
 
 const READY = JSON.stringify({ type: 'ready' } satisfies ServerMessage);
 // What is newly watched may have changed since the app read it. No id is named, or it would confirm a guess.
-const CATCH_UP = JSON.stringify({ type: 'hints', hints: [{ topic: 'match' }, { topic: 'player' }] } satisfies ServerMessage);
+const CATCH_UP = JSON.stringify({
+  type: 'hints',
+  hints: [{ topic: 'match' }, { topic: 'player' }],
+} satisfies ServerMessage);
 const TokenMessage = z.object({ token: z.string() });
 const WatchMessage = z.object({
   watch: z.array(z.templateLiteral([z.enum(['link:', 'player:']), z.string().max(64)])).max(MAX_WATCHES),
@@ -74,7 +77,8 @@ export function serveConnection(
     hub.subscribe(subscriber, user && isOpen() ? [...audiencesOf(user), ...watches] : []);
 
   async function readAccount() {
-    user = (await readCaller(authId))?.user;
+    const caller = await readCaller(authId);
+    user = caller?.suspendedFor ? undefined : caller?.user;
     subscribe();
     if (!user) throw signInAgain();
   }

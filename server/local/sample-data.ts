@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { LEVELS } from '../../src/types/limits';
+import { accountColumns, toMe } from '../auth/callers';
 import { createCentre } from '../centres/centres';
 import { createPitch } from '../centres/pitches';
+import { only } from '../db/database';
 import { newId } from '../db/ids';
 import { centres, users } from '../db/schema';
 import { bookWithMatch } from '../flows/book-with-match';
@@ -10,6 +12,8 @@ import { joinMatch } from '../matches/membership';
 import type { Services } from '../services';
 import { calendarOf, openingDay } from '../time';
 import { runWrite, type Write } from '../writes/write';
+
+export { startSampleFriends } from './sample-friends';
 
 const SAMPLE_LOCK = 7_101_002;
 const PLAYERS_PER_CENTRE = 4;
@@ -52,7 +56,7 @@ const SAMPLE_CENTRES = [
   },
 ];
 
-async function addPlayer({ tx, now }: Write, number: number): Promise<Me> {
+async function addPlayer({ tx, now, settings }: Write, number: number): Promise<Me> {
   const player = {
     id: newId(now()),
     email: `sample${number}@example.com`,
@@ -61,8 +65,11 @@ async function addPlayer({ tx, now }: Write, number: number): Promise<Me> {
     favouriteCentreId: null,
     staffCentreId: null,
   };
-  await tx.insert(users).values({ ...player, authId: newId(now()), createdAt: now() });
-  return { ...player, role: 'player' };
+  const rows = await tx
+    .insert(users)
+    .values({ ...player, authId: newId(now()), createdAt: now(), notify: { email: false } })
+    .returning(accountColumns);
+  return toMe(only(rows), settings);
 }
 
 async function addCentre(

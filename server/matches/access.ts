@@ -1,22 +1,44 @@
 import type { Me } from '../../src/types/api/users';
 import { isStaffOf } from '../auth/roles';
+import type { Db } from '../db/database';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { entryOf, readMatch, toMatch, type MatchRow } from './view';
+import { areApart } from '../users/blocking';
+import { entryOf, inviteOf, toMatch, type MatchRow } from './view';
 
 export const wasRemoved = () => new Refusal('not_member', 'The organiser removed you from this match.');
 
-/** An unlisted match is for its members, the centre's staff, and anyone with its link who was not removed. */
-export function requireAccess(match: MatchRow, user: Me, shareCode?: string) {
+const isPrivate = () => new Refusal('not_member', 'This match is private. Ask the organiser for its link.');
+
+export function requireMember(match: MatchRow, user: Me) {
+  const entry = entryOf(match, user.id);
+  if (entry?.status !== 'joined') throw new Refusal('not_member', 'You are not in this match.');
+  return entry;
+}
+
+/** To someone whom a block keeps apart from the organiser, a match looks private, so that nobody is told. */
+export async function requireNotApart(db: Db, match: MatchRow, user: Me) {
+  if (entryOf(match, user.id)?.status !== 'joined' && (await areApart(db, user.id, match.organiserId)))
+    throw isPrivate();
+}
+
+/** An unlisted match is for its members, the centre's staff, and anyone with an invite or its link who was not removed. */
+export function requireAccess(match: MatchRow, user: Me, now: Date, shareCode?: string) {
   const status = entryOf(match, user.id)?.status;
   if (match.listed || status === 'joined' || isStaffOf(user, match.centreId)) return;
   if (status === 'removed') throw wasRemoved();
-  if (shareCode !== match.shareCode)
-    throw new Refusal('not_member', 'This match is private. Ask the organiser for its link.');
+  if (shareCode === match.shareCode || inviteOf(match, user.id, now.getTime())) return;
+  const wasInvited = match.invites?.some(({ toUserId }) => toUserId === user.id);
+  throw wasInvited
+    ? new Refusal(
+        'not_member',
+        `Your invite has ended: the match ${match.cancelledBy ? 'was cancelled' : 'has kicked off'}.`,
+      )
+    : isPrivate();
 }
 
-export async function showMatch(services: Services, user: Me, id: string) {
-  const match = await readMatch(services.database.db, id);
-  requireAccess(match, user);
+export async function showMatch(services: Services, user: Me, match: MatchRow, shareCode?: string) {
+  requireAccess(match, user, services.now(), shareCode);
+  if (!isStaffOf(user, match.centreId)) await requireNotApart(services.database.db, match, user);
   return toMatch(services, user, match);
 }

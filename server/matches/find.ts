@@ -8,6 +8,7 @@ import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
 import { calendarOf, openingDay, rangeOf, type Span } from '../time';
+import { apartFrom } from '../users/blocking';
 import { selectMatches, toMatch } from './view';
 
 const PAGE_SIZE = 20;
@@ -24,6 +25,7 @@ const search = (name: string, where?: SQL) =>
             and matches.level = any(${placeholder('levels')})
             and (matches.start_at, matches.id) > (${placeholder('afterStart')}, ${placeholder('afterId')})
             and matches.start_at < ${placeholder('before')}
+            and matches.organiser_id not in ${apartFrom(placeholder('userId'))}
             and matches.id not in (select match_id from match_players
               where user_id = ${placeholder('userId')} and match_end_at > ${placeholder('afterStart')} and status = 'removed')`,
           where,

@@ -5,8 +5,8 @@ import { statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { requireAccess } from './access';
-import { selectMatches, toMatch } from './view';
+import { showMatch } from './access';
+import { selectMatches } from './view';
 
 const WRONG_LINKS_AN_HOUR = { bystander: 3, user: 20, network: 200 };
 
@@ -25,17 +25,17 @@ const lookUpWith =
   async (services: Services, user: Me, ip: string, shareCode: string) => {
     const { db } = services.database;
     const message = 'Too many match links that do not exist were tried. Try again in an hour.';
-    const byUser = { subject: `link by ${user.id}`, perHour: WRONG_LINKS_AN_HOUR.user, message };
+    const byUser = { subject: `link by ${user.id}`, limit: WRONG_LINKS_AN_HOUR.user, message };
     const byNetwork = {
       subject: `link from ${networkOf(ip)}`,
-      perHour: WRONG_LINKS_AN_HOUR.network,
+      limit: WRONG_LINKS_AN_HOUR.network,
       message,
     };
-    await checkAllowances(db, [{ ...byUser, perHour: WRONG_LINKS_AN_HOUR.bystander }], services.now()).catch(
+    await checkAllowances(db, [{ ...byUser, limit: WRONG_LINKS_AN_HOUR.bystander }], services.now()).catch(
       () => checkAllowances(db, [byUser, byNetwork], services.now()),
     );
     const [match] = await select(db, { shareCode });
-    if (!match) await spendAllowances(services, [byUser, { ...byNetwork, perHour: Infinity }]);
+    if (!match) await spendAllowances(services, [byUser, { ...byNetwork, limit: Infinity }]);
     return match;
   };
 
@@ -49,6 +49,5 @@ export async function openLink(services: Services, user: Me, ip: string, shareCo
       'not_found',
       'No match has this link. Check that you have all of it, or ask for the newest.',
     );
-  requireAccess(match, user, shareCode);
-  return toMatch(services, user, match);
+  return showMatch(services, user, match, shareCode);
 }

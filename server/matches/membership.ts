@@ -10,12 +10,10 @@ import { HOUR_MS } from '../time';
 import { lockAccount } from '../users/accounts';
 import { NAMELESS_PLAYER } from '../users/names';
 import type { Write } from '../writes/write';
-import { requireAccess, wasRemoved } from './access';
+import { requireAccess, requireMember, requireNotApart, wasRemoved } from './access';
 import { lockMatch } from './locks';
 import { aboutMatch, giveUpPlace, requireNotStarted, setPlace } from './places';
 import { entryOf, toMatch } from './view';
-
-const notJoined = () => new Refusal('not_member', 'You are not in this match.');
 
 /** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
 async function countReturn({ tx, now }: Write, matchId: string, userId: string) {
@@ -36,14 +34,20 @@ async function countReturn({ tx, now }: Write, matchId: string, userId: string) 
 export async function joinMatch(w: Write, user: Me, id: string, { guestCount, shareCode }: JoinRequest) {
   await lockAccount(w.tx, user);
   const match = await lockMatch(w.tx, id);
-  requireAccess(match, user, shareCode);
+  requireAccess(match, user, w.now(), shareCode);
+  await requireNotApart(w.tx, match, user);
   const status = entryOf(match, user.id)?.status;
   if (status === 'removed') throw wasRemoved();
   requireNotStarted(match, w.now());
   if (status === 'joined') throw new Refusal('already_member', 'You are already in this match.');
   if (status === 'left') await countReturn(w, id, user.id);
 
-  const player = { userId: user.id, displayName: user.displayName ?? NAMELESS_PLAYER, level: user.level };
+  const player = {
+    userId: user.id,
+    displayName: user.displayName ?? NAMELESS_PLAYER,
+    level: user.level,
+    photoUrl: user.thumbnailUrl,
+  };
   const after = await setPlace(w, match, { ...player, guestCount, status: 'joined' });
   await notify(w, [match.organiserId], {
     type: 'player_joined',
@@ -56,8 +60,7 @@ export async function joinMatch(w: Write, user: Me, id: string, { guestCount, sh
 
 export async function changeGuests(w: Write, user: Me, id: string, guestCount: number) {
   const match = await lockMatch(w.tx, id);
-  const entry = entryOf(match, user.id);
-  if (entry?.status !== 'joined') throw notJoined();
+  const entry = requireMember(match, user);
   requireNotStarted(match, w.now());
   if (guestCount === entry.guestCount) return toMatch(w, user, match);
 
@@ -74,9 +77,8 @@ export async function changeGuests(w: Write, user: Me, id: string, guestCount: n
 
 export async function leaveMatch(w: Write, user: Me, id: string) {
   const match = await lockMatch(w.tx, id);
-  const entry = entryOf(match, user.id);
-  if (entry?.status === 'left') return;
-  if (entry?.status !== 'joined') throw notJoined();
+  if (entryOf(match, user.id)?.status === 'left') return;
+  const entry = requireMember(match, user);
   if (match.organiserId === user.id)
     throw new Refusal('forbidden', 'An organiser cannot leave. Cancel the match instead.');
   requireNotStarted(match, w.now());

@@ -6,6 +6,7 @@ import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
+import { settleInvites } from './invitees';
 import { entryOf, type MatchRow, type RosterEntry } from './view';
 
 const { placeholder } = sql;
@@ -66,7 +67,7 @@ export async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): P
     before?.status === 'joined'
       ? match.roster.map((other) => (other === before ? entry : other))
       : [...match.roster.filter((other) => other !== before), entry];
-  return { ...match, occupied, roster };
+  return { ...match, occupied, roster, invites: await settleInvites(w, match, entry) };
 }
 
 export const aboutMatch = ({ id, bookingId }: MatchRow) => ({ bookingId, matchId: id });

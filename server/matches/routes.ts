@@ -18,7 +18,7 @@ import { findMatches } from './find';
 import { countWrongLink, openLink } from './links';
 import { changeGuests, joinMatch, leaveMatch } from './membership';
 import { cancelMatch, changeMatch, removePlayer, replaceLink, setListed } from './organise';
-import { readUpcomingMatches, toMatch } from './view';
+import { readMatch, readUpcomingMatches, toMatch } from './view';
 
 export function matchRoutes(api: Api, services: Services) {
   const oneMatch = { params: IdParams, response: replyWith(Match) };
@@ -50,8 +50,8 @@ export function matchRoutes(api: Api, services: Services) {
     ({ write, user, params, body }) => write((w) => createMatch(w, user, params.id, body)),
   );
 
-  api.get('/matches/:id', { schema: { summary: 'One match', ...oneMatch } }, ({ user, params }) =>
-    showMatch(services, user, params.id),
+  api.get('/matches/:id', { schema: { summary: 'One match', ...oneMatch } }, async ({ user, params }) =>
+    showMatch(services, user, await readMatch(services.database.db, params.id)),
   );
 
   api.get(

@@ -1,17 +1,20 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import type { Invite } from '../../src/types/api/invites';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
 import { statement, type Db } from '../db/database';
-import { bookings, centres, matches, matchPlayers, pitches } from '../db/schema';
+import { bookings, centres, matches, matchPlayers, pitches, smallPhotoUrl } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
 import { timesOf } from '../time';
 import { shownName } from '../users/names';
 
 export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, 'status'>;
+
+export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId'>;
 
 /** One query, however many matches and players there are. */
 export const selectMatches = (db: Db) =>
@@ -30,10 +33,14 @@ export const selectMatches = (db: Db) =>
       ...sessionColumns,
       roster: sql<RosterEntry[]>`(
         select json_agg(entry) from (
-          select user_id as "userId", ${shownName} as "displayName", users.level, guest_count as "guestCount", player.status
+          select user_id as "userId", ${shownName} as "displayName", users.level, ${smallPhotoUrl} as "photoUrl", guest_count as "guestCount", player.status
           from match_players player join users on users.id = player.user_id
           where player.match_id = matches.id
           order by user_id <> matches.organiser_id, joined_at, user_id) entry)`,
+      invites: sql<OpenInvite[] | null>`(
+        select json_agg(invite) from (
+          select id, from_user_id as "fromUserId", to_user_id as "toUserId" from invites
+          where match_id = matches.id and invites.status = 'sent') invite)`,
     })
     .from(matches)
     .innerJoin(bookings, eq(bookings.id, matches.bookingId))
@@ -44,6 +51,12 @@ export type MatchRow = Awaited<ReturnType<typeof selectMatches>>[number];
 
 export const entryOf = (match: MatchRow, userId: string) =>
   match.roster.find((entry) => entry.userId === userId);
+
+/** An invite is open until its match starts or is cancelled. */
+export const inviteOf = (match: MatchRow, userId: string, now: number) =>
+  match.cancelledBy || match.startAt.getTime() <= now
+    ? undefined
+    : match.invites?.find(({ toUserId }) => toUserId === userId);
 
 export const memberIdsOf = ({ roster }: Pick<MatchRow, 'roster'>) =>
   roster.filter(({ status }) => status === 'joined').map(({ userId }) => userId);
@@ -96,6 +109,7 @@ export function toMatch(
     freePlaces: row.capacity - row.occupied,
     players: row.roster.filter(({ status }) => status === 'joined'),
     viewer,
+    inviteId: inviteOf(row, user.id, now)?.id,
     shareCode: isMember ? row.shareCode : undefined,
     shareUrl: isMember ? `${settings.publicUrl}/m/${row.shareCode}` : undefined,
     startAt,

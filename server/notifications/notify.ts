@@ -1,8 +1,10 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { statement } from '../db/database';
+import { only, statement } from '../db/database';
 import { notifications } from '../db/schema';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
+import { EMAILED, emailNotification } from './email';
+import { pushNotification } from './push';
 
 type AboutMatch = { bookingId: string; matchId: string };
 type AboutPlace = AboutMatch & { playerId: string; guestCount: number };
@@ -18,15 +20,18 @@ const NOTHING = { bookingId: null, matchId: null, playerId: null, guestCount: 0 
 const { placeholder } = sql;
 
 const insertNotification = statement('insert_notification', (db) =>
-  db.insert(notifications).values({
-    userId: placeholder('userId'),
-    type: placeholder('type'),
-    bookingId: placeholder('bookingId'),
-    matchId: placeholder('matchId'),
-    playerId: placeholder('playerId'),
-    guestCount: placeholder('guestCount'),
-    createdAt: placeholder('now'),
-  }),
+  db
+    .insert(notifications)
+    .values({
+      userId: placeholder('userId'),
+      type: placeholder('type'),
+      bookingId: placeholder('bookingId'),
+      matchId: placeholder('matchId'),
+      playerId: placeholder('playerId'),
+      guestCount: placeholder('guestCount'),
+      createdAt: placeholder('now'),
+    })
+    .returning({ id: notifications.id }),
 );
 
 const deleteUnreadLike = statement('delete_unread_like', (db) =>
@@ -37,18 +42,31 @@ const deleteUnreadLike = statement('delete_unread_like', (db) =>
         eq(notifications.userId, placeholder('userId')),
         isNull(notifications.readAt),
         eq(notifications.type, placeholder('type')),
-        eq(notifications.matchId, placeholder('matchId')),
-        eq(notifications.playerId, placeholder('playerId')),
+        sql`(${placeholder('matchId')}::text is null or ${notifications.matchId} = ${placeholder('matchId')})`,
+        sql`(${placeholder('playerId')}::text is null or ${notifications.playerId} = ${placeholder('playerId')})`,
       ),
     ),
 );
 
-/** Written with its cause, so that there is never one without the other. */
-export async function notify({ tx, now, hint }: Write, userIds: string[], event: Event) {
+/** Takes back a user's unread notifications of a type, about a match, a player or both. No push follows. */
+export async function retract(
+  { tx, hint }: Write,
+  userId: string,
+  like: { type: Event['type']; matchId?: string; playerId?: string },
+) {
+  await deleteUnreadLike(tx, { ...NOTHING, ...like, userId });
+  hint([toUser(userId)], { topic: 'notifications' });
+}
+
+/** Written with its cause, so that there is never one without the other. So are the jobs that deliver it. */
+export async function notify(w: Write, userIds: string[], event: Event) {
   for (const userId of userIds) {
-    const values = { ...NOTHING, ...event, userId, now: now() };
-    if (event.type === 'guests_changed') await deleteUnreadLike(tx, values);
-    await insertNotification(tx, values);
+    if (event.type === 'guests_changed') await retract(w, userId, event);
+    const { id: notificationId } = only(
+      await insertNotification(w.tx, { ...NOTHING, ...event, userId, now: w.now() }),
+    );
+    if (w.settings.oneSignal) w.enqueue(pushNotification, { notificationId });
+    if (EMAILED.includes(event.type)) w.enqueue(emailNotification, { notificationId });
   }
-  hint(userIds.map(toUser), { topic: 'notifications' });
+  w.hint(userIds.map(toUser), { topic: 'notifications' });
 }

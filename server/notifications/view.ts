@@ -1,7 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Notification } from '../../src/types/api/notifications';
 import type { Db } from '../db/database';
-import { bookings, centres, notifications, pitches } from '../db/schema';
+import { bookings, centres, notifications, pitches, smallPhotoUrl, users } from '../db/schema';
 import { timesOf } from '../time';
 import { shownName } from '../users/names';
 
@@ -17,9 +17,8 @@ export const selectNotifications = (db: Db) =>
       guestCount: notifications.guestCount,
       createdAt: notifications.createdAt,
       readAt: notifications.readAt,
-      playerName: sql<
-        string | null
-      >`(select ${shownName} from users where users.id = notifications.player_id)`,
+      playerName: shownName,
+      playerPhotoUrl: smallPhotoUrl,
       bookerId: bookings.userId,
       reason: bookings.cancelReason,
       startAt: bookings.startAt,
@@ -29,6 +28,7 @@ export const selectNotifications = (db: Db) =>
       pitchName: pitches.name,
     })
     .from(notifications)
+    .leftJoin(users, eq(users.id, notifications.playerId))
     .leftJoin(bookings, eq(bookings.id, notifications.bookingId))
     .leftJoin(centres, eq(centres.id, bookings.centreId))
     .leftJoin(pitches, eq(pitches.id, bookings.pitchId));
@@ -36,8 +36,8 @@ export const selectNotifications = (db: Db) =>
 type Row = Awaited<ReturnType<typeof selectNotifications>>[number];
 
 function payloadOf(row: Row) {
-  const { playerId, playerName, timezone, startAt, endAt } = row;
-  const player = { playerId: playerId ?? undefined, playerName };
+  const { playerId, playerName, playerPhotoUrl, timezone, startAt, endAt } = row;
+  const player = playerId ? { playerId, playerName, playerPhotoUrl } : { playerName: null };
   if (!timezone || !startAt || !endAt) return player;
   return Object.assign(timesOf(timezone, startAt, endAt), player, {
     bookingId: row.bookingId,

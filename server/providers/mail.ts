@@ -5,6 +5,8 @@ import { invalidField, Refusal } from '../refusal';
 
 export interface Mailer {
   sendCode(email: string, code: string): Promise<void>;
+  /** Plain text. An address that the server refuses for good is passed over, as trying again cannot help. */
+  send(email: string, subject: string, text: string): Promise<void>;
 }
 
 interface SmtpError {
@@ -60,6 +62,15 @@ export function smtpMailer(url: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
+    async send(email, subject, text) {
+      const headers = { 'Auto-Submitted': 'auto-generated' };
+      await transport
+        .sendMail({ from, to: { name: '', address: email }, subject, text, headers })
+        .catch((error: SmtpError) => {
+          if (!isAboutRecipient(error)) throw new MailOutage(error);
+        });
+    },
+
     async sendCode(email, code) {
       await transport
         .sendMail({
@@ -82,6 +93,10 @@ export function smtpMailer(url: string, from: string): Mailer {
 
 /** Local mode without `SMTP_URL`. */
 export const terminalMailer: Mailer = {
+  async send(email, _subject, text) {
+    console.log(`Email to ${email}:\n${text.replace(/^/gm, '  ')}\n`);
+  },
+
   async sendCode(email, code) {
     console.log(`Sign-in code for ${email}: ${code}`);
   },

@@ -76,12 +76,12 @@ export async function sendCode(services: Services, email: string, ip: string) {
   const giveBack = await spendAllowances(services, [
     {
       subject: `code for ${networkHash}`,
-      perHour: CODES_PER_NETWORK,
+      limit: CODES_PER_NETWORK,
       message: `This address has had ${CODES_PER_NETWORK} codes in the last hour. Use the newest, or try again later.`,
     },
     {
       subject: `code from ${networkOf(ip)}`,
-      perHour: settings.codesPerIpHour,
+      limit: settings.codesPerIpHour,
       message: 'Too many codes were asked for from this network. Try again later.',
     },
   ]);

@@ -52,12 +52,12 @@ test('no odd body, field, query or id gets a 500', async () => {
     const pattern = route.split(' ')[1];
     const requests = [
       ...(body ? ODD_VALUES.map((value) => [path, value]) : []),
-      ...Object.keys(body ?? {}).flatMap((field) =>
+      ...Object.keys(body instanceof Uint8Array ? {} : (body ?? {})).flatMap((field) =>
         ODD_VALUES.map((value) => [path, { ...body, [field]: value }]),
       ),
       ...query.flatMap((name) =>
         [...ODD_TEXTS.map(encodeURIComponent), `a&${name}=b`, '%ff'].map((text) => [
-          `${path}?${name}=${text}`,
+          `${path.split('?')[0]}?${name}=${text}`,
         ]),
       ),
       ...(pattern.includes('{')

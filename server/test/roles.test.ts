@@ -9,10 +9,19 @@ const otherStaff = await world.staffOf(await world.addCentre());
 async function newScene() {
   const scene = await setScene(world);
   const [player, staff] = await Promise.all([world.signIn(), world.staffOf(scene.centre)]);
-  const { organiser, member } = scene;
+  const { organiser, member, invitee } = scene;
   return {
     ...scene,
-    callers: { nobody: world.nobody, player, otherStaff, member, organiser, staff, admin: world.admin },
+    callers: {
+      nobody: world.nobody,
+      player,
+      invitee,
+      otherStaff,
+      member,
+      organiser,
+      staff,
+      admin: world.admin,
+    },
   };
 }
 
@@ -41,6 +50,7 @@ for (const [
   test(`${route} is for ${allowed.join(', ')}`, async () => {
     const outcomeAs = (role) => scene.callers[role].outcome(...requestFor(route, scene));
 
+    await world.jobsDone();
     const before = await world.dump();
     for (const role of ROLES.filter((each) => !allowed.includes(each))) {
       assert.equal(

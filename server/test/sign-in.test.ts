@@ -27,7 +27,7 @@ test('an address is one account however it is typed, and spaces in the code are 
     await ask(asked);
     const code = mailbox.codeFor('sam@example.com').replace(/^(...)/, ' $1 ');
     const { customToken } = await nobody.post('/auth/verify', { email: verified, code });
-    const { id, ...me } = await clientOf(
+    const { id, pushId: _, profileUrl, ...me } = await clientOf(
       world.url,
       (await exchangeAtEmulator(world.url, customToken)).idToken,
     ).get('/me');
@@ -38,7 +38,11 @@ test('an address is one account however it is typed, and spaces in the code are 
       favouriteCentreId: null,
       role: 'player',
       staffCentreId: null,
+      photoUrl: null,
+      thumbnailUrl: null,
+      notify: { matches: true, friends: true, chat: true, email: true },
     });
+    assert.equal(profileUrl, `http://127.0.0.1:3000/u/${id}`);
     ids.push(id);
   }
   assert.equal(ids[0], ids[1]);

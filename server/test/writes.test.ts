@@ -12,7 +12,7 @@ const withKey = ({ token }, key = unique()) => clientOf(url, token, { 'idempoten
 const signedInWrites = Object.entries(ROUTES).filter(
   ([route, { allowed }]) => !/^GET|DELETE \/me$|settle/.test(route) && !allowed.includes('nobody'),
 );
-for (const [route, { allowed }] of signedInWrites) {
+for (const [route, { allowed, countsRepeats }] of signedInWrites) {
   test(`${route} with a key is done once, and its reply can be had again`, async () => {
     const scene = await setScene(world);
     const caller = scene[allowed.find((role) => role in scene)] ?? admin;
@@ -27,7 +27,7 @@ for (const [route, { allowed }] of signedInWrites) {
     assert.deepEqual([again.status, again.body], [first.status, first.body]);
     const { isDone, reply } = await caller.post('/writes/settle', { key });
     assert.deepEqual([isDone, reply], [true, first.body]);
-    assert.equal(await world.dump(), stored);
+    if (!countsRepeats) assert.equal(await world.dump(), stored);
   });
 }
 

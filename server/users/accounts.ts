@@ -1,18 +1,22 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Me, ProfileChanges } from '../../src/types/api/users';
-import { accountColumns, withRole } from '../auth/callers';
+import { accountColumns, toMe } from '../auth/callers';
+import { suspended } from '../auth/roles';
 import { only, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { mailboxOf, users } from '../db/schema';
 import { toUser } from '../live/hints';
-import { signInAgain } from '../refusal';
+import { found, signInAgain } from '../refusal';
 import type { Write } from '../writes/write';
+import { playerColumns } from './names';
+import { inheritedSuspension } from './suspensions';
 
 /** Returns the account's Firebase uid. Firebase is given that and never the email. */
 export async function findOrCreateAccount(tx: Db, email: string, now: Date) {
+  const suspension = await inheritedSuspension(tx, email);
   await tx
     .insert(users)
-    .values({ id: newId(now), authId: newId(now), email, createdAt: now })
+    .values({ id: newId(now), authId: newId(now), email, createdAt: now, ...suspension })
     .onConflictDoNothing();
   const [account] = await tx.select(accountColumns).from(users).where(eq(users.email, email));
   if (!account) throw signInAgain();
@@ -21,14 +25,16 @@ export async function findOrCreateAccount(tx: Db, email: string, now: Date) {
 
 const isLiveAccount = and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt));
 
-const lockAccountRow = statement('lock_account', (db) =>
-  db.select({ authId: accountColumns.authId }).from(users).where(isLiveAccount).for('no key update'),
+const selectAccount = statement('select_account', (db) =>
+  db.select(accountColumns).from(users).where(isLiveAccount),
 );
-
+const lockAccountRow = statement('lock_account', (db) =>
+  db.select(accountColumns).from(users).where(isLiveAccount).for('no key update'),
+);
 const lockMailboxAndAccountRow = statement('lock_mailbox', (db) =>
   db
     .select({
-      authId: accountColumns.authId,
+      suspendedFor: users.suspendedFor,
       lock: sql`pg_advisory_xact_lock(hashtextextended(${mailboxOf(users.email)}, 1))::text`,
     })
     .from(users)
@@ -36,20 +42,55 @@ const lockMailboxAndAccountRow = statement('lock_mailbox', (db) =>
     .for('no key update'),
 );
 
-const lockWith = (lockRow: typeof lockAccountRow) => async (tx: Db, user: Pick<Me, 'id'>) => {
-  const [account] = await lockRow(tx, { userId: user.id });
-  if (!account) throw signInAgain();
-  return account;
-};
+export const readAccount = async (db: Db, userId: string) =>
+  found((await selectAccount(db, { userId }))[0], 'player');
 
-/** Makes one user's writes take turns, and refuses those that were waiting behind the account's deletion. */
-export const lockAccount = lockWith(lockAccountRow);
+/** For deleting it, or for an admin's change. Undefined if it is gone. */
+export const lockEvenSuspended = async (tx: Db, userId: string) => (await lockAccountRow(tx, { userId }))[0];
+
+/** Refuses a write that was waiting behind the account's deletion or suspension. */
+function requireActive<Account extends { suspendedFor: string | null }>(account: Account | undefined) {
+  if (!account) throw signInAgain();
+  if (account.suspendedFor) throw suspended(account.suspendedFor);
+  return account;
+}
+
+/** Makes one user's writes take turns. */
+export const lockAccount = async (tx: Db, user: Pick<Me, 'id'>) =>
+  requireActive(await lockEvenSuspended(tx, user.id));
 
 /** As `lockAccount`, and also takes turns with the accounts whose address differs only by a `+tag`. */
-export const lockMailbox = lockWith(lockMailboxAndAccountRow);
+export const lockMailbox = async (tx: Db, user: Pick<Me, 'id'>) =>
+  requireActive((await lockMailboxAndAccountRow(tx, { userId: user.id }))[0]);
 
-export async function changeAccount({ tx, settings, hint }: Write, user: Me, changes: ProfileChanges) {
-  const rows = await tx.update(users).set(changes).where(eq(users.id, user.id)).returning(accountColumns);
+/** Locks the user's account and another's, and returns the other as players see them. */
+export async function lockWithOther(tx: Db, user: Pick<Me, 'id'>, otherId: string) {
+  const both = await tx
+    .select({ player: playerColumns, suspendedFor: users.suspendedFor })
+    .from(users)
+    .where(and(inArray(users.id, [user.id, otherId]), isNull(users.deletedAt)))
+    .orderBy(users.id)
+    .for('no key update');
+  requireActive(both.find(({ player }) => player.id === user.id));
+  return found(
+    both.find(({ player }) => player.id === otherId),
+    'player',
+  ).player;
+}
+
+export async function changeAccount(
+  { tx, settings, hint }: Write,
+  user: Pick<Me, 'id'>,
+  { notify, ...changes }: ProfileChanges & { photoId?: string | null },
+) {
+  const rows = await tx
+    .update(users)
+    .set({
+      ...changes,
+      notify: notify && sql`coalesce(${users.notify}, '{}') || ${JSON.stringify(notify)}::jsonb`,
+    })
+    .where(eq(users.id, user.id))
+    .returning(accountColumns);
   hint([toUser(user.id)], { topic: 'me' });
-  return withRole(only(rows), settings);
+  return toMe(only(rows), settings);
 }

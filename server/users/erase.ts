@@ -29,6 +29,11 @@ export async function eraseAccount({ tx, now, hint, enqueue }: Write, user: Pick
       level: null,
       favouriteCentreId: null,
       staffCentreId: null,
+      photoId: null,
+      pushId: null,
+      notify: null,
+      suspensionId: null,
+      suspendedFor: null,
       deletedAt: now(),
     })
     .where(eq(users.id, user.id));

@@ -1,11 +1,18 @@
 import { sql } from 'drizzle-orm';
 import { DELETED_PLAYER } from '../../src/types/limits';
-import { users } from '../db/schema';
+import { smallPhotoUrl, users } from '../db/schema';
 
 export const NAMELESS_PLAYER = 'New player';
 
 /** The name that other people see, as SQL over the `users` table. */
 export const shownName = sql<string>`coalesce(users.display_name,
   case when users.deleted_at is null then '${sql.raw(NAMELESS_PLAYER)}' else '${sql.raw(DELETED_PLAYER)}' end)`;
+
+export const playerColumns = {
+  id: users.id,
+  displayName: shownName,
+  level: users.level,
+  photoUrl: smallPhotoUrl,
+};
 
 export const contactColumns = { userId: users.id, displayName: shownName, email: users.email };

@@ -1,15 +1,11 @@
-// A reply may hold other people's names, which must not outlive their accounts in any table.
-// So it is stored encrypted under the idempotency key, of which only a hash is kept.
-import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
 import { eq, lte, sql } from 'drizzle-orm';
 import { statement, type Db } from '../db/database';
 import { receipts } from '../db/schema';
+import { sealedBy } from '../db/sealed';
 import type { Services } from '../services';
-import { HOUR_MS } from '../time';
+import { DAY_MS } from '../time';
 
-const KEPT_MS = 30 * 24 * HOUR_MS;
-const CIPHER = 'aes-256-ctr';
-const IV_BYTES = 16;
+const KEPT_MS = 30 * DAY_MS;
 const { placeholder } = sql;
 
 export interface Receipt {
@@ -39,19 +35,8 @@ const selectReceipt = statement('select_receipt', (db) =>
 );
 
 export function receiptFor(userId: string, key: string) {
-  const digest = hash('sha512', `${userId} ${key}`, 'buffer');
-  const [keyHash, secret] = [digest.toString('base64url', 0, 32), digest.subarray(32)];
-
-  function seal(reply: string) {
-    const iv = randomBytes(IV_BYTES);
-    return Buffer.concat([iv, createCipheriv(CIPHER, secret, iv).update(reply)]).toString('base64');
-  }
-  function unseal(sealed: string) {
-    const bytes = Buffer.from(sealed, 'base64');
-    return createDecipheriv(CIPHER, secret, bytes.subarray(0, IV_BYTES))
-      .update(bytes.subarray(IV_BYTES))
-      .toString();
-  }
+  // A reply may hold other people's names.
+  const { key: keyHash, seal, unseal } = sealedBy(`${userId} ${key}`);
 
   return {
     /** False if the key already has a receipt, which then stands. */

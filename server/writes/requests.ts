@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { idempotencyKey, SettleBody, Settlement } from '../../src/types/api/writes';
 import { COMMIT_WITHIN_MS } from '../db/deadline';
-import { replyWith, type Api } from '../http/api';
+import { EVEN_SUSPENDED, replyWith, type Api } from '../http/api';
 import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { receiptFor, type Receipt } from './receipts';
@@ -73,6 +73,7 @@ export function serveWrites(api: Api, services: Services) {
   api.post(
     '/writes/settle',
     {
+      config: EVEN_SUSPENDED,
       schema: {
         summary:
           'Find out whether the request with an Idempotency-Key was carried out, and withdraw it if not',

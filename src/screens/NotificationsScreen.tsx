@@ -35,8 +35,10 @@ function NotificationCard({
   const { headline, details, opens } = wordingOf(notification);
   const open =
     opens &&
-    (() =>
-      'matchId' in opens ? navigation.navigate('Match', opens) : navigation.navigate('Booking', opens));
+    (() => {
+      if ('matchId' in opens) navigation.navigate('Match', opens);
+      else if ('bookingId' in opens) navigation.navigate('Booking', opens);
+    });
   return (
     <Card onPress={open}>
       <Row>

@@ -9,7 +9,8 @@ export interface Wording {
   opens?: Opens;
 }
 
-export type Opens = { matchId: string } | { bookingId: string } | { chatOfMatchId: string } | { userId: string };
+export type Opens =
+  { matchId: string } | { bookingId: string } | { chatOfMatchId: string } | { userId: string };
 
 /** What a push carries beside its text. */
 export interface PushData {
@@ -30,7 +31,11 @@ const aboutMatch = (payload: AboutBooking & { matchId: string }, headline: strin
   opens: { matchId: payload.matchId },
 });
 
-const aboutPlayer = ({ playerId }: { playerId: string }, headline: string): Wording => ({ headline, details: [], opens: { userId: playerId } });
+const aboutPlayer = ({ playerId }: { playerId: string }, headline: string): Wording => ({
+  headline,
+  details: [],
+  opens: { userId: playerId },
+});
 
 function bookingCancelled(payload: AboutBooking): Wording {
   const { isOwnBooking, reason, matchId, bookingId } = payload;
@@ -62,7 +67,10 @@ export function wordingOf({ type, payload }: Notification): Wording {
     case 'invite':
       return aboutMatch(payload, `${payload.playerName} invited you to a match`);
     case 'chat_message':
-      return { ...aboutMatch(payload, `${payload.playerName} wrote in the match chat`), opens: { chatOfMatchId: payload.matchId } };
+      return {
+        ...aboutMatch(payload, `${payload.playerName} wrote in the match chat`),
+        opens: { chatOfMatchId: payload.matchId },
+      };
     case 'friend_request':
       return aboutPlayer(payload, `${payload.playerName} wants to be your friend`);
     case 'friend_accepted':

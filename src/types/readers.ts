@@ -71,7 +71,9 @@ export const readDisplayName: Reader<string> = (typed) =>
     ? { problem: `“${DELETED_PLAYER}” marks deleted accounts. Choose another name.` }
     : readName(typed);
 
-export const readMessage = textReader('a message', MESSAGE_LENGTH, (text) => text.replace(/\r\n?/g, '\n').trim());
+export const readMessage = textReader('a message', MESSAGE_LENGTH, (text) =>
+  text.replace(/\r\n?/g, '\n').trim(),
+);
 export const readCentreInfo = optional(textReader('the information', CENTRE_INFO_LENGTH, onItsLines));
 export const readCentreName = textReader('the name of the centre', CENTRE_NAME_LENGTH);
 export const readAddress = textReader('the address', ADDRESS_LENGTH);

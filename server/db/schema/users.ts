@@ -1,5 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { NotifySwitches } from '../../../src/types/api/users';
 import { LEVELS } from '../../../src/types/limits';
 import { centreKey } from './centres';
 import { instant, key } from './columns';
@@ -17,6 +18,12 @@ export const users = pgTable(
     level: text('level', { enum: LEVELS }),
     favouriteCentreId: centreKey('favourite_centre_id'),
     staffCentreId: centreKey('staff_centre_id'),
+    photoId: key('photo_id'),
+    pushId: uuid('push_id').defaultRandom(),
+    // Only the switches that the user has touched. The rest are on.
+    notify: jsonb('notify').$type<Partial<NotifySwitches>>(),
+    suspensionId: key('suspension_id'),
+    suspendedFor: text('suspended_for'),
     createdAt: instant('created_at').notNull(),
     deletedAt: instant('deleted_at'),
   },
@@ -29,11 +36,19 @@ export const users = pgTable(
       .on(user.email)
       .where(sql`email is not null`),
     index('users_mailbox').on(mailboxOf(sql`email`)),
+    index('users_suspension')
+      .on(user.suspensionId)
+      .where(sql`suspension_id is not null`),
     index('users_staff')
       .on(user.staffCentreId)
       .where(sql`staff_centre_id is not null`),
   ],
 );
+
+// A photo's address, as SQL over this table. It is null without a photo.
+export const largePhotoUrl = sql<string | null>`'/api/photos/' || users.photo_id || '.jpg'`;
+export const smallPhotoUrl = sql<string | null>`'/api/photos/' || users.photo_id || '-small.jpg'`;
+
 export const userKey = (name = 'user_id') => key(name).references(() => users.id);
 
 export const deletionRequests = pgTable(

@@ -27,14 +27,15 @@ export function clientOf(url: string, token?: string, headers = {}) {
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body: body === undefined || body instanceof Uint8Array ? body : JSON.stringify(body),
     });
     const text = await response.text();
+    const isJson = response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
       text,
-      body: text ? JSON.parse(text) : undefined,
+      body: text && isJson ? JSON.parse(text) : undefined,
     };
   }
   const expectSuccess = (method: string) => async (path: string, body?: unknown) => {
@@ -130,6 +131,11 @@ export async function addMatch(
 ) {
   const { matchId } = await organiser.post('/bookings', { ...slot, match: { isPublic, ...match } });
   return organiser.put(`/matches/${matchId}/guests`, { guestCount: guests });
+}
+
+export async function befriend(one: Client, other: Client & { id: string }) {
+  const { id } = await one.post('/friendships', { userId: other.id });
+  return other.post(`/friendships/${id}/accept`);
 }
 
 export const times = <Made>(count: number, make: (index: number) => Made) =>

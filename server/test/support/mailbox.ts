@@ -31,7 +31,9 @@ export async function startMailbox() {
     mails,
     state,
     codeFor: (email: string) =>
-      /code is (\d+)/.exec(mails.findLast(({ to }) => to.includes(email))?.raw ?? '')?.[1],
+      /code is (\d+)/.exec(
+        mails.findLast(({ to, raw }) => to.includes(email) && raw.includes('code is'))?.raw ?? '',
+      )?.[1],
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }

@@ -1,6 +1,7 @@
-import { addMatch, newEmail, PARIS, times } from './client';
+import { addMatch, befriend, newEmail, PARIS, times } from './client';
+import { aPhoto } from './photos';
 
-/** A centre in use: an organiser's private match with a member, a bare booking, a block and staff. */
+/** A centre in use: an organiser's private match with a member, a bare booking, a block, staff, and their friends. */
 export async function setScene(world) {
   const [centre, [organiser, member, colleague]] = await Promise.all([
     world.addCentre(),
@@ -11,7 +12,19 @@ export async function setScene(world) {
   const booking = await organiser.post('/bookings', await centre.slot('19:00'));
   const span = { startAt: '2027-01-20T10:00:00Z', endAt: '2027-01-20T11:00:00Z', reason: 'Repairs' };
   const block = await world.admin.post(`/pitches/${centre.pitchId}/blocks`, span);
+  const [friend, asker] = await times(2, () => world.signIn());
+  await Promise.all([organiser, member].map((user) => befriend(user, friend)));
+  await befriend(organiser, colleague);
+  const invite = await organiser.post(`/matches/${match.id}/invites`, { userId: colleague.id });
+  const request = await asker.post('/friendships', { userId: member.id });
+  const { photoUrl } = await friend.put('/me/photo', aPhoto);
   return {
+    friend,
+    asker,
+    invitee: colleague,
+    invite,
+    request,
+    photoUrl,
     centre,
     organiser,
     member,
@@ -27,7 +40,7 @@ export async function setScene(world) {
 const ADMIN = ['admin'];
 const STAFF = ['staff', 'admin'];
 const MEMBERS = ['member', 'organiser'];
-const SIGNED_IN = ['player', 'otherStaff', ...MEMBERS, ...STAFF];
+const SIGNED_IN = ['player', 'invitee', 'otherStaff', ...MEMBERS, ...STAFF];
 export const ROLES = ['nobody', ...SIGNED_IN];
 
 /** Every route: who may call it, and a request that is valid in the scene. */
@@ -45,7 +58,12 @@ export const ROUTES = {
   'GET /me': { allowed: SIGNED_IN },
   'PATCH /me': {
     allowed: SIGNED_IN,
-    body: (s) => ({ displayName: 'New Name', level: 'advanced', favouriteCentreId: s.centre.id }),
+    body: (s) => ({
+      displayName: 'New Name',
+      level: 'advanced',
+      favouriteCentreId: s.centre.id,
+      notify: { chat: false },
+    }),
   },
   'GET /me/bookings': { allowed: SIGNED_IN },
   'GET /me/matches': { allowed: SIGNED_IN },
@@ -57,7 +75,7 @@ export const ROUTES = {
   },
   'PATCH /centres/{id}': { allowed: STAFF, body: () => ({ ...PARIS, slotMinutes: 60 }) },
   'GET /centres/{id}/staff': { allowed: ADMIN },
-  'POST /centres/{id}/staff': { allowed: ADMIN, body: (s) => ({ email: s.colleague.email }) },
+  'POST /centres/{id}/staff': { allowed: ADMIN, body: (s) => ({ email: s.asker.email }) },
   'DELETE /centres/{id}/staff/{userId}': { allowed: ADMIN },
   'GET /centres/{id}/pitches': { allowed: STAFF },
   'POST /centres/{id}/pitches': {
@@ -92,7 +110,7 @@ export const ROUTES = {
     usesUpScene: true,
   },
   'GET /matches': { allowed: SIGNED_IN, query: ['centreId', 'date', 'level', 'cursor'] },
-  'GET /matches/{id}': { allowed: [...MEMBERS, ...STAFF], refusal: '403 not_member' },
+  'GET /matches/{id}': { allowed: ['invitee', ...MEMBERS, ...STAFF], refusal: '403 not_member' },
   'GET /match-links/{shareCode}': { allowed: SIGNED_IN },
   'PUT /matches/{id}/guests': {
     allowed: MEMBERS,
@@ -100,7 +118,7 @@ export const ROUTES = {
     refusal: '403 not_member',
   },
   'POST /matches/{id}/join': {
-    allowed: STAFF,
+    allowed: ['invitee', ...STAFF],
     body: () => ({ guestCount: 0 }),
     refusal: '403 not_member',
     usesUpScene: true,
@@ -121,6 +139,41 @@ export const ROUTES = {
   'GET /notifications': { allowed: SIGNED_IN, query: ['cursor'] },
   'GET /notifications/unread': { allowed: SIGNED_IN },
   'POST /notifications/read': { allowed: SIGNED_IN, body: () => ({ upToId: '1' }) },
+  'PUT /me/photo': { allowed: SIGNED_IN, body: () => aPhoto, countsRepeats: true },
+  'DELETE /me/photo': { allowed: SIGNED_IN },
+  'GET /photos/{name}': { allowed: ROLES },
+  'GET /users/{id}': { allowed: SIGNED_IN },
+  'GET /me/teammates': { allowed: SIGNED_IN },
+  'GET /friendships': { allowed: SIGNED_IN },
+  'POST /friendships': { allowed: SIGNED_IN, body: (s) => ({ userId: s.friend.id }) },
+  'POST /friendships/{id}/accept': { allowed: ['member'], refusal: '404 not_found', usesUpScene: true },
+  'POST /friendships/{id}/decline': { allowed: ['member'], refusal: '404 not_found', usesUpScene: true },
+  'DELETE /friendships/{id}': { allowed: ['member'], refusal: '404 not_found' },
+  'GET /me/invites': { allowed: SIGNED_IN },
+  'GET /matches/{id}/invites': { allowed: MEMBERS, refusal: '403 not_member' },
+  'POST /matches/{id}/invites': {
+    allowed: MEMBERS,
+    body: (s) => ({ userId: s.friend.id }),
+    refusal: '403 not_member',
+  },
+  'POST /invites/{id}/accept': {
+    allowed: ['invitee'],
+    body: () => ({ guestCount: 1 }),
+    refusal: '404 not_found',
+    usesUpScene: true,
+  },
+  'POST /invites/{id}/decline': { allowed: ['invitee'], refusal: '404 not_found', usesUpScene: true },
+  'GET /me/blocked': { allowed: SIGNED_IN },
+  'PUT /me/blocked/{userId}': { allowed: SIGNED_IN, about: (s) => s.asker },
+  'DELETE /me/blocked/{userId}': { allowed: SIGNED_IN, about: (s) => s.asker },
+  'POST /reports': { allowed: SIGNED_IN, body: (s) => ({ userId: s.friend.id, reason: 'Rude' }) },
+  'GET /reports': { allowed: ADMIN, query: ['cursor'] },
+  'POST /reports/{id}/dismiss': { allowed: ADMIN },
+  'GET /accounts': { allowed: ADMIN, query: ['email'], search: (s) => `?email=${s.friend.email}` },
+  'DELETE /users/{id}/photo': { allowed: ADMIN },
+  'POST /users/{id}/suspend': { allowed: ADMIN, body: () => ({ reason: 'Rude' }) },
+  'GET /suspensions': { allowed: ADMIN, query: ['cursor'] },
+  'DELETE /suspensions/{id}': { allowed: ADMIN },
   'POST /writes/settle': { allowed: SIGNED_IN, body: () => ({ key: 'a-key' }) },
   // Last, since it takes the admin with it.
   'DELETE /me': { allowed: SIGNED_IN, usesUpScene: true },
@@ -129,16 +182,23 @@ export const ROUTES = {
 export function requestFor(route, scene) {
   const [method, pattern] = route.split(' ');
   const { centre, match, booking, block, member } = scene;
+  const { about, search, body } = ROUTES[route];
   const id = {
     centres: centre.id,
     pitches: centre.pitchId,
     blocks: block.id,
     bookings: booking.id,
     matches: match.id,
+    users: scene.friend.id,
+    friendships: scene.request.id,
+    invites: scene.invite.id,
+    reports: 'gone',
+    suspensions: 'gone',
   }[pattern.split('/')[1]];
   const path = pattern
     .replace('{id}', id)
-    .replace('{userId}', member.id)
+    .replace('{userId}', (about?.(scene) ?? member).id)
+    .replace('{name}', scene.photoUrl.split('/').at(-1))
     .replace('{shareCode}', match.shareCode);
-  return [method, path, ROUTES[route].body?.(scene)];
+  return [method, path + (search?.(scene) ?? ''), body?.(scene)];
 }

@@ -8,6 +8,7 @@ export const MatchPlayer = z.object({
   userId: text,
   displayName: text,
   level: level.nullable(),
+  photoUrl: text.nullable(),
   guestCount: count,
 });
 export type MatchPlayer = z.infer<typeof MatchPlayer>;
@@ -32,6 +33,7 @@ export const Match = z.object({
   freePlaces: count,
   players: z.array(MatchPlayer),
   viewer: z.enum(['organiser', 'player', 'removed', 'visitor']),
+  inviteId: text.optional().describe('An open invite of the caller’s to this match'),
   shareCode: text.optional(),
   shareUrl: text.optional(),
 });

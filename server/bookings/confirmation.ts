@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+import { formatMoney } from '../../src/types/money';
+import { formatDate, formatDeadline, formatHours, formatKickOff } from '../../src/types/phrases';
+import { bookings } from '../db/schema';
+import type { Job } from '../jobs/queue';
+import { emailUser } from '../notifications/email';
+import { readRecipient } from '../notifications/recipient';
+import { selectBookings, toBooking } from './view';
+
+export const emailConfirmation: Job<{ bookingId: string }> = {
+  name: 'confirm-booking',
+  async run(services, { bookingId }) {
+    const [row] = await selectBookings(services.database.db).where(eq(bookings.id, bookingId));
+    if (row?.status !== 'confirmed' || row.endAt <= services.now()) return;
+    const user = await readRecipient(services, row.bookedBy.userId);
+    if (!user) return;
+    const booking = toBooking(row, services.now());
+    const lines = [
+      `${formatDate(booking.localDate)}, ${formatHours(booking)}`,
+      `${booking.pitchName}, ${booking.centreName}`,
+      booking.addressText,
+      `${formatMoney(booking.priceCents, booking.currency)}, to pay at the centre`,
+      booking.canCancel
+        ? `You can cancel until ${formatDeadline(booking)}.`
+        : 'If you cannot come, contact the centre.',
+    ];
+    const subject = `Booked: ${formatKickOff(booking)} at ${booking.centreName}`;
+    await emailUser(services, user, subject, lines, `/bookings/${bookingId}`);
+  },
+};

@@ -1,0 +1,87 @@
+import { sql } from 'drizzle-orm';
+import { check, customType, index, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { instant, key } from './columns';
+import { matchKey } from './matches';
+import { userKey } from './users';
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+// `users.photo_id` names the row. The id is the photo's address, so it is random throughout.
+export const photos = pgTable('photos', {
+  id: key('id').primaryKey(),
+  large: bytes('large').notNull(),
+  small: bytes('small').notNull(),
+});
+
+// One row for a pair. A declined request stays, to keep its sender quiet: as `dropped` once they withdraw it.
+export const friendships = pgTable(
+  'friendships',
+  {
+    id: key('id').primaryKey(),
+    requesterId: userKey('requester_id').notNull(),
+    addresseeId: userKey('addressee_id').notNull(),
+    status: text('status', { enum: ['pending', 'accepted', 'declined', 'dropped'] }).notNull(),
+    changedAt: instant('changed_at').notNull(),
+  },
+  (friendship) => [
+    uniqueIndex('friendships_pair').on(
+      sql`least(requester_id, addressee_id)`,
+      sql`greatest(requester_id, addressee_id)`,
+    ),
+    index('friendships_requester').on(friendship.requesterId),
+    index('friendships_addressee').on(friendship.addresseeId),
+    check('friendships_two_people', sql`requester_id <> addressee_id`),
+  ],
+);
+
+export const blockedPlayers = pgTable(
+  'blocked_players',
+  { userId: userKey().notNull(), blockedId: userKey('blocked_id').notNull() },
+  (block) => [
+    primaryKey({ columns: [block.userId, block.blockedId] }),
+    index('blocked_players_blocked').on(block.blockedId),
+  ],
+);
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: key('id').primaryKey(),
+    matchId: matchKey().notNull(),
+    fromUserId: userKey('from_user_id').notNull(),
+    toUserId: userKey('to_user_id').notNull(),
+    friendshipId: key('friendship_id').references(() => friendships.id, { onDelete: 'cascade' }),
+    status: text('status', { enum: ['sent', 'accepted', 'declined'] }).notNull(),
+    // Lets Home find the open invites without reading the past ones.
+    matchStartAt: instant('match_start_at').notNull(),
+  },
+  (invite) => [
+    uniqueIndex('invites_match').on(invite.matchId, invite.fromUserId, invite.toUserId),
+    index('invites_to').on(invite.toUserId, invite.matchStartAt),
+    index('invites_from').on(invite.fromUserId),
+    index('invites_friendship').on(invite.friendshipId),
+  ],
+);
+
+// A report is deleted once an admin has dealt with it.
+export const reports = pgTable(
+  'reports',
+  {
+    id: key('id').primaryKey(),
+    reporterId: userKey('reporter_id').notNull(),
+    userId: userKey().notNull(),
+    reason: text('reason').notNull(),
+    quote: text('quote'),
+    createdAt: instant('created_at').notNull(),
+  },
+  (report) => [index('reports_user').on(report.userId), index('reports_reporter').on(report.reporterId)],
+);
+
+// Outlives the account, so it knows the mailbox only by a hash, and the reason only sealed by it.
+export const suspensions = pgTable('suspensions', {
+  id: key('id').primaryKey(),
+  mailboxHash: key('mailbox_hash').notNull().unique(),
+  sealedReason: text('sealed_reason').notNull(),
+  userId: userKey().notNull(),
+  createdAt: instant('created_at').notNull(),
+});

@@ -1,0 +1,18 @@
+import type { Me } from '../../src/types/api/users';
+import { endFriendship, readFriendshipOf } from '../friends/friendships';
+import { endInvitesToMatchesOf } from '../invites/invites';
+import { invalidField } from '../refusal';
+import { lockWithOther } from '../users/accounts';
+import { addBlock } from '../users/blocking';
+import type { Write } from '../writes/write';
+
+/** Nobody is told. A place that one already holds in the other's match stays, for the organiser to remove. */
+export async function blockPlayer(w: Write, user: Me, otherId: string) {
+  if (otherId === user.id) throw invalidField('userId', 'You cannot block yourself.');
+  await lockWithOther(w.tx, user, otherId);
+  await addBlock(w, user.id, otherId);
+  const friendship = await readFriendshipOf(w.tx, user.id, otherId);
+  if (friendship) await endFriendship(w, friendship);
+  await endInvitesToMatchesOf(w, user.id, otherId);
+  await endInvitesToMatchesOf(w, otherId, user.id);
+}

@@ -1,0 +1,67 @@
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import type { ReceivedInvite, SentInvite } from '../../src/types/api/invites';
+import type { Me } from '../../src/types/api/users';
+import { statement } from '../db/database';
+import { invites, matches, users } from '../db/schema';
+import { requireMember } from '../matches/access';
+import { readMatch, selectMatches, toMatch } from '../matches/view';
+import type { Services } from '../services';
+import { playerColumns } from '../users/names';
+
+const { placeholder } = sql;
+
+const inviteColumns = {
+  id: invites.id,
+  matchId: invites.matchId,
+  fromUserId: invites.fromUserId,
+  toUserId: invites.toUserId,
+  status: invites.status,
+};
+
+const selectReceived = statement('select_received_invites', (db) =>
+  db
+    .select({ ...inviteColumns, from: playerColumns })
+    .from(invites)
+    .innerJoin(users, eq(users.id, invites.fromUserId))
+    .where(
+      and(
+        eq(invites.toUserId, placeholder('userId')),
+        gt(invites.matchStartAt, placeholder('now')),
+        eq(invites.status, 'sent'),
+      ),
+    )
+    .orderBy(invites.matchStartAt, invites.id),
+);
+
+const selectLiveMatches = statement('select_invited_matches', (db) =>
+  selectMatches(db).where(and(sql`${matches.id} = any(${placeholder('ids')})`, isNull(matches.cancelledAt))),
+);
+
+const selectSent = statement('select_sent_invites', (db) =>
+  db
+    .select({ ...inviteColumns, to: playerColumns })
+    .from(invites)
+    .innerJoin(users, eq(users.id, invites.toUserId))
+    .where(and(eq(invites.matchId, placeholder('matchId')), eq(invites.fromUserId, placeholder('userId'))))
+    .orderBy(invites.id),
+);
+
+export async function listReceivedInvites(services: Services, user: Me): Promise<ReceivedInvite[]> {
+  const { db } = services.database;
+  const received = await selectReceived(db, { userId: user.id, now: services.now() });
+  if (received.length === 0) return [];
+  const live = await selectLiveMatches(db, { ids: received.map(({ matchId }) => matchId) });
+  return received.flatMap((invite) => {
+    const match = live.find(({ id }) => id === invite.matchId);
+    return match ? [{ ...invite, match: toMatch(services, user, match) }] : [];
+  });
+}
+
+export async function listSentInvites(
+  { database: { db } }: Services,
+  user: Me,
+  matchId: string,
+): Promise<SentInvite[]> {
+  requireMember(await readMatch(db, matchId), user);
+  return selectSent(db, { matchId, userId: user.id });
+}
