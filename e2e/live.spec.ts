@@ -3,6 +3,7 @@ import { addMatch, PARIS, unique } from '../server/test/support/client';
 import { startLocalProduct } from '../server/test/support/local-product';
 import { createDatabase, startCluster } from '../server/test/support/postgres-cluster';
 import { FROM_BUILD } from '../server/test/support/process';
+import { CLOSED_UNAUTHENTICATED, HEARTBEAT_MS } from '../src/types/live';
 import { test as base, expect } from './support/fixtures';
 import { tapSocket } from './support/socket';
 
@@ -246,6 +247,30 @@ test('hints flow again on the socket that replaces a cut one, a link’s too', a
   await scene.socket.settled();
   await change();
   await check();
+});
+
+test('a socket whose token has expired is replaced with a new token, and nobody is signed out', async ({
+  scene,
+}) => {
+  const [change, check] = await CASES['Booking shows that staff cancelled it'](scene);
+  await scene.socket.settled();
+  const newToken = scene.app.page.waitForRequest(/securetoken/);
+  await scene.socket.cut(CLOSED_UNAUTHENTICATED);
+  scene.socket.mend();
+  await newToken;
+  await scene.socket.settled();
+  await change();
+  await check();
+});
+
+test('a socket that misses its heartbeat is replaced', async ({ scene }) => {
+  const { app, open, socket } = scene;
+  await app.page.clock.install();
+  await open();
+  await socket.settled();
+  const before = socket.connections();
+  await app.page.clock.fastForward(2 * HEARTBEAT_MS);
+  await expect.poll(socket.connections).toBe(before + 1);
 });
 
 test('with no socket at all, the app polls', async ({ scene }) => {

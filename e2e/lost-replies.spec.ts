@@ -5,7 +5,7 @@ import { lossyNetwork } from './support/lossy';
 import { tapSocket } from './support/socket';
 
 const FINDING_OUT = /may have gone through/;
-const NOT_DONE = /did not go through|Nothing was changed/;
+const NOT_DONE = /did not go through/;
 
 const test = base.extend({
   async scene({ openPhone, product }, provide) {

@@ -4,7 +4,8 @@ import { expect, type Page } from '@playwright/test';
 export async function tapSocket(page: Page) {
   let isCut = false;
   let isReady = false;
-  let hangUp = async () => undefined;
+  let connections = 0;
+  let hangUp = async (_code: number) => undefined;
   await page.routeWebSocket('**/api/live', async (app) => {
     if (isCut) return app.close({ code: 1011 });
     const server = app.connectToServer();
@@ -12,7 +13,8 @@ export async function tapSocket(page: Page) {
       isReady ||= JSON.parse(String(message)).type === 'ready';
       app.send(message);
     });
-    hangUp = async () => void (await Promise.all([app.close({ code: 1011 }), server.close()]));
+    connections++;
+    hangUp = async (code) => void (await Promise.all([app.close({ code }), server.close()]));
   });
 
   let requests = 0;
@@ -27,15 +29,16 @@ export async function tapSocket(page: Page) {
 
   return {
     requests: () => requests,
+    connections: () => connections,
     /** Connected, and done with the refetch that connecting causes, which would hide a missing hint. */
     async settled() {
       await expect.poll(() => isReady).toBe(true);
       lastActiveAt = Date.now();
       await expect.poll(() => Date.now() - lastActiveAt > 600, { intervals: [100] }).toBe(true);
     },
-    async cut() {
+    async cut(code = 1011) {
       [isCut, isReady] = [true, false];
-      await hangUp();
+      await hangUp(code);
     },
     mend: () => void (isCut = false),
   };

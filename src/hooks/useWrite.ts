@@ -64,12 +64,12 @@ export function useWrite() {
       const news = newsOf(pending, isDone);
       if (isDone) await accept(reply as Reply);
       const place = whereabouts();
-      if (place === 'inView') showToast(news.message);
-      else tell(news);
+      if (place !== 'inView') tell(news);
+      else if (isDone) showToast(news.message);
       // What a closed screen would do next, such as opening another, must not happen.
       if (place === 'closed' && !pending.endsAccount)
         throw new Failure({ code: 'abandoned', message: news.message });
-      if (!isDone) throw new Failure({ code: 'withdrawn', message: 'Nothing was changed. Try again.' });
+      if (!isDone) throw new Failure({ code: 'not_done', message: `${news.message} Nothing was changed.` });
       return reply as Reply;
     }
 

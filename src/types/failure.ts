@@ -1,10 +1,11 @@
 import type { RefusalBody, RefusalCode } from './refusals';
 
 /**
- * `undecided`: the same write is still being found out. `abandoned`: nobody waits for this one any more.
+ * After a lost reply, a write is `undecided` while the app finds out, and may turn out `not_done`.
+ * It is `abandoned` when nobody waits for it any more.
  * A newer server may send a code that is not listed; its message still says what is wrong.
  */
-type FailureCode = RefusalCode | 'unreachable' | 'timeout' | 'undecided' | 'abandoned';
+type FailureCode = RefusalCode | 'unreachable' | 'timeout' | 'undecided' | 'not_done' | 'abandoned';
 
 interface Details extends Pick<RefusalBody, 'message' | 'fields'> {
   code: FailureCode;

@@ -77,9 +77,7 @@ export function Banners() {
           key={item.subject}
           tone={item.tone}
           message={item.message}
-          action={
-            <Button preset="quiet" isCompact label="OK" fullLabel="Dismiss" onPress={() => dismiss(item)} />
-          }
+          action={<Button preset="quiet" isCompact label="Dismiss" onPress={() => dismiss(item)} />}
         />
       ))}
     </>
