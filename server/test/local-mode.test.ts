@@ -26,6 +26,17 @@ test('the first start says how to sign in, and has sample centres and open match
   assert.ok((await player.get('/matches')).items.length >= 6);
 });
 
+test('a sample player accepts a friend request, and a booking’s email is printed', async () => {
+  const [{ organiserId, centreId }] = (await player.get('/matches')).items;
+  await player.post('/friendships', { userId: organiserId });
+  await waitFor(async () => (await player.get(`/users/${organiserId}`)).friendship === 'friends');
+
+  const { dates } = await player.get(`/centres/${centreId}/schedule`);
+  const [pitch] = (await player.get(`/centres/${centreId}/schedule?date=${dates[9]}`)).pitches;
+  await player.post('/bookings', { pitchId: pitch.id, startAt: pitch.slots[0].startAt });
+  assert.ok(await waitFor(() => server.printed.stdout.includes(`Email to ${player.email}:\n  Booked:`)));
+});
+
 test('a second start on the same data or port gets a one-line reason', async () => {
   const DATA_DIR = join(folder, 'second');
   const cases = [

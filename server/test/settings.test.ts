@@ -49,6 +49,19 @@ test('production mode needs its settings, refuses the emulator and has no defaul
     );
 });
 
+test('OneSignal is set whole or not at all, and its key is never sent in clear', () => {
+  const both = { ONESIGNAL_APP_ID: '8e0f21fa-9a5a-4ae7-a9a6-ca1f24294b86', ONESIGNAL_API_KEY: 'key' };
+  assert.deepEqual(
+    [readSettings({}).oneSignal, readSettings(both).oneSignal.apiUrl],
+    [undefined, 'https://api.onesignal.com'],
+  );
+  assert.throws(() => readSettings({ ONESIGNAL_API_KEY: 'key' }), /Missing: ONESIGNAL_APP_ID/);
+  assert.throws(
+    () => readSettings({ ...both, ONESIGNAL_API_URL: 'http://push.example.com' }),
+    /must be https/,
+  );
+});
+
 test('a bad setting is named, without its value', () => {
   const bad = {
     PORT: 'eighty',
@@ -58,6 +71,8 @@ test('a bad setting is named, without its value', () => {
     PUBLIC_URL: 'https://example.com/app',
     TRUST_PROXY: '1',
     CODES_PER_IP_HOUR: '0',
+    TERMS_URL: 'javascript:secret',
+    SUPPORT_EMAIL: 'secret',
   };
   for (const [name, value] of Object.entries(bad)) {
     assert.throws(

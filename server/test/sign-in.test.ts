@@ -27,10 +27,12 @@ test('an address is one account however it is typed, and spaces in the code are 
     await ask(asked);
     const code = mailbox.codeFor('sam@example.com').replace(/^(...)/, ' $1 ');
     const { customToken } = await nobody.post('/auth/verify', { email: verified, code });
-    const { id, pushId: _, profileUrl, ...me } = await clientOf(
-      world.url,
-      (await exchangeAtEmulator(world.url, customToken)).idToken,
-    ).get('/me');
+    const {
+      id,
+      pushId: _,
+      profileUrl,
+      ...me
+    } = await clientOf(world.url, (await exchangeAtEmulator(world.url, customToken)).idToken).get('/me');
     assert.deepEqual(me, {
       email: 'sam@example.com',
       displayName: null,

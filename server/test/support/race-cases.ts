@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addCentre, addMatch, tally, times, unique } from './client';
+import { addCentre, addMatch, befriend, tally, times, unique } from './client';
 
 /** The same races run in one process on either database, and through two processes on PostgreSQL. */
 export function raceCases({ admin, addUser }) {
@@ -29,6 +29,70 @@ export function raceCases({ admin, addUser }) {
     const slots = await times(8, (pitch) => centre.slot('18:00', 3, pitch));
     const outcomes = await times(8, (n) => users[n].outcome('POST', '/bookings', slots[n]));
     assert.deepEqual(tally(outcomes), { ok: 3, '422 booking_limit': 5 });
+  });
+
+  test('two players ask each other at the same moment: friends, in one row', async () => {
+    for (let round = 0; round < 8; round++) {
+      const pair = await times(2, () => addUser());
+      const replies = await times(4, (n) =>
+        pair[n % 2].post('/friendships', { userId: pair[1 - (n % 2)].id }),
+      );
+      assert.equal(new Set(replies.map(({ id }) => id)).size, 1);
+      for (const user of pair)
+        assert.deepEqual(
+          (await user.get('/friendships')).items.map(({ status }) => status),
+          ['accepted'],
+        );
+    }
+  });
+
+  test('a request, an invite and a block or a deletion race: nothing is left between the two', async () => {
+    const centre = await addCentre(admin);
+    for (let round = 0; round < 10; round++) {
+      const [host, asker, other] = await times(3, () => addUser());
+      const { id } = await addMatch(host, await centre.slot(`${10 + round}:00`));
+      await befriend(host, other);
+      const parting = round % 2 ? ['/me'] : [host, asker].map((user) => `/me/blocked/${user.id}`);
+      const outcomes = await Promise.all([
+        host.outcome('POST', `/matches/${id}/invites`, { userId: other.id }),
+        ...parting.map((path) => other.outcome(round % 2 ? 'DELETE' : 'PUT', path)),
+        asker.outcome('POST', '/friendships', { userId: other.id }),
+      ]);
+      assert.deepEqual(
+        outcomes.filter((outcome) => outcome.startsWith('5')),
+        [],
+      );
+      const lists = [host.get(`/matches/${id}/invites`), host.get('/friendships'), asker.get('/friendships')];
+      assert.deepEqual(
+        (await Promise.all(lists)).flatMap(({ items }) => items),
+        [],
+      );
+    }
+  });
+
+  test('five invited friends accept the last two places at once: two join', async () => {
+    const [host, early, ...friends] = await times(7, () => addUser());
+    const { id } = await addMatch(host, await (await addCentre(admin)).slot(), { guests: 4 });
+    await early.post(`/matches/${id}/join`, { guestCount: 2 });
+    await Promise.all(friends.map((friend) => befriend(host, friend)));
+    const invites = await times(5, (n) => host.post(`/matches/${id}/invites`, { userId: friends[n].id }));
+    const outcomes = await times(5, (n) => friends[n].outcome('POST', `/invites/${invites[n].id}/accept`));
+    assert.deepEqual(tally(outcomes), { ok: 2, '422 match_full': 3 });
+    const { items } = await host.get(`/matches/${id}/invites`);
+    assert.deepEqual(tally(items.map(({ status }) => status)), { accepted: 2, sent: 3 });
+  });
+
+  test('a booking races its owner’s suspension: none is left standing', async () => {
+    const centre = await addCentre(admin);
+    for (let hour = 10; hour < 18; hour++) {
+      const [user, slot] = await Promise.all([addUser(), centre.slot(`${hour}:00`)]);
+      await Promise.all([
+        user.outcome('POST', '/bookings', slot),
+        admin.post(`/users/${user.id}/suspend`, { reason: 'Rude' }),
+      ]);
+    }
+    const day = (await centre.schedule()).dates[3];
+    assert.deepEqual((await admin.get(`/centres/${centre.id}/reservations?date=${day}`)).items, []);
   });
 
   test('Confirm with a match is sent many times at once: one booking, one match', async () => {
