@@ -5,6 +5,7 @@ import { guardRoutes } from './auth/access';
 import { callerReader } from './auth/callers';
 import { bookingRoutes } from './bookings/routes';
 import { centreRoutes } from './centres/routes';
+import { chatRoutes } from './chat/routes';
 import { ANSWER_WITHIN_MS } from './db/deadline';
 import { peopleFlowRoutes } from './flows/people-routes';
 import { deskRoutes, playerFlowRoutes } from './flows/routes';
@@ -40,6 +41,7 @@ const FEATURES = [
   matchRoutes,
   friendRoutes,
   inviteRoutes,
+  chatRoutes,
   moderationRoutes,
   peopleFlowRoutes,
   notificationRoutes,

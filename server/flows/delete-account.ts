@@ -1,5 +1,6 @@
 import type { Me } from '../../src/types/api/users';
 import { eraseCancelReasons } from '../bookings/erase';
+import { eraseChat } from '../chat/erase';
 import { eraseFriendships } from '../friends/friendships';
 import { eraseInvites } from '../invites/invites';
 import { eraseReports } from '../moderation/reports';
@@ -16,6 +17,7 @@ import { withdrawFromFuture } from './withdraw';
 
 /** Each feature erases its own part of a user. */
 const ERASERS: ((w: Write, user: Pick<Me, 'id' | 'email' | 'pushId'>) => Promise<void>)[] = [
+  eraseChat,
   eraseInvites,
   eraseFriendships,
   eraseReports,

@@ -40,5 +40,8 @@ export const PHOTOS_PER_HOUR = 30;
 export const QUIET_DAYS_AFTER_DECLINE = 30;
 export const PHOTO = { maxBytes: 5 * 1024 * 1024, maxPixels: 50_000_000, side: 800, smallSide: 128 };
 export const MESSAGE_LENGTH = { min: 1, max: 1000 };
+export const MESSAGES_PER_MINUTE = 30;
+/** The text of each message whose sender has deleted their account. */
+export const ERASED_MESSAGE = 'Message removed';
 export const THREAD_DAYS_AFTER_MATCH = 7;
 export const MAX_UNREAD_COUNT = 99;

@@ -1,5 +1,6 @@
 export * from './bookings';
 export * from './centres';
+export * from './chat';
 export * from './matches';
 export * from './notifications';
 export * from './people';

@@ -18,7 +18,9 @@ export async function setScene(world) {
   const invite = await organiser.post(`/matches/${match.id}/invites`, { userId: colleague.id });
   const request = await asker.post('/friendships', { userId: member.id });
   const { photoUrl } = await friend.put('/me/photo', aPhoto);
+  const message = await member.post(`/matches/${match.id}/messages`, { text: 'Who has the ball?' });
   return {
+    message,
     friend,
     asker,
     invitee: colleague,
@@ -163,6 +165,25 @@ export const ROUTES = {
     usesUpScene: true,
   },
   'POST /invites/{id}/decline': { allowed: ['invitee'], refusal: '404 not_found', usesUpScene: true },
+  'GET /matches/{id}/chat': { allowed: MEMBERS, refusal: '403 not_member' },
+  'GET /matches/{id}/messages': { allowed: MEMBERS, refusal: '403 not_member', query: ['cursor'] },
+  'POST /matches/{id}/messages': {
+    allowed: MEMBERS,
+    body: () => ({ text: 'I do', clientId: 'a-message' }),
+    refusal: '403 not_member',
+  },
+  'POST /matches/{id}/messages/{messageId}/report': {
+    allowed: ['organiser'],
+    body: () => ({ reason: 'Rude' }),
+    refusal: '403 not_member',
+    except: { member: '400 invalid_input' },
+  },
+  'POST /matches/{id}/chat/read': {
+    allowed: MEMBERS,
+    body: (s) => ({ upToId: s.message.id }),
+    refusal: '403 not_member',
+  },
+  'GET /me/chats': { allowed: SIGNED_IN },
   'GET /me/blocked': { allowed: SIGNED_IN },
   'PUT /me/blocked/{userId}': { allowed: SIGNED_IN, about: (s) => s.asker },
   'DELETE /me/blocked/{userId}': { allowed: SIGNED_IN, about: (s) => s.asker },
@@ -198,6 +219,7 @@ export function requestFor(route, scene) {
   const path = pattern
     .replace('{id}', id)
     .replace('{userId}', (about?.(scene) ?? member).id)
+    .replace('{messageId}', scene.message.id)
     .replace('{name}', scene.photoUrl.split('/').at(-1))
     .replace('{shareCode}', match.shareCode);
   return [method, path + (search?.(scene) ?? ''), body?.(scene)];

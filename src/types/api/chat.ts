@@ -38,3 +38,4 @@ export type NewMessage = z.output<typeof MessageBody>;
 
 export const MessagesQuery = z.object({ cursor: serial.optional() });
 export const ReadThreadBody = z.object({ upToId: serial.optional() }).nullish();
+export const MessageParams = z.object({ id, messageId: serial });

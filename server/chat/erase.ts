@@ -1,0 +1,19 @@
+import { eq, sql } from 'drizzle-orm';
+import { messages, unreadThreads } from '../db/schema';
+import { toUser } from '../live/hints';
+import type { Write } from '../writes/write';
+
+/** A message keeps its place in the thread and loses its text, which may say who wrote it. */
+export async function eraseChat({ tx, hint }: Write, { id }: { id: string }) {
+  await tx.update(messages).set({ text: null, clientId: null }).where(eq(messages.userId, id));
+  await tx.delete(unreadThreads).where(eq(unreadThreads.userId, id));
+  const readers = await tx
+    .selectDistinct({ userId: sql<string>`user_id` })
+    .from(sql`match_players`)
+    .where(sql`status = 'joined' and match_id in (select match_id from messages where user_id = ${id})`);
+  hint(
+    readers.map(({ userId }) => toUser(userId)),
+    { topic: 'chat' },
+    { topic: 'notifications' },
+  );
+}

@@ -1,0 +1,125 @@
+// The rules of a message and its one way into a thread, whichever transport brought it.
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Message, NewMessage } from '../../src/types/api/chat';
+import { MESSAGES_PER_MINUTE, THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
+import { suspended } from '../auth/roles';
+import { only, statement } from '../db/database';
+import { COMMIT_WITHIN_MS } from '../db/deadline';
+import { matches, smallPhotoUrl, users } from '../db/schema';
+import { toUser } from '../live/hints';
+import { isThisMatch } from '../matches/view';
+import { notify } from '../notifications/notify';
+import { found, Refusal } from '../refusal';
+import { MINUTE_MS } from '../time';
+import { apartFrom } from '../users/blocking';
+import { shownName } from '../users/names';
+import type { Write } from '../writes/write';
+import { messageRows, toMessage, type MessageRow } from './messages';
+import { asMember, closingOf, membersOf, threadColumns } from './threads';
+import { unreadMessages } from './unread';
+
+export interface Draft extends NewMessage {
+  matchId: string;
+  userId: string;
+  sentAt: Date;
+}
+
+const { placeholder } = sql;
+const [sender, match] = [placeholder('userId'), placeholder('id')];
+
+const lockSenderAndMatch = statement('lock_sender_and_match', (db) =>
+  db
+    .select({ displayName: shownName, photoUrl: smallPhotoUrl, suspendedFor: users.suspendedFor })
+    .from(users)
+    .innerJoin(matches, isThisMatch)
+    .where(and(eq(users.id, sender), isNull(users.deletedAt)))
+    .for('no key update'),
+);
+
+const selectStanding = statement('select_sender_standing', (db) =>
+  db
+    .select({
+      ...threadColumns,
+      bookingId: matches.bookingId,
+      recentCount: sql<number>`(
+        select count(*)::int from messages
+        where user_id = ${sender} and created_at > ${placeholder('since')} and created_at <= ${placeholder('until')})`,
+      earlier: sql<MessageRow | null>`(
+        select to_json(message) from (
+          ${messageRows} and user_id = ${sender} and client_id = ${placeholder('clientId')}) message)`,
+    })
+    .from(matches)
+    .where(isThisMatch),
+);
+
+const insertMessage = statement('insert_message', (db) =>
+  db
+    .with(
+      db.$with('sent', {}).as(sql`
+        insert into messages (match_id, user_id, text, client_id, created_at)
+        values (${match}, ${sender}, ${placeholder('text')}, ${placeholder('clientId')}, ${placeholder('sentAt')})
+        returning id`),
+      db
+        .$with('readers', {})
+        .as(sql`select user_id from ${membersOf(match)} member where user_id not in ${apartFrom(sender)}`),
+      // A row whose messages a block has since hidden counts as read.
+      db.$with('behind', {}).as(sql`
+        insert into unread_threads (user_id, match_id, first_id)
+        select user_id, ${match}, sent.id from readers, sent where user_id <> ${sender}
+        on conflict (user_id, match_id) do update set first_id = excluded.first_id
+        where not exists (${unreadMessages})
+        returning user_id`),
+    )
+    .select({
+      id: sql`id`.mapWith(Number),
+      readerIds: sql<string[]>`to_json(array(select user_id from readers))`,
+      newlyBehindIds: sql<string[]>`to_json(array(select user_id from behind))`,
+    })
+    .from(sql`sent`),
+);
+
+/** Locks the sender and the match, and refuses a message that they may not send. `onTheirWay` are not yet stored. */
+export async function admitMessage(
+  { tx }: Write,
+  { matchId, userId, clientId, sentAt }: Draft,
+  onTheirWay = 0,
+) {
+  const values = { id: matchId, userId, clientId: clientId ?? null };
+  const account = found((await lockSenderAndMatch(tx, values))[0], 'match');
+  if (account.suspendedFor) throw suspended(account.suspendedFor);
+  // A little past its own time, since requests that were timed in one order can get the lock in another.
+  const until = new Date(sentAt.getTime() + COMMIT_WITHIN_MS);
+  const thread = asMember(await selectStanding(tx, { ...values, since: minuteBefore(sentAt), until }));
+  if (thread.earlier) return { account, thread };
+
+  if (sentAt >= closingOf(thread))
+    throw new Refusal('match_closed', `This chat closed ${THREAD_DAYS_AFTER_MATCH} days after its match.`);
+  if (thread.recentCount + onTheirWay >= MESSAGES_PER_MINUTE) {
+    throw new Refusal(
+      'rate_limited',
+      `You can send ${MESSAGES_PER_MINUTE} messages a minute. Wait a moment and try again.`,
+    );
+  }
+  return { account, thread };
+}
+
+export const minuteBefore = (instant: Date) => new Date(instant.getTime() - MINUTE_MS);
+
+/** A repeated `clientId` gives the message that was stored the first time. */
+export async function sendMessage(w: Write, draft: Draft): Promise<Message> {
+  const { account, thread } = await admitMessage(w, draft);
+  if (thread.earlier) return toMessage(thread.earlier, thread.timezone);
+
+  const { matchId, userId, text, clientId = null, sentAt } = draft;
+  const { id, readerIds, newlyBehindIds } = only(
+    await insertMessage(w.tx, { id: matchId, userId, text, clientId, sentAt }),
+  );
+  w.hint(readerIds.map(toUser), { topic: 'chat', id: matchId });
+  await notify(w, newlyBehindIds, {
+    type: 'chat_message',
+    matchId,
+    bookingId: thread.bookingId,
+    playerId: userId,
+  });
+  return toMessage({ ...account, id, userId, text, clientId, sentAt: sentAt.getTime() }, thread.timezone);
+}

@@ -1,0 +1,82 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { UnreadThread } from '../../src/types/api/chat';
+import type { Me } from '../../src/types/api/users';
+import { MAX_UNREAD_COUNT } from '../../src/types/limits';
+import { statement } from '../db/database';
+import { centres, matches, matchPlayers, unreadThreads } from '../db/schema';
+import { toUser } from '../live/hints';
+import { isThisMatch } from '../matches/view';
+import { retract } from '../notifications/notify';
+import type { Services } from '../services';
+import { timesOf } from '../time';
+import type { Write } from '../writes/write';
+import { asMember, isShownTo, oldestOpenEnd, threadColumns } from './threads';
+
+const { placeholder } = sql;
+
+/** Selects the messages that the row of `unread_threads` around it stands for. */
+export const unreadMessages = sql`
+  select from messages
+  where messages.match_id = unread_threads.match_id and messages.id >= unread_threads.first_id
+    and messages.user_id <> unread_threads.user_id and ${isShownTo(sql`unread_threads.user_id`)}`;
+
+const isOwn = eq(unreadThreads.userId, placeholder('userId'));
+const isThisThread = and(isOwn, eq(unreadThreads.matchId, placeholder('id')));
+
+const selectUnread = statement('select_unread_threads', (db) =>
+  db
+    .select({
+      matchId: matches.id,
+      unreadCount: sql<number>`(
+        select count(*)::int from (${unreadMessages} limit ${sql.raw(String(MAX_UNREAD_COUNT))}) unread)`,
+      centreName: centres.name,
+      timezone: centres.timezone,
+      startAt: matches.startAt,
+      endAt: matches.endAt,
+    })
+    .from(matchPlayers)
+    .innerJoin(unreadThreads, and(isOwn, eq(unreadThreads.matchId, matchPlayers.matchId)))
+    .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
+    .innerJoin(centres, eq(centres.id, matches.centreId))
+    .where(
+      and(
+        eq(matchPlayers.userId, placeholder('userId')),
+        gt(matchPlayers.matchEndAt, placeholder('oldestEnd')),
+        eq(matchPlayers.status, 'joined'),
+      ),
+    )
+    .orderBy(matches.startAt, matches.id),
+);
+
+export async function listUnread({ database, now }: Services, user: Me): Promise<UnreadThread[]> {
+  const rows = await selectUnread(database.db, { userId: user.id, oldestEnd: oldestOpenEnd(now()) });
+  return rows
+    .filter(({ unreadCount }) => unreadCount > 0)
+    .map((row) => ({ ...row, ...timesOf(row.timezone, row.startAt, row.endAt) }));
+}
+
+const lockThread = statement('lock_thread', (db) =>
+  db.select(threadColumns).from(matches).where(isThisMatch).for('no key update'),
+);
+
+const advance = statement('advance_unread', (db) =>
+  db
+    .update(unreadThreads)
+    .set({ firstId: sql`${placeholder('upToId')}::bigint + 1` })
+    .where(and(isThisThread, sql`first_id <= ${placeholder('upToId')}`))
+    .returning({ hasMore: sql<boolean>`exists (${unreadMessages})` }),
+);
+
+const deleteThread = statement('delete_unread_thread', (db) => db.delete(unreadThreads).where(isThisThread));
+
+/** `upToId` spares what arrived after the thread was shown. */
+export async function markThreadRead(w: Write, user: Me, id: string, upToId = Number.MAX_SAFE_INTEGER) {
+  const thread = { id, userId: user.id };
+  asMember(await lockThread(w.tx, thread));
+  const [advanced] = await advance(w.tx, { ...thread, upToId });
+  if (!advanced) return;
+  w.hint([toUser(user.id)], { topic: 'chat', id });
+  if (advanced.hasMore) return;
+  await deleteThread(w.tx, thread);
+  await retract(w, user.id, { type: 'chat_message', matchId: id });
+}
