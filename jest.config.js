@@ -16,10 +16,19 @@ const project = (platform) => ({
   roots: ['<rootDir>/tests', '<rootDir>/src'],
   testMatch: ['<rootDir>/tests/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  moduleNameMapper: {
+    '^react-native-keyboard-controller$': '<rootDir>/node_modules/react-native-keyboard-controller/jest',
+    // The real one connects to Tencent as soon as it is created.
+    '^@tencentcloud/chat$': '<rootDir>/tests/support/tencent-sdk.ts',
+  },
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'jest', platform },
+      },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
