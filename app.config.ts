@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 import manifest from './package.json';
 
 const TURF = '#0B5A30';
+// Both plugins write this text, and `false` in either would block the camera.
+const cameraPermission = 'The camera takes your profile photo.';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.indoorfootball';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -12,7 +14,7 @@ const isRelease = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFI
 
 if (isRelease && (!linkHost || !process.env.APP_ID)) {
   throw new Error(
-    'A preview or store build needs APP_ID and an https EXPO_PUBLIC_SERVER_URL. See docs/deploying.md.',
+    'A preview or store build needs APP_ID and an https EXPO_PUBLIC_SERVER_URL. See docs/phone-builds.md.',
   );
 }
 
@@ -52,7 +54,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/m/' }],
+            data: ['/m/', '/u/'].map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
           },
         ]
       : [],
@@ -64,17 +66,48 @@ const config: ExpoConfig = {
     description: 'Book an indoor football pitch and fill the match.',
   },
   plugins: [
+    // OneSignal asks to be first.
+    [
+      'onesignal-expo-plugin',
+      {
+        // EAS signs every build for a device, a development build too, for Apple's production push service.
+        mode: process.env.EAS_BUILD_PROFILE ? 'production' : 'development',
+        disableLocation: true,
+        // Pushes are plain text, which needs no notification extension.
+        disableNSE: true,
+        smallIcons: ['./assets/notification-icon.png'],
+        smallIconAccentColor: TURF,
+      },
+    ],
     'expo-font',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: TURF }],
     [
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Your location puts the nearest centres first. It never leaves your phone.',
+          'Your location puts the nearest centres first, and shows you on the map. It is never sent to our server.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         // expo-location links CoreMotion, and the App Store refuses an upload that does so without this text.
         motionUsagePermission: 'The app does not use your motion or fitness data, and never asks for it.',
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY }],
+    [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        photosPermission: 'You choose your profile photo from your library.',
+        microphonePermission: false,
       },
     ],
   ],
