@@ -30,4 +30,15 @@ export function formatAge(instant: string, now: number) {
   return `${hours < 24 ? plural(hours, 'hour') : plural(Math.floor(hours / 24), 'day')} ago`;
 }
 
-export const initialOf = (name: string) => (/[\p{L}\p{N}]/u.exec(name)?.[0] ?? '•').toUpperCase();
+export const INVITE_ANSWERS = { sent: 'Invited', accepted: 'Accepted', declined: 'Declined' };
+
+/** The first letters of the first and the last word, or the first two of a single word. */
+export function initialsOf(name: string) {
+  const words = name.split(/\s+/).flatMap((word) => {
+    const letters = word.match(/[\p{L}\p{N}]\p{M}*/gu);
+    return letters ? [letters] : [];
+  });
+  const [first, ...others] = words;
+  if (!first) return '•';
+  return (first[0] + (others.at(-1)?.[0] ?? first[1] ?? '')).toUpperCase();
+}

@@ -3,7 +3,7 @@ import { APP_VERSION, useIsTooOld } from '../contexts/network/appVersion';
 import { probeServer } from '../contexts/network/connectivity';
 import { serverUrl } from '../contexts/network/serverUrl';
 import { dropRefusedSession, getIdToken } from '../contexts/session/firebase';
-import { useSession } from '../contexts/session/session';
+import { noteSuspension, useSession } from '../contexts/session/session';
 import { Failure, noConnection } from '../types/failure';
 import type { RefusalBody } from '../types/refusals';
 
@@ -60,11 +60,18 @@ async function sendSignedIn<Reply>(request: AxiosRequestConfig): Promise<AxiosRe
   } catch (error) {
     if (isTokenRefused(error) && authId && useSession.getState().authId === authId)
       await dropRefusedSession();
+    if (error instanceof Failure && error.code === 'suspended' && useSession.getState().authId === authId)
+      noteSuspension(error.message);
     throw error;
   }
 }
 
-export type Change = [method: 'POST' | 'PUT' | 'PATCH' | 'DELETE', url: string, body?: object];
+export type Change = [
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+  url: string,
+  body?: object,
+  contentType?: string,
+];
 
 /** It only has to differ from this user's other keys. */
 export const newIdempotencyKey = () =>
@@ -73,12 +80,15 @@ export const newIdempotencyKey = () =>
 function methodsOf(sender: typeof send) {
   const call = <Reply>(request: AxiosRequestConfig) =>
     withTimeout((signal) => sender<Reply>({ ...request, signal }));
-  const exchange = <Reply>([method, url, body = {}]: Change, key?: string) =>
+  const exchange = <Reply>(
+    [method, url, body = {}, contentType]: Change,
+    key?: string,
+  ) =>
     call<Reply>({
       method,
       url,
       data: method === 'DELETE' ? undefined : body,
-      headers: key ? { 'Idempotency-Key': key } : {},
+      headers: { 'Content-Type': contentType, 'Idempotency-Key': key },
     });
   return {
     get: async <Reply>(url: string, params?: object) => (await call<Reply>({ url, params })).data,

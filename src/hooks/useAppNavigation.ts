@@ -9,3 +9,8 @@ export function useOpenTab() {
   const navigation = useAppNavigation();
   return (screen: keyof TabParams) => navigation.navigate('Tabs', { screen }, { pop: true });
 }
+
+export function useOpenPlayer() {
+  const navigation = useAppNavigation();
+  return (userId: string) => navigation.navigate('Player', { userId });
+}

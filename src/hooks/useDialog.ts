@@ -47,7 +47,7 @@ export function useFinishDialog<Reply>(onDone?: (reply: Reply) => void) {
     } catch (error) {
       const { code, message } = toFailure(error);
       // A write whose reply was lost has told its own outcome.
-      if (!isShown(dialog) && code !== 'withdrawn' && code !== 'abandoned') showToast(message);
+      if (!isShown(dialog) && code !== 'abandoned') showToast(message);
       throw error;
     }
     closeDialog(dialog);

@@ -18,7 +18,8 @@ export function useLiveUpdates() {
   const client = useQueryClient();
   const authId = useSession((session) => session.authId);
   const [isRestoring, isOffline, isInForeground] = [useIsRestoring(), useIsOffline(), useIsInForeground()];
-  const isWanted = authId !== null && !isRestoring && !isOffline && isInForeground;
+  const isSuspended = useSession((session) => session.suspension !== null);
+  const isWanted = authId !== null && !isSuspended && !isRestoring && !isOffline && isInForeground;
   // A socket dies without a word when the phone moves to another network.
   const networkKind = useNetworkKind();
 

@@ -15,7 +15,8 @@ export type MatchAddress = { matchId: string } | { shareCode: string };
 
 const myMatchesKey = ['my-matches'];
 const foundKey = ['found-matches'];
-const matchKey = (address: MatchAddress) =>
+export const invitingKey = ['inviting-matches'];
+export const matchKey = (address: MatchAddress) =>
   'matchId' in address ? ['match', address.matchId] : ['match', 'link', address.shareCode];
 
 export const isMember = ({ viewer }: Match) => viewer === 'organiser' || viewer === 'player';
@@ -76,11 +77,12 @@ export function useMatch(address: MatchAddress) {
       ),
     meta: { follows, stored: 'recent' },
     changesAt: matchMoments,
-    ...(id && seedFromLists<Match>(client, { queryKey, listKeys: [myMatchesKey, foundKey], id })),
+    ...(id &&
+      seedFromLists<Match>(client, { queryKey, listKeys: [myMatchesKey, foundKey, invitingKey], id })),
   });
 }
 
-function storeMatch(client: QueryClient, match: Match) {
+export function storeMatch(client: QueryClient, match: Match) {
   client.setQueryData(matchKey({ matchId: match.id }), match);
   if (match.shareCode) client.setQueryData(matchKey({ shareCode: match.shareCode }), match);
   storeInList(client, myMatchesKey, match, isMember(match) && match.status !== 'cancelled');
@@ -93,7 +95,7 @@ export function forgetMatchOfBooking(client: QueryClient, bookingId: string) {
   );
 }
 
-const hintsOf = (id?: string): Hint[] => [
+export const matchHints = (id?: string): Hint[] => [
   { topic: 'match', id },
   { topic: 'my-matches' },
   { topic: 'listings' },
@@ -102,10 +104,10 @@ const hintsOf = (id?: string): Hint[] => [
 export function useMatchWrites() {
   const write = useWrite();
   const change = (what: string, id: string, ...request: Change) =>
-    write({ what, request, hints: hintsOf(id), store: storeMatch });
+    write({ what, request, hints: matchHints(id), store: storeMatch });
   /** A booking names its match. */
   const startOrEnd = (what: string, ...request: Change) =>
-    write({ what, request, hints: [...hintsOf(), { topic: 'booking' }], store: storeMatch });
+    write({ what, request, hints: [...matchHints(), { topic: 'booking' }], store: storeMatch });
   return {
     createMatch: (bookingId: string, match: NewMatch) =>
       startOrEnd('Creating the match', 'POST', path`/bookings/${bookingId}/match`, match),
@@ -118,7 +120,7 @@ export function useMatchWrites() {
       write({
         what: 'Leaving the match',
         request: ['POST', path`/matches/${id}/leave`],
-        hints: hintsOf(id),
+        hints: matchHints(id),
         store: (client) => forgetMatchOfBooking(client, bookingId),
       }),
     publish: (id: string) => change('Publishing the search', id, 'POST', path`/matches/${id}/publish`),

@@ -1,8 +1,9 @@
 import { showToast } from '../contexts/display/toast';
 import { signOut } from '../contexts/session/firebase';
-import { useSession } from '../contexts/session/session';
-import type { Me, ProfileChanges } from '../types/api/users';
-import { api } from './api';
+import { noteSuspension, useSession } from '../contexts/session/session';
+import type { Me, NotifySwitches, ProfileChanges } from '../types/api/users';
+import type { Hint } from '../types/live';
+import { api, type Change } from './api';
 import { useAmbientRead } from './useServer';
 import { useWrite } from './useWrite';
 
@@ -19,7 +20,11 @@ export function useMeQuery() {
   const isSignedIn = useSession(({ authId }) => authId !== null);
   return useAmbientRead({
     queryKey: meKey,
-    queryFn: () => api.get<Me>('/me'),
+    async queryFn() {
+      const me = await api.get<Me>('/me');
+      noteSuspension(null);
+      return me;
+    },
     meta: { follows: [{ topic: 'me' }], stored: 'always', isAmbient: true },
     enabled: isSignedIn,
     // Nearly every screen reads it, and opening one is no reason to ask again.
@@ -36,16 +41,39 @@ export function useMe(): Me {
   return data;
 }
 
-export function useSaveProfile() {
+function useMeWrite() {
   const write = useWrite();
-  return (changes: ProfileChanges) =>
+  return (what: string, request: Change, hints: Hint[]) =>
     write<Me>({
-      what: 'Your change to your profile',
-      request: ['PATCH', '/me', changes],
-      // Rosters show the name and the level.
-      hints: [{ topic: 'me' }, { topic: 'match' }, { topic: 'my-matches' }],
+      what,
+      request,
+      hints: [{ topic: 'me' }, ...hints],
       store: (client, me) => client.setQueryData(meKey, me),
     });
+}
+
+const SHOWING_THE_PROFILE: Hint[] = [{ topic: 'match' }, { topic: 'my-matches' }, { topic: 'player' }];
+
+export function useSaveProfile() {
+  const change = useMeWrite();
+  return (changes: ProfileChanges) =>
+    change('Your change to your profile', ['PATCH', '/me', changes], SHOWING_THE_PROFILE);
+}
+
+/** Takes the address of a JPEG on this device, or null to remove the photo. */
+export function useSavePhoto() {
+  const change = useMeWrite();
+  return async (uri: string | null) => {
+    if (uri === null) return change('Removing your photo', ['DELETE', '/me/photo'], SHOWING_THE_PROFILE);
+    const bytes = await (await fetch(uri)).arrayBuffer();
+    return change('Your photo', ['PUT', '/me/photo', bytes, 'image/jpeg'], SHOWING_THE_PROFILE);
+  };
+}
+
+export function useSaveNotify() {
+  const change = useMeWrite();
+  return (notify: Partial<NotifySwitches>) =>
+    change('Your change to your notifications', ['PATCH', '/me', { notify }], []);
 }
 
 export function useDeleteAccount() {

@@ -126,3 +126,6 @@ export function storeInList<Item extends { id: string }>(
     return { ...list, items: belongs ? items : items.filter((other) => other !== item) };
   });
 }
+
+export const dropFromList = (client: QueryClient, key: unknown[], id: string) =>
+  storeInList(client, key, { id }, false);

@@ -13,20 +13,20 @@ import { postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
 import { useRoleChanges } from '../hooks/useRoleChanges';
 import { BookingScreen } from '../screens/Booking/BookingScreen';
 import { BookingConfirmScreen } from '../screens/BookingConfirmScreen';
-import { ClashesScreen } from '../screens/Centre/ClashesScreen';
-import { EditCentreScreen } from '../screens/ManageCentre/EditCentreScreen';
-import { EditPitchScreen } from '../screens/ManageCentre/EditPitchScreen';
-import { ManageCentreScreen } from '../screens/ManageCentre/ManageCentreScreen';
-import { NewCentreScreen } from '../screens/ManageCentre/NewCentreScreen';
-import { StaffScreen } from '../screens/ManageCentre/StaffScreen';
+import { FriendsScreen } from '../screens/Friends/FriendsScreen';
+import { InviteFriendsScreen } from '../screens/Friends/InviteFriendsScreen';
 import { MatchScreen } from '../screens/Match/MatchScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
+import { PlayerScreen } from '../screens/Player/PlayerScreen';
 import { EditProfileScreen } from '../screens/Profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/Profile/ProfileSetupScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
+import { BlockedScreen } from '../screens/Settings/BlockedScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StartingScreen } from '../screens/StartingScreen';
+import { SuspendedScreen } from '../screens/SuspendedScreen';
 import type { RootParams } from '../types/routes';
+import { desk } from './desk';
 import { useOpenPendingDestination } from './destination';
 import { linking } from './linking';
 import { screenLayout } from './screenLayout';
@@ -63,7 +63,8 @@ export function RootNavigator() {
   const isRestoring = useIsRestoring();
   const isSignedIn = useSession(({ authId }) => authId !== null);
   const account = useMeQuery();
-  const me = account.data;
+  const isSuspended = useSession(({ suspension }) => suspension !== null);
+  const me = isSuspended ? undefined : account.data;
   const hasProfile = Boolean(me?.displayName && me.level);
   useLiveUpdates();
   useRoleChanges(me);
@@ -74,7 +75,7 @@ export function RootNavigator() {
 
   if (isRestoring) return null;
   // The navigator reads the browser's address once, so it waits until it knows which screens exist.
-  if (isSignedIn && !me && !account.isFetched && !account.isPaused) {
+  if (isSignedIn && !isSuspended && !me && !account.isFetched && !account.isPaused) {
     return (
       <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
         <Pending query={account} />
@@ -95,7 +96,8 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        {isSignedIn && !me && <Stack.Screen name="Starting" component={StartingScreen} />}
+        {isSuspended && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
+        {isSignedIn && !isSuspended && !me && <Stack.Screen name="Starting" component={StartingScreen} />}
         {me && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
         {hasProfile && (
           <>
@@ -106,22 +108,27 @@ export function RootNavigator() {
             <Stack.Screen name="Match" component={MatchScreen} />
             <Stack.Screen name="MatchLink" component={MatchScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
+            <Stack.Screen name="InviteFriends" component={InviteFriendsScreen} />
+            <Stack.Screen name="Player" component={PlayerScreen} />
+            <Stack.Screen name="Friends" component={FriendsScreen} />
+            <Stack.Screen name="Blocked" component={BlockedScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           </>
         )}
         {hasProfile && me && worksAtDesk(me) && (
           // A new key closes the screens of the centre that the user has left.
           <Stack.Group navigationKey={postOf(me)}>
-            <Stack.Screen name="ManageCentre" component={ManageCentreScreen} />
-            <Stack.Screen name="EditCentre" component={EditCentreScreen} />
-            <Stack.Screen name="EditPitch" component={EditPitchScreen} />
-            <Stack.Screen name="Clashes" component={ClashesScreen} />
+            <Stack.Screen name="ManageCentre" component={desk.ManageCentre} />
+            <Stack.Screen name="EditCentre" component={desk.EditCentre} />
+            <Stack.Screen name="EditPitch" component={desk.EditPitch} />
+            <Stack.Screen name="Clashes" component={desk.Clashes} />
           </Stack.Group>
         )}
         {hasProfile && me?.role === 'admin' && (
           <>
-            <Stack.Screen name="NewCentre" component={NewCentreScreen} />
-            <Stack.Screen name="Staff" component={StaffScreen} />
+            <Stack.Screen name="NewCentre" component={desk.NewCentre} />
+            <Stack.Screen name="Staff" component={desk.Staff} />
+            <Stack.Screen name="Moderation" component={desk.Moderation} />
           </>
         )}
       </Stack.Navigator>

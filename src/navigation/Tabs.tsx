@@ -3,12 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/primitives/Icon';
 import { useColors } from '../components/theme';
 import { useMe, worksAtDesk } from '../hooks/useMe';
-import { CentreScreen } from '../screens/Centre/CentreScreen';
 import { CentresScreen } from '../screens/Centres/CentresScreen';
 import { FindMatchesScreen } from '../screens/FindMatchesScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { TabParams } from '../types/routes';
+import { desk } from './desk';
 import { screenLayout } from './screenLayout';
 
 const BAR_HEIGHT = 58;
@@ -38,7 +38,7 @@ export function Tabs() {
       <Tab.Screen name="Home" component={HomeScreen} options={withIcon('home')} />
       <Tab.Screen name="Centres" component={CentresScreen} options={withIcon('centre')} />
       <Tab.Screen name="Find" component={FindMatchesScreen} options={withIcon('search')} />
-      {isStaff && <Tab.Screen name="Centre" component={CentreScreen} options={withIcon('desk')} />}
+      {isStaff && <Tab.Screen name="Centre" component={desk.Centre} options={withIcon('desk')} />}
       <Tab.Screen name="Settings" component={SettingsScreen} options={withIcon('settings')} />
     </Tab.Navigator>
   );

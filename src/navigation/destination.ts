@@ -14,7 +14,7 @@ const ORIGIN = /^(https?:\/\/[^/]*|[a-z]+:\/\/)/i;
 // Whatever a chat app has added after a link may not even decode.
 const PATH = /^[\w/-]*(\?[\w=&-]*)?/;
 
-function destinationOf(url: string) {
+function destinationOfLink(url: string) {
   const path = PATH.exec(url.replace(ORIGIN, ''))?.[0] ?? '';
   const route = getStateFromPath(path, addresses)?.routes.at(-1);
   const name = DESTINATIONS.find((screen) => screen === route?.name);
@@ -22,7 +22,7 @@ function destinationOf(url: string) {
 }
 
 function remember(url: string | null) {
-  const destination = url && destinationOf(url);
+  const destination = url && destinationOfLink(url);
   if (destination) openWhenPossible(destination);
 }
 

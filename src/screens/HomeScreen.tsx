@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { FixtureCard } from '../components/match/FixtureCard';
-import { Button } from '../components/primitives/Button';
+import { Button, IconButton } from '../components/primitives/Button';
 import { Content } from '../components/primitives/Content';
 import { Icon } from '../components/primitives/Icon';
 import { Row, Stack, Tap } from '../components/primitives/layout';
@@ -15,6 +15,7 @@ import { useCentre } from '../hooks/useCentres';
 import { useMe } from '../hooks/useMe';
 import { usePrefetchSchedule } from '../hooks/useSchedule';
 import { useUpcoming } from '../hooks/useUpcoming';
+import { AwaitingAnswer } from './Friends/AwaitingAnswer';
 
 function FavouriteShortcut({ centreId, onPress }: { centreId: string; onPress(): void }) {
   const colors = useColors();
@@ -52,7 +53,10 @@ export function HomeScreen() {
   const book = () => (centreId ? navigation.navigate('Schedule', { centreId }) : openTab('Centres'));
 
   return (
-    <Screen title={`Hi, ${displayName}`}>
+    <Screen
+      title={`Hi, ${displayName}`}
+      action={<IconButton icon="friends" label="Friends" onPress={() => navigation.navigate('Friends')} />}
+    >
       <Content>
         {centreId ? (
           <FavouriteShortcut centreId={centreId} onPress={book} />
@@ -63,6 +67,7 @@ export function HomeScreen() {
             onPress={book}
           />
         )}
+        <AwaitingAnswer />
         <Loaded query={upcoming}>
           {(fixtures) =>
             fixtures.length === 0 ? (

@@ -1,57 +1,80 @@
+import { CommonActions } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { formatAge } from '../components/format';
+import { Avatar } from '../components/people/Avatar';
 import { List } from '../components/primitives/Content';
 import { Icon, type IconName } from '../components/primitives/Icon';
-import { Card, Row, Stack } from '../components/primitives/layout';
+import { Card, Stack, Tap } from '../components/primitives/layout';
 import { Pill } from '../components/primitives/Notice';
 import { Screen } from '../components/primitives/Screen';
 import { EmptyState, Loaded } from '../components/primitives/states';
 import { Hint, Text } from '../components/primitives/Text';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import { space, TARGET, useColors } from '../components/theme';
+import { useAppNavigation, useOpenPlayer } from '../hooks/useAppNavigation';
 import { useNotifications } from '../hooks/useNotifications';
 import { useNow } from '../hooks/useNow';
 import type { Notification } from '../types/api/notifications';
-import { wordingOf } from '../types/notification-wording';
+import { entriesOf, type Entry } from '../types/notification-wording';
+import { destinationOf, type Destination } from '../types/routes';
 
 const ICONS: Partial<Record<Notification['type'], IconName>> = {
-  player_joined: 'joined',
-  guests_changed: 'joined',
-  player_left: 'left',
   player_removed: 'left',
   match_cancelled: 'cancelled',
   booking_cancelled: 'cancelled',
 };
 
-function NotificationCard({
-  notification,
-  isNew,
-  now,
-}: {
-  notification: Notification;
-  isNew: boolean;
-  now: number;
-}) {
-  const navigation = useAppNavigation();
-  const { type, createdAt } = notification;
-  const { headline, details, opens } = wordingOf(notification);
-  const open =
-    opens &&
-    (() => {
-      if ('matchId' in opens) navigation.navigate('Match', opens);
-      else if ('bookingId' in opens) navigation.navigate('Booking', opens);
-    });
+/** Whoever did it, or else what kind of thing happened. */
+function Cause({ notification: { type, payload } }: { notification: Notification }) {
+  const colors = useColors();
+  const openPlayer = useOpenPlayer();
+  if (!('playerId' in payload))
+    return (
+      <View style={[styles.cause, styles.disc, { backgroundColor: colors.sunken }]}>
+        <Icon name={ICONS[type] ?? 'bell'} color="muted" />
+      </View>
+    );
+  const { playerId, playerName, playerPhotoUrl } = payload;
   return (
-    <Card onPress={open}>
-      <Row>
-        <Icon name={ICONS[type] ?? 'bell'} color={type === 'player_joined' ? 'accent' : 'muted'} />
-        <Stack grows>
-          <Text preset="strong">{headline}</Text>
-          {details.map((line) => (
-            <Hint key={line}>{line}</Hint>
-          ))}
-          <Hint>{formatAge(createdAt, now)}</Hint>
-        </Stack>
-        {isNew && <Pill tone="good" label="New" />}
-      </Row>
+    <Tap
+      role="link"
+      repeats={false}
+      aria-label={`Profile of ${playerName}`}
+      onPress={() => openPlayer(playerId)}
+      style={styles.cause}
+    >
+      <Avatar name={playerName} photoUrl={playerPhotoUrl} size={TARGET} />
+    </Tap>
+  );
+}
+
+function NotificationCard({ entry, isNew, now }: { entry: Entry; isNew: boolean; now: number }) {
+  const navigation = useAppNavigation();
+  const { notification, headline, details, opens } = entry;
+  const words = (
+    <>
+      <Stack grows>
+        <Text preset="strong">{headline}</Text>
+        {details.map((line) => (
+          <Hint key={line}>{line}</Hint>
+        ))}
+        <Hint>{formatAge(notification.createdAt, now)}</Hint>
+      </Stack>
+      {isNew && <Pill tone="good" label="New" />}
+    </>
+  );
+  function open({ name, params }: Destination) {
+    navigation.dispatch(CommonActions.navigate(name, params));
+  }
+  return (
+    <Card style={styles.card}>
+      <Cause notification={notification} />
+      {opens ? (
+        <Tap onPress={() => open(destinationOf(opens))} style={styles.words}>
+          {words}
+        </Tap>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
     </Card>
   );
 }
@@ -64,13 +87,15 @@ export function NotificationsScreen() {
       <Loaded query={query}>
         {({ pages }) => (
           <List
-            items={pages.flatMap(({ items }) => items)}
+            items={entriesOf(pages.flatMap(({ items }) => items))}
             pages={query}
-            renderItem={(item) => <NotificationCard notification={item} isNew={isNew(item)} now={now} />}
+            renderItem={(entry) => (
+              <NotificationCard entry={entry} isNew={isNew(entry.notification)} now={now} />
+            )}
             empty={
               <EmptyState
                 title="Nothing yet"
-                message="You hear here when someone joins your match, or when plans change."
+                message="You hear here when someone joins your match, asks to be friends or invites you, and when plans change."
               />
             }
           />
@@ -79,3 +104,16 @@ export function NotificationsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0, gap: 0 },
+  cause: { alignSelf: 'flex-start', margin: space.m, marginRight: 0 },
+  disc: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  words: { flex: 1, flexDirection: 'row', gap: space.s, padding: space.m },
+});

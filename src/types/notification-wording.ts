@@ -80,3 +80,40 @@ export function wordingOf({ type, payload }: Notification): Wording {
       return { headline: 'Something new happened', details: ['Update the app to see what.'] };
   }
 }
+
+type ByPlayer = Extract<Notification, { payload: { matchId: string; playerId: string } }>;
+
+/** One line of the list. `notification` is the newest that it stands for. */
+export interface Entry extends Wording {
+  id: string;
+  notification: Notification;
+}
+
+const isJoin = (notification: Notification): notification is ByPlayer =>
+  notification.type === 'player_joined';
+
+function wordingOfJoins({ payload }: ByPlayer, earlier: ByPlayer[]): Wording {
+  const [second, ...others] = earlier.map((join) => join.payload.playerName);
+  const names =
+    others.length > 0
+      ? `${payload.playerName}, ${second} and ${plural(others.length, 'other')}`
+      : `${payload.playerName} and ${second}`;
+  const guests = earlier.reduce((sum, join) => sum + join.payload.guestCount, payload.guestCount);
+  return aboutMatch(payload, `${names} joined${withGuests(guests)}`);
+}
+
+/** Words a list, newest first. A run of joins to one match becomes one entry. */
+export function entriesOf(notifications: Notification[]): Entry[] {
+  const runs: { newest: Notification; earlier: ByPlayer[] }[] = [];
+  for (const next of notifications) {
+    const run = runs.at(-1);
+    if (run && isJoin(run.newest) && isJoin(next) && next.payload.matchId === run.newest.payload.matchId)
+      run.earlier.push(next);
+    else runs.push({ newest: next, earlier: [] });
+  }
+  return runs.map(({ newest, earlier }) => ({
+    id: newest.id,
+    notification: newest,
+    ...(isJoin(newest) && earlier.length > 0 ? wordingOfJoins(newest, earlier) : wordingOf(newest)),
+  }));
+}

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Opens } from './notification-wording';
 
 export type TabParams = {
   Home: undefined;
@@ -11,6 +12,7 @@ export type TabParams = {
 export type RootParams = {
   SignIn: undefined;
   Starting: undefined;
+  Suspended: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Schedule: { centreId: string; date?: string };
@@ -20,6 +22,10 @@ export type RootParams = {
   Match: { matchId: string };
   MatchLink: { shareCode: string };
   Notifications: undefined;
+  InviteFriends: { matchId: string };
+  Player: { userId: string };
+  Friends: undefined;
+  Blocked: undefined;
   EditProfile: undefined;
   ManageCentre: { centreId: string };
   NewCentre: undefined;
@@ -27,14 +33,23 @@ export type RootParams = {
   EditPitch: { centreId: string; pitchId?: string };
   Staff: { centreId: string };
   Clashes: { centreId: string };
+  Moderation: undefined;
 };
 
 /** The screens that a link or a push can lead to. Each only shows something, so opening one is always safe. */
-export const DESTINATIONS = ['MatchLink', 'Match', 'Booking', 'Schedule', 'Notifications'] as const;
+export const DESTINATIONS = ['MatchLink', 'Match', 'Booking', 'Schedule', 'Notifications', 'Player'] as const;
 
 export type Destination = {
   [Name in keyof RootParams]: { name: Name; params: RootParams[Name] };
 }[(typeof DESTINATIONS)[number]];
+
+/** Where a notification leads, from the list and from a push. */
+export function destinationOf(opens: Opens): Destination {
+  if ('userId' in opens) return { name: 'Player', params: opens };
+  if ('bookingId' in opens) return { name: 'Booking', params: opens };
+  if ('chatOfMatchId' in opens) return { name: 'Match', params: { matchId: opens.chatOfMatchId } };
+  return { name: 'Match', params: opens };
+}
 
 export interface ScreenProps<Name extends keyof RootParams> {
   route: { params: RootParams[Name] };

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isMatch, type Fixture } from '../../hooks/useUpcoming';
+import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { formatDate } from '../../types/phrases';
 import { levelName, lookUp } from '../format';
@@ -12,6 +13,8 @@ import { PlacesBar, PlacesSummary } from './Places';
 
 const PARTS = { organiser: 'Your match', player: 'Joined', removed: 'Removed', visitor: undefined };
 
+const partIn = ({ inviteId, viewer }: Match) => (inviteId ? 'Invited' : lookUp(PARTS, viewer));
+
 /** A match or a booking in a list. */
 export const FixtureCard = memo(function FixtureCard({ fixture }: { fixture: Fixture }) {
   const navigation = useAppNavigation();
@@ -19,7 +22,7 @@ export const FixtureCard = memo(function FixtureCard({ fixture }: { fixture: Fix
     isMatch(fixture)
       ? navigation.navigate('Match', { matchId: fixture.id })
       : navigation.navigate('Booking', { bookingId: fixture.id });
-  const part = isMatch(fixture) ? lookUp(PARTS, fixture.viewer) : 'Booked';
+  const part = isMatch(fixture) ? partIn(fixture) : 'Booked';
   const detail = isMatch(fixture)
     ? levelName(fixture.level)
     : formatMoney(fixture.priceCents, fixture.currency);

@@ -1,30 +1,32 @@
 import { StyleSheet, View } from 'react-native';
-import type { Match } from '../../types/api/matches';
+import { useOpenPlayer } from '../../hooks/useAppNavigation';
+import type { Match, MatchPlayer } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { plural } from '../../types/phrases';
-import { initialOf, lookUp } from '../format';
-import { Row, Stack } from '../primitives/layout';
+import { lookUp } from '../format';
+import { Avatar } from '../people/Avatar';
+import { Row, Stack, Tap } from '../primitives/layout';
 import { PitchLines } from '../primitives/PitchLines';
 import { Hint, Text } from '../primitives/Text';
 import { RADIUS, useColors } from '../theme';
 
-type Place = { kind: 'player' | 'guest' | 'free'; mark: string };
+type Place = { kind: 'player' | 'guest' | 'free'; player?: MatchPlayer };
 
 function placesOf({ players, freePlaces }: Match): Place[] {
   const many = (count: number, place: Place) => Array.from({ length: count }, () => place);
   return [
-    ...players.flatMap(({ displayName, guestCount }): Place[] => [
-      { kind: 'player', mark: initialOf(displayName) },
-      ...many(guestCount, { kind: 'guest', mark: '+' }),
+    ...players.flatMap((player): Place[] => [
+      { kind: 'player', player },
+      ...many(player.guestCount, { kind: 'guest' }),
     ]),
-    ...many(freePlaces, { kind: 'free', mark: '' }),
+    ...many(freePlaces, { kind: 'free' }),
   ];
 }
 
 const describe = ({ players, occupied, freePlaces }: Match) =>
   `${plural(players.length, 'player')}, ${plural(occupied - players.length, 'guest')}, ${freePlaces} free`;
 
-function placesHeadline({ status, freePlaces }: Match) {
+export function placesHeadline({ status, freePlaces }: Match) {
   const open = `${plural(freePlaces, 'place')} free`;
   return lookUp({ open, full: 'Full', cancelled: 'Cancelled', played: 'Played' }, status) ?? 'Not open';
 }
@@ -63,6 +65,7 @@ const formationFor = (capacity: number) => (capacity > 10 ? [1, 3, 2] : [1, 2, 2
 /** The places as two teams on a pitch. */
 export function PlacesOnPitch({ match }: { match: Match }) {
   const colors = useColors();
+  const openPlayer = useOpenPlayer();
   const places = placesOf(match);
   const team = formationFor(match.capacity);
   const lines = [...team, ...[...team].reverse()].map((size) => places.splice(0, size));
@@ -86,11 +89,26 @@ export function PlacesOnPitch({ match }: { match: Match }) {
       <PitchLines />
       {lines.map((line, lineIndex) => (
         <Stack key={lineIndex} grows style={styles.line}>
-          {line.map(({ kind, mark }, index) => (
+          {line.map(({ kind, player }, index) => (
             <View key={index} style={[styles.disc, looks[kind]]}>
-              <Text preset="figure" color={kind === 'player' ? 'turf' : 'onTurf'} maxFontSizeMultiplier={1}>
-                {mark}
-              </Text>
+              {player && (
+                // A shortcut for the thumb. The roster below has the same link for every way of use.
+                <Tap
+                  role="none"
+                  repeats={false}
+                  accessible={false}
+                  tabIndex={-1}
+                  hitSlop={5}
+                  onPress={() => openPlayer(player.userId)}
+                >
+                  <Avatar name={player.displayName} photoUrl={player.photoUrl} size={34} />
+                </Tap>
+              )}
+              {kind === 'guest' && (
+                <Text preset="figure" color="onTurf" maxFontSizeMultiplier={1}>
+                  +
+                </Text>
+              )}
             </View>
           ))}
         </Stack>
@@ -111,9 +129,9 @@ const styles = StyleSheet.create({
   },
   line: { alignItems: 'center', justifyContent: 'space-evenly' },
   disc: {
-    width: 34,
-    height: 34,
-    borderRadius: 17,
+    width: 38,
+    height: 38,
+    borderRadius: 19,
     borderWidth: 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,18 +1,41 @@
-import { StyleSheet, View } from 'react-native';
-import { initialOf } from '../format';
+import { Image, StyleSheet, View } from 'react-native';
+import { serverUrl } from '../../contexts/network/serverUrl';
+import { initialsOf } from '../format';
 import { Text } from '../primitives/Text';
 import { useColors } from '../theme';
 
-export function Avatar({ name }: { name: string }) {
+export const photoAddress = (photoUrl: string) => serverUrl + photoUrl;
+
+interface Props {
+  name: string;
+  size?: number;
+}
+
+/** The initials lie under the picture, so they stand in while it loads and when it cannot. */
+export function Face({ name, uri, size = 40 }: Props & { uri: string | null }) {
+  const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: useColors().accentSoft };
   return (
-    <View aria-hidden style={[styles.disc, { backgroundColor: useColors().accentSoft }]}>
-      <Text preset="figure" color="accent" maxFontSizeMultiplier={1}>
-        {initialOf(name)}
+    <View aria-hidden style={[styles.disc, disc]}>
+      <Text
+        preset="figure"
+        color="accent"
+        maxFontSizeMultiplier={1}
+        style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
+      >
+        {initialsOf(name)}
       </Text>
+      {uri && (
+        <Image key={uri} source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
 
+/** `photoUrl` is as the server sends it. */
+export const Avatar = ({ photoUrl, ...face }: Props & { photoUrl?: string | null }) => (
+  <Face {...face} uri={photoUrl ? photoAddress(photoUrl) : null} />
+);
+
 const styles = StyleSheet.create({
-  disc: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
+  disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -45,9 +45,19 @@ interface ButtonProps extends Pressing {
   preset?: keyof typeof PRESETS;
   icon?: IconName;
   isCompact?: boolean;
+  /** Fits beside a name in a list, with its label on two lines if need be. */
+  isSmall?: boolean;
 }
 
-export function Button({ label, fullLabel, preset = 'primary', icon, isCompact, ...pressing }: ButtonProps) {
+export function Button({
+  label,
+  fullLabel,
+  preset = 'primary',
+  icon,
+  isCompact,
+  isSmall,
+  ...pressing
+}: ButtonProps) {
   const colors = useColors();
   const { isOff, tap } = usePressing(pressing);
   const { fill, ink } = PRESETS[preset];
@@ -59,6 +69,7 @@ export function Button({ label, fullLabel, preset = 'primary', icon, isCompact, 
       style={[
         styles.button,
         isCompact && styles.compact,
+        isSmall && styles.small,
         fill && { backgroundColor: colors[isOff ? 'sunken' : fill] },
       ]}
     >
@@ -67,7 +78,7 @@ export function Button({ label, fullLabel, preset = 'primary', icon, isCompact, 
       ) : (
         icon && <Icon name={icon} color={color} size={20} />
       )}
-      <Text preset="strong" color={color} style={styles.label}>
+      <Text preset={isSmall ? 'label' : 'strong'} color={color} style={styles.label}>
         {label}
       </Text>
     </Tap>
@@ -107,6 +118,7 @@ const styles = StyleSheet.create({
     gap: space.s,
   },
   compact: { minHeight: TARGET },
+  small: { minHeight: TARGET, maxWidth: 124, paddingHorizontal: space.m, paddingVertical: 2 },
   label: { flexShrink: 1, textAlign: 'center' },
   icon: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
   off: { opacity: 0.35 },

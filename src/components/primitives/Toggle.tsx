@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, TARGET, useColors } from '../theme';
 import { Icon } from './Icon';
@@ -6,30 +7,41 @@ import { Hint, Text } from './Text';
 
 interface Props {
   label: string;
-  hint: string;
+  hint?: string;
+  /** A radio is one of several, of which one is on. */
+  role?: 'checkbox' | 'radio';
   isOn: boolean;
+  isDisabled?: boolean;
   onValueChange(isOn: boolean): void;
 }
 
 /** A tick box whose whole row is the target. */
-export function Toggle({ label, hint, isOn, onValueChange }: Props) {
+export function TickRow({
+  label,
+  hint,
+  role = 'checkbox',
+  isOn,
+  isDisabled,
+  onValueChange,
+  children,
+}: Props & { children: ReactNode }) {
   const colors = useColors();
   return (
     <Tap
-      role="checkbox"
+      role={role}
+      disabled={isDisabled}
       aria-checked={isOn}
       aria-label={label}
       accessibilityHint={hint}
       onPress={() => onValueChange(!isOn)}
       style={styles.row}
     >
-      <Stack grows>
-        <Text preset="strong">{label}</Text>
-        <Hint>{hint}</Hint>
-      </Stack>
+      {children}
       <View
         style={[
           styles.box,
+          role === 'radio' && styles.round,
+          isDisabled && styles.off,
           isOn
             ? { backgroundColor: colors.accent, borderColor: colors.accent }
             : { borderColor: colors.outline },
@@ -41,8 +53,19 @@ export function Toggle({ label, hint, isOn, onValueChange }: Props) {
   );
 }
 
+export const Toggle = (props: Props & { hint: string }) => (
+  <TickRow {...props}>
+    <Stack grows>
+      <Text preset="strong">{props.label}</Text>
+      <Hint>{props.hint}</Hint>
+    </Stack>
+  </TickRow>
+);
+
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  round: { borderRadius: 14 },
+  off: { opacity: 0.35 },
   box: {
     width: 28,
     height: 28,

@@ -3,6 +3,8 @@ import type { DehydratedState } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { Centre } from '../../types/api/centres';
 import type { List } from '../../types/api/common';
+import type { Me } from '../../types/api/users';
+import { serverUrl } from '../network/serverUrl';
 
 /** Raise it when a reply's shape changes. An older cache is dropped, unless `decodeCache` upgrades it. */
 export const CACHE_FORMAT = '2';
@@ -55,19 +57,30 @@ export function encodeCache(client: PersistedClient) {
   return JSON.stringify(withQueries(client, fitting));
 }
 
-const UNCHANGED_SINCE_FORMAT_1: unknown[] = ['me', 'my-bookings', 'my-matches', 'notifications', 'unread'];
+const UNCHANGED_SINCE_FORMAT_1: unknown[] = ['my-bookings', 'my-matches', 'notifications', 'unread'];
 const NEW_CENTRE_FIELDS = { phone: null, info: null, hidden: false, isListed: true };
+
+const upgradeMe = (me: Me): Me => ({
+  ...me,
+  photoUrl: null,
+  thumbnailUrl: null,
+  profileUrl: `${serverUrl}/u/${me.id}`,
+  pushId: '',
+  notify: { matches: true, friends: true, chat: true, email: true },
+});
 
 /** Keeps what a phone needs to start offline after the update. */
 function upgradeFormat1(old: StoredQuery): StoredQuery[] {
   const query: StoredQuery = { ...old, meta: { follows: [], stored: 'always' } };
   const [kind] = query.queryKey;
+  const withData = (data: unknown) => [{ ...query, state: { ...query.state, data } }];
+  if (kind === 'me') return withData(upgradeMe(query.state.data as Me));
   if (kind !== 'centres') return UNCHANGED_SINCE_FORMAT_1.includes(kind) ? [query] : [];
   const items = (query.state.data as List<Centre>).items.map((centre) => ({
     ...NEW_CENTRE_FIELDS,
     ...centre,
   }));
-  return [{ ...query, state: { ...query.state, data: { items } } }];
+  return withData({ items });
 }
 
 export function decodeCache(text: string): PersistedClient {

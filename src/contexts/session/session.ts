@@ -36,6 +36,8 @@ interface Session {
   signInConfig: SignInConfig | null;
   /** The last session was ended by the server or by Firebase, and not by its user. */
   wasRefused: boolean;
+  /** The server's words, while it refuses this account. */
+  suspension: string | null;
   /** The rest outlives the app, which may be killed while its user fetches the code or waits for a reply. */
   codeRequest: CodeRequest | null;
   pendingWrites: PendingWrite[];
@@ -43,7 +45,7 @@ interface Session {
   pendingDestination: Destination | null;
 }
 
-const NOBODY = { authId: null, codeRequest: null, pendingWrites: [] };
+const NOBODY = { authId: null, suspension: null, codeRequest: null, pendingWrites: [] };
 
 const EMPTY: Session = { ...NOBODY, signInConfig: null, wasRefused: false, pendingDestination: null };
 
@@ -68,6 +70,10 @@ export const useSession = create<Session>()(
 );
 
 export const endSession = (wasRefused: boolean) => useSession.setState({ ...NOBODY, wasRefused });
+
+export function noteSuspension(suspension: string | null) {
+  if (suspension !== useSession.getState().suspension) useSession.setState({ suspension });
+}
 
 export function useRestoredSession() {
   const [isRestored, setRestored] = useState(false);

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { SlotGrid } from '../../components/booking/SlotGrid';
 import { overlap } from '../../components/format';
+import { ReasonDialog } from '../../components/primitives/ReasonDialog';
 import { Loaded } from '../../components/primitives/states';
 import { useDialog } from '../../hooks/useDialog';
 import { useBlockWrites } from '../../hooks/useReservations';
@@ -9,7 +10,6 @@ import type { Times } from '../../types/api/common';
 import type { ReservationDay } from '../../types/api/desk';
 import type { Slot } from '../../types/api/schedule';
 import { formatKickOff } from '../../types/phrases';
-import { ReasonDialog } from './ReasonDialog';
 import { UnblockDialog } from './ReservationRow';
 
 const isChangeable = ({ state }: Slot) => state === 'free' || state === 'taken' || state === 'blocked';

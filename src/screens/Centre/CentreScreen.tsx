@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentres } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
 import type { TabParams } from '../../types/routes';
+import { ReportsButton } from '../Moderation/ReportsButton';
 import { CentreDay } from './CentreDay';
 
 /** The staff's tab. An admin chooses the centre; staff have their own. */
@@ -29,13 +30,16 @@ export function CentreScreen({ route }: { route: { params?: TabParams['Centre'] 
     <Screen
       title={isAdmin ? 'Centre' : (centre?.name ?? 'Centre')}
       action={
-        centre && (
-          <IconButton
-            icon="manage"
-            label="Manage centre"
-            onPress={() => navigation.navigate('ManageCentre', { centreId: centre.id })}
-          />
-        )
+        <>
+          {isAdmin && <ReportsButton />}
+          {centre && (
+            <IconButton
+              icon="manage"
+              label="Manage centre"
+              onPress={() => navigation.navigate('ManageCentre', { centreId: centre.id })}
+            />
+          )}
+        </>
       }
     >
       <Loaded query={query}>

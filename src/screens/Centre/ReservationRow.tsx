@@ -6,6 +6,7 @@ import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
+import { ReasonDialog } from '../../components/primitives/ReasonDialog';
 import { Hint, Text } from '../../components/primitives/Text';
 import { useBookingWrites } from '../../hooks/useBookings';
 import { useDialog } from '../../hooks/useDialog';
@@ -15,7 +16,6 @@ import type { Reservation } from '../../types/api/desk';
 import type { Block } from '../../types/api/schedule';
 import { formatMoney } from '../../types/money';
 import { formatKickOff } from '../../types/phrases';
-import { ReasonDialog } from './ReasonDialog';
 
 const CLASHES = { outside_hours: 'Outside opening hours', pitch_inactive: 'Pitch is closed' };
 

@@ -6,19 +6,21 @@ import { Content } from '../../components/primitives/Content';
 import { Card, Stack } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
+import { ShareBar } from '../../components/primitives/ShareBar';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Hint } from '../../components/primitives/Text';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { isMember, useMatch, type MatchAddress } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
+import { formatKickOff } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
+import { DeclineInviteButton, InvitedNotice, SentInvites } from './Invites';
 import { JoinBar } from './JoinBar';
 import { MatchHeader } from './MatchHeader';
 import { OrganiserTools } from './OrganiserTools';
 import { PlayerList } from './PlayerList';
 import { SearchCard } from './SearchCard';
-import { ShareBar } from './ShareBar';
 import { YourPlace } from './YourPlace';
 
 function cancellation({ cancelledBy, cancelReason, viewer }: Match) {
@@ -48,6 +50,7 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
   return (
     <>
       <Content>
+        {match.inviteId && <InvitedNotice matchId={match.id} />}
         <MatchHeader match={match} />
         {match.status !== 'cancelled' && (
           <Card>
@@ -60,7 +63,9 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
             </Stack>
           </Card>
         )}
-        <PlayerList match={match} canRemove={isOrganiser && !closed} />
+        <PlayerList match={match} canRemove={isOrganiser && !closed}>
+          {isMember(match) && !closed && <SentInvites match={match} />}
+        </PlayerList>
         {isMember(match) && !closed && <YourPlace match={match} />}
         {isOrganiser && !closed && <SearchCard match={match} />}
         <CentreContact centreId={match.centreId} />
@@ -71,9 +76,14 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
           <>
             <Notice tone="warning" message={closed} />
             <FindMatchesButton />
+            {match.inviteId && <DeclineInviteButton matchId={match.id} inviteId={match.inviteId} />}
           </>
         ) : match.shareUrl ? (
-          <ShareBar match={match} url={match.shareUrl} />
+          <ShareBar
+            label="Share link"
+            invitation={`Football at ${match.centreName}, ${formatKickOff(match)}. Join here:`}
+            url={match.shareUrl}
+          />
         ) : (
           <JoinBar match={match} shareCode={shareCode} />
         )}

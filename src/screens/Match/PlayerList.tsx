@@ -1,15 +1,22 @@
+import type { ReactNode } from 'react';
 import { levelName } from '../../components/format';
-import { Avatar } from '../../components/people/Avatar';
+import { PersonRow } from '../../components/people/PersonRow';
 import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { Card, Row, Stack } from '../../components/primitives/layout';
-import { Heading, Hint, Text } from '../../components/primitives/Text';
+import { Card } from '../../components/primitives/layout';
+import { Heading } from '../../components/primitives/Text';
 import { useDialog } from '../../hooks/useDialog';
 import { useMatchWrites } from '../../hooks/useMatches';
 import type { Match, MatchPlayer } from '../../types/api/matches';
 import { plural } from '../../types/phrases';
 
-export function PlayerList({ match, canRemove }: { match: Match; canRemove: boolean }) {
+interface Props {
+  match: Match;
+  canRemove: boolean;
+  children?: ReactNode;
+}
+
+export function PlayerList({ match, canRemove, children }: Props) {
   const { removePlayer } = useMatchWrites();
   // Held by the list and not by the row, so that a player who leaves meanwhile can still be kept out.
   const openDialog = useDialog();
@@ -36,12 +43,11 @@ export function PlayerList({ match, canRemove }: { match: Match; canRemove: bool
           guestCount > 0 && `+${plural(guestCount, 'guest')}`,
         ];
         return (
-          <Row key={userId}>
-            <Avatar name={displayName} />
-            <Stack grows>
-              <Text preset="strong">{displayName}</Text>
-              <Hint>{facts.filter(Boolean).join(' · ')}</Hint>
-            </Stack>
+          <PersonRow
+            key={userId}
+            player={{ ...player, id: userId }}
+            detail={facts.filter(Boolean).join(' · ')}
+          >
             {canRemove && !isOrganiser && (
               <IconButton
                 icon="left"
@@ -51,9 +57,10 @@ export function PlayerList({ match, canRemove }: { match: Match; canRemove: bool
                 onPress={() => askToRemove(player)}
               />
             )}
-          </Row>
+          </PersonRow>
         );
       })}
+      {children}
     </Card>
   );
 }

@@ -5,13 +5,16 @@ import { Form } from '../../components/primitives/Form';
 import { centreOptions, Picker } from '../../components/primitives/Picker';
 import { useCentre, useCentres } from '../../hooks/useCentres';
 import { readChoice, useForm } from '../../hooks/useForm';
-import { useMe, useSaveProfile } from '../../hooks/useMe';
+import { useMe } from '../../hooks/useMe';
+import { useSaveProfileForm } from '../../hooks/useSaveProfileForm';
 import { LEVELS } from '../../types/limits';
 import { readDisplayName } from '../../types/readers';
+import { PhotoField, photoText, readPhoto } from './PhotoField';
 
 const NO_CENTRE = { value: 'none', label: 'No favourite' };
 
 const READERS = {
+  photo: readPhoto,
   displayName: readDisplayName,
   level: readChoice(LEVELS, 'Choose your level.'),
   favouriteCentreId: (chosen: string) => ({ value: chosen === NO_CENTRE.value ? null : chosen }),
@@ -28,10 +31,11 @@ export function ProfileForm({ submitLabel, onSaved, children }: Props) {
   const listed = useCentres().data?.filter(({ isListed }) => isListed) ?? [];
   const favourite = useCentre(me.favouriteCentreId);
   const centres = favourite && !favourite.isListed ? [favourite, ...listed] : listed;
-  const saveProfile = useSaveProfile();
+  const saveProfile = useSaveProfileForm();
   const form = useForm(
     READERS,
     {
+      photo: photoText(me),
       displayName: me.displayName ?? '',
       level: me.level ?? '',
       favouriteCentreId: me.favouriteCentreId ?? NO_CENTRE.value,
@@ -40,6 +44,7 @@ export function ProfileForm({ submitLabel, onSaved, children }: Props) {
   );
   return (
     <Form form={form} submitLabel={submitLabel} onSaved={onSaved}>
+      <PhotoField name={form.field('displayName').value} {...form.field('photo')} />
       <Field
         label="Name"
         hint="Other players see this, never your email."

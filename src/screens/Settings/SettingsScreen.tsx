@@ -2,15 +2,18 @@ import { levelName, lookUp } from '../../components/format';
 import { Avatar } from '../../components/people/Avatar';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
-import { DialogButton } from '../../components/primitives/DialogButton';
-import { Card, Divider, Row, Stack } from '../../components/primitives/layout';
+import { Icon } from '../../components/primitives/Icon';
+import { Card, Divider, Row, Stack, Tap } from '../../components/primitives/layout';
+import { LinkRow } from '../../components/primitives/LinkRow';
+import { OperatorLinks } from '../../components/primitives/OperatorLinks';
 import { Screen } from '../../components/primitives/Screen';
 import { Hint, Text } from '../../components/primitives/Text';
 import { signOut } from '../../contexts/session/firebase';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentre } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { Consequences, DeleteAccountButton } from './DeleteAccountButton';
+import { NotifyToggles } from './NotifyToggles';
 
 const Fact = ({ label, value }: { label: string; value: string }) => (
   <Stack>
@@ -27,13 +30,16 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <Content>
         <Card>
-          <Row>
-            <Avatar name={me.displayName ?? ''} />
-            <Stack grows>
-              <Text preset="heading">{me.displayName}</Text>
-              <Hint>{me.email}</Hint>
-            </Stack>
-          </Row>
+          <Tap role="link" repeats={false} onPress={() => navigation.navigate('Player', { userId: me.id })}>
+            <Row>
+              <Avatar name={me.displayName ?? ''} photoUrl={me.thumbnailUrl} size={56} />
+              <Stack grows>
+                <Text preset="heading">{me.displayName}</Text>
+                <Hint>{me.email}</Hint>
+              </Stack>
+              <Icon name="next" color="muted" />
+            </Row>
+          </Tap>
           <Divider />
           {me.level && <Fact label="Level" value={levelName(me.level)} />}
           <Fact label="Favourite centre" value={favourite?.name ?? (me.favouriteCentreId ? '…' : 'None')} />
@@ -50,14 +56,24 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('EditProfile')}
           />
         </Card>
+        <LinkRow
+          title="Friends"
+          detail="Requests, and people from your matches"
+          onPress={() => navigation.navigate('Friends')}
+        />
+        <NotifyToggles />
+        <LinkRow
+          title="Blocked players"
+          detail="See and unblock them"
+          onPress={() => navigation.navigate('Blocked')}
+        />
         <Stack>
           <Button preset="quiet" label="Sign out" onPress={signOut} />
-          <DialogButton
-            preset="quietDanger"
-            label="Delete my account and data"
-            dialog={<DeleteAccountDialog />}
-          />
+          <DeleteAccountButton>
+            <Consequences />
+          </DeleteAccountButton>
         </Stack>
+        <OperatorLinks />
       </Content>
     </Screen>
   );

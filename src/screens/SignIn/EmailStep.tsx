@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { EMAIL_INPUT, Field } from '../../components/primitives/Field';
 import { FailureNotice, Notice } from '../../components/primitives/Notice';
+import { OperatorLinks } from '../../components/primitives/OperatorLinks';
 import { PitchLines } from '../../components/primitives/PitchLines';
 import { Text } from '../../components/primitives/Text';
 import { RADIUS, space, useColors } from '../../components/theme';
@@ -9,6 +10,12 @@ import { useSession } from '../../contexts/session/session';
 import { useForm } from '../../hooks/useForm';
 import { requestCode } from '../../hooks/useSignIn';
 import { readEmail } from '../../types/readers';
+import type { Destination } from '../../types/routes';
+
+const SHARED: Partial<Record<Destination['name'], string>> = {
+  MatchLink: 'the match that was shared with you',
+  Player: 'the profile that was shared with you',
+};
 
 export function EmailStep({ initialEmail }: { initialEmail: string }) {
   const colors = useColors();
@@ -23,11 +30,7 @@ export function EmailStep({ initialEmail }: { initialEmail: string }) {
         </Text>
       </View>
       {destination && (
-        <Notice
-          tone="good"
-          icon="info"
-          message={`Sign in to open ${destination === 'MatchLink' ? 'the match that was shared with you' : 'your link'}.`}
-        />
+        <Notice tone="good" icon="info" message={`Sign in to open ${SHARED[destination] ?? 'your link'}.`} />
       )}
       <Field
         label="Email"
@@ -39,6 +42,7 @@ export function EmailStep({ initialEmail }: { initialEmail: string }) {
       />
       <FailureNotice failure={form.failure} />
       <Button label="Send code" isBusy={form.isBusy} onPress={form.submit} />
+      <OperatorLinks />
     </>
   );
 }

@@ -1,8 +1,8 @@
-import { Dialog, type DialogProps } from '../../components/primitives/Dialog';
-import { Field } from '../../components/primitives/Field';
 import { useFinishDialog } from '../../hooks/useDialog';
 import { useForm } from '../../hooks/useForm';
 import { readReason } from '../../types/readers';
+import { Dialog, type DialogProps } from './Dialog';
+import { Field } from './Field';
 
 export function ReasonDialog({
   hint,

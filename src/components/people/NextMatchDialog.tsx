@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { showToast } from '../../contexts/display/toast';
+import { useInviteWrites } from '../../hooks/useInvites';
+import { useMyMatches } from '../../hooks/useMatches';
+import type { Invite } from '../../types/api/invites';
+import type { Player } from '../../types/api/users';
+import { formatKickOff } from '../../types/phrases';
+import { placesHeadline } from '../match/Places';
+import { ConfirmDialog, Sheet } from '../primitives/Dialog';
+import { Stack } from '../primitives/layout';
+import { Pending } from '../primitives/states';
+import { Text } from '../primitives/Text';
+import { Toggle } from '../primitives/Toggle';
+
+export function NextMatchDialog({ friend }: { friend: Player }) {
+  const query = useMyMatches();
+  const { invite } = useInviteWrites();
+  const name = friend.displayName;
+  const title = `Invite ${name}`;
+  const upcoming = query.data?.filter(({ hasStarted }) => !hasStarted);
+  const choices = upcoming?.filter(({ players }) => !players.some(({ userId }) => userId === friend.id));
+  // Once chosen it stays so: another match never takes the place of one that has gone.
+  const [chosenId, setChosenId] = useState<string>();
+  if (!chosenId && choices?.[0]) setChosenId(choices[0].id);
+
+  if (!chosenId)
+    return (
+      <Sheet title={title} closeLabel="Close">
+        {upcoming ? (
+          <Text color="muted">
+            {upcoming.length > 0
+              ? `${name} is already in every match that you have coming up.`
+              : 'You have no match coming up. Book a pitch or join a match, then invite your friends.'}
+          </Text>
+        ) : (
+          <Pending query={query} />
+        )}
+      </Sheet>
+    );
+
+  const tellOutcome = ({ status }: Invite) =>
+    showToast(status === 'declined' ? `${name} has already declined that match.` : `You invited ${name}.`);
+  return (
+    <ConfirmDialog
+      title={title}
+      message="An invite holds no place until it is accepted."
+      confirmLabel="Send invite"
+      closeLabel="Not now"
+      onConfirm={() => invite(chosenId, friend)}
+      onDone={tellOutcome}
+    >
+      <Stack role="radiogroup" aria-label="Match" gap="s">
+        {choices?.map((match) => (
+          <Toggle
+            key={match.id}
+            role="radio"
+            label={`${formatKickOff(match)} · ${match.centreName}`}
+            hint={`${match.pitchName} · ${placesHeadline(match)}`}
+            isOn={match.id === chosenId}
+            onValueChange={() => setChosenId(match.id)}
+          />
+        ))}
+      </Stack>
+    </ConfirmDialog>
+  );
+}

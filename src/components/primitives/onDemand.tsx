@@ -1,0 +1,40 @@
+import { createElement, Fragment, type ComponentType, type ReactNode } from 'react';
+import { useAmbientRead } from '../../hooks/useServer';
+import { noConnection } from '../../types/failure';
+import { Screen } from './Screen';
+import { Pending } from './states';
+
+let lastId = 0;
+
+/**
+ * A component whose code a browser fetches when it is first shown: `load` holds an `import()`.
+ * It is a query and not `React.lazy`, which would remember a lost connection for good.
+ */
+export function onDemand<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  Frame: ComponentType<{ children: ReactNode }> = Fragment,
+) {
+  const queryKey = ['code', ++lastId];
+  const queryFn = () => load().catch(() => Promise.reject(noConnection()));
+  return function OnDemand(props: Props) {
+    const query = useAmbientRead({
+      queryKey,
+      queryFn,
+      meta: { follows: [] },
+      staleTime: Infinity,
+      // A phone has all its code with it.
+      networkMode: 'offlineFirst',
+    });
+    if (query.data) return createElement(query.data, props);
+    return (
+      <Frame>
+        <Pending query={query} />
+      </Frame>
+    );
+  };
+}
+
+export const screenOnDemand = <Props extends object>(
+  title: string,
+  load: () => Promise<ComponentType<Props>>,
+) => onDemand(load, ({ children }) => <Screen title={title}>{children}</Screen>);

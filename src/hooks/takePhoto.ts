@@ -1,0 +1,26 @@
+// From the camera or the library to a small JPEG on this device. Each result is that file's address.
+import type { CameraView } from 'expo-camera';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Failure } from '../types/failure';
+import { PHOTO } from '../types/limits';
+
+/** Encoding it anew also leaves behind where and when it was taken. */
+async function shrink({ uri, width, height }: { uri: string; width: number; height: number }) {
+  const editor = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > PHOTO.side)
+    editor.resize(width > height ? { width: PHOTO.side } : { height: PHOTO.side });
+  const image = await editor.renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+}
+
+const failWith = (message: string) => () => Promise.reject(new Failure({ code: 'invalid_input', message }));
+
+/** Undefined if the user closed the library. A browser opens it only straight from a tap. */
+export const pickPhoto = () =>
+  launchImageLibraryAsync({ mediaTypes: ['images'], allowsEditing: true, aspect: [1, 1] })
+    .then(({ assets }) => assets?.[0] && shrink(assets[0]))
+    .catch(failWith('That file could not be read as a photo. Choose another.'));
+
+export const takePhoto = (camera: CameraView) =>
+  camera.takePictureAsync().then(shrink).catch(failWith('The camera gave no picture. Try again.'));

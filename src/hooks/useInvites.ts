@@ -1,0 +1,75 @@
+import type { List } from '../types/api/common';
+import type { Invite, ReceivedInvite, SentInvite } from '../types/api/invites';
+import type { Match } from '../types/api/matches';
+import type { Player } from '../types/api/users';
+import type { Hint } from '../types/live';
+import { api, path } from './api';
+import { matchMoments } from './moments';
+import { invitingKey, matchHints, matchKey, storeMatch } from './useMatches';
+import { dropFromList, itemsOf, storeInList, useList, useRead } from './useServer';
+import { useWrite } from './useWrite';
+
+const INVITES: Hint = { topic: 'invites' };
+const sentKey = (matchId: string) => ['sent-invites', matchId];
+
+export type InvitingMatch = Match & { invitedBy: Player };
+
+/** Several friends may invite to one match, and one answer goes to them all. */
+const onePerMatch = (invites: ReceivedInvite[]): InvitingMatch[] =>
+  invites
+    .filter((invite) => invite === invites.find(({ matchId }) => matchId === invite.matchId))
+    .map(({ match, from }) => ({ ...match, invitedBy: from }));
+
+/** The matches that wait for the user's answer. */
+export const useInvitingMatches = () =>
+  useRead({
+    queryKey: invitingKey,
+    queryFn: async () => ({
+      items: onePerMatch(itemsOf(await api.get<List<ReceivedInvite>>('/me/invites'))),
+    }),
+    select: itemsOf<InvitingMatch>,
+    meta: { follows: [INVITES, { topic: 'centres' }], stored: 'always' },
+    changesAt: ({ items }) => items.flatMap(matchMoments),
+  });
+
+/** For a member of the match. */
+export const useSentInvites = (matchId: string) =>
+  useList<SentInvite>({
+    queryKey: sentKey(matchId),
+    url: path`/matches/${matchId}/invites`,
+    meta: { follows: [INVITES], stored: 'recent' },
+  });
+
+export function useInviteWrites() {
+  const write = useWrite();
+  return {
+    invite: (matchId: string, friend: Player) =>
+      write<Invite>({
+        what: `Your invite to ${friend.displayName}`,
+        request: ['POST', path`/matches/${matchId}/invites`, { userId: friend.id }],
+        hints: [INVITES],
+        store: (client, invite) => storeInList(client, sentKey(matchId), { ...invite, to: friend }),
+      }),
+    accept: (matchId: string, inviteId: string, guestCount: number) =>
+      write<Match>({
+        what: 'Accepting the invite',
+        request: ['POST', path`/invites/${inviteId}/accept`, { guestCount }],
+        hints: [INVITES, ...matchHints(matchId)],
+        store(client, match) {
+          storeMatch(client, match);
+          dropFromList(client, invitingKey, matchId);
+        },
+      }),
+    decline: (matchId: string, inviteId: string) =>
+      write({
+        what: 'Declining the invite',
+        request: ['POST', path`/invites/${inviteId}/decline`],
+        hints: [INVITES, { topic: 'match', id: matchId }],
+        store(client) {
+          dropFromList(client, invitingKey, matchId);
+          // The invite may have been all that opened it.
+          void client.resetQueries({ queryKey: matchKey({ matchId }) });
+        },
+      }),
+  };
+}

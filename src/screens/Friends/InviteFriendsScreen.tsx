@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { INVITE_ANSWERS, lookUp } from '../../components/format';
+import { Person } from '../../components/people/PersonRow';
+import { Button } from '../../components/primitives/Button';
+import { List } from '../../components/primitives/Content';
+import { Card, Row } from '../../components/primitives/layout';
+import { FailureNotice, Notice, OfflineReason, Pill } from '../../components/primitives/Notice';
+import { Footer, Screen } from '../../components/primitives/Screen';
+import { EmptyState, Loaded } from '../../components/primitives/states';
+import { Hint } from '../../components/primitives/Text';
+import { TickRow } from '../../components/primitives/Toggle';
+import { space } from '../../components/theme';
+import { showToast } from '../../contexts/display/toast';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFriendships } from '../../hooks/useFriends';
+import { useInviteWrites, useSentInvites } from '../../hooks/useInvites';
+import { useMatch } from '../../hooks/useMatches';
+import type { Match } from '../../types/api/matches';
+import type { Player } from '../../types/api/users';
+import { toFailure } from '../../types/failure';
+import { formatKickOff, plural } from '../../types/phrases';
+import type { ScreenProps } from '../../types/routes';
+
+/** These concern one friend, so the others are still invited. */
+const ABOUT_THE_FRIEND: string[] = ['already_member', 'forbidden', 'not_friends', 'not_found'];
+
+function FriendChoices({ match, friends }: { match: Match; friends: Player[] }) {
+  const navigation = useAppNavigation();
+  const sent = useSentInvites(match.id).data;
+  const { invite } = useInviteWrites();
+  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [refusals, setRefusals] = useState<Record<string, string>>({});
+  const { run, isBusy, failure } = useAction();
+
+  /** Why this friend needs no invite, if so. */
+  function stateOf({ id }: Player) {
+    if (match.players.some(({ userId }) => userId === id)) return 'In the match';
+    const status = sent?.find(({ toUserId }) => toUserId === id)?.status;
+    // Whoever accepted and then left can be asked again.
+    return status && status !== 'accepted' ? lookUp(INVITE_ANSWERS, status) : undefined;
+  }
+  const chosen = friends.filter((friend) => tickedIds.includes(friend.id) && !stateOf(friend));
+  const tick = ({ id }: Player, isOn: boolean) =>
+    setTickedIds((ids) => (isOn ? [...ids, id] : ids.filter((other) => other !== id)));
+
+  async function inviteChosen() {
+    const refused: typeof refusals = {};
+    setRefusals({});
+    for (const friend of chosen) {
+      await invite(match.id, friend).catch((error: unknown) => {
+        const { code, message } = toFailure(error);
+        if (!ABOUT_THE_FRIEND.includes(code)) throw error;
+        refused[friend.id] = message;
+        setRefusals({ ...refused });
+      });
+    }
+    setTickedIds([]);
+    const invited = chosen.filter(({ id }) => !refused[id]).length;
+    if (invited > 0) showToast(`You invited ${plural(invited, 'friend')}.`);
+    if (invited === chosen.length && navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <>
+      <List
+        items={friends}
+        firstItems={10}
+        header={
+          friends.length > 0 ? (
+            <Hint>An invite holds no place. The first to accept get the free ones.</Hint>
+          ) : undefined
+        }
+        renderItem={(friend) => {
+          const state = stateOf(friend);
+          const refusal = refusals[friend.id];
+          return (
+            <Card style={styles.card}>
+              {state ? (
+                <Row>
+                  <Person player={friend} />
+                  <Row>
+                    <Pill label={state} />
+                  </Row>
+                </Row>
+              ) : (
+                <TickRow
+                  label={friend.displayName}
+                  isOn={tickedIds.includes(friend.id)}
+                  isDisabled={isBusy}
+                  onValueChange={(isOn) => tick(friend, isOn)}
+                >
+                  <Person player={friend} />
+                </TickRow>
+              )}
+              {refusal && <Notice tone="danger" message={refusal} />}
+            </Card>
+          );
+        }}
+        empty={
+          <EmptyState
+            title="No friends yet"
+            message="Add the people you play with, then invite them from here."
+          >
+            <Button label="Add friends" onPress={() => navigation.navigate('Friends')} />
+          </EmptyState>
+        }
+      />
+      {friends.length > 0 && (
+        <Footer>
+          <FailureNotice failure={failure} />
+          <Button
+            label={chosen.length > 0 ? `Invite ${plural(chosen.length, 'friend')}` : 'Invite'}
+            writes
+            isDisabled={chosen.length === 0 && !isBusy}
+            isBusy={isBusy}
+            onPress={() => run(inviteChosen)}
+          />
+          <OfflineReason />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export function InviteFriendsScreen({ route: { params } }: ScreenProps<'InviteFriends'>) {
+  const query = useMatch({ matchId: params.matchId });
+  const friendships = useFriendships();
+  return (
+    <Screen
+      title="Invite friends"
+      subtitle={query.data && `${formatKickOff(query.data)} · ${query.data.centreName}`}
+    >
+      <Loaded query={query}>
+        {(match) => (
+          <Loaded query={friendships}>
+            {(people) => (
+              <FriendChoices
+                match={match}
+                friends={people.filter(({ friendship }) => friendship === 'friends')}
+              />
+            )}
+          </Loaded>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.m } });

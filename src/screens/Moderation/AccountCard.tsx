@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { Avatar } from '../../components/people/Avatar';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { DialogButton } from '../../components/primitives/DialogButton';
+import { Card, Row, Stack } from '../../components/primitives/layout';
+import { Pill } from '../../components/primitives/Notice';
+import { ReasonDialog } from '../../components/primitives/ReasonDialog';
+import { Hint, Text } from '../../components/primitives/Text';
+import { showToast } from '../../contexts/display/toast';
+import { useModerationWrites } from '../../hooks/useModeration';
+import type { Account } from '../../types/api/moderation';
+
+interface Props {
+  account: Account;
+  /** A button that stands before the account's own. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+/** An account, and what an admin can do to it. */
+export function AccountCard({ account, action, children }: Props) {
+  const { removePhoto, suspend, lift } = useModerationWrites();
+  const { userId, displayName: name, email, photoUrl, suspensionId } = account;
+  const named = (label: string) => ({ label, fullLabel: `${label}: ${name}`, isSmall: true });
+  return (
+    <Card>
+      <Row>
+        <Avatar name={name} photoUrl={photoUrl} size={photoUrl ? 88 : 48} />
+        <Stack grows gap="xs">
+          <Stack>
+            <Text preset="strong">{name}</Text>
+            {email && <Hint selectable>{email}</Hint>}
+          </Stack>
+          {suspensionId && <Pill tone="danger" label="Suspended" />}
+        </Stack>
+      </Row>
+      {children}
+      <Row wraps gap="s">
+        {action}
+        {photoUrl && (
+          <DialogButton
+            preset="danger"
+            {...named('Remove photo')}
+            dialog={
+              <ConfirmDialog
+                title={`Remove the photo of ${name}?`}
+                message="It is erased for good. They can add another."
+                confirmLabel="Yes, remove photo"
+                closeLabel="Keep photo"
+                isDestructive
+                onConfirm={() => removePhoto(userId).then(() => showToast('The photo was removed.'))}
+              />
+            }
+          />
+        )}
+        {suspensionId && (
+          <DialogButton
+            preset="secondary"
+            {...named('Lift suspension')}
+            dialog={
+              <ConfirmDialog
+                title={`Let ${name} back in?`}
+                message="They can use the app again. What was cancelled stays cancelled."
+                confirmLabel="Yes, lift suspension"
+                closeLabel="Keep suspended"
+                onConfirm={() => lift(suspensionId).then(() => showToast('The suspension was lifted.'))}
+              />
+            }
+          />
+        )}
+        {!suspensionId && email && (
+          <DialogButton
+            preset="danger"
+            {...named('Suspend')}
+            dialog={
+              <ReasonDialog
+                title={`Suspend ${name}?`}
+                message="Their future bookings and places are cancelled, and the reports about them are closed. It holds for a new account at this address too, until you lift it."
+                hint="They see this."
+                confirmLabel="Suspend account"
+                closeLabel="Do not suspend"
+                isDestructive
+                onConfirm={(reason) => suspend(userId, reason).then(() => showToast(`${name} is suspended.`))}
+              />
+            }
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatAge } from '../../components/format';
+import { ActionButton } from '../../components/primitives/ActionButton';
+import { List } from '../../components/primitives/Content';
+import { Stack } from '../../components/primitives/layout';
+import { Notice } from '../../components/primitives/Notice';
+import { Screen } from '../../components/primitives/Screen';
+import { Segments } from '../../components/primitives/Segments';
+import { EmptyState, Loaded } from '../../components/primitives/states';
+import { Hint, Text } from '../../components/primitives/Text';
+import { column, space } from '../../components/theme';
+import { useModerationWrites, useReports, useSuspensions } from '../../hooks/useModeration';
+import { useNow } from '../../hooks/useNow';
+import { itemsOf } from '../../hooks/useServer';
+import { AccountCard } from './AccountCard';
+import { FindAccount } from './FindAccount';
+
+function OpenReports() {
+  const query = useReports();
+  const { dismiss } = useModerationWrites();
+  const now = useNow();
+  return (
+    <Loaded query={query}>
+      {({ pages }) => (
+        <List
+          items={pages.flatMap(itemsOf)}
+          pages={query}
+          renderItem={({ id, account, reason, quote, reporterName, createdAt }) => (
+            <AccountCard
+              account={account}
+              action={
+                <ActionButton
+                  preset="secondary"
+                  isSmall
+                  label="Dismiss"
+                  fullLabel={`Dismiss the report about ${account.displayName}`}
+                  action={() => dismiss(id)}
+                />
+              }
+            >
+              <Stack>
+                <Text>{reason}</Text>
+                <Hint>
+                  Reported by {reporterName} · {formatAge(createdAt, now)}
+                </Hint>
+              </Stack>
+              {quote && <Notice icon="chat" message={quote} />}
+            </AccountCard>
+          )}
+          empty={
+            <EmptyState title="No open reports" message="When a player reports another, it waits here." />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+function Suspensions() {
+  const query = useSuspensions();
+  const now = useNow();
+  return (
+    <Loaded query={query}>
+      {({ pages }) => (
+        <List
+          items={pages.flatMap(itemsOf)}
+          pages={query}
+          renderItem={({ id, account, reason, createdAt }) => (
+            <AccountCard account={{ ...account, suspensionId: id }}>
+              <Stack>
+                <Text>{reason ?? 'The account was deleted. Its address stays suspended.'}</Text>
+                <Hint>{formatAge(createdAt, now)}</Hint>
+              </Stack>
+            </AccountCard>
+          )}
+          empty={
+            <EmptyState
+              title="Nobody is suspended"
+              message="Suspend an account from a report, or by its email."
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const VIEWS = [
+  { value: 'open', label: 'Open', Body: OpenReports },
+  { value: 'suspended', label: 'Suspended', Body: Suspensions },
+  { value: 'find', label: 'By email', Body: FindAccount },
+];
+
+export function ModerationScreen() {
+  const [view, setView] = useState('open');
+  return (
+    <Screen title="Reports">
+      <Stack style={[column, styles.views]}>
+        <Segments label="Show" options={VIEWS} value={view} onValueChange={setView} />
+      </Stack>
+      {VIEWS.map(({ value, Body }) => value === view && <Body key={value} />)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: space.l, paddingBottom: space.s } });

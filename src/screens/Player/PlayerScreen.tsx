@@ -1,0 +1,71 @@
+import { FriendshipButtons } from '../../components/people/FriendshipButtons';
+import { ShareProfileBar } from '../../components/people/ShareProfileBar';
+import { Button } from '../../components/primitives/Button';
+import { Content } from '../../components/primitives/Content';
+import { Card, Stack } from '../../components/primitives/layout';
+import { OfflineReason } from '../../components/primitives/Notice';
+import { Footer, Screen } from '../../components/primitives/Screen';
+import { EmptyState, Loaded } from '../../components/primitives/states';
+import { Hint, Text } from '../../components/primitives/Text';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useProfile } from '../../hooks/useFriends';
+import { useMe } from '../../hooks/useMe';
+import type { Profile } from '../../types/api/friends';
+import type { ScreenProps } from '../../types/routes';
+import { PlayerCard } from './PlayerCard';
+import { PlayerTools } from './PlayerTools';
+
+function OwnProfile({ profile }: { profile: Profile }) {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Content>
+        <PlayerCard profile={profile} />
+        <Card>
+          <Stack gap="xs">
+            <Text preset="strong">Your profile link</Text>
+            <Hint>Nobody can search for you. Players find you in a match, or by this link.</Hint>
+            <Hint selectable>{useMe().profileUrl}</Hint>
+          </Stack>
+        </Card>
+        <Button
+          preset="quiet"
+          label="Edit profile"
+          writes
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </Content>
+      <Footer>
+        <ShareProfileBar />
+      </Footer>
+    </>
+  );
+}
+
+const OtherProfile = ({ profile }: { profile: Profile }) => (
+  <>
+    <Content>
+      <PlayerCard profile={profile} />
+      <PlayerTools profile={profile} />
+    </Content>
+    <Footer>
+      <FriendshipButtons player={profile} />
+      <OfflineReason />
+    </Footer>
+  </>
+);
+
+export function PlayerScreen({ route: { params } }: ScreenProps<'Player'>) {
+  const query = useProfile(params.userId);
+  const isOwn = params.userId === useMe().id;
+  const Body = isOwn ? OwnProfile : OtherProfile;
+  return (
+    <Screen title={isOwn ? 'Your profile' : 'Player'}>
+      {query.error?.isFinal || query.error?.code === 'invalid_input' ? (
+        <EmptyState title="Player not found" message="This profile is not available." />
+      ) : (
+        <Loaded query={query}>{(profile) => <Body key={profile.id} profile={profile} />}</Loaded>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+// All that only staff and admins see. A browser fetches it as one file, so that it is whole when offline.
+export { CentreScreen } from './Centre/CentreScreen';
+export { ClashesScreen } from './Centre/ClashesScreen';
+export { EditCentreScreen } from './ManageCentre/EditCentreScreen';
+export { EditPitchScreen } from './ManageCentre/EditPitchScreen';
+export { ManageCentreScreen } from './ManageCentre/ManageCentreScreen';
+export { NewCentreScreen } from './ManageCentre/NewCentreScreen';
+export { StaffScreen } from './ManageCentre/StaffScreen';
+export { ModerationScreen } from './Moderation/ModerationScreen';
