@@ -13,8 +13,14 @@ import { useRead } from './useServer';
 const EARTH_RADIUS_KM = 6371;
 const POSITION_MAX_AGE_MS = 5 * 60_000;
 
-type Point = Pick<Centre, 'lat' | 'lng'>;
+export type Point = Pick<Centre, 'lat' | 'lng'>;
 type Whereabouts = { state: 'unasked' | 'denied' | 'unknown' } | ({ state: 'found' } & Point);
+
+export interface NearbyCentre {
+  id: string;
+  centre: Centre;
+  kilometres: number | undefined;
+}
 
 function kilometresBetween(a: Point, b: Point) {
   const radians = (degrees: number) => (degrees * Math.PI) / 180;
@@ -41,7 +47,7 @@ async function locate(): Promise<Whereabouts> {
 export function useNearbyCentres() {
   const centres = useCentres();
   const { data: here, refetch } = useRead({ queryKey: ['position'], queryFn: locate, networkMode: 'always' });
-  const data = centres.data
+  const data: NearbyCentre[] | undefined = centres.data
     ?.filter(({ isListed }) => isListed)
     .map((centre) => ({
       id: centre.id,
@@ -58,6 +64,7 @@ export function useNearbyCentres() {
   return {
     centres: { data, error: centres.error, refetch: centres.refetch },
     location: here?.state,
+    here: here?.state === 'found' ? here : undefined,
     askForLocation,
   };
 }
