@@ -1,0 +1,2 @@
+// A browser makes room for its keyboard by itself.
+export { Fragment as AboveKeyboard, Fragment as KeyboardProvider } from 'react';

@@ -1,0 +1,111 @@
+// What the user has written and the thread does not show yet. It is kept in the cache, so it outlives the app.
+import { onlineManager, skipToken, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { create } from 'zustand';
+import { refresh } from '../contexts/cache/refresh';
+import { chatKey } from '../contexts/chat/storedThreads';
+import { reportError } from '../contexts/errors/reportError';
+import { useSession } from '../contexts/session/session';
+import { noConnection, toFailure } from '../types/failure';
+import { newIdempotencyKey } from './api';
+import { endsAfter, type Messages } from './useChat';
+import type { Transport } from './useChatTransport';
+
+interface Written {
+  clientId: string;
+  text: string;
+  /** The thread's newest message when this one was written. */
+  afterId: string;
+  isSent?: boolean;
+  problem?: string;
+}
+
+export interface Outgoing extends Written {
+  hasFailed: boolean;
+}
+
+interface Outbox {
+  draft: string;
+  /** Newest first. */
+  written: Written[];
+}
+
+const EMPTY: Outbox = { draft: '', written: [] };
+
+/** Not stored: after a restart, what was on its way counts as failed. */
+const useOnTheirWay = create(() => ({ clientIds: [] as string[] }));
+
+/** Messages leave one at a time, so that they arrive in the order they were written. */
+let lastSend = Promise.resolve();
+
+function change(client: QueryClient, matchId: string, changes: (outbox: Outbox) => Partial<Outbox>) {
+  // A late answer must not bring back part of a thread that was forgotten.
+  if (!client.getQueryData(chatKey(matchId, 'thread'))) return;
+  client.setQueryData<Outbox>(chatKey(matchId, 'outbox'), (outbox = EMPTY) => ({
+    ...outbox,
+    ...changes(outbox),
+  }));
+}
+
+const hasArrived = (shown: Messages, { clientId, isSent, afterId }: Written) =>
+  shown.items.some((message) => message.clientId === clientId) || (isSent && endsAfter(shown, afterId));
+
+export function useChatOutbox(matchId: string, shown: Messages, transport: Transport) {
+  const client = useQueryClient();
+  const { clientIds } = useOnTheirWay();
+  const { data: outbox = EMPTY } = useQuery<Outbox>({
+    queryKey: chatKey(matchId, 'outbox'),
+    queryFn: skipToken,
+    meta: { follows: [], stored: 'always' },
+  });
+
+  const waiting = outbox.written.filter((message) => !hasArrived(shown, message));
+  const hasArrivals = waiting.length < outbox.written.length;
+  useEffect(() => {
+    if (hasArrivals)
+      change(client, matchId, ({ written }) => ({ written: written.filter((it) => !hasArrived(shown, it)) }));
+  }, [client, matchId, shown, hasArrivals]);
+
+  function deliver({ clientId, text }: Written) {
+    const { authId } = useSession.getState();
+    const note = (outcome: Partial<Written>) =>
+      change(client, matchId, ({ written }) => ({
+        written: written.map((it) => (it.clientId === clientId ? { ...it, ...outcome } : it)),
+      }));
+    useOnTheirWay.setState((state) => ({ clientIds: [...state.clientIds, clientId] }));
+    lastSend = lastSend.then(async () => {
+      try {
+        if (!onlineManager.isOnline() || useSession.getState().authId !== authId) throw noConnection();
+        await transport.send({ text, clientId });
+        note({ isSent: true });
+      } catch (error) {
+        reportError(error);
+        const { message, fields } = toFailure(error);
+        note({ problem: fields.text ?? message });
+        // The user may have lost their place, the thread may have closed, or it may have arrived after all.
+        refresh(client, [{ topic: 'match', id: matchId }]);
+      }
+      useOnTheirWay.setState((state) => ({ clientIds: state.clientIds.filter((id) => id !== clientId) }));
+    });
+  }
+
+  return {
+    draft: outbox.draft,
+    saveDraft: useCallback((draft: string) => change(client, matchId, () => ({ draft })), [client, matchId]),
+    outgoing: waiting.map((message): Outgoing => ({
+      ...message,
+      hasFailed: !message.isSent && !clientIds.includes(message.clientId),
+    })),
+    send(text: string) {
+      const clientId = newIdempotencyKey().replaceAll('.', '');
+      const message = { clientId, text, afterId: shown.items[0]?.id ?? '0' };
+      deliver(message);
+      change(client, matchId, ({ written }) => ({ draft: '', written: [message, ...written] }));
+    },
+    sendAgain: deliver,
+    discard: ({ clientId }: Written) =>
+      change(client, matchId, ({ written }) => ({
+        written: written.filter((it) => it.clientId !== clientId),
+      })),
+  };
+}

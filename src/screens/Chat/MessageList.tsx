@@ -1,0 +1,114 @@
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/primitives/Button';
+import { usePaging, type Pages } from '../../components/primitives/Content';
+import { Divider } from '../../components/primitives/layout';
+import { EmptyState } from '../../components/primitives/states';
+import { column, space } from '../../components/theme';
+import type { Outgoing } from '../../hooks/useChatOutbox';
+import { useMe } from '../../hooks/useMe';
+import type { Message } from '../../types/api/chat';
+import { MessageRow, OutgoingRow, type OutgoingActions } from './MessageRow';
+
+const RUN_WITHIN_MS = 5 * 60_000;
+/** Further than this from the end, the user is reading older messages and must not be moved. */
+const NEAR_END = 120;
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
+
+type Item = Message | Outgoing;
+
+export interface MessageListHandle {
+  showLatest(): void;
+}
+
+interface Props {
+  ref: Ref<MessageListHandle>;
+  /** Newest first, as is `outgoing`. */
+  messages: Message[];
+  outgoing: Outgoing[];
+  pages: Pages;
+  actions: OutgoingActions;
+  onReport(message: Message): void;
+}
+
+const followsOn = (message: Message, before: Message | undefined) =>
+  before?.userId === message.userId &&
+  before.localDate === message.localDate &&
+  Date.parse(message.createdAt) - Date.parse(before.createdAt) < RUN_WITHIN_MS;
+
+export function MessageList({ ref, messages, outgoing, pages, actions, onReport }: Props) {
+  const me = useMe();
+  const list = useRef<FlatList<Item>>(null);
+  const paging = usePaging(pages);
+  const [chosenId, setChosenId] = useState<string>();
+  const latestId = messages[0]?.id;
+  /** Set while the user is away from the end. */
+  const [left, setLeft] = useState<{ latestId?: string }>();
+
+  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  if (messages.length + outgoing.length === 0)
+    return <EmptyState title="No messages yet" message="Only the players in this match can read its chat." />;
+
+  function renderItem({ item, index }: { item: Item; index: number }) {
+    if (!('id' in item)) return <OutgoingRow message={item} actions={actions} />;
+    const before = messages[index - outgoing.length + 1];
+    return (
+      <MessageRow
+        message={item}
+        isOwn={item.userId === me.id}
+        startsDay={before?.localDate !== item.localDate}
+        startsRun={!followsOn(item, before)}
+        isChosen={item.id === chosenId}
+        onChoose={setChosenId}
+        onReport={onReport}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      <Divider />
+      <FlatList<Item>
+        ref={list}
+        inverted
+        role="region"
+        aria-label="Messages"
+        tabIndex={0}
+        data={[...outgoing, ...messages]}
+        keyExtractor={(item) => ('id' in item ? (item.clientId ?? item.id) : item.clientId)}
+        renderItem={renderItem}
+        initialNumToRender={14}
+        windowSize={9}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[column, styles.content]}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setLeft((before) => (contentOffset.y > NEAR_END ? (before ?? { latestId }) : undefined))
+        }
+        {...paging}
+      />
+      {left && (
+        <View style={styles.latest}>
+          <Button
+            isCompact
+            icon="down"
+            {...(left.latestId === latestId
+              ? { label: 'Latest', preset: 'secondary' }
+              : { label: 'New messages' })}
+            onPress={showLatest}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { padding: space.m },
+  latest: { position: 'absolute', bottom: space.m, alignSelf: 'center' },
+});

@@ -1,0 +1,158 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/people/Avatar';
+import { Button } from '../../components/primitives/Button';
+import { Divider, Row, Stack, Tap } from '../../components/primitives/layout';
+import { Text } from '../../components/primitives/Text';
+import { space, TARGET } from '../../components/theme';
+import { useOpenPlayer } from '../../hooks/useAppNavigation';
+import type { Outgoing } from '../../hooks/useChatOutbox';
+import type { Message } from '../../types/api/chat';
+import { DELETED_PLAYER } from '../../types/limits';
+import { formatDate } from '../../types/phrases';
+import { Bubble } from './Bubble';
+
+const DayMark = ({ date }: { date: string }) => (
+  <Row style={styles.day}>
+    <Stack grows>
+      <Divider />
+    </Stack>
+    <Text preset="figure" color="muted" role="heading" aria-level={2}>
+      {formatDate(date)}
+    </Text>
+    <Stack grows>
+      <Divider />
+    </Stack>
+  </Row>
+);
+
+function Sender({ message: { userId, displayName, photoUrl } }: { message: Message }) {
+  const openPlayer = useOpenPlayer();
+  return (
+    <Tap
+      aria-label={`Profile of ${displayName}`}
+      style={styles.faceTarget}
+      onPress={() => openPlayer(userId)}
+    >
+      <Avatar name={displayName} photoUrl={photoUrl} />
+    </Tap>
+  );
+}
+
+interface Props {
+  message: Message;
+  isOwn: boolean;
+  startsDay: boolean;
+  /** The first of several in a row by one player, which alone carries the name and the face. */
+  startsRun: boolean;
+  isChosen: boolean;
+  onChoose(id: string | undefined): void;
+  onReport(message: Message): void;
+}
+
+function TheirMessage({ message, startsRun, isChosen, onChoose, onReport }: Props) {
+  const { id, displayName, text, localTime } = message;
+  const toggle = () => onChoose(isChosen ? undefined : id);
+  const isDeleted = displayName === DELETED_PLAYER;
+  const face = isDeleted ? <Avatar name={displayName} /> : <Sender message={message} />;
+  return (
+    <Row gap="xs" style={styles.theirs}>
+      <View style={styles.face}>{startsRun && face}</View>
+      <Stack grows style={styles.start}>
+        <Tap
+          aria-label={`${displayName}: ${text}, ${localTime}`}
+          aria-expanded={isChosen}
+          disabled={isDeleted}
+          repeats
+          onPress={toggle}
+          onLongPress={toggle}
+          style={styles.within}
+        >
+          <Bubble
+            look={isDeleted ? 'erased' : 'theirs'}
+            author={startsRun ? displayName : undefined}
+            text={text}
+            note={localTime}
+          />
+        </Tap>
+        {isChosen && !isDeleted && (
+          <Button
+            preset="quietDanger"
+            isCompact
+            writes
+            icon="report"
+            label="Report message"
+            onPress={() => onReport(message)}
+          />
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+export const MessageRow = memo(function MessageRow(props: Props) {
+  const { text, localDate, localTime } = props.message;
+  return (
+    <View style={props.startsRun ? styles.apart : styles.close}>
+      {props.startsDay && <DayMark date={localDate} />}
+      {props.isOwn ? (
+        <View accessible role="group" aria-label={`You: ${text}, ${localTime}`} style={styles.own}>
+          <Bubble look="own" text={text} note={localTime} />
+        </View>
+      ) : (
+        <TheirMessage {...props} />
+      )}
+    </View>
+  );
+});
+
+export interface OutgoingActions {
+  canSend: boolean;
+  sendAgain(message: Outgoing): void;
+  discard(message: Outgoing): void;
+}
+
+export function OutgoingRow({ message, actions }: { message: Outgoing; actions: OutgoingActions }) {
+  const { text, hasFailed, isSent, problem } = message;
+  if (!hasFailed) {
+    return (
+      <View style={[styles.own, styles.close]}>
+        <Bubble look="own" text={text} note={isSent ? 'Sent' : 'Sending'} />
+      </View>
+    );
+  }
+  return (
+    <Stack gap="xs" style={[styles.own, styles.apart]}>
+      <Bubble look="failed" text={text} note="Not sent" />
+      {problem !== undefined && (
+        <Text preset="caption" color="danger" role="alert" style={styles.problem}>
+          {problem}
+        </Text>
+      )}
+      <Row wraps gap="xs" style={styles.end}>
+        <Button preset="quietDanger" isCompact label="Delete" onPress={() => actions.discard(message)} />
+        <Button
+          preset="secondary"
+          isCompact
+          label="Send again"
+          isDisabled={!actions.canSend}
+          onPress={() => actions.sendAgain(message)}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  apart: { paddingTop: space.m },
+  close: { paddingTop: space.xs },
+  day: { paddingBottom: space.m },
+  own: { alignItems: 'flex-end', paddingLeft: TARGET + space.xs },
+  theirs: { alignItems: 'flex-start', paddingRight: space.xl },
+  face: { width: TARGET },
+  faceTarget: { minHeight: TARGET },
+  start: { alignItems: 'flex-start' },
+  end: { justifyContent: 'flex-end' },
+  within: { maxWidth: '100%' },
+  problem: { textAlign: 'right' },
+});

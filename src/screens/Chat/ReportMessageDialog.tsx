@@ -1,0 +1,21 @@
+import { ReasonDialog } from '../../components/primitives/ReasonDialog';
+import { showToast } from '../../contexts/display/toast';
+import { useReportMessage } from '../../hooks/useChat';
+import type { Message } from '../../types/api/chat';
+
+export function ReportMessageDialog({ matchId, message }: { matchId: string; message: Message }) {
+  const report = useReportMessage(matchId);
+  return (
+    <ReasonDialog
+      title="Report this message?"
+      message={`An admin will read it with your reason. ${message.displayName} is not told.`}
+      hint="Say what is wrong with it."
+      confirmLabel="Send report"
+      closeLabel="Cancel"
+      onConfirm={async (reason) => {
+        await report(message.id, reason);
+        showToast('Your report was sent.');
+      }}
+    />
+  );
+}
