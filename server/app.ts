@@ -6,6 +6,7 @@ import { callerReader } from './auth/callers';
 import { bookingRoutes } from './bookings/routes';
 import { centreRoutes } from './centres/routes';
 import { chatRoutes } from './chat/routes';
+import { tencentRoutes } from './chat/tencent-routes';
 import { ANSWER_WITHIN_MS } from './db/deadline';
 import { peopleFlowRoutes } from './flows/people-routes';
 import { deskRoutes, playerFlowRoutes } from './flows/routes';
@@ -42,6 +43,7 @@ const FEATURES = [
   friendRoutes,
   inviteRoutes,
   chatRoutes,
+  tencentRoutes,
   moderationRoutes,
   peopleFlowRoutes,
   notificationRoutes,

@@ -1,6 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetOldAttempts } from './auth/allowances';
 import { emailConfirmation } from './bookings/confirmation';
+import { importAtTencent, removeAtTencent } from './chat/tencent-accounts';
+import { closeDueGroups, resumeTencent, syncGroup } from './chat/tencent-groups';
+import { mirrorGroup } from './chat/tencent-mirror';
+import { forgetOldOriginals } from './chat/tencent-originals';
 import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
 import { emailNotification } from './notifications/email';
@@ -17,9 +21,13 @@ export const JOBS: Job[] = [
   pushNotification,
   emailNotification,
   emailConfirmation,
+  syncGroup,
+  mirrorGroup,
+  importAtTencent,
+  removeAtTencent,
 ];
 
-const CHORES = [forgetOldCodes, forgetOldAttempts, forgetOldReceipts];
+const CHORES = [forgetOldCodes, forgetOldAttempts, forgetOldReceipts, forgetOldOriginals, closeDueGroups];
 const CHORES_EVERY_MS = 60_000;
 
 /** Every chore can safely run in several processes at once. */
@@ -34,6 +42,7 @@ export async function doChores(services: Services, log: FastifyBaseLogger) {
 /** Runs the jobs and the chores until the returned function is called. */
 export async function startBackground(services: Services, log: FastifyBaseLogger) {
   await resumeRemovals(services);
+  await resumeTencent(services);
   const stopWorker = startWorker(services, log);
   const timer = setInterval(() => void doChores(services, log), CHORES_EVERY_MS).unref();
   return () => {

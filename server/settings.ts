@@ -75,6 +75,10 @@ const Environment = z.object({
   ONESIGNAL_APP_ID: z.guid('must be the UUID of a OneSignal app').optional(),
   ONESIGNAL_API_KEY: z.string().optional(),
   ONESIGNAL_API_URL: serviceUrl.default('https://api.onesignal.com'),
+  TENCENT_APP_ID: z.coerce.number('must be the SDKAppID, a whole number').int().min(1).optional(),
+  TENCENT_SECRET_KEY: z.string().optional(),
+  TENCENT_API_URL: serviceUrl.optional(),
+  TENCENT_WEBHOOK_TOKEN: z.string().optional(),
   HERE_API_KEY: z.string().optional(),
   MAP_TILE_URL: webUrl
     .refine(
@@ -175,6 +179,16 @@ export function readSettings(environment: Record<string, string | undefined>) {
       apiKey: set.ONESIGNAL_API_KEY,
       apiUrl: env.ONESIGNAL_API_URL,
     })),
+    tencent: allOrNone(
+      env,
+      ['TENCENT_APP_ID', 'TENCENT_SECRET_KEY', 'TENCENT_API_URL', 'TENCENT_WEBHOOK_TOKEN'],
+      (set) => ({
+        appId: set.TENCENT_APP_ID,
+        secretKey: set.TENCENT_SECRET_KEY,
+        apiUrl: set.TENCENT_API_URL,
+        webhookToken: set.TENCENT_WEBHOOK_TOKEN,
+      }),
+    ),
     map: { apiKey: env.HERE_API_KEY, template: env.MAP_TILE_URL, attribution: env.MAP_ATTRIBUTION },
     minAppVersion: env.MIN_APP_VERSION,
     logLevel: env.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),

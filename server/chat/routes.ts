@@ -15,6 +15,7 @@ import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { listMessages, reportMessage } from './messages';
 import { sendMessage } from './send';
+import { reserveGroup } from './tencent-groups';
 import { closingOf, readThread } from './threads';
 import { listUnread, markThreadRead } from './unread';
 
@@ -32,9 +33,10 @@ export function chatRoutes(api: Api, services: Services) {
     },
     async ({ user, params: { id } }): Promise<Thread> => {
       const closesAt = closingOf(await readThread(db, user.id, id));
+      const group = services.settings.tencent && (await reserveGroup(db, id, closesAt));
       return {
-        provider: 'builtin',
-        channelId: id,
+        provider: group ? 'tencent' : 'builtin',
+        channelId: group?.channelId ?? id,
         closesAt: closesAt.toISOString(),
         isOpen: services.now() < closesAt,
       };

@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { mapTilesOf } from '../providers/here';
+import { TENCENT_HOSTS } from '../providers/tencent';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { refuseUnknownAddress } from './errors';
@@ -49,7 +50,10 @@ export async function serveSite(
           'data:',
           settings.publicUrl.replace(/^http/, 'ws'),
           ...(emulatorUrl ? [emulatorUrl] : FIREBASE_HOSTS),
+          ...(settings.tencent ? TENCENT_HOSTS : []),
         ],
+        // Tencent's SDK keeps its connection in a worker that it builds itself.
+        workerSrc: settings.tencent ? ["'self'", 'blob:'] : null,
         imgSrc: [
           "'self'",
           'data:',

@@ -2,12 +2,15 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
+import type { Hint } from '../../src/types/live';
 import type { Database, Db } from '../db/database';
 import type { Services } from '../services';
 
 /** Work that must happen after a commit. It runs until it succeeds, so running twice must do no harm. */
 export interface Job<Data extends object = object> {
   name: string;
+  /** Enqueues it with any write that sends such a hint, so that the features below need not know of it. */
+  causedBy?(hint: Hint, settings: Services['settings']): Data | undefined;
   /** `data` is stored, so it holds ids and nothing that a deletion must erase. */
   run(services: Services, data: Data, log: FastifyBaseLogger): Promise<void>;
 }
@@ -44,10 +47,22 @@ export async function openQueue(database: Database, kinds: Job[]) {
   }, Infinity);
 
   const wakes = new EventEmitter();
+  const followers = kinds.filter((kind) => kind.causedBy);
   return {
     boss,
     kinds,
     wakes,
+    /** One order for each cause, however often it was hinted. */
+    causedBy(hints: Hint[], settings: Services['settings']) {
+      const orders = new Map<string, Order>();
+      for (const job of followers) {
+        for (const hint of hints) {
+          const data = job.causedBy?.(hint, settings);
+          if (data) orders.set(job.name + JSON.stringify(data), { name: job.name, data });
+        }
+      }
+      return orders.values();
+    },
     async add(tx: Db, orders: Order[]) {
       // pg-boss would drop it in silence.
       const unknown = orders.find(({ name }) => !kinds.some((kind) => kind.name === name));

@@ -28,6 +28,8 @@ export async function runWrite<Result>(
       hint: (to, ...hints) => void announcements.push({ to, hints }),
       enqueue: ({ name }, data) => void orders.push({ name, data }),
     });
+    const hinted = announcements.flatMap(({ hints }) => hints);
+    orders.push(...jobs.causedBy(hinted, settings));
     if (orders.length > 0) await jobs.add(tx, orders);
     if (announcements.length > 0) await sendOnCommit(tx, announcements);
     return { result, orders };

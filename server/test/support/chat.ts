@@ -29,3 +29,13 @@ export const chatNotificationsOf = async (player) =>
     .map(({ payload }) => payload.playerName);
 
 export const later = (instant, ms) => new Date(Date.parse(instant) + ms).toISOString();
+
+export const idsOf = (...players) => players.map(({ id }) => id).sort();
+
+/** As `setThread`, once the match has its group, with a way to reach Tencent as a player's SDK would. */
+export async function setGroup(world, tencent, signIn?) {
+  const thread = await setThread(world, signIn);
+  await world.jobsDone();
+  const { channelId } = await thread.organiser.get(`${thread.path}/chat`);
+  return { ...thread, channelId, sdkOf: async (player) => tencent.logIn(await player.get('/chat/sig')) };
+}

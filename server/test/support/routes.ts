@@ -183,6 +183,8 @@ export const ROUTES = {
     body: (s) => ({ upToId: s.message.id }),
     refusal: '403 not_member',
   },
+  'POST /matches/{id}/chat/sync': { allowed: MEMBERS, refusal: '403 not_member' },
+  'GET /chat/sig': { allowed: SIGNED_IN, gives: '404 not_found' },
   'GET /me/chats': { allowed: SIGNED_IN },
   'GET /me/blocked': { allowed: SIGNED_IN },
   'PUT /me/blocked/{userId}': { allowed: SIGNED_IN, about: (s) => s.asker },

@@ -1,0 +1,91 @@
+// Copies a group's messages into the thread. They are fetched from Tencent, since a webhook's body proves nothing.
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { statement, type Db } from '../db/database';
+import { tencentGroups } from '../db/schema';
+import type { Job } from '../jobs/queue';
+import { groupAt, HISTORY_PAGE, type GroupMessage, type TencentGroup } from '../providers/tencent';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { runWrite, type Write } from '../writes/write';
+import { sendMessage } from './send';
+import { readContent, takeOriginal } from './tencent-originals';
+
+const isThisGroup = eq(tencentGroups.matchId, sql.placeholder('matchId'));
+
+const selectGroup = statement('select_group', (db) => db.select().from(tencentGroups).where(isThisGroup));
+
+export const readGroup = async (db: Db, matchId: string) => (await selectGroup(db, { matchId }))[0];
+
+const advanceTo = statement('advance_mirror', (db) =>
+  db
+    .update(tencentGroups)
+    .set({ mirroredSeq: sql`${sql.placeholder('seq')}` })
+    .where(and(isThisGroup, lt(tencentGroups.mirroredSeq, sql.placeholder('seq'))))
+    .returning({ matchId: tencentGroups.matchId }),
+);
+
+async function mirrorOne(w: Write, matchId: string, message: GroupMessage) {
+  const isNew = (await advanceTo(w.tx, { matchId, seq: message.MsgSeq })).length > 0;
+  if (!isNew || message.IsPlaceMsg !== 0) return;
+  const userId = message.From_Account;
+  const original = await takeOriginal(w, { matchId, userId, random: message.MsgRandom });
+  try {
+    const sent = original ?? { ...readContent(message), sentAt: new Date(message.MsgTimeStamp * 1000) };
+    await sendMessage(w, { ...sent, matchId, userId });
+  } catch (error) {
+    // A client can skip the webhook that would have refused it. It then stays out of the thread.
+    if (!(error instanceof Refusal)) throw error;
+  }
+}
+
+/** Completes `page` down to the message after `afterSeq`, as far as Tencent still has them. Oldest first. */
+async function readDownTo(
+  group: TencentGroup,
+  afterSeq: number,
+  page: GroupMessage[],
+): Promise<GroupMessage[]> {
+  const wanted = page.filter(({ MsgSeq }) => MsgSeq > afterSeq).sort((a, b) => a.MsgSeq - b.MsgSeq);
+  const lowest = wanted[0]?.MsgSeq ?? 0;
+  if (lowest <= afterSeq + 1) return wanted;
+  return [...(await readDownTo(group, afterSeq, await group.read(lowest - 1))), ...wanted];
+}
+
+/** Works from the oldest, so that a long backlog which is cut short carries on where it stopped. */
+export async function mirrorMessages(services: Services, matchId: string) {
+  const { tencent } = services.settings;
+  const row = tencent && (await readGroup(services.database.db, matchId));
+  if (!row || row.status === 'destroyed') return;
+  const group = groupAt(tencent, row.channelId);
+  const newest = await group.read();
+  const lastSeq = Math.max(...newest.map(({ MsgSeq }) => MsgSeq));
+  for (let seq = row.mirroredSeq; seq < lastSeq; seq += HISTORY_PAGE) {
+    const page = seq + HISTORY_PAGE >= lastSeq ? newest : await group.read(seq + HISTORY_PAGE);
+    for (const message of await readDownTo(group, seq, page))
+      await runWrite(services, (w) => mirrorOne(w, matchId, message));
+  }
+}
+
+export const mirrorGroup: Job<{ matchId: string }> = {
+  name: 'mirror-tencent-group',
+  run: (services, { matchId }) => mirrorMessages(services, matchId),
+};
+
+/** Every open app asks after each message. Those that ask while a fetch is under way share the next one. */
+export function sharedMirror(services: Services) {
+  const latest = new Map<string, { hasStarted: boolean; done: Promise<void> }>();
+  return (matchId: string) => {
+    const before = latest.get(matchId);
+    if (before && !before.hasStarted) return before.done;
+    const turn = { hasStarted: false, done: Promise.allSettled([before?.done]).then(start) };
+    async function start() {
+      turn.hasStarted = true;
+      try {
+        await mirrorMessages(services, matchId);
+      } finally {
+        if (latest.get(matchId) === turn) latest.delete(matchId);
+      }
+    }
+    latest.set(matchId, turn);
+    return turn.done;
+  };
+}
