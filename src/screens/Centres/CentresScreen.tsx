@@ -1,33 +1,56 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { List } from '../../components/primitives/Content';
+import { onDemand } from '../../components/primitives/onDemand';
 import { Screen } from '../../components/primitives/Screen';
+import { Segments } from '../../components/primitives/Segments';
 import { EmptyState, Loaded } from '../../components/primitives/states';
+import { column, space } from '../../components/theme';
 import { useNearbyCentres } from '../../hooks/useNearbyCentres';
 import { CentreCard } from './CentreCard';
 import { LocationPrompt } from './LocationPrompt';
 
+const CentresMap = onDemand(async () => (await import('./CentresMap')).CentresMap);
+
+const VIEWS = [
+  { value: 'list', label: 'List' },
+  { value: 'map', label: 'Map' },
+];
+
 export function CentresScreen() {
-  const { centres, location, askForLocation } = useNearbyCentres();
+  const { centres, location, here, askForLocation } = useNearbyCentres();
+  const [view, setView] = useState('list');
+  const order = location === 'found' ? 'Nearest first' : 'By name';
   return (
-    <Screen title="Centres" subtitle={location === 'found' ? 'Nearest first' : 'By name'}>
+    <Screen title="Centres" subtitle={view === 'map' ? 'Tap a pin to open it' : order}>
+      <View style={[column, styles.views]}>
+        <Segments label="View" options={VIEWS} value={view} onValueChange={setView} />
+      </View>
       <Loaded query={centres}>
-        {(items) => (
-          <List
-            items={items}
-            header={
-              location && location !== 'found' && items.length > 0 ? (
-                <LocationPrompt location={location} ask={askForLocation} />
-              ) : undefined
-            }
-            renderItem={({ centre, kilometres }) => <CentreCard centre={centre} kilometres={kilometres} />}
-            empty={
-              <EmptyState
-                title="No centres yet"
-                message="They will appear here as soon as the first one opens."
-              />
-            }
-          />
-        )}
+        {(items) =>
+          view === 'map' && items.length > 0 ? (
+            <CentresMap items={items} here={here} showList={() => setView('list')} />
+          ) : (
+            <List
+              items={items}
+              header={
+                location && location !== 'found' && items.length > 0 ? (
+                  <LocationPrompt location={location} ask={askForLocation} />
+                ) : undefined
+              }
+              renderItem={({ centre, kilometres }) => <CentreCard centre={centre} kilometres={kilometres} />}
+              empty={
+                <EmptyState
+                  title="No centres yet"
+                  message="They will appear here as soon as the first one opens."
+                />
+              }
+            />
+          )
+        }
       </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: space.l, paddingBottom: space.s } });

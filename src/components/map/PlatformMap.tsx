@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker, UrlTile } from 'react-native-maps';
+import { useIsDark } from '../../contexts/display/ColorSchemeProvider';
+import { MAX_ZOOM, PIN, regionOf, zoomOf, type Point } from './geometry';
+import { HERE_LABEL, HereMark, PinMark } from './marks';
+import type { MapProps } from './pins';
+import { useOpening } from './useOpening';
+
+const TILE_PIXELS = 512;
+
+const coordinateOf = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
+
+/** Apple's or Google's map, with its own ground replaced by the tiles. */
+export function PlatformMap({
+  size,
+  overview,
+  pinsAt,
+  here,
+  tileUrl,
+  onChoose,
+}: MapProps & { tileUrl: string }) {
+  const map = useRef<MapView>(null);
+  const isDark = useIsDark();
+  const opening = useOpening({ overview, here });
+  const [zoom, setZoom] = useState(opening.zoom);
+  const region = regionOf(opening, size);
+  const goToOpening = useEffectEvent(() => map.current?.animateToRegion(region));
+  useEffect(() => goToOpening(), [opening]);
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={region}
+      // Apple's map has no such type, and is hidden by the tiles' own setting.
+      mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={({ longitudeDelta }) => setZoom(zoomOf(longitudeDelta, size))}
+      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onChoose(null)}
+    >
+      <UrlTile
+        key={tileUrl}
+        urlTemplate={tileUrl}
+        tileSize={TILE_PIXELS}
+        maximumNativeZ={MAX_ZOOM}
+        shouldReplaceMapContent
+      />
+      {here && (
+        <Marker coordinate={coordinateOf(here)} anchor={{ x: 0.5, y: 0.5 }} accessibilityLabel={HERE_LABEL}>
+          <HereMark />
+        </Marker>
+      )}
+      {pinsAt(zoom).map((pin) => (
+        <Marker
+          key={pin.id}
+          coordinate={coordinateOf(pin)}
+          // Google's map stands a marker on its lower edge, and Apple's centres it.
+          centerOffset={{ x: 0, y: -PIN.height / 2 }}
+          accessibilityRole="button"
+          accessibilityLabel={pin.fullLabel}
+          stopPropagation
+          onPress={() => {
+            onChoose(pin);
+            map.current?.animateCamera({ center: coordinateOf(pin) });
+          }}
+        >
+          <PinMark pin={pin} />
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,105 @@
+import { addCentre } from '../server/test/support/client';
+import { admin, launchAs, newUser } from './support/app';
+import { serveConfig } from './support/config';
+import { device } from './support/device';
+
+// The native map, as views that keep their props.
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  UrlTile: 'UrlTile',
+}));
+
+const isAndroid = jest.requireActual('react-native').Platform.OS === 'android';
+const mapTiles = {
+  light: 'https://tiles.example.com/day/{z}/{x}/{y}',
+  dark: 'https://tiles.example.com/night/{z}/{x}/{y}',
+  attribution: '© Example Tiles',
+};
+
+afterEach(() => delete process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY);
+
+/** Opens the map on two centres at one spot, and a third across town. */
+async function openMap() {
+  const spots = [
+    { lat: 48.86, lng: 2.35 },
+    { lat: 48.86, lng: 2.35 },
+    { lat: 48.9, lng: 2.39 },
+  ];
+  const centres = await Promise.all(spots.map((spot) => addCentre(admin, spot)));
+  // Other tests add centres of their own.
+  const withConfig = device.intercept;
+  const items = await Promise.all(centres.map(({ id }) => admin.get(`/centres/${id}`)));
+  device.intercept = (request, send) =>
+    request.url.endsWith('/centres') ? Response.json({ items }) : withConfig(request, send);
+
+  const app = await launchAs(await newUser());
+  device.position = { latitude: 48.84, longitude: 2.33 };
+  await app.tab('Centres');
+  await app.tap('Allow location');
+  await app.see('Nearest first');
+  await app.tap('Map', 'radio');
+  const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
+  const layout = { width: 390, height: 600 };
+  fireEvent(await app.screen.findByTestId('map'), 'layout', { nativeEvent: { layout } });
+  await app.screen.findByLabelText('You are here');
+  const all = (type) => app.screen.UNSAFE_root.findAll((node) => node.type === type);
+  return { app, centres, all, fireEvent };
+}
+
+async function expectBothToOpen({ app, centres: [first, second, third], fireEvent }) {
+  await app.screen.findByLabelText(third.name);
+  fireEvent.press(app.screen.getByLabelText(/ and 1 more$/));
+  await app.find('button', `Book ${first.name}`);
+  await app.tap(`Book ${second.name}`);
+  await app.find('heading', second.name);
+}
+
+test('with both keys, the phone’s map opens on the centres and the user, over the tiles alone', async () => {
+  process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = 'example-key';
+  serveConfig({ mapTiles });
+  const map = await openMap();
+  await map.app.see('© Example Tiles');
+  expect(map.all('UrlTile')[0].props).toMatchObject({
+    urlTemplate: mapTiles.light,
+    shouldReplaceMapContent: true,
+  });
+  const { mapType, initialRegion: region } = map.all('MapView')[0].props;
+  expect(mapType).toBe(isAndroid ? 'none' : 'standard');
+  expect(map.all('Marker')).toHaveLength(3);
+  for (const { props } of map.all('Marker')) {
+    expect(Math.abs(props.coordinate.latitude - region.latitude)).toBeLessThan(region.latitudeDelta / 2);
+    expect(Math.abs(props.coordinate.longitude - region.longitude)).toBeLessThan(region.longitudeDelta / 2);
+  }
+  expect(region.longitudeDelta).toBeLessThan(0.5);
+
+  map.fireEvent(map.all('MapView')[0], 'regionChangeComplete', { longitudeDelta: 20 });
+  await map.app.screen.findByText('3 centres');
+  map.fireEvent(map.all('MapView')[0], 'regionChangeComplete', region);
+  await expectBothToOpen(map);
+});
+
+test('without a Google key, Android draws the tiles itself and never makes Google’s map', async () => {
+  serveConfig({ mapTiles });
+  const map = await openMap();
+  await map.app.see('© Example Tiles');
+  expect(map.all('MapView')).toHaveLength(isAndroid ? 0 : 1);
+  if (isAndroid) {
+    // The tile that holds the middle of Paris.
+    expect(map.all('Image').map(({ props }) => props.source.uri)).toContain(
+      'https://tiles.example.com/day/12/2074/1409',
+    );
+    map.fireEvent(map.all('Image')[0], 'error');
+    await map.app.see(/could not be loaded/);
+  }
+  await expectBothToOpen(map);
+});
+
+test('without tiles, the pins stand on a plain ground that fetches nothing', async () => {
+  process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = 'example-key';
+  serveConfig({});
+  const map = await openMap();
+  expect([...map.all('MapView'), ...map.all('Image')]).toEqual([]);
+  await expectBothToOpen(map);
+});
