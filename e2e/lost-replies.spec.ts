@@ -1,5 +1,6 @@
 // Every write that a screen makes, over a network that loses first its request and then its reply.
-import { addMatch, newEmail, unique } from '../server/test/support/client';
+import { addMatch, befriend, newEmail, unique } from '../server/test/support/client';
+import { aPhoto } from '../server/test/support/photos';
 import { test as base, expect } from './support/fixtures';
 import { lossyNetwork } from './support/lossy';
 import { tapSocket } from './support/socket';
@@ -32,6 +33,7 @@ const test = base.extend({
       openAsStaff: async (address) => open(address, await product.staffOf(centre)),
       openAsAdmin: async (address) => open(address, await product.newAdmin()),
       deskDay: () => product.admin.get(`/centres/${centre.id}/reservations?date=${dates[3]}`),
+      other: await product.signIn(),
       async openOwnMatch(options) {
         const match = await addMatch(user, slot, options);
         await open(`/matches/${match.id}`);
@@ -48,6 +50,28 @@ async function openGrid({ app, openAsStaff }) {
   await app.day(7 + 3).click();
   await app.role('radio', 'Block slots').click();
 }
+
+const friendshipsOf = async (user, status) =>
+  count((await user.get('/friendships')).items, (friendship) => friendship.status === status);
+
+async function openInvite({ app, open, user, other, slot }) {
+  const { id } = await addMatch(other, slot, { isPublic: false });
+  await befriend(other, user);
+  await other.post(`/matches/${id}/invites`, { userId: user.id });
+  await open();
+  await app.tap(/Invited/);
+  return (status) => async () => Number((await other.get(`/matches/${id}/invites`)).items[0].status === status);
+}
+
+async function openAccount({ app, openAsAdmin, other }) {
+  await openAsAdmin('/desk/reports');
+  await app.role('radio', 'By email').click();
+  await app.field('Email').fill(other.email);
+  await app.tap('Find account');
+}
+
+const reportsAbout = async ({ product, other }) =>
+  count((await product.admin.get('/reports')).items, ({ userId }) => userId === other.id);
 
 /**
  * Each leads up to a write. It returns the `button` that sends it, what the screen `shows` once it is done,
@@ -191,6 +215,150 @@ const WRITES = {
     };
   },
 
+  async 'add a photo'({ app, open, user }) {
+    await open('/settings/profile');
+    await app.addPhoto(aPhoto);
+    const times = async () => Number((await user.get('/me')).photoUrl !== null);
+    return { button: 'Save', shows: app.heading(`Hi, ${user.displayName}`), times };
+  },
+
+  async 'remove the photo'({ app, open, user }) {
+    await user.put('/me/photo', aPhoto);
+    await open('/settings/profile');
+    await app.tap('Change photo');
+    await app.tap('Remove photo');
+    const times = async () => Number((await user.get('/me')).photoUrl === null);
+    return { button: 'Save', shows: app.heading(`Hi, ${user.displayName}`), times };
+  },
+
+  async 'turn off emails'({ app, open, user }) {
+    await open('/settings');
+    const times = async () => Number(!(await user.get('/me')).notify.email);
+    const shows = app.page.getByRole('checkbox', { name: 'Email', checked: false });
+    return { button: 'Email', role: 'checkbox', shows, times };
+  },
+
+  async 'ask a friend'({ app, open, other }) {
+    await open(`/u/${other.id}`);
+    return { button: 'Add friend', shows: app.text('Request sent'), times: () => friendshipsOf(other, 'pending') };
+  },
+
+  async 'withdraw a request'({ app, open, user, other }) {
+    await user.post('/friendships', { userId: other.id });
+    await open(`/u/${other.id}`);
+    const times = async () => 1 - (await friendshipsOf(other, 'pending'));
+    return { button: 'Withdraw request', shows: app.button('Add friend'), times };
+  },
+
+  async 'accept a request'({ app, open, user, other }) {
+    await other.post('/friendships', { userId: user.id });
+    await open('/friends');
+    const times = () => friendshipsOf(other, 'accepted');
+    return { button: /^Accept: /, shows: app.heading('Your friends'), times };
+  },
+
+  async 'decline a request'({ app, open, user, other }) {
+    await other.post('/friendships', { userId: user.id });
+    await open('/friends');
+    const times = async () => 1 - (await friendshipsOf(user, 'pending'));
+    return { button: /^Decline: /, shows: app.heading('No friends yet'), times };
+  },
+
+  async 'remove a friend'({ app, open, user, other }) {
+    await befriend(user, other);
+    await open(`/u/${other.id}`);
+    await app.tap('Remove friend');
+    const times = async () => 1 - (await friendshipsOf(other, 'accepted'));
+    return { button: 'Yes, remove friend', shows: app.button('Add friend'), times };
+  },
+
+  async 'invite from a match'({ app, openOwnMatch, user, other }) {
+    await befriend(user, other);
+    await openOwnMatch();
+    await app.tap('Invite friends');
+    await app.role('checkbox', other.displayName).click();
+    const times = async () => count((await other.get('/me/invites')).items);
+    return { button: 'Invite 1 friend', shows: app.heading('Your invites'), times };
+  },
+
+  async 'invite to the next match'({ app, open, user, other, slot }) {
+    await befriend(user, other);
+    await addMatch(user, slot);
+    await open(`/u/${other.id}`);
+    await app.tap('Invite to next match');
+    const times = async () => count((await other.get('/me/invites')).items);
+    return { button: 'Send invite', shows: app.text(`You invited ${other.displayName}.`), times };
+  },
+
+  async 'accept an invite'(scene) {
+    const timesOf = await openInvite(scene);
+    return { button: 'Accept invite', shows: scene.app.text('You are in'), times: timesOf('accepted') };
+  },
+
+  async 'decline an invite'(scene) {
+    const timesOf = await openInvite(scene);
+    await scene.app.tap('Decline invite');
+    return { button: 'Yes, decline', shows: scene.app.heading('No matches yet'), times: timesOf('declined') };
+  },
+
+  async 'block a player'({ app, open, user, other }) {
+    await open(`/u/${other.id}`);
+    await app.tap('Block player');
+    const times = async () => count((await user.get('/me/blocked')).items);
+    return { button: 'Yes, block', shows: app.heading('No matches yet'), times };
+  },
+
+  async 'unblock a player'({ app, open, user, other }) {
+    await user.put(`/me/blocked/${other.id}`);
+    await open('/settings/blocked');
+    const times = async () => 1 - count((await user.get('/me/blocked')).items);
+    return { button: /^Unblock /, shows: app.heading('Nobody is blocked'), times };
+  },
+
+  async 'report a player'(scene) {
+    const { app, open, other } = scene;
+    await open(`/u/${other.id}`);
+    await app.tap('Report player');
+    await app.field('Reason').fill('Rude name');
+    return { button: 'Send report', shows: app.text('Your report was sent.'), times: () => reportsAbout(scene) };
+  },
+
+  async 'dismiss a report'(scene) {
+    const { app, openAsAdmin, user, other } = scene;
+    await user.post('/reports', { userId: other.id, reason: 'Rude name' });
+    await openAsAdmin('/desk/reports');
+    const shows = app.page.locator('body').filter({ hasNotText: other.email });
+    const times = async () => 1 - (await reportsAbout(scene));
+    return { button: `Dismiss the report about ${other.displayName}`, shows, times };
+  },
+
+  async 'remove a player’s photo'(scene) {
+    const { app, other } = scene;
+    await other.put('/me/photo', aPhoto);
+    await openAccount(scene);
+    await app.tap(/^Remove photo: /);
+    const times = async () => Number((await other.get('/me')).photoUrl === null);
+    return { button: 'Yes, remove photo', shows: app.text('The photo was removed.'), times };
+  },
+
+  async 'suspend an account'(scene) {
+    const { app, other } = scene;
+    await openAccount(scene);
+    await app.tap(/^Suspend: /);
+    await app.field('Reason').fill('Abuse');
+    const times = async () => Number((await other.outcome('GET', '/me')) === '403 suspended');
+    return { button: 'Suspend account', shows: app.button(/^Lift suspension: /), times };
+  },
+
+  async 'lift a suspension'(scene) {
+    const { app, product, other } = scene;
+    await product.admin.post(`/users/${other.id}/suspend`, { reason: 'Abuse' });
+    await openAccount(scene);
+    await app.tap(/^Lift suspension: /);
+    const times = async () => Number((await other.outcome('GET', '/me')) === 'ok');
+    return { button: 'Yes, lift suspension', shows: app.button(/^Suspend: /), times };
+  },
+
   async 'cancel a reservation'({ app, openAsStaff, user, slot }) {
     await user.post('/bookings', slot);
     await openAsStaff('/desk');
@@ -294,11 +462,12 @@ const WRITES = {
 
 async function loseAndRecover(scene, arrange) {
   const { app } = scene;
-  const { button, shows, times, signsOut } = await arrange(scene);
+  const { button, role = 'button', shows, times, signsOut } = await arrange(scene);
+  const send = () => app.role(role, button).click();
   const network = await lossyNetwork(app.page);
 
   network.loseNext('request');
-  await app.tap(button);
+  await send();
   await expect(app.text(FINDING_OUT).first()).toBeVisible();
   network.mend();
   await expect(app.text(NOT_DONE).first()).toBeVisible();
@@ -306,7 +475,7 @@ async function loseAndRecover(scene, arrange) {
   expect(await times()).toBe(0);
 
   network.loseNext('reply');
-  await app.tap(button);
+  await send();
   await expect.poll(times).toBe(1);
   if (!signsOut) await expect(app.text(FINDING_OUT).first()).toBeVisible();
   network.mend();
@@ -324,7 +493,7 @@ for (const [name, arrange] of Object.entries(WRITES)) {
   });
 }
 
-for (const name of ['book a slot', 'leave a match', 'cancel a reservation', 'delete the account']) {
+for (const name of ['book a slot', 'leave a match', 'cancel a reservation', 'accept an invite', 'decline an invite', 'block a player', 'delete the account']) {
   test(`${name}: the same, when a hint outruns the answer`, ({ scene }) =>
     loseAndRecover(scene, WRITES[name]));
 }

@@ -1,13 +1,7 @@
 // Visits every screen, scans it with axe, and leaves its picture in test-results/screens.
-import axe from 'axe-core';
 import { addMatch, times, unique } from '../server/test/support/client';
 import { expect, test } from './support/fixtures';
-
-const LOOKS = {
-  light: { colorScheme: 'light' },
-  dark: { colorScheme: 'dark' },
-  narrow: { colorScheme: 'light', viewport: { width: 320, height: 568 } },
-};
+import { LOOKS, scanner } from './support/scan';
 
 async function setScene(product, name) {
   const centre = await product.addCentre({
@@ -45,24 +39,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const { centre, others } = await setScene(product, name);
     const app = await openPhone(undefined, { ...options, deviceScaleFactor: 2 });
 
-    async function see(screen, landmark) {
-      await expect(landmark.first()).toBeVisible();
-      await expect(app.page.getByRole('progressbar')).toHaveCount(0);
-      await app.page.waitForTimeout(350);
-      await app.page.screenshot({ path: `test-results/screens/${look}-${screen}.png` });
-      await app.page.evaluate(axe.source);
-      const { violations } = await app.page.evaluate('axe.run()');
-      const faults = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      expect
-        .soft(
-          faults.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-          screen,
-        )
-        .toEqual([]);
-      expect
-        .soft(await app.page.evaluate('document.documentElement.scrollWidth - innerWidth'), screen)
-        .toBe(0);
-    }
+    const see = scanner(app, look);
 
     const email = `sample-${unique()}@example.com`;
     await app.page.goto('/');

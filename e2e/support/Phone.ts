@@ -12,6 +12,7 @@ export class Phone {
   role = (role: Parameters<Page['getByRole']>[0], name: Name) =>
     this.page.getByRole(role, { name, exact: true });
   button = (name: Name) => this.role('button', name);
+  link = (name: Name) => this.role('link', name);
   heading = (name: Name) => this.role('heading', name);
   field = (name: Name) => this.role('textbox', name);
   /** Screens under the top one stay in the page, hidden from screen readers. */
@@ -62,6 +63,20 @@ export class Phone {
     await this.field('Name').fill(name);
     await this.pick('Level', level);
     await this.tap('Continue');
+  }
+
+  /** From the photo's sheet. */
+  async pickFile(buffer: Buffer, mimeType = 'image/jpeg') {
+    const opened = this.page.waitForEvent('filechooser');
+    await this.tap('Choose from library');
+    await (await opened).setFiles({ name: 'photo', mimeType, buffer });
+  }
+
+  /** From a profile's form. */
+  async addPhoto(buffer: Buffer) {
+    await this.tap(/^(Add a|Change) photo$/);
+    await this.pickFile(buffer);
+    await this.heading('Your photo').waitFor({ state: 'detached' });
   }
 
   /** From Home to Booking confirm, at the favourite centre three days ahead. */

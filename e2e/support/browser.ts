@@ -5,7 +5,7 @@ const onPath = (process.env.PATH ?? '').split(delimiter).map((folder) => join(fo
 
 export const launchOptions = {
   executablePath: process.env.CHROMIUM ?? onPath.find(existsSync),
-  args: ['--disable-quic'],
+  args: ['--disable-quic', '--use-fake-device-for-media-stream'],
 };
 
 // Far from the centres' zone, so that any conversion in the app would show.

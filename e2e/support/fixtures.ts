@@ -7,9 +7,12 @@ import { Phone } from './Phone';
 export { expect };
 
 export const test = base.extend({
+  /** A spec that sets these gets a server of its own. */
+  settings: [{}, { scope: 'worker', option: true }],
+
   product: [
-    async ({ browserName: _ }, provide) => {
-      const product = await startLocalProduct(FROM_BUILD);
+    async ({ settings }, provide) => {
+      const product = await startLocalProduct(FROM_BUILD, settings);
       await provide(product);
       await product.remove();
     },

@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+export const LOOKS = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark' },
+  narrow: { colorScheme: 'light', viewport: { width: 320, height: 568 } },
+};
+
+/** `see` scans a screen with axe, checks that it fits, and leaves its picture in test-results/screens. */
+export function scanner(app, look) {
+return async function see(screen, landmark) {
+      await expect(landmark.first()).toBeVisible();
+      await expect(app.page.getByRole('progressbar')).toHaveCount(0);
+      await app.page.waitForTimeout(350);
+      await app.page.screenshot({ path: `test-results/screens/${look}-${screen}.png` });
+      await app.page.evaluate(axe.source);
+      const { violations } = await app.page.evaluate('axe.run()');
+      const faults = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+      expect
+        .soft(
+          faults.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+          screen,
+        )
+        .toEqual([]);
+      expect
+        .soft(await app.page.evaluate('document.documentElement.scrollWidth - innerWidth'), screen)
+        .toBe(0);
+    };
+}
