@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from './src/components/chat/keyboard';
 import { BareScreen } from './src/components/primitives/BareScreen';
 import { DialogHost } from './src/components/primitives/DialogHost';
 import { ErrorBoundary } from './src/components/primitives/ErrorBoundary';
@@ -41,12 +42,14 @@ export function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="auto" />
-      <ColorSchemeProvider>
-        <AccountCacheProvider>
-          <Screens />
-        </AccountCacheProvider>
-        <ToastHost />
-      </ColorSchemeProvider>
+      <KeyboardProvider>
+        <ColorSchemeProvider>
+          <AccountCacheProvider>
+            <Screens />
+          </AccountCacheProvider>
+          <ToastHost />
+        </ColorSchemeProvider>
+      </KeyboardProvider>
     </SafeAreaProvider>
   );
 }

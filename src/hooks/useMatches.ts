@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { forgetThreadsExcept } from '../contexts/chat/storedThreads';
 import { watch } from '../contexts/network/liveSocket';
 import type { List } from '../types/api/common';
 import type { FoundMatches, JoinRequest, Match, MatchChanges, NewMatch } from '../types/api/matches';
@@ -39,6 +40,7 @@ export const useMyMatches = () =>
     async queryFn({ client }) {
       const list = await api.get<List<Match>>('/me/matches');
       forgetMatchesExcept(client, list.items);
+      forgetThreadsExcept(client, list.items);
       return list;
     },
     select: itemsOf<Match>,

@@ -4,6 +4,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { screenOnDemand } from '../components/primitives/onDemand';
 import { Pending } from '../components/primitives/states';
 import { useColors } from '../components/theme';
 import { useIsDark } from '../contexts/display/ColorSchemeProvider';
@@ -33,6 +34,11 @@ import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootParams>();
+
+const ChatScreen = screenOnDemand(
+  'Chat',
+  async () => (await import('../screens/Chat/ChatScreen')).ChatScreen,
+);
 
 const PAGE_TITLE = { formatter: () => 'Indoor Football' };
 
@@ -107,6 +113,7 @@ export function RootNavigator() {
             <Stack.Screen name="Booking" component={BookingScreen} />
             <Stack.Screen name="Match" component={MatchScreen} />
             <Stack.Screen name="MatchLink" component={MatchScreen} />
+            <Stack.Screen name="Chat" component={ChatScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="InviteFriends" component={InviteFriendsScreen} />
             <Stack.Screen name="Player" component={PlayerScreen} />

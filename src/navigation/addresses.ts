@@ -21,6 +21,7 @@ export const addresses: LinkingOptions<RootParams>['config'] = {
     BookingConfirm: 'centres/:centreId/book',
     Booking: 'bookings/:bookingId',
     Match: 'matches/:matchId',
+    Chat: 'matches/:matchId/chat',
     MatchLink: { path: 'm/:shareCode', parse: { shareCode: cleanShareCode } },
     Notifications: 'notifications',
     InviteFriends: 'matches/:matchId/invite',

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { OtherUnreadThreads } from '../components/chat/UnreadMarks';
 import { FixtureCard } from '../components/match/FixtureCard';
 import { Button, IconButton } from '../components/primitives/Button';
 import { Content } from '../components/primitives/Content';
@@ -68,6 +69,7 @@ export function HomeScreen() {
           />
         )}
         <AwaitingAnswer />
+        {upcoming.data && <OtherUnreadThreads shown={upcoming.data} />}
         <Loaded query={upcoming}>
           {(fixtures) =>
             fixtures.length === 0 ? (

@@ -21,6 +21,7 @@ export type RootParams = {
   Booking: { bookingId: string };
   Match: { matchId: string };
   MatchLink: { shareCode: string };
+  Chat: { matchId: string };
   Notifications: undefined;
   InviteFriends: { matchId: string };
   Player: { userId: string };
@@ -37,7 +38,15 @@ export type RootParams = {
 };
 
 /** The screens that a link or a push can lead to. Each only shows something, so opening one is always safe. */
-export const DESTINATIONS = ['MatchLink', 'Match', 'Booking', 'Schedule', 'Notifications', 'Player'] as const;
+export const DESTINATIONS = [
+  'MatchLink',
+  'Match',
+  'Chat',
+  'Booking',
+  'Schedule',
+  'Notifications',
+  'Player',
+] as const;
 
 export type Destination = {
   [Name in keyof RootParams]: { name: Name; params: RootParams[Name] };
@@ -47,7 +56,7 @@ export type Destination = {
 export function destinationOf(opens: Opens): Destination {
   if ('userId' in opens) return { name: 'Player', params: opens };
   if ('bookingId' in opens) return { name: 'Booking', params: opens };
-  if ('chatOfMatchId' in opens) return { name: 'Match', params: { matchId: opens.chatOfMatchId } };
+  if ('chatOfMatchId' in opens) return { name: 'Chat', params: { matchId: opens.chatOfMatchId } };
   return { name: 'Match', params: opens };
 }
 

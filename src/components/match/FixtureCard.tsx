@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { isMember } from '../../hooks/useMatches';
 import { isMatch, type Fixture } from '../../hooks/useUpcoming';
 import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { formatDate } from '../../types/phrases';
+import { UnreadMark } from '../chat/UnreadMarks';
 import { levelName, lookUp } from '../format';
 import { Card, Row, Stack } from '../primitives/layout';
 import { Pill } from '../primitives/Notice';
@@ -51,6 +53,7 @@ export const FixtureCard = memo(function FixtureCard({ fixture }: { fixture: Fix
         <Stack gap="s">
           <PlacesBar match={fixture} />
           <PlacesSummary match={fixture} />
+          {isMember(fixture) && <UnreadMark matchId={fixture.id} />}
         </Stack>
       )}
     </Card>

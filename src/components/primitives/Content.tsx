@@ -52,7 +52,7 @@ export function Content({ isForm = false, children }: { isForm?: boolean; childr
   );
 }
 
-interface Pages {
+export interface Pages {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
@@ -74,6 +74,22 @@ function useLoadMore(pages: Pages | undefined) {
   return loadMore;
 }
 
+/** What a list needs to load more as its end comes near. */
+export function usePaging(pages: Pages | undefined) {
+  const colors = useColors();
+  const isOffline = useIsOffline();
+  const loadMore = useLoadMore(pages);
+  const more = pages?.isFetchNextPageError ? (
+    <Button preset="quiet" label="Load more" onPress={loadMore} />
+  ) : (
+    <ActivityIndicator aria-label="Loading more" color={colors.accent} />
+  );
+  return {
+    ListFooterComponent: pages?.hasNextPage && !isOffline ? more : undefined,
+    onEndReached: pages?.isFetchNextPageError ? undefined : loadMore,
+  };
+}
+
 interface ListProps<Item> {
   items: Item[];
   renderItem(item: Item): ReactElement;
@@ -93,14 +109,6 @@ export function List<Item extends { id: string }>({
   firstItems = 6,
   pages,
 }: ListProps<Item>) {
-  const colors = useColors();
-  const isOffline = useIsOffline();
-  const loadMore = useLoadMore(pages);
-  const more = pages?.isFetchNextPageError ? (
-    <Button preset="quiet" label="Load more" onPress={loadMore} />
-  ) : (
-    <ActivityIndicator aria-label="Loading more" color={colors.accent} />
-  );
   return (
     <FlatList
       {...useScrolling()}
@@ -112,8 +120,7 @@ export function List<Item extends { id: string }>({
       windowSize={7}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      ListFooterComponent={pages?.hasNextPage && !isOffline ? more : undefined}
-      onEndReached={pages?.isFetchNextPageError ? undefined : loadMore}
+      {...usePaging(pages)}
     />
   );
 }

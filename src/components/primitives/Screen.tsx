@@ -15,12 +15,14 @@ interface Props {
   subtitle?: string;
   /** For a screen with nothing behind it. A tab never has a way back. */
   isFirst?: boolean;
+  /** False for a screen that makes room for the keyboard by itself. */
+  avoidsKeyboard?: boolean;
   action?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, header, banners and room for the keyboard. */
-export function Screen({ title, subtitle, isFirst = false, action, children }: Props) {
+export function Screen({ title, subtitle, isFirst = false, avoidsKeyboard = true, action, children }: Props) {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -28,7 +30,7 @@ export function Screen({ title, subtitle, isFirst = false, action, children }: P
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!isTab}
+      enabled={avoidsKeyboard && !isTab}
       style={[styles.screen, { backgroundColor: useColors().ground, paddingTop: insets.top }]}
     >
       <Row gap="xs" style={[column, styles.header, hasBack && styles.headerWithBack]}>

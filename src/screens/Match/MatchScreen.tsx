@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CentreContact } from '../../components/centre/CentreContact';
+import { ChatButton } from '../../components/chat/UnreadMarks';
 import { PlacesOnPitch, PlacesSummary } from '../../components/match/Places';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
@@ -106,8 +107,9 @@ function OpenedMatch({ params }: { params: MatchAddress }) {
   const { error } = query;
   const shareCode = 'shareCode' in params ? params.shareCode : undefined;
   const isUnknown = error?.code === 'not_found' || error?.code === 'invalid_input';
+  const own = !error?.isFinal && query.data && isMember(query.data) && query.data;
   return (
-    <Screen title="Match">
+    <Screen title="Match" action={own && <ChatButton matchId={own.id} />}>
       {error && (error.isFinal || isUnknown) ? (
         <EmptyState
           title={isUnknown ? 'Match not found' : 'You are not in this match'}
