@@ -60,7 +60,8 @@ async function openInvite({ app, open, user, other, slot }) {
   await other.post(`/matches/${id}/invites`, { userId: user.id });
   await open();
   await app.tap(/Invited/);
-  return (status) => async () => Number((await other.get(`/matches/${id}/invites`)).items[0].status === status);
+  return (status) => async () =>
+    Number((await other.get(`/matches/${id}/invites`)).items[0].status === status);
 }
 
 async function openAccount({ app, openAsAdmin, other }) {
@@ -240,7 +241,11 @@ const WRITES = {
 
   async 'ask a friend'({ app, open, other }) {
     await open(`/u/${other.id}`);
-    return { button: 'Add friend', shows: app.text('Request sent'), times: () => friendshipsOf(other, 'pending') };
+    return {
+      button: 'Add friend',
+      shows: app.text('Request sent'),
+      times: () => friendshipsOf(other, 'pending'),
+    };
   },
 
   async 'withdraw a request'({ app, open, user, other }) {
@@ -320,7 +325,11 @@ const WRITES = {
     await open(`/u/${other.id}`);
     await app.tap('Report player');
     await app.field('Reason').fill('Rude name');
-    return { button: 'Send report', shows: app.text('Your report was sent.'), times: () => reportsAbout(scene) };
+    return {
+      button: 'Send report',
+      shows: app.text('Your report was sent.'),
+      times: () => reportsAbout(scene),
+    };
   },
 
   async 'dismiss a report'(scene) {
@@ -493,7 +502,15 @@ for (const [name, arrange] of Object.entries(WRITES)) {
   });
 }
 
-for (const name of ['book a slot', 'leave a match', 'cancel a reservation', 'accept an invite', 'decline an invite', 'block a player', 'delete the account']) {
+for (const name of [
+  'book a slot',
+  'leave a match',
+  'cancel a reservation',
+  'accept an invite',
+  'decline an invite',
+  'block a player',
+  'delete the account',
+]) {
   test(`${name}: the same, when a hint outruns the answer`, ({ scene }) =>
     loseAndRecover(scene, WRITES[name]));
 }

@@ -2,7 +2,7 @@
 import sharp from 'sharp';
 import { addMatch, befriend, times } from '../server/test/support/client';
 import { expect, test } from './support/fixtures';
-import { LOOKS, scanner } from './support/scan';
+import { LOOKS, inspector } from './support/looks';
 
 test.use({
   settings: {
@@ -23,7 +23,9 @@ const portrait = (hue) =>
     .toBuffer();
 
 async function setScene(product, isNarrow) {
-  const centre = await product.addCentre({ name: isNarrow ? 'Example Indoor Football and Futsal Centre' : 'Example Hall' });
+  const centre = await product.addCentre({
+    name: isNarrow ? 'Example Indoor Football and Futsal Centre' : 'Example Hall',
+  });
   const [user, ...others] = await times(10, (index) =>
     product.signIn({
       displayName: isNarrow && index % 2 ? `Sample Player With Long Name ${index}` : `Sample Player ${index}`,
@@ -57,7 +59,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     test.setTimeout(300_000);
     const { user, friend, uninvited, asking, reported } = await setScene(product, look === 'narrow');
     const app = await openPhone(undefined, { ...options, deviceScaleFactor: 2, permissions: ['camera'] });
-    const see = scanner(app, look);
+    const see = inspector(app, look);
 
     await app.page.goto(`/u/${asking.id}`);
     await see('sign-in-links', app.link('support@example.com'));

@@ -4,7 +4,10 @@ import { holdRequests, setUp } from './support/scenes';
 
 const rowOf = (app, { displayName }) => app.link(new RegExp(`^${displayName}`));
 
-test('check 10: a request is accepted, each lists the other, and an invite fills a private match', async ({ openPhone, product }) => {
+test('check 10: a request is accepted, each lists the other, and an invite fills a private match', async ({
+  openPhone,
+  product,
+}) => {
   const { centre, organiser, player } = await setUp(product);
   const together = await addMatch(organiser, await centre.slot('18:00', 2));
   await player.post(`/matches/${together.id}/join`, {});
@@ -21,7 +24,10 @@ test('check 10: a request is accepted, each lists the other, and an invite fills
   await expect(a.button('Remove friend')).toBeVisible();
   await a.tap('Back');
   await a.tap('Back');
-  for (const [app, friend] of [[a, player], [b, organiser]]) {
+  for (const [app, friend] of [
+    [a, player],
+    [b, organiser],
+  ]) {
     await app.tap('Friends');
     await expect(app.heading('Your friends')).toBeVisible();
     await expect(rowOf(app, friend)).toBeVisible();
@@ -93,7 +99,10 @@ test('a profile’s link opens through sign-in and setup', async ({ openPhone, p
   await expect(sharing.button('Accept: Sample Newcomer')).toBeVisible();
 });
 
-test('a member invites several at once, one refusal stops no other, and a decline is seen', async ({ openPhone, product }) => {
+test('a member invites several at once, one refusal stops no other, and a decline is seen', async ({
+  openPhone,
+  product,
+}) => {
   const { centre, organiser, player } = await setUp(product);
   const match = await addMatch(organiser, await centre.slot(), { isPublic: false });
   await player.post(`/matches/${match.id}/join`, { shareCode: match.shareCode });
@@ -134,7 +143,10 @@ test('someone from a recent match is added from Friends', async ({ openPhone, pr
   await expect(app.text('is already in every match')).toBeVisible();
 });
 
-test('a block hides the profile and the listed match from both, until it is undone in Settings', async ({ openPhone, product }) => {
+test('a block hides the profile and the listed match from both, until it is undone in Settings', async ({
+  openPhone,
+  product,
+}) => {
   const { centre, organiser, player } = await setUp(product);
   await addMatch(organiser, await centre.slot());
   const [app, other] = await Promise.all([openPhone(player), openPhone(organiser)]);
@@ -159,9 +171,14 @@ test('a block hides the profile and the listed match from both, until it is undo
   await expect(app.button(/9 places free/)).toBeVisible();
 });
 
-test('a report reaches an admin, whose suspension shows its reason and ends when it is lifted', async ({ openPhone, product }) => {
+test('a report reaches an admin, whose suspension shows its reason and ends when it is lifted', async ({
+  openPhone,
+  product,
+}) => {
   const [reporter, reported] = await times(2, () => product.signIn());
-  const [app, theirs, admin] = await Promise.all([reporter, reported, await product.newAdmin()].map((user) => openPhone(user)));
+  const [app, theirs, admin] = await Promise.all(
+    [reporter, reported, await product.newAdmin()].map((user) => openPhone(user)),
+  );
   await admin.tab('Centre');
   await admin.tap(/^Reports/);
   await app.page.goto(`/u/${reported.id}`);
@@ -200,7 +217,10 @@ test('a suspended account that signs in is told why, and can be deleted', async 
   expect(await user.outcome('GET', '/me')).toBe('401 unauthenticated');
 });
 
-test('quick taps on the toggles are all saved, and leave the others as another phone set them', async ({ openPhone, product }) => {
+test('quick taps on the toggles are all saved, and leave the others as another phone set them', async ({
+  openPhone,
+  product,
+}) => {
   const user = await product.signIn();
   const app = await openPhone(user);
   await app.tab('Settings');
@@ -213,12 +233,19 @@ test('quick taps on the toggles are all saved, and leave the others as another p
   await expect(app.role('checkbox', 'Friends and invites')).not.toBeChecked();
 });
 
-test('notifications group a run of joins to one match, and lead to the match or the player', async ({ openPhone, product }) => {
+test('notifications group a run of joins to one match, and lead to the match or the player', async ({
+  openPhone,
+  product,
+}) => {
   const { centre, organiser } = await setUp(product);
-  const [one, two] = [await addMatch(organiser, await centre.slot()), await addMatch(organiser, await centre.slot('20:00'))];
+  const [one, two] = [
+    await addMatch(organiser, await centre.slot()),
+    await addMatch(organiser, await centre.slot('20:00')),
+  ];
   const players = await times(4, (index) => product.signIn({ displayName: `Sample ${index}` }));
   await players[0].post(`/matches/${two.id}/join`, {});
-  for (const [index, player] of players.entries()) await player.post(`/matches/${one.id}/join`, { guestCount: index % 2 });
+  for (const [index, player] of players.entries())
+    await player.post(`/matches/${one.id}/join`, { guestCount: index % 2 });
   await players[1].post('/friendships', { userId: organiser.id });
   const app = await openPhone(organiser);
   await app.tap(/^Notifications/);

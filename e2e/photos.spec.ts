@@ -24,7 +24,10 @@ async function openBoth({ openPhone, product }, options?) {
   return { app, player, face, expectSeen };
 }
 
-test('a photo goes from the library to another player’s screen, upright, and is replaced and removed', async ({ openPhone, product }) => {
+test('a photo goes from the library to another player’s screen, upright, and is replaced and removed', async ({
+  openPhone,
+  product,
+}) => {
   const { app, face, expectSeen } = await openBoth({ openPhone, product });
   const sideways = await plainPicture(2400, 1200).withMetadata({ orientation: 6 }).jpeg().toBuffer();
   await app.addPhoto(sideways);
@@ -58,7 +61,10 @@ test('a photo goes from the camera to another player’s screen', async ({ openP
   expect(g).toBeGreaterThan(r + b + 50);
 });
 
-test('a refused camera offers the library, a file that is no photo is refused, and leaving asks first', async ({ openPhone, product }) => {
+test('a refused camera offers the library, a file that is no photo is refused, and leaving asks first', async ({
+  openPhone,
+  product,
+}) => {
   const app = await openPhone(await product.signIn(), { permissions: [] });
   await app.tab('Settings');
   await app.tap('Edit profile');
@@ -73,7 +79,9 @@ test('a refused camera offers the library, a file that is no photo is refused, a
   await expect(app.heading('Discard your changes?')).toBeVisible();
 });
 
-test('setup takes a photo, and when its upload fails saves the profile without it and says so', async ({ openPhone }) => {
+test('setup takes a photo, and when its upload fails saves the profile without it and says so', async ({
+  openPhone,
+}) => {
   for (const isLost of [false, true]) {
     const app = await openPhone();
     if (isLost) await app.page.route('**/api/me/photo', (route) => route.abort());
@@ -88,9 +96,13 @@ test('setup takes a photo, and when its upload fails saves the profile without i
   }
 });
 
-test('the camera’s and the staff’s code is fetched when it is needed, also after a lost connection', async ({ openPhone, product }) => {
+test('the camera’s and the staff’s code is fetched when it is needed, also after a lost connection', async ({
+  openPhone,
+  product,
+}) => {
   const app = await openPhone(await product.staffOf(await product.addCentre()));
-  const fetched = () => app.page.evaluate<string>('performance.getEntriesByType("resource").map(({ name }) => name).join()');
+  const fetched = () =>
+    app.page.evaluate<string>('performance.getEntriesByType("resource").map(({ name }) => name).join()');
   await app.tab('Settings');
   await app.tap('Edit profile');
   expect(await fetched()).not.toMatch(/PhotoSources|deskScreens/);

@@ -1,7 +1,7 @@
 // Visits every screen, scans it with axe, and leaves its picture in test-results/screens.
 import { addMatch, times, unique } from '../server/test/support/client';
 import { expect, test } from './support/fixtures';
-import { LOOKS, scanner } from './support/scan';
+import { LOOKS, inspector } from './support/looks';
 
 async function setScene(product, name) {
   const centre = await product.addCentre({
@@ -39,7 +39,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const { centre, others } = await setScene(product, name);
     const app = await openPhone(undefined, { ...options, deviceScaleFactor: 2 });
 
-    const see = scanner(app, look);
+    const see = inspector(app, look);
 
     const email = `sample-${unique()}@example.com`;
     await app.page.goto('/');

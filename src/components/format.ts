@@ -39,6 +39,6 @@ export function initialsOf(name: string) {
     return letters ? [letters] : [];
   });
   const [first, ...others] = words;
-  if (!first) return '•';
+  if (!first) return '';
   return (first[0] + (others.at(-1)?.[0] ?? first[1] ?? '')).toUpperCase();
 }

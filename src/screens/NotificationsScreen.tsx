@@ -14,6 +14,7 @@ import { useAppNavigation, useOpenPlayer } from '../hooks/useAppNavigation';
 import { useNotifications } from '../hooks/useNotifications';
 import { useNow } from '../hooks/useNow';
 import type { Notification } from '../types/api/notifications';
+import { DELETED_PLAYER } from '../types/limits';
 import { entriesOf, type Entry } from '../types/notification-wording';
 import { destinationOf, type Destination } from '../types/routes';
 
@@ -27,7 +28,7 @@ const ICONS: Partial<Record<Notification['type'], IconName>> = {
 function Cause({ notification: { type, payload } }: { notification: Notification }) {
   const colors = useColors();
   const openPlayer = useOpenPlayer();
-  if (!('playerId' in payload))
+  if (!('playerId' in payload) || payload.playerName === DELETED_PLAYER)
     return (
       <View style={[styles.cause, styles.disc, { backgroundColor: colors.sunken }]}>
         <Icon name={ICONS[type] ?? 'bell'} color="muted" />

@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { serverUrl } from '../../contexts/network/serverUrl';
 import { initialsOf } from '../format';
+import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useColors } from '../theme';
 
@@ -13,17 +14,22 @@ interface Props {
 
 /** The initials lie under the picture, so they stand in while it loads and when it cannot. */
 export function Face({ name, uri, size = 40 }: Props & { uri: string | null }) {
+  const initials = initialsOf(name);
   const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: useColors().accentSoft };
   return (
     <View aria-hidden style={[styles.disc, disc]}>
-      <Text
-        preset="figure"
-        color="accent"
-        maxFontSizeMultiplier={1}
-        style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
-      >
-        {initialsOf(name)}
-      </Text>
+      {initials ? (
+        <Text
+          preset="figure"
+          color="accent"
+          maxFontSizeMultiplier={1}
+          style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person" color="accent" size={size / 2} />
+      )}
       {uri && (
         <Image key={uri} source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />
       )}

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Face, photoAddress } from '../../components/people/Avatar';
+import { Button } from '../../components/primitives/Button';
 import { Sheet } from '../../components/primitives/Dialog';
-import { Stack, Tap } from '../../components/primitives/layout';
+import { Row, Stack } from '../../components/primitives/layout';
 import { onDemand } from '../../components/primitives/onDemand';
-import { Hint, Text } from '../../components/primitives/Text';
-import { space } from '../../components/theme';
+import { Hint } from '../../components/primitives/Text';
 import { useDialog } from '../../hooks/useDialog';
 import type { FieldState } from '../../hooks/useForm';
 import type { Me } from '../../types/api/users';
@@ -20,7 +20,6 @@ export const readPhoto = (text: string) => ({ value: text === NO_PHOTO ? null : 
 export function PhotoField({ name, value, onValueChange }: FieldState & { name: string }) {
   const openDialog = useDialog();
   const uri = readPhoto(value).value;
-  const label = uri ? 'Change photo' : 'Add a photo';
   const open = () =>
     openDialog(
       <Sheet title="Your photo" closeLabel="Cancel">
@@ -28,16 +27,20 @@ export function PhotoField({ name, value, onValueChange }: FieldState & { name: 
       </Sheet>,
     );
   return (
-    <Tap aria-label={label} onPress={open} style={styles.field}>
+    <Row gap="l">
       <Face name={name} uri={uri} size={80} />
-      <Stack grows>
-        <Text preset="strong" color="accent">
-          {label}
-        </Text>
-        <Hint>Optional. Other players see it, and know you at the pitch.</Hint>
+      <Stack grows gap="xs" style={styles.words}>
+        <Button
+          preset="secondary"
+          isCompact
+          icon="camera"
+          label={uri ? 'Change photo' : 'Add a photo'}
+          onPress={open}
+        />
+        <Hint>Optional. Other players see it.</Hint>
       </Stack>
-    </Tap>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ field: { flexDirection: 'row', alignItems: 'center', gap: space.l } });
+const styles = StyleSheet.create({ words: { alignItems: 'flex-start' } });
