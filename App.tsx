@@ -14,7 +14,9 @@ import { useIsTooOld } from './src/contexts/network/appVersion';
 import { watchConnectivity } from './src/contexts/network/connectivity';
 import { useRestoredSession } from './src/contexts/session/session';
 import { useUnfinishedWrites } from './src/hooks/findOut';
+import { usePush } from './src/hooks/usePush';
 import { useIncomingLinks } from './src/navigation/destination';
+import { openPush } from './src/navigation/pushTaps';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { UpdateScreen } from './src/screens/Update/UpdateScreen';
 
@@ -22,6 +24,7 @@ void preventAutoHideAsync();
 
 function Screens() {
   useUnfinishedWrites();
+  usePush(openPush);
   if (useIsTooOld()) return <UpdateScreen />;
   return (
     <ErrorBoundary frame={BareScreen}>

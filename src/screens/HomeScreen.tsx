@@ -10,6 +10,7 @@ import { PitchLines } from '../components/primitives/PitchLines';
 import { Screen } from '../components/primitives/Screen';
 import { EmptyState, Loaded } from '../components/primitives/states';
 import { Heading, Text } from '../components/primitives/Text';
+import { PushOffer } from '../components/push/PushOffer';
 import { RADIUS, space, useColors } from '../components/theme';
 import { useAppNavigation, useOpenTab } from '../hooks/useAppNavigation';
 import { useCentre } from '../hooks/useCentres';
@@ -83,6 +84,7 @@ export function HomeScreen() {
             ) : (
               <Stack gap="m" style={styles.upcoming}>
                 <Heading>Coming up</Heading>
+                <PushOffer />
                 {fixtures.map((fixture) => (
                   <FixtureCard key={fixture.id} fixture={fixture} />
                 ))}

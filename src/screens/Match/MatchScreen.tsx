@@ -10,6 +10,7 @@ import { Footer, Screen } from '../../components/primitives/Screen';
 import { ShareBar } from '../../components/primitives/ShareBar';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Hint } from '../../components/primitives/Text';
+import { PushOffer } from '../../components/push/PushOffer';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { isMember, useMatch, type MatchAddress } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
@@ -72,6 +73,7 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
         <CentreContact centreId={match.centreId} />
         {isOrganiser && <OrganiserTools match={match} isClosed={closed !== undefined} />}
       </Content>
+      {isMember(match) && !closed && <PushOffer />}
       <Footer>
         {closed ? (
           <>

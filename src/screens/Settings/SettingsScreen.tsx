@@ -8,6 +8,7 @@ import { LinkRow } from '../../components/primitives/LinkRow';
 import { OperatorLinks } from '../../components/primitives/OperatorLinks';
 import { Screen } from '../../components/primitives/Screen';
 import { Hint, Text } from '../../components/primitives/Text';
+import { PushOffNotice } from '../../components/push/PushOffNotice';
 import { signOut } from '../../contexts/session/firebase';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentre } from '../../hooks/useCentres';
@@ -61,6 +62,7 @@ export function SettingsScreen() {
           detail="Requests, and people from your matches"
           onPress={() => navigation.navigate('Friends')}
         />
+        <PushOffNotice />
         <NotifyToggles />
         <LinkRow
           title="Blocked players"
