@@ -46,7 +46,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('chat-report', app.field('Reason'));
     await app.tap('Cancel');
     await app.tap('Delete');
-    await expect(app.text('Is there parking?')).toHaveCount(0);
+    await expect.poll(app.storage).not.toContain('Is there parking?');
 
     await rewriteReplies(app, `**/api${url}/chat`, (text) => text.replace('"isOpen":true', '"isOpen":false'));
     await app.page.reload();

@@ -198,6 +198,16 @@ test('older pages load on scrolling, and a new message reads only the newest', a
   await expect(app.text('Message 1.')).toBeVisible();
   await app.tap('New messages');
   await expect(app.text('Anyone there?')).toBeInViewport();
+
+  // More than a page of new messages leaves no gap above them.
+  for (let number = 0; number < 40; number++) await say(others[1 + (number % 7)], `Later ${number}.`);
+  await expect(app.text('Later 39.')).toBeInViewport();
+  await app.role('region', 'Messages').hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, -500);
+    await expect(app.text('Anyone there?')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await expect(app.text('Later 0.')).toHaveCount(1);
 });
 
 test('Home and the match mark unread messages until they are read', async ({ openPhone, product }) => {

@@ -29,12 +29,10 @@ const DayMark = ({ date }: { date: string }) => (
 function Sender({ message: { userId, displayName, photoUrl } }: { message: Message }) {
   const openPlayer = useOpenPlayer();
   return (
-    <Tap
-      aria-label={`Profile of ${displayName}`}
-      style={styles.faceTarget}
-      onPress={() => openPlayer(userId)}
-    >
-      <Avatar name={displayName} photoUrl={photoUrl} />
+    <Tap style={styles.faceTarget} onPress={() => openPlayer(userId)}>
+      <View role="img" aria-label={`Profile of ${displayName}`}>
+        <Avatar name={displayName} photoUrl={photoUrl} />
+      </View>
     </Tap>
   );
 }
