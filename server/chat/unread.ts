@@ -20,22 +20,25 @@ export const unreadMessages = sql`
   where messages.match_id = unread_threads.match_id and messages.id >= unread_threads.first_id
     and messages.user_id <> unread_threads.user_id and ${isShownTo(sql`unread_threads.user_id`)}`;
 
-const isOwn = eq(unreadThreads.userId, placeholder('userId'));
-const isThisThread = and(isOwn, eq(unreadThreads.matchId, placeholder('id')));
+const isThisThread = and(
+  eq(unreadThreads.userId, placeholder('userId')),
+  eq(unreadThreads.matchId, placeholder('id')),
+);
 
 const selectUnread = statement('select_unread_threads', (db) =>
   db
     .select({
       matchId: matches.id,
+      // Looked up for each open thread. A join could start from every thread that the user never read.
       unreadCount: sql<number>`(
-        select count(*)::int from (${unreadMessages} limit ${sql.raw(String(MAX_UNREAD_COUNT))}) unread)`,
+        select count(*)::int from unread_threads, lateral (${unreadMessages} limit ${sql.raw(String(MAX_UNREAD_COUNT))}) unread
+        where unread_threads.user_id = match_players.user_id and unread_threads.match_id = matches.id)`,
       centreName: centres.name,
       timezone: centres.timezone,
       startAt: matches.startAt,
       endAt: matches.endAt,
     })
     .from(matchPlayers)
-    .innerJoin(unreadThreads, and(isOwn, eq(unreadThreads.matchId, matchPlayers.matchId)))
     .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
     .innerJoin(centres, eq(centres.id, matches.centreId))
     .where(
