@@ -47,7 +47,10 @@ async function storeAs01({ centre, player }, session = {}) {
     slots: pitch.slots.map((slot) => without(slot, 'priceCents')),
   }));
   const queries = [
-    storedBy01(['me'], await player.get('/me')),
+    storedBy01(
+      ['me'],
+      without(await player.get('/me'), 'photoUrl', 'thumbnailUrl', 'profileUrl', 'pushId', 'notify'),
+    ),
     storedBy01(['centres'], { items: [oldCentre] }),
     storedBy01(['my-bookings'], await player.get('/me/bookings')),
     storedBy01(['my-matches'], await player.get('/me/matches')),
@@ -72,6 +75,9 @@ test('a phone updated from 0.1 starts offline, signed in and with its lists, and
   const app = update();
   await app.see(`Hi, ${player.displayName}`);
   await app.see('Booked');
+  await app.tab('Settings');
+  await app.screen.findByRole('checkbox', { name: 'Email', checked: true });
+  await app.tab('Home');
   await app.tap(/^Your centre/);
   await app.see('Nothing saved here yet');
 

@@ -9,6 +9,8 @@ import { useWrite } from './useWrite';
 
 const meKey = ['me'];
 
+export const isSetUp = ({ displayName, level }: Me) => Boolean(displayName && level);
+
 /** A role that this version does not know counts as a player's. */
 export const worksAtDesk = ({ role }: Me) => role === 'staff' || role === 'admin';
 

@@ -1,14 +1,14 @@
 import { tell } from '../contexts/session/news';
 import type { ProfileChanges } from '../types/api/users';
 import { toFailure } from '../types/failure';
-import { useMe, useSavePhoto, useSaveProfile } from './useMe';
+import { isSetUp, useMe, useSavePhoto, useSaveProfile } from './useMe';
 
 /** `photo` is a file on this device, or null to remove the stored one. */
 type Changes = ProfileChanges & { photo?: string | null };
 
 /** The photo goes first, as saving the rest ends setup. A photo that fails does not hold setup up. */
 export function useSaveProfileForm() {
-  const isSetup = useMe().displayName === null;
+  const isSetup = !isSetUp(useMe());
   const saveProfile = useSaveProfile();
   const savePhoto = useSavePhoto();
   return async ({ photo, ...changes }: Changes) => {

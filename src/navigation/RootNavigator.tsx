@@ -10,7 +10,7 @@ import { useColors } from '../components/theme';
 import { useIsDark } from '../contexts/display/ColorSchemeProvider';
 import { useSession } from '../contexts/session/session';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
+import { isSetUp, postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
 import { useRoleChanges } from '../hooks/useRoleChanges';
 import { BookingScreen } from '../screens/Booking/BookingScreen';
 import { BookingConfirmScreen } from '../screens/BookingConfirmScreen';
@@ -71,7 +71,7 @@ export function RootNavigator() {
   const account = useMeQuery();
   const isSuspended = useSession(({ suspension }) => suspension !== null);
   const me = isSuspended ? undefined : account.data;
-  const hasProfile = Boolean(me?.displayName && me.level);
+  const hasProfile = me !== undefined && isSetUp(me);
   useLiveUpdates();
   useRoleChanges(me);
 

@@ -36,14 +36,10 @@ function Cause({ notification: { type, payload } }: { notification: Notification
     );
   const { playerId, playerName, playerPhotoUrl } = payload;
   return (
-    <Tap
-      role="link"
-      repeats={false}
-      aria-label={`Profile of ${playerName}`}
-      onPress={() => openPlayer(playerId)}
-      style={styles.cause}
-    >
-      <Avatar name={playerName} photoUrl={playerPhotoUrl} size={TARGET} />
+    <Tap role="link" repeats={false} onPress={() => openPlayer(playerId)} style={styles.cause}>
+      <View role="img" aria-label={`Profile of ${playerName}`}>
+        <Avatar name={playerName} photoUrl={playerPhotoUrl} size={TARGET} />
+      </View>
     </Tap>
   );
 }

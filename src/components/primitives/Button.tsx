@@ -12,6 +12,7 @@ const PRESETS = {
   secondary: { fill: 'accentSoft', ink: 'accent' },
   danger: { fill: 'dangerSoft', ink: 'danger' },
   quiet: { fill: undefined, ink: 'accent' },
+  muted: { fill: undefined, ink: 'muted' },
   quietDanger: { fill: undefined, ink: 'danger' },
 } satisfies Record<string, { fill?: ColorName; ink: ColorName }>;
 

@@ -4,10 +4,11 @@ import { LateMark } from '../../components/booking/LateMark';
 import { lookUp } from '../../components/format';
 import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { Row, Stack } from '../../components/primitives/layout';
+import { Row, Stack, Tap } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { ReasonDialog } from '../../components/primitives/ReasonDialog';
 import { Hint, Text } from '../../components/primitives/Text';
+import { useOpenPlayer } from '../../hooks/useAppNavigation';
 import { useBookingWrites } from '../../hooks/useBookings';
 import { useDialog } from '../../hooks/useDialog';
 import { useBlockWrites } from '../../hooks/useReservations';
@@ -48,7 +49,13 @@ export const ReservationRow = memo(function ReservationRow({
   openingDay,
 }: UnderDay & { reservation: Reservation }) {
   const openDialog = useDialog();
+  const openPlayer = useOpenPlayer();
   const { bookedBy, clash, localStart } = reservation;
+  const name = (
+    <Text preset="strong">
+      {bookedBy.displayName} · {formatMoney(reservation.priceCents, reservation.currency)}
+    </Text>
+  );
   return (
     <TimedRow
       times={reservation}
@@ -65,10 +72,16 @@ export const ReservationRow = memo(function ReservationRow({
         )
       }
     >
-      <Text preset="strong">
-        {bookedBy.displayName} · {formatMoney(reservation.priceCents, reservation.currency)}
-      </Text>
-      {bookedBy.email !== null && <Hint selectable>{bookedBy.email}</Hint>}
+      {bookedBy.email === null ? (
+        name
+      ) : (
+        <>
+          <Tap role="link" repeats={false} hitSlop={11} onPress={() => openPlayer(bookedBy.userId)}>
+            {name}
+          </Tap>
+          <Hint selectable>{bookedBy.email}</Hint>
+        </>
+      )}
       {clash && <Pill tone="warning" label={lookUp(CLASHES, clash) ?? 'Clashes with the schedule'} />}
     </TimedRow>
   );

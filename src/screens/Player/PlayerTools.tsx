@@ -17,7 +17,8 @@ export function PlayerTools({ profile }: { profile: Profile }) {
     <Stack>
       {profile.friendship === 'friends' && (
         <DialogButton
-          preset="quiet"
+          preset="muted"
+          icon="left"
           label="Remove friend"
           dialog={
             <ConfirmDialog
@@ -32,7 +33,7 @@ export function PlayerTools({ profile }: { profile: Profile }) {
         />
       )}
       <DialogButton
-        preset="quietDanger"
+        preset="muted"
         icon="report"
         label="Report player"
         dialog={
@@ -47,7 +48,7 @@ export function PlayerTools({ profile }: { profile: Profile }) {
         }
       />
       <DialogButton
-        preset="quietDanger"
+        preset="muted"
         icon="block"
         label="Block player"
         dialog={
