@@ -100,7 +100,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
 
     await app.tab('Settings');
     await app.link(startingWith(user.displayName)).click();
-    await see('own-profile', app.button('Share my profile'));
+    await see('own-profile', app.button('Share profile'));
     await app.tap('Edit profile');
     await app.tap('Add a photo');
     await see('photo-sources', app.button('Use the camera'));

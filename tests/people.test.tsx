@@ -1,6 +1,6 @@
 import { addMatch, befriend } from '../server/test/support/client';
 import { initialsOf } from '../src/components/format';
-import { admin, launch, launchAs, newRegular, newUser } from './support/app';
+import { admin, kill, launch, launchAs, newRegular, newUser } from './support/app';
 import { device, setNetwork, storedText } from './support/device';
 
 test.each([
@@ -94,12 +94,13 @@ test('a suspension outlives a restart without a network, and ends once it is lif
   const online = await launchAs(user);
   await admin.post(`/users/${user.id}/suspend`, { reason: 'Abuse' });
   await online.see(/Reason: Abuse/);
+  kill();
+  const { suspensionId } = await admin.get(`/accounts?email=${user.email}`);
+  await admin.delete(`/suspensions/${suspensionId}`);
 
   setNetwork(false);
   const app = launch();
   await app.see(/Reason: Abuse/);
-  const { suspensionId } = await admin.get(`/accounts?email=${user.email}`);
-  await admin.delete(`/suspensions/${suspensionId}`);
   setNetwork(true);
   await app.see(`Hi, ${user.displayName}`);
 });

@@ -4,7 +4,7 @@ import { formatAge } from '../components/format';
 import { Avatar } from '../components/people/Avatar';
 import { List } from '../components/primitives/Content';
 import { Icon, type IconName } from '../components/primitives/Icon';
-import { Card, Stack, Tap } from '../components/primitives/layout';
+import { Card, Row, Tap } from '../components/primitives/layout';
 import { Pill } from '../components/primitives/Notice';
 import { Screen } from '../components/primitives/Screen';
 import { EmptyState, Loaded } from '../components/primitives/states';
@@ -49,14 +49,14 @@ function NotificationCard({ entry, isNew, now }: { entry: Entry; isNew: boolean;
   const { notification, headline, details, opens } = entry;
   const words = (
     <>
-      <Stack grows>
-        <Text preset="strong">{headline}</Text>
-        {details.map((line) => (
-          <Hint key={line}>{line}</Hint>
-        ))}
+      <Text preset="strong">{headline}</Text>
+      {details.map((line) => (
+        <Hint key={line}>{line}</Hint>
+      ))}
+      <Row style={styles.age}>
         <Hint>{formatAge(notification.createdAt, now)}</Hint>
-      </Stack>
-      {isNew && <Pill tone="good" label="New" />}
+        {isNew && <Pill tone="good" label="New" />}
+      </Row>
     </>
   );
   function open({ name, params }: Destination) {
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  words: { flex: 1, flexDirection: 'row', gap: space.s, padding: space.m },
+  words: { flex: 1, padding: space.m },
+  age: { justifyContent: 'space-between' },
 });

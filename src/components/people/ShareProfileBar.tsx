@@ -2,5 +2,5 @@ import { useMe } from '../../hooks/useMe';
 import { ShareBar } from '../primitives/ShareBar';
 
 export const ShareProfileBar = () => (
-  <ShareBar label="Share my profile" invitation="Add me on Indoor Football:" url={useMe().profileUrl} />
+  <ShareBar label="Share profile" invitation="Add me on Indoor Football:" url={useMe().profileUrl} />
 );
