@@ -23,6 +23,6 @@ export async function readBookingAs(db: Db, user: Me, id: string) {
 
 /** Reads after locking, to see what the previous holder of the lock wrote. */
 export async function lockBookingAs(tx: Db, user: Me, id: string) {
-  await lockBookingRow(tx, { id });
-  return readBookingAs(tx, user, id);
+  const [, row] = await Promise.all([lockBookingRow(tx, { id }), readBookingAs(tx, user, id)]);
+  return row;
 }

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { sql } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
@@ -13,6 +14,7 @@ export interface Database {
   db: Db;
   /**
    * Use only `tx` inside `work`, which runs again if it meets a lock that is held for long.
+   * Statements that are started together run in that order, and cost one round trip.
    * Nothing is committed after `deadline`, a time of `performance.now()`.
    * Lock rows FOR NO KEY UPDATE and in this order, so that no two transactions deadlock:
    * user, centre, pitch, booking, match; several of one kind by id.
@@ -50,3 +52,6 @@ export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('Expected a row');
   return row;
 }
+
+/** The source of a query that only computes values. */
+export const ONE_ROW = sql`(select) one`;

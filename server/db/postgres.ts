@@ -7,6 +7,7 @@ import { StartupError } from '../startup-error';
 import { migrationsFolder, type Database, type Db } from './database';
 import { deadlineFromNow, requireTimeLeft, tookTooLong } from './deadline';
 import { listenOn } from './postgres-listen';
+import { PipelinedClient } from './postgres-pipeline';
 
 const MIGRATION_LOCK = 7_101_001;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -18,7 +19,7 @@ const LOCK_STATES = /^(55P03|40P01)$/;
 // Reads and writes have a pool each, and a write waits for a lock only briefly before it gives its
 // connection back and tries again later. So one stuck lock cannot starve the requests that do not need it.
 const READS = { max: 6, lock_timeout: 1000 };
-const WRITES = { max: 8, lock_timeout: 50 };
+const WRITES = { max: 8, lock_timeout: 50, Client: PipelinedClient };
 const RETRY_MS = { first: 10, longest: 1000 };
 
 // A broken connection also fails its queries, and that is where it is handled.
@@ -85,8 +86,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     }
     let isBroken = false;
     try {
-      await run('begin isolation level read committed');
-      const result = await work(tx);
+      const [, result] = await Promise.all([run('begin isolation level read committed'), work(tx)]);
       requireTimeLeft(deadline);
       await run('commit');
       return result;

@@ -1,6 +1,7 @@
 import type { Me } from '../../src/types/api/users';
 import { endFriendship, readFriendshipOf } from '../friends/friendships';
 import { endInvitesToMatchesOf } from '../invites/invites';
+import { retract } from '../notifications/notify';
 import { invalidField } from '../refusal';
 import { lockWithOther } from '../users/accounts';
 import { addBlock } from '../users/blocking';
@@ -13,6 +14,8 @@ export async function blockPlayer(w: Write, user: Me, otherId: string) {
   await addBlock(w, user.id, otherId);
   const friendship = await readFriendshipOf(w.tx, user.id, otherId);
   if (friendship) await endFriendship(w, friendship);
-  await endInvitesToMatchesOf(w, user.id, otherId);
-  await endInvitesToMatchesOf(w, otherId, user.id);
+  for (const [one, other] of [[user.id, otherId], [otherId, user.id]] as const) {
+    await endInvitesToMatchesOf(w, one, other);
+    await retract(w, one, { type: 'chat_message', playerId: other });
+  }
 }

@@ -8,8 +8,7 @@ import { lockMailbox } from '../users/accounts';
 import type { Write } from '../writes/write';
 
 export async function bookWithMatch(w: Write, user: Me, request: NewBooking) {
-  await lockMailbox(w.tx, user);
-  const pitch = await lockPitch(w.tx, request.pitchId);
+  const [, pitch] = await Promise.all([lockMailbox(w.tx, user), lockPitch(w.tx, request.pitchId)]);
   const booking = await bookSlot(w, user, pitch, request);
   if (request.match && !booking.matchId && booking.startAt > w.now())
     booking.matchId = await insertMatch(w, user, booking, pitch.capacity, request.match);

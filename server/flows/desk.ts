@@ -1,59 +1,86 @@
-import { and, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Centre } from '../../src/types/api/centres';
 import type { Reservation, ReservationDay } from '../../src/types/api/desk';
 import { BOOKABLE_DAYS } from '../../src/types/limits';
 import { requireStaffOf, type Caller } from '../auth/roles';
-import { selectBookings, toBooking, type BookingRow } from '../bookings/view';
-import { readVenue, type Venue } from '../centres/catalogue';
-import { statement } from '../db/database';
-import { bookings } from '../db/schema';
+import { toBooking } from '../bookings/view';
+import { readVenue } from '../centres/catalogue';
+import { ONE_ROW, only, statement } from '../db/database';
+import { epochMs, packed } from '../db/packed';
+import { bookings, pitches } from '../db/schema';
 import { readBlocks } from '../schedule/blocks';
 import { bookingsInSpan, spanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
-import { calendarOf, HOUR_MS, openSpansWithin, rangeOf, type Span } from '../time';
+import { calendarOf, DAY_MS, openSpansWithin, rangeOf, type Span } from '../time';
+import { shownName } from '../users/names';
 
 const { placeholder } = sql;
-const ORDER = [bookings.startAt, bookings.id];
 
-const selectStartingInSpan = statement('select_reservations', (db) =>
-  selectBookings(db)
-    .where(and(bookingsInSpan, sql`${bookings.startAt} >= ${placeholder('from')}`))
-    .orderBy(...ORDER),
-);
-const selectClashing = statement('select_clashes', (db) =>
-  selectBookings(db)
-    .where(
-      and(
-        bookingsInSpan,
-        sql`not (${bookings.pitchId} = any(${placeholder('activePitchIds')})
-          and tstzrange(${bookings.startAt}, ${bookings.endAt}) <@ ${placeholder('openHours')}::tstzmultirange)`,
-      ),
-    )
-    .orderBy(...ORDER),
-);
+/** Why a booking that has not ended no longer fits, since its pitch was closed or the hours changed. */
+const clash = sql`case
+  when ${bookings.endAt} <= ${placeholder('now')} then null
+  when not ${pitches.active} then 'pitch_inactive'
+  when not tstzrange(${bookings.startAt}, ${bookings.endAt}) <@ ${placeholder('openHours')}::tstzmultirange then 'outside_hours' end`;
 
-/** The bookings in a span that no longer fit, since the hours changed or their pitch was closed. */
-async function findClashes({ database }: Services, { centre, pitches }: Venue, span: Span) {
-  const activePitchIds = pitches.filter(({ active }) => active).map(({ id }) => id);
-  const ranges = openSpansWithin(centre, span).map(rangeOf);
-  const rows = await selectClashing(database.db, {
-    activePitchIds,
-    openHours: `{${ranges.join()}}`,
-    ...spanValues(centre.id, span),
-  });
-  return rows.map(
-    (row) =>
-      ({ row, clash: activePitchIds.includes(row.pitchId) ? 'outside_hours' : 'pitch_inactive' }) as const,
-  );
-}
+const CELLS = {
+  id: sql`bookings.id`,
+  pitchId: sql`pitches.id`,
+  pitchName: sql`pitches.name`,
+  start: epochMs(sql`bookings.start_at`),
+  end: epochMs(sql`bookings.end_at`),
+  price: sql`bookings.price_cents`,
+  currency: sql`bookings.currency`,
+  matchId: sql`matches.id`,
+  userId: sql`users.id`,
+  displayName: shownName,
+  email: sql`users.email`,
+  clash,
+};
 
-function toReservation(row: BookingRow, clash: Reservation['clash'] | undefined, now: Date): Reservation {
-  const hasEnded = row.endAt <= now;
+function toReservation(cells: Record<keyof typeof CELLS, string>, centre: Centre, now: Date): Reservation {
+  const { id, pitchId, pitchName, start, end, price, currency, matchId, userId, displayName, email } = cells;
+  const row = {
+    id,
+    centreId: centre.id,
+    centreName: centre.name,
+    addressText: centre.addressText,
+    timezone: centre.timezone,
+    pitchId,
+    pitchName,
+    startAt: new Date(Number(start)),
+    endAt: new Date(Number(end)),
+    priceCents: Number(price),
+    currency,
+    status: 'confirmed' as const,
+    cancelReason: null,
+    matchId: matchId || null,
+  };
   return Object.assign(toBooking(row, now), {
-    bookedBy: row.bookedBy,
-    hasEnded,
-    clash: (!hasEnded && clash) || null,
+    bookedBy: { userId, displayName, email: email || null },
+    hasEnded: row.endAt <= now,
+    clash: (cells.clash || null) as Reservation['clash'],
   });
 }
+
+/** Reads a centre's confirmed bookings that overlap a span and meet a condition. */
+function reservationsWhere(name: string, condition: SQL) {
+  const source = sql`from bookings
+    join pitches on pitches.id = bookings.pitch_id
+    join users on users.id = bookings.user_id
+    left join matches on matches.booking_id = bookings.id and matches.cancelled_at is null
+    where ${bookingsInSpan} and ${condition}`;
+  const rows = packed(CELLS, source, (cells) => cells, sql`bookings.start_at, bookings.id`);
+  const select = statement(name, (db) => db.select({ all: rows }).from(ONE_ROW));
+  return async (services: Services, centre: Centre, span: Span) => {
+    const now = services.now();
+    const openHours = `{${openSpansWithin(centre, span).map(rangeOf).join()}}`;
+    const { all } = only(await select(services.database.db, { now, openHours, ...spanValues(centre.id, span) }));
+    return all.map((cells) => toReservation(cells, centre, now));
+  };
+}
+
+const readStarting = reservationsWhere('select_reservations', sql`${bookings.startAt} >= ${placeholder('from')}`);
+const readClashing = reservationsWhere('select_clashes', sql`${clash} is not null`);
 
 export async function readReservations(
   services: Services,
@@ -62,23 +89,10 @@ export async function readReservations(
   date?: string,
 ): Promise<ReservationDay> {
   requireStaffOf(caller.user, centreId);
-  const { db } = services.database;
-  const now = services.now();
-  const venue = await readVenue(services, caller, centreId);
-  const { day, dates } = calendarOf(venue.centre, now, date);
-  const values = spanValues(centreId, day);
-  const [rows, blocks, clashes] = await Promise.all([
-    selectStartingInSpan(db, values),
-    readBlocks(db, venue.centre, day),
-    findClashes(services, venue, day),
-  ]);
-  return {
-    date: day.date,
-    dates,
-    pitches: venue.pitches,
-    items: rows.map((row) => toReservation(row, clashes.find((each) => each.row.id === row.id)?.clash, now)),
-    blocks,
-  };
+  const { centre, pitches: all } = await readVenue(services, caller, centreId);
+  const { day, dates } = calendarOf(centre, services.now(), date);
+  const [items, blocks] = await Promise.all([readStarting(services, centre, day), readBlocks(services.database.db, centre, day)]);
+  return { date: day.date, dates, pitches: all, items, blocks };
 }
 
 export async function readClashes(
@@ -89,7 +103,6 @@ export async function readClashes(
   requireStaffOf(caller.user, centreId);
   const now = services.now();
   // Two days more than the window, since it was set by hours that may since have changed.
-  const ahead = { start: now.getTime(), end: now.getTime() + (BOOKABLE_DAYS + 2) * 24 * HOUR_MS };
-  const clashes = await findClashes(services, await readVenue(services, caller, centreId), ahead);
-  return clashes.map(({ row, clash }) => toReservation(row, clash, now));
+  const ahead = { start: now.getTime(), end: now.getTime() + (BOOKABLE_DAYS + 2) * DAY_MS };
+  return readClashing(services, (await readVenue(services, caller, centreId)).centre, ahead);
 }

@@ -125,6 +125,6 @@ export function addSampleData(services: Services) {
       if ((await w.tx.$count(centres)) > 0 || (await w.tx.$count(users)) > 0) return;
       for (const [index, centre] of SAMPLE_CENTRES.entries()) await addCentre(w, index, centre);
     },
-    Infinity,
+    { deadline: Infinity },
   );
 }

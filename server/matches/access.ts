@@ -28,7 +28,7 @@ export function requireAccess(match: MatchRow, user: Me, now: Date, shareCode?: 
   if (match.listed || status === 'joined' || isStaffOf(user, match.centreId)) return;
   if (status === 'removed') throw wasRemoved();
   if (shareCode === match.shareCode || inviteOf(match, user.id, now.getTime())) return;
-  const wasInvited = match.invites?.some(({ toUserId }) => toUserId === user.id);
+  const wasInvited = match.invites.some(({ toUserId }) => toUserId === user.id);
   throw wasInvited
     ? new Refusal(
         'not_member',

@@ -66,7 +66,7 @@ export async function insertMatch(
     occupied: 1,
     now,
   });
-  hintMatch(w, { id, centreId, shareCode, listed: isPublic, roster: [], invites: null }, organiser.id);
+  hintMatch(w, { id, centreId, shareCode, listed: isPublic, roster: [], invites: [] }, organiser.id);
   return id;
 }
 

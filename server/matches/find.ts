@@ -18,7 +18,7 @@ const { placeholder } = sql;
 // One lower bound, so that the index scan starts there and never in the history.
 const search = (name: string, where?: SQL) =>
   statement(name, (db) =>
-    selectMatches(db)
+    selectMatches(db, sql`to_user_id = ${placeholder('userId')}`)
       .where(
         and(
           sql`matches.listed and matches.cancelled_at is null and matches.occupied < matches.capacity
@@ -41,8 +41,9 @@ const searchEverywhere = search('find_everywhere');
 // The key is that of `dayKinds`: the zone, and the time at which one opening day becomes the next.
 const searchDayEverywhere = search(
   'find_day_everywhere',
-  sql`matches.start_at <@ (${placeholder('days')}::jsonb ->> (centres.timezone || ' ' ||
-    case when centres.close_time <= centres.open_time then centres.close_time else '00:00' end))::tstzrange`,
+  sql`matches.start_at <@ (
+    select (${placeholder('days')}::jsonb ->> (timezone || ' ' || case when close_time <= open_time then close_time else '00:00' end))::tstzrange
+    from centres own where own.id = matches.centre_id)`,
 );
 
 /** Where a page starts: after the cursor, and no earlier than `earliest`. */

@@ -8,7 +8,7 @@ type Readable = Pick<MatchRow, 'id' | 'centreId' | 'listed' | 'shareCode' | 'ros
 export function hintMatch({ hint }: Write, match: Readable, ...others: string[]) {
   const { id, centreId } = match;
   hint([...memberIdsOf(match), ...others].map(toUser), { topic: 'match', id }, { topic: 'my-matches' });
-  const inviting = (match.invites ?? []).flatMap(({ fromUserId, toUserId }) => [fromUserId, toUserId]);
+  const inviting = match.invites.flatMap(({ fromUserId, toUserId }) => [fromUserId, toUserId]);
   hint([...new Set(inviting)].map(toUser), { topic: 'match', id }, { topic: 'invites' });
   if (match.listed) hint([EVERYONE], { topic: 'match', id }, { topic: 'listings', id: centreId });
   else hint([`link:${match.shareCode}`, ...toStaffOf(centreId)], { topic: 'match', id });

@@ -8,7 +8,7 @@ const idsOf = (some: OpenInvite[]) => some.map(({ id }) => id);
 
 /** Joining answers a player's invites. Losing a place ends those that they sent, and a removal those that they hold. */
 export async function settleInvites({ tx }: Write, match: MatchRow, { userId, status }: RosterEntry) {
-  const open = match.invites ?? [];
+  const open = match.invites;
   const received = open.filter(({ toUserId }) => toUserId === userId);
   const sent = open.filter(({ fromUserId }) => fromUserId === userId);
   const accepted = status === 'joined' ? received : [];

@@ -9,8 +9,8 @@ const lockMatchRow = statement('lock_match', (db) =>
 
 /** Reads after locking, to see what the previous holder of the lock wrote. */
 export async function lockMatch(tx: Db, id: string) {
-  await lockMatchRow(tx, { id });
-  return readMatch(tx, id);
+  const [, match] = await Promise.all([lockMatchRow(tx, { id }), readMatch(tx, id)]);
+  return match;
 }
 
 /** Locks the matches that a user is in and that have not started. An organiser is a player too. */

@@ -32,8 +32,7 @@ async function countReturn({ tx, now }: Write, matchId: string, userId: string) 
 }
 
 export async function joinMatch(w: Write, user: Me, id: string, { guestCount, shareCode }: JoinRequest) {
-  await lockAccount(w.tx, user);
-  const match = await lockMatch(w.tx, id);
+  const [, match] = await Promise.all([lockAccount(w.tx, user), lockMatch(w.tx, id)]);
   requireAccess(match, user, w.now(), shareCode);
   await requireNotApart(w.tx, match, user);
   const status = entryOf(match, user.id)?.status;

@@ -2,7 +2,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { statement } from '../db/database';
 import { matches, matchPlayers } from '../db/schema';
-import { notify } from '../notifications/notify';
+import { notify, retract } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
@@ -63,6 +63,7 @@ export async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): P
   if (occupied > match.capacity) throw matchFull(match.capacity - match.occupied);
   await writePlace(w.tx, { ...entry, matchId: match.id, matchEndAt: match.endAt, occupied, now: w.now() });
   hintMatch(w, match, entry.userId);
+  if (entry.status !== 'joined') await retract(w, entry.userId, { type: 'chat_message', matchId: match.id });
   const roster =
     before?.status === 'joined'
       ? match.roster.map((other) => (other === before ? entry : other))

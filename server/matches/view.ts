@@ -1,11 +1,13 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
+import type { Level } from '../../src/types/limits';
 import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
 import { statement, type Db } from '../db/database';
+import { packed } from '../db/packed';
 import { bookings, centres, matches, matchPlayers, pitches, smallPhotoUrl } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
@@ -16,8 +18,29 @@ export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, '
 
 export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId'>;
 
+const roster = packed(
+  { userId: sql`user_id`, displayName: shownName, level: sql`users.level`, photoUrl: smallPhotoUrl, guestCount: sql`guest_count`, status: sql`player.status` },
+  sql`from match_players player join users on users.id = player.user_id where player.match_id = matches.id`,
+  (row): RosterEntry => ({
+    userId: row.userId,
+    displayName: row.displayName,
+    level: (row.level as Level) || null,
+    photoUrl: row.photoUrl || null,
+    guestCount: Number(row.guestCount),
+    status: row.status as RosterEntry['status'],
+  }),
+  sql`user_id <> matches.organiser_id, joined_at, user_id`,
+);
+
+const openInvites = (where: SQL) =>
+  packed(
+    { id: sql`id`, fromUserId: sql`from_user_id`, toUserId: sql`to_user_id` },
+    sql`from invites where match_id = matches.id and invites.status = 'sent' and ${where}`,
+    (invite): OpenInvite => invite,
+  );
+
 /** One query, however many matches and players there are. */
-export const selectMatches = (db: Db) =>
+export const selectMatches = (db: Db, whichInvites = sql`true`) =>
   db
     .select({
       id: matches.id,
@@ -31,16 +54,8 @@ export const selectMatches = (db: Db) =>
       cancelledBy: matches.cancelledBy,
       cancelReason: bookings.cancelReason,
       ...sessionColumns,
-      roster: sql<RosterEntry[]>`(
-        select json_agg(entry) from (
-          select user_id as "userId", ${shownName} as "displayName", users.level, ${smallPhotoUrl} as "photoUrl", guest_count as "guestCount", player.status
-          from match_players player join users on users.id = player.user_id
-          where player.match_id = matches.id
-          order by user_id <> matches.organiser_id, joined_at, user_id) entry)`,
-      invites: sql<OpenInvite[] | null>`(
-        select json_agg(invite) from (
-          select id, from_user_id as "fromUserId", to_user_id as "toUserId" from invites
-          where match_id = matches.id and invites.status = 'sent') invite)`,
+      roster,
+      invites: openInvites(whichInvites),
     })
     .from(matches)
     .innerJoin(bookings, eq(bookings.id, matches.bookingId))
@@ -56,7 +71,7 @@ export const entryOf = (match: MatchRow, userId: string) =>
 export const inviteOf = (match: MatchRow, userId: string, now: number) =>
   match.cancelledBy || match.startAt.getTime() <= now
     ? undefined
-    : match.invites?.find(({ toUserId }) => toUserId === userId);
+    : match.invites.find(({ toUserId }) => toUserId === userId);
 
 export const memberIdsOf = ({ roster }: Pick<MatchRow, 'roster'>) =>
   roster.filter(({ status }) => status === 'joined').map(({ userId }) => userId);

@@ -45,7 +45,7 @@ const deleteUnreadLike = statement('delete_unread_like', (db) =>
         sql`(${placeholder('matchId')}::text is null or ${notifications.matchId} = ${placeholder('matchId')})`,
         sql`(${placeholder('playerId')}::text is null or ${notifications.playerId} = ${placeholder('playerId')})`,
       ),
-    ),
+    ).returning({ id: notifications.id }),
 );
 
 /** Takes back a user's unread notifications of a type, about a match, a player or both. No push follows. */
@@ -54,8 +54,8 @@ export async function retract(
   userId: string,
   like: { type: Event['type']; matchId?: string; playerId?: string },
 ) {
-  await deleteUnreadLike(tx, { ...NOTHING, ...like, userId });
-  hint([toUser(userId)], { topic: 'notifications' });
+  const retracted = await deleteUnreadLike(tx, { ...NOTHING, ...like, userId });
+  if (retracted.length > 0) hint([toUser(userId)], { topic: 'notifications' });
 }
 
 /** Written with its cause, so that there is never one without the other. So are the jobs that deliver it. */

@@ -1,7 +1,8 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import { SLOT_MINUTES } from '../../src/types/limits';
-import { only, statement, type Db } from '../db/database';
+import { ONE_ROW, only, statement, type Db } from '../db/database';
+import { epochMs, packed } from '../db/packed';
 import { blocks, bookings } from '../db/schema';
 import type { Span } from '../time';
 
@@ -31,15 +32,14 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
   to: new Date(end),
 });
 
-// One JSON value is far cheaper for the driver and Drizzle than a row for each.
-const selectOccupations = statement('select_occupations', (db) =>
-  db.select({ all: sql<Occupation[]>`coalesce(json_agg(occupation), '[]')` }).from(sql`(
-    select id, pitch_id as "pitchId", user_id as "userId",
-      (date_part('epoch', start_at) * 1000)::bigint as start, (date_part('epoch', end_at) * 1000)::bigint as "end"
-    from (
-      select id, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
-      union all select id, pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken) occupation`),
+const occupations = packed(
+  { id: sql`id`, pitchId: sql`pitch_id`, userId: sql`user_id`, start: epochMs(sql`start_at`), end: epochMs(sql`end_at`) },
+  sql`from (
+    select id, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
+    union all select id, pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken`,
+  ({ id, pitchId, userId, start, end }): Occupation => ({ id, pitchId, userId: userId || null, start: Number(start), end: Number(end) }),
 );
+const selectOccupations = statement('select_occupations', (db) => db.select({ all: occupations }).from(ONE_ROW));
 
 /** The confirmed bookings and the blocks of a centre that overlap a span. */
 export const readOccupations = async (db: Db, centre: string, span: Span) =>

@@ -1,5 +1,5 @@
 import { and, eq, or, sql, type SQLWrapper } from 'drizzle-orm';
-import { only, statement, type Db } from '../db/database';
+import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { blockedPlayers, users } from '../db/schema';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
@@ -15,7 +15,7 @@ export const apartFrom = (userId: SQLWrapper) => sql`(
 const selectAreApart = statement('select_are_apart', (db) =>
   db
     .select({ areApart: sql<boolean>`${placeholder('otherId')} in ${apartFrom(placeholder('userId'))}` })
-    .from(sql`(select) one`),
+    .from(ONE_ROW),
 );
 
 export const areApart = async (db: Db, userId: string, otherId: string) =>

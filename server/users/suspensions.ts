@@ -1,6 +1,6 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import { canonicalAddress } from '../auth/address';
-import { only, type Db } from '../db/database';
+import { ONE_ROW, only, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { mailboxOf, suspensions, users } from '../db/schema';
 import { sealedBy } from '../db/sealed';
@@ -16,7 +16,7 @@ async function lockAndSeal(tx: Db, email: string) {
         mailbox: sql<string>`${mailbox}`,
         lock: sql`pg_advisory_xact_lock(hashtextextended(${mailbox}, 1))::text`,
       })
-      .from(sql`(select) one`),
+      .from(ONE_ROW),
   );
   return sealedBy(`suspension of ${row.mailbox}`);
 }

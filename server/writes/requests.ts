@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { idempotencyKey, SettleBody, Settlement } from '../../src/types/api/writes';
+import type { Db } from '../db/database';
 import { COMMIT_WITHIN_MS } from '../db/deadline';
 import { EVEN_SUSPENDED, replyWith, type Api } from '../http/api';
 import { invalidField, Refusal } from '../refusal';
@@ -31,7 +32,7 @@ async function writeOnce<Result>(services: Services, reply: FastifyReply, work: 
   const { request } = reply;
   const deadline = performance.now() - reply.elapsedTime + COMMIT_WITHIN_MS;
   const header = request.headers['idempotency-key'];
-  if (header === undefined) return runWrite(services, work, deadline);
+  if (header === undefined) return runWrite(services, work, { deadline });
 
   const key = idempotencyKey.safeParse(header);
   if (!key.success)
@@ -40,15 +41,13 @@ async function writeOnce<Result>(services: Services, reply: FastifyReply, work: 
   // With the key, so that the hash cannot confirm a guess at what was sent.
   const requestHash = hash('sha256', key.data + hashOf(request), 'base64url');
 
-  async function workWithReceipt(w: Write) {
-    const result = await work(w);
+  async function record(tx: Db, result: Result) {
     const text = result === undefined ? null : String(reply.serialize(result));
-    if (!(await receipt.store(w.tx, { requestHash, reply: text }, w.now()))) throw withdrawn();
-    return result;
+    if (!(await receipt.store(tx, { requestHash, reply: text }, services.now()))) throw withdrawn();
   }
 
   try {
-    return await runWrite(services, workWithReceipt, deadline);
+    return await runWrite(services, work, { deadline, record });
   } catch (error) {
     const first = error instanceof Refusal && (await receipt.read(services.database.db));
     if (!first) throw error;

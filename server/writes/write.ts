@@ -12,11 +12,17 @@ export interface Write extends Pick<Services, 'settings' | 'now'> {
   enqueue<Data extends object>(job: Job<Data>, data: Data): void;
 }
 
+interface Options<Result> {
+  deadline?: number;
+  /** A last statement, which travels with the jobs and hints. */
+  record?(tx: Db, result: Result): Promise<void>;
+}
+
 /** `work` may run more than once, so whatever reaches outside the database belongs in a job. */
 export async function runWrite<Result>(
   { database, jobs, settings, now }: Services,
   work: (w: Write) => Promise<Result>,
-  deadline?: number,
+  { deadline, record }: Options<Result> = {},
 ) {
   const done = await database.transaction(async (tx) => {
     const announcements: Announcement[] = [];
@@ -30,8 +36,11 @@ export async function runWrite<Result>(
     });
     const hinted = announcements.flatMap(({ hints }) => hints);
     orders.push(...jobs.causedBy(hinted, settings));
-    if (orders.length > 0) await jobs.add(tx, orders);
-    if (announcements.length > 0) await sendOnCommit(tx, announcements);
+    await Promise.all([
+      record?.(tx, result),
+      orders.length > 0 && jobs.add(tx, orders),
+      announcements.length > 0 && sendOnCommit(tx, announcements),
+    ]);
     return { result, orders };
   }, deadline);
   for (const { name } of done.orders) jobs.wake(name);

@@ -1,0 +1,33 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+// No stored name, id or address has a control character, since the readers refuse them all.
+const [NEXT_CELL, NEXT_ROW] = ['\x1f', '\x1e'];
+
+/**
+ * Aggregates many rows into one text, for the busiest lists. That costs the database and the driver
+ * a fraction of what rows or JSON do. Each cell comes back as text, and a null as an empty one.
+ * `source` is the rest of a subquery, from its `from` on.
+ */
+export function packed<Name extends string, Row>(
+  cells: Record<Name, SQLWrapper>,
+  source: SQL,
+  toRow: (row: Record<Name, string>) => Row,
+  orderBy?: SQL,
+) {
+  const names = Object.keys(cells) as Name[];
+  const texts = names.map((name) => sql`coalesce((${cells[name]})::text, '')`);
+  const order = orderBy ? sql` order by ${orderBy}` : sql``;
+
+  function unpack(text: string) {
+    const row = {} as Record<Name, string>;
+    const values = text.split(NEXT_CELL);
+    names.forEach((name, index) => (row[name] = values[index] ?? ''));
+    return toRow(row);
+  }
+
+  return sql`(select coalesce(string_agg(concat_ws(chr(31), ${sql.join(texts, sql`, `)}), chr(30)${order}), '') ${source})`.mapWith(
+    (text: string) => (text === '' ? [] : text.split(NEXT_ROW).map(unpack)),
+  );
+}
+
+export const epochMs = (instant: SQLWrapper) => sql`(date_part('epoch', ${instant}) * 1000)::bigint`;
