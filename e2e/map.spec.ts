@@ -117,6 +117,26 @@ test.describe('with tiles', () => {
     }).toPass();
   });
 
+  test('leaving in the middle of a zoom is no error, and code that failed to load can be tried again', async ({
+    openPhone,
+  }) => {
+    const app = await openPhone(await product.signIn());
+    await app.page.route('**/CentresMap*', (route) => route.abort());
+    await app.tab('Centres');
+    await app.role('radio', 'Map').click();
+    await expect(app.heading('Could not load this')).toBeVisible();
+    await app.page.unroute('**/CentresMap*');
+    await app.tap('Try again');
+
+    await app.button('Zoom in').evaluate(async (zoomIn) => {
+      zoomIn.click();
+      while (!document.querySelector('.leaflet-zoom-anim')) await new Promise(requestAnimationFrame);
+      document.querySelector('[aria-label="View"] [role="radio"]').click();
+      await new Promise((resolve) => setTimeout(resolve, 500));
+    });
+    await expect(app.button('Book Example Upper Hall')).toBeVisible();
+  });
+
   test('when tiles fail it says so, the pins and the list remain, and it recovers', async ({ openPhone }) => {
     tiles.isDown = true;
     const app = await open(openPhone);

@@ -38,9 +38,15 @@ export function MapGround(props: MapProps) {
       trackResize: false,
       maxZoom: MAX_ZOOM,
     });
-    created.on('zoomend', () => setZoom(created.getZoom()));
+    let isZooming = false;
+    created.on('zoomanim', () => (isZooming = true));
+    created.on('zoomend', () => {
+      isZooming = false;
+      setZoom(created.getZoom());
+    });
     setMap(created);
-    return () => void created.remove();
+    // Leaflet throws if it is removed in the middle of a zoom.
+    return () => void (isZooming ? created.once('moveend', () => created.remove()) : created.remove());
   }, []);
 
   const chooseNone = useEffectEvent(() => onChoose(null));

@@ -26,7 +26,11 @@ export function PlatformMap({
   const [zoom, setZoom] = useState(opening.zoom);
   const region = regionOf(opening, size);
   const goToOpening = useEffectEvent(() => map.current?.animateToRegion(region));
-  useEffect(() => goToOpening(), [opening]);
+  // The first is `initialRegion`: Google's map throws if it is moved before it has a size.
+  const first = useRef(opening);
+  useEffect(() => {
+    if (opening !== first.current) goToOpening();
+  }, [opening]);
 
   return (
     <MapView
