@@ -18,7 +18,7 @@ writeFileSync(join(webRoot, 'index.html'), '~'.repeat(PAGE_BYTES));
 
 const site = Fastify({ forceCloseConnections: true });
 const settings = { ...readSettings({}), publicUrl: 'https://play.example.com' };
-await serveSite(site, { settings, firebase: {} }, webRoot);
+await serveSite(site, { settings, firebase: {}, now: () => new Date() }, webRoot);
 const url = await site.listen({ port: 0, host: '127.0.0.1' });
 after(async () => {
   await site.close();
