@@ -58,7 +58,6 @@ function TheirMessage({ message, startsRun, isChosen, onChoose, onReport }: Prop
       <View style={styles.face}>{startsRun && face}</View>
       <Stack grows style={styles.start}>
         <Tap
-          aria-label={`${displayName}: ${text}, ${localTime}`}
           aria-expanded={isChosen}
           disabled={isDeleted}
           repeats
@@ -66,12 +65,14 @@ function TheirMessage({ message, startsRun, isChosen, onChoose, onReport }: Prop
           onLongPress={toggle}
           style={styles.within}
         >
-          <Bubble
-            look={isDeleted ? 'erased' : 'theirs'}
-            author={startsRun ? displayName : undefined}
-            text={text}
-            note={localTime}
-          />
+          <View role="group" aria-label={`${displayName}: ${text}, ${localTime}`}>
+            <Bubble
+              look={isDeleted ? 'erased' : 'theirs'}
+              author={startsRun ? displayName : undefined}
+              text={text}
+              note={localTime}
+            />
+          </View>
         </Tap>
         {isChosen && !isDeleted && (
           <Button
