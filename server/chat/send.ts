@@ -16,7 +16,7 @@ import { shownName } from '../users/names';
 import type { Write } from '../writes/write';
 import { messageRows, toMessage, type MessageRow } from './messages';
 import { asMember, closingOf, membersOf, threadColumns } from './threads';
-import { unreadMessages } from './unread';
+import { joinedAtOf, unreadMessages } from './unread';
 
 export interface Draft extends NewMessage {
   matchId: string;
@@ -62,10 +62,11 @@ const insertMessage = statement('insert_message', (db) =>
       db
         .$with('readers', {})
         .as(sql`select user_id from ${membersOf(match)} member where user_id not in ${apartFrom(sender)}`),
-      // A row whose messages a block has since hidden counts as read.
+      // A row whose messages a block has since hidden, or that dates from before a return, counts as read.
       db.$with('behind', {}).as(sql`
         insert into unread_threads (user_id, match_id, first_id)
-        select user_id, ${match}, sent.id from readers, sent where user_id <> ${sender}
+        select user_id, ${match}, sent.id from readers, sent
+        where user_id <> ${sender} and ${joinedAtOf(match, sql`readers.user_id`)} <= ${placeholder('sentAt')}
         on conflict (user_id, match_id) do update set first_id = excluded.first_id
         where not exists (${unreadMessages})
         returning user_id`),

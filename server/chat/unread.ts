@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import type { UnreadThread } from '../../src/types/api/chat';
 import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/limits';
@@ -14,10 +14,15 @@ import { asMember, isShownTo, oldestOpenEnd, threadColumns } from './threads';
 
 const { placeholder } = sql;
 
+/** When a member last joined, as SQL. What was sent before then is history, and never unread. */
+export const joinedAtOf = (matchId: SQLWrapper, userId: SQLWrapper) =>
+  sql`(select joined_at from match_players place where place.match_id = ${matchId} and place.user_id = ${userId})`;
+
 /** Selects the messages that the row of `unread_threads` around it stands for. */
 export const unreadMessages = sql`
   select from messages
   where messages.match_id = unread_threads.match_id and messages.id >= unread_threads.first_id
+    and messages.created_at >= ${joinedAtOf(sql`unread_threads.match_id`, sql`unread_threads.user_id`)}
     and messages.user_id <> unread_threads.user_id and ${isShownTo(sql`unread_threads.user_id`)}`;
 
 const isThisThread = and(

@@ -31,7 +31,7 @@ test('members hear of a message at once, and whoever was removed or has left get
     assert.equal(await player.outcome('GET', `${path}/chat`), '403 not_member');
     assert.equal(await player.outcome('GET', `${path}/messages`), '403 not_member');
     assert.equal(await player.outcome('POST', `${path}/messages`, { text: 'Hi' }), '403 not_member');
-    assert.deepEqual(await unreadCountsOf(player), []);
+    assert.deepEqual([await unreadCountsOf(player), await chatNotificationsOf(player)], [[], []]);
   }
   assert.equal(await ann.outcome('GET', '/matches/none/messages'), '404 not_found');
 });
@@ -79,6 +79,17 @@ test('a new member sees the history page by page, and is notified only of what f
   );
   assert.deepEqual(await unreadCountsOf(outsider), [1]);
   assert.deepEqual(await chatNotificationsOf(outsider), [ann.displayName]);
+});
+
+test('a player who leaves with unread messages and returns is notified afresh', async () => {
+  const { path, organiser, ann, ben, say } = await setThread(world);
+  await say(organiser, 'Never read');
+  await ben.post(`${path}/leave`);
+  world.setNow(later(START, MINUTE_MS));
+  await ben.post(`${path}/join`, {});
+  assert.deepEqual(await unreadCountsOf(ben), []);
+  await say(ann, 'Welcome back');
+  assert.deepEqual([await unreadCountsOf(ben), await chatNotificationsOf(ben)], [[1], [ann.displayName]]);
 });
 
 test('a message that is sent again is stored once, and a clientId belongs to its sender', async () => {
@@ -161,11 +172,11 @@ test('a block hides each one’s messages from the other, also from counts and n
   await say(ben, 'Quiet now');
   assert.deepEqual([await textsFor(ann), await textsFor(ben)], [['After', 'Before'], ['Quiet now']]);
   assert.deepEqual(await Promise.all([ann, ben, organiser].map(unreadCountsOf)), [[], [], [3]]);
-  assert.deepEqual(await chatNotificationsOf(ann), []);
+  assert.deepEqual(await Promise.all([ann, ben].map(chatNotificationsOf)), [[], []]);
 
   await say(organiser, 'Kick-off at six');
   assert.deepEqual(await unreadCountsOf(ben), [1]);
-  assert.equal((await chatNotificationsOf(ben))[0], organiser.displayName);
+  assert.deepEqual(await chatNotificationsOf(ben), [organiser.displayName]);
 });
 
 test('a reported message reaches the admins with its text, from its own thread only', async () => {
