@@ -51,12 +51,18 @@ test('a refresh fails, the app restarts, and the cached lists are still there', 
   expect(app.screen.queryAllByRole('button', { name: /^Book /, disabled: false })).toEqual([]);
 });
 
+/** What push remembers belongs to the phone, and names nobody. */
+function expectNoAccountStored() {
+  expect([...device.storage.keys()].sort()).toEqual(['push', 'session']);
+  expect(JSON.parse(device.storage.get('push')).state).toEqual({ appId: null, hasOffered: false });
+}
+
 test('signing out, also offline, wipes the account from the phone', async () => {
   const [{ app, player, booking }, next] = await Promise.all([openOnce(), newUser()]);
   setNetwork(false);
   await app.tab('Settings');
   await app.tap('Sign out');
-  await app.waitFor(() => expect([...device.storage.keys()]).toEqual(['session']));
+  await app.waitFor(expectNoAccountStored);
 
   setNetwork(true);
   await app.signIn(next);
@@ -72,6 +78,6 @@ test('deleting the account signs out and leaves nothing on the phone', async () 
   await app.see(/Your booking on .* is cancelled/);
   await app.tap('Delete for good');
   await app.find('button', 'Send code');
-  await app.waitFor(() => expect([...device.storage.keys()]).toEqual(['session']));
+  await app.waitFor(expectNoAccountStored);
   expect(await player.outcome('GET', '/me')).toBe('401 unauthenticated');
 });
