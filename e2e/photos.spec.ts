@@ -53,6 +53,10 @@ test('a photo goes from the camera to another player’s screen', async ({ openP
   const { app, expectSeen } = await openBoth({ openPhone, product }, { permissions: ['camera'] });
   await app.tap('Add a photo');
   await app.tap('Use the camera');
+  // As a person does, wait for the picture: a camera's first frame may be black.
+  await expect
+    .poll(() => app.page.evaluate('document.querySelector("video")?.currentTime ?? 0'))
+    .toBeGreaterThan(0.3);
   await app.tap('Take photo');
   await app.button('Change photo').waitFor();
   await app.tap('Save');

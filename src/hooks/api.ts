@@ -80,10 +80,7 @@ export const newIdempotencyKey = () =>
 function methodsOf(sender: typeof send) {
   const call = <Reply>(request: AxiosRequestConfig) =>
     withTimeout((signal) => sender<Reply>({ ...request, signal }));
-  const exchange = <Reply>(
-    [method, url, body = {}, contentType]: Change,
-    key?: string,
-  ) =>
+  const exchange = <Reply>([method, url, body = {}, contentType]: Change, key?: string) =>
     call<Reply>({
       method,
       url,

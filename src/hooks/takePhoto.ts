@@ -1,5 +1,5 @@
 // From the camera or the library to a small JPEG on this device. Each result is that file's address.
-import type { CameraView } from 'expo-camera';
+import type { CameraCapturedPicture, CameraView } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Failure } from '../types/failure';
@@ -22,5 +22,17 @@ export const pickPhoto = () =>
     .then(({ assets }) => assets?.[0] && shrink(assets[0]))
     .catch(failWith('That file could not be read as a photo. Choose another.'));
 
+/** A browser calls its camera ready before the first frame has come. */
+async function shoot(camera: CameraView, triesLeft = 30): Promise<CameraCapturedPicture> {
+  try {
+    return await camera.takePictureAsync();
+  } catch (error) {
+    const isEarly = error instanceof Error && 'code' in error && error.code === 'ERR_CAMERA_NOT_READY';
+    if (!isEarly || triesLeft === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return shoot(camera, triesLeft - 1);
+  }
+}
+
 export const takePhoto = (camera: CameraView) =>
-  camera.takePictureAsync().then(shrink).catch(failWith('The camera gave no picture. Try again.'));
+  shoot(camera).then(shrink).catch(failWith('The camera gave no picture. Try again.'));
