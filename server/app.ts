@@ -70,7 +70,7 @@ async function serveApi(api: Api, services: Services) {
     encodings: ['gzip'],
     globalDecompression: false,
     syncThreshold: 128 * 1024,
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 2 },
   });
   await applySchemas(api);
   api.addHook('onRequest', (_request, reply, done) => {

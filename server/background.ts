@@ -3,7 +3,7 @@ import { forgetOldAttempts } from './auth/allowances';
 import { emailConfirmation } from './bookings/confirmation';
 import { importAtTencent, removeAtTencent } from './chat/tencent-accounts';
 import { closeDueGroups, resumeTencent, syncGroup } from './chat/tencent-groups';
-import { mirrorGroup } from './chat/tencent-mirror';
+import { mirrorGroup, mirrorOverdue } from './chat/tencent-mirror';
 import { forgetOldOriginals } from './chat/tencent-originals';
 import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
@@ -27,7 +27,14 @@ export const JOBS: Job[] = [
   removeAtTencent,
 ];
 
-const CHORES = [forgetOldCodes, forgetOldAttempts, forgetOldReceipts, forgetOldOriginals, closeDueGroups];
+const CHORES = [
+  forgetOldCodes,
+  forgetOldAttempts,
+  forgetOldReceipts,
+  forgetOldOriginals,
+  mirrorOverdue,
+  closeDueGroups,
+];
 const CHORES_EVERY_MS = 60_000;
 
 /** Every chore can safely run in several processes at once. */

@@ -10,3 +10,10 @@ export function canonicalAddress(email: string) {
   const [name, domain = ''] = email.split('@');
   return `${name}@${domainToUnicode(domainToASCII(domain)) || domain}`;
 }
+
+/** The spellings under which an account of this mailbox may be stored, as release 0.1 kept them apart. */
+export function spellingsOf(email: string) {
+  const canonical = canonicalAddress(email);
+  const [name, domain = ''] = canonical.split('@');
+  return [email, canonical, `${name}@${domainToASCII(domain)}`];
+}

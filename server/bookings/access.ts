@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { isStaffOf } from '../auth/roles';
-import { statement, type Db } from '../db/database';
+import { together, statement, type Db } from '../db/database';
 import { bookings } from '../db/schema';
 import { found, Refusal } from '../refusal';
 import { selectBookings } from './view';
@@ -23,6 +23,6 @@ export async function readBookingAs(db: Db, user: Me, id: string) {
 
 /** Reads after locking, to see what the previous holder of the lock wrote. */
 export async function lockBookingAs(tx: Db, user: Me, id: string) {
-  const [, row] = await Promise.all([lockBookingRow(tx, { id }), readBookingAs(tx, user, id)]);
+  const [, row] = await together(lockBookingRow(tx, { id }), readBookingAs(tx, user, id));
   return row;
 }

@@ -5,10 +5,12 @@ import { bookings } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { emailUser } from '../notifications/email';
 import { readRecipient } from '../notifications/recipient';
+import { EMAIL_JOB_SECONDS } from '../providers/mail';
 import { selectBookings, toBooking } from './view';
 
 export const emailConfirmation: Job<{ bookingId: string }> = {
   name: 'confirm-booking',
+  limitSeconds: EMAIL_JOB_SECONDS,
   async run(services, { bookingId }) {
     const [row] = await selectBookings(services.database.db).where(eq(bookings.id, bookingId));
     if (row?.status !== 'confirmed' || row.endAt <= services.now()) return;
@@ -25,6 +27,11 @@ export const emailConfirmation: Job<{ bookingId: string }> = {
         : 'If you cannot come, contact the centre.',
     ];
     const subject = `Booked: ${formatKickOff(booking)} at ${booking.centreName}`;
-    await emailUser(services, user, subject, lines, `/bookings/${bookingId}`);
+    await emailUser(services, user, {
+      id: `booking.${bookingId}`,
+      subject,
+      lines,
+      path: `/bookings/${bookingId}`,
+    });
   },
 };

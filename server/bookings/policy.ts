@@ -6,10 +6,11 @@ import type { Me } from '../../src/types/api/users';
 import { BOOKABLE_DAYS, MAX_FUTURE_BOOKINGS } from '../../src/types/limits';
 import type { CentreRow } from '../centres/centres';
 import { only, statement } from '../db/database';
-import { bookings, centres, mailboxOf, users } from '../db/schema';
+import { bookings, centres, users } from '../db/schema';
 import { Refusal } from '../refusal';
 import { slotPriceOf } from '../schedule/prices';
 import { calendarOf, openingDayAt } from '../time';
+import { isOfMailbox, spellingsFor } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { lockBookingAs } from './access';
 import { emailConfirmation } from './confirmation';
@@ -29,13 +30,7 @@ const selectSituation = statement('select_booking_situation', (db) => {
     })
     .from(users)
     .innerJoin(bookings, eq(bookings.userId, users.id))
-    .where(
-      and(
-        eq(mailboxOf(users.email), mailboxOf(placeholder('email'))),
-        isConfirmed,
-        gt(bookings.endAt, placeholder('now')),
-      ),
-    )
+    .where(and(isOfMailbox(placeholder('spellings')), isConfirmed, gt(bookings.endAt, placeholder('now'))))
     .as('held');
   return db
     .select({ centre: centres, notStarted: held.notStarted, repeatedId: held.repeatedId })
@@ -82,7 +77,7 @@ export async function bookSlot(
   const { centre, notStarted, repeatedId } = only(
     await selectSituation(w.tx, {
       userId: user.id,
-      email: user.email,
+      spellings: spellingsFor(user.email),
       centreId: pitch.centreId,
       pitchId: pitch.id,
       startAt,

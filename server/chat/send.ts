@@ -3,7 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Message, NewMessage } from '../../src/types/api/chat';
 import { MESSAGES_PER_MINUTE, THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
 import { suspended } from '../auth/roles';
-import { only, statement } from '../db/database';
+import { only, statement, together } from '../db/database';
 import { COMMIT_WITHIN_MS } from '../db/deadline';
 import { matches, smallPhotoUrl, users } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -79,21 +79,25 @@ const insertMessage = statement('insert_message', (db) =>
     .from(sql`sent`),
 );
 
-/** Locks the sender and the match, and refuses a message that they may not send. `onTheirWay` are not yet stored. */
-export async function admitMessage(
-  { tx }: Write,
-  { matchId, userId, clientId, sentAt }: Draft,
-  onTheirWay = 0,
-) {
+async function lockStanding({ tx }: Write, { matchId, userId, clientId, sentAt }: Draft) {
   const values = { id: matchId, userId, clientId: clientId ?? null };
-  const account = found((await lockSenderAndMatch(tx, values))[0], 'match');
-  if (account.suspendedFor) throw suspended(account.suspendedFor);
   // A little past its own time, since requests that were timed in one order can get the lock in another.
   const until = new Date(sentAt.getTime() + COMMIT_WITHIN_MS);
-  const thread = asMember(await selectStanding(tx, { ...values, since: minuteBefore(sentAt), until }));
+  const [[account], [thread]] = await together(
+    lockSenderAndMatch(tx, values),
+    selectStanding(tx, { ...values, since: minuteBefore(sentAt), until }),
+  );
+  return { account: found(account, 'match'), thread: found(thread, 'match') };
+}
+
+/** Locks the sender and the match, and refuses a message that they may not send. `onTheirWay` are not yet stored. */
+export async function admitMessage(w: Write, draft: Draft, onTheirWay = 0) {
+  const { account, thread } = await lockStanding(w, draft);
+  if (account.suspendedFor) throw suspended(account.suspendedFor);
+  asMember([thread]);
   if (thread.earlier) return { account, thread };
 
-  if (sentAt >= closingOf(thread))
+  if (draft.sentAt >= closingOf(thread))
     throw new Refusal('match_closed', `This chat closed ${THREAD_DAYS_AFTER_MATCH} days after its match.`);
   if (thread.recentCount + onTheirWay >= MESSAGES_PER_MINUTE) {
     throw new Refusal(
@@ -107,8 +111,11 @@ export async function admitMessage(
 export const minuteBefore = (instant: Date) => new Date(instant.getTime() - MINUTE_MS);
 
 /** A repeated `clientId` gives the message that was stored the first time. */
-export async function sendMessage(w: Write, draft: Draft): Promise<Message> {
-  const { account, thread } = await admitMessage(w, draft);
+async function store(
+  w: Write,
+  draft: Draft,
+  { account, thread }: Awaited<ReturnType<typeof lockStanding>>,
+): Promise<Message> {
   if (thread.earlier) return toMessage(thread.earlier, thread.timezone);
 
   const { matchId, userId, text, clientId = null, sentAt } = draft;
@@ -124,3 +131,8 @@ export async function sendMessage(w: Write, draft: Draft): Promise<Message> {
   });
   return toMessage({ ...account, id, userId, text, clientId, sentAt: sentAt.getTime() }, thread.timezone);
 }
+
+export const sendMessage = async (w: Write, draft: Draft) => store(w, draft, await admitMessage(w, draft));
+
+/** For a message that was admitted when it was sent. Its sender may have left since. */
+export const storeAdmitted = async (w: Write, draft: Draft) => store(w, draft, await lockStanding(w, draft));

@@ -132,7 +132,7 @@ export async function resumeTencent(services: Services) {
         w.tx
           .select({ matchId: tencentGroups.matchId })
           .from(tencentGroups)
-          .where(eq(tencentGroups.status, 'closing')),
+          .where(sql`status = 'closing'`),
       );
     for (const group of behind) w.enqueue(syncGroup, group);
     await resumeAccountRemovals(w);

@@ -1,13 +1,14 @@
 // Copies a group's messages into the thread. They are fetched from Tencent, since a webhook's body proves nothing.
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { statement, type Db } from '../db/database';
-import { tencentGroups } from '../db/schema';
+import { tencentGroups, tencentOriginals } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { groupAt, HISTORY_PAGE, type GroupMessage, type TencentGroup } from '../providers/tencent';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import { HOUR_MS } from '../time';
 import { runWrite, type Write } from '../writes/write';
-import { sendMessage } from './send';
+import { sendMessage, storeAdmitted } from './send';
 import { readContent, takeOriginal } from './tencent-originals';
 
 const isThisGroup = eq(tencentGroups.matchId, sql.placeholder('matchId'));
@@ -30,8 +31,14 @@ async function mirrorOne(w: Write, matchId: string, message: GroupMessage) {
   const userId = message.From_Account;
   const original = await takeOriginal(w, { matchId, userId, random: message.MsgRandom });
   try {
-    const sent = original ?? { ...readContent(message), sentAt: new Date(message.MsgTimeStamp * 1000) };
-    await sendMessage(w, { ...sent, matchId, userId });
+    if (original) await storeAdmitted(w, { ...original, matchId, userId });
+    else
+      await sendMessage(w, {
+        ...readContent(message),
+        sentAt: new Date(message.MsgTimeStamp * 1000),
+        matchId,
+        userId,
+      });
   } catch (error) {
     // A client can skip the webhook that would have refused it. It then stays out of the thread.
     if (!(error instanceof Refusal)) throw error;
@@ -69,6 +76,18 @@ export const mirrorGroup: Job<{ matchId: string }> = {
   name: 'mirror-tencent-group',
   run: (services, { matchId }) => mirrorMessages(services, matchId),
 };
+
+/** For the messages whose second webhook was lost, with no app open to ask. One that is older was never delivered. */
+export async function mirrorOverdue(services: Services) {
+  if (!services.settings.tencent) return;
+  await runWrite(services, async ({ tx, now, enqueue }) => {
+    const waiting = await tx
+      .selectDistinct({ matchId: tencentOriginals.matchId })
+      .from(tencentOriginals)
+      .where(gt(tencentOriginals.createdAt, new Date(now().getTime() - HOUR_MS)));
+    for (const group of waiting) enqueue(mirrorGroup, group);
+  });
+}
 
 /** Every open app asks after each message. Those that ask while a fetch is under way share the next one. */
 export function sharedMirror(services: Services) {

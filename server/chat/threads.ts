@@ -23,10 +23,10 @@ export const threadColumns = {
     where match_id = matches.id and user_id = ${sql.placeholder('userId')} and status = 'joined')`,
 };
 
-/** The ids of a match's members, as SQL. A deleted account keeps its place in a past match, but not in its thread. */
+/** The ids of a match's members, as SQL. A deleted or suspended account keeps its place in a past match, but not in its thread. */
 export const membersOf = (matchId: SQLWrapper) => sql`(
   select user_id from match_players join users on users.id = user_id
-  where match_id = ${matchId} and status = 'joined' and users.deleted_at is null)`;
+  where match_id = ${matchId} and status = 'joined' and users.deleted_at is null and users.suspended_for is null)`;
 
 /** Whether a row of `messages` is shown to the user, as SQL. */
 export const isShownTo = (userId: SQLWrapper) => sql`messages.user_id not in ${apartFrom(userId)}`;

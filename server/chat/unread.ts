@@ -20,7 +20,7 @@ export const joinedAtOf = (matchId: SQLWrapper, userId: SQLWrapper) =>
 
 /** Selects the messages that the row of `unread_threads` around it stands for. */
 export const unreadMessages = sql`
-  select from messages
+  select messages.user_id from messages
   where messages.match_id = unread_threads.match_id and messages.id >= unread_threads.first_id
     and messages.created_at >= ${joinedAtOf(sql`unread_threads.match_id`, sql`unread_threads.user_id`)}
     and messages.user_id <> unread_threads.user_id and ${isShownTo(sql`unread_threads.user_id`)}`;
@@ -87,4 +87,15 @@ export async function markThreadRead(w: Write, user: Me, id: string, upToId = Nu
   if (advanced.hasMore) return;
   await deleteThread(w.tx, thread);
   await retract(w, user.id, { type: 'chat_message', matchId: id });
+}
+
+/** After a block, a notification that names the other player names the next unread sender, or goes. */
+export async function renotifyWithout(w: Write, userId: string, hiddenId: string) {
+  const nextSender = sql`(
+    select unread.user_id from unread_threads, lateral (${unreadMessages} order by messages.id limit 1) unread
+    where unread_threads.user_id = notifications.user_id and unread_threads.match_id = notifications.match_id)`;
+  await w.tx.execute(sql`
+    update notifications set player_id = coalesce(${nextSender}, player_id)
+    where user_id = ${userId} and read_at is null and type = 'chat_message' and player_id = ${hiddenId}`);
+  await retract(w, userId, { type: 'chat_message', playerId: hiddenId });
 }

@@ -14,7 +14,7 @@ export interface Database {
   db: Db;
   /**
    * Use only `tx` inside `work`, which runs again if it meets a lock that is held for long.
-   * Statements that are started together run in that order, and cost one round trip.
+   * Statements that are started `together` run in that order, and cost one round trip.
    * Nothing is committed after `deadline`, a time of `performance.now()`.
    * Lock rows FOR NO KEY UPDATE and in this order, so that no two transactions deadlock:
    * user, centre, pitch, booking, match; several of one kind by id.
@@ -55,3 +55,13 @@ export function only<Row>([row]: Row[]): Row {
 
 /** The source of a query that only computes values. */
 export const ONE_ROW = sql`(select) one`;
+
+/**
+ * Awaits statements of one transaction that were started together. When one fails, those behind it fail
+ * only because of that, so it is the first failure in their order that is thrown.
+ */
+export async function together<const Results extends unknown[]>(...statements: Results) {
+  for (const outcome of await Promise.allSettled(statements))
+    if (outcome.status === 'rejected') throw outcome.reason;
+  return Promise.all(statements);
+}

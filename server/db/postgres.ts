@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { StartupError } from '../startup-error';
-import { migrationsFolder, type Database, type Db } from './database';
+import { together, migrationsFolder, type Database, type Db } from './database';
 import { deadlineFromNow, requireTimeLeft, tookTooLong } from './deadline';
 import { listenOn } from './postgres-listen';
 import { PipelinedClient } from './postgres-pipeline';
@@ -86,7 +86,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     }
     let isBroken = false;
     try {
-      const [, result] = await Promise.all([run('begin isolation level read committed'), work(tx)]);
+      const [, result] = await together(run('begin isolation level read committed'), work(tx));
       requireTimeLeft(deadline);
       await run('commit');
       return result;

@@ -1,7 +1,7 @@
 import type { Me } from '../../src/types/api/users';
+import { renotifyWithout } from '../chat/unread';
 import { endFriendship, readFriendshipOf } from '../friends/friendships';
 import { endInvitesToMatchesOf } from '../invites/invites';
-import { retract } from '../notifications/notify';
 import { invalidField } from '../refusal';
 import { lockWithOther } from '../users/accounts';
 import { addBlock } from '../users/blocking';
@@ -14,8 +14,11 @@ export async function blockPlayer(w: Write, user: Me, otherId: string) {
   await addBlock(w, user.id, otherId);
   const friendship = await readFriendshipOf(w.tx, user.id, otherId);
   if (friendship) await endFriendship(w, friendship);
-  for (const [one, other] of [[user.id, otherId], [otherId, user.id]] as const) {
+  for (const [one, other] of [
+    [user.id, otherId],
+    [otherId, user.id],
+  ] as const) {
     await endInvitesToMatchesOf(w, one, other);
-    await retract(w, one, { type: 'chat_message', playerId: other });
+    await renotifyWithout(w, one, other);
   }
 }

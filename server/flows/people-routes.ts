@@ -10,7 +10,7 @@ import type { Services } from '../services';
 import { toJpegs } from '../users/images';
 import { blockPlayer } from './block-player';
 import { changePhoto, removePhotoOf } from './profile';
-import { suspendAccount } from './suspend';
+import { reinstate, suspendAccount } from './suspend';
 
 function uploadRoute(api: Api, services: Services) {
   // The bytes say what the picture is, whatever its label claims.
@@ -30,7 +30,7 @@ function uploadRoute(api: Api, services: Services) {
     async ({ write, user, body }) => {
       const message = `You can send ${PHOTOS_PER_HOUR} photos an hour. Try again later.`;
       await spendAllowances(services, [{ subject: `photos by ${user.id}`, limit: PHOTOS_PER_HOUR, message }]);
-      const jpegs = await toJpegs(Buffer.isBuffer(body) ? body : Buffer.alloc(0));
+      const jpegs = await toJpegs(user.id, Buffer.isBuffer(body) ? body : Buffer.alloc(0));
       return write((w) => changePhoto(w, user, jpegs));
     },
   );
@@ -68,6 +68,12 @@ export function peopleFlowRoutes(api: Api, services: Services) {
         response: NO_REPLY,
       },
     },
-    ({ write, params, body }) => write((w) => suspendAccount(w, params.id, body.reason)),
+    ({ write, user, params, body }) => write((w) => suspendAccount(w, user, params.id, body.reason)),
+  );
+
+  api.delete(
+    '/suspensions/:id',
+    { config: ADMIN, schema: { summary: 'Lift a suspension', params: IdParams, response: NO_REPLY } },
+    ({ write, params }) => write((w) => reinstate(w, params.id)),
   );
 }

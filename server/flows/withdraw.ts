@@ -6,12 +6,17 @@ import type { Write } from '../writes/write';
 import { cancelWithMatch } from './cancel-booking';
 
 /** Cancels a locked account's future bookings, inside the deadline too, and frees its places in matches. */
-export async function withdrawFromFuture(w: Write, userId: string) {
+export async function withdrawFromFuture(
+  w: Write,
+  userId: string,
+  byCentre?: { actorId: string; reason: string },
+) {
   // All at once and in one order, before any of them changes.
   const ownBookings = await lockFutureBookingsOf(w.tx, userId, w.now());
   const futureMatches = await lockFutureMatchesOf(w.tx, userId, w.now());
 
-  for (const booking of ownBookings) await cancelWithMatch(w, booking, userId);
+  for (const booking of ownBookings)
+    await cancelWithMatch(w, booking, byCentre?.actorId ?? userId, byCentre?.reason);
   for (const { id } of futureMatches.filter(({ organiserId }) => organiserId !== userId)) {
     const match = await readMatch(w.tx, id);
     const entry = entryOf(match, userId);

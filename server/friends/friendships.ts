@@ -103,6 +103,8 @@ export async function endFriendship(w: Write, row: FriendshipRow) {
   if (row.status === 'declined' || row.status === 'dropped') return;
   await w.tx.delete(friendships).where(eq(friendships.id, row.id));
   await retract(w, row.addresseeId, { type: 'friend_request', playerId: row.requesterId });
+  for (const userId of [row.requesterId, row.addresseeId])
+    await retract(w, userId, { type: 'invite', playerId: otherOf(row, userId) });
   w.hint(
     [row.requesterId, row.addresseeId].map(toUser),
     { topic: 'friends' },

@@ -4,14 +4,19 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { version } from '../../package.json';
+import { clockText } from '../../src/types/api/common';
 import { idempotencyKey } from '../../src/types/api/writes';
 
 function compileWriter(schema: z.ZodType) {
   const json = z.toJSONSchema(schema, {
     target: 'openapi-3.0',
     unrepresentable: 'any',
-    // The writer would validate each value to pick its branch, so a union's values are written as they are.
-    override: ({ jsonSchema }) => void delete jsonSchema.oneOf,
+    override({ zodSchema, jsonSchema }) {
+      // The writer would validate each value to pick its branch, so a union's values are written as they are.
+      delete jsonSchema.oneOf;
+      if (zodSchema === clockText || (jsonSchema.type === 'string' && jsonSchema.enum))
+        jsonSchema.format = 'unsafe';
+    },
   });
   return fastJson(json as AnySchema);
 }

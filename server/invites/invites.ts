@@ -1,4 +1,4 @@
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
 import type { Me } from '../../src/types/api/users';
 import { DAILY_LIMITS } from '../../src/types/limits';
@@ -7,8 +7,8 @@ import type { Db } from '../db/database';
 import { newId } from '../db/ids';
 import { invites, matches } from '../db/schema';
 import { readFriendshipOf } from '../friends/friendships';
-import { toUser } from '../live/hints';
 import { requireMember } from '../matches/access';
+import { endInvites, hintInvites } from '../matches/invitees';
 import { lockMatch } from '../matches/locks';
 import { joinMatch } from '../matches/membership';
 import { aboutMatch, requireNotStarted } from '../matches/places';
@@ -18,15 +18,6 @@ import { Refusal } from '../refusal';
 import { lockAccount, lockWithOther } from '../users/accounts';
 import { areApart } from '../users/blocking';
 import type { Write } from '../writes/write';
-
-type Parties = Pick<Invite, 'matchId' | 'fromUserId' | 'toUserId'>;
-
-function hintInvites({ hint }: Write, changed: Parties[]) {
-  for (const { matchId, fromUserId, toUserId } of changed) {
-    hint([toUser(fromUserId), toUser(toUserId)], { topic: 'invites' });
-    hint([toUser(toUserId)], { topic: 'match', id: matchId });
-  }
-}
 
 const notFriends = () =>
   new Refusal('not_friends', 'You can invite only your friends. Share the link instead.');
@@ -114,8 +105,10 @@ export async function endInvitesToMatchesOf(w: Write, userId: string, organiserI
     .where(
       and(eq(invites.toUserId, userId), eq(invites.status, 'sent'), eq(matches.organiserId, organiserId)),
     );
-  const ids = held.map(({ id }) => id);
-  if (ids.length > 0) hintInvites(w, await w.tx.delete(invites).where(inArray(invites.id, ids)).returning());
+  await endInvites(
+    w,
+    held.map(({ id }) => id),
+  );
 }
 
 export async function eraseInvites({ tx }: Write, { id }: { id: string }) {

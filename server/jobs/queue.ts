@@ -11,6 +11,8 @@ export interface Job<Data extends object = object> {
   name: string;
   /** Enqueues it with any write that sends such a hint, so that the features below need not know of it. */
   causedBy?(hint: Hint, settings: Services['settings']): Data | undefined;
+  /** How long a run may take, if not 20 seconds. After that it counts as lost with its process. */
+  limitSeconds?: number;
   /** `data` is stored, so it holds ids and nothing that a deletion must erase. */
   run(services: Services, data: Data, log: FastifyBaseLogger): Promise<void>;
 }
@@ -20,13 +22,12 @@ export interface Order {
   data: object;
 }
 
-/** A job that has run for this long counts as lost with its process, and runs again. */
-export const JOB_LIMIT_SECONDS = 20;
+export const limitSecondsOf = ({ limitSeconds = 20 }: Job) => limitSeconds;
 
 const QUEUES_LOCK = 7_101_003;
 
-// The pause doubles from 1 second to about a day, and never gives up.
-const RETRIES = { retryLimit: 100_000, retryDelay: 1, retryBackoff: true, retentionDays: 36_500 };
+// The pause doubles from 1 second, and a job is never given up.
+const RETRIES = { retryLimit: 1_000_000_000, retryDelay: 1, retryBackoff: true, retentionDays: 36_500 };
 
 /** pg-boss on the product's own connections, with a queue for each kind of job. */
 export async function openQueue(database: Database, kinds: Job[]) {
@@ -42,8 +43,12 @@ export async function openQueue(database: Database, kinds: Job[]) {
     // Processes that create a queue together would deadlock.
     await tx.execute(sql`select pg_advisory_xact_lock(${QUEUES_LOCK})`);
     const inTransaction = new PgBoss({ db: through(tx) });
-    for (const { name } of kinds)
-      await inTransaction.createQueue(name, { name, ...RETRIES, expireInSeconds: JOB_LIMIT_SECONDS });
+    for (const job of kinds)
+      await inTransaction.createQueue(job.name, {
+        name: job.name,
+        ...RETRIES,
+        expireInSeconds: limitSecondsOf(job),
+      });
   }, Infinity);
 
   const wakes = new EventEmitter();
@@ -68,6 +73,12 @@ export async function openQueue(database: Database, kinds: Job[]) {
       const unknown = orders.find(({ name }) => !kinds.some((kind) => kind.name === name));
       if (unknown) throw new Error(`There is no queue for ${unknown.name}`);
       await boss.insert(orders, { db: through(tx) });
+    },
+    /** Requeues the jobs of processes that died, and caps the pause, which pg-boss would let grow to 18 hours. */
+    async recover() {
+      await boss.expire();
+      await database.db.execute(sql`update pgboss.job set start_after = now() + interval '1 minute'
+        where state = 'retry' and start_after > now() + interval '1 minute'`);
     },
     /** Spares this process's own jobs the wait for the next look at the queue. */
     wake: (name: string) => void wakes.emit(name),

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Services } from '../services';
-import { JOB_LIMIT_SECONDS, type Job } from './queue';
+import { limitSecondsOf, type Job } from './queue';
 
 const LOOK_MS = 1000;
 const RECOVER_MS = 5000;
@@ -20,7 +20,7 @@ function workOn(job: Job, services: Services, log: FastifyBaseLogger) {
     let timer;
     // Short of the limit, so that no other process takes over a job that this one still counts as its own.
     const overdue = new Promise((_resolve, reject) => {
-      timer = setTimeout(() => reject(new Error('The job took too long')), 750 * JOB_LIMIT_SECONDS).unref();
+      timer = setTimeout(() => reject(new Error('The job took too long')), 750 * limitSecondsOf(job)).unref();
     });
     try {
       await Promise.race([job.run(services, data, log), overdue]);
@@ -71,10 +71,10 @@ function workOn(job: Job, services: Services, log: FastifyBaseLogger) {
 
 /** Runs jobs until the returned function is called. One that is cut short then runs again later. */
 export function startWorker(services: Services, log: FastifyBaseLogger) {
-  const { boss, kinds } = services.jobs;
+  const { recover, kinds } = services.jobs;
   const stops = kinds.map((job) => workOn(job, services, log));
   const recovery = setInterval(
-    () => void boss.expire().catch((err: unknown) => log.warn({ err }, 'Lost jobs could not be recovered')),
+    () => void recover().catch((err: unknown) => log.warn({ err }, 'Lost jobs could not be recovered')),
     RECOVER_MS,
   ).unref();
   return async () => {

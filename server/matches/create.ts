@@ -67,6 +67,7 @@ export async function insertMatch(
     now,
   });
   hintMatch(w, { id, centreId, shareCode, listed: isPublic, roster: [], invites: [] }, organiser.id);
+  hintBooking(w, { id: bookingId, centreId }, organiser.id);
   return id;
 }
 
@@ -87,7 +88,6 @@ export async function createMatch(w: Write, user: Me, bookingId: string, request
       await tx.select({ format: pitches.format }).from(pitches).where(eq(pitches.id, booking.pitchId)),
     );
     matchId = await insertMatch(w, user, booking, PLACES_BY_FORMAT[format], request);
-    hintBooking(w, booking, user.id);
   }
   return toMatch(w, user, await readMatch(tx, matchId));
 }

@@ -1,6 +1,6 @@
 import { EVERYONE, toStaffOf, toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { memberIdsOf, readUpcomingMatches, type MatchRow } from './view';
+import { memberIdsOf, readRecentMatches, type MatchRow } from './view';
 
 type Readable = Pick<MatchRow, 'id' | 'centreId' | 'listed' | 'shareCode' | 'roster' | 'invites'>;
 
@@ -14,10 +14,15 @@ export function hintMatch({ hint }: Write, match: Readable, ...others: string[])
   else hint([`link:${match.shareCode}`, ...toStaffOf(centreId)], { topic: 'match', id });
 }
 
-/** For a change to how a player appears in rosters, and in the organisers' notifications. */
+/** For a change to how a player appears to the people in their matches. */
 export async function hintMatchesOf(w: Write, userId: string) {
-  for (const match of await readUpcomingMatches(w.tx, userId, w.now())) {
+  for (const match of await readRecentMatches(w.tx, userId, w.now())) {
     hintMatch(w, match);
-    w.hint([toUser(match.organiserId)], { topic: 'notifications' });
+    w.hint(
+      memberIdsOf(match).map(toUser),
+      { topic: 'chat', id: match.id },
+      { topic: 'friends' },
+      { topic: 'notifications' },
+    );
   }
 }

@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
-import { statement, type Db } from '../db/database';
+import { together, statement, type Db } from '../db/database';
 import { matches, matchPlayers } from '../db/schema';
 import { isThisMatch, readMatch } from './view';
 
@@ -9,7 +9,7 @@ const lockMatchRow = statement('lock_match', (db) =>
 
 /** Reads after locking, to see what the previous holder of the lock wrote. */
 export async function lockMatch(tx: Db, id: string) {
-  const [, match] = await Promise.all([lockMatchRow(tx, { id }), readMatch(tx, id)]);
+  const [, match] = await together(lockMatchRow(tx, { id }), readMatch(tx, id));
   return match;
 }
 

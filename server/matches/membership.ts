@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { JoinRequest } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { JOINS_PER_MATCH_HOUR } from '../../src/types/limits';
-import { only } from '../db/database';
+import { together, only } from '../db/database';
 import { matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
@@ -32,7 +32,7 @@ async function countReturn({ tx, now }: Write, matchId: string, userId: string) 
 }
 
 export async function joinMatch(w: Write, user: Me, id: string, { guestCount, shareCode }: JoinRequest) {
-  const [, match] = await Promise.all([lockAccount(w.tx, user), lockMatch(w.tx, id)]);
+  const [, match] = await together(lockAccount(w.tx, user), lockMatch(w.tx, id));
   requireAccess(match, user, w.now(), shareCode);
   await requireNotApart(w.tx, match, user);
   const status = entryOf(match, user.id)?.status;

@@ -2,7 +2,7 @@ import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import type { Level } from '../../src/types/limits';
+import { THREAD_DAYS_AFTER_MATCH, type Level } from '../../src/types/limits';
 import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
@@ -11,7 +11,7 @@ import { packed } from '../db/packed';
 import { bookings, centres, matches, matchPlayers, pitches, smallPhotoUrl } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { timesOf } from '../time';
+import { DAY_MS, timesOf } from '../time';
 import { shownName } from '../users/names';
 
 export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, 'status'>;
@@ -19,7 +19,14 @@ export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, '
 export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId'>;
 
 const roster = packed(
-  { userId: sql`user_id`, displayName: shownName, level: sql`users.level`, photoUrl: smallPhotoUrl, guestCount: sql`guest_count`, status: sql`player.status` },
+  {
+    userId: sql`user_id`,
+    displayName: shownName,
+    level: sql`users.level`,
+    photoUrl: smallPhotoUrl,
+    guestCount: sql`guest_count`,
+    status: sql`player.status`,
+  },
   sql`from match_players player join users on users.id = player.user_id where player.match_id = matches.id`,
   (row): RosterEntry => ({
     userId: row.userId,
@@ -137,20 +144,28 @@ export function toMatch(
 
 export const isThisMatch = eq(matches.id, sql.placeholder('id'));
 const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
-const selectUpcoming = statement('select_upcoming_matches', (db) =>
-  selectMatches(db)
-    .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
-    .where(
-      and(
-        eq(matchPlayers.userId, sql.placeholder('userId')),
-        gt(matchPlayers.matchEndAt, sql.placeholder('now')),
-        eq(matchPlayers.status, 'joined'),
-        isNull(matches.cancelledAt),
-      ),
-    )
-    .orderBy(bookings.startAt, matches.id),
-);
+const joinedAndEndingAfter = (name: string, more?: SQL) =>
+  statement(name, (db) =>
+    selectMatches(db)
+      .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
+      .where(
+        and(
+          eq(matchPlayers.userId, sql.placeholder('userId')),
+          gt(matchPlayers.matchEndAt, sql.placeholder('after')),
+          eq(matchPlayers.status, 'joined'),
+          more,
+        ),
+      )
+      .orderBy(bookings.startAt, matches.id),
+  );
+const selectUpcoming = joinedAndEndingAfter('select_upcoming_matches', isNull(matches.cancelledAt));
+const selectRecent = joinedAndEndingAfter('select_recent_matches');
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
 
-export const readUpcomingMatches = (db: Db, userId: string, now: Date) => selectUpcoming(db, { userId, now });
+export const readUpcomingMatches = (db: Db, userId: string, now: Date) =>
+  selectUpcoming(db, { userId, after: now });
+
+/** Those that are still talked about: coming ones and those of the last week, cancelled or not. */
+export const readRecentMatches = (db: Db, userId: string, now: Date) =>
+  selectRecent(db, { userId, after: new Date(now.getTime() - THREAD_DAYS_AFTER_MATCH * DAY_MS) });

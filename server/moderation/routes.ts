@@ -10,9 +10,8 @@ import {
 } from '../../src/types/api/moderation';
 import { ADMIN, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
-import { liftSuspension } from '../users/suspensions';
 import { findAccount, listSuspensions } from './accounts';
-import { dismissReport, fileReport, hintModeration, listReports } from './reports';
+import { dismissReport, fileReport, listReports } from './reports';
 
 export function moderationRoutes(api: Api, { database: { db } }: Services) {
   api.post(
@@ -64,15 +63,5 @@ export function moderationRoutes(api: Api, { database: { db } }: Services) {
       },
     },
     ({ query }) => listSuspensions(db, query.cursor),
-  );
-
-  api.delete(
-    '/suspensions/:id',
-    { config: ADMIN, schema: { summary: 'Lift a suspension', params: IdParams, response: NO_REPLY } },
-    ({ write, params }) =>
-      write((w) => {
-        hintModeration(w);
-        return liftSuspension(w, params.id);
-      }),
   );
 }

@@ -3,19 +3,26 @@ import type { NotificationType } from '../../src/types/api/notifications';
 import type { Me } from '../../src/types/api/users';
 import { wordingOf } from '../../src/types/notification-wording';
 import type { Job } from '../jobs/queue';
+import { EMAIL_JOB_SECONDS } from '../providers/mail';
 import type { Services } from '../services';
 import { staleFrom } from './push';
 import { readDelivery } from './recipient';
 
 export const EMAILED: NotificationType[] = ['booking_cancelled', 'match_cancelled', 'player_removed'];
 
-/** `path` is the screen that it is about. */
+interface Letter {
+  /** Names its cause. */
+  id: string;
+  subject: string;
+  lines: string[];
+  /** Of the screen that it is about. */
+  path: string;
+}
+
 export async function emailUser(
   { mailer, settings }: Services,
   user: Me,
-  subject: string,
-  lines: string[],
-  path: string,
+  { id, subject, lines, path }: Letter,
 ) {
   if (!user.notify.email) return;
   const paragraphs = [
@@ -24,15 +31,26 @@ export async function emailUser(
     settings.publicUrl + path,
     'You can turn these emails off in Settings.',
   ];
-  await mailer.send(user.email, subject, paragraphs.join('\n\n'));
+  await mailer.send({
+    to: user.email,
+    subject,
+    text: paragraphs.join('\n\n'),
+    id: `${id}.${user.id}@${new URL(settings.publicUrl).hostname}`,
+  });
 }
 
 export const emailNotification: Job<{ notificationId: number }> = {
   name: 'email',
+  limitSeconds: EMAIL_JOB_SECONDS,
   async run(services, { notificationId }) {
     const delivery = await readDelivery(services, notificationId);
     if (!delivery || staleFrom(delivery.notification) <= services.now().getTime()) return;
     const { headline, details } = wordingOf(delivery.notification);
-    await emailUser(services, delivery.user, headline, details, '/notifications');
+    await emailUser(services, delivery.user, {
+      id: `notification.${notificationId}`,
+      subject: headline,
+      lines: details,
+      path: '/notifications',
+    });
   },
 };

@@ -26,13 +26,18 @@ const RULES: Record<NotificationType, { switchName: keyof NotifySwitches; until?
 };
 
 // OneSignal disables an app that sends more than 10 messages for each subscription in 15 minutes.
-const PUSHES = { limit: 10, withinMs: 15 * MINUTE_MS, message: 'This user has had enough pushes for now' };
+const PUSHES = { withinMs: 15 * MINUTE_MS, message: 'This user has had enough pushes for now' };
+
+const isBadNews = (type: NotificationType) => RULES[type].until === 'endAt';
+
+/** Lesser news stops earlier, so that it cannot use up the room that a cancellation needs. */
+const pushLimitFor = (type: NotificationType) => (isBadNews(type) ? 10 : type === 'guests_changed' ? 5 : 9);
 
 /** A cancellation matters until the end of its match, and anything else for a day at most. */
 export function staleFrom({ type, payload, createdAt }: Notification) {
   const { until } = RULES[type];
   const ofMatch = until && 'startAt' in payload ? Date.parse(payload[until]) : Infinity;
-  return until === 'endAt' ? ofMatch : Math.min(ofMatch, Date.parse(createdAt) + DAY_MS);
+  return isBadNews(type) ? ofMatch : Math.min(ofMatch, Date.parse(createdAt) + DAY_MS);
 }
 
 /** News of a match's places is void once it is cancelled, and an invite once it is answered or ended. */
@@ -67,11 +72,14 @@ export const pushNotification: Job<{ notificationId: number }> = {
     const { type, payload } = notification;
     const secondsLeft = Math.floor((staleFrom(notification) - services.now().getTime()) / 1000);
     if (!user.notify[RULES[type].switchName] || notification.readAt || secondsLeft <= 0) return;
+    if (user.isSuspended && !isBadNews(type)) return;
     if (await isOvertaken(services.database.db, notification, user.id)) return;
 
     const { headline, details, opens } = wordingOf(notification);
     const data: PushData = { type, opens, matchId: ('matchId' in payload && payload.matchId) || undefined };
-    const giveBack = await spendAllowances(services, [{ subject: `pushes to ${user.id}`, ...PUSHES }]);
+    const giveBack = await spendAllowances(services, [
+      { subject: `pushes to ${user.id}`, limit: pushLimitFor(type), ...PUSHES },
+    ]);
     try {
       await sendPush(oneSignal, {
         externalId: user.pushId,

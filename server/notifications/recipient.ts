@@ -10,7 +10,7 @@ export async function readRecipient({ database: { db }, settings }: Services, us
     .select(accountColumns)
     .from(users)
     .where(and(eq(users.id, userId), isNull(users.deletedAt)));
-  return account && toMe(account, settings);
+  return account && { ...toMe(account, settings), isSuspended: account.suspendedFor !== null };
 }
 
 /** Undefined if the notification has been replaced or erased. */

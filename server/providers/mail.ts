@@ -3,10 +3,18 @@ import { CODE_LIFETIME_MINUTES } from '../../src/types/limits';
 import { isLoopback } from '../loopback';
 import { invalidField, Refusal } from '../refusal';
 
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  /** The same for every try, so that a mailbox can drop a repeat after a lost reply. */
+  id: string;
+}
+
 export interface Mailer {
   sendCode(email: string, code: string): Promise<void>;
-  /** Plain text. An address that the server refuses for good is passed over, as trying again cannot help. */
-  send(email: string, subject: string, text: string): Promise<void>;
+  /** An address that the server refuses for good is passed over, as trying again cannot help. */
+  send(mail: Mail): Promise<void>;
 }
 
 interface SmtpError {
@@ -18,6 +26,8 @@ interface SmtpError {
 }
 
 const SMTP_TIMEOUT_MS = 8000;
+/** The time-out is for each step, so a slow server can take this long over an email that does arrive. */
+export const EMAIL_JOB_SECONDS = 150;
 
 // As in `550 5.1.1 No such user` (RFC 3463).
 const enhancedStatusOf = ({ response = '' }: SmtpError) => /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response)?.[1];
@@ -62,10 +72,10 @@ export function smtpMailer(url: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    async send(email, subject, text) {
+    async send({ to, subject, text, id }) {
       const headers = { 'Auto-Submitted': 'auto-generated' };
       await transport
-        .sendMail({ from, to: { name: '', address: email }, subject, text, headers })
+        .sendMail({ from, to: { name: '', address: to }, subject, text, headers, messageId: `<${id}>` })
         .catch((error: SmtpError) => {
           if (!isAboutRecipient(error)) throw new MailOutage(error);
         });
@@ -93,8 +103,8 @@ export function smtpMailer(url: string, from: string): Mailer {
 
 /** Local mode without `SMTP_URL`. */
 export const terminalMailer: Mailer = {
-  async send(email, _subject, text) {
-    console.log(`Email to ${email}:\n${text.replace(/^/gm, '  ')}\n`);
+  async send({ to, text }) {
+    console.log(`Email to ${to}:\n${text.replace(/^/gm, '  ')}\n`);
   },
 
   async sendCode(email, code) {

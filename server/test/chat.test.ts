@@ -212,3 +212,18 @@ test('a deleted player’s messages read "Deleted player", and no table keeps th
   await world.jobsDone();
   assert.doesNotMatch(await world.dump(), new RegExp(`Unmistakable|${ann.email}`, 'i'));
 });
+
+test('after a block, the thread’s notification names the next player who wrote', async () => {
+  const { organiser, ann, ben, say } = await setThread(world);
+  for (const player of [ann, ben]) await say(player, 'Hello');
+  await organiser.put(`/me/blocked/${ann.id}`);
+  assert.deepEqual(await chatNotificationsOf(organiser), [ben.displayName]);
+});
+
+test('a photo that is removed after the match is hinted to the others in its thread', async () => {
+  const { match, organiser, ann } = await setThread(world);
+  world.setNow(later(match.endAt, 1000));
+  const socket = await listenAs(world.url, organiser);
+  await world.admin.delete(`/users/${ann.id}/photo`);
+  assert.ok(await socket.hears(`chat ${match.id}`));
+});

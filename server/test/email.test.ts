@@ -23,6 +23,7 @@ test('a booking is confirmed by email once, with its price and deadline, also af
   mailbox.state.refusal = undefined;
   assert.deepEqual(await subjectsTo(player), ['Booked: Thu 14 Jan, 18:00 at Arena']);
   const [mail] = await mailsTo(player);
+  assert.match(mail, new RegExp(`Message-ID:\\s+<booking.${id}`));
   assert.match(
     mail,
     new RegExp(

@@ -94,6 +94,7 @@ for (const [when, end] of Object.entries(ENDINGS)) {
       [(await friend.get('/me/invites')).items, await friend.outcome('GET', path)],
       [[], '403 not_member'],
     );
+    if (!when.startsWith('the match')) assert.equal(await invitesTo(friend), 0);
     assert.match(
       await friend.outcome('POST', `/invites/${invite.id}/accept`),
       /404 not_found|422 match_closed/,

@@ -58,3 +58,14 @@ test('a failing job is retried, and neither it nor hanging ones hold up another'
 
 test('a job with no queue fails its transaction', () =>
   assert.rejects(enqueue(jobNamed('unknown'), 'lost'), /no queue/));
+
+test('after a long outage a job waits a minute at most', async () => {
+  const { boss, recover } = processes[0].jobs;
+  const id = await boss.send(first.name, { id: 'late' }, { startAfter: 9 * 3600 });
+  await world.rows(`update pgboss.job set state = 'retry' where id = '${id}'`);
+  await recover();
+  const waiting = await world.rows(
+    `select start_after <= now() + interval '1 minute' as soon from pgboss.job where id = '${id}'`,
+  );
+  assert.deepEqual(waiting, [{ soon: true }]);
+});

@@ -111,6 +111,14 @@ test('a suspension cancels the future, refuses with its reason, survives remakin
     ],
     ['cancelled', 1, [], 4401],
   );
+  assert.equal((await host.get(`/matches/${own.id}`)).cancelledBy, 'centre');
+  await host.post(`/matches/${own.id}/messages`, { text: 'What happened?' });
+  assert.deepEqual(
+    await world.rows(
+      `select type from notifications where user_id = '${rude.id}' and type <> 'player_joined'`,
+    ),
+    [{ type: 'booking_cancelled' }],
+  );
   const refusal = { code: 'suspended', message: 'Your account is suspended. Reason: Unmistakable threats' };
   const seenBy = async (user) => (await user.call('GET', '/me')).body;
   assert.deepEqual([await seenBy(rude), await seenBy(twin)], [refusal, refusal]);
@@ -171,4 +179,19 @@ test('deletion removes the photo, friendships, invites, blocks and reports, and 
     );
   assert.equal(await friend.outcome('GET', `/users/${leaver.id}`), '404 not_found');
   assert.equal(await friend.outcome('POST', '/friendships', { userId: leaver.id }), '404 not_found');
+});
+
+test('the two accounts that 0.1 made for one international mailbox share a limit and a suspension', async () => {
+  const [centre, first, second] = await Promise.all([
+    addCentre(),
+    signIn({ email: 'kim@bücher.test' }),
+    signIn(),
+  ]);
+  await world.rows(`update users set email = 'kim@xn--bcher-kva.test' where id = '${second.id}'`);
+  const outcomes = await times(6, async (n) =>
+    [first, second][n % 2].outcome('POST', '/bookings', await centre.slot(`1${n}:00`)),
+  );
+  assert.deepEqual(tally(outcomes), { ok: 3, '422 booking_limit': 3 });
+  await admin.post(`/users/${first.id}/suspend`, { reason: 'Rude' });
+  assert.equal(await second.outcome('GET', '/me'), '403 suspended');
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { ERASED_MESSAGE, MESSAGES_PER_MINUTE } from '../../src/types/limits';
+import { doChores } from '../background';
 import { isWebhookSigned, userSigFor } from '../providers/tencent';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { chatNotificationsOf, idsOf, later, setGroup, unreadCountsOf } from './support/chat';
@@ -191,3 +192,12 @@ for (const allowsDeletion of [true, false]) {
     if (!allowsDeletion) assert.throws(() => tencent.logIn(sig), { code: 70_001 });
   });
 }
+
+test('a message whose second webhook was lost arrives by itself, even if its sender has since left', async () => {
+  const { channelId, path, organiser, ann, sdkOf, textsFor } = await setGroup(world, tencent);
+  await (await sdkOf(ann)).send(channelId, 'Cannot make it', { skips: ['after'] });
+  await ann.post(`${path}/leave`);
+  await doChores(world.services, world.app.log);
+  await world.jobsDone();
+  assert.deepEqual(await textsFor(organiser), ['Cannot make it']);
+});

@@ -4,7 +4,7 @@ import { accountColumns, toMe } from '../auth/callers';
 import { suspended } from '../auth/roles';
 import { only, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { mailboxOf, users } from '../db/schema';
+import { users } from '../db/schema';
 import { toUser } from '../live/hints';
 import { found, signInAgain } from '../refusal';
 import type { Write } from '../writes/write';
@@ -31,16 +31,6 @@ const selectAccount = statement('select_account', (db) =>
 const lockAccountRow = statement('lock_account', (db) =>
   db.select(accountColumns).from(users).where(isLiveAccount).for('no key update'),
 );
-const lockMailboxAndAccountRow = statement('lock_mailbox', (db) =>
-  db
-    .select({
-      suspendedFor: users.suspendedFor,
-      lock: sql`pg_advisory_xact_lock(hashtextextended(${mailboxOf(users.email)}, 1))::text`,
-    })
-    .from(users)
-    .where(isLiveAccount)
-    .for('no key update'),
-);
 
 export const readAccount = async (db: Db, userId: string) =>
   found((await selectAccount(db, { userId }))[0], 'player');
@@ -58,10 +48,6 @@ function requireActive<Account extends { suspendedFor: string | null }>(account:
 /** Makes one user's writes take turns. */
 export const lockAccount = async (tx: Db, user: Pick<Me, 'id'>) =>
   requireActive(await lockEvenSuspended(tx, user.id));
-
-/** As `lockAccount`, and also takes turns with the accounts whose address differs only by a `+tag`. */
-export const lockMailbox = async (tx: Db, user: Pick<Me, 'id'>) =>
-  requireActive((await lockMailboxAndAccountRow(tx, { userId: user.id }))[0]);
 
 /** Locks the user's account and another's, and returns the other as players see them. */
 export async function lockWithOther(tx: Db, user: Pick<Me, 'id'>, otherId: string) {

@@ -1,4 +1,5 @@
 import { PHOTO } from '../../src/types/limits';
+import { deadlineFromNow, requireTimeLeft } from '../db/deadline';
 import { Refusal } from '../refusal';
 
 // Loaded on first use: libvips costs memory in a process that may never see a photo.
@@ -35,13 +36,29 @@ async function encode(upload: Buffer) {
   }
 }
 
-let previous: Promise<unknown> = Promise.resolve();
+const turns = new Map<string, Promise<unknown>>();
 
-/** Two upright JPEGs with no metadata. One upload at a time, since some formats unpack whole in memory. */
-export function toJpegs(upload: Buffer) {
-  const jpegs = previous.then(() => encode(upload));
-  previous = jpegs.catch(() => undefined);
-  return jpegs;
+function inTurn<Result>(queue: string, work: () => Promise<Result>) {
+  const result = (turns.get(queue) ?? Promise.resolve()).then(work);
+  const over: Promise<unknown> = Promise.allSettled([result]).then(
+    () => turns.get(queue) === over && turns.delete(queue),
+  );
+  turns.set(queue, over);
+  return result;
+}
+
+/**
+ * Two upright JPEGs with no metadata. One upload is decoded at a time, since some formats unpack whole
+ * in memory. A user has one place in that line, and an upload whose request has run out of time loses it.
+ */
+export function toJpegs(userId: string, upload: Buffer) {
+  const deadline = deadlineFromNow();
+  return inTurn(`user ${userId}`, () =>
+    inTurn('decoder', () => {
+      requireTimeLeft(deadline);
+      return encode(upload);
+    }),
+  );
 }
 
 export type Jpegs = Awaited<ReturnType<typeof toJpegs>>;

@@ -1,25 +1,14 @@
 import { eq, inArray, sql } from 'drizzle-orm';
-import { canonicalAddress } from '../auth/address';
-import { ONE_ROW, only, type Db } from '../db/database';
+import { only, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { mailboxOf, suspensions, users } from '../db/schema';
+import { suspensions, users } from '../db/schema';
 import { sealedBy } from '../db/sealed';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
+import { isOfMailbox, lockMailbox, spellingsFor } from './mailboxes';
 
-/** Also takes the lock of `lockMailbox`, so that no account of this mailbox is made or books meanwhile. */
-async function lockAndSeal(tx: Db, email: string) {
-  const mailbox = mailboxOf(sql`${canonicalAddress(email)}::text`);
-  const row = only(
-    await tx
-      .select({
-        mailbox: sql<string>`${mailbox}`,
-        lock: sql`pg_advisory_xact_lock(hashtextextended(${mailbox}, 1))::text`,
-      })
-      .from(ONE_ROW),
-  );
-  return sealedBy(`suspension of ${row.mailbox}`);
-}
+const lockAndSeal = async (tx: Db, email: string) =>
+  sealedBy(`suspension of ${await lockMailbox(tx, email)}`);
 
 /** The columns that a new account of this address starts with, if its mailbox is suspended. */
 export async function inheritedSuspension(tx: Db, email: string) {
@@ -46,7 +35,7 @@ export async function suspendMailbox(
   const accounts = await tx
     .select({ id: users.id, email: sql<string>`${users.email}` })
     .from(users)
-    .where(eq(mailboxOf(users.email), mailboxOf(sql`${user.email}::text`)))
+    .where(isOfMailbox(sql`${spellingsFor(user.email)}`))
     .orderBy(users.id)
     .for('no key update');
   const ids = accounts.map(({ id }) => id);
@@ -60,5 +49,9 @@ export async function suspendMailbox(
 
 export async function liftSuspension({ tx }: Write, id: string) {
   await tx.delete(suspensions).where(eq(suspensions.id, id));
-  await tx.update(users).set({ suspensionId: null, suspendedFor: null }).where(eq(users.suspensionId, id));
+  return tx
+    .update(users)
+    .set({ suspensionId: null, suspendedFor: null })
+    .where(eq(users.suspensionId, id))
+    .returning({ id: users.id });
 }

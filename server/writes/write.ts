@@ -1,5 +1,5 @@
 import type { Hint } from '../../src/types/live';
-import type { Db } from '../db/database';
+import { together, type Db } from '../db/database';
 import type { Job, Order } from '../jobs/queue';
 import { sendOnCommit, type Announcement, type Audience } from '../live/hints';
 import type { Services } from '../services';
@@ -36,11 +36,11 @@ export async function runWrite<Result>(
     });
     const hinted = announcements.flatMap(({ hints }) => hints);
     orders.push(...jobs.causedBy(hinted, settings));
-    await Promise.all([
+    await together(
       record?.(tx, result),
       orders.length > 0 && jobs.add(tx, orders),
       announcements.length > 0 && sendOnCommit(tx, announcements),
-    ]);
+    );
     return { result, orders };
   }, deadline);
   for (const { name } of done.orders) jobs.wake(name);

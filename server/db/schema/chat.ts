@@ -49,7 +49,7 @@ export const tencentGroups = pgTable(
   (group) => [
     index('tencent_groups_open')
       .on(group.closesAt)
-      .where(sql`status = 'open'`),
+      .where(sql`status <> 'destroyed'`),
   ],
 );
 

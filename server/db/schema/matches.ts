@@ -43,6 +43,7 @@ export const matches = pgTable(
     index('matches_listed')
       .on(match.startAt, match.id)
       .where(sql`listed and cancelled_at is null`),
+    index('matches_end').on(match.endAt),
     check('matches_capacity', sql`occupied between 1 and capacity`),
   ],
 );

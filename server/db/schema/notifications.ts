@@ -23,7 +23,7 @@ export const notifications = pgTable(
   (notification) => [
     index('notifications_user').on(notification.userId, notification.id),
     index('notifications_unread')
-      .on(notification.userId)
+      .on(notification.userId, notification.type)
       .where(sql`read_at is null`),
   ],
 );

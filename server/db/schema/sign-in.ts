@@ -30,5 +30,8 @@ export const signInCodes = pgTable(
 export const attempts = pgTable(
   'attempts',
   { id: serialId(), subjectHash: key('subject_hash').notNull(), expiresAt: instant('expires_at').notNull() },
-  (attempt) => [index('attempts_subject').on(attempt.subjectHash, attempt.expiresAt)],
+  (attempt) => [
+    index('attempts_subject').on(attempt.subjectHash, attempt.expiresAt),
+    index('attempts_expiry').on(attempt.expiresAt),
+  ],
 );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readMessage } from '../readers';
-import { count, text, Times } from './common';
+import { clockText, count, text, Times } from './common';
 import { id, serial, typed } from './inputs';
 
 export const Thread = z.object({
@@ -17,9 +17,9 @@ export const Message = z.object({
   displayName: text,
   photoUrl: text.nullable(),
   text,
-  createdAt: text,
-  localDate: text,
-  localTime: text,
+  createdAt: clockText,
+  localDate: clockText,
+  localTime: clockText,
   clientId: text.optional().describe('On the caller’s own messages, as it was sent'),
 });
 export type Message = z.infer<typeof Message>;

@@ -28,20 +28,23 @@ export const RefusalReply = z.object({
   endAt: text.optional(),
 });
 
+/** A date or time that the server has spelled, so a reply's writer need not look in it for anything to escape. */
+export const clockText = z.string();
+
 export const Times = z.object({
-  startAt: text,
-  endAt: text,
-  localDate: text,
-  localStart: text,
-  localEnd: text,
+  startAt: clockText,
+  endAt: clockText,
+  localDate: clockText,
+  localStart: clockText,
+  localEnd: clockText,
 });
 export type Times = z.infer<typeof Times>;
 
 /** When a player's right to cancel ends, in UTC and on the centre's clock. */
 export const Deadline = z.object({
-  cancellableUntil: text,
-  localCancelDate: text,
-  localCancelTime: text,
+  cancellableUntil: clockText,
+  localCancelDate: clockText,
+  localCancelTime: clockText,
   canCancel: z.boolean(),
 });
 export type Deadline = z.infer<typeof Deadline>;
