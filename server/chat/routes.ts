@@ -3,11 +3,11 @@ import {
   MessageBody,
   MessageParams,
   MessagesQuery,
+  OwnThreads,
   ReadThreadBody,
   Thread,
-  UnreadThread,
 } from '../../src/types/api/chat';
-import { listOf, pageOf } from '../../src/types/api/common';
+import { pageOf } from '../../src/types/api/common';
 import { IdParams } from '../../src/types/api/inputs';
 import { ReasonBody } from '../../src/types/api/moderation';
 import { MESSAGES_PER_MINUTE } from '../../src/types/limits';
@@ -17,7 +17,7 @@ import { listMessages, reportMessage } from './messages';
 import { sendMessage } from './send';
 import { reserveGroup } from './tencent-groups';
 import { closingOf, readThread } from './threads';
-import { listUnread, markThreadRead } from './unread';
+import { listOwnThreads, markThreadRead } from './unread';
 
 export function chatRoutes(api: Api, services: Services) {
   const { db } = services.database;
@@ -101,10 +101,10 @@ export function chatRoutes(api: Api, services: Services) {
     '/me/chats',
     {
       schema: {
-        summary: 'The open threads that have unread messages, counted up to 99',
-        response: replyWith(listOf(UnreadThread)),
+        summary: 'The caller’s open threads, and their unread messages counted up to 99',
+        response: replyWith(OwnThreads),
       },
     },
-    async ({ user }) => ({ items: await listUnread(services, user) }),
+    ({ user }) => listOwnThreads(services, user),
   );
 }

@@ -1,5 +1,5 @@
 import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
-import type { UnreadThread } from '../../src/types/api/chat';
+import type { OwnThreads } from '../../src/types/api/chat';
 import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/limits';
 import { statement } from '../db/database';
@@ -56,11 +56,12 @@ const selectUnread = statement('select_unread_threads', (db) =>
     .orderBy(matches.startAt, matches.id),
 );
 
-export async function listUnread({ database, now }: Services, user: Me): Promise<UnreadThread[]> {
+export async function listOwnThreads({ database, now }: Services, user: Me): Promise<OwnThreads> {
   const rows = await selectUnread(database.db, { userId: user.id, oldestEnd: oldestOpenEnd(now()) });
-  return rows
+  const items = rows
     .filter(({ unreadCount }) => unreadCount > 0)
     .map((row) => ({ ...row, ...timesOf(row.timezone, row.startAt, row.endAt) }));
+  return { items, openMatchIds: rows.map(({ matchId }) => matchId) };
 }
 
 const lockThread = statement('lock_thread', (db) =>

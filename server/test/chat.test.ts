@@ -134,7 +134,10 @@ test('a thread takes messages until 7 days after its match, and can be read afte
     },
   ]);
 
+  assert.deepEqual(await ann.get('/me/chats'), { items: [], openMatchIds: [match.id] });
+
   world.setNow(closesAt);
+  assert.deepEqual(await ann.get('/me/chats'), { items: [], openMatchIds: [] });
   assert.deepEqual(await ann.get(`${path}/chat`), { ...thread, isOpen: false });
   assert.equal(await ann.outcome('POST', `${path}/messages`, { text: 'Late' }), '422 match_closed');
   assert.deepEqual(await textsFor(ben), ['Good game']);

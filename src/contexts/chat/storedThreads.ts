@@ -1,5 +1,5 @@
 // All that the cache holds of a match's chat is under one key, so that it can be forgotten together.
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Thread } from '../../types/api/chat';
 import { THREAD_DAYS_AFTER_MATCH } from '../../types/limits';
 
@@ -8,6 +8,9 @@ const DAY_MS = 86_400_000;
 type Part = 'thread' | 'newest' | 'history' | 'outbox';
 
 export const chatKey = (matchId: string, part: Part) => ['chat', part, matchId];
+
+/** Drafts and unsent messages, the one thing in the cache that the server cannot send again. */
+export const isOutbox = ({ queryKey: [kind, part] }: Query) => kind === 'chat' && part === 'outbox';
 
 export function forgetThread(client: QueryClient, matchId: unknown) {
   const parts = client
@@ -25,4 +28,12 @@ export function forgetThreadsExcept(client: QueryClient, upcoming: { id: string 
   for (const [[, , matchId], thread] of threads)
     if (thread && !isMatchOver(thread) && !upcoming.some(({ id }) => id === matchId))
       forgetThread(client, matchId);
+}
+
+/** The matches of which some chat is held, leaving out the one in view, which follows its own refusals. */
+export function storedMatchIds(client: QueryClient) {
+  const parts = client.getQueryCache().findAll({ queryKey: ['chat'] });
+  const inView = parts.filter((query) => query.isActive()).map(({ queryKey }) => queryKey[2]);
+  const held = parts.filter(({ state }) => state.data !== undefined).map(({ queryKey }) => queryKey[2]);
+  return [...new Set(held)].filter((matchId) => !inView.includes(matchId));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readMessage } from '../readers';
-import { clockText, count, text, Times } from './common';
+import { clockText, count, listOf, text, Times } from './common';
 import { id, serial, typed } from './inputs';
 
 export const Thread = z.object({
@@ -26,6 +26,11 @@ export type Message = z.infer<typeof Message>;
 
 export const UnreadThread = z.object({ matchId: text, unreadCount: count, centreName: text, ...Times.shape });
 export type UnreadThread = z.infer<typeof UnreadThread>;
+
+export const OwnThreads = listOf(UnreadThread).extend({
+  openMatchIds: z.array(text).describe('Every match whose open thread the caller belongs to, read or not'),
+});
+export type OwnThreads = z.infer<typeof OwnThreads>;
 
 export const ChatSig = z.object({ sdkAppId: count, userId: text, userSig: text });
 export type ChatSig = z.infer<typeof ChatSig>;
