@@ -5,7 +5,7 @@ import type { Player } from '../types/api/users';
 import type { Hint } from '../types/live';
 import { api, path } from './api';
 import { matchMoments } from './moments';
-import { invitingKey, matchHints, matchKey, storeMatch } from './useMatches';
+import { forgetVisitsExcept, invitingKey, matchHints, matchKey, storeMatch } from './useMatches';
 import { dropFromList, itemsOf, storeInList, useList, useRead } from './useServer';
 import { useWrite } from './useWrite';
 
@@ -24,9 +24,11 @@ const onePerMatch = (invites: ReceivedInvite[]): InvitingMatch[] =>
 export const useInvitingMatches = () =>
   useRead({
     queryKey: invitingKey,
-    queryFn: async () => ({
-      items: onePerMatch(itemsOf(await api.get<List<ReceivedInvite>>('/me/invites'))),
-    }),
+    async queryFn({ client }) {
+      const items = onePerMatch(itemsOf(await api.get<List<ReceivedInvite>>('/me/invites')));
+      forgetVisitsExcept(client, items);
+      return { items };
+    },
     select: itemsOf<InvitingMatch>,
     meta: { follows: [INVITES, { topic: 'centres' }], stored: 'always' },
     changesAt: ({ items }) => items.flatMap(matchMoments),
@@ -39,6 +41,9 @@ export const useSentInvites = (matchId: string) =>
     url: path`/matches/${matchId}/invites`,
     meta: { follows: [INVITES], stored: 'recent' },
   });
+
+/** Inviting someone who has declined sends nothing: the server answers with their old invite. */
+export const wasDeclined = ({ status }: Invite) => status === 'declined';
 
 export function useInviteWrites() {
   const write = useWrite();
@@ -68,7 +73,10 @@ export function useInviteWrites() {
         store(client) {
           dropFromList(client, invitingKey, matchId);
           // The invite may have been all that opened it.
-          void client.resetQueries({ queryKey: matchKey({ matchId }) });
+          client
+            .getQueryCache()
+            .find({ queryKey: matchKey({ matchId }) })
+            ?.setState({ data: undefined });
         },
       }),
   };

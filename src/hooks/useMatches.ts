@@ -22,16 +22,25 @@ export const matchKey = (address: MatchAddress) =>
 
 export const isMember = ({ viewer }: Match) => viewer === 'organiser' || viewer === 'player';
 
-/** Only its members may read a private roster, so the copy of a match goes when the user's place does. */
-function forgetMatchesExcept(client: QueryClient, own: Match[]) {
+function forgetCopies(client: QueryClient, isOfKind: (match: Match) => boolean, kept: Match[]) {
   client.removeQueries({
     queryKey: ['match'],
     type: 'inactive',
     predicate: ({ state }) => {
       const match = state.data as Match | undefined;
-      return match !== undefined && isMember(match) && !own.some(({ id }) => id === match.id);
+      return match !== undefined && isOfKind(match) && !kept.some(({ id }) => id === match.id);
     },
   });
+}
+
+/** Nothing tells a visitor that a link has stopped working, so only an invite keeps an unlisted roster here. */
+export const forgetVisitsExcept = (client: QueryClient, inviting: Match[]) =>
+  forgetCopies(client, (match) => !isMember(match) && !match.searchPublished, inviting);
+
+/** Only its members may read a private roster, so the copy of a match goes when the user's place does. */
+function forgetMatchesExcept(client: QueryClient, own: Match[]) {
+  forgetCopies(client, isMember, own);
+  forgetVisitsExcept(client, client.getQueryData<List<Match>>(invitingKey)?.items ?? []);
 }
 
 export const useMyMatches = () =>
@@ -73,10 +82,13 @@ export function useMatch(address: MatchAddress) {
     : [{ topic: 'match', id: id ?? known?.data?.id }, { topic: 'centres' }];
   return useRead<Match>({
     queryKey,
-    queryFn: () =>
-      api.get(
-        'matchId' in address ? path`/matches/${address.matchId}` : path`/match-links/${address.shareCode}`,
-      ),
+    async queryFn() {
+      if ('matchId' in address) return api.get<Match>(path`/matches/${address.matchId}`);
+      const match = await api.get<Match>(path`/match-links/${address.shareCode}`);
+      // A member goes on to read it by its id.
+      if (isMember(match)) client.setQueryData(matchKey({ matchId: match.id }), match);
+      return match;
+    },
     meta: { follows, stored: 'recent' },
     changesAt: matchMoments,
     ...(id &&

@@ -2,6 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   focusManager,
+  hashKey,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -10,6 +11,7 @@ import {
   type QueryState,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { QueryRules } from '../contexts/cache/queryRules';
 import type { List, Page } from '../types/api/common';
 import type { Failure } from '../types/failure';
@@ -43,9 +45,21 @@ function waitBeforeRefetch<Reply>(state: QueryState<Reply, Failure>, changesAt: 
 export const useAmbientRead = <Reply, Data = Reply>({ changesAt, ...options }: Read<Reply, Data>) =>
   useQuery({ ...options, refetchInterval: ({ state }) => waitBeforeRefetch(state, changesAt) });
 
+/** A query without data drops its error while it asks again, but a refusal stands until a read succeeds. */
+function useLastingRefusal(key: string, { data, error }: { data: unknown; error: Failure | null }) {
+  const [last, setLast] = useState<{ key: string; refusal: Failure }>();
+  const standing = last?.key === key && data === undefined ? last.refusal : undefined;
+  const refusal = error?.isFinal ? error : standing;
+  if (refusal !== last?.refusal) setLast(refusal && { key, refusal });
+  return refusal;
+}
+
 /** A query that refreshes when its screen comes into view, and rests while it is out of view. */
-export const useRead = <Reply, Data = Reply>(read: Read<Reply, Data>) =>
-  useAmbientRead({ meta: { follows: [] }, ...read, subscribed: useIsFocused() });
+export function useRead<Reply, Data = Reply>(read: Read<Reply, Data>) {
+  const query = useAmbientRead({ meta: { follows: [] }, ...read, subscribed: useIsFocused() });
+  const refusal = useLastingRefusal(hashKey(read.queryKey), query);
+  return refusal ? { ...query, error: refusal } : query;
+}
 
 interface ListRead<Item> extends Timed<List<Item>> {
   queryKey: unknown[];

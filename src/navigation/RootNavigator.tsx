@@ -9,6 +9,7 @@ import { Pending } from '../components/primitives/states';
 import { useColors } from '../components/theme';
 import { useIsDark } from '../contexts/display/ColorSchemeProvider';
 import { useSession } from '../contexts/session/session';
+import { useForgetWhenSuspended } from '../hooks/useForgetWhenSuspended';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { isSetUp, postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
 import { useRoleChanges } from '../hooks/useRoleChanges';
@@ -74,6 +75,7 @@ export function RootNavigator() {
   const hasProfile = me !== undefined && isSetUp(me);
   useLiveUpdates();
   useRoleChanges(me);
+  useForgetWhenSuspended(isSuspended);
 
   const [hasTabs, setHasTabs] = useState(false);
   const noteScreens = () => setHasTabs(navigation.getRootState()?.routeNames.includes('Tabs') ?? false);

@@ -97,11 +97,11 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
 
 /** Once its user is in, a match is read by its id, which outlives a link that the organiser replaces. */
 function useOpenedMatch(address: MatchAddress) {
-  const [joined, setJoined] = useState<Match>();
-  const query = useMatch(joined ? { matchId: joined.id } : address);
+  const [joinedId, setJoinedId] = useState<string>();
+  const query = useMatch(joinedId ? { matchId: joinedId } : address);
   const { data, error } = query;
-  if (!joined && 'shareCode' in address && data && !error && isMember(data)) setJoined(data);
-  return { ...query, data: data ?? joined };
+  if (!joinedId && 'shareCode' in address && data && !error && isMember(data)) setJoinedId(data.id);
+  return query;
 }
 
 function OpenedMatch({ params }: { params: MatchAddress }) {

@@ -1,0 +1,15 @@
+import { useIsRestoring, useQueryClient, type Query } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+/** The suspended screen needs the first two, and nobody else has a copy of what the user has written. */
+const isKept = ({ queryKey: [kind, part] }: Query) =>
+  kind === 'me' || kind === 'config' || (kind === 'chat' && part === 'outbox');
+
+/** A suspended account may read nothing, so what it has read leaves the device. */
+export function useForgetWhenSuspended(isSuspended: boolean) {
+  const client = useQueryClient();
+  const isRestoring = useIsRestoring();
+  useEffect(() => {
+    if (isSuspended && !isRestoring) client.removeQueries({ predicate: (query) => !isKept(query) });
+  }, [client, isSuspended, isRestoring]);
+}
