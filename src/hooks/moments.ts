@@ -14,6 +14,10 @@ export const nextPossibleDayStart = (readAt: number) =>
 export const deadlineMoments = ({ canCancel, cancellableUntil }: Deadline) =>
   momentIf(canCancel, cancellableUntil);
 
+/** A stored reply may be days old. Staff cancel by other rules, and do not ask this. */
+export const canCancelAt = (now: number, { canCancel, cancellableUntil }: Deadline) =>
+  canCancel && now < Date.parse(cancellableUntil);
+
 export const bookingMoments = (booking: Booking, readAt: number) =>
   booking.status === 'confirmed'
     ? [

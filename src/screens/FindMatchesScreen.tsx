@@ -14,6 +14,7 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCentres } from '../hooks/useCentres';
 import { useFoundMatches } from '../hooks/useMatches';
 import { useMe } from '../hooks/useMe';
+import { useNow } from '../hooks/useNow';
 import type { Centre } from '../types/api/centres';
 import { LEVELS, type Level } from '../types/limits';
 
@@ -40,6 +41,8 @@ function Search({ centres, firstCentreId }: { centres: Centre[]; firstCentreId: 
     firstCentreId;
   const levels = levelsFor(levelFilter, me.level);
   const query = useFoundMatches(centreId, date === ANY_DAY ? undefined : date, levels);
+  // A stored list may be days old.
+  const now = useNow();
 
   // The strip stays while another filter loads.
   const [dates, setDates] = useState<string[]>([]);
@@ -77,7 +80,7 @@ function Search({ centres, firstCentreId }: { centres: Centre[]; firstCentreId: 
       <Loaded query={query}>
         {({ pages }) => (
           <List
-            items={pages.flatMap(({ items }) => items)}
+            items={pages.flatMap(({ items }) => items).filter(({ startAt }) => Date.parse(startAt) > now)}
             pages={query}
             firstItems={4}
             renderItem={(match) => <FixtureCard fixture={match} />}

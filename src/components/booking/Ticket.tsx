@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { canCancelAt } from '../../hooks/moments';
+import { useNow } from '../../hooks/useNow';
 import type { Booking } from '../../types/api/bookings';
 import type { Deadline, Times } from '../../types/api/common';
 import { CANCEL_NOTICE_HOURS } from '../../types/limits';
@@ -43,7 +45,7 @@ export function Ticket({ isCancelled, ...ticket }: Props & { isCancelled?: boole
 }
 
 export function DeadlineNotice({ deadline }: { deadline: Deadline }) {
-  return deadline.canCancel ? (
+  return canCancelAt(useNow(), deadline) ? (
     <Notice message={`You can cancel until ${formatDeadline(deadline)}.`} />
   ) : (
     <Notice

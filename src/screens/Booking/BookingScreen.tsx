@@ -8,8 +8,10 @@ import { DialogButton } from '../../components/primitives/DialogButton';
 import { Notice, OfflineReason } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
+import { canCancelAt } from '../../hooks/moments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBooking, useBookingWrites } from '../../hooks/useBookings';
+import { useNow } from '../../hooks/useNow';
 import type { Booking } from '../../types/api/bookings';
 import { formatKickOff } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
@@ -33,7 +35,8 @@ function BookingDetail({ booking }: { booking: Booking }) {
   const { cancelBooking } = useBookingWrites();
   const { id, matchId } = booking;
   const openMatch = (matchId: string) => navigation.popTo('Match', { matchId });
-  const isAhead = booking.status === 'confirmed' && !booking.hasStarted;
+  const now = useNow();
+  const isAhead = booking.status === 'confirmed' && !booking.hasStarted && now < Date.parse(booking.startAt);
 
   return (
     <>
@@ -42,7 +45,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
         <Ticket {...booking} isCancelled={booking.status.startsWith('cancelled')} />
         {isAhead && <DeadlineNotice deadline={booking} />}
         <CentreContact centreId={booking.centreId} />
-        {booking.canCancel && (
+        {canCancelAt(now, booking) && (
           <DialogButton
             preset="quietDanger"
             label="Cancel booking"

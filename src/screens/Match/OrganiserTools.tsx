@@ -5,9 +5,11 @@ import { DialogButton } from '../../components/primitives/DialogButton';
 import { Stack } from '../../components/primitives/layout';
 import { LinkRow } from '../../components/primitives/LinkRow';
 import { Toggle } from '../../components/primitives/Toggle';
+import { canCancelAt } from '../../hooks/moments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBooking, useBookingWrites } from '../../hooks/useBookings';
 import { useMatchWrites } from '../../hooks/useMatches';
+import { useNow } from '../../hooks/useNow';
 import type { Match } from '../../types/api/matches';
 import { formatDeadline } from '../../types/phrases';
 
@@ -31,6 +33,7 @@ function CancelMatchDialog({ match }: { match: Match }) {
   const booking = useBooking(match.bookingId).data;
   const { cancelMatch } = useMatchWrites();
   const { cancelBooking } = useBookingWrites();
+  const now = useNow();
   const [releasesPitch, setReleasesPitch] = useState(false);
   return (
     <ConfirmDialog
@@ -43,7 +46,7 @@ function CancelMatchDialog({ match }: { match: Match }) {
         await (releasesPitch ? cancelBooking(match.bookingId) : cancelMatch(match.id));
       }}
     >
-      {booking && (booking.canCancel || releasesPitch) && (
+      {booking && (canCancelAt(now, booking) || releasesPitch) && (
         <Toggle
           label="Release the pitch too"
           hint={`Cancels your booking. Possible until ${formatDeadline(booking)}.`}
