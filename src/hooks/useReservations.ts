@@ -28,7 +28,7 @@ export const useClashes = (centreId: string) =>
   useList<Reservation>({
     queryKey: ['clashes', centreId],
     url: path`/centres/${centreId}/clashes`,
-    meta: deskRules(centreId),
+    meta: { ...deskRules(centreId), stored: 'recent' },
     changesAt: endings,
   });
 

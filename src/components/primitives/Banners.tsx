@@ -7,7 +7,7 @@ import { useIsOffline } from '../../contexts/network/connectivity';
 import { dismiss, useNews } from '../../contexts/session/news';
 import { useUnknownWrite } from '../../contexts/writes/pendingWrites';
 import { useNow } from '../../hooks/useNow';
-import { useStaleSince } from '../../hooks/useStaleSince';
+import { useIsIncomplete, useStaleSince } from '../../hooks/useStaleSince';
 import { formatAge } from '../format';
 import { column, space, useColors } from '../theme';
 import { Button } from './Button';
@@ -57,12 +57,14 @@ const Age = ({ readAt }: { readAt: number }) => (
 function StaleBanner() {
   const isOffline = useIsOffline();
   const readAt = useStaleSince();
+  const isIncomplete = useIsIncomplete();
   const age = readAt !== undefined && <Age readAt={readAt} />;
   if (isOffline) {
     const message = 'You are offline. Booking, joining and changes are off until you reconnect.';
     return <Banner icon="offline" message={message} detail={age} />;
   }
-  return age && <Banner message="This could not be refreshed, and may be out of date." detail={age} />;
+  if (age) return <Banner message="This could not be refreshed, and may be out of date." detail={age} />;
+  return isIncomplete && <Banner message="Part of this could not be loaded. The app keeps trying." />;
 }
 
 export function Banners() {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useShowsFailure } from '../../contexts/display/shownFailures';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import { useAction } from '../../hooks/useAction';
 import type { Failure } from '../../types/failure';
@@ -47,6 +48,7 @@ export function Pending({ query: { error, refetch } }: { query: Omit<Readable<un
   const colors = useColors();
   const isOffline = useIsOffline();
   const retry = useAction();
+  useShowsFailure(error);
   if (error?.isFinal) return <EmptyState title="Not available" message={error.message} />;
   if (isOffline)
     return (
