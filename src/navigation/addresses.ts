@@ -8,6 +8,9 @@ function cleanShareCode(text: string) {
   return 'value' in reading ? reading.value : text;
 }
 
+/** Ids are letters and digits, so anything else is a chat app's markup or punctuation. */
+const cleanId = (text: string) => /[a-z\d]+/i.exec(text)?.[0] ?? text;
+
 /** The address of each screen, in a browser and in a link. */
 export const addresses: LinkingOptions<RootParams>['config'] = {
   initialRouteName: 'Tabs',
@@ -25,7 +28,7 @@ export const addresses: LinkingOptions<RootParams>['config'] = {
     MatchLink: { path: 'm/:shareCode', parse: { shareCode: cleanShareCode } },
     Notifications: 'notifications',
     InviteFriends: 'matches/:matchId/invite',
-    Player: 'u/:userId',
+    Player: { path: 'u/:userId', parse: { userId: cleanId } },
     Friends: 'friends',
     Blocked: 'settings/blocked',
     EditProfile: 'settings/profile',

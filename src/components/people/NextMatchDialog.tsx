@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { showToast } from '../../contexts/display/toast';
-import { useInviteWrites } from '../../hooks/useInvites';
+import { useInviteWrites, wasDeclined } from '../../hooks/useInvites';
 import { useMyMatches } from '../../hooks/useMatches';
 import type { Invite } from '../../types/api/invites';
 import type { Player } from '../../types/api/users';
@@ -38,8 +38,8 @@ export function NextMatchDialog({ friend }: { friend: Player }) {
       </Sheet>
     );
 
-  const tellOutcome = ({ status }: Invite) =>
-    showToast(status === 'declined' ? `${name} has already declined that match.` : `You invited ${name}.`);
+  const tellOutcome = (sent: Invite) =>
+    showToast(wasDeclined(sent) ? `${name} has already declined that match.` : `You invited ${name}.`);
   return (
     <ConfirmDialog
       title={title}

@@ -13,14 +13,14 @@ interface Props {
   player: Player;
   /** The second line. Without one it is the level. */
   detail?: string;
+  faceSize?: number;
 }
 
-/** A face and a name, for a row to hold. */
-export function Person({ player: { displayName, photoUrl, level }, detail }: Props) {
+function Person({ player: { displayName, photoUrl, level }, detail, faceSize }: Props) {
   const line = detail ?? (level && levelName(level));
   return (
     <>
-      <Avatar name={displayName} photoUrl={photoUrl} />
+      <Avatar name={displayName} photoUrl={photoUrl} size={faceSize} />
       <Stack grows>
         <Text preset="strong">{displayName}</Text>
         {line ? <Hint>{line}</Hint> : null}

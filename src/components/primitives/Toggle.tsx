@@ -24,7 +24,7 @@ export function TickRow({
   isDisabled,
   onValueChange,
   children,
-}: Props & { children: ReactNode }) {
+}: Props & { children?: ReactNode }) {
   const colors = useColors();
   return (
     <Tap
@@ -63,7 +63,14 @@ export const Toggle = (props: Props & { hint: string }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  row: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+  },
   round: { borderRadius: 14 },
   off: { opacity: 0.35 },
   box: {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { INVITE_ANSWERS, lookUp } from '../../components/format';
-import { Person } from '../../components/people/PersonRow';
+import { PersonRow } from '../../components/people/PersonRow';
 import { Button } from '../../components/primitives/Button';
 import { List } from '../../components/primitives/Content';
 import { Card, Row } from '../../components/primitives/layout';
@@ -15,7 +15,7 @@ import { showToast } from '../../contexts/display/toast';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFriendships } from '../../hooks/useFriends';
-import { useInviteWrites, useSentInvites } from '../../hooks/useInvites';
+import { useInviteWrites, useSentInvites, wasDeclined } from '../../hooks/useInvites';
 import { useMatch } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import type { Player } from '../../types/api/users';
@@ -45,16 +45,25 @@ function FriendChoices({ match, friends }: { match: Match; friends: Player[] }) 
   const tick = ({ id }: Player, isOn: boolean) =>
     setTickedIds((ids) => (isOn ? [...ids, id] : ids.filter((other) => other !== id)));
 
+  async function refusalOfInviting(friend: Player) {
+    try {
+      const isDeclined = wasDeclined(await invite(match.id, friend));
+      return isDeclined ? `${friend.displayName} has already declined this match.` : undefined;
+    } catch (error) {
+      const { code, message } = toFailure(error);
+      if (!ABOUT_THE_FRIEND.includes(code)) throw error;
+      return message;
+    }
+  }
+
   async function inviteChosen() {
     const refused: typeof refusals = {};
     setRefusals({});
     for (const friend of chosen) {
-      await invite(match.id, friend).catch((error: unknown) => {
-        const { code, message } = toFailure(error);
-        if (!ABOUT_THE_FRIEND.includes(code)) throw error;
-        refused[friend.id] = message;
-        setRefusals({ ...refused });
-      });
+      const refusal = await refusalOfInviting(friend);
+      if (!refusal) continue;
+      refused[friend.id] = refusal;
+      setRefusals({ ...refused });
     }
     setTickedIds([]);
     const invited = chosen.filter(({ id }) => !refused[id]).length;
@@ -77,23 +86,20 @@ function FriendChoices({ match, friends }: { match: Match; friends: Player[] }) 
           const refusal = refusals[friend.id];
           return (
             <Card style={styles.card}>
-              {state ? (
-                <Row>
-                  <Person player={friend} />
+              <PersonRow player={friend}>
+                {state ? (
                   <Row>
                     <Pill label={state} />
                   </Row>
-                </Row>
-              ) : (
-                <TickRow
-                  label={friend.displayName}
-                  isOn={tickedIds.includes(friend.id)}
-                  isDisabled={isBusy}
-                  onValueChange={(isOn) => tick(friend, isOn)}
-                >
-                  <Person player={friend} />
-                </TickRow>
-              )}
+                ) : (
+                  <TickRow
+                    label={friend.displayName}
+                    isOn={tickedIds.includes(friend.id)}
+                    isDisabled={isBusy}
+                    onValueChange={(isOn) => tick(friend, isOn)}
+                  />
+                )}
+              </PersonRow>
               {refusal && <Notice tone="danger" message={refusal} />}
             </Card>
           );

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
-import { Avatar } from '../../components/people/Avatar';
+import { PersonRow } from '../../components/people/PersonRow';
 import { Button, IconButton } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { EMAIL_INPUT, Field } from '../../components/primitives/Field';
-import { Card, Row, Stack } from '../../components/primitives/layout';
+import { Card } from '../../components/primitives/layout';
 import { FailureNotice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
-import { Heading, Hint, Text } from '../../components/primitives/Text';
+import { Heading, Hint } from '../../components/primitives/Text';
 import { useCentre, useCentreWrites, useStaff } from '../../hooks/useCentres';
 import { useDialog } from '../../hooks/useDialog';
 import { useForm } from '../../hooks/useForm';
@@ -62,14 +62,13 @@ export function StaffScreen({ route }: ScreenProps<'Staff'>) {
             <Card>
               {members.length === 0 && <Hint>Nobody yet. Add someone by their email.</Hint>}
               {members.map((member) => (
-                <Row key={member.userId}>
-                  <Avatar name={member.displayName} />
-                  <Stack grows>
-                    <Text preset="strong">{member.displayName}</Text>
-                    <Hint>{member.email}</Hint>
-                  </Stack>
+                <PersonRow
+                  key={member.userId}
+                  player={{ id: member.userId, displayName: member.displayName, level: null, photoUrl: null }}
+                  detail={member.email ?? undefined}
+                >
                   <RemoveButton centreId={centreId} member={member} />
-                </Row>
+                </PersonRow>
               ))}
             </Card>
           )}

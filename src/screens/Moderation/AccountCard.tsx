@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Avatar } from '../../components/people/Avatar';
+import { PersonRow } from '../../components/people/PersonRow';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
-import { Card, Row, Stack } from '../../components/primitives/layout';
+import { Card, Row } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { ReasonDialog } from '../../components/primitives/ReasonDialog';
-import { Hint, Text } from '../../components/primitives/Text';
+import { Hint } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
 import { useModerationWrites } from '../../hooks/useModeration';
 import type { Account } from '../../types/api/moderation';
@@ -24,16 +24,18 @@ export function AccountCard({ account, action, children }: Props) {
   const named = (label: string) => ({ label, fullLabel: `${label}: ${name}`, isSmall: true });
   return (
     <Card>
-      <Row>
-        <Avatar name={name} photoUrl={photoUrl} size={photoUrl ? 88 : 48} />
-        <Stack grows gap="xs">
-          <Stack>
-            <Text preset="strong">{name}</Text>
-            {email && <Hint selectable>{email}</Hint>}
-          </Stack>
-          {suspensionId && <Pill tone="danger" label="Suspended" />}
-        </Stack>
-      </Row>
+      <PersonRow
+        player={{ id: userId, displayName: name, level: null, photoUrl }}
+        faceSize={photoUrl ? 88 : 48}
+        hasProfile={!suspensionId}
+      >
+        {suspensionId && (
+          <Row>
+            <Pill tone="danger" label="Suspended" />
+          </Row>
+        )}
+      </PersonRow>
+      {email && <Hint selectable>{email}</Hint>}
       {children}
       <Row wraps gap="s">
         {action}
