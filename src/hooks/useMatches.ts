@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { forgetThreadsExcept } from '../contexts/chat/storedThreads';
 import { watch } from '../contexts/network/liveSocket';
 import type { List } from '../types/api/common';
 import type { FoundMatches, JoinRequest, Match, MatchChanges, NewMatch } from '../types/api/matches';
 import type { Level } from '../types/limits';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
+import { forgetLostThreads } from './forgetLostThreads';
 import { matchMoments, nextPossibleDayStart } from './moments';
 import { itemsOf, seedFromLists, storeInList, usePages, useRead } from './useServer';
 import { useWrite } from './useWrite';
@@ -49,7 +49,7 @@ export const useMyMatches = () =>
     async queryFn({ client }) {
       const list = await api.get<List<Match>>('/me/matches');
       forgetMatchesExcept(client, list.items);
-      forgetThreadsExcept(client, list.items);
+      forgetLostThreads(client, list.items);
       return list;
     },
     select: itemsOf<Match>,
