@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { chatKey, forgetThread } from '../contexts/chat/storedThreads';
 import { reportError } from '../contexts/errors/reportError';
 import { useIsInForeground, useIsOffline } from '../contexts/network/connectivity';
@@ -59,10 +59,7 @@ export function useChat(matchId: string) {
   });
   const data = thread.data && newest.data && { thread: thread.data, newest: newest.data };
 
-  // A query without data drops its error while it asks again, and the refusal must outlast that.
-  const [wasRefused, setRefused] = useState(false);
-  const isRefused = Boolean(thread.error?.isFinal || newest.error?.isFinal || (wasRefused && !data));
-  if (isRefused !== wasRefused) setRefused(isRefused);
+  const isRefused = Boolean(thread.error?.isFinal || newest.error?.isFinal);
   useEffect(() => {
     if (isRefused) forgetThread(client, matchId);
   }, [client, matchId, isRefused]);
