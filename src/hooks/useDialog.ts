@@ -7,8 +7,7 @@ import {
   useEnclosingDialog,
   type OpenDialog,
 } from '../contexts/display/dialog';
-import { showToast } from '../contexts/display/toast';
-import { toFailure } from '../types/failure';
+import { toastFailure } from '../contexts/display/toast';
 
 /**
  * Opens a dialog in the app's one host. It keeps the props that it was opened with, so its meaning never
@@ -45,9 +44,7 @@ export function useFinishDialog<Reply>(onDone?: (reply: Reply) => void) {
     try {
       reply = await work;
     } catch (error) {
-      const { code, message } = toFailure(error);
-      // A write whose reply was lost has told its own outcome.
-      if (!isShown(dialog) && code !== 'abandoned') showToast(message);
+      if (!isShown(dialog)) toastFailure(error);
       throw error;
     }
     closeDialog(dialog);

@@ -1,18 +1,14 @@
-import { showToast } from '../../contexts/display/toast';
+import { toastFailure } from '../../contexts/display/toast';
 import { useAction } from '../../hooks/useAction';
 import { useMe, useSaveProfile } from '../../hooks/useMe';
 import type { Centre } from '../../types/api/centres';
-import { toFailure } from '../../types/failure';
 import { IconButton } from '../primitives/Button';
 
 export function FavouriteStar({ centre: { id, name } }: { centre: Centre }) {
   const isFavourite = useMe().favouriteCentreId === id;
   const saveProfile = useSaveProfile();
   const { run, isBusy } = useAction();
-  const toggle = () =>
-    saveProfile({ favouriteCentreId: isFavourite ? null : id }).catch((error) =>
-      showToast(toFailure(error).message),
-    );
+  const toggle = () => saveProfile({ favouriteCentreId: isFavourite ? null : id }).catch(toastFailure);
   return (
     <IconButton
       icon="star"
