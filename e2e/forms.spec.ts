@@ -88,6 +88,14 @@ test('a centre is unlisted until it has a pitch, which may cost 1,200,000 VND', 
   await expect(desk.field('Price a slot, in VND')).toHaveValue('1200000');
 });
 
+test('a link to a pitch that the centre does not have offers no form', async ({ openPhone, product }) => {
+  const [centre, other] = await Promise.all([product.addCentre(), product.addCentre()]);
+  const desk = await openPhone(await product.staffOf(centre));
+  await desk.page.goto(`/desk/${centre.id}/pitch?pitchId=${(await other.slot()).pitchId}`);
+  await expect(desk.heading('Not available')).toBeVisible();
+  await expect(desk.button('Save')).toHaveCount(0);
+});
+
 test('a name that looks blank, or like a deleted account, is refused', async ({ openPhone, product }) => {
   const app = await openPhone(await product.signIn());
   await app.page.goto('/settings/profile');

@@ -3,7 +3,7 @@ import { Form } from '../../components/primitives/Form';
 import { Card } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
 import { Segments } from '../../components/primitives/Segments';
-import { Loaded } from '../../components/primitives/states';
+import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Toggle } from '../../components/primitives/Toggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentreQuery, useCentreWrites, usePitches } from '../../hooks/useCentres';
@@ -73,7 +73,12 @@ export function EditPitchScreen({ route }: ScreenProps<'EditPitch'>) {
       <Loaded query={useCentreQuery(centreId)}>
         {(centre) => (
           <Loaded query={pitches}>
-            {(items) => <PitchForm centre={centre} pitch={items.find(({ id }) => id === pitchId)} />}
+            {(items) => {
+              const pitch = items.find(({ id }) => id === pitchId);
+              if (pitchId && !pitch)
+                return <EmptyState title="Not available" message="This centre has no such pitch." />;
+              return <PitchForm centre={centre} pitch={pitch} />;
+            }}
           </Loaded>
         )}
       </Loaded>
