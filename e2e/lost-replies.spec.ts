@@ -3,6 +3,7 @@ import { addMatch, befriend, newEmail, unique } from '../server/test/support/cli
 import { aPhoto } from '../server/test/support/photos';
 import { test as base, expect } from './support/fixtures';
 import { lossyNetwork } from './support/lossy';
+import { holdRequests } from './support/scenes';
 import { tapSocket } from './support/socket';
 
 const FINDING_OUT = /may have gone through/;
@@ -332,6 +333,24 @@ const WRITES = {
     };
   },
 
+  async 'report a message'(scene) {
+    const { app, open, user, other, slot } = scene;
+    const { id } = await addMatch(other, slot);
+    await user.post(`/matches/${id}/join`, { guestCount: 0 });
+    await other.post(`/matches/${id}/messages`, { text: 'Something unkind' });
+    await open(`/matches/${id}`);
+    await app.tap(/^Chat/);
+    await expect.poll(async () => (await user.get('/me/chats')).items).toEqual([]);
+    await app.tap(/Something unkind/);
+    await app.tap('Report message');
+    await app.field('Reason').fill('Insulting');
+    return {
+      button: 'Send report',
+      shows: app.text('Your report was sent.'),
+      times: () => reportsAbout(scene),
+    };
+  },
+
   async 'dismiss a report'(scene) {
     const { app, openAsAdmin, user, other } = scene;
     await user.post('/reports', { userId: other.id, reason: 'Rude name' });
@@ -549,6 +568,58 @@ test('whoever leaves the screen while offline is told later, and stays where the
   await app.tap('Dismiss');
   await app.tab('Home');
   await expect(app.button(/18:00/)).toBeVisible();
+});
+
+for (const [outcome, news, timesDone] of [
+  ['done', /went through/, 1],
+  ['refused', NOT_DONE, 0],
+] as const) {
+  test(`whoever leaves a form while it saves is not asked, and is told that it was ${outcome}`, async ({
+    scene,
+  }) => {
+    const { app } = scene;
+    const { button, times } = await WRITES['add a pitch'](scene);
+    const release = await holdRequests(app, '**/pitches');
+    if (outcome === 'refused')
+      await app.page.route('**/pitches', (route, request) =>
+        route.fallback(request.method() === 'POST' ? { postData: { name: '' } } : {}),
+      );
+    await Promise.all([app.page.waitForRequest((request) => request.method() === 'POST'), app.tap(button)]);
+    await app.tap('Back');
+    await expect(app.heading('Manage centre')).toBeVisible();
+    release();
+    await expect(app.text(news).first()).toBeVisible();
+    expect(await times()).toBe(timesDone);
+  });
+}
+
+test('a write that must wait names the earlier one, whose outcome is unknown', async ({ scene }) => {
+  const { app, product, user, other } = scene;
+  const second = await product.signIn();
+  await befriend(user, second);
+  const { button } = await WRITES['invite from a match'](scene);
+  (await lossyNetwork(app.page)).loseNext('request');
+  await app.tap(button);
+  await expect(app.text(FINDING_OUT)).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Invite friends');
+  await app.role('checkbox', second.displayName).click();
+  await app.tap(button);
+  await expect(app.text(`Your invite to ${other.displayName} may already have gone through.`)).toBeVisible();
+});
+
+test('a star whose screen was left tells its outcome once', async ({ scene }) => {
+  const { app } = scene;
+  const { button } = await WRITES['unstar a centre'](scene);
+  const network = await lossyNetwork(app.page);
+  network.loseNext('request');
+  await app.tap(button);
+  await expect(app.text(FINDING_OUT)).toBeVisible();
+  await app.tap('Back');
+  network.mend();
+  await expect(app.text(NOT_DONE).first()).toBeVisible();
+  await app.tap('Dismiss');
+  expect(await app.text(NOT_DONE).count()).toBe(0);
 });
 
 test('reading the notifications clears the bell although its reply is lost', async ({ scene }) => {

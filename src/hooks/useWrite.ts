@@ -30,12 +30,13 @@ function trackScreen(navigation: ContextType<typeof NavigationContext>) {
   };
 }
 
-function refuseIfUnsafe({ target, what }: PendingWrite) {
+function refuseIfUnsafe({ target }: PendingWrite) {
   if (!onlineManager.isOnline()) throw noConnection();
-  if (useSession.getState().pendingWrites.some((other) => other.isUnknown && other.target === target))
+  const earlier = useSession.getState().pendingWrites.find((it) => it.isUnknown && it.target === target);
+  if (earlier)
     throw new Failure({
       code: 'undecided',
-      message: `${what} may already have gone through. Wait a moment.`,
+      message: `${earlier.what} may already have gone through. Wait a moment.`,
     });
 }
 
@@ -49,6 +50,7 @@ export function useWrite() {
 
   return async <Reply = void>({ request, hints, store, ...about }: Write<Reply>) => {
     const { authId } = useSession.getState();
+    const isSameUser = () => useSession.getState().authId === authId;
     const whereabouts = trackScreen(navigation);
     const pending = { ...about, key: newIdempotencyKey(), target: `${request[0]} ${request[1]}` };
 
@@ -57,6 +59,11 @@ export function useWrite() {
       await client.cancelQueries({ predicate: isHintedBy(hints) });
       store?.(client, reply);
       return reply;
+    }
+
+    function succeed(reply: Reply) {
+      if (whereabouts() === 'closed' && isSameUser()) showToast(newsOf(pending, true).message);
+      return accept(reply);
     }
 
     async function recover() {
@@ -77,7 +84,7 @@ export function useWrite() {
       if (!(error instanceof Failure)) throw error;
       if (error.isOutcomeUnknown) return recover();
       const news = newsOf(pending, false);
-      if (whereabouts() !== 'inView' && useSession.getState().authId === authId)
+      if (whereabouts() !== 'inView' && isSameUser())
         tell({ ...news, message: `${news.message} ${error.message}` });
       throw error;
     }
@@ -85,7 +92,7 @@ export function useWrite() {
     refuseIfUnsafe(pending);
     notePending(pending);
     try {
-      return await api.send<Reply>(request, pending.key).then(accept, fail);
+      return await api.send<Reply>(request, pending.key).then(succeed, fail);
     } finally {
       forgetPending(pending);
       refresh(client, hints);

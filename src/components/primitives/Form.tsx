@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useIsFindingOut } from '../../contexts/writes/pendingWrites';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDialog } from '../../hooks/useDialog';
 import type { FormState } from '../../hooks/useForm';
@@ -41,9 +40,8 @@ interface Props<Reply> {
 /** The body of a screen that is one form. */
 export function Form<Reply>({ form, submitLabel, onSaved, children }: Props<Reply>) {
   const { saved } = form;
-  // A save whose reply was lost may have gone through, and finding out can take long.
-  const isFindingOut = useIsFindingOut() && form.isBusy;
-  useDiscardGuard(form.isDirty && !saved && !isFindingOut);
+  // A save on its way cannot be discarded. Whoever leaves meanwhile is told how it ended.
+  useDiscardGuard(form.isDirty && !saved && !form.isBusy);
   const reportSaved = useEffectEvent((reply: Reply) => onSaved?.(reply));
   useEffect(() => {
     if (saved) reportSaved(saved.reply);

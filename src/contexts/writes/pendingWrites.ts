@@ -10,6 +10,3 @@ export const forgetPending = ({ key }: PendingWrite) => useSession.setState({ pe
 /** The oldest write whose reply was lost and whose outcome is not known yet. */
 export const useUnknownWrite = () =>
   useSession(({ pendingWrites }) => pendingWrites.find(({ isUnknown }) => isUnknown));
-
-/** That can take as long as the phone is offline, so nothing may hold the user in place meanwhile. */
-export const useIsFindingOut = () => useUnknownWrite() !== undefined;
