@@ -1,4 +1,5 @@
 import { addMatch, times } from '../server/test/support/client';
+import { MESSAGES_PER_MINUTE } from '../src/types/limits';
 import { formatDate } from '../src/types/phrases';
 import { expect, test } from './support/fixtures';
 import { lossyNetwork } from './support/lossy';
@@ -75,6 +76,39 @@ test('leaving a match forgets its stored messages', async ({ openPhone, product 
   await expect.poll(app.storage).not.toContain('door code');
 });
 
+test('a cancelled match keeps its thread, and the draft in it', async ({ openPhone, product }) => {
+  const { organiser, player, url, say } = await setUpChat(product);
+  const app = await openPhone(player);
+  await openChat(app);
+  await app.field('Message').fill('Half a thought');
+  await app.tap('Back');
+  await app.tap('Back');
+  await organiser.post(`${url}/cancel`);
+  await expect(app.button(/^18:00/)).toHaveCount(0);
+  await say(organiser, 'Sorry, all');
+  await app.tap(/^1 new message/);
+  await expect(app.field('Message')).toHaveValue('Half a thought');
+});
+
+test('whoever was removed while away loses the thread, even once the match is over', async ({
+  openPhone,
+  product,
+}) => {
+  const { organiser, player, url, say } = await setUpChat(product);
+  await say(organiser, 'The door code is 4821');
+  const app = await openPhone(player);
+  const closesAt = new Date(Date.now() + 86_400_000);
+  await rewriteReplies(app, '**/api/matches/*/chat', (body) =>
+    JSON.stringify({ ...JSON.parse(body), closesAt }),
+  );
+  await openChat(app);
+  await expect.poll(app.storage).toContain('door code');
+  await app.page.goto('about:blank');
+  await organiser.delete(`${url}/players/${player.id}`);
+  await app.page.goto('/');
+  await expect.poll(app.storage).not.toContain('door code');
+});
+
 test('a message that failed is kept, and sending it again never doubles it', async ({
   openPhone,
   product,
@@ -105,7 +139,7 @@ test('a message that failed is kept, and sending it again never doubles it', asy
   );
   isBlind = true;
   await send(app, 'Running late');
-  await expect(app.text('Not sent')).toBeVisible();
+  await expect(app.text('May not have been sent')).toBeVisible();
   await app.field('Message').fill('Half a thought');
   await expect.poll(app.storage).toMatch(/Half a thought.*Running late/);
   await app.page.reload();
@@ -114,6 +148,47 @@ test('a message that failed is kept, and sending it again never doubles it', asy
   await app.tap('Send again');
   await expect(app.role('group', /^You: Running late,/)).toBeVisible();
   expect(await texts()).toEqual(['Running late', 'On my way']);
+});
+
+test('a refused message is not sent, unless an earlier try had no answer', async ({ openPhone, product }) => {
+  const { player, say } = await setUpChat(product);
+  const app = await openPhone(player);
+  await openChat(app);
+  await app.page.route('**/messages', (route, request) =>
+    request.method() === 'POST' ? route.abort() : route.fallback(),
+  );
+  await send(app, 'Unanswered');
+  await expect(app.text('May not have been sent')).toBeVisible();
+  await app.page.unroute('**/messages');
+
+  await times(MESSAGES_PER_MINUTE, () => say(player, 'Hurry up'));
+  const refusal = app.page.waitForResponse((response) => response.status() === 429);
+  await app.tap('Send again');
+  await refusal;
+  await send(app, 'One too many');
+  await expect(app.text(/^Not sent$/)).toHaveCount(1);
+  await expect(app.text('May not have been sent')).toHaveCount(1);
+});
+
+test('trying a broken screen again keeps a draft', async ({ openPhone, product }) => {
+  const { player } = await setUpChat(product);
+  const app = await openPhone(player);
+  await openChat(app);
+  await app.field('Message').fill('Half a thought');
+  await app.tap('Back');
+  await app.tap('Back');
+
+  const broken = { id: '1', type: 'booking_cancelled', payload: null, createdAt: new Date(), readAt: null };
+  await rewriteReplies(app, '**/api/notifications', () =>
+    JSON.stringify({ items: [broken], nextCursor: null }),
+  );
+  await app.tap(/^Notifications/);
+  await expect(app.heading('This could not be shown')).toBeVisible();
+  await app.page.unroute('**/api/notifications');
+  await app.tap('Try again');
+  await app.tap('Back');
+  await openChat(app);
+  await expect(app.field('Message')).toHaveValue('Half a thought');
 });
 
 test('quick messages keep their order, and one over the limit is counted', async ({ openPhone, product }) => {

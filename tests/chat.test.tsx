@@ -54,7 +54,7 @@ test('a cold start offline has the thread, and the message that was on its way',
   await app.tap(/^Joined$/);
   await app.tap('Chat');
   await app.see('Bring bibs');
-  await app.see('Not sent');
+  await app.see('May not have been sent');
   expect([app.screen.getByLabelText('Message').props.editable, app.isDisabled('Send again')]).toEqual([
     false,
     true,

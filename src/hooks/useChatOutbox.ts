@@ -17,6 +17,8 @@ interface Written {
   /** The thread's newest message when this one was written. */
   afterId: string;
   isSent?: boolean;
+  /** A try has had no answer. It is set as the try begins, since the app may be closed before its end. */
+  isOutcomeUnknown?: boolean;
   problem?: string;
 }
 
@@ -32,7 +34,7 @@ interface Outbox {
 
 const EMPTY: Outbox = { draft: '', written: [] };
 
-/** Not stored: after a restart, what was on its way counts as failed. */
+/** Not stored: after a restart, nothing is on its way any more. */
 const useOnTheirWay = create(() => ({ clientIds: [] as string[] }));
 
 /** Messages leave one at a time, so that they arrive in the order they were written. */
@@ -66,13 +68,14 @@ export function useChatOutbox(matchId: string, shown: Messages, transport: Trans
       change(client, matchId, ({ written }) => ({ written: written.filter((it) => !hasArrived(shown, it)) }));
   }, [client, matchId, shown, hasArrivals]);
 
-  function deliver({ clientId, text }: Written) {
+  function deliver({ clientId, text, isOutcomeUnknown: wasUnknown }: Written) {
     const { authId } = useSession.getState();
     const note = (outcome: Partial<Written>) =>
       change(client, matchId, ({ written }) => ({
         written: written.map((it) => (it.clientId === clientId ? { ...it, ...outcome } : it)),
       }));
     useOnTheirWay.setState((state) => ({ clientIds: [...state.clientIds, clientId] }));
+    note({ isOutcomeUnknown: true, problem: undefined });
     lastSend = lastSend.then(async () => {
       try {
         if (!onlineManager.isOnline() || useSession.getState().authId !== authId) throw noConnection();
@@ -80,8 +83,8 @@ export function useChatOutbox(matchId: string, shown: Messages, transport: Trans
         note({ isSent: true });
       } catch (error) {
         reportError(error);
-        const { message, fields } = toFailure(error);
-        note({ problem: fields.text ?? message });
+        const { message, fields, isOutcomeUnknown } = toFailure(error);
+        note({ problem: fields.text ?? message, isOutcomeUnknown: isOutcomeUnknown || wasUnknown });
         // The user may have lost their place, the thread may have closed, or it may have arrived after all.
         refresh(client, [{ topic: 'match', id: matchId }]);
       }
@@ -99,8 +102,8 @@ export function useChatOutbox(matchId: string, shown: Messages, transport: Trans
     send(text: string) {
       const clientId = newIdempotencyKey().replaceAll('.', '');
       const message = { clientId, text, afterId: shown.items[0]?.id ?? '0' };
-      deliver(message);
       change(client, matchId, ({ written }) => ({ draft: '', written: [message, ...written] }));
+      deliver(message);
     },
     sendAgain: deliver,
     discard: ({ clientId }: Written) =>

@@ -1,5 +1,6 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { Component, type ComponentType, type ReactNode } from 'react';
+import { isOutbox } from '../../contexts/chat/storedThreads';
 import { reportError } from '../../contexts/errors/reportError';
 import { Button } from './Button';
 import { EmptyState } from './states';
@@ -14,7 +15,8 @@ function Broken({ onRetry }: { onRetry(): void }) {
   const client = useQueryClient();
   function retry() {
     // Cached data may be the cause, and would break the screen again before it could be refetched.
-    if (onlineManager.isOnline()) client.removeQueries({ type: 'inactive' });
+    if (onlineManager.isOnline())
+      client.removeQueries({ type: 'inactive', predicate: (query) => !isOutbox(query) });
     onRetry();
   }
   return (

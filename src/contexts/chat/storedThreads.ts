@@ -1,9 +1,5 @@
 // All that the cache holds of a match's chat is under one key, so that it can be forgotten together.
 import type { Query, QueryClient } from '@tanstack/react-query';
-import type { Thread } from '../../types/api/chat';
-import { THREAD_DAYS_AFTER_MATCH } from '../../types/limits';
-
-const DAY_MS = 86_400_000;
 
 type Part = 'thread' | 'newest' | 'history' | 'outbox';
 
@@ -17,17 +13,6 @@ export function forgetThread(client: QueryClient, matchId: unknown) {
     .getQueryCache()
     .findAll({ queryKey: ['chat'], predicate: ({ queryKey }) => queryKey[2] === matchId });
   for (const query of parts) query.setState({ data: undefined });
-}
-
-const isMatchOver = ({ closesAt }: Thread) =>
-  Date.parse(closesAt) - THREAD_DAYS_AFTER_MATCH * DAY_MS <= Date.now();
-
-/** A thread goes when the user's place does. A played match leaves their list too, but nobody can leave it. */
-export function forgetThreadsExcept(client: QueryClient, upcoming: { id: string }[]) {
-  const threads = client.getQueriesData<Thread>({ queryKey: ['chat', 'thread'], type: 'inactive' });
-  for (const [[, , matchId], thread] of threads)
-    if (thread && !isMatchOver(thread) && !upcoming.some(({ id }) => id === matchId))
-      forgetThread(client, matchId);
 }
 
 /** The matches of which some chat is held, leaving out the one in view, which follows its own refusals. */

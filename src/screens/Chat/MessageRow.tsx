@@ -112,7 +112,7 @@ export interface OutgoingActions {
 }
 
 export function OutgoingRow({ message, actions }: { message: Outgoing; actions: OutgoingActions }) {
-  const { text, hasFailed, isSent, problem } = message;
+  const { text, hasFailed, isSent, isOutcomeUnknown, problem } = message;
   if (!hasFailed) {
     return (
       <View style={[styles.own, styles.close]}>
@@ -122,14 +122,19 @@ export function OutgoingRow({ message, actions }: { message: Outgoing; actions: 
   }
   return (
     <Stack gap="xs" style={[styles.own, styles.apart]}>
-      <Bubble look="failed" text={text} note="Not sent" />
+      <Bubble look="failed" text={text} note={isOutcomeUnknown ? 'May not have been sent' : 'Not sent'} />
       {problem !== undefined && (
         <Text preset="caption" color="danger" role="alert" style={styles.problem}>
           {problem}
         </Text>
       )}
       <Row wraps gap="xs" style={styles.end}>
-        <Button preset="quietDanger" isCompact label="Delete" onPress={() => actions.discard(message)} />
+        <Button
+          preset="quietDanger"
+          isCompact
+          label={isOutcomeUnknown ? 'Delete my copy' : 'Delete'}
+          onPress={() => actions.discard(message)}
+        />
         <Button
           preset="secondary"
           isCompact
