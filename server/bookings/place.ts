@@ -2,7 +2,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import type { CentreRow } from '../centres/centres';
-import { statement } from '../db/database';
+import { statement, together } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -47,7 +47,6 @@ interface Placing {
 }
 
 export async function placeBooking(w: Write, { centre, pitch, span, userId, priceCents }: Placing) {
-  if ((await readOccupationsOfPitch(w.tx, pitch, span)).length > 0) throw slotTaken();
   const now = w.now();
   const booking: Omit<BookingRow, 'bookedBy'> = {
     id: newId(now),
@@ -65,7 +64,11 @@ export async function placeBooking(w: Write, { centre, pitch, span, userId, pric
     cancelReason: null,
     matchId: null,
   };
-  if ((await insertBooking(w.tx, { ...booking, userId, now })).length === 0) throw slotTaken();
+  const [inTheWay, inserted] = await together(
+    readOccupationsOfPitch(w.tx, pitch, span),
+    insertBooking(w.tx, { ...booking, userId, now }),
+  );
+  if (inTheWay.length > 0 || inserted.length === 0) throw slotTaken();
   hintOccupancy(w, centre.id);
   w.hint([toUser(userId)], { topic: 'booking', id: booking.id });
   return booking;

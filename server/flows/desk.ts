@@ -74,12 +74,17 @@ function reservationsWhere(name: string, condition: SQL) {
   return async (services: Services, centre: Centre, span: Span) => {
     const now = services.now();
     const openHours = `{${openSpansWithin(centre, span).map(rangeOf).join()}}`;
-    const { all } = only(await select(services.database.db, { now, openHours, ...spanValues(centre.id, span) }));
+    const { all } = only(
+      await select(services.database.db, { now, openHours, ...spanValues(centre.id, span) }),
+    );
     return all.map((cells) => toReservation(cells, centre, now));
   };
 }
 
-const readStarting = reservationsWhere('select_reservations', sql`${bookings.startAt} >= ${placeholder('from')}`);
+const readStarting = reservationsWhere(
+  'select_reservations',
+  sql`${bookings.startAt} >= ${placeholder('from')}`,
+);
 const readClashing = reservationsWhere('select_clashes', sql`${clash} is not null`);
 
 export async function readReservations(
@@ -91,7 +96,10 @@ export async function readReservations(
   requireStaffOf(caller.user, centreId);
   const { centre, pitches: all } = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(centre, services.now(), date);
-  const [items, blocks] = await Promise.all([readStarting(services, centre, day), readBlocks(services.database.db, centre, day)]);
+  const [items, blocks] = await Promise.all([
+    readStarting(services, centre, day),
+    readBlocks(services.database.db, centre, day),
+  ]);
   return { date: day.date, dates, pitches: all, items, blocks };
 }
 

@@ -13,7 +13,7 @@ import type { Write } from '../writes/write';
 import { requireAccess, requireMember, requireNotApart, wasRemoved } from './access';
 import { lockMatch } from './locks';
 import { aboutMatch, giveUpPlace, requireNotStarted, setPlace } from './places';
-import { entryOf, toMatch } from './view';
+import { entryOf, toMatch, type MatchRow } from './view';
 
 /** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
 async function countReturn({ tx, now }: Write, matchId: string, userId: string) {
@@ -31,15 +31,12 @@ async function countReturn({ tx, now }: Write, matchId: string, userId: string) 
   await tx.update(matchPlayers).set({ earlierJoins }).where(isThisPlace);
 }
 
-export async function joinMatch(w: Write, user: Me, id: string, { guestCount, shareCode }: JoinRequest) {
-  const [, match] = await together(lockAccount(w.tx, user), lockMatch(w.tx, id));
-  requireAccess(match, user, w.now(), shareCode);
-  await requireNotApart(w.tx, match, user);
+async function takePlace(w: Write, user: Me, match: MatchRow, guestCount: number) {
   const status = entryOf(match, user.id)?.status;
   if (status === 'removed') throw wasRemoved();
   requireNotStarted(match, w.now());
   if (status === 'joined') throw new Refusal('already_member', 'You are already in this match.');
-  if (status === 'left') await countReturn(w, id, user.id);
+  if (status === 'left') await countReturn(w, match.id, user.id);
 
   const player = {
     userId: user.id,
@@ -47,13 +44,23 @@ export async function joinMatch(w: Write, user: Me, id: string, { guestCount, sh
     level: user.level,
     photoUrl: user.thumbnailUrl,
   };
-  const after = await setPlace(w, match, { ...player, guestCount, status: 'joined' });
-  await notify(w, [match.organiserId], {
-    type: 'player_joined',
-    ...aboutMatch(match),
-    playerId: user.id,
-    guestCount,
-  });
+  const [after] = await together(
+    setPlace(w, match, { ...player, guestCount, status: 'joined' }),
+    notify(w, [match.organiserId], {
+      type: 'player_joined',
+      ...aboutMatch(match),
+      playerId: user.id,
+      guestCount,
+    }),
+  );
+  return after;
+}
+
+export async function joinMatch(w: Write, user: Me, id: string, { guestCount, shareCode }: JoinRequest) {
+  const [, match] = await together(lockAccount(w.tx, user), lockMatch(w.tx, id));
+  requireAccess(match, user, w.now(), shareCode);
+  // A block's refusal comes before any other, and undoes the place.
+  const [, after] = await together(requireNotApart(w.tx, match, user), takePlace(w, user, match, guestCount));
   return toMatch(w, user, after);
 }
 

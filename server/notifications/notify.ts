@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { only, statement } from '../db/database';
+import { only, statement, together } from '../db/database';
 import { notifications } from '../db/schema';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
@@ -45,7 +45,8 @@ const deleteUnreadLike = statement('delete_unread_like', (db) =>
         sql`(${placeholder('matchId')}::text is null or ${notifications.matchId} = ${placeholder('matchId')})`,
         sql`(${placeholder('playerId')}::text is null or ${notifications.playerId} = ${placeholder('playerId')})`,
       ),
-    ).returning({ id: notifications.id }),
+    )
+    .returning({ id: notifications.id }),
 );
 
 /** Takes back a user's unread notifications of a type, about a match, a player or both. No push follows. */
@@ -58,15 +59,17 @@ export async function retract(
   if (retracted.length > 0) hint([toUser(userId)], { topic: 'notifications' });
 }
 
+async function notifyOne(w: Write, userId: string, event: Event) {
+  if (event.type === 'guests_changed') await retract(w, userId, event);
+  const { id: notificationId } = only(
+    await insertNotification(w.tx, { ...NOTHING, ...event, userId, now: w.now() }),
+  );
+  if (w.settings.oneSignal) w.enqueue(pushNotification, { notificationId });
+  if (EMAILED.includes(event.type)) w.enqueue(emailNotification, { notificationId });
+}
+
 /** Written with its cause, so that there is never one without the other. So are the jobs that deliver it. */
 export async function notify(w: Write, userIds: string[], event: Event) {
-  for (const userId of userIds) {
-    if (event.type === 'guests_changed') await retract(w, userId, event);
-    const { id: notificationId } = only(
-      await insertNotification(w.tx, { ...NOTHING, ...event, userId, now: w.now() }),
-    );
-    if (w.settings.oneSignal) w.enqueue(pushNotification, { notificationId });
-    if (EMAILED.includes(event.type)) w.enqueue(emailNotification, { notificationId });
-  }
+  await together(...userIds.map((userId) => notifyOne(w, userId, event)));
   w.hint(userIds.map(toUser), { topic: 'notifications' });
 }

@@ -33,13 +33,27 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
 });
 
 const occupations = packed(
-  { id: sql`id`, pitchId: sql`pitch_id`, userId: sql`user_id`, start: epochMs(sql`start_at`), end: epochMs(sql`end_at`) },
+  {
+    id: sql`id`,
+    pitchId: sql`pitch_id`,
+    userId: sql`user_id`,
+    start: epochMs(sql`start_at`),
+    end: epochMs(sql`end_at`),
+  },
   sql`from (
     select id, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
     union all select id, pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken`,
-  ({ id, pitchId, userId, start, end }): Occupation => ({ id, pitchId, userId: userId || null, start: Number(start), end: Number(end) }),
+  ({ id, pitchId, userId, start, end }): Occupation => ({
+    id,
+    pitchId,
+    userId: userId || null,
+    start: Number(start),
+    end: Number(end),
+  }),
 );
-const selectOccupations = statement('select_occupations', (db) => db.select({ all: occupations }).from(ONE_ROW));
+const selectOccupations = statement('select_occupations', (db) =>
+  db.select({ all: occupations }).from(ONE_ROW),
+);
 
 /** The confirmed bookings and the blocks of a centre that overlap a span. */
 export const readOccupations = async (db: Db, centre: string, span: Span) =>
