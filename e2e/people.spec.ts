@@ -259,3 +259,25 @@ test('notifications group a run of joins to one match, and lead to the match or 
   await app.link('Profile of Sample 0').click();
   await expect(app.heading('Sample 0')).toBeVisible();
 });
+
+test('a profile opens from a link with markup stuck to it, and from the names in lists', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser, player } = await setUp(product);
+  const admin = await product.newAdmin();
+  const match = await addMatch(admin, await centre.slot());
+  await befriend(admin, player);
+  await admin.post(`/centres/${centre.id}/staff`, { email: player.email });
+  await organiser.post('/reports', { userId: player.id, reason: 'Rude' });
+  const app = await openPhone(admin);
+  for (const stuck of ['_', '-']) {
+    await app.page.goto(`/u/${player.id}${stuck}`);
+    await expect(app.heading(player.displayName)).toBeVisible();
+  }
+  for (const list of [`/matches/${match.id}/invite`, `/desk/${centre.id}/staff`, '/desk/reports']) {
+    await app.page.goto(list);
+    await rowOf(app, player).click();
+    await expect(app.text('Matches played')).toBeVisible();
+  }
+});
