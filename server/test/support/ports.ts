@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server } from 'node:net';
 
@@ -7,11 +8,20 @@ export async function listen(server: Server, port = 0) {
   return (server.address() as AddressInfo).port;
 }
 
-/** Below the range that outgoing connections draw from, so that it stays free until it is used. */
+/**
+ * Stays free until it is used: it is below the range that outgoing connections draw from,
+ * and this process keeps the UDP port of the same number, so that no other test picks it.
+ */
 export async function freePort(): Promise<number> {
-  const server = createServer();
-  const port = await listen(server, randomInt(12_000, 30_000)).catch(() => undefined);
-  if (!port) return freePort();
+  const port = randomInt(12_000, 30_000);
+  const [claim, server] = [createSocket('udp4').unref(), createServer()];
+  try {
+    await once(claim.bind(port, '127.0.0.1'), 'listening');
+    await listen(server, port);
+  } catch {
+    claim.close();
+    return freePort();
+  }
   await once(server.close(), 'close');
   return port;
 }
