@@ -20,7 +20,10 @@ export async function startMailbox() {
       );
     },
     async onData(stream, { envelope }, done) {
-      mails.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
+      // A sender that is killed halfway has sent nothing.
+      const raw = await text(stream).catch(() => undefined);
+      if (raw === undefined) return;
+      mails.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
       await state.beforeAccepting?.();
       done();
     },
