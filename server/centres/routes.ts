@@ -2,7 +2,7 @@ import { Centre, NewCentreBody, NewPitchBody, Pitch, PitchChangesBody } from '..
 import { listOf } from '../../src/types/api/common';
 import { IdParams, UserParams } from '../../src/types/api/inputs';
 import { EmailBody } from '../../src/types/api/sign-in';
-import { Contact } from '../../src/types/api/users';
+import { Contact, StaffMember } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
 import { ADMIN, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
@@ -78,7 +78,11 @@ export function centreRoutes(api: Api, services: Services) {
     '/centres/:id/staff',
     {
       config: ADMIN,
-      schema: { summary: 'The staff of a centre', params: IdParams, response: replyWith(listOf(Contact)) },
+      schema: {
+        summary: 'The staff of a centre',
+        params: IdParams,
+        response: replyWith(listOf(StaffMember)),
+      },
     },
     async ({ params }) => ({ items: await listStaff(services, params.id) }),
   );

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { users } from '../db/schema';
+import { smallPhotoUrl, users } from '../db/schema';
 import { ADMINS, toUser } from '../live/hints';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -10,7 +10,11 @@ import { readCentre } from './centres';
 
 export async function listStaff({ database: { db } }: Services, centreId: string) {
   await readCentre(db, centreId);
-  return db.select(contactColumns).from(users).where(eq(users.staffCentreId, centreId)).orderBy(users.email);
+  return db
+    .select({ ...contactColumns, photoUrl: smallPhotoUrl })
+    .from(users)
+    .where(eq(users.staffCentreId, centreId))
+    .orderBy(users.email);
 }
 
 function hintRole({ hint }: Write, userId: string) {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { newEmail, PARIS, tally, times } from './support/client';
+import { aPhoto } from './support/photos';
 import { startWorld } from './support/world';
 
 const { admin, signIn, addCentre, staffOf, setNow } = await startWorld();
@@ -102,9 +103,10 @@ test('staff are assigned once they have signed in, and lose access at once when 
   const staffPath = `/centres/${centre.id}/staff`;
   assert.equal(await admin.outcome('POST', staffPath, { email: newEmail() }), '404 not_found');
   await admin.post(staffPath, { email: ` ${person.email.toUpperCase()}` });
+  const { thumbnailUrl } = await person.put('/me/photo', aPhoto);
   assert.deepEqual(
-    (await admin.get(staffPath)).items.map(({ email }) => email),
-    [person.email],
+    (await admin.get(staffPath)).items.map(({ email, photoUrl }) => [email, photoUrl]),
+    [[person.email, thumbnailUrl]],
   );
   assert.equal((await person.get('/me')).role, 'staff');
   assert.equal(await person.outcome('GET', `/centres/${centre.id}/reservations`), 'ok');

@@ -1,5 +1,5 @@
 import type { Centre, CentreChanges, NewCentre, NewPitch, Pitch, PitchChanges } from '../types/api/centres';
-import type { Contact } from '../types/api/users';
+import type { Contact, StaffMember } from '../types/api/users';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
 import { storeInList, useList, useRead } from './useServer';
@@ -40,7 +40,7 @@ export const usePitches = (centreId: string) =>
   });
 
 export const useStaff = (centreId: string) =>
-  useList<Contact>({
+  useList<StaffMember>({
     queryKey: ['staff', centreId],
     url: path`/centres/${centreId}/staff`,
     meta: { follows: [{ topic: 'staff', id: centreId }], needs: 'admin' },

@@ -64,7 +64,7 @@ export function StaffScreen({ route }: ScreenProps<'Staff'>) {
               {members.map((member) => (
                 <PersonRow
                   key={member.userId}
-                  player={{ id: member.userId, displayName: member.displayName, level: null, photoUrl: null }}
+                  player={{ ...member, id: member.userId, level: null }}
                   detail={member.email ?? undefined}
                 >
                   <RemoveButton centreId={centreId} member={member} />

@@ -40,6 +40,9 @@ export type Player = z.infer<typeof Player>;
 export const Contact = z.object({ userId: text, displayName: text, email: text.nullable() });
 export type Contact = z.infer<typeof Contact>;
 
+export const StaffMember = Contact.extend({ photoUrl: text.nullable() });
+export type StaffMember = z.infer<typeof StaffMember>;
+
 export const ProfileBody = z
   .object({
     displayName: typed(readDisplayName),
