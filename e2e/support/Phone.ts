@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -40,10 +40,14 @@ export class Phone {
 
   async pick(picker: string, option: string) {
     await this.tap(new RegExp(`^${picker}: `));
-    await this.page
-      .getByRole('group', { name: picker })
-      .getByRole('button', { name: option, exact: true })
-      .click();
+    const menu = this.page.getByRole('group', { name: picker });
+    const wanted = menu.getByRole('button', { name: option, exact: true });
+    // A long menu draws its options as it is scrolled.
+    await expect(async () => {
+      if ((await wanted.count()) === 0) await menu.getByRole('button').last().scrollIntoViewIfNeeded();
+      await expect(wanted).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [50], timeout: 15_000 });
+    await wanted.click();
   }
 
   async askForCode(email: string) {
