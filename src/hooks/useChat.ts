@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { chatKey, forgetThread } from '../contexts/chat/storedThreads';
+import { useIsInView } from '../contexts/display/InView';
 import { reportError } from '../contexts/errors/reportError';
 import { useIsInForeground, useIsOffline } from '../contexts/network/connectivity';
 import type { Message, Thread } from '../types/api/chat';
@@ -112,8 +112,8 @@ export function useChatHistory(matchId: string, newest: Messages) {
 /** A thread is read by being in view. */
 export function useReadThread(matchId: string, upToId: string | undefined) {
   const client = useQueryClient();
-  const [isFocused, isInForeground, isOffline] = [useIsFocused(), useIsInForeground(), useIsOffline()];
-  const canTell = isFocused && isInForeground && !isOffline;
+  const [isInView, isInForeground, isOffline] = [useIsInView(), useIsInForeground(), useIsOffline()];
+  const canTell = isInView && isInForeground && !isOffline;
   useEffect(() => {
     if (!canTell || !upToId) return;
     // Nobody waits for this. If it was not done, the mark stays and the next visit tries again.

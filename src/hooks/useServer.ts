@@ -1,5 +1,4 @@
 // How every resource is read. Its hook file declares a `Read`, and the rest follows from that.
-import { useIsFocused } from '@react-navigation/native';
 import {
   focusManager,
   hashKey,
@@ -13,6 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { QueryRules } from '../contexts/cache/queryRules';
+import { useIsInView } from '../contexts/display/InView';
 import type { List, Page } from '../types/api/common';
 import type { Failure } from '../types/failure';
 import { api } from './api';
@@ -56,7 +56,7 @@ function useLastingRefusal(key: string, { data, error }: { data: unknown; error:
 
 /** A query that refreshes when its screen comes into view, and rests while it is out of view. */
 export function useRead<Reply, Data = Reply>(read: Read<Reply, Data>) {
-  const query = useAmbientRead({ meta: { follows: [] }, ...read, subscribed: useIsFocused() });
+  const query = useAmbientRead({ meta: { follows: [] }, ...read, subscribed: useIsInView() });
   const refusal = useLastingRefusal(hashKey(read.queryKey), query);
   return refusal ? { ...query, error: refusal } : query;
 }
@@ -91,7 +91,7 @@ export function usePages<Reply extends Page<unknown>>({ url, params, changesAt, 
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     refetchInterval: ({ state }) => waitBeforeRefetch(state, anyPageChangesAt),
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
   });
 }
 

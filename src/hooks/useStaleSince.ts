@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { notifyManager, useQueryClient, type Query, type QueryCache } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
+import { useIsInView } from '../contexts/display/InView';
 import { useShownFailures } from '../contexts/display/shownFailures';
 import { useIsOffline } from '../contexts/network/connectivity';
 
@@ -18,12 +18,12 @@ function oldestUnrefreshed(cache: QueryCache, isOffline: boolean) {
 /** Only the screen in view has active queries. */
 function useCacheInView<Value>(read: (cache: QueryCache) => Value) {
   const cache = useQueryClient().getQueryCache();
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const subscribe = useCallback(
     (onChange: () => void) => cache.subscribe(notifyManager.batchCalls(onChange)),
     [cache],
   );
-  return useSyncExternalStore(subscribe, () => (isFocused ? read(cache) : undefined));
+  return useSyncExternalStore(subscribe, () => (isInView ? read(cache) : undefined));
 }
 
 /** When the data on this screen was read, if it cannot be refreshed. */

@@ -113,7 +113,7 @@ export function RootNavigator() {
             <Stack.Screen name="Schedule" component={ScheduleScreen} />
             <Stack.Screen name="BookingConfirm" component={BookingConfirmScreen} />
             <Stack.Screen name="Booking" component={BookingScreen} />
-            <Stack.Screen name="Match" component={MatchScreen} />
+            <Stack.Screen name="Match" component={MatchScreen} listeners={{ focus: ChatScreen.preload }} />
             <Stack.Screen name="MatchLink" component={MatchScreen} />
             <Stack.Screen name="Chat" component={ChatScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />

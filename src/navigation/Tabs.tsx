@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/primitives/Icon';
 import { useColors } from '../components/theme';
@@ -23,6 +24,9 @@ export function Tabs() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const isStaff = worksAtDesk(useMe());
+  useEffect(() => {
+    if (isStaff) for (const screen of Object.values(desk)) screen.preload();
+  }, [isStaff]);
   return (
     <Tab.Navigator
       screenLayout={screenLayout}

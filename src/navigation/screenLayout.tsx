@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from '../components/primitives/ErrorBoundary';
 import { Screen } from '../components/primitives/Screen';
+import { InViewProvider } from '../contexts/display/InView';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 
 const BrokenScreen = ({ children }: { children: ReactNode }) => (
@@ -11,5 +12,7 @@ const BrokenScreen = ({ children }: { children: ReactNode }) => (
 
 /** An error takes down one screen, and leaves Back and the tabs working. */
 export const screenLayout = ({ children }: { children: ReactElement }) => (
-  <ErrorBoundary frame={BrokenScreen}>{children}</ErrorBoundary>
+  <InViewProvider>
+    <ErrorBoundary frame={BrokenScreen}>{children}</ErrorBoundary>
+  </InViewProvider>
 );

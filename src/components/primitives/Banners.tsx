@@ -1,8 +1,8 @@
 // What every screen says, under its header, about how far it can be trusted.
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../contexts/display/announcer';
+import { useIsInView } from '../../contexts/display/InView';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import { dismiss, useNews } from '../../contexts/session/news';
 import { useUnknownWrite } from '../../contexts/writes/pendingWrites';
@@ -31,7 +31,7 @@ interface BannerProps {
 
 function Banner({ tone = 'warning', icon, message, detail, action }: BannerProps) {
   const { fill, ink, icon: usualIcon } = TONES[tone];
-  useAnnouncement(useIsFocused() ? message : undefined);
+  useAnnouncement(useIsInView() ? message : undefined);
   return (
     <View role="status" style={{ backgroundColor: useColors()[fill] }}>
       <Row style={[column, styles.banner, action !== undefined && styles.withAction]}>

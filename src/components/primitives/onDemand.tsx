@@ -16,10 +16,18 @@ export function onDemand<Props extends object>(
 ) {
   const queryKey = ['code', ++lastId];
   const queryFn = () => load().catch(() => Promise.reject(noConnection()));
-  return function OnDemand(props: Props) {
+  let loaded: ComponentType<Props> | undefined;
+  /** For when it is about to be shown. A failure is left for then. */
+  const preload = () =>
+    void load().then(
+      (component) => (loaded = component),
+      () => undefined,
+    );
+  function OnDemand(props: Props) {
     const query = useAmbientRead({
       queryKey,
       queryFn,
+      initialData: () => loaded,
       meta: { follows: [] },
       staleTime: Infinity,
       // A phone has all its code with it.
@@ -31,7 +39,8 @@ export function onDemand<Props extends object>(
         <Pending query={query} />
       </Frame>
     );
-  };
+  }
+  return Object.assign(OnDemand, { preload });
 }
 
 export const screenOnDemand = <Props extends object>(

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useShownDialog } from '../../contexts/display/dialog';
+import { useIsInView } from '../../contexts/display/InView';
 import { askForPush } from '../../contexts/push/oneSignal';
 import { usePushMemory, usePushPermission } from '../../contexts/push/pushState';
 import { useDialog } from '../../hooks/useDialog';
@@ -9,11 +9,11 @@ import { ConfirmDialog } from '../primitives/Dialog';
 /** Stands wherever the user has a booking or a place. Once on each phone, it says why push helps, and asks. */
 export function PushOffer() {
   const openDialog = useDialog();
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const isCovered = useShownDialog(({ dialog }) => dialog !== null);
   const canAsk = usePushPermission(({ permission }) => permission === 'askable');
   const hasOffered = usePushMemory((memory) => memory.hasOffered);
-  const isDue = canAsk && !hasOffered && isFocused && !isCovered;
+  const isDue = canAsk && !hasOffered && isInView && !isCovered;
 
   useEffect(() => {
     if (!isDue) return;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { CentreContact } from '../../components/centre/CentreContact';
 import { ChatButton } from '../../components/chat/UnreadMarks';
 import { PlacesOnPitch, PlacesSummary } from '../../components/match/Places';
+import { BelowTheFold } from '../../components/primitives/BelowTheFold';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { Card, Stack } from '../../components/primitives/layout';
@@ -68,10 +69,12 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
         <PlayerList match={match} canRemove={isOrganiser && !closed}>
           {isMember(match) && !closed && <SentInvites match={match} />}
         </PlayerList>
-        {isMember(match) && !closed && <YourPlace match={match} />}
-        {isOrganiser && !closed && <SearchCard match={match} />}
-        <CentreContact centreId={match.centreId} />
-        {isOrganiser && <OrganiserTools match={match} isClosed={closed !== undefined} />}
+        <BelowTheFold>
+          {isMember(match) && !closed && <YourPlace match={match} />}
+          {isOrganiser && !closed && <SearchCard match={match} />}
+          <CentreContact centreId={match.centreId} />
+          {isOrganiser && <OrganiserTools match={match} isClosed={closed !== undefined} />}
+        </BelowTheFold>
       </Content>
       {isMember(match) && !closed && <PushOffer />}
       <Footer>

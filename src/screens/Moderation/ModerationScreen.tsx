@@ -26,6 +26,7 @@ function OpenReports() {
         <List
           items={pages.flatMap(itemsOf)}
           pages={query}
+          firstItems={3}
           renderItem={({ id, account, reason, quote, reporterName, createdAt }) => (
             <AccountCard
               account={account}
