@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { guardRoutes } from './auth/access';
 import { callerReader } from './auth/callers';
@@ -19,6 +18,7 @@ import { loggerOptions, logRequests } from './http/logging';
 import { dropForwardedPorts } from './http/proxies';
 import { applySchemas } from './http/schemas';
 import { systemRoutes } from './http/system-routes';
+import { answerWithin } from './http/timeout';
 import { serveSite } from './http/web';
 import { inviteRoutes } from './invites/routes';
 import { serveLive } from './live/routes';
@@ -51,20 +51,18 @@ const FEATURES = [
   deskRoutes,
 ];
 
+// Those that govern pages are on the web build.
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'cross-origin-resource-policy': 'same-origin',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'SAMEORIGIN',
+};
+
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/i;
 
 async function serveApi(api: Api, services: Services) {
-  // The headers that matter for JSON. Those that govern pages are on the web build.
-  await api.register(helmet, {
-    contentSecurityPolicy: false,
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-    referrerPolicy: false,
-    xDnsPrefetchControl: false,
-    xDownloadOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xXssProtection: false,
-  });
   // Replies are small and repetitive: one quick call beats a stream for each, in time and in memory.
   await api.register(compress, {
     encodings: ['gzip'],
@@ -74,10 +72,10 @@ async function serveApi(api: Api, services: Services) {
   });
   await applySchemas(api);
   api.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(API_HEADERS);
     done();
   });
-  api.addHook('onRoute', (route) => void (route.handlerTimeout = ANSWER_WITHIN_MS));
+  answerWithin(api, ANSWER_WITHIN_MS);
   refuseOldApps(api, services.settings.minAppVersion);
   const readCaller = callerReader(services);
   // Before the guard, since the plugin's own hook has to see a request that is then refused.

@@ -19,8 +19,6 @@ function invalidInput(issues: NonNullable<FastifyError['validation']>): RefusalB
 function explain(error: FastifyError, database: Database, request: FastifyRequest): RefusalBody {
   if (error instanceof Refusal) return error.body;
   if (error.validation) return invalidInput(error.validation);
-  if (error.code === 'FST_ERR_HANDLER_TIMEOUT')
-    return { code: 'unavailable', message: 'That took too long. Try again.' };
   if (error.statusCode === 413) {
     const kilobytes = request.routeOptions.bodyLimit / 1024;
     const most = kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
