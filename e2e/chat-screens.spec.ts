@@ -45,7 +45,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.tap('Report message');
     await see('chat-report', app.field('Reason'));
     await app.tap('Cancel');
-    await app.tap('Delete');
+    await app.tap('Delete my copy');
     await expect.poll(app.storage).not.toContain('Is there parking?');
 
     await rewriteReplies(app, `**/api${url}/chat`, (text) => text.replace('"isOpen":true', '"isOpen":false'));
