@@ -104,7 +104,8 @@ test('the camera’s and the staff’s code is fetched when it is needed, also a
   openPhone,
   product,
 }) => {
-  const app = await openPhone(await product.staffOf(await product.addCentre()));
+  const [user, centre] = await Promise.all([product.signIn(), product.addCentre()]);
+  const app = await openPhone(user);
   const fetched = () =>
     app.page.evaluate<string>('performance.getEntriesByType("resource").map(({ name }) => name).join()');
   await app.tab('Settings');
@@ -112,7 +113,11 @@ test('the camera’s and the staff’s code is fetched when it is needed, also a
   expect(await fetched()).not.toMatch(/PhotoSources|deskScreens/);
   await app.tap('Back');
 
+  await app.page.route('**/deskScreens*', (route) => route.abort());
+  await product.admin.post(`/centres/${centre.id}/staff`, { email: user.email });
+  await expect(app.role('tab', /^Centre$/)).toBeVisible();
   await app.page.context().setOffline(true);
+  await app.page.unroute('**/deskScreens*');
   await app.tab('Centre');
   await expect(app.heading('Nothing saved here yet')).toBeVisible();
   await app.page.context().setOffline(false);

@@ -45,7 +45,8 @@ export function launch() {
   const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
   async function askForCode(email) {
     await type('Email', email);
-    await tap('Send code');
+    // It stays disabled until the app has seen that the network is back.
+    fireEvent.press(await screen.findByRole('button', { name: 'Send code', disabled: false }));
     await screen.findByLabelText('Code');
   }
   const enterCode = async (email) => type('Code', await codeFor(email));
