@@ -69,8 +69,8 @@ test('a declined invite’s roster goes even if the match cannot be read again',
   await organiser.post(`/matches/${match.id}/invites`, { userId: player.id });
   const app = await openPhone(player);
   await failReads(app, `**/api/matches/${match.id}`);
-  await failReads(app, '**/api/me/{invites,matches}');
   await app.tap(/Invited/);
+  await failReads(app, '**/api/me/{invites,matches}');
   await expect.poll(app.storage).toContain(match.bookingId);
   await app.tap('Decline invite');
   await app.tap('Yes, decline');
