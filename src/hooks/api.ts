@@ -88,7 +88,11 @@ function methodsOf(sender: typeof send) {
       headers: { 'Content-Type': contentType, 'Idempotency-Key': key },
     });
   return {
-    get: async <Reply>(url: string, params?: object) => (await call<Reply>({ url, params })).data,
+    async get<Reply>(url: string, params?: object) {
+      // A screen that has just opened paints what it has before it spends time on asking.
+      await new Promise((resolve) => setTimeout(resolve));
+      return (await call<Reply>({ url, params })).data;
+    },
     /** What a user changes goes through `useWrite`, which also deals with a lost reply. */
     send: async <Reply = void>(change: Change, key?: string) => (await exchange<Reply>(change, key)).data,
     /** Like `send`, with the reply's headers. */

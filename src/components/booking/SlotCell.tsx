@@ -22,6 +22,7 @@ interface Props {
   currency: string;
   isAfterMidnight: boolean;
   slot: Slot;
+  height: number;
   isDisabled: boolean;
   /** Left out where a tap would do nothing. */
   onPress?(pitchId: string, slot: Slot): void;
@@ -33,6 +34,7 @@ export const SlotCell = memo(function SlotCell({
   currency,
   isAfterMidnight,
   slot,
+  height,
   isDisabled,
   onPress,
 }: Props) {
@@ -42,7 +44,7 @@ export const SlotCell = memo(function SlotCell({
   const isGreyed = isDisabled && !word;
   const cell = {
     'aria-label': `${pitchName}, ${slot.localStart}, ${word ?? `free, ${price}`}${isAfterMidnight ? ', after midnight' : ''}`,
-    style: [styles.cell, { backgroundColor: colors[isGreyed ? 'surface' : fill] }],
+    style: [styles.cell, { height, backgroundColor: colors[isGreyed ? 'surface' : fill] }],
     children: (
       <Text preset={word ? 'caption' : 'figure'} color={isGreyed ? 'muted' : ink} maxFontSizeMultiplier={1.5}>
         {word ?? price}
@@ -57,5 +59,5 @@ export const SlotCell = memo(function SlotCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, borderRadius: 8, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  cell: { borderRadius: 8, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -1,8 +1,9 @@
-import { memo, useDeferredValue, useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Animated, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import type { Schedule, Slot } from '../../types/api/schedule';
 import { usePullToRefresh } from '../primitives/Content';
+import { useDrawnCount } from '../primitives/firstFrame';
 import { useBottomInset } from '../primitives/Screen';
 import { EmptyState } from '../primitives/states';
 import { Text } from '../primitives/Text';
@@ -13,6 +14,8 @@ import { SlotCell } from './SlotCell';
 const GAP = 6;
 const LONG_NAME = 16;
 const HOURS_WIDTH = 64;
+/** The least that the title, the days and the pitches' names take. */
+const HEADERS_HEIGHT = 190;
 const MIN_CELL = { width: 82, height: 48 };
 
 interface Props {
@@ -22,7 +25,7 @@ interface Props {
 }
 
 function useCellSize(pitchCount: number) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const scale = Math.min(1.5, Math.max(1, fontScale));
   const hoursWidth = HOURS_WIDTH * scale;
   const room = Math.min(width, MAX_WIDTH) - hoursWidth - space.l;
@@ -30,7 +33,9 @@ function useCellSize(pitchCount: number) {
   // With more pitches than fit, part of the next one shows that the grid scrolls sideways.
   const cellWidth =
     pitchCount <= fitting ? (room + GAP) / pitchCount - GAP : (room + space.l) / (fitting + 0.4) - GAP;
-  return { hoursWidth, cellWidth, cellHeight: MIN_CELL.height * scale, pitchesInView: fitting + 1 };
+  const cellHeight = MIN_CELL.height * scale;
+  const rowsInView = Math.ceil((height - HEADERS_HEIGHT) / (cellHeight + GAP));
+  return { hoursWidth, cellWidth, cellHeight, pitchesInView: fitting + 1, rowsInView };
 }
 
 /** Hours down and pitches across, with both headers staying in view. It opens at the next free hour. */
@@ -43,9 +48,7 @@ export const SlotGrid = memo(function SlotGrid({
   const isOffline = useIsOffline();
   const refreshControl = usePullToRefresh();
   const bottomInset = useBottomInset();
-  const { hoursWidth, cellWidth, cellHeight, pitchesInView } = useCellSize(pitches.length);
-  // The first frame draws the pitches in view, and the rest follow at once.
-  const drawnPitches = useDeferredValue(Infinity, pitchesInView);
+  const { hoursWidth, cellWidth, cellHeight, pitchesInView, rowsInView } = useCellSize(pitches.length);
   const rows = pitches[0]?.slots ?? [];
   // Names are never cut short, since they may differ only at the end.
   const hasLongName = pitches.some(({ name }) => name.length > LONG_NAME);
@@ -59,6 +62,8 @@ export const SlotGrid = memo(function SlotGrid({
       rows.findIndex((_, row) => pitches.some(({ slots }) => slots[row]?.state === 'free')),
     ),
   );
+  const drawnPitches = pitches.slice(0, useDrawnCount(pitchesInView));
+  const drawnRows = useDrawnCount(firstFreeRow + rowsInView);
 
   if (rows.length === 0)
     return <EmptyState title="No slots on this day" message="This centre has no pitch open for booking." />;
@@ -94,7 +99,7 @@ export const SlotGrid = memo(function SlotGrid({
         }
       >
         <View aria-hidden style={[styles.hours, { width: hoursWidth }]}>
-          {rows.map((row) => (
+          {rows.slice(0, drawnRows).map((row) => (
             <View key={row.startAt} style={[styles.hour, { height: cellHeight }]}>
               <Text preset="figure" maxFontSizeMultiplier={1.5}>
                 {row.localStart}
@@ -113,12 +118,12 @@ export const SlotGrid = memo(function SlotGrid({
             useNativeDriver: Platform.OS !== 'web',
           })}
         >
-          {pitches.slice(0, drawnPitches).map(({ id, name, slots }) => (
+          {drawnPitches.map(({ id, name, slots }) => (
             <View
               key={id}
               style={[styles.pitch, { width: cellWidth, height: rows.length * (cellHeight + GAP) - GAP }]}
             >
-              {slots.map((slot) => (
+              {slots.slice(0, drawnRows).map((slot) => (
                 <SlotCell
                   key={slot.startAt}
                   pitchId={id}
@@ -126,6 +131,7 @@ export const SlotGrid = memo(function SlotGrid({
                   currency={centre.currency}
                   isAfterMidnight={slot.localDate > date}
                   slot={slot}
+                  height={cellHeight}
                   isDisabled={isOffline && !slot.mine}
                   onPress={canPress(slot) ? onPress : undefined}
                 />

@@ -1,11 +1,13 @@
 import { memo, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { dateParts, formatDate } from '../../types/phrases';
 import { column, RADIUS, space, useColors } from '../theme';
+import { useDrawnCount } from './firstFrame';
 import { Tap } from './layout';
 import { Text } from './Text';
 
 const DAY_WIDTH = 54;
+const STEP = DAY_WIDTH + space.s;
 export const ANY_DAY = 'any';
 
 interface Props {
@@ -54,6 +56,7 @@ const Day = memo(function Day({
 export function DateStrip({ dates, value, onValueChange }: Props) {
   const strip = useRef<ScrollView>(null);
   const daysBefore = Math.max(0, dates.indexOf(value ?? '') - 1);
+  const drawn = useDrawnCount(daysBefore + Math.ceil(useWindowDimensions().width / STEP));
   return (
     <ScrollView
       ref={strip}
@@ -62,12 +65,10 @@ export function DateStrip({ dates, value, onValueChange }: Props) {
       aria-label="Day"
       showsHorizontalScrollIndicator={false}
       style={[column, styles.strip]}
-      contentContainerStyle={styles.days}
-      onContentSizeChange={() =>
-        strip.current?.scrollTo({ x: daysBefore * (DAY_WIDTH + space.s), animated: false })
-      }
+      contentContainerStyle={[styles.days, { width: dates.length * STEP - space.s + 2 * space.l }]}
+      onContentSizeChange={() => strip.current?.scrollTo({ x: daysBefore * STEP, animated: false })}
     >
-      {dates.map((date) => (
+      {dates.slice(0, drawn).map((date) => (
         <Day key={date} date={date} isChosen={date === value} onValueChange={onValueChange} />
       ))}
     </ScrollView>

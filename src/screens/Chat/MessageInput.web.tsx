@@ -6,8 +6,9 @@ export function MessageInput({ onSend, ...props }: TextInputProps & { onSend(): 
   const input = useRef<TextInput>(null);
   useLayoutEffect(() => {
     const area = input.current as unknown as HTMLTextAreaElement;
-    area.style.height = '0';
-    area.style.height = `${area.scrollHeight + area.offsetHeight - area.clientHeight}px`;
+    // Measuring lays out the whole page, which an empty box does not need.
+    area.style.height = props.value ? '0' : '';
+    if (props.value) area.style.height = `${area.scrollHeight + area.offsetHeight - area.clientHeight}px`;
   }, [props.value]);
 
   const sendOnEnter: TextInputProps['onKeyPress'] = (event) => {
@@ -16,5 +17,5 @@ export function MessageInput({ onSend, ...props }: TextInputProps & { onSend(): 
     event.preventDefault();
     onSend();
   };
-  return <TextInput ref={input} multiline onKeyPress={sendOnEnter} {...props} />;
+  return <TextInput ref={input} multiline numberOfLines={1} onKeyPress={sendOnEnter} {...props} />;
 }

@@ -79,7 +79,7 @@ export function MessageList({ ref, messages, outgoing, pages, actions, onReport 
         data={[...outgoing, ...messages]}
         keyExtractor={(item) => ('id' in item ? (item.clientId ?? item.id) : item.clientId)}
         renderItem={renderItem}
-        initialNumToRender={14}
+        initialNumToRender={12}
         windowSize={9}
         maintainVisibleContentPosition={KEEP_PLACE}
         keyboardDismissMode="interactive"

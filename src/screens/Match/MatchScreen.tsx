@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { CentreContact } from '../../components/centre/CentreContact';
 import { ChatButton } from '../../components/chat/UnreadMarks';
 import { PlacesOnPitch, PlacesSummary } from '../../components/match/Places';
-import { BelowTheFold } from '../../components/primitives/BelowTheFold';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
+import { BelowTheFold } from '../../components/primitives/firstFrame';
 import { Card, Stack } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
@@ -67,7 +67,7 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
           </Card>
         )}
         <PlayerList match={match} canRemove={isOrganiser && !closed}>
-          {isMember(match) && !closed && <SentInvites match={match} />}
+          <BelowTheFold>{isMember(match) && !closed && <SentInvites match={match} />}</BelowTheFold>
         </PlayerList>
         <BelowTheFold>
           {isMember(match) && !closed && <YourPlace match={match} />}

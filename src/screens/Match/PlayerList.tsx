@@ -3,12 +3,15 @@ import { levelName } from '../../components/format';
 import { PersonRow } from '../../components/people/PersonRow';
 import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { useDrawnCount } from '../../components/primitives/firstFrame';
 import { Card } from '../../components/primitives/layout';
 import { Heading } from '../../components/primitives/Text';
 import { useDialog } from '../../hooks/useDialog';
 import { useMatchWrites } from '../../hooks/useMatches';
 import type { Match, MatchPlayer } from '../../types/api/matches';
 import { plural } from '../../types/phrases';
+
+const PLAYERS_IN_VIEW = 4;
 
 interface Props {
   match: Match;
@@ -18,6 +21,7 @@ interface Props {
 
 export function PlayerList({ match, canRemove, children }: Props) {
   const { removePlayer } = useMatchWrites();
+  const drawn = useDrawnCount(PLAYERS_IN_VIEW);
   // Held by the list and not by the row, so that a player who leaves meanwhile can still be kept out.
   const openDialog = useDialog();
   const askToRemove = ({ userId, displayName, guestCount }: MatchPlayer) =>
@@ -34,7 +38,7 @@ export function PlayerList({ match, canRemove, children }: Props) {
   return (
     <Card>
       <Heading>{`Players · ${match.occupied} of ${match.capacity}`}</Heading>
-      {match.players.map((player) => {
+      {match.players.slice(0, drawn).map((player) => {
         const { userId, displayName, level, guestCount } = player;
         const isOrganiser = userId === match.organiserId;
         const facts = [
