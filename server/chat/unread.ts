@@ -1,11 +1,11 @@
-import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { OwnThreads } from '../../src/types/api/chat';
 import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/limits';
 import { statement } from '../db/database';
 import { centres, matches, matchPlayers, unreadThreads } from '../db/schema';
 import { toUser } from '../live/hints';
-import { isThisMatch } from '../matches/view';
+import { isThisMatch, joinedAndEndingAfter } from '../matches/view';
 import { retract } from '../notifications/notify';
 import type { Services } from '../services';
 import { timesOf } from '../time';
@@ -46,13 +46,7 @@ const selectUnread = statement('select_unread_threads', (db) =>
     .from(matchPlayers)
     .innerJoin(matches, eq(matches.id, matchPlayers.matchId))
     .innerJoin(centres, eq(centres.id, matches.centreId))
-    .where(
-      and(
-        eq(matchPlayers.userId, placeholder('userId')),
-        gt(matchPlayers.matchEndAt, placeholder('oldestEnd')),
-        eq(matchPlayers.status, 'joined'),
-      ),
-    )
+    .where(joinedAndEndingAfter(placeholder('userId'), placeholder('oldestEnd')))
     .orderBy(matches.startAt, matches.id),
 );
 

@@ -1,7 +1,7 @@
-import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { and, gt, inArray, isNull } from 'drizzle-orm';
 import { together, statement, type Db } from '../db/database';
 import { matches, matchPlayers } from '../db/schema';
-import { isThisMatch, readMatch } from './view';
+import { isThisMatch, joinedAndEndingAfter, readMatch } from './view';
 
 const lockMatchRow = statement('lock_match', (db) =>
   db.select({ id: matches.id }).from(matches).where(isThisMatch).for('no key update'),
@@ -18,13 +18,7 @@ export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {
   const joined = tx
     .select({ id: matchPlayers.matchId })
     .from(matchPlayers)
-    .where(
-      and(
-        eq(matchPlayers.userId, userId),
-        eq(matchPlayers.status, 'joined'),
-        gt(matchPlayers.matchEndAt, now),
-      ),
-    );
+    .where(joinedAndEndingAfter(userId, now));
   return tx
     .select({ id: matches.id, organiserId: matches.organiserId })
     .from(matches)

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
@@ -142,24 +142,25 @@ export function toMatch(
   };
 }
 
+/** The rows of `match_players` where a user is in a match that ends after an instant. */
+export const joinedAndEndingAfter = (userId: string | SQLWrapper, instant: Date | SQLWrapper) =>
+  and(
+    eq(matchPlayers.userId, userId),
+    gt(matchPlayers.matchEndAt, instant),
+    eq(matchPlayers.status, 'joined'),
+  );
+
 export const isThisMatch = eq(matches.id, sql.placeholder('id'));
 const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
-const joinedAndEndingAfter = (name: string, more?: SQL) =>
+const selectJoined = (name: string, more?: SQL) =>
   statement(name, (db) =>
     selectMatches(db)
       .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
-      .where(
-        and(
-          eq(matchPlayers.userId, sql.placeholder('userId')),
-          gt(matchPlayers.matchEndAt, sql.placeholder('after')),
-          eq(matchPlayers.status, 'joined'),
-          more,
-        ),
-      )
+      .where(and(joinedAndEndingAfter(sql.placeholder('userId'), sql.placeholder('after')), more))
       .orderBy(bookings.startAt, matches.id),
   );
-const selectUpcoming = joinedAndEndingAfter('select_upcoming_matches', isNull(matches.cancelledAt));
-const selectRecent = joinedAndEndingAfter('select_recent_matches');
+const selectUpcoming = selectJoined('select_upcoming_matches', isNull(matches.cancelledAt));
+const selectRecent = selectJoined('select_recent_matches');
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
 
