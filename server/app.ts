@@ -4,11 +4,14 @@ import { guardRoutes } from './auth/access';
 import { callerReader } from './auth/callers';
 import { bookingRoutes } from './bookings/routes';
 import { centreRoutes } from './centres/routes';
+import { staffRoutes } from './centres/staff-routes';
 import { chatRoutes } from './chat/routes';
 import { tencentRoutes } from './chat/tencent-routes';
 import { ANSWER_WITHIN_MS } from './db/deadline';
+import { centreFlowRoutes } from './flows/centre-routes';
+import { matchFlowRoutes } from './flows/match-routes';
 import { peopleFlowRoutes } from './flows/people-routes';
-import { deskRoutes, playerFlowRoutes } from './flows/routes';
+import { deskRoutes } from './flows/routes';
 import { friendRoutes } from './friends/routes';
 import type { Api } from './http/api';
 import { refuseOldApps } from './http/app-version';
@@ -37,6 +40,7 @@ const FEATURES = [
   authRoutes,
   userRoutes,
   centreRoutes,
+  staffRoutes,
   scheduleRoutes,
   bookingRoutes,
   matchRoutes,
@@ -47,7 +51,8 @@ const FEATURES = [
   moderationRoutes,
   peopleFlowRoutes,
   notificationRoutes,
-  playerFlowRoutes,
+  centreFlowRoutes,
+  matchFlowRoutes,
   deskRoutes,
 ];
 

@@ -1,15 +1,12 @@
 import { Centre, NewCentreBody, NewPitchBody, Pitch, PitchChangesBody } from '../../src/types/api/centres';
 import { listOf } from '../../src/types/api/common';
-import { IdParams, UserParams } from '../../src/types/api/inputs';
-import { EmailBody } from '../../src/types/api/sign-in';
-import { Contact, StaffMember } from '../../src/types/api/users';
+import { IdParams } from '../../src/types/api/inputs';
 import { requireStaffOf } from '../auth/roles';
-import { ADMIN, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
+import { ADMIN, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
 import { listCentres, readVenue } from './catalogue';
 import { createCentre } from './centres';
 import { createPitch, updatePitch } from './pitches';
-import { assignStaff, listStaff, removeStaff } from './staff';
 
 export function centreRoutes(api: Api, services: Services) {
   api.get(
@@ -72,38 +69,5 @@ export function centreRoutes(api: Api, services: Services) {
       },
     },
     ({ write, user, params, body }) => write((w) => updatePitch(w, user, params.id, body)),
-  );
-
-  api.get(
-    '/centres/:id/staff',
-    {
-      config: ADMIN,
-      schema: {
-        summary: 'The staff of a centre',
-        params: IdParams,
-        response: replyWith(listOf(StaffMember)),
-      },
-    },
-    async ({ params }) => ({ items: await listStaff(services, params.id) }),
-  );
-
-  api.post(
-    '/centres/:id/staff',
-    {
-      config: ADMIN,
-      schema: {
-        summary: 'Assign staff by email',
-        params: IdParams,
-        body: EmailBody,
-        response: replyWith(Contact),
-      },
-    },
-    ({ write, params, body }) => write((w) => assignStaff(w, params.id, body.email)),
-  );
-
-  api.delete(
-    '/centres/:id/staff/:userId',
-    { config: ADMIN, schema: { summary: 'Remove staff', params: UserParams, response: NO_REPLY } },
-    ({ write, params }) => write((w) => removeStaff(w, params.id, params.userId)),
   );
 }

@@ -2,14 +2,15 @@ import { z } from 'zod';
 import { PlayerParams } from '../../src/types/api/friends';
 import { IdParams } from '../../src/types/api/inputs';
 import { ReasonBody } from '../../src/types/api/moderation';
-import { Me } from '../../src/types/api/users';
+import { Me, ProfileBody } from '../../src/types/api/users';
 import { PHOTO, PHOTOS_PER_HOUR } from '../../src/types/limits';
 import { spendAllowances } from '../auth/allowances';
-import { ADMIN, NO_REPLY, replyWith, type Api } from '../http/api';
+import { ADMIN, EVEN_SUSPENDED, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { toJpegs } from '../users/images';
 import { blockPlayer } from './block-player';
-import { changePhoto, removePhotoOf } from './profile';
+import { deleteAccount } from './delete-account';
+import { changePhoto, removePhotoOf, updateProfile } from './profile';
 import { reinstate, suspendAccount } from './suspend';
 
 function uploadRoute(api: Api, services: Services) {
@@ -38,6 +39,18 @@ function uploadRoute(api: Api, services: Services) {
 
 export function peopleFlowRoutes(api: Api, services: Services) {
   void api.register(async (uploads) => uploadRoute(uploads, services));
+
+  api.patch(
+    '/me',
+    { schema: { summary: 'Change the profile', body: ProfileBody, response: replyWith(Me) } },
+    ({ write, user, body }) => write((w) => updateProfile(w, user, body)),
+  );
+
+  api.delete(
+    '/me',
+    { config: EVEN_SUSPENDED, schema: { summary: 'Delete the account and its data', response: NO_REPLY } },
+    ({ write, user }) => write((w) => deleteAccount(w, user)),
+  );
 
   api.delete(
     '/me/photo',

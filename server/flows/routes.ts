@@ -1,39 +1,15 @@
-import { Booking, BookingBody, CancelBody } from '../../src/types/api/bookings';
-import { Centre, CentreChangesBody } from '../../src/types/api/centres';
+import { Booking, CancelBody } from '../../src/types/api/bookings';
 import { listOf } from '../../src/types/api/common';
 import { Reservation, ReservationDay } from '../../src/types/api/desk';
 import { DateQuery, IdParams } from '../../src/types/api/inputs';
 import { Block, BlockBody } from '../../src/types/api/schedule';
-import { Me, ProfileBody } from '../../src/types/api/users';
-import { EVEN_SUSPENDED, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
+import { replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
 import { blockTime } from './block-time';
-import { bookWithMatch } from './book-with-match';
 import { cancelBooking } from './cancel-booking';
-import { deleteAccount } from './delete-account';
 import { readClashes, readReservations } from './desk';
-import { updateProfile } from './profile';
-import { updateCentre } from './update-centre';
 
-export function playerFlowRoutes(api: Api) {
-  api.patch(
-    '/me',
-    { schema: { summary: 'Change the profile', body: ProfileBody, response: replyWith(Me) } },
-    ({ write, user, body }) => write((w) => updateProfile(w, user, body)),
-  );
-
-  api.delete(
-    '/me',
-    { config: EVEN_SUSPENDED, schema: { summary: 'Delete the account and its data', response: NO_REPLY } },
-    ({ write, user }) => write((w) => deleteAccount(w, user)),
-  );
-
-  api.post(
-    '/bookings',
-    { schema: { summary: 'Book a slot', body: BookingBody, response: replyWith(Booking) } },
-    ({ write, user, body }) => write((w) => bookWithMatch(w, user, body)),
-  );
-
+export function deskRoutes(api: Api, services: Services) {
   api.post(
     '/bookings/:id/cancel',
     {
@@ -45,22 +21,6 @@ export function playerFlowRoutes(api: Api) {
       },
     },
     ({ write, user, params, body }) => write((w) => cancelBooking(w, user, params.id, body?.reason)),
-  );
-}
-
-export function deskRoutes(api: Api, services: Services) {
-  api.patch(
-    '/centres/:id',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Change a centre',
-        params: IdParams,
-        body: CentreChangesBody,
-        response: replyWith(Centre),
-      },
-    },
-    ({ write, user, params, body }) => write((w) => updateCentre(w, user, params.id, body)),
   );
 
   api.get(

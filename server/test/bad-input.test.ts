@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { get } from 'node:http';
 import { test } from 'node:test';
 import { REFUSAL_STATUS } from '../../src/types/refusals';
-import { requestFor, ROUTES, setScene } from './support/routes';
+import { arranged, requestFor, ROUTES, setScene } from './support/routes';
 import { startWorld } from './support/world';
 
 const world = await startWorld();
@@ -48,7 +48,7 @@ function assertAnswered({ status, body, text }, request) {
 
 test('no odd body, field, query or id gets a 500', async () => {
   for (const [route, { allowed, query = [] }] of Object.entries(ROUTES)) {
-    const [method, path, body] = requestFor(route, scene);
+    const [method, path, body] = requestFor(route, await arranged(route, scene, world));
     const pattern = route.split(' ')[1];
     const requests = [
       ...(body ? ODD_VALUES.map((value) => [path, value]) : []),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { requestFor, ROLES, ROUTES, setScene } from './support/routes';
+import { ROLES } from './support/roles';
+import { arranged, requestFor, ROUTES, setScene } from './support/routes';
 import { startWorld } from './support/world';
 
 const world = await startWorld();
@@ -48,7 +49,8 @@ for (const [
   { allowed, gives = 'ok', refusal = '403 forbidden', except = {}, usesUpScene },
 ] of Object.entries(ROUTES)) {
   test(`${route} is for ${allowed.join(', ')}`, async () => {
-    const outcomeAs = (role) => scene.callers[role].outcome(...requestFor(route, scene));
+    let own = await arranged(route, scene, world);
+    const outcomeAs = (role) => own.callers[role].outcome(...requestFor(route, own));
 
     await world.jobsDone();
     const before = await world.dump();
@@ -63,7 +65,8 @@ for (const [
 
     for (const role of allowed) {
       assert.equal(await outcomeAs(role), gives, role);
-      if (usesUpScene && route !== 'DELETE /me') scene = await newScene();
+      if (usesUpScene && route !== 'DELETE /me')
+        own = await arranged(route, (scene = await newScene()), world);
     }
   });
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMatch, clientOf, PARIS, times, unique } from './support/client';
-import { requestFor, ROUTES, setScene } from './support/routes';
+import { arranged, requestFor, ROUTES, setScene } from './support/routes';
 import { startWorld } from './support/world';
 
 const world = await startWorld({ MIN_APP_VERSION: '0.10.0' });
@@ -14,7 +14,7 @@ const signedInWrites = Object.entries(ROUTES).filter(
 );
 for (const [route, { allowed, countsRepeats }] of signedInWrites) {
   test(`${route} with a key is done once, and its reply can be had again`, async () => {
-    const scene = await setScene(world);
+    const scene = await arranged(route, await setScene(world), world);
     const caller = scene[allowed.find((role) => role in scene)] ?? admin;
     const key = unique();
     const send = () => withKey(caller, key).call(...requestFor(route, scene));

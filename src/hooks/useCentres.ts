@@ -1,5 +1,4 @@
 import type { Centre, CentreChanges, NewCentre, NewPitch, Pitch, PitchChanges } from '../types/api/centres';
-import type { Contact, StaffMember } from '../types/api/users';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
 import { storeInList, useList, useRead } from './useServer';
@@ -9,8 +8,6 @@ const centresKey = ['centres'];
 const pitchesKey = (centreId: string) => ['pitches', centreId];
 
 const CENTRES: Hint[] = [{ topic: 'centres' }];
-// Whoever is assigned leaves the centre that they worked at.
-const STAFF: Hint[] = [{ topic: 'staff' }, { topic: 'me' }];
 
 export const useCentres = () =>
   useList<Centre>({ queryKey: centresKey, url: '/centres', meta: { follows: CENTRES, stored: 'always' } });
@@ -39,13 +36,6 @@ export const usePitches = (centreId: string) =>
     meta: { follows: CENTRES, stored: 'recent', needs: { staffAt: centreId } },
   });
 
-export const useStaff = (centreId: string) =>
-  useList<StaffMember>({
-    queryKey: ['staff', centreId],
-    url: path`/centres/${centreId}/staff`,
-    meta: { follows: [{ topic: 'staff', id: centreId }], needs: 'admin' },
-  });
-
 export function useCentreWrites() {
   const write = useWrite();
   const writeCentre = (what: string, ...request: Change) =>
@@ -70,17 +60,5 @@ export function useCentreWrites() {
       writePitch('Adding the pitch', 'POST', path`/centres/${centreId}/pitches`, fields),
     updatePitch: (id: string, changes: PitchChanges) =>
       writePitch('Your change to the pitch', 'PATCH', path`/pitches/${id}`, changes),
-    assignStaff: (centreId: string, email: string) =>
-      write<Contact>({
-        what: 'Adding the member of staff',
-        request: ['POST', path`/centres/${centreId}/staff`, { email }],
-        hints: STAFF,
-      }),
-    removeStaff: (centreId: string, userId: string) =>
-      write({
-        what: 'Removing the member of staff',
-        request: ['DELETE', path`/centres/${centreId}/staff/${userId}`],
-        hints: STAFF,
-      }),
   };
 }

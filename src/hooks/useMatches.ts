@@ -3,19 +3,18 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { watch } from '../contexts/network/liveSocket';
 import type { List } from '../types/api/common';
-import type { FoundMatches, JoinRequest, Match, MatchChanges, NewMatch } from '../types/api/matches';
-import type { Level } from '../types/limits';
+import type { JoinRequest, Match, MatchChanges, NewMatch } from '../types/api/matches';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
 import { forgetLostThreads } from './forgetLostThreads';
-import { matchMoments, nextPossibleDayStart } from './moments';
-import { itemsOf, seedFromLists, storeInList, usePages, useRead } from './useServer';
+import { matchMoments } from './moments';
+import { foundKey } from './useFoundMatches';
+import { itemsOf, seedFromLists, storeInList, useRead } from './useServer';
 import { useWrite } from './useWrite';
 
 export type MatchAddress = { matchId: string } | { shareCode: string };
 
 const myMatchesKey = ['my-matches'];
-const foundKey = ['found-matches'];
 export const invitingKey = ['inviting-matches'];
 export const matchKey = (address: MatchAddress) =>
   'matchId' in address ? ['match', address.matchId] : ['match', 'link', address.shareCode];
@@ -56,17 +55,6 @@ export const useMyMatches = () =>
     meta: { follows: [{ topic: 'my-matches' }, { topic: 'centres' }], stored: 'always', isKeptFresh: true },
     changesAt: ({ items }) => items.flatMap(matchMoments),
   });
-
-export function useFoundMatches(centreId: string, date?: string, levels: Level[] = []) {
-  const params = { centreId, date, level: levels.join(',') || undefined };
-  return usePages<FoundMatches>({
-    queryKey: [...foundKey, params],
-    url: '/matches',
-    params,
-    meta: { follows: [{ topic: 'listings', id: centreId }, { topic: 'centres' }], stored: 'recent' },
-    changesAt: ({ items }, readAt) => [...items.flatMap(matchMoments), nextPossibleDayStart(readAt)],
-  });
-}
 
 export function useMatch(address: MatchAddress) {
   const client = useQueryClient();

@@ -12,7 +12,7 @@ import { EmptyState, Loaded } from '../components/primitives/states';
 import { column, space } from '../components/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useCentres } from '../hooks/useCentres';
-import { useFoundMatches } from '../hooks/useMatches';
+import { useFoundMatches } from '../hooks/useFoundMatches';
 import { useMe } from '../hooks/useMe';
 import { useNow } from '../hooks/useNow';
 import type { Centre } from '../types/api/centres';

@@ -9,15 +9,16 @@ import { FailureNotice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
 import { Heading, Hint } from '../../components/primitives/Text';
-import { useCentre, useCentreWrites, useStaff } from '../../hooks/useCentres';
+import { useCentre } from '../../hooks/useCentres';
 import { useDialog } from '../../hooks/useDialog';
 import { useForm } from '../../hooks/useForm';
+import { useStaff, useStaffWrites } from '../../hooks/useStaff';
 import type { Contact } from '../../types/api/users';
 import { readEmail } from '../../types/readers';
 import type { ScreenProps } from '../../types/routes';
 
 function RemoveButton({ centreId, member }: { centreId: string; member: Contact }) {
-  const { removeStaff } = useCentreWrites();
+  const { removeStaff } = useStaffWrites();
   const openDialog = useDialog();
   const ask = () =>
     openDialog(
@@ -36,7 +37,7 @@ function RemoveButton({ centreId, member }: { centreId: string; member: Contact 
 export function StaffScreen({ route }: ScreenProps<'Staff'>) {
   const { centreId } = route.params;
   const staff = useStaff(centreId);
-  const { assignStaff } = useCentreWrites();
+  const { assignStaff } = useStaffWrites();
   const form = useForm({ email: readEmail }, { email: '' }, ({ email }) => assignStaff(centreId, email));
   const { saved, reset } = form;
   useEffect(() => saved && reset(), [saved, reset]);

@@ -1,51 +1,7 @@
-import { addMatch, befriend, newEmail, PARIS, times } from './client';
-import { aPhoto } from './photos';
+import { newEmail, PARIS } from '../client';
+import { aPhoto } from '../photos';
+import { ADMIN, MEMBERS, ROLES, SIGNED_IN, STAFF } from '../roles';
 
-/** A centre in use: an organiser's private match with a member, a bare booking, a block, staff, and their friends. */
-export async function setScene(world) {
-  const [centre, [organiser, member, colleague]] = await Promise.all([
-    world.addCentre(),
-    times(3, () => world.signIn()),
-  ]);
-  const match = await addMatch(organiser, await centre.slot('18:00'), { isPublic: false });
-  await member.post(`/matches/${match.id}/join`, { guestCount: 0, shareCode: match.shareCode });
-  const booking = await organiser.post('/bookings', await centre.slot('19:00'));
-  const span = { startAt: '2027-01-20T10:00:00Z', endAt: '2027-01-20T11:00:00Z', reason: 'Repairs' };
-  const block = await world.admin.post(`/pitches/${centre.pitchId}/blocks`, span);
-  const [friend, asker] = await times(2, () => world.signIn());
-  await Promise.all([organiser, member].map((user) => befriend(user, friend)));
-  await befriend(organiser, colleague);
-  const invite = await organiser.post(`/matches/${match.id}/invites`, { userId: colleague.id });
-  const request = await asker.post('/friendships', { userId: member.id });
-  const { photoUrl } = await friend.put('/me/photo', aPhoto);
-  const message = await member.post(`/matches/${match.id}/messages`, { text: 'Who has the ball?' });
-  return {
-    message,
-    friend,
-    asker,
-    invitee: colleague,
-    invite,
-    request,
-    photoUrl,
-    centre,
-    organiser,
-    member,
-    colleague,
-    match,
-    booking,
-    block,
-    span,
-    free: await centre.slot('20:00'),
-  };
-}
-
-const ADMIN = ['admin'];
-const STAFF = ['staff', 'admin'];
-const MEMBERS = ['member', 'organiser'];
-const SIGNED_IN = ['player', 'invitee', 'otherStaff', ...MEMBERS, ...STAFF];
-export const ROLES = ['nobody', ...SIGNED_IN];
-
-/** Every route: who may call it, and a request that is valid in the scene. */
 export const ROUTES = {
   'GET /health': { allowed: ROLES },
   'GET /openapi.json': { allowed: ROLES },
@@ -201,28 +157,3 @@ export const ROUTES = {
   // Last, since it takes the admin with it.
   'DELETE /me': { allowed: SIGNED_IN, usesUpScene: true },
 };
-
-export function requestFor(route, scene) {
-  const [method, pattern] = route.split(' ');
-  const { centre, match, booking, block, member } = scene;
-  const { about, search, body } = ROUTES[route];
-  const id = {
-    centres: centre.id,
-    pitches: centre.pitchId,
-    blocks: block.id,
-    bookings: booking.id,
-    matches: match.id,
-    users: scene.friend.id,
-    friendships: scene.request.id,
-    invites: scene.invite.id,
-    reports: 'gone',
-    suspensions: 'gone',
-  }[pattern.split('/')[1]];
-  const path = pattern
-    .replace('{id}', id)
-    .replace('{userId}', (about?.(scene) ?? member).id)
-    .replace('{messageId}', scene.message.id)
-    .replace('{name}', scene.photoUrl.split('/').at(-1))
-    .replace('{shareCode}', match.shareCode);
-  return [method, path + (search?.(scene) ?? ''), body?.(scene)];
-}

@@ -1,0 +1,33 @@
+import type { Contact, StaffMember } from '../types/api/users';
+import type { Hint } from '../types/live';
+import { path } from './api';
+import { useList } from './useServer';
+import { useWrite } from './useWrite';
+
+// Whoever is assigned leaves the centre that they worked at.
+const STAFF: Hint[] = [{ topic: 'staff' }, { topic: 'me' }];
+
+export const useStaff = (centreId: string) =>
+  useList<StaffMember>({
+    queryKey: ['staff', centreId],
+    url: path`/centres/${centreId}/staff`,
+    meta: { follows: [{ topic: 'staff', id: centreId }], needs: 'admin' },
+  });
+
+export function useStaffWrites() {
+  const write = useWrite();
+  return {
+    assignStaff: (centreId: string, email: string) =>
+      write<Contact>({
+        what: 'Adding the member of staff',
+        request: ['POST', path`/centres/${centreId}/staff`, { email }],
+        hints: STAFF,
+      }),
+    removeStaff: (centreId: string, userId: string) =>
+      write({
+        what: 'Removing the member of staff',
+        request: ['DELETE', path`/centres/${centreId}/staff/${userId}`],
+        hints: STAFF,
+      }),
+  };
+}
