@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 import type { Centre } from '../src/types/api/centres';
 import type { Deadline, Times } from '../src/types/api/common';
-import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, SLOT_MINUTES } from '../src/types/limits';
+import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, MAX_BOOKING_MINUTES } from '../src/types/limits';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -154,10 +154,10 @@ export function openingDayAt(hours: Hours, at: Date): OpeningDay {
 
 /** The opening hours that anything overlapping `span` could lie in. */
 export function openSpansWithin(hours: Hours, { start, end }: Span): Span[] {
-  const longestSlot = SLOT_MINUTES.max * MINUTE_MS;
-  let day = openingDayAt(hours, new Date(start - longestSlot));
+  const longest = MAX_BOOKING_MINUTES * MINUTE_MS;
+  let day = openingDayAt(hours, new Date(start - longest));
   const spans = [day.open];
-  while (day.end < end + longestSlot) spans.push((day = openingDay(hours, addDays(day.date, 1))).open);
+  while (day.end < end + longest) spans.push((day = openingDay(hours, addDays(day.date, 1))).open);
   return spans;
 }
 

@@ -23,7 +23,7 @@ export async function blockTime(
   if (span.end <= span.start) throw invalidField('endAt', 'A block must end after it starts.');
 
   const inTheWay = cancelBookingIds.length > 0 ? await readOccupationsOfPitch(w.tx, pitch, span) : [];
-  const named = inTheWay.filter(({ id, userId }) => userId !== null && cancelBookingIds.includes(id));
+  const named = inTheWay.filter(({ id, kind }) => kind === 'booking' && cancelBookingIds.includes(id));
   const ids = named.map(({ id }) => id).sort();
   for (const id of ids) await cancelBooking(w, user, id, reason);
 

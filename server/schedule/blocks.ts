@@ -41,7 +41,7 @@ export async function placeBlock(
   why: { reason: string } | { bookingId: string },
 ) {
   const inTheWay = await readOccupationsOfPitch(w.tx, pitch, span);
-  if (inTheWay.some(({ userId }) => userId !== null))
+  if (inTheWay.some(({ kind }) => kind === 'booking'))
     throw new Refusal('slot_taken', 'This slot is booked. Cancel the booking first, then block it.');
   const repeated = inTheWay.find(({ start, end }) => start === span.start && end === span.end);
   if (repeated) return { id: repeated.id };

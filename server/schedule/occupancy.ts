@@ -1,6 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
-import { SLOT_MINUTES } from '../../src/types/limits';
+import { MAX_BOOKING_MINUTES } from '../../src/types/limits';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { epochMs, packed } from '../db/packed';
 import { blocks, bookings } from '../db/schema';
@@ -9,7 +9,8 @@ import type { Span } from '../time';
 export interface Occupation extends Span {
   pitchId: string;
   id: string;
-  /** A booking has a user, and a block has none. */
+  kind: 'booking' | 'block' | 'closure';
+  /** The account that holds a booking, if one does. */
   userId: string | null;
 }
 
@@ -17,10 +18,10 @@ const centreId = sql.placeholder('centreId');
 const from = sql`${sql.placeholder('from')}::timestamptz`;
 const to = sql`${sql.placeholder('to')}::timestamptz`;
 
-/** No booking is longer than the longest slot, which keeps the index scan clear of the history. */
+/** A booking's greatest length keeps the index scan clear of the history. */
 export const bookingsEndingAfter = (centre: string | SQLWrapper, instant: Date | SQLWrapper) =>
   sql`${bookings.centreId} = ${centre} and ${bookings.status} = 'confirmed' and ${bookings.endAt} > ${instant}
-    and ${bookings.startAt} > ${instant}::timestamptz - interval '${sql.raw(String(SLOT_MINUTES.max))} minutes'`;
+    and ${bookings.startAt} > ${instant}::timestamptz - interval '${sql.raw(String(MAX_BOOKING_MINUTES))} minutes'`;
 
 export const bookingsInSpan = sql`${bookingsEndingAfter(centreId, from)} and ${bookings.startAt} < ${to}`;
 
@@ -35,16 +36,18 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
 const occupations = packed(
   {
     id: sql`id`,
+    kind: sql`kind`,
     pitchId: sql`pitch_id`,
     userId: sql`user_id`,
     start: epochMs(sql`start_at`),
     end: epochMs(sql`end_at`),
   },
   sql`from (
-    select id, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
-    union all select id, pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken`,
-  ({ id, pitchId, userId, start, end }): Occupation => ({
+    select id, 'booking' as kind, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
+    union all select id, 'block', pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken`,
+  ({ id, kind, pitchId, userId, start, end }): Occupation => ({
     id,
+    kind: kind as Occupation['kind'],
     pitchId,
     userId: userId || null,
     start: Number(start),

@@ -18,7 +18,7 @@ function toSlot(
   let bookingId;
   for (const occupation of onPitch) {
     if (occupation.start >= end || occupation.end <= start) continue;
-    if (occupation.userId !== null) state = 'taken';
+    if (occupation.kind === 'booking') state = 'taken';
     else if (state !== 'taken') state = 'blocked';
     if (occupation.userId === user.id) bookingId = occupation.id;
   }

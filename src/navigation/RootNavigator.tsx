@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { screenOnDemand } from '../components/primitives/onDemand';
 import { Pending } from '../components/primitives/states';
@@ -16,9 +16,7 @@ import { useRoleChanges } from '../hooks/useRoleChanges';
 import { BookingScreen } from '../screens/Booking/BookingScreen';
 import { BookingConfirmScreen } from '../screens/BookingConfirmScreen';
 import { FriendsScreen } from '../screens/Friends/FriendsScreen';
-import { InviteFriendsScreen } from '../screens/Friends/InviteFriendsScreen';
 import { MatchScreen } from '../screens/Match/MatchScreen';
-import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PlayerScreen } from '../screens/Player/PlayerScreen';
 import { EditProfileScreen } from '../screens/Profile/EditProfileScreen';
 import { ProfileSetupScreen } from '../screens/Profile/ProfileSetupScreen';
@@ -27,10 +25,12 @@ import { BlockedScreen } from '../screens/Settings/BlockedScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StartingScreen } from '../screens/StartingScreen';
 import { SuspendedScreen } from '../screens/SuspendedScreen';
-import type { RootParams } from '../types/routes';
-import { desk } from './desk';
+import type { RootParams, ScreenProps } from '../types/routes';
+import { alertScreens } from './alertScreens';
+import { adminScreens, staffScreens } from './desk';
 import { useOpenPendingDestination } from './destination';
 import { linking } from './linking';
+import { matchScreens } from './matchScreens';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
@@ -40,6 +40,11 @@ const ChatScreen = screenOnDemand(
   'Chat',
   async () => (await import('../screens/Chat/ChatScreen')).ChatScreen,
 );
+
+const screensOf = (screens: { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> }) =>
+  Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name as keyof RootParams} component={component as ComponentType} />
+  ));
 
 const PAGE_TITLE = { formatter: () => 'Indoor Football' };
 
@@ -116,8 +121,7 @@ export function RootNavigator() {
             <Stack.Screen name="Match" component={MatchScreen} listeners={{ focus: ChatScreen.preload }} />
             <Stack.Screen name="MatchLink" component={MatchScreen} />
             <Stack.Screen name="Chat" component={ChatScreen} />
-            <Stack.Screen name="Notifications" component={NotificationsScreen} />
-            <Stack.Screen name="InviteFriends" component={InviteFriendsScreen} />
+            {screensOf({ ...matchScreens, ...alertScreens })}
             <Stack.Screen name="Player" component={PlayerScreen} />
             <Stack.Screen name="Friends" component={FriendsScreen} />
             <Stack.Screen name="Blocked" component={BlockedScreen} />
@@ -126,20 +130,9 @@ export function RootNavigator() {
         )}
         {hasProfile && me && worksAtDesk(me) && (
           // A new key closes the screens of the centre that the user has left.
-          <Stack.Group navigationKey={postOf(me)}>
-            <Stack.Screen name="ManageCentre" component={desk.ManageCentre} />
-            <Stack.Screen name="EditCentre" component={desk.EditCentre} />
-            <Stack.Screen name="EditPitch" component={desk.EditPitch} />
-            <Stack.Screen name="Clashes" component={desk.Clashes} />
-          </Stack.Group>
+          <Stack.Group navigationKey={postOf(me)}>{screensOf(staffScreens)}</Stack.Group>
         )}
-        {hasProfile && me?.role === 'admin' && (
-          <>
-            <Stack.Screen name="NewCentre" component={desk.NewCentre} />
-            <Stack.Screen name="Staff" component={desk.Staff} />
-            <Stack.Screen name="Moderation" component={desk.Moderation} />
-          </>
-        )}
+        {hasProfile && me?.role === 'admin' && screensOf(adminScreens)}
       </Stack.Navigator>
     </NavigationContainer>
   );

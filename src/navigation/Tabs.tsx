@@ -9,7 +9,7 @@ import { FindMatchesScreen } from '../screens/FindMatchesScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { TabParams } from '../types/routes';
-import { desk } from './desk';
+import { CentreTab, preloadDesk } from './desk';
 import { screenLayout } from './screenLayout';
 
 const BAR_HEIGHT = 58;
@@ -25,7 +25,7 @@ export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   const isStaff = worksAtDesk(useMe());
   useEffect(() => {
-    if (isStaff) for (const screen of Object.values(desk)) screen.preload();
+    if (isStaff) preloadDesk();
   }, [isStaff]);
   return (
     <Tab.Navigator
@@ -42,7 +42,7 @@ export function Tabs() {
       <Tab.Screen name="Home" component={HomeScreen} options={withIcon('home')} />
       <Tab.Screen name="Centres" component={CentresScreen} options={withIcon('centre')} />
       <Tab.Screen name="Find" component={FindMatchesScreen} options={withIcon('search')} />
-      {isStaff && <Tab.Screen name="Centre" component={desk.Centre} options={withIcon('desk')} />}
+      {isStaff && <Tab.Screen name="Centre" component={CentreTab} options={withIcon('desk')} />}
       <Tab.Screen name="Settings" component={SettingsScreen} options={withIcon('settings')} />
     </Tab.Navigator>
   );

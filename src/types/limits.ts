@@ -26,6 +26,7 @@ export const CODE_DIGITS_HEADER = 'code-digits';
 export const CODE_LIFETIME_MINUTES = 10;
 
 export const SLOT_MINUTES = { min: 15, max: 240, usual: 60 };
+export const MAX_BOOKING_MINUTES = 12 * 60;
 export const MAX_PRICE_CENTS = 100_000_000_000;
 export const MAX_PITCHES = 40;
 export const MAX_CANCELLED_BY_BLOCK = 100;

@@ -19,6 +19,10 @@ export type Topic =
   /** The listed matches of the centre `id`. */
   | 'listings'
   | 'notifications'
+  /** When the user has said that they can play. */
+  | 'availability'
+  /** The address of the user's calendar feed. */
+  | 'calendar'
   /** The profile of the player `id`. */
   | 'player'
   /** The user's friends, requests and blocked players, and so each profile's `friendship`. */

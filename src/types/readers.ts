@@ -38,7 +38,7 @@ const onItsLines = (text: string) =>
     .filter(Boolean)
     .join('\n');
 
-function textReader(
+export function textReader(
   what: string,
   { min, max }: { min: number; max: number },
   tidy = onOneLine,
@@ -55,7 +55,7 @@ function textReader(
 }
 
 /** For a field that may be left empty. */
-const optional =
+export const optional =
   <T>(read: Reader<T>): Reader<T | null> =>
   (typed) =>
     asSeen(typed) === '' ? { value: null } : read(typed);

@@ -5,7 +5,7 @@ export type TabParams = {
   Home: undefined;
   Centres: undefined;
   Find: undefined;
-  Centre: { centreId?: string } | undefined;
+  Centre: { centreId?: string; date?: string } | undefined;
   Settings: undefined;
 };
 
@@ -24,6 +24,8 @@ export type RootParams = {
   Chat: { matchId: string };
   Notifications: undefined;
   InviteFriends: { matchId: string };
+  PastMatches: undefined;
+  CanPlay: undefined;
   Player: { userId: string };
   Friends: undefined;
   Blocked: undefined;
@@ -34,6 +36,14 @@ export type RootParams = {
   EditPitch: { centreId: string; pitchId?: string };
   Staff: { centreId: string };
   Clashes: { centreId: string };
+  Hours: { centreId: string };
+  Prices: { centreId: string };
+  Closures: { centreId: string };
+  NewClosure: { centreId: string };
+  DeskSearch: { centreId: string };
+  DeskFeed: { centreId: string };
+  /** Without a centre it is the chain's. */
+  Report: { centreId?: string } | undefined;
   Moderation: undefined;
 };
 

@@ -1,0 +1,3 @@
+import { InviteFriendsScreen } from '../screens/Friends/InviteFriendsScreen';
+
+export const matchScreens = { InviteFriends: InviteFriendsScreen };
