@@ -1,7 +1,7 @@
 import { listOf } from '../../src/types/api/common';
 import { IdParams, UserParams } from '../../src/types/api/inputs';
 import { EmailBody } from '../../src/types/api/sign-in';
-import { Contact, StaffMember } from '../../src/types/api/users';
+import { StaffMember } from '../../src/types/api/users';
 import { ADMIN, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { assignStaff, listStaff, removeStaff } from './staff';
@@ -25,10 +25,10 @@ export function staffRoutes(api: Api, services: Services) {
     {
       config: ADMIN,
       schema: {
-        summary: 'Assign staff by email',
+        summary: 'Assign staff by email, also before their first sign-in',
         params: IdParams,
         body: EmailBody,
-        response: replyWith(Contact),
+        response: replyWith(StaffMember),
       },
     },
     ({ write, params, body }) => write((w) => assignStaff(w, params.id, body.email)),

@@ -1,4 +1,4 @@
-import type { Contact, StaffMember } from '../types/api/users';
+import type { StaffMember } from '../types/api/users';
 import type { Hint } from '../types/live';
 import { path } from './api';
 import { useList } from './useServer';
@@ -18,7 +18,7 @@ export function useStaffWrites() {
   const write = useWrite();
   return {
     assignStaff: (centreId: string, email: string) =>
-      write<Contact>({
+      write<StaffMember>({
         what: 'Adding the member of staff',
         request: ['POST', path`/centres/${centreId}/staff`, { email }],
         hints: STAFF,

@@ -13,18 +13,22 @@ import { useCentre } from '../../hooks/useCentres';
 import { useDialog } from '../../hooks/useDialog';
 import { useForm } from '../../hooks/useForm';
 import { useStaff, useStaffWrites } from '../../hooks/useStaff';
-import type { Contact } from '../../types/api/users';
+import type { StaffMember } from '../../types/api/users';
 import { readEmail } from '../../types/readers';
 import type { ScreenProps } from '../../types/routes';
 
-function RemoveButton({ centreId, member }: { centreId: string; member: Contact }) {
+function RemoveButton({ centreId, member }: { centreId: string; member: StaffMember }) {
   const { removeStaff } = useStaffWrites();
   const openDialog = useDialog();
   const ask = () =>
     openDialog(
       <ConfirmDialog
         title={`Remove ${member.displayName}?`}
-        message="They lose access to this centre’s reservations at once, and keep their player account."
+        message={
+          member.hasSignedIn
+            ? 'They lose access to this centre’s reservations at once, and keep their player account.'
+            : 'Their address is forgotten. If they sign in later, it is as a player.'
+        }
         confirmLabel="Remove from staff"
         closeLabel="Keep on staff"
         isDestructive
@@ -48,7 +52,7 @@ export function StaffScreen({ route }: ScreenProps<'Staff'>) {
         <Card>
           <Field
             label="Email"
-            hint="They must have signed in once. Staff of another centre move to this one."
+            hint="They get access when they sign in with it. Staff of another centre move to this one."
             {...EMAIL_INPUT}
             autoComplete="off"
             {...form.field('email')}
@@ -66,7 +70,8 @@ export function StaffScreen({ route }: ScreenProps<'Staff'>) {
                 <PersonRow
                   key={member.userId}
                   player={{ ...member, id: member.userId, level: null }}
-                  detail={member.email ?? undefined}
+                  detail={member.hasSignedIn ? (member.email ?? undefined) : 'Has not signed in yet'}
+                  hasProfile={member.hasSignedIn}
                 >
                   <RemoveButton centreId={centreId} member={member} />
                 </PersonRow>

@@ -40,7 +40,10 @@ export type Player = z.infer<typeof Player>;
 export const Contact = z.object({ userId: text, displayName: text, email: text.nullable() });
 export type Contact = z.infer<typeof Contact>;
 
-export const StaffMember = Contact.extend({ photoUrl: text.nullable() });
+export const StaffMember = Contact.extend({
+  photoUrl: text.nullable(),
+  hasSignedIn: z.boolean().describe('Until then their name is their email, and they have no profile'),
+});
 export type StaffMember = z.infer<typeof StaffMember>;
 
 export const ProfileBody = z
