@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetOldAttempts } from './auth/allowances';
+import { announceMatch, announceToPlayer } from './availability/announce';
 import { emailConfirmation } from './bookings/confirmation';
 import { importAtTencent, removeAtTencent } from './chat/tencent-accounts';
 import { closeDueGroups, resumeTencent, syncGroup } from './chat/tencent-groups';
@@ -21,6 +22,8 @@ export const JOBS: Job[] = [
   pushNotification,
   emailNotification,
   emailConfirmation,
+  announceMatch,
+  announceToPlayer,
   syncGroup,
   mirrorGroup,
   importAtTencent,

@@ -8,7 +8,13 @@ import type { Services } from '../services';
 import { staleFrom } from './push';
 import { readDelivery } from './recipient';
 
-export const EMAILED: NotificationType[] = ['booking_cancelled', 'match_cancelled', 'player_removed'];
+export const EMAILED: NotificationType[] = [
+  'booking_cancelled',
+  'match_cancelled',
+  'player_removed',
+  'booking_moved',
+  'waitlist_joined',
+];
 
 interface Letter {
   /** Names its cause. */

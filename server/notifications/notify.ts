@@ -12,11 +12,21 @@ type AboutPlace = AboutMatch & { playerId: string; guestCount: number };
 type Event =
   | ({ type: 'player_joined' | 'player_left' | 'guests_changed' } & AboutPlace)
   | ({ type: 'player_removed' | 'match_cancelled' } & AboutMatch)
-  | ({ type: 'invite' | 'chat_message'; playerId: string } & AboutMatch)
+  | ({ type: 'place_free' | 'match_available' | 'reminder' | 'short_of_players' } & AboutMatch)
+  | ({ type: 'waitlist_joined'; guestCount?: number } & AboutMatch)
+  | ({ type: 'invite' | 'chat_message' | 'organiser_changed'; playerId: string } & AboutMatch)
   | { type: 'friend_request' | 'friend_accepted'; playerId: string }
-  | { type: 'booking_cancelled'; bookingId: string; matchId: string | null };
+  | { type: 'booking_cancelled'; bookingId: string; matchId: string | null; followingCount?: number }
+  | { type: 'booking_moved'; bookingId: string; matchId: string | null; wasStartAt?: Date };
 
-const NOTHING = { bookingId: null, matchId: null, playerId: null, guestCount: 0 };
+const NOTHING = {
+  bookingId: null,
+  matchId: null,
+  playerId: null,
+  guestCount: 0,
+  followingCount: null,
+  wasStartAt: null,
+};
 const { placeholder } = sql;
 
 const insertNotification = statement('insert_notification', (db) =>
@@ -29,6 +39,8 @@ const insertNotification = statement('insert_notification', (db) =>
       matchId: placeholder('matchId'),
       playerId: placeholder('playerId'),
       guestCount: placeholder('guestCount'),
+      followingCount: placeholder('followingCount'),
+      wasStartAt: sql`${placeholder('wasStartAt')}`,
       createdAt: placeholder('now'),
     })
     .returning({ id: notifications.id }),
@@ -59,8 +71,12 @@ export async function retract(
   if (retracted.length > 0) hint([toUser(userId)], { topic: 'notifications' });
 }
 
+/** Only the latest of these is news. */
+const REPLACING: Event['type'][] = ['guests_changed', 'place_free', 'reminder', 'short_of_players'];
+const isReplacing = (event: Event): event is Event & AboutMatch => REPLACING.includes(event.type);
+
 async function notifyOne(w: Write, userId: string, event: Event) {
-  if (event.type === 'guests_changed') await retract(w, userId, event);
+  if (isReplacing(event)) await retract(w, userId, event);
   const { id: notificationId } = only(
     await insertNotification(w.tx, { ...NOTHING, ...event, userId, now: w.now() }),
   );

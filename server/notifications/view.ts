@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Notification } from '../../src/types/api/notifications';
 import type { Db } from '../db/database';
 import { bookings, centres, notifications, pitches, smallPhotoUrl, users } from '../db/schema';
-import { timesOf } from '../time';
+import { deadlineOf, timesOf } from '../time';
 import { shownName } from '../users/names';
 
 export const selectNotifications = (db: Db) =>
@@ -15,6 +15,8 @@ export const selectNotifications = (db: Db) =>
       matchId: notifications.matchId,
       playerId: notifications.playerId,
       guestCount: notifications.guestCount,
+      followingCount: notifications.followingCount,
+      wasStartAt: notifications.wasStartAt,
       createdAt: notifications.createdAt,
       readAt: notifications.readAt,
       playerName: shownName,
@@ -35,11 +37,20 @@ export const selectNotifications = (db: Db) =>
 
 type Row = Awaited<ReturnType<typeof selectNotifications>>[number];
 
+/** What only one type says. */
+function particularsOf(row: Row, timezone: string, startAt: Date) {
+  const { type, wasStartAt, followingCount } = row;
+  if (type === 'booking_moved') return { was: wasStartAt && timesOf(timezone, wasStartAt, wasStartAt) };
+  if (type === 'organiser_changed') return { isYou: row.playerId === row.userId };
+  if (type === 'short_of_players') return deadlineOf(timezone, startAt.getTime(), row.createdAt);
+  return followingCount ? { followingCount } : undefined;
+}
+
 function payloadOf(row: Row) {
   const { playerId, playerName, playerPhotoUrl, timezone, startAt, endAt } = row;
   const player = playerId ? { playerId, playerName, playerPhotoUrl } : { playerName: null };
   if (!timezone || !startAt || !endAt) return player;
-  return Object.assign(timesOf(timezone, startAt, endAt), player, {
+  return Object.assign(timesOf(timezone, startAt, endAt), player, particularsOf(row, timezone, startAt), {
     bookingId: row.bookingId,
     matchId: row.matchId,
     guestCount: row.guestCount,

@@ -22,6 +22,13 @@ const ICONS: Partial<Record<Notification['type'], IconName>> = {
   player_removed: 'left',
   match_cancelled: 'cancelled',
   booking_cancelled: 'cancelled',
+  booking_moved: 'move',
+  waitlist_joined: 'check',
+  place_free: 'waiting',
+  organiser_changed: 'organiser',
+  match_available: 'search',
+  reminder: 'clock',
+  short_of_players: 'friends',
 };
 
 /** Whoever did it, or else what kind of thing happened. */

@@ -1,6 +1,6 @@
 // What a notification says and where it leads, for the list, a push and an email alike.
 import type { Notification } from './api/notifications';
-import { formatKickOff, plural } from './phrases';
+import { formatDate, formatHours, formatKickOff, plural } from './phrases';
 
 export interface Wording {
   headline: string;
@@ -19,15 +19,20 @@ export interface PushData {
   opens?: Opens;
 }
 
-type AboutBooking = Extract<Notification, { type: 'booking_cancelled' }>['payload'];
+type PayloadOf<Type> = Extract<Notification, { type: Type }>['payload'];
+type AboutBooking = PayloadOf<'booking_cancelled'>;
 
 const whenAndWhere = (payload: AboutBooking) => `${formatKickOff(payload)} · ${payload.centreName}`;
 
 const withGuests = (count: number) => (count > 0 ? ` with ${plural(count, 'guest')}` : '');
 
-const aboutMatch = (payload: AboutBooking & { matchId: string }, headline: string): Wording => ({
+const aboutMatch = (
+  payload: AboutBooking & { matchId: string },
+  headline: string,
+  ...more: string[]
+): Wording => ({
   headline,
-  details: [whenAndWhere(payload)],
+  details: [whenAndWhere(payload), ...more],
   opens: { matchId: payload.matchId },
 });
 
@@ -38,14 +43,36 @@ const aboutPlayer = ({ playerId }: { playerId: string }, headline: string): Word
 });
 
 function bookingCancelled(payload: AboutBooking): Wording {
-  const { isOwnBooking, reason, matchId, bookingId } = payload;
+  const { isOwnBooking, reason, matchId, bookingId, followingCount } = payload;
   return {
     headline: isOwnBooking
       ? 'The centre cancelled your booking'
       : 'Your match is off: its booking was cancelled',
-    details: [...(reason ? [`Reason: ${reason}`] : []), whenAndWhere(payload)],
+    details: [
+      ...(reason ? [`Reason: ${reason}`] : []),
+      whenAndWhere(payload),
+      ...(followingCount ? [`Also cancelled: ${plural(followingCount, 'later booking')} of the series`] : []),
+    ],
     opens: matchId && !isOwnBooking ? { matchId } : { bookingId },
   };
+}
+
+function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
+  const { matchId, bookingId, localDate, localStart, was } = payload;
+  const hasNewStart = was && (was.localDate !== localDate || was.localStart !== localStart);
+  return {
+    headline: `The centre moved your ${matchId ? 'match' : 'booking'}`,
+    details: [
+      `Now ${formatDate(localDate)}, ${formatHours(payload)} · ${payload.pitchName} · ${payload.centreName}`,
+      ...(hasNewStart ? [`Was ${formatDate(was.localDate)}, ${was.localStart}`] : []),
+    ],
+    opens: matchId ? { matchId } : { bookingId },
+  };
+}
+
+function shortOfPlayers(payload: PayloadOf<'short_of_players'>): Wording {
+  const deadline = `${formatDate(payload.localCancelDate)}, ${payload.localCancelTime}`;
+  return aboutMatch(payload, 'Your match is short of players', `Free cancellation ends ${deadline}`);
 }
 
 export function wordingOf({ type, payload }: Notification): Wording {
@@ -64,6 +91,27 @@ export function wordingOf({ type, payload }: Notification): Wording {
       return aboutMatch(payload, 'The organiser cancelled your match');
     case 'booking_cancelled':
       return bookingCancelled(payload);
+    case 'booking_moved':
+      return bookingMoved(payload);
+    case 'waitlist_joined':
+      return aboutMatch(
+        payload,
+        `A place came free: you are in${withGuests(payload.guestCount)}`,
+        'If you can no longer play, leave so that someone else can.',
+      );
+    case 'place_free':
+      return aboutMatch(payload, 'A place came free: the first to join has it');
+    case 'organiser_changed':
+      return aboutMatch(
+        payload,
+        payload.isYou ? 'You are now the organiser' : `${payload.playerName} is now the organiser`,
+      );
+    case 'match_available':
+      return aboutMatch(payload, 'A match has a place when you can play');
+    case 'reminder':
+      return aboutMatch(payload, `Reminder: you play at ${payload.localStart} on ${payload.pitchName}`);
+    case 'short_of_players':
+      return shortOfPlayers(payload);
     case 'invite':
       return aboutMatch(payload, `${payload.playerName} invited you to a match`);
     case 'chat_message':

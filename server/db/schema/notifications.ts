@@ -17,6 +17,8 @@ export const notifications = pgTable(
     matchId: matchKey(),
     playerId: userKey('player_id'),
     guestCount: integer('guest_count').notNull(),
+    followingCount: integer('following_count'),
+    wasStartAt: instant('was_start_at'),
     createdAt: instant('created_at').notNull(),
     readAt: instant('read_at'),
   },
@@ -25,5 +27,9 @@ export const notifications = pgTable(
     index('notifications_unread')
       .on(notification.userId, notification.type)
       .where(sql`read_at is null`),
+    // A player hears of each match once.
+    index('notifications_available')
+      .on(notification.matchId, notification.userId)
+      .where(sql`type = 'match_available'`),
   ],
 );

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { count, text, Times } from './common';
+import { count, Deadline, text, Times } from './common';
 import { serial } from './inputs';
 
 const AboutBooking = z.object({
@@ -14,6 +14,8 @@ const AboutBooking = z.object({
   reason: text.nullable().describe('Set when the centre cancelled'),
 });
 
+const AboutMatch = AboutBooking.extend({ matchId: text });
+
 const AboutPlayer = z.object({ playerId: text, playerName: text, playerPhotoUrl: text.nullable() });
 
 const ofTypes = <const Type extends string, Payload extends z.ZodType>(types: Type[], payload: Payload) =>
@@ -23,10 +25,34 @@ const ofTypes = <const Type extends string, Payload extends z.ZodType>(types: Ty
 export const Notification = z.discriminatedUnion('type', [
   ofTypes(
     ['player_joined', 'player_left', 'guests_changed', 'invite', 'chat_message'],
-    AboutBooking.extend({ matchId: text, ...AboutPlayer.shape }),
+    AboutMatch.extend(AboutPlayer.shape),
   ),
-  ofTypes(['player_removed', 'match_cancelled'], AboutBooking.extend({ matchId: text })),
-  ofTypes(['booking_cancelled'], AboutBooking),
+  ofTypes(
+    ['player_removed', 'match_cancelled', 'waitlist_joined', 'place_free', 'match_available', 'reminder'],
+    AboutMatch,
+  ),
+  ofTypes(
+    ['organiser_changed'],
+    AboutMatch.extend({
+      ...AboutPlayer.shape,
+      isYou: z.boolean().describe('The reader is the new organiser'),
+    }),
+  ),
+  ofTypes(['short_of_players'], AboutMatch.extend(Deadline.omit({ canCancel: true }).shape)),
+  ofTypes(
+    ['booking_cancelled'],
+    AboutBooking.extend({
+      followingCount: count.optional().describe('Later bookings of its series that were cancelled with it'),
+    }),
+  ),
+  ofTypes(
+    ['booking_moved'],
+    AboutBooking.extend({
+      was: Times.pick({ localDate: true, localStart: true })
+        .nullable()
+        .describe('The start before this move'),
+    }),
+  ),
   ofTypes(['friend_request', 'friend_accepted'], AboutPlayer),
 ]);
 export type Notification = z.infer<typeof Notification>;
