@@ -10,18 +10,24 @@ import { PitchLines } from '../primitives/PitchLines';
 import { Hint, Text } from '../primitives/Text';
 import { RADIUS, useColors } from '../theme';
 
-type Place = { kind: 'player' | 'guest' | 'free'; player?: MatchPlayer };
-
-function placesOf({ players, freePlaces }: Match): Place[] {
-  const many = (count: number, place: Place) => Array.from({ length: count }, () => place);
-  return [
-    ...players.flatMap((player): Place[] => [
-      { kind: 'player', player },
-      ...many(player.guestCount, { kind: 'guest' }),
-    ]),
-    ...many(freePlaces, { kind: 'free' }),
-  ];
+/** Whoever holds a place. A guest has no account, and without a name is their host's "+1". */
+interface Holder {
+  name: string;
+  initials?: string;
+  photoUrl?: string | null;
+  userId?: string;
 }
+
+const holdersOf = ({ userId, displayName, photoUrl, guestCount }: MatchPlayer): Holder[] => [
+  { userId, name: displayName, photoUrl },
+  ...Array.from({ length: guestCount }, (_, index) => ({ name: '', initials: `+${index + 1}` })),
+];
+
+/** A free place has no holder. */
+const placesOf = ({ players, freePlaces }: Match) => [
+  ...players.flatMap(holdersOf),
+  ...Array.from({ length: freePlaces }, () => undefined),
+];
 
 const describe = ({ players, occupied, freePlaces }: Match) =>
   `${plural(players.length, 'player')}, ${plural(occupied - players.length, 'guest')}, ${freePlaces} free`;
@@ -42,20 +48,24 @@ export function PlacesSummary({ match }: { match: Match }) {
   );
 }
 
-/** The places as a bar for a card: solid for a player, outlined for a guest, faint and thin for free. */
+const ROW_FACE = 28;
+
+/** The places as a row of faces for a card. They overlap where the card is narrow. */
 export function PlacesBar({ match }: { match: Match }) {
-  const colors = useColors();
-  const looks = {
-    player: { backgroundColor: colors.accent },
-    guest: { borderWidth: 2, borderColor: colors.accent },
-    free: { height: 4, backgroundColor: colors.line },
-  };
+  const { outline, surface } = useColors();
+  const places = placesOf(match);
   return (
-    <Row gap="xs" role="img" aria-label={describe(match)}>
-      {placesOf(match).map(({ kind }, index) => (
-        <View key={index} style={[styles.segment, looks[kind]]} />
+    <View role="img" aria-label={describe(match)} style={styles.faces}>
+      {places.map((place, index) => (
+        <View key={index} style={index < places.length - 1 && styles.shrinking}>
+          {place ? (
+            <Avatar {...place} size={ROW_FACE} />
+          ) : (
+            <View style={[styles.free, styles.rowRing, { borderColor: outline, backgroundColor: surface }]} />
+          )}
+        </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -69,16 +79,8 @@ export function PlacesOnPitch({ match }: { match: Match }) {
   const places = placesOf(match);
   const team = formationFor(match.capacity);
   const lines = [...team, ...[...team].reverse()].map((size) => places.splice(0, size));
-  const looks = {
-    player: { backgroundColor: colors.onTurf, borderColor: colors.onTurf },
-    guest: { backgroundColor: colors.turf, borderColor: colors.onTurf },
-    free: {
-      backgroundColor: colors.turf,
-      borderColor: colors.onTurfMuted,
-      borderStyle: 'dashed',
-      borderWidth: 1.5,
-    },
-  } as const;
+  const taken = [styles.disc, { backgroundColor: colors.onTurf }];
+  const free = [styles.disc, styles.free, { backgroundColor: colors.turf, borderColor: colors.onTurfMuted }];
   return (
     <View
       accessible
@@ -89,28 +91,29 @@ export function PlacesOnPitch({ match }: { match: Match }) {
       <PitchLines />
       {lines.map((line, lineIndex) => (
         <Stack key={lineIndex} grows style={styles.line}>
-          {line.map(({ kind, player }, index) => (
-            <View key={index} style={[styles.disc, looks[kind]]}>
-              {player && (
-                // A shortcut for the thumb. The roster below has the same link for every way of use.
-                <Tap
-                  role="none"
-                  repeats={false}
-                  accessible={false}
-                  tabIndex={-1}
-                  hitSlop={5}
-                  onPress={() => openPlayer(player.userId)}
-                >
-                  <Avatar name={player.displayName} photoUrl={player.photoUrl} size={34} />
-                </Tap>
-              )}
-              {kind === 'guest' && (
-                <Text preset="figure" color="onTurf" maxFontSizeMultiplier={1}>
-                  +
-                </Text>
-              )}
-            </View>
-          ))}
+          {line.map((place, index) => {
+            const face = place && <Avatar {...place} size={34} />;
+            const userId = place?.userId;
+            return userId ? (
+              // A shortcut for the thumb. The roster below has the same link for every way of use.
+              <Tap
+                key={index}
+                role="none"
+                repeats={false}
+                accessible={false}
+                tabIndex={-1}
+                hitSlop={3}
+                onPress={() => openPlayer(userId)}
+                style={taken}
+              >
+                {face}
+              </Tap>
+            ) : (
+              <View key={index} style={place ? taken : free}>
+                {face}
+              </View>
+            );
+          })}
         </Stack>
       ))}
     </View>
@@ -119,7 +122,10 @@ export function PlacesOnPitch({ match }: { match: Match }) {
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
-  segment: { flex: 1, height: 10, borderRadius: 3 },
+  faces: { flexDirection: 'row' },
+  shrinking: { width: ROW_FACE + 3, flexShrink: 1 },
+  rowRing: { width: ROW_FACE, height: ROW_FACE, borderRadius: ROW_FACE / 2 },
+  free: { borderWidth: 1.5, borderStyle: 'dashed' },
   pitch: {
     height: 168,
     borderRadius: RADIUS,
@@ -132,7 +138,6 @@ const styles = StyleSheet.create({
     width: 38,
     height: 38,
     borderRadius: 19,
-    borderWidth: 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -9,12 +9,13 @@ export const photoAddress = (photoUrl: string) => serverUrl + photoUrl;
 
 interface Props {
   name: string;
+  /** Stands in for the name's own. */
+  initials?: string;
   size?: number;
 }
 
 /** The initials lie under the picture, so they stand in while it loads and when it cannot. */
-export function Face({ name, uri, size = 40 }: Props & { uri: string | null }) {
-  const initials = initialsOf(name);
+export function Face({ name, initials = initialsOf(name), uri, size = 40 }: Props & { uri: string | null }) {
   const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: useColors().accentSoft };
   return (
     <View aria-hidden style={[styles.disc, disc]}>
