@@ -1,15 +1,20 @@
 // All zone arithmetic is here. It is pure, and slow enough that its answers are remembered.
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
-import type { Centre } from '../src/types/api/centres';
 import type { Deadline, Times } from '../src/types/api/common';
+import { turnOfDayOf, weekdayBefore, weekdayOf, type DayHours, type Week } from '../src/types/hours-rules';
 import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, MAX_BOOKING_MINUTES } from '../src/types/limits';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export type Hours = Pick<Centre, 'timezone' | 'openTime' | 'closeTime' | 'slotMinutes'>;
+export interface Hours extends DayHours {
+  timezone: string;
+  slotMinutes: number;
+  /** Without it, every day has the same hours. */
+  days?: Week | null;
+}
 
 /** From `start` up to but not including `end`, in epoch milliseconds. */
 export interface Span {
@@ -24,6 +29,8 @@ export const rangeOf = ({ start, end }: Span) =>
 /** Opening days follow each other without a gap, so every instant belongs to exactly one. */
 export interface OpeningDay extends Span {
   date: string;
+  weekday: number;
+  /** Empty on a closed day. */
   open: Span;
   slots: (Span & { times: Times })[];
 }
@@ -43,7 +50,7 @@ function remembered<Args extends unknown[], Answer extends object>(
 }
 
 const utcDate = (instant: number) => new Date(instant).toISOString().slice(0, 10);
-const addDays = (date: string, days: number) => utcDate(Date.parse(date) + days * DAY_MS);
+export const addDays = (date: string, days: number) => utcDate(Date.parse(date) + days * DAY_MS);
 
 /** The zone's name as the database of zones spells it, or undefined if there is no such zone. */
 export function knownTimeZone(name: string): string | undefined {
@@ -79,6 +86,20 @@ function instantOf(timezone: string, date: string, time: string) {
   return (change ?? earliest).epochMilliseconds;
 }
 
+/** When the clock first shows this time, or undefined if a clock change skips it. */
+export function instantAt(timezone: string, localDate: string, localTime: string) {
+  const instant = instantOf(timezone, localDate, localTime);
+  const { date, time } = clockOf(timezone)(instant);
+  return date === localDate && time === localTime ? instant : undefined;
+}
+
+export function sameClockWeeksLater(timezone: string, instant: number, weeks: number) {
+  const { date, time } = clockOf(timezone)(instant);
+  return instantAt(timezone, addDays(date, 7 * weeks), time);
+}
+
+export const localTimeOf = (timezone: string, instant: number) => clockOf(timezone)(instant).time;
+
 /** The span that reads on the clock of `to` as this one does on the clock of `from`. */
 export function onSameClock({ start, end }: Span, from: string, to: string): Span {
   const move = (instant: number) => {
@@ -108,41 +129,62 @@ export function deadlineOf(timezone: string, start: number, now: Date): Deadline
   };
 }
 
-/** The time at which one opening day becomes the next. */
-export const turnOfDayOf = ({ openTime, closeTime }: Hours) => (closeTime <= openTime ? closeTime : '00:00');
+export const hoursOn = (hours: Hours, weekday: number): DayHours | null =>
+  hours.days ? (hours.days[weekday - 1] ?? null) : { openTime: hours.openTime, closeTime: hours.closeTime };
 
-export function leavesASlot({ openTime, closeTime, slotMinutes }: Hours) {
-  const sinceMidnight = (time: string) => Date.parse(`1970-01-01T${time}Z`);
-  const open = sinceMidnight(closeTime) - sinceMidnight(openTime);
-  return (open > 0 ? open : open + DAY_MS) >= slotMinutes * MINUTE_MS;
+/** The time at which a weekday's opening day becomes the next. */
+export const turnAfter = (hours: Hours, weekday: number) => turnOfDayOf(hoursOn(hours, weekday));
+
+function slotsOf({ timezone, slotMinutes }: Hours, open: Span) {
+  const length = slotMinutes * MINUTE_MS;
+  const slots = [];
+  for (let start = open.start; start + length <= open.end; start += length) {
+    const end = start + length;
+    slots.push({ start, end, times: timesOf(timezone, new Date(start), new Date(end)) });
+  }
+  return slots;
 }
 
 export const openingDay = remembered(
-  2000,
-  (hours: Hours, date: string) =>
-    `${hours.timezone} ${hours.openTime} ${hours.closeTime} ${hours.slotMinutes} ${date}`,
+  4000,
+  (hours: Hours, date: string) => {
+    const weekday = weekdayOf(date);
+    const own = hoursOn(hours, weekday);
+    const begins = turnAfter(hours, weekdayBefore(weekday));
+    return `${hours.timezone} ${begins} ${own?.openTime} ${own?.closeTime} ${hours.slotMinutes} ${date}`;
+  },
   (hours, date): OpeningDay => {
-    const { timezone, openTime, closeTime, slotMinutes } = hours;
-    const closesNextDay = closeTime <= openTime;
-    const turnOfDay = turnOfDayOf(hours);
-    const start = instantOf(timezone, date, turnOfDay);
-    const end = instantOf(timezone, addDays(date, 1), turnOfDay);
-    const open = {
-      start: instantOf(timezone, date, openTime),
-      end: closesNextDay ? end : instantOf(timezone, date, closeTime),
+    const { timezone } = hours;
+    const weekday = weekdayOf(date);
+    const own = hoursOn(hours, weekday);
+    const start = instantOf(timezone, date, turnAfter(hours, weekdayBefore(weekday)));
+    const end = instantOf(timezone, addDays(date, 1), turnOfDayOf(own));
+    const open = own
+      ? {
+          start: instantOf(timezone, date, own.openTime),
+          end: own.closeTime <= own.openTime ? end : instantOf(timezone, date, own.closeTime),
+        }
+      : { start, end: start };
+    let slots: OpeningDay['slots'] | undefined;
+    return {
+      date,
+      weekday,
+      start,
+      end,
+      open,
+      // Most of a day's cost, which a year of days seldom needs.
+      get slots() {
+        return (slots ??= slotsOf(hours, open));
+      },
     };
-    const length = slotMinutes * MINUTE_MS;
-    const slots = [];
-    for (let from = open.start; from + length <= open.end; from += length) {
-      slots.push({
-        start: from,
-        end: from + length,
-        times: timesOf(timezone, new Date(from), new Date(from + length)),
-      });
-    }
-    return { date, start, end, open, slots };
   },
 );
+
+/** From the start of one opening day to the end of another. */
+export const spanOfDays = (hours: Hours, fromDate: string, toDate: string): Span => ({
+  start: openingDay(hours, fromDate).start,
+  end: openingDay(hours, toDate).end,
+});
 
 export function openingDayAt(hours: Hours, at: Date): OpeningDay {
   const instant = at.getTime();

@@ -1,18 +1,19 @@
 // Centres and pitches are read on most requests and seldom change, so each process keeps a copy.
 // A trigger gives them a new revision with every change, and each request reads that with its account.
-import type { Centre, Pitch } from '../../src/types/api/centres';
+import type { Pitch } from '../../src/types/api/centres';
+import { WEEKDAYS } from '../../src/types/hours-rules';
 import { isStaffOf, type Caller } from '../auth/roles';
 import type { Db } from '../db/database';
 import { centres, pitches } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { turnOfDayOf } from '../time';
-import { toCentre } from './centres';
+import { turnAfter, type Hours } from '../time';
+import { toCentre, type PricedCentre } from './centres';
 import { toPitch } from './pitches';
 
 /** A centre with all of its pitches, the inactive ones too. */
 export interface Venue {
-  centre: Centre;
+  centre: PricedCentre;
   pitches: Pitch[];
 }
 
@@ -21,6 +22,9 @@ const collator = new Intl.Collator('en', { numeric: true });
 /** As people order names: accents aside, and "Pitch 2" before "Pitch 10". */
 const byName = <Named extends { id: string; name: string }>(a: Named, b: Named) =>
   collator.compare(a.name, b.name) || (a.id < b.id ? -1 : 1);
+
+const weekKindOf = (hours: Hours) =>
+  `${hours.timezone} ${WEEKDAYS.map((day) => turnAfter(hours, day)).join()}`;
 
 async function loadCatalogue(db: Db) {
   const [centreRows, pitchRows] = await Promise.all([db.select().from(centres), db.select().from(pitches)]);
@@ -33,8 +37,8 @@ async function loadCatalogue(db: Db) {
   return {
     centres: venues.map(({ centre }) => centre),
     venues: new Map(venues.map((venue) => [venue.centre.id, venue])),
-    /** One centre's hours for each way that a day is cut, however many centres share it. */
-    dayKinds: [...new Map(centreRows.map((row) => [`${row.timezone} ${turnOfDayOf(row)}`, row]))],
+    /** One centre's hours for each way that a week is cut into days, however many centres share it. */
+    weekKinds: [...new Map(centreRows.map((row) => [weekKindOf(row), row])).values()],
   };
 }
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
+import { problemInWeek, problemOfDay, WEEKDAYS, type Week } from '../../src/types/hours-rules';
 import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
 import type { Db } from '../db/database';
@@ -8,15 +9,19 @@ import { newId } from '../db/ids';
 import { centres, pitches } from '../db/schema';
 import { EVERYONE } from '../live/hints';
 import { found, invalidField } from '../refusal';
-import { knownTimeZone, leavesASlot } from '../time';
+import { hoursOn, knownTimeZone } from '../time';
 import type { Write } from '../writes/write';
 
 export type CentreRow = typeof centres.$inferSelect;
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
-export const toCentre = (row: CentreRow, ownPitches: { active: boolean }[]): Centre => ({
+/** A centre as the server holds it. Replies leave its bands out. */
+export type PricedCentre = Centre & Pick<CentreRow, 'priceBands'>;
+
+export const toCentre = (row: CentreRow, ownPitches: { active: boolean }[]): PricedCentre => ({
   ...row,
+  days: WEEKDAYS.map((weekday) => hoursOn(row, weekday)),
   isListed: !row.hidden && ownPitches.some(({ active }) => active),
 });
 
@@ -29,21 +34,24 @@ export const lockCentre = async (tx: Db, id: string) =>
 
 export const hintCentres = ({ hint }: Write) => hint([EVERYONE], { topic: 'centres' });
 
+export function requireSoundWeek(week: Week, slotMinutes: number, field: string) {
+  const problem = WEEKDAYS.map((weekday) => problemInWeek(week, weekday, slotMinutes)).find(Boolean);
+  if (problem) throw invalidField(field, problem);
+}
+
 function checked(centre: CentreRow, { openTime, closeTime, slotMinutes }: CentreChanges): CentreRow {
   const timezone = knownTimeZone(centre.timezone);
   if (!timezone) throw invalidField('timezone', TIME_ZONE_PROBLEM);
   if (!CURRENCIES.has(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
-  if ((openTime ?? closeTime ?? slotMinutes) && !leavesASlot(centre)) {
-    throw invalidField(
-      'closeTime',
-      `${centre.openTime} to ${centre.closeTime} leaves no room for a slot of ${centre.slotMinutes} minutes.`,
-    );
-  }
-  return { ...centre, timezone };
+  const days = (openTime ?? closeTime) ? null : centre.days;
+  if (days && slotMinutes) requireSoundWeek(days, slotMinutes, 'slotMinutes');
+  const problem = !days && (openTime ?? closeTime ?? slotMinutes) && problemOfDay(centre, centre.slotMinutes);
+  if (problem) throw invalidField('closeTime', problem);
+  return { ...centre, timezone, days };
 }
 
 export async function createCentre(w: Write, fields: NewCentre) {
-  const centre = checked({ id: newId(w.now()), ...fields }, fields);
+  const centre = checked({ id: newId(w.now()), days: null, priceBands: [], ...fields }, fields);
   await w.tx.insert(centres).values(centre);
   hintCentres(w);
   return toCentre(centre, []);

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { NewPitch, Pitch, PitchChanges } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { MAX_PITCHES, PLACES_BY_FORMAT } from '../../src/types/limits';
@@ -7,7 +7,7 @@ import { requireStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { pitches } from '../db/schema';
-import { found, invalidField, Refusal } from '../refusal';
+import { found, invalidField, notFound, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintCentres, lockCentre, readCentre } from './centres';
 
@@ -26,6 +26,18 @@ const lockPitchRow = statement('lock_pitch', (db) =>
 /** Whatever takes time on a pitch, a booking or a block, holds this lock. */
 export const lockPitch = async (tx: Db, id: string) =>
   toPitch(found((await lockPitchRow(tx, { id }))[0], 'pitch'));
+
+/** Locks several pitches, in the order of their ids. */
+export async function lockPitches(tx: Db, ids: string[]) {
+  const rows = await tx
+    .select()
+    .from(pitches)
+    .where(inArray(pitches.id, ids))
+    .orderBy(pitches.id)
+    .for('no key update');
+  if (rows.length < new Set(ids).size) throw notFound('pitch');
+  return rows.map(toPitch);
+}
 
 function requirePayable(priceCents: number, currency: string) {
   const reading = checkPrice(priceCents, currency);

@@ -1,5 +1,6 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { FoundMatches, MatchSearch } from '../../src/types/api/matches';
+import { weekdayBefore, weekdayOf } from '../../src/types/hours-rules';
 import { LEVELS } from '../../src/types/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
@@ -7,7 +8,7 @@ import { statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
-import { calendarOf, openingDay, rangeOf, type Span } from '../time';
+import { calendarOf, openingDay, rangeOf, spanOfDays, turnAfter, type Span } from '../time';
 import { apartFrom } from '../users/blocking';
 import { selectMatches, toMatch } from './view';
 
@@ -38,11 +39,17 @@ const search = (name: string, where?: SQL) =>
 const searchCentre = search('find_at_centre', sql`matches.centre_id = ${placeholder('centreId')}`);
 const searchEverywhere = search('find_everywhere');
 
-// The key is that of `dayKinds`: the zone, and the time at which one opening day becomes the next.
+/** `turnAfter` in SQL, for the weekday in a placeholder. */
+function turnAfterIn(name: string) {
+  const hours = sql`coalesce(own.days -> (${placeholder(name)}::int - 1), jsonb_build_object('openTime', open_time, 'closeTime', close_time))`;
+  return sql`case when ${hours} ->> 'closeTime' <= ${hours} ->> 'openTime' then ${hours} ->> 'closeTime' else '00:00' end`;
+}
+
+// `days` has the date's span for each zone and pair of times at which an opening day begins and ends.
 const searchDayEverywhere = search(
   'find_day_everywhere',
   sql`matches.start_at <@ (
-    select (${placeholder('days')}::jsonb ->> (timezone || ' ' || case when close_time <= open_time then close_time else '00:00' end))::tstzrange
+    select (${placeholder('days')}::jsonb ->> concat_ws(' ', timezone, ${turnAfterIn('eve')}, ${turnAfterIn('weekday')}))::tstzrange
     from centres own where own.id = matches.centre_id)`,
 );
 
@@ -74,9 +81,16 @@ export async function findMatches(
   if (centre) {
     rows = await searchCentre(db, { centreId, ...within(date ? openingDay(centre, date) : ALWAYS) });
   } else if (date) {
-    const { dayKinds } = await readCatalogue(services, caller);
-    const days = dayKinds.map(([kind, hours]) => ({ kind, ...openingDay(hours, date) }));
+    const { weekKinds } = await readCatalogue(services, caller);
+    const weekday = weekdayOf(date);
+    const eve = weekdayBefore(weekday);
+    const days = weekKinds.map((hours) => ({
+      kind: `${hours.timezone} ${turnAfter(hours, eve)} ${turnAfter(hours, weekday)}`,
+      ...spanOfDays(hours, date, date),
+    }));
     rows = await searchDayEverywhere(db, {
+      eve,
+      weekday,
       days: JSON.stringify(Object.fromEntries(days.map((day) => [day.kind, rangeOf(day)]))),
       ...within({
         start: Math.min(ALWAYS.end, ...days.map(({ start }) => start)),

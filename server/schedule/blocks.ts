@@ -43,7 +43,9 @@ export async function placeBlock(
   const inTheWay = await readOccupationsOfPitch(w.tx, pitch, span);
   if (inTheWay.some(({ kind }) => kind === 'booking'))
     throw new Refusal('slot_taken', 'This slot is booked. Cancel the booking first, then block it.');
-  const repeated = inTheWay.find(({ start, end }) => start === span.start && end === span.end);
+  const repeated = inTheWay.find(
+    ({ kind, start, end }) => kind === 'block' && start === span.start && end === span.end,
+  );
   if (repeated) return { id: repeated.id };
 
   const id = newId(w.now());

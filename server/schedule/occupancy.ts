@@ -3,7 +3,7 @@ import type { Pitch } from '../../src/types/api/centres';
 import { MAX_BOOKING_MINUTES } from '../../src/types/limits';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { epochMs, packed } from '../db/packed';
-import { blocks, bookings } from '../db/schema';
+import { blocks, bookings, closures } from '../db/schema';
 import type { Span } from '../time';
 
 export interface Occupation extends Span {
@@ -27,6 +27,8 @@ export const bookingsInSpan = sql`${bookingsEndingAfter(centreId, from)} and ${b
 
 export const blocksInSpan = sql`${blocks.centreId} = ${centreId} and ${blocks.endAt} > ${from} and ${blocks.startAt} < ${to}`;
 
+export const closuresInSpan = sql`${closures.centreId} = ${centreId} and ${closures.endAt} > ${from} and ${closures.startAt} < ${to}`;
+
 export const spanValues = (centre: string, { start, end }: Span) => ({
   centreId: centre,
   from: new Date(start),
@@ -44,7 +46,9 @@ const occupations = packed(
   },
   sql`from (
     select id, 'booking' as kind, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
-    union all select id, 'block', pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}) taken`,
+    union all select id, 'block', pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}
+    union all select id, 'closure', unnest(coalesce(pitch_ids, array(select id from pitches where centre_id = ${centreId}))),
+      null, start_at, end_at from closures where ${closuresInSpan}) taken`,
   ({ id, kind, pitchId, userId, start, end }): Occupation => ({
     id,
     kind: kind as Occupation['kind'],
@@ -58,7 +62,7 @@ const selectOccupations = statement('select_occupations', (db) =>
   db.select({ all: occupations }).from(ONE_ROW),
 );
 
-/** The confirmed bookings and the blocks of a centre that overlap a span. */
+/** What overlaps a span at a centre: confirmed bookings, blocks, and closures once for each of their pitches. */
 export const readOccupations = async (db: Db, centre: string, span: Span) =>
   only(await selectOccupations(db, spanValues(centre, span))).all;
 

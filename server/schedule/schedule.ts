@@ -5,7 +5,7 @@ import { readVenue } from '../centres/catalogue';
 import type { Services } from '../services';
 import { calendarOf, deadlineOf, type OpeningDay } from '../time';
 import { readOccupations, type Occupation } from './occupancy';
-import { slotPriceOf } from './prices';
+import { priceOnClock } from './prices';
 
 function toSlot(
   { start, end, times }: OpeningDay['slots'][number],
@@ -57,10 +57,12 @@ export async function readSchedule(
       .filter((pitch) => pitch.active && isOpenToCaller)
       .map((pitch) => {
         const onPitch = occupations.filter(({ pitchId }) => pitchId === pitch.id);
-        const priceCents = slotPriceOf(centre, pitch);
         return {
           ...pitch,
-          slots: day.slots.map((slot) => toSlot(slot, onPitch, priceCents, caller.user, now.getTime())),
+          slots: day.slots.map((slot) => {
+            const priceCents = priceOnClock(centre, pitch, day.weekday, slot.times.localStart);
+            return toSlot(slot, onPitch, priceCents, caller.user, now.getTime());
+          }),
         };
       }),
   };

@@ -1,4 +1,5 @@
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Band, Week } from '../../../src/types/hours-rules';
 import { PITCH_FORMATS } from '../../../src/types/limits';
 import { key, money } from './columns';
 
@@ -14,6 +15,9 @@ export const centres = pgTable('centres', {
   currency: text('currency').notNull(),
   openTime: text('open_time').notNull(),
   closeTime: text('close_time').notNull(),
+  // Null while every day has the hours above. Otherwise those are the first open day's.
+  days: jsonb('days').$type<Week>(),
+  priceBands: jsonb('price_bands').$type<Band[]>().notNull().default([]),
   slotMinutes: integer('slot_minutes').notNull(),
   hidden: boolean('hidden').notNull().default(false),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_OFFERS, MAX_PRICE_BANDS } from '../hours-rules';
 import { PITCH_FORMATS, SLOT_MINUTES } from '../limits';
 import {
   MAX_LATITUDE,
@@ -6,14 +7,13 @@ import {
   readAddress,
   readCentreInfo,
   readCentreName,
-  readClockTime,
   readCurrency,
   readPhone,
   readPitchName,
   readTimeZone,
 } from '../readers';
-import { count, text } from './common';
-import { degrees, priceCents, typed, wholeNumber } from './inputs';
+import { clockText, count, text, Times } from './common';
+import { clockTime, degrees, idsInQuery, pitchIds, priceCents, typed, wholeNumber } from './inputs';
 
 export const Centre = z.object({
   id: text,
@@ -25,8 +25,11 @@ export const Centre = z.object({
   lng: z.number(),
   timezone: text,
   currency: text,
-  openTime: text,
-  closeTime: text,
+  openTime: text.describe('Of the week’s first open day'),
+  closeTime: text.describe('Of the week’s first open day'),
+  days: z
+    .array(z.object({ openTime: clockText, closeTime: clockText }).nullable())
+    .describe('Seven, from Monday. A closed day is null'),
   slotMinutes: count,
   hidden: z.boolean().describe('Staff have taken it off the list, and it takes no bookings'),
   isListed: z.boolean().describe('Players see it: it is not hidden and has an active pitch'),
@@ -53,8 +56,8 @@ const centreFields = z.object({
   lng: degrees(MAX_LONGITUDE),
   timezone: typed(readTimeZone),
   currency: typed(readCurrency),
-  openTime: typed(readClockTime),
-  closeTime: typed(readClockTime),
+  openTime: clockTime.describe('Sets every day of the week'),
+  closeTime: clockTime.describe('Sets every day of the week'),
   slotMinutes: wholeNumber(SLOT_MINUTES.min, SLOT_MINUTES.max),
   hidden: z.boolean(),
 });
@@ -80,3 +83,59 @@ export type NewPitch = z.output<typeof NewPitchBody>;
 
 export const PitchChangesBody = pitchFields.partial();
 export type PitchChanges = z.output<typeof PitchChangesBody>;
+
+const SEVEN_DAYS = 'Give seven days, Monday first.';
+
+export const HoursBody = z.object({
+  days: z
+    .array(
+      z.object({ openTime: clockTime, closeTime: clockTime }, 'Give a day’s hours, or null.').nullable(),
+      SEVEN_DAYS,
+    )
+    .length(7, SEVEN_DAYS)
+    .describe('Monday first. A closed day is null. A `closeTime` at or before `openTime` is on the next day'),
+});
+
+export const Prices = z.object({
+  bands: z.array(
+    z.object({
+      weekdays: z.array(count),
+      from: text,
+      to: text,
+      pricePerSlotCents: count,
+      pitchIds: z.array(text).optional(),
+    }),
+  ),
+});
+export type Prices = z.infer<typeof Prices>;
+
+const SOME_DAY = 'Choose at least one day.';
+
+export const PricesBody = z.object({
+  bands: z
+    .array(
+      z.object({
+        weekdays: z
+          .array(wholeNumber(1, 7), SOME_DAY)
+          .min(1, SOME_DAY)
+          .transform((days) => [...new Set(days)].sort())
+          .describe('1 is Monday. A slot after midnight belongs to the day that opened'),
+        from: clockTime,
+        to: clockTime.describe('At or before `from`, the band runs through midnight'),
+        pricePerSlotCents: priceCents,
+        pitchIds,
+      }),
+      'Give a list of bands.',
+    )
+    .max(MAX_PRICE_BANDS, `A centre can have at most ${MAX_PRICE_BANDS} price bands.`),
+});
+
+export const CentreOffer = z.object({
+  centreId: text,
+  fromPriceCents: count.describe('The lowest price of a slot in the bookable days'),
+  currency: text,
+  nextFree: Times.extend({ date: clockText.describe('Its opening day') }).nullable(),
+});
+export type CentreOffer = z.infer<typeof CentreOffer>;
+
+export const OffersQuery = z.object({ ids: idsInQuery(MAX_OFFERS) });

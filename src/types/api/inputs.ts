@@ -1,7 +1,7 @@
 // The kinds of value that requests carry.
 import { z } from 'zod';
-import { MAX_PRICE_CENTS } from '../limits';
-import type { Reader } from '../readers';
+import { MAX_PITCHES, MAX_PRICE_CENTS } from '../limits';
+import { readClockTime, type Reader } from '../readers';
 
 export const typed = <T>(read: Reader<T>) =>
   z.string('Fill this in.').transform((text, context) => {
@@ -16,6 +16,25 @@ export const wholeNumber = (min: number, max: number) => z.int(between(min, max)
 export const degrees = (max: number) => z.number(between(-max, max)).min(-max).max(max);
 
 export const id = z.string('This is not a valid id.').regex(/^[\w-]{1,64}$/);
+
+/** In an address, `a,b` or the name repeated. */
+export const idsInQuery = (max: number) =>
+  z
+    .union([z.string(), z.array(z.string())], 'Give ids with commas between them.')
+    .transform((given) => [...new Set([given].flat().flatMap((text) => text.split(',')))])
+    .pipe(z.array(id).max(max, `Give at most ${max} ids.`))
+    .describe(`Up to ${max} ids, with commas between them`);
+
+const SOME_PITCH = 'Choose at least one pitch.';
+export const pitchIds = z
+  .array(id, SOME_PITCH)
+  .min(1, SOME_PITCH)
+  .max(MAX_PITCHES)
+  .nullish()
+  .transform((ids) => (ids ? [...new Set(ids)].sort() : undefined))
+  .describe('Left out, it means every pitch, and those added later too');
+
+export const clockTime = typed(readClockTime);
 
 const isThisCentury = (text: string) => text.startsWith('20');
 export const date = z.iso

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { MAX_CANCELLED_BY_BLOCK } from '../limits';
+import { MAX_CANCELLED_BY_CLOSURE } from '../hours-rules';
+import { MAX_CANCELLED_BY_BLOCK, MAX_PITCHES } from '../limits';
 import { readReason } from '../readers';
 import { Centre, Pitch } from './centres';
 import { count, Deadline, text, Times } from './common';
-import { id, instant, typed } from './inputs';
+import { date, id, idsInQuery, instant, pitchIds, typed } from './inputs';
 
 export const Slot = Times.extend({
   state: z.enum(['free', 'taken', 'blocked', 'past']),
@@ -43,3 +44,46 @@ export const BlockBody = z.object({
 });
 export type NewBlock = z.output<typeof BlockBody>;
 export type NewBlockJson = z.input<typeof BlockBody>;
+
+export const Closure = z.object({
+  id: text,
+  fromDate: text.describe('The first opening day that is closed'),
+  toDate: text.describe('The last opening day that is closed'),
+  startAt: text,
+  endAt: text,
+  pitchIds: z.array(text).nullable().describe('Null means every pitch'),
+  reason: text,
+});
+export type Closure = z.infer<typeof Closure>;
+
+export const ClosureBody = z.object({
+  fromDate: date,
+  toDate: date,
+  reason: typed(readReason).describe('Staff see it, and so do the players whose bookings it cancels'),
+  pitchIds,
+  cancelBookings: z.boolean().default(false),
+  shownBookingIds: z
+    .array(id)
+    .max(MAX_CANCELLED_BY_CLOSURE)
+    .optional()
+    .describe('With `cancelBookings`, the only ones to cancel. Any other refuses the closure'),
+});
+export type NewClosure = z.output<typeof ClosureBody>;
+export type NewClosureJson = z.input<typeof ClosureBody>;
+
+export const ClosureQuery = z.object({
+  fromDate: date,
+  toDate: date,
+  pitchIds: idsInQuery(MAX_PITCHES).optional(),
+});
+export type ClosureRange = z.output<typeof ClosureQuery>;
+
+export const AffectedBooking = z.object({
+  id: text,
+  pitchName: text,
+  ...Times.shape,
+  name: text.describe('Whose booking it is'),
+  phone: text.nullable(),
+  isToldByApp: z.boolean().describe('Its holder has an account. Staff must tell anyone else themselves'),
+});
+export type AffectedBooking = z.infer<typeof AffectedBooking>;
