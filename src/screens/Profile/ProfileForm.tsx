@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { LEVEL_OPTIONS } from '../../components/match/levelOptions';
+import { describeLevel, LEVEL_OPTIONS } from '../../components/match/levelOptions';
 import { Field } from '../../components/primitives/Field';
 import { Form } from '../../components/primitives/Form';
 import { centreOptions, Picker } from '../../components/primitives/Picker';
@@ -54,7 +54,7 @@ export function ProfileForm({ submitLabel, onSaved, children }: Props) {
       />
       <Picker
         label="Level"
-        hint="It helps you find matches that suit you."
+        hint={describeLevel(form.field('level').value) ?? 'It helps you find matches that suit you.'}
         options={LEVEL_OPTIONS}
         {...form.field('level')}
       />
