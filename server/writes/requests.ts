@@ -54,6 +54,9 @@ async function writeOnce<Result>(services: Services, reply: FastifyReply, work: 
     if (first.requestHash === null) throw withdrawn();
     if (first.requestHash !== requestHash)
       throw new Refusal('key_reused', 'This Idempotency-Key was used for another request. Send a new one.');
+    // As it was sent, since an earlier release may have written it without today's fields.
+    const { reply: text } = first;
+    if (text !== null) reply.type('application/json; charset=utf-8').serializer(() => text);
     return replyIn(first) as Result;
   }
 }
