@@ -12,11 +12,12 @@ import { IdParams } from '../../src/types/api/inputs';
 import { ReasonBody } from '../../src/types/api/moderation';
 import { MESSAGES_PER_MINUTE } from '../../src/types/limits';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
+import { closingOf } from '../matches/view';
 import type { Services } from '../services';
 import { listMessages, reportMessage } from './messages';
 import { sendMessage } from './send';
 import { reserveGroup } from './tencent-groups';
-import { closingOf, readThread } from './threads';
+import { readThread } from './threads';
 import { listOwnThreads, markThreadRead } from './unread';
 
 export function chatRoutes(api: Api, services: Services) {

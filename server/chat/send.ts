@@ -7,7 +7,7 @@ import { only, statement, together } from '../db/database';
 import { COMMIT_WITHIN_MS } from '../db/deadline';
 import { matches, smallPhotoUrl, users } from '../db/schema';
 import { toUser } from '../live/hints';
-import { isThisMatch } from '../matches/view';
+import { closingOf, isThisMatch } from '../matches/view';
 import { notify } from '../notifications/notify';
 import { found, Refusal } from '../refusal';
 import { MINUTE_MS } from '../time';
@@ -15,7 +15,7 @@ import { apartFrom } from '../users/blocking';
 import { shownName } from '../users/names';
 import type { Write } from '../writes/write';
 import { messageRows, toMessage, type MessageRow } from './messages';
-import { asMember, closingOf, membersOf, threadColumns } from './threads';
+import { asMember, membersOf, threadColumns } from './threads';
 import { joinedAtOf, unreadMessages } from './unread';
 
 export interface Draft extends NewMessage {

@@ -4,13 +4,14 @@ import { only, type Db } from '../db/database';
 import { newSecret } from '../db/ids';
 import { matches, tencentGroups } from '../db/schema';
 import type { Job } from '../jobs/queue';
+import { closingOf } from '../matches/view';
 import { groupAt, type TencentSettings } from '../providers/tencent';
 import { found } from '../refusal';
 import type { Services } from '../services';
 import { runWrite } from '../writes/write';
 import { findUnimported, importAccounts, resumeAccountRemovals } from './tencent-accounts';
 import { mirrorMessages, readGroup } from './tencent-mirror';
-import { closingOf, membersOf, oldestOpenEnd } from './threads';
+import { membersOf, oldestOpenEnd } from './threads';
 
 type GroupRow = typeof tencentGroups.$inferSelect;
 

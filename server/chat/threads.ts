@@ -7,12 +7,8 @@ import { found, Refusal } from '../refusal';
 import { DAY_MS } from '../time';
 import { apartFrom } from '../users/blocking';
 
-const OPEN_AFTER_MATCH_MS = THREAD_DAYS_AFTER_MATCH * DAY_MS;
-
-export const closingOf = ({ endAt }: { endAt: Date }) => new Date(endAt.getTime() + OPEN_AFTER_MATCH_MS);
-
 /** The threads of matches that end after this are open. */
-export const oldestOpenEnd = (now: Date) => new Date(now.getTime() - OPEN_AFTER_MATCH_MS);
+export const oldestOpenEnd = (now: Date) => new Date(now.getTime() - THREAD_DAYS_AFTER_MATCH * DAY_MS);
 
 /** Over `matches`, for the placeholder `userId`. */
 export const threadColumns = {

@@ -1,10 +1,10 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
-import type { ReceivedInvite, SentInvite } from '../../src/types/api/invites';
+import type { Invite, ReceivedInvite, SentInvite } from '../../src/types/api/invites';
 import type { Me } from '../../src/types/api/users';
 import { statement } from '../db/database';
 import { invites, matches, users } from '../db/schema';
 import { requireMember } from '../matches/access';
-import { readMatch, selectMatches, toMatch } from '../matches/view';
+import { memberIdsOf, readMatch, selectMatches, toMatch, waiterIdsOf, type MatchRow } from '../matches/view';
 import type { Services } from '../services';
 import { playerColumns } from '../users/names';
 
@@ -42,7 +42,7 @@ const selectSent = statement('select_sent_invites', (db) =>
     .select({ ...inviteColumns, to: playerColumns })
     .from(invites)
     .innerJoin(users, eq(users.id, invites.toUserId))
-    .where(and(eq(invites.matchId, placeholder('matchId')), eq(invites.fromUserId, placeholder('userId'))))
+    .where(eq(invites.matchId, placeholder('matchId')))
     .orderBy(invites.id),
 );
 
@@ -57,11 +57,21 @@ export async function listReceivedInvites(services: Services, user: Me): Promise
   });
 }
 
+function answerTo({ toUserId, status }: Invite, match: MatchRow): SentInvite['answer'] {
+  if (memberIdsOf(match).includes(toUserId)) return 'in';
+  if (waiterIdsOf(match).includes(toUserId)) return 'waiting';
+  return status === 'sent' ? 'none' : 'out';
+}
+
+/** The organiser sees everyone's. */
 export async function listSentInvites(
   { database: { db } }: Services,
   user: Me,
   matchId: string,
 ): Promise<SentInvite[]> {
-  requireMember(await readMatch(db, matchId), user);
-  return selectSent(db, { matchId, userId: user.id });
+  const match = await readMatch(db, matchId);
+  requireMember(match, user);
+  return (await selectSent(db, { matchId }))
+    .filter(({ fromUserId }) => user.id === fromUserId || user.id === match.organiserId)
+    .map((invite) => ({ ...invite, answer: answerTo(invite, match) }));
 }

@@ -62,11 +62,21 @@ export async function insertMatch(
     matchEndAt: endAt,
     userId: organiser.id,
     guestCount: 0,
+    guestNames: [],
     status: 'joined',
     occupied: 1,
     now,
   });
-  hintMatch(w, { id, centreId, shareCode, listed: isPublic, roster: [], invites: [] }, organiser.id);
+  hintMatch(w, {
+    id,
+    centreId,
+    shareCode,
+    listed: isPublic,
+    roster: [],
+    waiters: [],
+    invites: [],
+    bookerId: organiser.id,
+  });
   hintBooking(w, { id: bookingId, centreId }, organiser.id);
   return id;
 }

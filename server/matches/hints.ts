@@ -1,13 +1,16 @@
 import { EVERYONE, toStaffOf, toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { memberIdsOf, readRecentMatches, type MatchRow } from './view';
+import { concernedIdsOf, memberIdsOf, readRecentMatches, type MatchRow } from './view';
 
-type Readable = Pick<MatchRow, 'id' | 'centreId' | 'listed' | 'shareCode' | 'roster' | 'invites'>;
+type Readable = Pick<
+  MatchRow,
+  'id' | 'centreId' | 'listed' | 'shareCode' | 'roster' | 'waiters' | 'bookerId' | 'invites'
+>;
 
 /** Tells whoever could read the match as it is given, and `others` whose place in it has changed. */
 export function hintMatch({ hint }: Write, match: Readable, ...others: string[]) {
   const { id, centreId } = match;
-  hint([...memberIdsOf(match), ...others].map(toUser), { topic: 'match', id }, { topic: 'my-matches' });
+  hint([...concernedIdsOf(match), ...others].map(toUser), { topic: 'match', id }, { topic: 'my-matches' });
   const inviting = match.invites.flatMap(({ fromUserId, toUserId }) => [fromUserId, toUserId]);
   hint([...new Set(inviting)].map(toUser), { topic: 'match', id }, { topic: 'invites' });
   if (match.listed) hint([EVERYONE], { topic: 'match', id }, { topic: 'listings', id: centreId });

@@ -1,4 +1,4 @@
-import { and, gt, inArray, isNull } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { together, statement, type Db } from '../db/database';
 import { matches, matchPlayers } from '../db/schema';
 import { isThisMatch, joinedAndEndingAfter, readMatch } from './view';
@@ -11,6 +11,16 @@ const lockMatchRow = statement('lock_match', (db) =>
 export async function lockMatch(tx: Db, id: string) {
   const [, match] = await together(lockMatchRow(tx, { id }), readMatch(tx, id));
   return match;
+}
+
+/** The live match of a locked booking, if it has one. */
+export async function lockMatchOfBooking(tx: Db, bookingId: string) {
+  const [live] = await tx
+    .select({ id: matches.id })
+    .from(matches)
+    .where(and(eq(matches.bookingId, bookingId), isNull(matches.cancelledAt)))
+    .for('no key update');
+  return live && readMatch(tx, live.id);
 }
 
 /** Locks the matches that a user is in and that have not started. An organiser is a player too. */

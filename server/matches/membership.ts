@@ -45,7 +45,7 @@ async function takePlace(w: Write, user: Me, match: MatchRow, guestCount: number
     photoUrl: user.thumbnailUrl,
   };
   const [after] = await together(
-    setPlace(w, match, { ...player, guestCount, status: 'joined' }),
+    setPlace(w, match, { ...player, guestCount, guestNames: [], isPaid: false, status: 'joined' }),
     notify(w, [match.organiserId], {
       type: 'player_joined',
       ...aboutMatch(match),

@@ -26,6 +26,7 @@ export const writePlace = statement('write_place', (db) =>
       matchId: placeholder('matchId'),
       userId: placeholder('userId'),
       guestCount: placeholder('guestCount'),
+      guestNames: placeholder('guestNames'),
       status: placeholder('status'),
       joinedAt: placeholder('now'),
       matchEndAt: placeholder('matchEndAt'),
@@ -34,6 +35,7 @@ export const writePlace = statement('write_place', (db) =>
       target: [matchPlayers.matchId, matchPlayers.userId],
       set: {
         guestCount: sql`excluded.guest_count`,
+        guestNames: sql`excluded.guest_names`,
         status: sql`excluded.status`,
         joinedAt: sql`case when match_players.status = 'left' and excluded.status = 'joined' then excluded.joined_at else match_players.joined_at end`,
       },

@@ -3,6 +3,7 @@ import type { Invite } from '../../src/types/api/invites';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { THREAD_DAYS_AFTER_MATCH, type Level } from '../../src/types/limits';
+import { WAITING_CUTOFF_HOURS } from '../../src/types/match-rules';
 import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
@@ -11,40 +12,74 @@ import { packed } from '../db/packed';
 import { bookings, centres, matches, matchPlayers, pitches, smallPhotoUrl } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { DAY_MS, timesOf } from '../time';
+import { DAY_MS, HOUR_MS, timesOf } from '../time';
 import { shownName } from '../users/names';
 
-export type RosterEntry = MatchPlayer & Pick<typeof matchPlayers.$inferSelect, 'status'>;
+/** A player with their guests. */
+export type Party = Required<Omit<MatchPlayer, 'shareCents' | 'isPaid'>>;
 
-export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId'>;
+export type RosterEntry = Party & Pick<typeof matchPlayers.$inferSelect, 'status' | 'isPaid'>;
+
+/** One that is unanswered, or else one of "same again", which keeps the match open to its receiver. */
+export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId' | 'status'> & { isSquad: boolean };
+
+const partyCells = {
+  userId: sql`user_id`,
+  displayName: shownName,
+  level: sql`users.level`,
+  photoUrl: smallPhotoUrl,
+  guestCount: sql`guest_count`,
+  // A name is on one line.
+  guestNames: sql`array_to_string(guest_names, chr(10))`,
+};
+
+const toParty = (row: Record<keyof typeof partyCells, string>): Party => ({
+  userId: row.userId,
+  displayName: row.displayName,
+  level: (row.level as Level) || null,
+  photoUrl: row.photoUrl || null,
+  guestCount: Number(row.guestCount),
+  guestNames: row.guestNames ? row.guestNames.split('\n') : [],
+});
 
 const roster = packed(
-  {
-    userId: sql`user_id`,
-    displayName: shownName,
-    level: sql`users.level`,
-    photoUrl: smallPhotoUrl,
-    guestCount: sql`guest_count`,
-    status: sql`player.status`,
-  },
+  { ...partyCells, status: sql`player.status`, isPaid: sql`is_paid` },
   sql`from match_players player join users on users.id = player.user_id where player.match_id = matches.id`,
-  (row): RosterEntry => ({
-    userId: row.userId,
-    displayName: row.displayName,
-    level: (row.level as Level) || null,
-    photoUrl: row.photoUrl || null,
-    guestCount: Number(row.guestCount),
-    status: row.status as RosterEntry['status'],
-  }),
+  (row): RosterEntry =>
+    Object.assign(toParty(row), {
+      status: row.status as RosterEntry['status'],
+      isPaid: row.isPaid === 'true',
+    }),
   sql`user_id <> matches.organiser_id, joined_at, user_id`,
+);
+
+const waiters = packed(
+  partyCells,
+  sql`from match_waiters waiter join users on users.id = waiter.user_id where waiter.match_id = matches.id`,
+  toParty,
+  sql`waiter.id`,
 );
 
 const openInvites = (where: SQL) =>
   packed(
-    { id: sql`id`, fromUserId: sql`from_user_id`, toUserId: sql`to_user_id` },
-    sql`from invites where match_id = matches.id and invites.status = 'sent' and ${where}`,
-    (invite): OpenInvite => invite,
+    {
+      id: sql`id`,
+      fromUserId: sql`from_user_id`,
+      toUserId: sql`to_user_id`,
+      status: sql`invites.status`,
+      isSquad: sql`friendship_id is null`,
+    },
+    sql`from invites where match_id = matches.id and (invites.status = 'sent' or friendship_id is null) and ${where}`,
+    (row): OpenInvite => ({
+      ...row,
+      status: row.status as Invite['status'],
+      isSquad: row.isSquad === 'true',
+    }),
   );
+
+const isRepeated = sql<boolean>`matches.run_id is not null and exists (
+  select from matches later
+  where later.run_id = matches.run_id and later.end_at > matches.end_at and later.cancelled_at is null)`;
 
 /** One query, however many matches and players there are. */
 export const selectMatches = (db: Db, whichInvites = sql`true`) =>
@@ -60,8 +95,13 @@ export const selectMatches = (db: Db, whichInvites = sql`true`) =>
       shareCode: matches.shareCode,
       cancelledBy: matches.cancelledBy,
       cancelReason: bookings.cancelReason,
+      bookerId: bookings.userId,
+      runId: matches.runId,
+      isRepeated,
+      kickOffPriceCents: matches.kickOffPriceCents,
       ...sessionColumns,
       roster,
+      waiters,
       invites: openInvites(whichInvites),
     })
     .from(matches)
@@ -71,17 +111,35 @@ export const selectMatches = (db: Db, whichInvites = sql`true`) =>
 
 export type MatchRow = Awaited<ReturnType<typeof selectMatches>>[number];
 
+export const placesOf = ({ guestCount }: Pick<Party, 'guestCount'>) => 1 + guestCount;
+
 export const entryOf = (match: MatchRow, userId: string) =>
   match.roster.find((entry) => entry.userId === userId);
 
+export const isAhead = (match: MatchRow, now: number) => !match.cancelledBy && match.startAt.getTime() > now;
+
 /** An invite is open until its match starts or is cancelled. */
 export const inviteOf = (match: MatchRow, userId: string, now: number) =>
-  match.cancelledBy || match.startAt.getTime() <= now
-    ? undefined
-    : match.invites.find(({ toUserId }) => toUserId === userId);
+  isAhead(match, now)
+    ? match.invites.find(({ toUserId, status }) => toUserId === userId && status === 'sent')
+    : undefined;
 
 export const memberIdsOf = ({ roster }: Pick<MatchRow, 'roster'>) =>
   roster.filter(({ status }) => status === 'joined').map(({ userId }) => userId);
+
+export const waiterIdsOf = ({ waiters }: Pick<MatchRow, 'waiters'>) => waiters.map(({ userId }) => userId);
+
+/** Whoever must hear that the match is off or has moved. The booker may have handed it over and left. */
+export const concernedIdsOf = (match: Pick<MatchRow, 'roster' | 'waiters' | 'bookerId'>) => [
+  ...new Set([...memberIdsOf(match), ...waiterIdsOf(match), ...(match.bookerId ? [match.bookerId] : [])]),
+];
+
+export const fillsUnasked = (match: MatchRow, now: number) =>
+  !match.cancelledBy && now <= match.startAt.getTime() - WAITING_CUTOFF_HOURS * HOUR_MS;
+
+/** When the match's chat closes. */
+export const closingOf = ({ endAt }: { endAt: Date }) =>
+  new Date(endAt.getTime() + THREAD_DAYS_AFTER_MATCH * DAY_MS);
 
 function viewerOf(match: MatchRow, user: Me): Match['viewer'] {
   if (match.organiserId === user.id) return 'organiser';
@@ -106,6 +164,26 @@ export function toMatch(
   const isMember = viewer === 'organiser' || viewer === 'player';
   // Staff write it freely, so it may name the booker.
   const seesReason = row.cancelledBy === 'centre' && (isMember || isStaffOf(user, row.centreId));
+  const sharedCents = row.kickOffPriceCents ?? row.priceCents;
+  // Rounded up, so that the shares always cover the pitch.
+  const pricePerHeadNowCents = roundUpToUnit(sharedCents / row.occupied, row.currency);
+  const players = row.roster
+    .filter(({ status }) => status === 'joined')
+    .map((entry): MatchPlayer => {
+      const seesShare = viewer === 'organiser' || entry.userId === user.id;
+      return {
+        userId: entry.userId,
+        displayName: entry.displayName,
+        level: entry.level,
+        photoUrl: entry.photoUrl,
+        guestCount: entry.guestCount,
+        guestNames: isMember ? entry.guestNames : undefined,
+        shareCents: seesShare ? pricePerHeadNowCents * placesOf(entry) : undefined,
+        isPaid: seesShare ? entry.isPaid : undefined,
+      };
+    });
+  const waiters = isAhead(row, now) ? row.waiters : [];
+  const waiter = waiters.find(({ userId }) => userId === user.id);
   return {
     id: row.id,
     bookingId: row.bookingId,
@@ -117,8 +195,9 @@ export function toMatch(
     pitchName: row.pitchName,
     priceCents: row.priceCents,
     currency: row.currency,
-    // Rounded up, so that a full match always covers the pitch.
-    pricePerHeadCents: roundUpToUnit(row.priceCents / row.capacity, row.currency),
+    pricePerHeadCents: roundUpToUnit(sharedCents / row.capacity, row.currency),
+    pricePerHeadNowCents,
+    shareCents: players.find(({ userId }) => userId === user.id)?.shareCents,
     level: row.level,
     isPublic: row.listed,
     searchPublished: row.listed,
@@ -129,11 +208,17 @@ export function toMatch(
     capacity: row.capacity,
     occupied: row.occupied,
     freePlaces: row.capacity - row.occupied,
-    players: row.roster.filter(({ status }) => status === 'joined'),
+    players,
     viewer,
     inviteId: inviteOf(row, user.id, now)?.id,
     shareCode: isMember ? row.shareCode : undefined,
     shareUrl: isMember ? `${settings.publicUrl}/m/${row.shareCode}` : undefined,
+    isOwnBooking: row.bookerId === user.id,
+    bookerId: isMember ? (row.bookerId ?? undefined) : undefined,
+    waitingCount: waiters.length,
+    waitingPosition: waiter ? waiters.indexOf(waiter) + 1 : null,
+    waitingParty: waiter && { guestCount: waiter.guestCount, guestNames: waiter.guestNames },
+    fillsFromWaitingList: fillsUnasked(row, now),
     startAt,
     endAt,
     localDate,

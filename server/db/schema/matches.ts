@@ -13,10 +13,10 @@ import {
 import { LEVELS } from '../../../src/types/limits';
 import { bookingKey } from './bookings';
 import { centreKey } from './centres';
-import { instant, key, span } from './columns';
+import { instant, key, money, span } from './columns';
 import { userKey } from './users';
 
-// A match repeats its booking's centre and times, which never change, so that one index serves a search.
+// A match repeats its booking's centre and times, so that one index serves a search. `moveMatch` keeps every copy right.
 export const matches = pgTable(
   'matches',
   {
@@ -32,6 +32,10 @@ export const matches = pgTable(
     shareCode: key('share_code').notNull().unique(),
     cancelledAt: instant('cancelled_at'),
     cancelledBy: text('cancelled_by', { enum: ['organiser', 'centre'] }),
+    // Shared by the matches that "same again" has made of one another: the id of the first.
+    runId: key('run_id'),
+    // Set when the booking's price changes after kick-off, which leaves the shares as they were.
+    kickOffPriceCents: money('kick_off_price_cents'),
   },
   (match) => [
     uniqueIndex('matches_live')
@@ -44,10 +48,15 @@ export const matches = pgTable(
       .on(match.startAt, match.id)
       .where(sql`listed and cancelled_at is null`),
     index('matches_end').on(match.endAt),
+    index('matches_run')
+      .on(match.runId, match.endAt)
+      .where(sql`run_id is not null and cancelled_at is null`),
     check('matches_capacity', sql`occupied between 1 and capacity`),
   ],
 );
 export const matchKey = () => key('match_id').references(() => matches.id);
+
+export const guestNames = () => text('guest_names').array().notNull().default([]);
 
 export const matchPlayers = pgTable(
   'match_players',
@@ -55,6 +64,8 @@ export const matchPlayers = pgTable(
     matchId: matchKey().notNull(),
     userId: userKey().notNull(),
     guestCount: integer('guest_count').notNull(),
+    guestNames: guestNames(),
+    isPaid: boolean('is_paid').notNull().default(false),
     status: text('status', { enum: ['joined', 'left', 'removed'] }).notNull(),
     joinedAt: instant('joined_at').notNull(),
     // The joins before the latest that still count toward the hourly limit.

@@ -50,6 +50,7 @@ export const invites = pgTable(
     matchId: matchKey().notNull(),
     fromUserId: userKey('from_user_id').notNull(),
     toUserId: userKey('to_user_id').notNull(),
+    // Null for an invite of "same again", which needs no friendship.
     friendshipId: key('friendship_id').references(() => friendships.id, { onDelete: 'cascade' }),
     status: text('status', { enum: ['sent', 'accepted', 'declined'] }).notNull(),
     // Lets Home find the open invites without reading the past ones.

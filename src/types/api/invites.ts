@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { text } from './common';
-import { guestCount, Match } from './matches';
+import { guestCount, guestNames, Match } from './matches';
 import { Player } from './users';
 
 export const Invite = z.object({
@@ -15,7 +15,12 @@ export type Invite = z.infer<typeof Invite>;
 export const ReceivedInvite = Invite.extend({ from: Player, match: Match });
 export type ReceivedInvite = z.infer<typeof ReceivedInvite>;
 
-export const SentInvite = Invite.extend({ to: Player });
+export const SentInvite = Invite.extend({
+  to: Player,
+  answer: z
+    .enum(['in', 'out', 'waiting', 'none'])
+    .describe('Where the player stands now: `out` once they declined or left'),
+});
 export type SentInvite = z.infer<typeof SentInvite>;
 
-export const AcceptInviteBody = z.object({ guestCount: guestCount.default(0) }).nullish();
+export const AcceptInviteBody = z.object({ guestCount: guestCount.default(0), guestNames }).nullish();

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { MAX_GUESTS } from '../limits';
+import { readGuestName, WAITING_CUTOFF_HOURS } from '../match-rules';
 import { readShareCode } from '../readers';
-import { count, level, pageOf, place, price, text, Times } from './common';
-import { cursor, date, id, typed, wholeNumber } from './inputs';
+import { count, Deadline, level, listOf, pageOf, place, price, text, Times } from './common';
+import { cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './inputs';
 
 export const MatchPlayer = z.object({
   userId: text,
@@ -10,6 +11,9 @@ export const MatchPlayer = z.object({
   level: level.nullable(),
   photoUrl: text.nullable(),
   guestCount: count,
+  guestNames: z.array(text).optional().describe('For members: those of the guests who have a name'),
+  shareCents: count.optional().describe('With their guests. For the organiser, and each player’s own'),
+  isPaid: z.boolean().optional().describe('For the organiser, and each player’s own'),
 });
 export type MatchPlayer = z.infer<typeof MatchPlayer>;
 
@@ -20,7 +24,9 @@ export const Match = z.object({
   ...place,
   ...Times.shape,
   ...price,
-  pricePerHeadCents: count,
+  pricePerHeadCents: count.describe('If the match is full'),
+  pricePerHeadNowCents: count.describe('For the places that are taken. Fixed at kick-off'),
+  shareCents: count.optional().describe('What the caller owes as a member, with their guests'),
   level,
   isPublic: z.boolean(),
   searchPublished: z.boolean(),
@@ -36,15 +42,62 @@ export const Match = z.object({
   inviteId: text.optional().describe('An open invite of the caller’s to this match'),
   shareCode: text.optional(),
   shareUrl: text.optional(),
+  isOwnBooking: z.boolean().describe('Whether the caller booked the pitch'),
+  bookerId: text.optional().describe('For members: who booked the pitch, and so cannot be removed'),
+  waitingCount: count.describe('The parties on the waiting list'),
+  waitingPosition: count.nullable().describe('The caller’s, from 1'),
+  waitingParty: z
+    .object({ guestCount: count, guestNames: z.array(text) })
+    .optional()
+    .describe('The caller’s'),
+  fillsFromWaitingList: z
+    .boolean()
+    .describe(`False in the last ${WAITING_CUTOFF_HOURS} hours, when a freed place is for the first to join`),
+  nextMatchId: text
+    .optional()
+    .describe('The coming match that “same again” led to, if the caller may open it'),
 });
 export type Match = z.infer<typeof Match>;
 
-/** `dates` are the chosen centre's bookable days, for the date filter. */
+/** Only past matches come in pages. */
+export const MyMatches = listOf(Match).extend({ nextCursor: text.nullable().optional() });
+
+export const AgainPitch = z.object({
+  pitchId: text,
+  pitchName: text,
+  ...Times.shape,
+  ...price,
+  isHeld: z.boolean().describe('The caller has this booking already, so nothing more is booked'),
+});
+export type AgainPitch = z.infer<typeof AgainPitch>;
+
+export const AgainOffer = z.object({
+  localDate: text,
+  localStart: text,
+  deadline: Deadline.optional().describe('Of a new booking'),
+  pitches: z
+    .array(AgainPitch)
+    .describe('Those held, then the match’s own if it is free, then the other free ones'),
+  problem: text.optional().describe('Why there is no pitch, fit to show a player'),
+  inviteCount: count,
+  nextMatchId: text.optional().describe('The match that was made already. No pitch is offered then'),
+});
+export type AgainOffer = z.infer<typeof AgainOffer>;
+
+/** `dates` are the bookable days, for the date filter. */
 export const FoundMatches = pageOf(Match).extend({ dates: z.array(text) });
 export type FoundMatches = z.infer<typeof FoundMatches>;
 
 const shareCode = typed(readShareCode);
 export const guestCount = wholeNumber(0, MAX_GUESTS);
+
+export const guestNames = z
+  .array(typed(readGuestName))
+  .max(MAX_GUESTS, `Name at most ${MAX_GUESTS} guests.`)
+  .transform((names) => names.filter((name) => name !== null))
+  .optional()
+  .describe('At most one for each guest; empty ones are dropped. Left out, the earlier names stay');
+const matchCursor = cursor.regex(/^\d{1,13}\.\w{1,32}$/).optional();
 
 export const ShareCodeParams = z.object({ shareCode });
 
@@ -54,12 +107,33 @@ export type NewMatch = z.output<typeof NewMatchBody>;
 export const MatchChangesBody = z.object({ level });
 export type MatchChanges = z.output<typeof MatchChangesBody>;
 
-export const GuestsBody = z.object({ guestCount });
-export const JoinBody = z.object({ guestCount: guestCount.default(0), shareCode: shareCode.optional() });
+export const GuestsBody = z.object({ guestCount, guestNames });
+export type Guests = z.output<typeof GuestsBody>;
+export const JoinBody = z.object({
+  guestCount: guestCount.default(0),
+  guestNames,
+  shareCode: shareCode.optional(),
+});
 export type JoinRequest = z.output<typeof JoinBody>;
+
+export const PaidBody = z.object({ isPaid: z.boolean() });
+
+export const AgainBody = z
+  .object({
+    pitchId: id.optional().describe('By default one that the caller holds, else the match’s own'),
+    priceCents: priceCents.optional().describe('As shown. Any other price is refused as `price_changed`'),
+  })
+  .nullish();
+export type AgainRequest = NonNullable<z.output<typeof AgainBody>>;
+
+export const MyMatchesQuery = z.object({
+  past: z.stringbool('Use true or false.').optional().describe('Played matches, newest first'),
+  cursor: matchCursor,
+});
 
 export const FindMatchesQuery = z.object({
   centreId: id.optional(),
+  centreIds: idsInQuery(20).optional(),
   date: date.optional(),
   level: z
     .string()
@@ -71,6 +145,6 @@ export const FindMatchesQuery = z.object({
     )
     .pipe(z.array(level))
     .optional(),
-  cursor: cursor.regex(/^\d{1,13}\.\w{1,32}$/).optional(),
+  cursor: matchCursor,
 });
 export type MatchSearch = z.output<typeof FindMatchesQuery>;
