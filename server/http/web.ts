@@ -9,6 +9,9 @@ import { refuseUnknownAddress } from './errors';
 
 const FIREBASE_HOSTS = ['https://identitytoolkit.googleapis.com', 'https://securetoken.googleapis.com'];
 
+/** The picture that a chat app shows with a match's link. */
+export const LINK_PICTURE = '/link.png';
+
 /** What lets iOS and Android open share links in the app. Empty until the settings name the app. */
 function appLinkRoutes(site: FastifyInstance, { appleTeamId, appId, androidFingerprints }: Settings) {
   site.get('/.well-known/apple-app-site-association', async () => ({
@@ -83,6 +86,8 @@ export async function serveSite(
     // These folders' file names hold a hash of their content.
     if (/^\/(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
     if (path.startsWith('/.well-known/')) refuseUnknownAddress();
+    if (path === LINK_PICTURE)
+      return reply.header('cross-origin-resource-policy', 'cross-origin').sendFile(path, { maxAge: '1d' });
     return reply.sendFile(path === '/favicon.ico' ? path : 'index.html', { maxAge: 0 });
   });
 }

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { MatchPreview } from '../../src/types/api/preview';
 import type { Me } from '../../src/types/api/users';
 import { checkAllowances, networkOf, spendAllowances } from '../auth/allowances';
 import { statement, type Db } from '../db/database';
@@ -6,9 +7,15 @@ import { matches } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { showMatch } from './access';
-import { selectMatches } from './view';
+import { selectMatches, toMatch } from './view';
 
-const WRONG_LINKS_AN_HOUR = { bystander: 3, user: 20, network: 200 };
+const WRONG_LINKS_AN_HOUR = { bystander: 3, user: 20, network: 200, signedOut: 20 };
+const message = 'Too many match links that do not exist were tried. Try again in an hour.';
+
+const NOBODY = { id: '', role: 'player' } as Me;
+
+const noSuchLink = () =>
+  new Refusal('not_found', 'No match has this link. Check that you have all of it, or ask for the newest.');
 
 const hasShareCode = eq(matches.shareCode, sql.placeholder('shareCode'));
 const selectByShareCode = statement('select_match_by_code', (db) => selectMatches(db).where(hasShareCode));
@@ -24,7 +31,6 @@ const lookUpWith =
   <Row>(select: (db: Db, values: { shareCode: string }) => Promise<Row[]>) =>
   async (services: Services, user: Me, ip: string, shareCode: string) => {
     const { db } = services.database;
-    const message = 'Too many match links that do not exist were tried. Try again in an hour.';
     const byUser = { subject: `link by ${user.id}`, limit: WRONG_LINKS_AN_HOUR.user, message };
     const byNetwork = {
       subject: `link from ${networkOf(ip)}`,
@@ -44,10 +50,20 @@ const findByShareCode = lookUpWith(selectByShareCode);
 
 export async function openLink(services: Services, user: Me, ip: string, shareCode: string) {
   const match = await findByShareCode(services, user, ip, shareCode);
-  if (!match)
-    throw new Refusal(
-      'not_found',
-      'No match has this link. Check that you have all of it, or ask for the newest.',
-    );
+  if (!match) throw noSuchLink();
   return showMatch(services, user, match, shareCode);
+}
+
+/** For someone who is not signed in. A network that has guessed too often loses only the preview. */
+export async function previewLink(services: Services, ip: string, shareCode: string) {
+  const { db } = services.database;
+  const guesses = [{ subject: `preview from ${networkOf(ip)}`, limit: WRONG_LINKS_AN_HOUR.signedOut, message }];
+  await checkAllowances(db, guesses, services.now());
+  const [match] = await selectByShareCode(db, { shareCode });
+  if (!match) {
+    await spendAllowances(services, guesses);
+    throw noSuchLink();
+  }
+  // The schema keeps only what it names.
+  return MatchPreview.parse(toMatch(services, NOBODY, match));
 }

@@ -1,7 +1,8 @@
 // What a match's card says, in the app and on the page of its link.
 import type { Match } from './api/matches';
+import type { MatchPreview } from './api/preview';
 import { formatMoney } from './money';
-import { plural } from './phrases';
+import { formatKickOff, plural } from './phrases';
 
 const CLOSED = new Map([
   ['full', 'Full'],
@@ -15,3 +16,15 @@ export const placesHeadline = ({ status, freePlaces }: Pick<Match, 'status' | 'f
 /** While places are free, it is the least that a player will pay. */
 export const priceAHead = (match: Pick<Match, 'pricePerHeadCents' | 'currency' | 'freePlaces'>) =>
   `${formatMoney(match.pricePerHeadCents, match.currency)} a head${match.freePlaces > 0 ? ' if full' : ''}`;
+
+export function previewWording(preview: MatchPreview) {
+  const isOn = preview.status === 'open' || preview.status === 'full';
+  const places = isOn && preview.hasStarted ? 'Kicked off' : placesHeadline(preview);
+  return {
+    when: formatKickOff(preview),
+    where: `${preview.centreName} · ${preview.pitchName}`,
+    address: preview.addressText,
+    places,
+    price: isOn && !preview.hasStarted ? priceAHead(preview) : undefined,
+  };
+}
