@@ -17,12 +17,24 @@ interface Props {
   isFirst?: boolean;
   /** False for a screen that makes room for the keyboard by itself. */
   avoidsKeyboard?: boolean;
+  /** Its header spans the window, above a body that does. */
+  isWide?: boolean;
+  logo?: ReactNode;
   action?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, header, banners and room for the keyboard. */
-export function Screen({ title, subtitle, isFirst = false, avoidsKeyboard = true, action, children }: Props) {
+export function Screen({
+  title,
+  subtitle,
+  isFirst = false,
+  avoidsKeyboard = true,
+  isWide = false,
+  logo,
+  action,
+  children,
+}: Props) {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -33,8 +45,9 @@ export function Screen({ title, subtitle, isFirst = false, avoidsKeyboard = true
       enabled={avoidsKeyboard && !isTab}
       style={[styles.screen, { backgroundColor: useColors().ground, paddingTop: insets.top }]}
     >
-      <Row gap="xs" style={[column, styles.header, hasBack && styles.headerWithBack]}>
+      <Row gap="xs" style={[!isWide && column, styles.header, hasBack && styles.headerWithBack]}>
         {hasBack && <IconButton icon="back" label="Back" onPress={navigation.goBack} />}
+        {logo}
         <Stack grows>
           <Text preset="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
