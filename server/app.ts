@@ -25,6 +25,7 @@ import { answerWithin } from './http/timeout';
 import { serveSite } from './http/web';
 import { inviteRoutes } from './invites/routes';
 import { serveLive } from './live/routes';
+import { previewRoutes, serveLinkPages } from './matches/preview-routes';
 import { matchRoutes } from './matches/routes';
 import { moderationRoutes } from './moderation/routes';
 import { notificationRoutes } from './notifications/routes';
@@ -54,6 +55,7 @@ const FEATURES = [
   centreFlowRoutes,
   matchFlowRoutes,
   deskRoutes,
+  previewRoutes,
 ];
 
 // Those that govern pages are on the web build.
@@ -123,6 +125,9 @@ export async function buildApp(
   if (settings.isLocal) answerLoopbackOnly(app);
 
   await app.register((api) => serveApi(api, services), { prefix: '/api' });
-  await app.register((site) => serveSite(site, services, options.webRoot));
+  await app.register(async (site) => {
+    await serveSite(site, services, options.webRoot);
+    if (options.webRoot) serveLinkPages(site, services, options.webRoot);
+  });
   return app;
 }
