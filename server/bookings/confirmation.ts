@@ -14,7 +14,7 @@ export const emailConfirmation: Job<{ bookingId: string }> = {
   async run(services, { bookingId }) {
     const [row] = await selectBookings(services.database.db).where(eq(bookings.id, bookingId));
     if (row?.status !== 'confirmed' || row.endAt <= services.now()) return;
-    const user = await readRecipient(services, row.bookedBy.userId);
+    const user = row.bookedBy.userId && (await readRecipient(services, row.bookedBy.userId));
     if (!user) return;
     const booking = toBooking(row, services.now());
     const lines = [

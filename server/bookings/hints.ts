@@ -11,8 +11,8 @@ const RECENT_MS = 8 * DAY_MS;
 export const hintBooking = (
   { hint }: Write,
   { id, centreId }: { id: string; centreId: string },
-  bookerId: string,
-) => hint([toUser(bookerId), ...toStaffOf(centreId)], { topic: 'booking', id });
+  bookerId: string | null,
+) => hint([...(bookerId ? [toUser(bookerId)] : []), ...toStaffOf(centreId)], { topic: 'booking', id });
 
 /** For a change to the name that staff see on someone's bookings. */
 export async function hintDesksOf(w: Write, userId: string) {

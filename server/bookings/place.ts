@@ -63,6 +63,7 @@ export async function placeBooking(w: Write, { centre, pitch, span, userId, pric
     status: 'confirmed',
     cancelReason: null,
     matchId: null,
+    customerId: null,
   };
   const [inTheWay, inserted] = await together(
     readOccupationsOfPitch(w.tx, pitch, span),
@@ -77,7 +78,7 @@ export async function placeBooking(w: Write, { centre, pitch, span, userId, pric
 export interface HeldBooking {
   id: string;
   centreId: string;
-  userId: string;
+  userId: string | null;
 }
 
 /** Frees a locked booking's time. With a reason, it is the centre that cancels. */

@@ -22,9 +22,8 @@ const { placeholder } = sql;
 const selectSituation = statement('select_booking_situation', (db) => {
   const held = db
     .select({
-      notStarted: sql<number>`count(*) filter (where start_at > ${placeholder('now')})::int`.as(
-        'not_started',
-      ),
+      notStarted: sql<number>`count(*) filter (where start_at > ${placeholder('now')}
+        and customer_id is null)::int`.as('not_started'),
       repeatedId: sql<string | null>`min(bookings.id) filter (where user_id = ${placeholder('userId')}
         and pitch_id = ${placeholder('pitchId')} and start_at = ${placeholder('startAt')})`.as('repeated_id'),
     })
@@ -96,7 +95,7 @@ export async function bookSlot(
       `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`,
     );
   }
-  const priceCents = slotPriceOf(centre, pitch);
+  const priceCents = slotPriceOf(centre, pitch, slot.start);
   requireAsShown(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
   const booking = await placeBooking(w, { centre, pitch, span: slot, userId: user.id, priceCents });
   if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: booking.id });

@@ -2,10 +2,9 @@ import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Booking } from '../../src/types/api/bookings';
 import type { Me } from '../../src/types/api/users';
 import { statement, type Db } from '../db/database';
-import { bookings, centres, matches, pitches, users } from '../db/schema';
+import { bookings, centres, matches, pitches } from '../db/schema';
 import type { Services } from '../services';
 import { deadlineOf, timesOf } from '../time';
-import { contactColumns } from '../users/names';
 
 // A literal, since a parameter would keep a prepared plan off the partial indexes.
 export const isConfirmed = sql`${bookings.status} = 'confirmed'`;
@@ -32,12 +31,12 @@ export const selectBookings = (db: Db) =>
       status: bookings.status,
       cancelReason: bookings.cancelReason,
       matchId: matches.id,
-      bookedBy: contactColumns,
+      customerId: bookings.customerId,
+      bookedBy: { userId: bookings.userId },
     })
     .from(bookings)
     .innerJoin(centres, eq(centres.id, bookings.centreId))
     .innerJoin(pitches, eq(pitches.id, bookings.pitchId))
-    .innerJoin(users, eq(users.id, bookings.userId))
     .leftJoin(matches, and(eq(matches.bookingId, bookings.id), isNull(matches.cancelledAt)));
 
 export type BookingRow = Awaited<ReturnType<typeof selectBookings>>[number];
@@ -56,6 +55,7 @@ export function toBooking(row: Omit<BookingRow, 'bookedBy'>, now: Date): Booking
     currency: row.currency,
     cancelReason: row.cancelReason,
     matchId: row.matchId,
+    countsTowardLimit: row.customerId === null,
     hasStarted: row.startAt <= now,
     ...timesOf(row.timezone, row.startAt, row.endAt),
     ...deadline,

@@ -15,7 +15,9 @@ import type { Write } from '../writes/write';
 export async function cancelWithMatch(w: Write, booking: HeldBooking, actorId: string, reason?: string) {
   const outcome = await releaseBooking(w, booking, reason);
   const match = await callOffMatch(w, booking.id, reason ? 'centre' : 'organiser');
-  const affected = (match ? memberIdsOf(match) : [booking.userId]).filter((userId) => userId !== actorId);
+  const affected = (match ? memberIdsOf(match) : [booking.userId]).filter(
+    (userId): userId is string => userId !== null && userId !== actorId,
+  );
   await notify(w, affected, { type: 'booking_cancelled', bookingId: booking.id, matchId: match?.id ?? null });
   return outcome;
 }

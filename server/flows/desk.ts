@@ -54,6 +54,7 @@ function toReservation(cells: Record<keyof typeof CELLS, string>, centre: Centre
     status: 'confirmed' as const,
     cancelReason: null,
     matchId: matchId || null,
+    customerId: null,
   };
   return Object.assign(toBooking(row, now), {
     bookedBy: { userId, displayName, email: email || null },

@@ -9,14 +9,16 @@ import { toUser } from '../live/hints';
 import { found, signInAgain } from '../refusal';
 import type { Write } from '../writes/write';
 import { playerColumns } from './names';
+import { claimPendingStaff } from './pending-staff';
 import { inheritedSuspension } from './suspensions';
 
 /** Returns the account's Firebase uid. Firebase is given that and never the email. */
 export async function findOrCreateAccount(tx: Db, email: string, now: Date) {
   const suspension = await inheritedSuspension(tx, email);
+  const staff = await claimPendingStaff(tx, email);
   await tx
     .insert(users)
-    .values({ id: newId(now), authId: newId(now), email, createdAt: now, ...suspension })
+    .values({ id: newId(now), authId: newId(now), email, createdAt: now, ...suspension, ...staff })
     .onConflictDoNothing();
   const [account] = await tx.select(accountColumns).from(users).where(eq(users.email, email));
   if (!account) throw signInAgain();

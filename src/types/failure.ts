@@ -7,7 +7,7 @@ import type { RefusalBody, RefusalCode } from './refusals';
  */
 type FailureCode = RefusalCode | 'unreachable' | 'timeout' | 'undecided' | 'not_done' | 'abandoned';
 
-interface Details extends Pick<RefusalBody, 'message' | 'fields'> {
+interface Details extends Pick<RefusalBody, 'message' | 'fields' | 'clashes'> {
   code: FailureCode;
   isOutcomeUnknown?: boolean;
 }
@@ -16,6 +16,7 @@ interface Details extends Pick<RefusalBody, 'message' | 'fields'> {
 export class Failure extends Error {
   readonly code: FailureCode;
   readonly fields: Record<string, string>;
+  readonly clashes: NonNullable<RefusalBody['clashes']>;
   /** The request left and was not refused, so the server may have carried it out. */
   readonly isOutcomeUnknown: boolean;
 
@@ -23,6 +24,7 @@ export class Failure extends Error {
     super(details.message);
     this.code = details.code;
     this.fields = details.fields ?? {};
+    this.clashes = details.clashes ?? [];
     this.isOutcomeUnknown = details.isOutcomeUnknown ?? false;
   }
 

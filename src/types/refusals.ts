@@ -37,4 +37,6 @@ export interface RefusalBody {
   priceCents?: number;
   currency?: string;
   endAt?: string;
+  /** For the desk's `slot_taken`: what is not free. */
+  clashes?: { pitchId: string; localDate: string }[];
 }

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { check, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { SETTLEMENT_STATES } from '../../../src/types/desk-rules';
 import { BOOKING_STATUSES } from '../../../src/types/limits';
 import { centreKey, pitchKey } from './centres';
 import { instant, key, money, span } from './columns';
+import { customers, series } from './customers';
 import { userKey } from './users';
 
 // A custom migration adds the constraint that confirmed bookings of a pitch never overlap.
@@ -12,20 +14,57 @@ export const bookings = pgTable(
     id: key('id').primaryKey(),
     pitchId: pitchKey().notNull(),
     centreId: centreKey().notNull(),
-    userId: userKey().notNull(),
+    // Null for a caller who has no account.
+    userId: userKey(),
     ...span(),
     status: text('status', { enum: BOOKING_STATUSES }).notNull(),
     priceCents: money('price_cents').notNull(),
     currency: text('currency').notNull(),
     cancelReason: text('cancel_reason'),
     createdAt: instant('created_at').notNull(),
+    // A booking with a customer was made at the desk.
+    customerId: key('customer_id').references(() => customers.id),
+    seriesId: key('series_id').references(() => series.id),
+    note: text('note'),
+    // Staff put it outside the hours themselves, so that is no clash.
+    isOutsideHours: boolean('is_outside_hours').notNull().default(false),
+    // Calendars take an event with a higher count as the newer.
+    moveCount: integer('move_count').notNull().default(0),
+    settlement: text('settlement', { enum: SETTLEMENT_STATES }).notNull().default('unpaid'),
+    settledById: userKey('settled_by_id'),
+    settledAt: instant('settled_at'),
+    createdById: userKey('created_by_id'),
+    cancelledById: userKey('cancelled_by_id'),
+    cancelledAt: instant('cancelled_at'),
+    // Of those made or cancelled in one step, the first has their number and the rest 0: one line of the feed.
+    createdCount: integer('created_count').notNull().default(1),
+    cancelledCount: integer('cancelled_count').notNull().default(0),
   },
   (booking) => [
     index('bookings_centre')
       .on(booking.centreId, booking.startAt)
       .where(sql`status = 'confirmed'`),
     index('bookings_user').on(booking.userId, booking.endAt),
+    index('bookings_customer')
+      .on(booking.customerId, booking.endAt)
+      .where(sql`customer_id is not null`),
+    index('bookings_series')
+      .on(booking.seriesId, booking.startAt)
+      .where(sql`series_id is not null`),
+    index('bookings_missed_by_user')
+      .on(booking.userId, booking.centreId)
+      .where(sql`settlement = 'no_show'`),
+    index('bookings_missed_by_customer')
+      .on(booking.customerId)
+      .where(sql`settlement = 'no_show'`),
+    index('bookings_created')
+      .on(booking.centreId, booking.createdAt, booking.id)
+      .where(sql`created_count > 0`),
+    index('bookings_cancelled')
+      .on(booking.centreId, booking.cancelledAt, booking.id)
+      .where(sql`cancelled_count > 0`),
     check('bookings_span', sql`end_at > start_at`),
+    check('bookings_holder', sql`user_id is not null or customer_id is not null`),
   ],
 );
 export const bookingKey = () => key('booking_id').references(() => bookings.id);

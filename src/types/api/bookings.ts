@@ -15,6 +15,7 @@ export const Booking = z.object({
   hasStarted: z.boolean(),
   cancelReason: text.nullable(),
   matchId: text.nullable(),
+  countsTowardLimit: z.boolean().describe('False for one that the desk made'),
 });
 export type Booking = z.infer<typeof Booking>;
 
@@ -30,4 +31,12 @@ export const BookingBody = z.object({
 export type NewBooking = z.output<typeof BookingBody>;
 export type NewBookingJson = z.input<typeof BookingBody>;
 
-export const CancelBody = z.object({ reason: typed(readReason).optional() }).nullish();
+export const CancelBody = z
+  .object({
+    reason: typed(readReason).optional(),
+    following: z
+      .boolean('Use true or false.')
+      .optional()
+      .describe('For staff: also cancel the rest of its series, on all of its pitches'),
+  })
+  .nullish();

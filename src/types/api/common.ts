@@ -19,6 +19,9 @@ export interface Page<Item> extends List<Item> {
 
 export const NoContent = z.undefined();
 
+/** A date on which a pitch is not free for what the desk asked. */
+export const Clash = z.object({ pitchId: text, localDate: text });
+
 export const RefusalReply = z.object({
   code: z.enum(Object.keys(REFUSAL_STATUS)),
   message: text,
@@ -26,6 +29,7 @@ export const RefusalReply = z.object({
   priceCents: count.optional(),
   currency: text.optional(),
   endAt: text.optional(),
+  clashes: z.array(Clash).optional(),
 });
 
 /** A date or time that the server has spelled, so a reply's writer need not look in it for anything to escape. */

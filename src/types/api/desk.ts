@@ -1,21 +1,186 @@
 import { z } from 'zod';
+import {
+  DESK_STEP_MINUTES,
+  MAX_EVERY_WEEKS,
+  readCustomerEmail,
+  readCustomerName,
+  readNote,
+  readSearch,
+  SETTLEMENT_STATES,
+} from '../desk-rules';
+import { MAX_BOOKING_MINUTES, MAX_PITCHES } from '../limits';
+import { readPhone } from '../readers';
 import { Booking } from './bookings';
 import { Pitch } from './centres';
-import { listOf, text } from './common';
-import { Block } from './schedule';
+import { Clash, clockText, count, listOf, pageOf, text, Times } from './common';
+import { clockTime, cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './inputs';
+import { Block, Closure } from './schedule';
 import { Contact } from './users';
 
+const settlementState = z.enum(SETTLEMENT_STATES, `Choose ${SETTLEMENT_STATES.join(', ')}.`);
+
+/** A name, phone and email as the desk typed them, or else a player who has booked in the app. */
+export const Customer = z.object({
+  id: text,
+  userId: text.nullable().describe('The account in whose app the bookings show'),
+  name: text,
+  phone: text.nullable(),
+  email: text.nullable(),
+  noShows: count.describe('At this centre; on a booking, those before it'),
+  isErasable: z.boolean().describe('The desk typed these details, and they have not been erased'),
+});
+export type Customer = z.infer<typeof Customer>;
+
+const Series = z.object({
+  id: text,
+  everyWeeks: count,
+  until: clockText,
+  pitchCount: count.describe('A series is one, on however many pitches'),
+});
+
 export const Reservation = Booking.extend({
-  bookedBy: Contact,
+  bookedBy: Contact.describe('For a caller without an account, `userId` is the customer’s id'),
   hasEnded: z.boolean(),
   clash: z.enum(['outside_hours', 'pitch_inactive']).nullable(),
+  isDesk: z.boolean(),
+  minutes: count,
+  customer: Customer,
+  note: text.nullable().describe('For staff alone'),
+  series: Series.nullable(),
+  settlement: z.object({ state: settlementState, byName: text.nullable(), at: clockText.nullable() }),
+  isChangeable: z.boolean().describe('Whether staff can still move or cancel it'),
 });
 export type Reservation = z.infer<typeof Reservation>;
 
+/** Of confirmed bookings. The last five amounts add up to `bookedCents`. */
+export const Totals = z.object({
+  currency: text,
+  bookedCents: count,
+  collectedCents: count.describe('Cash and card'),
+  cashCents: count,
+  cardCents: count,
+  waivedCents: count,
+  noShowCents: count,
+  unpaidCents: count,
+});
+export type Totals = z.infer<typeof Totals>;
+
+const Mark = Times.pick({ startAt: true, localDate: true, localStart: true });
+export type Mark = z.infer<typeof Mark>;
+
 export const ReservationDay = listOf(Reservation).extend({
   date: text,
-  dates: z.array(text),
+  dates: z.array(text).describe('The dates that players can book, today first'),
   pitches: z.array(Pitch),
   blocks: z.array(Block),
+  closures: z.array(Closure),
+  carriedOver: z.array(Reservation).describe('Those of the day before that run on into this one'),
+  hours: Times.nullable().describe('Null on a closed day'),
+  marks: z
+    .array(Mark)
+    .describe('Each hour of the clock, from before the opening and every booking to after them'),
+  totals: z.array(Totals).describe('Of `items`, for each currency; the centre’s own comes first'),
 });
 export type ReservationDay = z.infer<typeof ReservationDay>;
+
+const when = {
+  localDate: date.describe('The calendar date, also after midnight'),
+  localStart: clockTime,
+  minutes: wholeNumber(DESK_STEP_MINUTES, MAX_BOOKING_MINUTES),
+};
+const pitchIds = z.array(id, 'Choose a pitch.').min(1).max(MAX_PITCHES, 'Choose fewer pitches.');
+const everyWeeks = wholeNumber(1, MAX_EVERY_WEEKS);
+const yesOrNo = z.boolean('Use true or false.');
+const skipClashes = yesOrNo.default(false).describe('Book whatever is free, if anything is');
+const note = typed(readNote).nullish();
+
+const CustomerBody = z.object(
+  {
+    name: typed(readCustomerName),
+    phone: typed(readPhone).nullable().default(null),
+    email: typed(readCustomerEmail).nullable().default(null),
+  },
+  'Enter a name.',
+);
+export type CustomerDetails = z.output<typeof CustomerBody>;
+
+export const ReservationBody = z.object({
+  pitchIds,
+  ...when,
+  customer: CustomerBody,
+  priceCents: priceCents.optional().describe('For each booking. Without it, each gets its own proposal'),
+  note,
+  repeat: z.object({ everyWeeks, until: date }, 'Say how often, and until when.').nullish(),
+  skipClashes,
+});
+export type NewReservation = z.output<typeof ReservationBody>;
+export type NewReservationJson = z.input<typeof ReservationBody>;
+
+export const QuoteQuery = z.object({
+  pitchIds: idsInQuery(MAX_PITCHES),
+  ...when,
+  minutes: z.string('Enter the minutes.').transform(Number).pipe(when.minutes),
+  everyWeeks: z.string().transform(Number).pipe(everyWeeks).optional(),
+  until: date.optional().describe('With it, a series'),
+});
+export type QuoteRequest = z.output<typeof QuoteQuery>;
+
+/** What a booking or a series would come to, if it were saved now. */
+export const Quote = z.object({
+  currency: text,
+  items: z.array(Times.extend({ pitchId: text, priceCents: count })).describe('What is free, by date'),
+  clashes: z.array(Clash.extend({ cause: z.enum(['booking', 'block', 'closure', 'clock_change']) })),
+  isOutsideHours: z.boolean().describe('Some of it lies outside the opening hours, which is allowed'),
+});
+export type Quote = z.infer<typeof Quote>;
+
+export const MoveBody = z.object({ pitchId: id, ...when });
+export type Move = z.output<typeof MoveBody>;
+
+export const SettlementBody = z.object({ state: settlementState });
+
+export const ReservationChangesBody = z.object({
+  customer: CustomerBody.optional().describe('Of a desk booking'),
+  priceCents: priceCents.optional().describe('Of a desk booking that is not paid'),
+  note,
+  following: yesOrNo.optional().describe('Also change the rest of its series'),
+});
+export type ReservationChanges = z.output<typeof ReservationChangesBody>;
+export type ReservationChangesJson = z.input<typeof ReservationChangesBody>;
+
+export const EndingSeries = Series.extend({
+  customer: Customer,
+  pitchIds: z.array(text),
+  localStart: clockText,
+  minutes: count,
+  lastDate: clockText,
+  nextDate: clockText.describe('The first date that extending would book'),
+});
+export type EndingSeries = z.infer<typeof EndingSeries>;
+
+export const ExtendBody = z.object({ until: date, skipClashes });
+export type Extension = z.output<typeof ExtendBody>;
+
+export const CustomerQuery = z.object({ q: typed(readSearch) });
+export const SearchQuery = CustomerQuery.extend({
+  cursor: cursor.regex(/^(ahead|past)\.\d{1,13}\.[\w-]{1,64}$/).optional(),
+});
+export const FoundReservations = pageOf(Reservation).extend({
+  isPartial: z.boolean().describe('Too many customers match, so some are left out'),
+});
+export type FoundReservations = z.infer<typeof FoundReservations>;
+
+export const FeedQuery = z.object({
+  cursor: cursor.regex(/^\d{1,13}\.(booked|cancelled)\.[\w-]{1,64}$/).optional(),
+});
+export const FeedItem = z.object({
+  id: text,
+  kind: z.enum(['booked', 'cancelled']),
+  at: clockText,
+  localDate: clockText.describe('When it happened'),
+  localTime: clockText,
+  byName: text.describe('The player, or the member of staff'),
+  count: count.describe('How many were booked or cancelled in this one step'),
+  reservation: Reservation.describe('The first of them, as it is now. It has the reason'),
+});
+export type FeedItem = z.infer<typeof FeedItem>;
