@@ -33,6 +33,7 @@ export const addresses: LinkingOptions<RootParams>['config'] = {
     CanPlay: 'can-play',
     Friends: 'friends',
     Blocked: 'settings/blocked',
+    Calendar: 'settings/calendar',
     EditProfile: 'settings/profile',
     Moderation: 'desk/reports',
     Report: 'desk/takings',

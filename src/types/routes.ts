@@ -26,6 +26,7 @@ export type RootParams = {
   InviteFriends: { matchId: string };
   PastMatches: undefined;
   CanPlay: undefined;
+  Calendar: undefined;
   Player: { userId: string };
   Friends: undefined;
   Blocked: undefined;
