@@ -100,6 +100,16 @@ export function sameClockWeeksLater(timezone: string, instant: number, weeks: nu
 
 export const localTimeOf = (timezone: string, instant: number) => clockOf(timezone)(instant).time;
 
+/** How far the zone's clock is ahead of UTC at the start of a span, and from each change within it. */
+export function offsetsWithin(timezone: string, { start, end }: Span) {
+  const offsets = [];
+  let at: Temporal.ZonedDateTime | null =
+    Temporal.Instant.fromEpochMilliseconds(start).toZonedDateTimeISO(timezone);
+  for (; at && at.epochMilliseconds < end; at = at.getTimeZoneTransition('next'))
+    offsets.push({ from: at.epochMilliseconds, aheadMs: at.offsetNanoseconds / 1e6 });
+  return offsets;
+}
+
 /** The span that reads on the clock of `to` as this one does on the clock of `from`. */
 export function onSameClock({ start, end }: Span, from: string, to: string): Span {
   const move = (instant: number) => {

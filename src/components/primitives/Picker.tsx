@@ -7,11 +7,12 @@ import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { nameMenu } from './nameMenu';
 import { SpokenPicker } from './SpokenPicker';
-import { Text } from './Text';
+import { Hint, Text } from './Text';
 
 export interface Option<Value extends string = string> {
   value: Value;
   label: string;
+  detail?: string;
 }
 
 export const centreOptions = (centres: { id: string; name: string }[]): Option[] =>
@@ -57,9 +58,17 @@ export function BarePicker({ label, problem, options, value, onValueChange }: Pr
         flatListProps={{ role: 'group', 'aria-label': label }}
         renderRightIcon={() => <Icon name="down" color="muted" />}
         renderItem={(option: Option) => (
-          <Row ref={(item) => nameMenu?.(item, label)} accessible role="button" style={styles.option}>
+          <Row
+            ref={(item) => nameMenu?.(item, label)}
+            accessible
+            role="button"
+            aria-label={option.label}
+            accessibilityHint={option.detail}
+            style={styles.option}
+          >
             <Stack grows>
               <Text>{option.label}</Text>
+              {option.detail !== undefined && <Hint>{option.detail}</Hint>}
             </Stack>
             {option.value === value && <Icon name="check" color="accent" />}
           </Row>
