@@ -13,9 +13,14 @@ const CLOSED = new Map([
 export const placesHeadline = ({ status, freePlaces }: Pick<Match, 'status' | 'freePlaces'>) =>
   status === 'open' ? `${plural(freePlaces, 'place')} free` : (CLOSED.get(status) ?? 'Not open');
 
-/** While places are free, it is the least that a player will pay. */
-export const priceAHead = (match: Pick<Match, 'pricePerHeadCents' | 'currency' | 'freePlaces'>) =>
-  `${formatMoney(match.pricePerHeadCents, match.currency)} a head${match.freePlaces > 0 ? ' if full' : ''}`;
+type Priced = Pick<Match, 'pricePerHeadCents' | 'pricePerHeadNowCents' | 'currency' | 'hasStarted'>;
+
+/** A share falls with each player who joins, until kick-off. */
+export function priceLine({ pricePerHeadCents, pricePerHeadNowCents, currency, hasStarted }: Priced) {
+  const each = `${formatMoney(pricePerHeadNowCents, currency)} each`;
+  if (hasStarted || pricePerHeadNowCents === pricePerHeadCents) return each;
+  return `${each} now, ${formatMoney(pricePerHeadCents, currency)} if full`;
+}
 
 export function previewWording(preview: MatchPreview) {
   const isOn = preview.status === 'open' || preview.status === 'full';
@@ -25,6 +30,6 @@ export function previewWording(preview: MatchPreview) {
     where: `${preview.centreName} · ${preview.pitchName}`,
     address: preview.addressText,
     places,
-    price: isOn && !preview.hasStarted ? priceAHead(preview) : undefined,
+    price: isOn && !preview.hasStarted ? priceLine(preview) : undefined,
   };
 }

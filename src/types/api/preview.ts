@@ -13,6 +13,7 @@ export const MatchPreview = Match.pick({
   pitchName: true,
   currency: true,
   pricePerHeadCents: true,
+  pricePerHeadNowCents: true,
   status: true,
   hasStarted: true,
   capacity: true,
