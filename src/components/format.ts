@@ -30,7 +30,7 @@ export function formatAge(instant: string, now: number) {
   return `${hours < 24 ? plural(hours, 'hour') : plural(Math.floor(hours / 24), 'day')} ago`;
 }
 
-export const INVITE_ANSWERS = { sent: 'Invited', accepted: 'Accepted', declined: 'Declined' };
+export const INVITE_ANSWERS = { in: 'In', waiting: 'Waiting', out: 'Out', none: 'No answer' };
 
 /** The first letters of the first and the last word, or the first two of a single word. */
 export function initialsOf(name: string) {

@@ -6,10 +6,10 @@ import type { Hint } from '../types/live';
 import { api, path } from './api';
 import { matchMoments } from './moments';
 import { forgetVisitsExcept, invitingKey, matchHints, matchKey, storeMatch } from './useMatches';
-import { dropFromList, itemsOf, storeInList, useList, useRead } from './useServer';
+import { dropFromList, itemsOf, storeInList, useRead } from './useServer';
 import { useWrite } from './useWrite';
 
-const INVITES: Hint = { topic: 'invites' };
+export const INVITES: Hint = { topic: 'invites' };
 const sentKey = (matchId: string) => ['sent-invites', matchId];
 
 export type InvitingMatch = Match & { invitedBy: Player };
@@ -34,12 +34,18 @@ export const useInvitingMatches = () =>
     changesAt: ({ items }) => items.flatMap(matchMoments),
   });
 
-/** For a member of the match. */
-export const useSentInvites = (matchId: string) =>
-  useList<SentInvite>({
+/** Several members may have invited one player. */
+const onePerPlayer = ({ items }: List<SentInvite>) =>
+  items.filter((invite) => invite === items.findLast(({ toUserId }) => toUserId === invite.toUserId));
+
+/** A member's own invites, and all of them for the organiser. */
+export const useSentInvites = (matchId: string, enabled = true) =>
+  useRead({
     queryKey: sentKey(matchId),
-    url: path`/matches/${matchId}/invites`,
-    meta: { follows: [INVITES], stored: 'recent' },
+    queryFn: () => api.get<List<SentInvite>>(path`/matches/${matchId}/invites`),
+    select: onePerPlayer,
+    enabled,
+    meta: { follows: [INVITES, { topic: 'match', id: matchId }], stored: 'recent' },
   });
 
 /** Inviting someone who has declined sends nothing: the server answers with their old invite. */
@@ -53,7 +59,12 @@ export function useInviteWrites() {
         what: `Your invite to ${friend.displayName}`,
         request: ['POST', path`/matches/${matchId}/invites`, { userId: friend.id }],
         hints: [INVITES],
-        store: (client, invite) => storeInList(client, sentKey(matchId), { ...invite, to: friend }),
+        store: (client, invite) =>
+          storeInList<SentInvite>(client, sentKey(matchId), {
+            ...invite,
+            to: friend,
+            answer: wasDeclined(invite) ? 'out' : 'none',
+          }),
       }),
     accept: (matchId: string, inviteId: string, guestCount: number) =>
       write<Match>({

@@ -2,24 +2,40 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { watch } from '../contexts/network/liveSocket';
-import type { List } from '../types/api/common';
-import type { JoinRequest, Match, MatchChanges, NewMatch } from '../types/api/matches';
+import type { List, Page } from '../types/api/common';
+import type { Guests, JoinRequest, Match, MatchChanges, MatchPlayer, NewMatch } from '../types/api/matches';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
 import { forgetLostThreads } from './forgetLostThreads';
 import { matchMoments } from './moments';
 import { foundKey } from './useFoundMatches';
-import { itemsOf, seedFromLists, storeInList, useRead } from './useServer';
+import { useMe } from './useMe';
+import { itemsOf, seedFromLists, storeInList, useList, usePages, useRead } from './useServer';
 import { useWrite } from './useWrite';
 
 export type MatchAddress = { matchId: string } | { shareCode: string };
 
 const myMatchesKey = ['my-matches'];
+const pastKey = ['past-matches'];
+const waitingKey = ['waiting-matches'];
 export const invitingKey = ['inviting-matches'];
 export const matchKey = (address: MatchAddress) =>
   'matchId' in address ? ['match', address.matchId] : ['match', 'link', address.shareCode];
 
 export const isMember = ({ viewer }: Match) => viewer === 'organiser' || viewer === 'player';
+
+/** Players can still come and go. */
+export const isAhead = ({ status, hasStarted }: Match) => !hasStarted && status !== 'cancelled';
+
+export const isWaiting = ({ waitingPosition }: Match) => Boolean(waitingPosition);
+
+/** Members and those who wait may read a match by its id, which outlives a link that the organiser replaces. */
+export const needsNoLink = (match: Match) => isMember(match) || isWaiting(match);
+
+export function useOwnPlace({ players }: Match) {
+  const me = useMe();
+  return players.find(({ userId }) => userId === me.id);
+}
 
 function forgetCopies(client: QueryClient, isOfKind: (match: Match) => boolean, kept: Match[]) {
   client.removeQueries({
@@ -56,6 +72,26 @@ export const useMyMatches = () =>
     changesAt: ({ items }) => items.flatMap(matchMoments),
   });
 
+export const useWaitingMatches = () =>
+  useList<Match>({
+    queryKey: waitingKey,
+    url: '/me/waiting',
+    meta: { follows: [{ topic: 'my-matches' }, { topic: 'centres' }], stored: 'always' },
+    changesAt: ({ items }) => items.flatMap(matchMoments),
+  });
+
+export const usePastMatches = () =>
+  usePages<Page<Match>>({
+    queryKey: pastKey,
+    url: '/me/matches',
+    params: { past: true },
+    meta: { follows: [{ topic: 'my-matches' }, { topic: 'centres' }], stored: 'recent' },
+    // No hint comes when a match ends.
+    staleTime: 0,
+  });
+
+const MATCH_LISTS = [myMatchesKey, foundKey, invitingKey, waitingKey, pastKey];
+
 export function useMatch(address: MatchAddress) {
   const client = useQueryClient();
   const queryKey = matchKey(address);
@@ -73,21 +109,21 @@ export function useMatch(address: MatchAddress) {
     async queryFn() {
       if ('matchId' in address) return api.get<Match>(path`/matches/${address.matchId}`);
       const match = await api.get<Match>(path`/match-links/${address.shareCode}`);
-      // A member goes on to read it by its id.
-      if (isMember(match)) client.setQueryData(matchKey({ matchId: match.id }), match);
+      if (needsNoLink(match)) client.setQueryData(matchKey({ matchId: match.id }), match);
       return match;
     },
     meta: { follows, stored: 'recent' },
     changesAt: matchMoments,
-    ...(id &&
-      seedFromLists<Match>(client, { queryKey, listKeys: [myMatchesKey, foundKey, invitingKey], id })),
+    ...(id && seedFromLists<Match>(client, { queryKey, listKeys: MATCH_LISTS, id })),
   });
 }
 
 export function storeMatch(client: QueryClient, match: Match) {
   client.setQueryData(matchKey({ matchId: match.id }), match);
   if (match.shareCode) client.setQueryData(matchKey({ shareCode: match.shareCode }), match);
-  storeInList(client, myMatchesKey, match, isMember(match) && match.status !== 'cancelled');
+  const isOn = match.status !== 'cancelled' && match.status !== 'played';
+  storeInList(client, myMatchesKey, match, isMember(match) && isOn);
+  storeInList(client, waitingKey, match, isWaiting(match));
 }
 
 export function forgetMatchOfBooking(client: QueryClient, bookingId: string) {
@@ -116,8 +152,21 @@ export function useMatchWrites() {
     cancelMatch: (id: string) => startOrEnd('Cancelling the match', 'POST', path`/matches/${id}/cancel`),
     join: (id: string, request: JoinRequest) =>
       change('Joining the match', id, 'POST', path`/matches/${id}/join`, request),
-    setGuests: (id: string, guestCount: number) =>
-      change('Changing your guests', id, 'PUT', path`/matches/${id}/guests`, { guestCount }),
+    wait: (id: string, request: JoinRequest) =>
+      write<Match>({
+        what: 'Joining the waiting list',
+        request: ['POST', path`/matches/${id}/waitlist`, request],
+        hints: matchHints(id),
+        store(client, match) {
+          storeMatch(client, match);
+          // The reply names the link only to a member.
+          if (request.shareCode) client.setQueryData(matchKey({ shareCode: request.shareCode }), match);
+        },
+      }),
+    stopWaiting: (id: string) =>
+      change('Leaving the waiting list', id, 'DELETE', path`/matches/${id}/waitlist`),
+    setGuests: (id: string, guests: Guests) =>
+      change('Changing your guests', id, 'PUT', path`/matches/${id}/guests`, guests),
     leave: ({ id, bookingId }: Match) =>
       write({
         what: 'Leaving the match',
@@ -130,6 +179,12 @@ export function useMatchWrites() {
     changeMatch: (id: string, changes: MatchChanges) =>
       change('Your change to the match', id, 'PATCH', path`/matches/${id}`, changes),
     replaceLink: (id: string) => change('Replacing the link', id, 'POST', path`/matches/${id}/link`),
+    setPaid: (id: string, { userId, displayName }: MatchPlayer, isPaid: boolean) =>
+      change(`The tick for ${displayName}`, id, 'PUT', path`/matches/${id}/players/${userId}/paid`, {
+        isPaid,
+      }),
+    handOver: (id: string, userId: string) =>
+      change('Handing over the match', id, 'PUT', path`/matches/${id}/organiser`, { userId }),
     removePlayer: (id: string, userId: string) =>
       change('Removing the player', id, 'DELETE', path`/matches/${id}/players/${userId}`),
   };

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useOpenPlayer } from '../../hooks/useAppNavigation';
 import type { Match, MatchPlayer } from '../../types/api/matches';
+import { placesHeadline } from '../../types/match-wording';
 import { formatMoney } from '../../types/money';
 import { plural } from '../../types/phrases';
-import { lookUp } from '../format';
 import { Avatar } from '../people/Avatar';
 import { Row, Stack, Tap } from '../primitives/layout';
 import { PitchLines } from '../primitives/PitchLines';
-import { Hint, Text } from '../primitives/Text';
+import { Text } from '../primitives/Text';
 import { RADIUS, useColors } from '../theme';
 
 /** Whoever holds a place. A guest has no account, and without a name is their host's "+1". */
@@ -18,9 +18,12 @@ interface Holder {
   userId?: string;
 }
 
-const holdersOf = ({ userId, displayName, photoUrl, guestCount }: MatchPlayer): Holder[] => [
+const holdersOf = ({ userId, displayName, photoUrl, guestCount, guestNames }: MatchPlayer): Holder[] => [
   { userId, name: displayName, photoUrl },
-  ...Array.from({ length: guestCount }, (_, index) => ({ name: '', initials: `+${index + 1}` })),
+  ...Array.from({ length: guestCount }, (_, index) => {
+    const name = guestNames?.[index];
+    return name ? { name } : { name: '', initials: `+${index + 1}` };
+  }),
 ];
 
 /** A free place has no holder. */
@@ -32,18 +35,23 @@ const placesOf = ({ players, freePlaces }: Match) => [
 const describe = ({ players, occupied, freePlaces }: Match) =>
   `${plural(players.length, 'player')}, ${plural(occupied - players.length, 'guest')}, ${freePlaces} free`;
 
-export function placesHeadline({ status, freePlaces }: Match) {
-  const open = `${plural(freePlaces, 'place')} free`;
-  return lookUp({ open, full: 'Full', cancelled: 'Cancelled', played: 'Played' }, status) ?? 'Not open';
+/** What each place costs as things stand, which is final from kick-off. */
+function priceLine({ pricePerHeadNowCents, pricePerHeadCents, currency, freePlaces, hasStarted }: Match) {
+  const each = `${formatMoney(pricePerHeadNowCents, currency)} each`;
+  return hasStarted || freePlaces === 0
+    ? each
+    : `${each} now, ${formatMoney(pricePerHeadCents, currency)} if full`;
 }
 
 export function PlacesSummary({ match }: { match: Match }) {
+  const isUnderWay = match.hasStarted && (match.status === 'open' || match.status === 'full');
   return (
     <Row wraps gap="xs" style={styles.spread}>
       <Text preset="strong" color={match.status === 'open' ? 'accent' : 'text'}>
-        {placesHeadline(match)}
+        {isUnderWay ? 'Kicked off' : placesHeadline(match)}
+        {!match.hasStarted && match.waitingCount > 0 && ` · ${match.waitingCount} waiting`}
       </Text>
-      <Hint>{formatMoney(match.pricePerHeadCents, match.currency)} a head</Hint>
+      <Text preset="caption">{priceLine(match)}</Text>
     </Row>
   );
 }

@@ -37,9 +37,9 @@ function FriendChoices({ match, friends }: { match: Match; friends: Player[] }) 
   /** Why this friend needs no invite, if so. */
   function stateOf({ id }: Player) {
     if (match.players.some(({ userId }) => userId === id)) return 'In the match';
-    const status = sent?.find(({ toUserId }) => toUserId === id)?.status;
+    const earlier = sent?.find(({ toUserId }) => toUserId === id);
     // Whoever accepted and then left can be asked again.
-    return status && status !== 'accepted' ? lookUp(INVITE_ANSWERS, status) : undefined;
+    return earlier && earlier.status !== 'accepted' ? lookUp(INVITE_ANSWERS, earlier.answer) : undefined;
   }
   const chosen = friends.filter((friend) => tickedIds.includes(friend.id) && !stateOf(friend));
   const tick = ({ id }: Player, isOn: boolean) =>

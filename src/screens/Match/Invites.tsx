@@ -5,44 +5,58 @@ import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
 import { Divider, Row } from '../../components/primitives/layout';
 import { Notice, Pill } from '../../components/primitives/Notice';
-import { Text } from '../../components/primitives/Text';
+import { Hint, Text } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useInviteWrites, useInvitingMatches, useSentInvites } from '../../hooks/useInvites';
-import type { Match } from '../../types/api/matches';
-import type { Player } from '../../types/api/users';
+import { useInviteWrites, useInvitingMatches } from '../../hooks/useInvites';
+import type { SentInvite } from '../../types/api/invites';
 
-const TONES = { sent: 'info', accepted: 'good', declined: 'warning' } as const;
+const TONES = { in: 'good', waiting: 'info', out: 'warning', none: 'info' } as const;
 
-/** A member's own invites, with their answers, and the way to more. */
-export function SentInvites({ match }: { match: Match }) {
+export const AnswerPill = ({ answer }: Pick<SentInvite, 'answer'>) => (
+  <Row>
+    <Pill tone={lookUp(TONES, answer)} label={lookUp(INVITE_ANSWERS, answer) ?? 'Invited'} />
+  </Row>
+);
+
+const tally = (invites: SentInvite[]) =>
+  Object.entries(INVITE_ANSWERS)
+    .flatMap(([key, label]) => {
+      const { length } = invites.filter(({ answer }) => answer === key);
+      return length > 0 ? [`${length} ${label.toLowerCase()}`] : [];
+    })
+    .join(' · ');
+
+/** The answers so far, and the way to more invites. Whoever is in is on the roster above. */
+export function SentInvites({ matchId, invites }: { matchId: string; invites: SentInvite[] }) {
   const navigation = useAppNavigation();
-  const isPlaying = ({ id }: Player) => match.players.some(({ userId }) => userId === id);
-  const invites = useSentInvites(match.id).data ?? [];
-  const shown = invites.filter(({ status, to }) => status !== 'accepted' || isPlaying(to));
   return (
     <>
-      {shown.length > 0 && (
+      {invites.length > 0 && (
         <>
           <Divider />
-          <Text preset="label" color="muted" role="heading" aria-level={3}>
-            Your invites
-          </Text>
+          <Row wraps gap="s">
+            <Text preset="label" role="heading" aria-level={3}>
+              Invited players
+            </Text>
+            <Hint>{tally(invites)}</Hint>
+          </Row>
         </>
       )}
-      {shown.map(({ id, to, status }) => (
-        <PersonRow key={id} player={to} detail="">
-          <Row>
-            <Pill tone={lookUp(TONES, status)} label={lookUp(INVITE_ANSWERS, status) ?? 'Invited'} />
-          </Row>
-        </PersonRow>
-      ))}
+      {invites
+        .filter(({ answer }) => answer !== 'in')
+        .map(({ id, to, answer }) => (
+          <PersonRow key={id} player={to} detail="">
+            <AnswerPill answer={answer} />
+          </PersonRow>
+        ))}
       <Button
         preset="secondary"
+        isCompact
         icon="joined"
         label="Invite friends"
         writes
-        onPress={() => navigation.navigate('InviteFriends', { matchId: match.id })}
+        onPress={() => navigation.navigate('InviteFriends', { matchId })}
       />
     </>
   );

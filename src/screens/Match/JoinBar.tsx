@@ -6,44 +6,64 @@ import { FailureNotice, Notice, OfflineReason } from '../../components/primitive
 import { showToast } from '../../contexts/display/toast';
 import { useAction } from '../../hooks/useAction';
 import { useInviteWrites } from '../../hooks/useInvites';
-import { useMatchWrites } from '../../hooks/useMatches';
+import { isMember, isWaiting, useMatchWrites } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import { plural } from '../../types/phrases';
 import { GuestStepper } from './GuestStepper';
 import { DeclineInviteButton } from './Invites';
+import { StopWaitingButton } from './Waiting';
 
+function labelOf(match: Match, guestCount: number) {
+  const guests = guestCount > 0 && `with ${plural(guestCount, 'guest')}`;
+  if (guestCount < match.freePlaces)
+    return match.inviteId ? `Accept ${guests || 'invite'}` : `Join ${guests || 'match'}`;
+  if (guests) return `Wait ${guests}`;
+  return isWaiting(match) ? 'Wait alone' : 'Join waiting list';
+}
+
+const shortage = (freePlaces: number) =>
+  freePlaces === 0
+    ? 'This match is full. You can wait for a place.'
+    : `Only ${plural(freePlaces, 'place is', 'places are')} left. Bring fewer guests, or wait together.`;
+
+/** A party that fits joins, and one that does not waits. */
 export function JoinBar({ match, shareCode }: { match: Match; shareCode?: string }) {
-  const { join } = useMatchWrites();
-  const [guestCount, setGuestCount] = useState(0);
+  const { join, wait } = useMatchWrites();
   const { accept } = useInviteWrites();
-  const { id, freePlaces, inviteId } = match;
-  const [verb, object] = inviteId ? ['Accept', 'invite'] : ['Join', 'match'];
+  const { id, freePlaces, inviteId, waitingParty } = match;
+  const [chosenCount, setGuestCount] = useState<number>();
+  const guestCount = chosenCount ?? waitingParty?.guestCount ?? 0;
+  const fits = guestCount < freePlaces;
+  const isSettled = !fits && guestCount === waitingParty?.guestCount;
   const { run, isBusy, failure } = useAction([guestCount, freePlaces]);
-  const submit = () =>
-    (inviteId ? accept(id, inviteId, guestCount) : join(id, { guestCount, shareCode })).then(() =>
-      showToast('You joined the match.'),
-    );
+
+  function send() {
+    const party = { guestCount, shareCode: waitingParty ? undefined : shareCode };
+    if (!fits) return wait(id, party);
+    return inviteId ? accept(id, inviteId, guestCount) : join(id, party);
+  }
+  const submit = async () =>
+    showToast(isMember(await send()) ? 'You joined the match.' : 'You are on the waiting list.');
+
   return (
     <>
       <OverlapNotice times={match} pitchId={match.pitchId} />
       <FailureNotice failure={failure} />
-      {!failure && guestCount >= freePlaces && (
-        <Notice
-          tone="danger"
-          message={`Only ${plural(freePlaces, 'place is', 'places are')} left. Bring fewer guests.`}
-        />
-      )}
+      {!failure && !fits && !waitingParty && <Notice icon="waiting" message={shortage(freePlaces)} />}
       <GuestStepper count={guestCount} onValueChange={setGuestCount} />
       <Row gap="s">
-        {inviteId && <DeclineInviteButton matchId={id} inviteId={inviteId} />}
-        <Stack grows>
-          <Button
-            label={guestCount > 0 ? `${verb} with ${plural(guestCount, 'guest')}` : `${verb} ${object}`}
-            writes
-            isBusy={isBusy}
-            onPress={() => run(submit)}
-          />
-        </Stack>
+        {waitingParty ? (
+          <Stack grows={isSettled}>
+            <StopWaitingButton matchId={id} isAlone={isSettled} />
+          </Stack>
+        ) : (
+          inviteId && <DeclineInviteButton matchId={id} inviteId={inviteId} />
+        )}
+        {!isSettled && (
+          <Stack grows>
+            <Button label={labelOf(match, guestCount)} writes isBusy={isBusy} onPress={() => run(submit)} />
+          </Stack>
+        )}
       </Row>
       <OfflineReason />
     </>

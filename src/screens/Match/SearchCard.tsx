@@ -6,13 +6,19 @@ import { useAction } from '../../hooks/useAction';
 import { useMatchWrites } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 
-export function SearchCard({ match: { id, searchPublished } }: { match: Match }) {
+export function SearchCard({ match: { id, searchPublished, freePlaces } }: { match: Match }) {
   const { publish, unpublish } = useMatchWrites();
   const { run, isBusy, failure } = useAction([searchPublished]);
   return (
     <Card>
       <Stack>
-        <Text preset="strong">{searchPublished ? 'Your search is published' : 'Short of players?'}</Text>
+        <Text preset="strong">
+          {searchPublished
+            ? 'Your search is published'
+            : freePlaces > 0
+              ? 'Short of players?'
+              : 'In case someone drops out'}
+        </Text>
         <Hint>
           {searchPublished
             ? 'The match shows in Find matches while it has free places.'
@@ -23,6 +29,7 @@ export function SearchCard({ match: { id, searchPublished } }: { match: Match })
       <Button
         preset="secondary"
         label={searchPublished ? 'Stop search' : 'Publish search'}
+        isCompact
         writes
         isBusy={isBusy}
         onPress={() => run(() => (searchPublished ? unpublish(id) : publish(id)))}

@@ -1,0 +1,27 @@
+import type { AgainOffer, AgainPitch, Match } from '../types/api/matches';
+import { api, path } from './api';
+import { BOOKING_HINTS } from './useBookings';
+import { INVITES } from './useInvites';
+import { storeMatch } from './useMatches';
+import { useRead } from './useServer';
+import { useWrite } from './useWrite';
+
+/** The pitches and prices for the same match a week later. An old offer is never shown. */
+export const useAgainOffer = ({ id, centreId }: Match) =>
+  useRead<AgainOffer>({
+    queryKey: ['again', id],
+    queryFn: () => api.get(path`/matches/${id}/again`),
+    meta: { follows: [{ topic: 'match', id }, { topic: 'schedule', id: centreId }, { topic: 'centres' }] },
+    gcTime: 0,
+  });
+
+export function usePlayAgain() {
+  const write = useWrite();
+  return (id: string, { pitchId, priceCents }: AgainPitch) =>
+    write({
+      what: 'Booking the next match',
+      request: ['POST', path`/matches/${id}/again`, { pitchId, priceCents }],
+      hints: [...BOOKING_HINTS, INVITES],
+      store: storeMatch,
+    });
+}

@@ -1,0 +1,44 @@
+import { Dialog } from '../../../components/primitives/Dialog';
+import { Field } from '../../../components/primitives/Field';
+import { useFinishDialog } from '../../../hooks/useDialog';
+import { useForm } from '../../../hooks/useForm';
+import { useMatchWrites } from '../../../hooks/useMatches';
+import { readGuestName } from '../../../types/match-rules';
+
+interface Props {
+  matchId: string;
+  guestCount: number;
+  guestNames: string[];
+}
+
+export function GuestNamesDialog({ matchId, guestCount, guestNames }: Props) {
+  const { setGuests } = useMatchWrites();
+  const finish = useFinishDialog();
+  const fields = Array.from({ length: guestCount }, (_, index) => `guest${index + 1}`);
+  const form = useForm<Record<string, string | null>, void>(
+    Object.fromEntries(fields.map((field) => [field, readGuestName])),
+    Object.fromEntries(fields.map((field, index) => [field, guestNames[index] ?? ''])),
+    (names) =>
+      finish(setGuests(matchId, { guestCount, guestNames: fields.flatMap((field) => names[field] ?? []) })),
+  );
+  return (
+    <Dialog
+      title="Your guests"
+      message="Only the players in this match see these names. You can leave one empty."
+      confirmLabel="Save names"
+      closeLabel="Cancel"
+      submission={form}
+    >
+      {fields.map((field, index) => (
+        <Field
+          key={field}
+          label={`Guest ${index + 1}`}
+          autoCapitalize="words"
+          autoComplete="off"
+          {...form.field(field)}
+          onSubmitEditing={form.submit}
+        />
+      ))}
+    </Dialog>
+  );
+}
