@@ -1,0 +1,85 @@
+import type { CentreReport, ChainReport, HeatCell, RangeQuery } from '../../src/types/api/report';
+import type { DateRange } from '../../src/types/report-rules';
+import { requireStaffOf, type Caller } from '../auth/roles';
+import { readCatalogue, readVenue, type Venue } from '../centres/catalogue';
+import { only, type Db } from '../db/database';
+import { totalsOf, type Amount } from '../desk/totals';
+import { readClosures } from '../schedule/closures';
+import type { Services } from '../services';
+import { heatMapOf, mergeCells, openSpansOf } from './heat-map';
+import { checkedRange, periodOf } from './range';
+import { readSold } from './sold';
+
+/** Of the 6 connections for reading, the chain's report leaves the rest to other requests. */
+const CENTRES_AT_ONCE = 3;
+
+interface Tally {
+  amounts: (Amount & { count: number })[];
+  heatMap: HeatCell[];
+}
+
+async function tally(db: Db, { centre, pitches }: Venue, range: DateRange): Promise<Tally> {
+  const period = periodOf(centre, range);
+  const { amounts, weeklySpans } = await readSold(db, period);
+  const closures = await readClosures(db, centre.id, period.span);
+  // A pitch that has since been taken out of use was open while it sold.
+  const inUse = pitches.filter(({ id, active }) => active || amounts.some(({ pitchId }) => pitchId === id));
+  const open = openSpansOf(
+    period,
+    inUse.map(({ id }) => id),
+    closures,
+  );
+  return { amounts, heatMap: heatMapOf(period, open, weeklySpans) };
+}
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+const figuresOf = ({ amounts, heatMap }: Tally, ownCurrency?: string) => ({
+  bookedMinutes: sum(heatMap.map(({ bookedMinutes }) => bookedMinutes)),
+  openMinutes: sum(heatMap.map(({ openMinutes }) => openMinutes)),
+  bookings: sum(amounts.map(({ count }) => count)),
+  noShows: sum(amounts.map(({ state, count }) => (state === 'no_show' ? count : 0))),
+  currencies: totalsOf(amounts, ownCurrency),
+});
+
+export async function readCentreReport(
+  services: Services,
+  caller: Caller,
+  centreId: string,
+  query: RangeQuery,
+): Promise<CentreReport> {
+  requireStaffOf(caller.user, centreId);
+  const venue = await readVenue(services, caller, centreId);
+  const range = checkedRange(query, venue.centre, services.now());
+  const own = await tally(services.database.db, venue, range);
+  const figures = figuresOf(own, venue.centre.currency);
+  const { currency, bookedCents, collectedCents } = only(figures.currencies);
+  return { ...range, ...figures, currency, bookedCents, collectedCents, heatMap: own.heatMap };
+}
+
+export async function readChainReport(
+  services: Services,
+  caller: Caller,
+  query: RangeQuery,
+): Promise<ChainReport> {
+  const venues = [...(await readCatalogue(services, caller)).venues.values()];
+  const range = checkedRange(query, venues[0]?.centre, services.now());
+  const tallies = [];
+  while (venues.length > 0) {
+    const some = venues
+      .splice(0, CENTRES_AT_ONCE)
+      .map(async (venue) => ({ centre: venue.centre, ...(await tally(services.database.db, venue, range)) }));
+    tallies.push(...(await Promise.all(some)));
+  }
+  const heatMap = mergeCells(tallies.flatMap((own) => own.heatMap));
+  return {
+    ...range,
+    ...figuresOf({ amounts: tallies.flatMap(({ amounts }) => amounts), heatMap }),
+    heatMap,
+    centres: tallies.map(({ centre, ...own }) => ({
+      centreId: centre.id,
+      centreName: centre.name,
+      ...figuresOf(own, centre.currency),
+    })),
+  };
+}
