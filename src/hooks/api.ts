@@ -103,6 +103,12 @@ function methodsOf(sender: typeof send) {
 export const api = methodsOf(sendSignedIn);
 export const publicApi = methodsOf(send);
 
+/** For a file, which may take longer and be larger than any other reply. */
+export const requestForFile = async (url: string, params: object) => ({
+  url: client.getUri({ url, params }),
+  headers: { Authorization: `Bearer ${await getIdToken(useSession.getState().authId, false)}` },
+});
+
 /** Builds a path whose parts, which may come from a link, cannot lead to another route. */
 export const path = (texts: TemplateStringsArray, ...parts: string[]) =>
   String.raw({ raw: texts }, ...parts.map((part) => encodeURIComponent(part)));

@@ -1,0 +1,34 @@
+import type { QueryRules } from '../contexts/cache/queryRules';
+import { saveCsv } from '../contexts/downloads/downloads';
+import type { CentreReport, ChainReport, Separator } from '../types/api/report';
+import { csvNameOf, problemOfRange, type DateRange } from '../types/report-rules';
+import { api, path, requestForFile } from './api';
+import { nextPossibleDayStart } from './moments';
+import { useRead } from './useServer';
+
+const CHAIN_REFRESH_MS = 60_000;
+
+const scopeOf = (centreId: string | undefined) => (centreId ? path`/centres/${centreId}` : '');
+
+// Some centre of a chain is always taking a booking, so its report follows the clock instead.
+const rulesOf = (centreId: string | undefined): QueryRules =>
+  centreId
+    ? { follows: [{ topic: 'desk', id: centreId }, { topic: 'centres' }], needs: { staffAt: centreId } }
+    : { follows: [{ topic: 'centres' }], needs: 'admin' };
+
+/** Without a centre it is the chain's, and without a range it covers the last days. */
+export const useReport = (centreId: string | undefined, range: DateRange | undefined) =>
+  useRead({
+    queryKey: ['report', centreId ?? null, range ?? null],
+    queryFn: () => api.get<CentreReport | ChainReport>(`${scopeOf(centreId)}/report`, range),
+    meta: { ...rulesOf(centreId), stored: range ? undefined : 'recent' },
+    enabled: !range || !problemOfRange(range),
+    changesAt: (_report, readAt) => [centreId ? nextPossibleDayStart(readAt) : readAt + CHAIN_REFRESH_MS],
+  });
+
+export async function exportBookings(centreId: string | undefined, { from, to }: DateRange) {
+  // Where decimals have a comma, a spreadsheet splits its columns at semicolons.
+  const separator: Separator = (0.5).toLocaleString().includes(',') ? 'semicolon' : 'comma';
+  const request = await requestForFile(`${scopeOf(centreId)}/reservations.csv`, { from, to, separator });
+  await saveCsv({ ...request, name: csvNameOf({ from, to }) });
+}

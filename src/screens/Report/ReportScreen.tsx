@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { Button } from '../../components/primitives/Button';
+import { Content } from '../../components/primitives/Content';
+import { FailureNotice, Notice, OfflineReason } from '../../components/primitives/Notice';
+import { BarePicker, centreOptions } from '../../components/primitives/Picker';
+import { Footer, Screen } from '../../components/primitives/Screen';
+import { Loaded } from '../../components/primitives/states';
+import { useAction } from '../../hooks/useAction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCentres } from '../../hooks/useCentres';
+import { useMe } from '../../hooks/useMe';
+import { exportBookings, useReport } from '../../hooks/useReport';
+import { problemOfRange, type DateRange } from '../../types/report-rules';
+import type { ScreenProps } from '../../types/routes';
+import { RangeChoice } from './RangeChoice';
+import { ReportBody } from './ReportBody';
+
+const CHAIN = { value: 'chain', label: 'All centres' };
+
+function ExportBar({ centreId, range }: { centreId: string | undefined; range: DateRange }) {
+  const { run, isBusy, failure } = useAction([centreId ?? '', range.from, range.to]);
+  return (
+    <Footer>
+      <FailureNotice failure={failure} />
+      <Button
+        label="Export bookings as CSV"
+        icon="download"
+        writes
+        isBusy={isBusy}
+        isDisabled={problemOfRange(range) !== undefined}
+        onPress={() => run(() => exportBookings(centreId, range))}
+      />
+      <OfflineReason />
+    </Footer>
+  );
+}
+
+export function ReportScreen({ route }: ScreenProps<'Report'>) {
+  const navigation = useAppNavigation();
+  const { role, staffCentreId } = useMe();
+  const isAdmin = role === 'admin';
+  const centreId = route.params?.centreId ?? (isAdmin ? undefined : (staffCentreId ?? undefined));
+  const centres = useCentres().data ?? [];
+  const [chosen, setChosen] = useState<DateRange>();
+  const report = useReport(centreId, chosen);
+
+  // Kept while another report loads, so that the dates stay under the user's fingers.
+  const [last, setLast] = useState(report.data);
+  if (report.data && report.data !== last) setLast(report.data);
+  const range = chosen ?? last;
+  const problem = range && problemOfRange(range);
+  const showCentre = (id: string) => navigation.setParams({ centreId: id === CHAIN.value ? undefined : id });
+
+  return (
+    <Screen title="Report" subtitle={isAdmin ? undefined : centres.find(({ id }) => id === centreId)?.name}>
+      <Content key={centreId}>
+        {isAdmin && (
+          <BarePicker
+            label="Centre"
+            options={[CHAIN, ...centreOptions(centres)]}
+            value={centreId ?? CHAIN.value}
+            onValueChange={showCentre}
+          />
+        )}
+        {last && range && <RangeChoice today={last.today} range={range} onChange={setChosen} />}
+        {problem ? (
+          <Notice tone="danger" message={problem} />
+        ) : (
+          <Loaded query={report}>{(data) => <ReportBody report={data} onOpenCentre={showCentre} />}</Loaded>
+        )}
+      </Content>
+      {range && <ExportBar centreId={centreId} range={range} />}
+    </Screen>
+  );
+}
