@@ -31,7 +31,9 @@
         padding: 0 max(16px, 50% - 304px);
         background: light-dark(#f2f4f1, #0d1310);
         color: light-dark(#111d17, #eef3ef);
-        font: 16px/22px system-ui, sans-serif;
+        font:
+          16px/22px system-ui,
+          sans-serif;
       }
       #link h1,
       #link h2,
@@ -41,7 +43,12 @@
       }
       #link h1,
       #link h2 {
-        font: 600 30px/36px BarlowCondensed, 'Avenir Next Condensed', sans-serif-condensed, 'Arial Narrow', system-ui;
+        font:
+          600 30px/36px BarlowCondensed,
+          'Avenir Next Condensed',
+          sans-serif-condensed,
+          'Arial Narrow',
+          system-ui;
       }
       #link h1 {
         display: flex;

@@ -57,7 +57,9 @@ export async function openLink(services: Services, user: Me, ip: string, shareCo
 /** For someone who is not signed in. A network that has guessed too often loses only the preview. */
 export async function previewLink(services: Services, ip: string, shareCode: string) {
   const { db } = services.database;
-  const guesses = [{ subject: `preview from ${networkOf(ip)}`, limit: WRONG_LINKS_AN_HOUR.signedOut, message }];
+  const guesses = [
+    { subject: `preview from ${networkOf(ip)}`, limit: WRONG_LINKS_AN_HOUR.signedOut, message },
+  ];
   await checkAllowances(db, guesses, services.now());
   const [match] = await selectByShareCode(db, { shareCode });
   if (!match) {

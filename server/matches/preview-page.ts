@@ -1,5 +1,5 @@
 // The page of a match's link: tags for chat apps, and a card that paints before the app has loaded.
-import type { MatchPreview } from '../../src/types/api/preview';
+import type { MatchPreview, PaintedLink } from '../../src/types/api/preview';
 import { lineUp, LOGO, PITCH } from '../../src/types/drawings';
 import { previewWording } from '../../src/types/match-wording';
 import { LINK_PICTURE } from '../http/web';
@@ -13,7 +13,7 @@ const logo = `<svg aria-hidden="true" width="36" height="36" viewBox="${LOGO.vie
 
 function pitch(preview: MatchPreview) {
   const places = lineUp(preview).map(({ x, y, isTaken }) => {
-    const look = isTaken ? 'fill="#fff"' : 'stroke-dasharray="4.5 3"';
+    const look = isTaken ? 'fill="#fff"' : `stroke-dasharray="${PITCH.dashes}"`;
     return `<circle cx="${x}" cy="${y}" r="${PITCH.placeRadius}" ${look}/>`;
   });
   return `<svg aria-hidden="true" viewBox="${PITCH.viewBox}" fill="none" stroke="#fff" stroke-width="2">
@@ -40,11 +40,11 @@ function tags(preview: MatchPreview, publicUrl: string, shareCode: string) {
 /** The app takes the preview from `data-link`, so the card stays when Sign-in replaces it. */
 function card(preview: MatchPreview, shareCode: string) {
   const { when, where, address, places, price = '' } = previewWording(preview);
-  return `<main id="link" data-link="${escape(JSON.stringify({ shareCode, preview }))}">
+  return `<main id="link" data-link="${escape(JSON.stringify({ shareCode, preview } satisfies PaintedLink))}">
 <h1>${logo}${APP_NAME}</h1>
 <article>${pitch(preview)}
 <h2>${escape(when)}</h2><p><b>${escape(where)}</b></p><p><small>${escape(address)}</small></p>
-<p class="terms"><b>${escape(places)}</b> <span>${escape(price)}</span></p></article>
+<p class="terms"><b>${escape(places)}</b> <small>${escape(price)}</small></p></article>
 <footer>Opening the match…</footer></main>`;
 }
 

@@ -30,7 +30,9 @@ export function previewRoutes(api: Api, services: Services) {
 export function serveLinkPages(site: FastifyInstance, services: Services, webRoot: string) {
   site.get<{ Params: { '*': string } }>('/m/*', async ({ ip, params, log }, reply) => {
     const page = await readFile(join(webRoot, 'index.html'), 'utf8');
-    reply.type('text/html; charset=utf-8').headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex' });
+    reply
+      .type('text/html; charset=utf-8')
+      .headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex' });
     const code = readShareCode(params['*']);
     if (!('value' in code)) return reply.code(REFUSAL_STATUS.not_found).send(page);
     try {
@@ -38,7 +40,9 @@ export function serveLinkPages(site: FastifyInstance, services: Services, webRoo
       return withPreview(page, preview, services.settings.publicUrl, code.value);
     } catch (error) {
       if (!(error instanceof Refusal)) log.error({ err: error }, 'Preview failed');
-      return reply.code(REFUSAL_STATUS[error instanceof Refusal ? error.body.code : 'unavailable']).send(page);
+      return reply
+        .code(REFUSAL_STATUS[error instanceof Refusal ? error.body.code : 'unavailable'])
+        .send(page);
     }
   });
 }

@@ -10,6 +10,7 @@ const light = {
   muted: '#526058',
   accent: '#0A7239',
   accentSoft: '#DDF0E3',
+  accentDeep: '#B4DFC3',
   onAccent: '#FFFFFF',
   danger: '#B0231B',
   dangerSoft: '#FBE7E5',
@@ -36,6 +37,7 @@ const dark: Colors = {
   muted: '#A2B2A8',
   accent: '#5BD68D',
   accentSoft: '#153523',
+  accentDeep: '#1F5637',
   onAccent: '#062110',
   danger: '#FF9D94',
   dangerSoft: '#3D1B18',
@@ -45,6 +47,9 @@ const dark: Colors = {
   turfLine: '#33694A',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
+
+/** What tells centres apart. Each carries white text, in light and dark. */
+export const KITS = ['#0B5A30', '#0D5560', '#1F3F7A', '#4A3473', '#7A2438', '#7A4310', '#33413A'];
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = 10;

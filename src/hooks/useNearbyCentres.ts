@@ -22,7 +22,7 @@ export interface NearbyCentre {
   kilometres: number | undefined;
 }
 
-function kilometresBetween(a: Point, b: Point) {
+export function kilometresBetween(a: Point, b: Point) {
   const radians = (degrees: number) => (degrees * Math.PI) / 180;
   const haversine = (degrees: number) => Math.sin(radians(degrees) / 2) ** 2;
   const arc =

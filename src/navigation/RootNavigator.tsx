@@ -1,13 +1,13 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
-import { hideAsync } from 'expo-splash-screen';
 import { useMemo, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { screenOnDemand } from '../components/primitives/onDemand';
 import { Pending } from '../components/primitives/states';
 import { useColors } from '../components/theme';
 import { useIsDark } from '../contexts/display/ColorSchemeProvider';
+import { hideSplash } from '../contexts/display/splash';
 import { useSession } from '../contexts/session/session';
 import { useForgetWhenSuspended } from '../hooks/useForgetWhenSuspended';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
@@ -104,7 +104,7 @@ export function RootNavigator() {
       onStateChange={noteScreens}
       onReady={() => {
         noteScreens();
-        void hideAsync();
+        hideSplash();
       }}
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>

@@ -46,7 +46,7 @@ function findOffer(
 const GONE = {
   free: false,
   taken: 'Slot just taken. Pick another time or pitch.',
-  blocked: 'The centre has just blocked this slot. Pick another time or pitch.',
+  blocked: 'The centre has just closed this slot. Pick another time or pitch.',
   past: 'This slot has already started. Pick a later one.',
 } as const;
 

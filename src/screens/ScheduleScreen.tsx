@@ -13,12 +13,10 @@ import type { Slot } from '../types/api/schedule';
 import { formatDate } from '../types/phrases';
 import type { ScreenProps } from '../types/routes';
 
-const isFreeOrMine = ({ state, bookingId }: Slot) => state === 'free' || bookingId !== undefined;
-
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>) {
   const { centreId } = route.params;
   const navigation = useAppNavigation();
-  const { dates, chosen, date, schedule } = useBookableDay(centreId, route.params.date);
+  const { dates, closed, chosen, date, schedule } = useBookableDay(centreId, route.params.date);
   const limit = useBookingLimit();
   const centre = useCentre(centreId) ?? schedule.data?.centre;
   // In the route, so that a reload keeps the day.
@@ -37,10 +35,8 @@ export function ScheduleScreen({ route }: ScreenProps<'Schedule'>) {
       subtitle={centre && chosen && `${formatDate(chosen)} · ${centre.slotMinutes}-minute slots`}
       action={centre && <FavouriteStar centre={centre} />}
     >
-      {dates.length > 0 && <DateStrip dates={dates} value={chosen} onValueChange={choose} />}
-      <Loaded query={schedule}>
-        {(day) => <SlotGrid key={day.date} schedule={day} canPress={isFreeOrMine} onPress={open} />}
-      </Loaded>
+      {dates.length > 0 && <DateStrip dates={dates} closed={closed} value={chosen} onValueChange={choose} />}
+      <Loaded query={schedule}>{(day) => <SlotGrid key={day.date} schedule={day} onPress={open} />}</Loaded>
       {limit && (
         <Footer>
           <Notice tone="warning" message={limit} />

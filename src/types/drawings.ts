@@ -16,14 +16,32 @@ export const PITCH = {
     'M9 1h302a8 8 0 0 1 8 8v192a8 8 0 0 1-8 8H9a8 8 0 0 1-8-8V9a8 8 0 0 1 8-8z' +
     'M160 1v208M132 105a28 28 0 0 0 56 0a28 28 0 0 0-56 0M1 55a50 50 0 0 1 0 100M319 55a50 50 0 0 0 0 100',
   placeRadius: 12,
+  /** Of a free place. */
+  dashes: '4.5 3',
 };
 
 // One team, from its goal outwards.
-const FIVE = [[24, 105], [76, 52], [76, 158], [122, 72], [122, 138]] as const;
-const SIX = [[24, 105], [70, 42], [80, 105], [70, 168], [124, 68], [124, 142]] as const;
+const FIVE = [
+  [24, 105],
+  [76, 52],
+  [76, 158],
+  [122, 72],
+  [122, 138],
+] as const;
+const SIX = [
+  [24, 105],
+  [70, 42],
+  [80, 105],
+  [70, 168],
+  [124, 68],
+  [124, 142],
+] as const;
 
 /** Where each place of a match is on the pitch. The teams fill in turn. */
 export const lineUp = ({ capacity, occupied }: { capacity: number; occupied: number }) =>
   (capacity > 2 * FIVE.length ? SIX : FIVE)
-    .flatMap(([x, y]): { x: number; y: number }[] => [{ x, y }, { x: 320 - x, y }])
+    .flatMap(([x, y]): { x: number; y: number }[] => [
+      { x, y },
+      { x: 320 - x, y },
+    ])
     .map((spot, index) => ({ ...spot, isTaken: index < occupied }));

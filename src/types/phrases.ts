@@ -3,6 +3,7 @@ import type { Deadline, Times } from './api/common';
 
 const WEEKDAYS = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const DAY_MS = 86_400_000;
 
 export function dateParts(date: string) {
   const midnight = new Date(date);
@@ -25,3 +26,24 @@ export const formatDeadline = ({ localCancelDate, localCancelTime }: Deadline) =
 
 export const plural = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
+
+const EVENING = '17:00';
+const DAWN = '05:00';
+
+/** Days from the centre's today. Its clock is as far from UTC now as it is at `startAt`, give or take a clock change. */
+function daysUntil({ startAt, localDate, localStart }: Times, now: number) {
+  const offset = Date.parse(`${localDate}T${localStart}:00Z`) - Date.parse(startAt);
+  return Date.parse(localDate) / DAY_MS - Math.floor((now + offset) / DAY_MS);
+}
+
+/** "Today", "Tomorrow", or else the date. */
+export const nameDay = (times: Times, now: number) =>
+  ['Today', 'Tomorrow'][daysUntil(times, now)] ?? formatDate(times.localDate);
+
+/** As in "Tonight, 19:00". A night runs past midnight. */
+export function nameKickOff(times: Times, now: number) {
+  const { localStart } = times;
+  const days = daysUntil(times, now);
+  const isTonight = localStart < DAWN ? days === 0 || days === 1 : days === 0 && localStart >= EVENING;
+  return `${isTonight ? 'Tonight' : nameDay(times, now)}, ${localStart}`;
+}

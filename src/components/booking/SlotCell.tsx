@@ -1,37 +1,39 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Slot } from '../../types/api/schedule';
-import { formatShortMoney } from '../../types/money';
 import { lookUp } from '../format';
 import { Tap } from '../primitives/layout';
 import { Text } from '../primitives/Text';
 import { useColors } from '../theme';
 
+const CLOSED = { word: 'Closed', fill: 'ground', ink: 'muted' } as const;
 const LOOKS = {
   free: { word: undefined, fill: 'accentSoft', ink: 'accent' },
+  dearer: { word: undefined, fill: 'accentDeep', ink: 'text' },
   mine: { word: 'Yours', fill: 'accent', ink: 'onAccent' },
   taken: { word: 'Taken', fill: 'sunken', ink: 'muted' },
-  blocked: { word: 'Blocked', fill: 'warningSoft', ink: 'warning' },
-  past: { word: 'Past', fill: 'ground', ink: 'muted' },
+  blocked: CLOSED,
+  past: { ...CLOSED, word: 'Past' },
 } as const;
-const UNKNOWN = { ...LOOKS.taken, word: 'Closed' };
 
 interface Props {
   pitchId: string;
   pitchName: string;
-  currency: string;
+  price: string;
+  /** It costs more than the price under its pitch's name, and so shows its own. */
+  isDearer: boolean;
   isAfterMidnight: boolean;
   slot: Slot;
   height: number;
   isDisabled: boolean;
-  /** Left out where a tap would do nothing. */
-  onPress?(pitchId: string, slot: Slot): void;
+  onPress(pitchId: string, slot: Slot): void;
 }
 
 export const SlotCell = memo(function SlotCell({
   pitchId,
   pitchName,
-  currency,
+  price,
+  isDearer,
   isAfterMidnight,
   slot,
   height,
@@ -39,19 +41,20 @@ export const SlotCell = memo(function SlotCell({
   onPress,
 }: Props) {
   const colors = useColors();
-  const { word, fill, ink } = lookUp(LOOKS, slot.mine ? 'mine' : slot.state) ?? UNKNOWN;
-  const price = formatShortMoney(slot.priceCents, currency);
+  const isFree = slot.state === 'free';
+  const { word, fill, ink } =
+    lookUp(LOOKS, slot.mine ? 'mine' : isFree && isDearer ? 'dearer' : slot.state) ?? CLOSED;
   const isGreyed = isDisabled && !word;
   const cell = {
     'aria-label': `${pitchName}, ${slot.localStart}, ${word ?? `free, ${price}`}${isAfterMidnight ? ', after midnight' : ''}`,
     style: [styles.cell, { height, backgroundColor: colors[isGreyed ? 'surface' : fill] }],
     children: (
       <Text preset={word ? 'caption' : 'figure'} color={isGreyed ? 'muted' : ink} maxFontSizeMultiplier={1.5}>
-        {word ?? price}
+        {word ?? (isDearer ? price : '+')}
       </Text>
     ),
   };
-  return onPress ? (
+  return isFree || slot.bookingId ? (
     <Tap {...cell} disabled={isDisabled} onPress={() => onPress(pitchId, slot)} />
   ) : (
     <View accessible role="img" {...cell} />
@@ -59,5 +62,5 @@ export const SlotCell = memo(function SlotCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { borderRadius: 8, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  cell: { borderRadius: 8, alignItems: 'center', justifyContent: 'center' },
 });

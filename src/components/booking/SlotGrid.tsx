@@ -5,22 +5,22 @@ import type { Schedule, Slot } from '../../types/api/schedule';
 import { usePullToRefresh } from '../primitives/Content';
 import { useDrawnCount } from '../primitives/firstFrame';
 import { useBottomInset } from '../primitives/Screen';
-import { EmptyState } from '../primitives/states';
 import { Text } from '../primitives/Text';
 import { column, MAX_WIDTH, space, useColors } from '../theme';
+import { columnsOf } from './columns';
 import { LateMark } from './LateMark';
+import { NoSlots } from './NoSlots';
 import { SlotCell } from './SlotCell';
 
 const GAP = 6;
 const LONG_NAME = 16;
 const HOURS_WIDTH = 64;
 /** The least that the title, the days and the pitches' names take. */
-const HEADERS_HEIGHT = 190;
+const HEADERS_HEIGHT = 210;
 const MIN_CELL = { width: 82, height: 48 };
 
 interface Props {
   schedule: Schedule;
-  canPress(slot: Slot): boolean;
   onPress(pitchId: string, slot: Slot): void;
 }
 
@@ -39,40 +39,39 @@ function useCellSize(pitchCount: number) {
 }
 
 /** Hours down and pitches across, with both headers staying in view. It opens at the next free hour. */
-export const SlotGrid = memo(function SlotGrid({
-  schedule: { pitches, centre, date },
-  canPress,
-  onPress,
-}: Props) {
+export const SlotGrid = memo(function SlotGrid({ schedule, onPress }: Props) {
+  const { date } = schedule;
+  const pitches = columnsOf(schedule);
   const colors = useColors();
   const isOffline = useIsOffline();
   const refreshControl = usePullToRefresh();
   const bottomInset = useBottomInset();
   const { hoursWidth, cellWidth, cellHeight, pitchesInView, rowsInView } = useCellSize(pitches.length);
-  const rows = pitches[0]?.slots ?? [];
+  const rows = pitches[0]?.cells.map(({ slot }) => slot) ?? [];
   // Names are never cut short, since they may differ only at the end.
   const hasLongName = pitches.some(({ name }) => name.length > LONG_NAME);
 
   const [scrollX] = useState(() => new Animated.Value(0));
   const [headerShift] = useState(() => Animated.multiply(scrollX, -1));
   const hours = useRef<ScrollView>(null);
-  const [firstFreeRow] = useState(() =>
-    Math.max(
-      0,
-      rows.findIndex((_, row) => pitches.some(({ slots }) => slots[row]?.state === 'free')),
-    ),
+  const [opensAt] = useState(
+    () => rows.find((_, row) => pitches.some(({ cells }) => cells[row]?.slot.state === 'free'))?.startAt,
+  );
+  const firstFreeRow = Math.max(
+    0,
+    rows.findIndex(({ startAt }) => startAt === opensAt),
   );
   const drawnPitches = pitches.slice(0, useDrawnCount(pitchesInView));
   const drawnRows = useDrawnCount(firstFreeRow + rowsInView);
 
-  if (rows.length === 0)
-    return <EmptyState title="No slots on this day" message="This centre has no pitch open for booking." />;
+  if (pitches.every(({ cells }) => cells.every(({ slot }) => slot.state === 'blocked')))
+    return <NoSlots schedule={schedule} />;
 
   return (
     <View style={[column, styles.grid]}>
       <View style={[styles.header, { marginLeft: hoursWidth }]}>
         <Animated.View style={[styles.across, { transform: [{ translateX: headerShift }] }]}>
-          {pitches.map(({ id, name, format }) => (
+          {drawnPitches.map(({ id, name, format, price }) => (
             <View key={id} style={[styles.pitchName, { width: cellWidth }]}>
               <Text
                 preset={hasLongName ? 'small' : 'label'}
@@ -83,6 +82,9 @@ export const SlotGrid = memo(function SlotGrid({
               </Text>
               <Text preset="small" color="muted" maxFontSizeMultiplier={1.5}>
                 {format}
+              </Text>
+              <Text preset="figure" color="accent" maxFontSizeMultiplier={1.5}>
+                {price ?? '–'}
               </Text>
             </View>
           ))}
@@ -118,22 +120,23 @@ export const SlotGrid = memo(function SlotGrid({
             useNativeDriver: Platform.OS !== 'web',
           })}
         >
-          {drawnPitches.map(({ id, name, slots }) => (
+          {drawnPitches.map(({ id, name, cells }) => (
             <View
               key={id}
               style={[styles.pitch, { width: cellWidth, height: rows.length * (cellHeight + GAP) - GAP }]}
             >
-              {slots.slice(0, drawnRows).map((slot) => (
+              {cells.slice(0, drawnRows).map(({ slot, price, isDearer }) => (
                 <SlotCell
                   key={slot.startAt}
                   pitchId={id}
                   pitchName={name}
-                  currency={centre.currency}
+                  price={price}
+                  isDearer={isDearer}
                   isAfterMidnight={slot.localDate > date}
                   slot={slot}
                   height={cellHeight}
                   isDisabled={isOffline && !slot.mine}
-                  onPress={canPress(slot) ? onPress : undefined}
+                  onPress={onPress}
                 />
               ))}
             </View>

@@ -15,54 +15,76 @@ import { PlacesBar, PlacesSummary } from './Places';
 
 const PARTS = { organiser: 'Your match', player: 'Joined', removed: 'Removed', visitor: undefined };
 
-const partIn = ({ inviteId, viewer }: Match) => (inviteId ? 'Invited' : lookUp(PARTS, viewer));
+function partIn(fixture: Fixture) {
+  if (!isMatch(fixture)) return 'Booked';
+  if (fixture.waitingPosition) return `Waiting, no. ${fixture.waitingPosition}`;
+  return fixture.inviteId ? 'Invited' : lookUp(PARTS, fixture.viewer);
+}
 
-/** A match or a booking in a list. */
-export const FixtureCard = memo(function FixtureCard({ fixture }: { fixture: Fixture }) {
+/** What the user has to do with it, if anything. */
+export function PartPill({ fixture }: { fixture: Fixture }) {
+  const part = partIn(fixture);
+  const isWaiting = isMatch(fixture) && fixture.waitingPosition;
+  return (
+    part && <Pill tone={part === PARTS.removed ? 'warning' : isWaiting ? 'info' : 'good'} label={part} />
+  );
+}
+
+export const describeFixture = (fixture: Fixture) =>
+  `${fixture.pitchName} · ${isMatch(fixture) ? levelName(fixture.level) : formatMoney(fixture.priceCents, fixture.currency)}`;
+
+export function useOpenFixture(fixture: Fixture) {
   const navigation = useAppNavigation();
-  const open = () =>
+  return () =>
     isMatch(fixture)
       ? navigation.navigate('Match', { matchId: fixture.id })
       : navigation.navigate('Booking', { bookingId: fixture.id });
-  const part = isMatch(fixture) ? partIn(fixture) : 'Booked';
-  const detail = isMatch(fixture)
-    ? levelName(fixture.level)
-    : formatMoney(fixture.priceCents, fixture.currency);
+}
+
+export const Squad = ({ match }: { match: Match }) => (
+  <>
+    <PlacesBar match={match} />
+    <PlacesSummary match={match} />
+    {isMember(match) && <UnreadMark matchId={match.id} />}
+  </>
+);
+
+interface Props {
+  fixture: Fixture;
+  /** False under a day's heading. */
+  hasDate?: boolean;
+  distance?: string;
+}
+
+/** A match or a booking in a list. */
+export const FixtureCard = memo(function FixtureCard({ fixture, hasDate = true, distance }: Props) {
   return (
-    <Card onPress={open}>
-      <Row gap="l" style={styles.top}>
+    <Card onPress={useOpenFixture(fixture)}>
+      <Row>
         <Stack style={styles.when}>
           <Text preset="title">{fixture.localStart}</Text>
           <Text preset="small" color="muted">
-            {formatDate(fixture.localDate)}
+            {hasDate ? formatDate(fixture.localDate) : `to ${fixture.localEnd}`}
           </Text>
         </Stack>
-        <Stack grows gap="xs">
+        <Stack grows>
           <Row wraps gap="xs" style={styles.spread}>
             <Text preset="strong" style={styles.name}>
               {fixture.centreName}
             </Text>
-            {part && <Pill tone={part === PARTS.removed ? 'warning' : 'good'} label={part} />}
+            <PartPill fixture={fixture} />
           </Row>
-          <Hint>
-            {fixture.pitchName} · {detail}
-          </Hint>
+          <Hint>{describeFixture(fixture)}</Hint>
+          {distance !== undefined && <Text preset="label">{distance}</Text>}
         </Stack>
       </Row>
-      {isMatch(fixture) && (
-        <Stack gap="s">
-          <PlacesBar match={fixture} />
-          <PlacesSummary match={fixture} />
-          {isMember(fixture) && <UnreadMark matchId={fixture.id} />}
-        </Stack>
-      )}
+      {isMatch(fixture) && <Squad match={fixture} />}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'center' },
-  when: { minWidth: 68 },
+  when: { minWidth: 72 },
   spread: { justifyContent: 'space-between' },
   name: { flexShrink: 1 },
 });

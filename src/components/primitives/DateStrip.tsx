@@ -13,6 +13,8 @@ export const ANY_DAY = 'any';
 interface Props {
   /** May start with `ANY_DAY`. */
   dates: string[];
+  /** Those of the dates on which the centre does not open. */
+  closed?: string[];
   value: string | undefined;
   onValueChange(date: string): void;
 }
@@ -20,10 +22,12 @@ interface Props {
 const Day = memo(function Day({
   date,
   isChosen,
+  isClosed,
   onValueChange,
 }: {
   date: string;
   isChosen: boolean;
+  isClosed?: boolean;
   onValueChange: Props['onValueChange'];
 }) {
   const colors = useColors();
@@ -33,12 +37,12 @@ const Day = memo(function Day({
     <Tap
       role="radio"
       aria-checked={isChosen}
-      aria-label={isAny ? 'Any day' : formatDate(date)}
+      aria-label={isAny ? 'Any day' : `${formatDate(date)}${isClosed ? ', closed' : ''}`}
       onPress={() => onValueChange(date)}
       style={[
         styles.day,
         {
-          backgroundColor: isChosen ? colors.accent : colors.surface,
+          backgroundColor: isChosen ? colors.accent : isClosed ? colors.ground : colors.surface,
           borderColor: isChosen ? colors.accent : colors.line,
         },
       ]}
@@ -46,14 +50,19 @@ const Day = memo(function Day({
       <Text preset="small" color={isChosen ? 'onAccent' : 'muted'} maxFontSizeMultiplier={1.4}>
         {weekday}
       </Text>
-      <Text preset="heading" color={isChosen ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.4}>
+      <Text
+        preset="heading"
+        color={isChosen ? 'onAccent' : isClosed ? 'muted' : 'text'}
+        maxFontSizeMultiplier={1.4}
+        style={isClosed && styles.closed}
+      >
         {day}
       </Text>
     </Tap>
   );
 });
 
-export function DateStrip({ dates, value, onValueChange }: Props) {
+export function DateStrip({ dates, closed, value, onValueChange }: Props) {
   const strip = useRef<ScrollView>(null);
   const daysBefore = Math.max(0, dates.indexOf(value ?? '') - 1);
   const drawn = useDrawnCount(daysBefore + Math.ceil(useWindowDimensions().width / STEP));
@@ -69,7 +78,13 @@ export function DateStrip({ dates, value, onValueChange }: Props) {
       onContentSizeChange={() => strip.current?.scrollTo({ x: daysBefore * STEP, animated: false })}
     >
       {dates.slice(0, drawn).map((date) => (
-        <Day key={date} date={date} isChosen={date === value} onValueChange={onValueChange} />
+        <Day
+          key={date}
+          date={date}
+          isChosen={date === value}
+          isClosed={closed?.includes(date)}
+          onValueChange={onValueChange}
+        />
       ))}
     </ScrollView>
   );
@@ -78,5 +93,6 @@ export function DateStrip({ dates, value, onValueChange }: Props) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   days: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
+  closed: { textDecorationLine: 'line-through' },
   day: { width: DAY_WIDTH, paddingVertical: 6, borderRadius: RADIUS, borderWidth: 1, alignItems: 'center' },
 });

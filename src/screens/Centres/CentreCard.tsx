@@ -1,57 +1,78 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { CentreBadge } from '../../components/centre/CentreBadge';
 import { FavouriteStar } from '../../components/centre/FavouriteStar';
 import { formatDistance } from '../../components/format';
 import { Button } from '../../components/primitives/Button';
 import { Card, Row, Stack, Tap } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
-import { space, TARGET } from '../../components/theme';
+import { space, useColors } from '../../components/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { Centre } from '../../types/api/centres';
+import { useCentreOffer } from '../../hooks/useCentreOffer';
+import type { NearbyCentre } from '../../hooks/useNearbyCentres';
+import { useNow } from '../../hooks/useNow';
+import type { CentreOffer } from '../../types/api/centres';
+import { formatShortMoney } from '../../types/money';
+import { nameKickOff } from '../../types/phrases';
+import { describeWeek } from './describeWeek';
+
+function NextFree({ slot }: { slot: CentreOffer['nextFree'] }) {
+  const now = useNow();
+  if (!slot) return <Hint>No free slot in the next two weeks</Hint>;
+  // A stored offer may be days old.
+  if (Date.parse(slot.startAt) <= now) return null;
+  return (
+    <Text preset="label" color="accent">
+      Next free: {nameKickOff(slot, now)}
+    </Text>
+  );
+}
 
 export const CentreCard = memo(function CentreCard({
   centre,
   kilometres,
-}: {
-  centre: Centre;
-  kilometres?: number;
-}) {
+  batch,
+}: NearbyCentre & { batch: string }) {
   const navigation = useAppNavigation();
-  const { id, name, addressText, openTime, closeTime } = centre;
+  const { id, name, addressText, days, slotMinutes } = centre;
+  const offer = useCentreOffer(id, batch);
   const open = () => navigation.navigate('Schedule', { centreId: id });
   return (
     <Card style={styles.card}>
-      <Tap onPress={open} style={styles.about}>
-        <Text preset="heading">{name}</Text>
-        <Hint>{addressText}</Hint>
-        <Row wraps gap="s" style={styles.facts}>
-          {kilometres !== undefined && (
-            <Text preset="label" color="accent">
-              {formatDistance(kilometres)}
-            </Text>
-          )}
-          <Text preset="caption">
-            {openTime === closeTime ? 'Open all day' : `Open ${openTime}–${closeTime}`}
-          </Text>
-        </Row>
-      </Tap>
-      <Stack style={styles.actions}>
+      <Row gap="xs" style={styles.top}>
+        <Tap onPress={open} style={styles.about}>
+          <CentreBadge id={id} name={name} />
+          <Stack grows>
+            <Text preset="heading">{name}</Text>
+            <Hint>
+              {kilometres !== undefined && <Text preset="label">{formatDistance(kilometres)} · </Text>}
+              {addressText}
+            </Hint>
+            <Hint>{describeWeek(days)}</Hint>
+          </Stack>
+        </Tap>
         <FavouriteStar centre={centre} />
+      </Row>
+      <Row style={[styles.offer, { borderColor: useColors().line }]}>
+        <Stack grows>
+          {offer && (
+            <>
+              <Text preset="figure">
+                From {formatShortMoney(offer.fromPriceCents, offer.currency)} <Hint>/ {slotMinutes} min</Hint>
+              </Text>
+              <NextFree slot={offer.nextFree} />
+            </>
+          )}
+        </Stack>
         <Button preset="secondary" isCompact label="Book" fullLabel={`Book ${name}`} writes onPress={open} />
-      </Stack>
+      </Row>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 0, gap: 0 },
-  about: { flex: 1, minHeight: TARGET, padding: space.l },
-  facts: { marginTop: space.s },
-  actions: {
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    padding: space.m,
-    paddingLeft: 0,
-    paddingTop: space.s,
-  },
+  card: { padding: 0, gap: 0 },
+  top: { alignItems: 'flex-start', padding: space.xs },
+  about: { flex: 1, flexDirection: 'row', gap: space.m, padding: space.s, paddingRight: 0 },
+  offer: { borderTopWidth: 1, marginHorizontal: space.m, paddingVertical: space.s },
 });

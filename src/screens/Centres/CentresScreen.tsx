@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LocationPrompt } from '../../components/centre/LocationPrompt';
 import { List } from '../../components/primitives/Content';
 import { onDemand } from '../../components/primitives/onDemand';
 import { Screen } from '../../components/primitives/Screen';
 import { Segments } from '../../components/primitives/Segments';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { column, space } from '../../components/theme';
+import { inBatches } from '../../hooks/useCentreOffer';
 import { useNearbyCentres } from '../../hooks/useNearbyCentres';
 import { CentreCard } from './CentreCard';
-import { LocationPrompt } from './LocationPrompt';
 
 const CentresMap = onDemand(async () => (await import('./CentresMap')).CentresMap);
 
@@ -32,13 +33,18 @@ export function CentresScreen() {
             <CentresMap items={items} here={here} showList={() => setView('list')} />
           ) : (
             <List
-              items={items}
+              items={inBatches(items)}
+              firstItems={4}
               header={
                 location && location !== 'found' && items.length > 0 ? (
-                  <LocationPrompt location={location} ask={askForLocation} />
+                  <LocationPrompt
+                    location={location}
+                    purpose="the nearest centres first"
+                    ask={askForLocation}
+                  />
                 ) : undefined
               }
-              renderItem={({ centre, kilometres }) => <CentreCard centre={centre} kilometres={kilometres} />}
+              renderItem={(item) => <CentreCard {...item} />}
               empty={
                 <EmptyState
                   title="No centres yet"

@@ -4,6 +4,7 @@ import { Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { column, RADIUS, space, useColors } from '../../components/theme';
 import { useAnnouncement } from '../../contexts/display/announcer';
+import { inBatches } from '../../hooks/useCentreOffer';
 import type { NearbyCentre } from '../../hooks/useNearbyCentres';
 import { plural } from '../../types/phrases';
 import { CentreCard } from './CentreCard';
@@ -24,9 +25,9 @@ export function ChosenCentres({ items, close }: { items: NearbyCentre[]; close()
         <IconButton icon="close" label="Close" onPress={close} />
       </Row>
       <FlatList
-        data={items}
+        data={inBatches(items)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CentreCard centre={item.centre} kilometres={item.kilometres} />}
+        renderItem={({ item }) => <CentreCard {...item} />}
         contentContainerStyle={styles.cards}
       />
     </View>

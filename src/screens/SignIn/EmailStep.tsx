@@ -1,11 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/primitives/Button';
 import { EMAIL_INPUT, Field } from '../../components/primitives/Field';
 import { FailureNotice, Notice } from '../../components/primitives/Notice';
 import { OperatorLinks } from '../../components/primitives/OperatorLinks';
-import { PitchLines } from '../../components/primitives/PitchLines';
-import { Text } from '../../components/primitives/Text';
-import { RADIUS, space, useColors } from '../../components/theme';
 import { useSession } from '../../contexts/session/session';
 import { useForm } from '../../hooks/useForm';
 import { requestCode } from '../../hooks/useSignIn';
@@ -13,23 +9,16 @@ import { readEmail } from '../../types/readers';
 import type { Destination } from '../../types/routes';
 
 const SHARED: Partial<Record<Destination['name'], string>> = {
-  MatchLink: 'the match that was shared with you',
+  MatchLink: 'the match',
   Player: 'the profile that was shared with you',
 };
 
-export function EmailStep({ initialEmail }: { initialEmail: string }) {
-  const colors = useColors();
+export function EmailStep({ initialEmail, isLinkDead }: { initialEmail: string; isLinkDead: boolean }) {
   const destination = useSession(({ pendingDestination }) => pendingDestination?.name);
   const form = useForm({ email: readEmail }, { email: initialEmail }, ({ email }) => requestCode(email));
   return (
     <>
-      <View style={[styles.hero, { backgroundColor: colors.turf }]}>
-        <PitchLines />
-        <Text preset="display" color="onTurf" maxFontSizeMultiplier={1.2} style={styles.slogan}>
-          Book a pitch.{'\n'}Fill the match.
-        </Text>
-      </View>
-      {destination && (
+      {destination && !isLinkDead && (
         <Notice tone="good" icon="info" message={`Sign in to open ${SHARED[destination] ?? 'your link'}.`} />
       )}
       <Field
@@ -46,8 +35,3 @@ export function EmailStep({ initialEmail }: { initialEmail: string }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { height: 184, borderRadius: RADIUS, justifyContent: 'center', marginBottom: space.s },
-  slogan: { textAlign: 'center' },
-});

@@ -1,22 +1,34 @@
 import { useState } from 'react';
 import { Content } from '../../components/primitives/Content';
+import { Notice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { useSession } from '../../contexts/session/session';
+import { useLinkPreview } from '../../hooks/useLinkPreview';
 import { CODE_LIFETIME_MINUTES } from '../../types/limits';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { Logo } from './Logo';
+import { MatchPoster, WelcomePoster } from './Poster';
 
 export function SignInScreen() {
   const codeRequest = useSession((session) => session.codeRequest);
+  const { data: preview, error } = useLinkPreview();
   const [openedAt] = useState(Date.now);
   const [lastEmail, setLastEmail] = useState('');
   if (codeRequest && codeRequest.email !== lastEmail) setLastEmail(codeRequest.email);
   const isCodeAlive = codeRequest && openedAt - codeRequest.sentAt < CODE_LIFETIME_MINUTES * 60_000;
+  const isLinkDead = error?.code === 'not_found';
 
   return (
-    <Screen title="Indoor Football" isFirst>
+    <Screen title="Indoor Football" logo={<Logo />} isFirst>
       <Content isForm>
-        {isCodeAlive ? <CodeStep request={codeRequest} /> : <EmailStep initialEmail={lastEmail} />}
+        {preview ? <MatchPoster preview={preview} /> : !isCodeAlive && <WelcomePoster />}
+        {isLinkDead && <Notice tone="warning" message={error.message} />}
+        {isCodeAlive ? (
+          <CodeStep request={codeRequest} />
+        ) : (
+          <EmailStep initialEmail={lastEmail} isLinkDead={isLinkDead} />
+        )}
       </Content>
     </Screen>
   );

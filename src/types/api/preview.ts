@@ -21,3 +21,9 @@ export const MatchPreview = Match.pick({
   freePlaces: true,
 });
 export type MatchPreview = z.infer<typeof MatchPreview>;
+
+/** What the page of a link hands to the app. */
+export interface PaintedLink {
+  shareCode: string;
+  preview: MatchPreview;
+}

@@ -1,0 +1,25 @@
+import { paintedLink } from '../contexts/display/splash';
+import { useSession } from '../contexts/session/session';
+import type { MatchPreview } from '../types/api/preview';
+import { path, publicApi } from './api';
+import { useAmbientRead } from './useServer';
+
+/** Nobody gets hints before signing in. */
+const REFRESH_MS = 60_000;
+
+/** The match whose link waits for a sign-in. */
+export function useLinkPreview() {
+  const shareCode = useSession(({ pendingDestination: destination }) =>
+    destination?.name === 'MatchLink' ? destination.params.shareCode : '',
+  );
+  return useAmbientRead({
+    queryKey: ['link-preview', shareCode],
+    queryFn: () => publicApi.get<MatchPreview>(path`/match-links/${shareCode}/preview`),
+    initialData: paintedLink?.shareCode === shareCode ? paintedLink.preview : undefined,
+    // Each try of a wrong code counts against the network.
+    enabled: ({ state }) => shareCode !== '' && !state.error?.isFinal && state.error?.code !== 'rate_limited',
+    meta: { follows: [] },
+    staleTime: REFRESH_MS,
+    changesAt: (_preview, readAt) => [readAt + REFRESH_MS],
+  });
+}

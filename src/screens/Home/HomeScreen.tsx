@@ -1,0 +1,85 @@
+import { OtherUnreadThreads } from '../../components/chat/UnreadMarks';
+import { FixtureCard } from '../../components/match/FixtureCard';
+import { IconButton } from '../../components/primitives/Button';
+import { Content } from '../../components/primitives/Content';
+import { Stack } from '../../components/primitives/layout';
+import { LinkRow } from '../../components/primitives/LinkRow';
+import { Screen } from '../../components/primitives/Screen';
+import { Loaded } from '../../components/primitives/states';
+import { Heading } from '../../components/primitives/Text';
+import { PushOffer } from '../../components/push/PushOffer';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useMe } from '../../hooks/useMe';
+import { useNow } from '../../hooks/useNow';
+import { useOpenSchedule } from '../../hooks/useOpenSchedule';
+import { useUpcoming, type Fixture } from '../../hooks/useUpcoming';
+import { useWaitingMatches } from '../../hooks/useWaiting';
+import { AwaitingAnswer } from '../Friends/AwaitingAnswer';
+import { NextGame, NoGame } from './LeadCard';
+import { OpenMatches } from './OpenMatches';
+import { Section } from './Section';
+import { YourCentre } from './YourCentre';
+
+const Fixtures = ({ title, items }: { title: string; items: Fixture[] }) =>
+  items.length > 0 && (
+    <Section title={title}>
+      {items.map((fixture) => (
+        <FixtureCard key={fixture.id} fixture={fixture} />
+      ))}
+    </Section>
+  );
+
+export function HomeScreen() {
+  const navigation = useAppNavigation();
+  const openSchedule = useOpenSchedule();
+  const { displayName, favouriteCentreId: centreId } = useMe();
+  const upcoming = useUpcoming();
+  // A stored list may be days old.
+  const now = useNow();
+  const waiting = useWaitingMatches().data?.filter(({ startAt }) => Date.parse(startAt) > now) ?? [];
+  const book = () => openSchedule(centreId);
+
+  return (
+    <Screen
+      title={`Hi, ${displayName}`}
+      action={<IconButton icon="friends" label="Friends" onPress={() => navigation.navigate('Friends')} />}
+    >
+      <Content>
+        <Stack gap="s">
+          <Loaded query={upcoming}>
+            {([next]) =>
+              next ? (
+                <>
+                  <Heading>Coming up</Heading>
+                  <NextGame fixture={next} />
+                  <PushOffer />
+                </>
+              ) : (
+                <NoGame book={book} />
+              )
+            }
+          </Loaded>
+        </Stack>
+        {centreId ? (
+          <YourCentre centreId={centreId} onPress={book} />
+        ) : (
+          <LinkRow
+            title="Choose your centre"
+            detail="Star one to book it straight from here."
+            onPress={book}
+          />
+        )}
+        <AwaitingAnswer />
+        {upcoming.data && <OtherUnreadThreads shown={upcoming.data} />}
+        <Fixtures title="Waiting for a place" items={waiting} />
+        <Fixtures title="After that" items={upcoming.data?.slice(1) ?? []} />
+        {upcoming.data?.length === 0 && <OpenMatches />}
+        <LinkRow
+          title="Past matches"
+          detail="See who paid, or play one again."
+          onPress={() => navigation.navigate('PastMatches')}
+        />
+      </Content>
+    </Screen>
+  );
+}
