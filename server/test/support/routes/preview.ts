@@ -1,0 +1,3 @@
+import { ROLES } from '../roles';
+
+export const ROUTES = { 'GET /match-links/{shareCode}/preview': { allowed: ROLES } };
