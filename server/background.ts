@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { forgetOldAttempts } from './auth/allowances';
 import { announceMatch, announceToPlayer } from './availability/announce';
+import { forgetOldAvailabilities } from './availability/availabilities';
 import { emailConfirmation } from './bookings/confirmation';
 import { importAtTencent, removeAtTencent } from './chat/tencent-accounts';
 import { closeDueGroups, resumeTencent, syncGroup } from './chat/tencent-groups';
@@ -10,6 +11,7 @@ import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
 import { emailNotification } from './notifications/email';
 import { pushNotification, removeAtOneSignal } from './notifications/push';
+import { forgetOldReminders, sendReminders } from './reminders/reminders';
 import type { Services } from './services';
 import { forgetOldCodes } from './sign-in/codes';
 import { removeAtFirebase, resumeRemovals } from './users/erase';
@@ -31,6 +33,9 @@ export const JOBS: Job[] = [
 ];
 
 const CHORES = [
+  sendReminders,
+  forgetOldReminders,
+  forgetOldAvailabilities,
   forgetOldCodes,
   forgetOldAttempts,
   forgetOldReceipts,
@@ -40,13 +45,14 @@ const CHORES = [
 ];
 const CHORES_EVERY_MS = 60_000;
 
+const attempt = (chore: (typeof CHORES)[number], services: Services, log: FastifyBaseLogger) =>
+  chore(services).catch((err: unknown) =>
+    log.warn({ err, chore: chore.name }, 'A chore failed and will be retried'),
+  );
+
 /** Every chore can safely run in several processes at once. */
 export async function doChores(services: Services, log: FastifyBaseLogger) {
-  for (const chore of CHORES) {
-    await chore(services).catch((err: unknown) =>
-      log.warn({ err, chore: chore.name }, 'A chore failed and will be retried'),
-    );
-  }
+  for (const chore of CHORES) await attempt(chore, services, log);
 }
 
 /** Runs the jobs and the chores until the returned function is called. */
@@ -54,9 +60,12 @@ export async function startBackground(services: Services, log: FastifyBaseLogger
   await resumeRemovals(services);
   await resumeTencent(services);
   const stopWorker = startWorker(services, log);
+  // What fell due while no process ran does not wait for the first round.
+  const catchingUp = attempt(sendReminders, services, log);
   const timer = setInterval(() => void doChores(services, log), CHORES_EVERY_MS).unref();
-  return () => {
+  return async () => {
     clearInterval(timer);
+    await catchingUp;
     return stopWorker();
   };
 }

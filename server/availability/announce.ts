@@ -22,7 +22,7 @@ function onClock(timezone: string, instant: Date) {
   return `${localDate}T${localStart}`;
 }
 
-/** Who can play all of this match, could join it, and has had nothing to do with it yet. */
+/** Who can play all of this match and could join it, but has not joined, left, waited or been told. */
 async function readUntold(db: Db, matchId: string, now: Date) {
   const [found] = await db
     .select({ match: matches, timezone: centres.timezone })
@@ -44,6 +44,7 @@ async function readUntold(db: Db, matchId: string, now: Date) {
         isNull(users.suspendedFor),
         sql`users.id not in ${apartFrom(sql`${match.organiserId}`)}
           and users.id not in (select user_id from match_players where match_id = ${matchId})
+          and users.id not in (select user_id from match_waiters where match_id = ${matchId})
           and users.id not in (select user_id from notifications where match_id = ${matchId} and type = 'match_available')`,
       ),
     );

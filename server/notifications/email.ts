@@ -1,12 +1,12 @@
-// Whoever joined from a browser has no push, so what spoils their evening is also emailed.
+// Whoever joined from a browser has no push, so what decides their evening is also emailed.
 import type { NotificationType } from '../../src/types/api/notifications';
 import type { Me } from '../../src/types/api/users';
 import { wordingOf } from '../../src/types/notification-wording';
 import type { Job } from '../jobs/queue';
 import { EMAIL_JOB_SECONDS } from '../providers/mail';
 import type { Services } from '../services';
-import { staleFrom } from './push';
 import { readDelivery } from './recipient';
+import { isStillNews } from './relevance';
 
 export const EMAILED: NotificationType[] = [
   'booking_cancelled',
@@ -14,6 +14,7 @@ export const EMAILED: NotificationType[] = [
   'player_removed',
   'booking_moved',
   'waitlist_joined',
+  'place_free',
 ];
 
 interface Letter {
@@ -50,7 +51,7 @@ export const emailNotification: Job<{ notificationId: number }> = {
   limitSeconds: EMAIL_JOB_SECONDS,
   async run(services, { notificationId }) {
     const delivery = await readDelivery(services, notificationId);
-    if (!delivery || staleFrom(delivery.notification) <= services.now().getTime()) return;
+    if (!delivery || !(await isStillNews(services, delivery.notification, delivery.user.id))) return;
     const { headline, details } = wordingOf(delivery.notification);
     await emailUser(services, delivery.user, {
       id: `notification.${notificationId}`,

@@ -1,67 +1,28 @@
 import { hash } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
-import type { Notification, NotificationType } from '../../src/types/api/notifications';
+import type { NotificationType } from '../../src/types/api/notifications';
 import type { NotifySwitches } from '../../src/types/api/users';
 import { wordingOf, type PushData } from '../../src/types/notification-wording';
 import { spendAllowances } from '../auth/allowances';
-import type { Db } from '../db/database';
-import { invites, matches } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { deleteUser, OneSignalRefusal, sendPush } from '../providers/onesignal';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { MINUTE_MS } from '../time';
 import { readDelivery } from './recipient';
+import { changesPlans, isStillNews, staleFrom } from './relevance';
 
-/** Which switch in Settings governs each type, and the moment of its match from which it is old news. */
-const RULES: Record<NotificationType, { switchName: keyof NotifySwitches; until?: 'startAt' | 'endAt' }> = {
-  player_joined: { switchName: 'matches', until: 'startAt' },
-  player_left: { switchName: 'matches', until: 'startAt' },
-  guests_changed: { switchName: 'matches', until: 'startAt' },
-  player_removed: { switchName: 'matches', until: 'endAt' },
-  match_cancelled: { switchName: 'matches', until: 'endAt' },
-  booking_cancelled: { switchName: 'matches', until: 'endAt' },
-  booking_moved: { switchName: 'matches', until: 'endAt' },
-  waitlist_joined: { switchName: 'matches', until: 'endAt' },
-  place_free: { switchName: 'matches', until: 'startAt' },
-  organiser_changed: { switchName: 'matches', until: 'startAt' },
-  match_available: { switchName: 'matches', until: 'startAt' },
-  reminder: { switchName: 'matches', until: 'startAt' },
-  short_of_players: { switchName: 'matches', until: 'startAt' },
-  invite: { switchName: 'friends', until: 'startAt' },
-  friend_request: { switchName: 'friends' },
-  friend_accepted: { switchName: 'friends' },
-  chat_message: { switchName: 'chat' },
+/** Which switch in Settings governs a type, if not Matches. */
+const SWITCHES: Partial<Record<NotificationType, keyof NotifySwitches>> = {
+  invite: 'friends',
+  friend_request: 'friends',
+  friend_accepted: 'friends',
+  chat_message: 'chat',
 };
 
 // OneSignal disables an app that sends more than 10 messages for each subscription in 15 minutes.
 const PUSHES = { withinMs: 15 * MINUTE_MS, message: 'This user has had enough pushes for now' };
 
-const isBadNews = (type: NotificationType) => RULES[type].until === 'endAt';
-
-/** Lesser news stops earlier, so that it cannot use up the room that a cancellation needs. */
-const pushLimitFor = (type: NotificationType) => (isBadNews(type) ? 10 : type === 'guests_changed' ? 5 : 9);
-
-/** A cancellation matters until the end of its match, and anything else for a day at most. */
-export function staleFrom({ type, payload, createdAt }: Notification) {
-  const { until } = RULES[type];
-  const ofMatch = until && 'startAt' in payload ? Date.parse(payload[until]) : Infinity;
-  return isBadNews(type) ? ofMatch : Math.min(ofMatch, Date.parse(createdAt) + DAY_MS);
-}
-
-/** News of a match's places is void once it is cancelled, and an invite once it is answered or ended. */
-async function isOvertaken(db: Db, { type, payload }: Notification, userId: string) {
-  if (RULES[type].until !== 'startAt' || !('matchId' in payload) || !payload.matchId) return false;
-  const [match] = await db
-    .select({ cancelledAt: matches.cancelledAt })
-    .from(matches)
-    .where(eq(matches.id, payload.matchId));
-  if (match?.cancelledAt) return true;
-  const isOpen = and(
-    eq(invites.matchId, payload.matchId),
-    eq(invites.toUserId, userId),
-    eq(invites.status, 'sent'),
-  );
-  return type === 'invite' && (await db.$count(invites, isOpen)) === 0;
-}
+/** What can come in a burst stops first, so that it cannot use up the room that a cancellation needs. */
+const BURSTS: NotificationType[] = ['guests_changed', 'match_available'];
+const pushLimitFor = (type: NotificationType) => (changesPlans(type) ? 10 : BURSTS.includes(type) ? 5 : 9);
 
 /** A version 4 UUID in form, and the same for every try. */
 const uuidOf = (text: string) =>
@@ -78,9 +39,9 @@ export const pushNotification: Job<{ notificationId: number }> = {
     const { user, notification } = delivery;
     const { type, payload } = notification;
     const secondsLeft = Math.floor((staleFrom(notification) - services.now().getTime()) / 1000);
-    if (!user.notify[RULES[type].switchName] || notification.readAt || secondsLeft <= 0) return;
-    if (user.isSuspended && !isBadNews(type)) return;
-    if (await isOvertaken(services.database.db, notification, user.id)) return;
+    if (!user.notify[SWITCHES[type] ?? 'matches'] || notification.readAt || secondsLeft <= 0) return;
+    if (user.isSuspended && !changesPlans(type)) return;
+    if (!(await isStillNews(services, notification, user.id))) return;
 
     const { headline, details, opens } = wordingOf(notification);
     const data: PushData = { type, opens, matchId: ('matchId' in payload && payload.matchId) || undefined };

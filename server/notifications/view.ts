@@ -40,9 +40,15 @@ type Row = Awaited<ReturnType<typeof selectNotifications>>[number];
 /** What only one type says. */
 function particularsOf(row: Row, timezone: string, startAt: Date) {
   const { type, wasStartAt, followingCount } = row;
-  if (type === 'booking_moved') return { was: wasStartAt && timesOf(timezone, wasStartAt, wasStartAt) };
+  if (type === 'booking_moved') {
+    const was = wasStartAt && timesOf(timezone, wasStartAt, wasStartAt);
+    return { was: was && { localDate: was.localDate, localStart: was.localStart } };
+  }
   if (type === 'organiser_changed') return { isYou: row.playerId === row.userId };
-  if (type === 'short_of_players') return deadlineOf(timezone, startAt.getTime(), row.createdAt);
+  if (type === 'short_of_players') {
+    const { canCancel: _then, ...deadline } = deadlineOf(timezone, startAt.getTime(), row.createdAt);
+    return deadline;
+  }
   return followingCount ? { followingCount } : undefined;
 }
 

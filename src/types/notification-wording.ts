@@ -1,6 +1,6 @@
 // What a notification says and where it leads, for the list, a push and an email alike.
 import type { Notification } from './api/notifications';
-import { formatDate, formatHours, formatKickOff, plural } from './phrases';
+import { formatDate, formatDeadline, formatHours, formatKickOff, plural } from './phrases';
 
 export interface Wording {
   headline: string;
@@ -64,15 +64,10 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
     headline: `The centre moved your ${matchId ? 'match' : 'booking'}`,
     details: [
       `Now ${formatDate(localDate)}, ${formatHours(payload)} · ${payload.pitchName} · ${payload.centreName}`,
-      ...(hasNewStart ? [`Was ${formatDate(was.localDate)}, ${was.localStart}`] : []),
+      ...(hasNewStart ? [`Was ${formatKickOff(was)}`] : []),
     ],
     opens: matchId ? { matchId } : { bookingId },
   };
-}
-
-function shortOfPlayers(payload: PayloadOf<'short_of_players'>): Wording {
-  const deadline = `${formatDate(payload.localCancelDate)}, ${payload.localCancelTime}`;
-  return aboutMatch(payload, 'Your match is short of players', `Free cancellation ends ${deadline}`);
 }
 
 export function wordingOf({ type, payload }: Notification): Wording {
@@ -111,7 +106,11 @@ export function wordingOf({ type, payload }: Notification): Wording {
     case 'reminder':
       return aboutMatch(payload, `Reminder: you play at ${payload.localStart} on ${payload.pitchName}`);
     case 'short_of_players':
-      return shortOfPlayers(payload);
+      return aboutMatch(
+        payload,
+        'Your match is short of players',
+        `Free cancellation ends ${formatDeadline(payload)}`,
+      );
     case 'invite':
       return aboutMatch(payload, `${payload.playerName} invited you to a match`);
     case 'chat_message':

@@ -1,0 +1,9 @@
+export const REMINDER_HOURS = 3;
+/** How long before free cancellation ends an organiser hears that places are still free. */
+export const SHORT_NOTICE_HOURS = 2;
+
+export const MAX_AVAILABILITIES = 20;
+export const MAX_AVAILABILITY_CENTRES = 10;
+
+/** How long a game stays in the calendar feed after its end. */
+export const CALENDAR_PAST_DAYS = 90;
