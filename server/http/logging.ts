@@ -32,7 +32,7 @@ export const loggerOptions = (level: string, stream = lossyStdout()) => ({
   serializers: { err: describeError },
 });
 
-/** Logs the route's pattern and never the address, which may hold a share code. */
+/** Logs the route's pattern and never the address, which may hold a share code or a calendar's secret. */
 export function logRequests(app: FastifyInstance) {
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
