@@ -8,10 +8,10 @@ import { useSavedValue } from '../../hooks/useSavedValue';
 import type { NotifySwitches } from '../../types/api/users';
 
 const SWITCHES: [name: keyof NotifySwitches, label: string, hint: string][] = [
-  ['matches', 'Matches', 'Pushes when players come or go, or plans change.'],
+  ['matches', 'Matches', 'Reminders, free places, who comes or goes, and changes of plan.'],
   ['friends', 'Friends and invites', 'Pushes for requests and invites.'],
   ['chat', 'Chat', 'One push a match, until you have read it.'],
-  ['email', 'Email', 'Booking confirmations, cancellations and removals.'],
+  ['email', 'Email', 'Confirmations, changes of plan, and a place that you waited for.'],
 ];
 
 export function NotifyToggles() {

@@ -62,6 +62,16 @@ export function SettingsScreen() {
           detail="Requests, and people from your matches"
           onPress={() => navigation.navigate('Friends')}
         />
+        <LinkRow
+          title="I can play"
+          detail="Hear when a match has a place for you"
+          onPress={() => navigation.navigate('CanPlay')}
+        />
+        <LinkRow
+          title="Calendar"
+          detail="Keep your games in your own calendar"
+          onPress={() => navigation.navigate('Calendar')}
+        />
         <PushOffNotice />
         <NotifyToggles />
         <LinkRow

@@ -1,22 +1,24 @@
 import { CommonActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatAge } from '../components/format';
-import { Avatar } from '../components/people/Avatar';
-import { List } from '../components/primitives/Content';
-import { Icon, type IconName } from '../components/primitives/Icon';
-import { Card, Row, Tap } from '../components/primitives/layout';
-import { Pill } from '../components/primitives/Notice';
-import { Screen } from '../components/primitives/Screen';
-import { EmptyState, Loaded } from '../components/primitives/states';
-import { Hint, Text } from '../components/primitives/Text';
-import { space, TARGET, useColors } from '../components/theme';
-import { useAppNavigation, useOpenPlayer } from '../hooks/useAppNavigation';
-import { useNotifications } from '../hooks/useNotifications';
-import { useNow } from '../hooks/useNow';
-import type { Notification } from '../types/api/notifications';
-import { DELETED_PLAYER } from '../types/limits';
-import { entriesOf, type Entry } from '../types/notification-wording';
-import { destinationOf, type Destination } from '../types/routes';
+import { formatAge } from '../../components/format';
+import { Avatar } from '../../components/people/Avatar';
+import { List } from '../../components/primitives/Content';
+import { Icon, type IconName } from '../../components/primitives/Icon';
+import { Card, Row, Tap } from '../../components/primitives/layout';
+import { Pill } from '../../components/primitives/Notice';
+import { Screen } from '../../components/primitives/Screen';
+import { EmptyState, Loaded } from '../../components/primitives/states';
+import { Hint, Text } from '../../components/primitives/Text';
+import { space, TARGET, useColors } from '../../components/theme';
+import { useAppNavigation, useOpenPlayer } from '../../hooks/useAppNavigation';
+import { useNotifications } from '../../hooks/useNotifications';
+import { useNow } from '../../hooks/useNow';
+import type { Notification } from '../../types/api/notifications';
+import { DELETED_PLAYER } from '../../types/limits';
+import { entriesOf, type Entry } from '../../types/notification-wording';
+import { destinationOf, type Destination } from '../../types/routes';
+import { matchWithGap, Refill } from './Refill';
 
 const ICONS: Partial<Record<Notification['type'], IconName>> = {
   player_removed: 'left',
@@ -51,7 +53,14 @@ function Cause({ notification: { type, payload } }: { notification: Notification
   );
 }
 
-function NotificationCard({ entry, isNew, now }: { entry: Entry; isNew: boolean; now: number }) {
+interface CardProps {
+  entry: Entry;
+  isNew: boolean;
+  now: number;
+  children: ReactNode;
+}
+
+function NotificationCard({ entry, isNew, now, children }: CardProps) {
   const navigation = useAppNavigation();
   const { notification, headline, details, opens } = entry;
   const words = (
@@ -71,14 +80,17 @@ function NotificationCard({ entry, isNew, now }: { entry: Entry; isNew: boolean;
   }
   return (
     <Card style={styles.card}>
-      <Cause notification={notification} />
-      {opens ? (
-        <Tap onPress={() => open(destinationOf(opens))} style={styles.words}>
-          {words}
-        </Tap>
-      ) : (
-        <View style={styles.words}>{words}</View>
-      )}
+      <View style={styles.notice}>
+        <Cause notification={notification} />
+        {opens ? (
+          <Tap onPress={() => open(destinationOf(opens))} style={styles.words}>
+            {words}
+          </Tap>
+        ) : (
+          <View style={styles.words}>{words}</View>
+        )}
+      </View>
+      {children}
     </Card>
   );
 }
@@ -86,20 +98,32 @@ function NotificationCard({ entry, isNew, now }: { entry: Entry; isNew: boolean;
 export function NotificationsScreen() {
   const { query, isNew } = useNotifications();
   const now = Math.max(useNow(), query.dataUpdatedAt);
+  const notifications = query.data?.pages.flatMap(({ items }) => items) ?? [];
+
+  function renderEntry(entry: Entry) {
+    const { notification } = entry;
+    const matchId = matchWithGap(notification);
+    const isLatestGap =
+      matchId && notifications.find((other) => matchWithGap(other) === matchId) === notification;
+    return (
+      <NotificationCard entry={entry} isNew={isNew(notification)} now={now}>
+        {isLatestGap && <Refill matchId={matchId} now={now} />}
+      </NotificationCard>
+    );
+  }
+
   return (
     <Screen title="Notifications">
       <Loaded query={query}>
-        {({ pages }) => (
+        {() => (
           <List
-            items={entriesOf(pages.flatMap(({ items }) => items))}
+            items={entriesOf(notifications)}
             pages={query}
-            renderItem={(entry) => (
-              <NotificationCard entry={entry} isNew={isNew(entry.notification)} now={now} />
-            )}
+            renderItem={renderEntry}
             empty={
               <EmptyState
                 title="Nothing yet"
-                message="You hear here when someone joins your match, asks to be friends or invites you, and when plans change."
+                message="You hear here when someone joins your match, asks to be friends or invites you, when plans change, and before you play."
               />
             }
           />
@@ -110,7 +134,8 @@ export function NotificationsScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 0, gap: 0 },
+  card: { padding: 0, gap: 0 },
+  notice: { flexDirection: 'row' },
   cause: { alignSelf: 'flex-start', margin: space.m, marginRight: 0 },
   disc: {
     width: TARGET,
