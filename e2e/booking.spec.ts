@@ -94,7 +94,7 @@ test('check 4: a fourth booking is refused with the limit, and cancelling one fr
 
   await app.tap('Back');
   await app.tap('Back');
-  await app.tap(/^10:00/);
+  await app.tap(/10:00.*Booked/);
   await app.tap('Cancel booking');
   await app.tap('Yes, cancel booking');
   await expect(app.text('This booking was cancelled.')).toBeVisible();

@@ -5,13 +5,14 @@ import { buildApp } from '../app';
 import { addMatch, times } from './support/client';
 import { START, startWorld } from './support/world';
 
+// Before the world closes its database.
+after(() => site.close());
 const world = await startWorld();
 const logs = [];
 const site = await buildApp(world.services, {
   webRoot: join(import.meta.dirname, '../../public'),
   logStream: { write: (line) => logs.push(line) },
 });
-after(() => site.close());
 beforeEach(() => world.rows('delete from attempts'));
 
 const open = (url, remoteAddress = '192.0.2.1') => site.inject({ url, remoteAddress });

@@ -19,9 +19,14 @@ export function formatDate(date: string) {
   return `${weekday} ${day} ${month}`;
 }
 
-export const formatHours = ({ localStart, localEnd }: Times) => `${localStart}–${localEnd}`;
-export const formatKickOff = ({ localDate, localStart }: Times) => `${formatDate(localDate)}, ${localStart}`;
-export const formatDeadline = ({ localCancelDate, localCancelTime }: Deadline) =>
+export const formatHours = ({ localStart, localEnd }: Pick<Times, 'localStart' | 'localEnd'>) =>
+  `${localStart}–${localEnd}`;
+export const formatKickOff = ({ localDate, localStart }: Pick<Times, 'localDate' | 'localStart'>) =>
+  `${formatDate(localDate)}, ${localStart}`;
+export const formatDeadline = ({
+  localCancelDate,
+  localCancelTime,
+}: Pick<Deadline, 'localCancelDate' | 'localCancelTime'>) =>
   `${formatDate(localCancelDate)}, ${localCancelTime}`;
 
 export const plural = (count: number, one: string, many = `${one}s`) =>
