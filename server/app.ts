@@ -2,7 +2,9 @@ import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { guardRoutes } from './auth/access';
 import { callerReader } from './auth/callers';
+import { availabilityRoutes } from './availability/routes';
 import { bookingRoutes } from './bookings/routes';
+import { calendarRoutes } from './calendar/routes';
 import { centreRoutes } from './centres/routes';
 import { staffRoutes } from './centres/staff-routes';
 import { chatRoutes } from './chat/routes';
@@ -30,6 +32,7 @@ import { matchRoutes } from './matches/routes';
 import { moderationRoutes } from './moderation/routes';
 import { notificationRoutes } from './notifications/routes';
 import { Refusal } from './refusal';
+import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
 import type { Services } from './services';
 import { authRoutes } from './sign-in/routes';
@@ -55,6 +58,9 @@ const FEATURES = [
   centreFlowRoutes,
   matchFlowRoutes,
   deskRoutes,
+  calendarRoutes,
+  availabilityRoutes,
+  reportRoutes,
   previewRoutes,
 ];
 

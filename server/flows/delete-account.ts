@@ -1,5 +1,7 @@
 import type { Me } from '../../src/types/api/users';
+import { eraseAvailabilities } from '../availability/availabilities';
 import { eraseCancelReasons } from '../bookings/erase';
+import { eraseCalendarFeed } from '../calendar/address';
 import { eraseChat } from '../chat/erase';
 import { eraseFriendships } from '../friends/friendships';
 import { eraseInvites } from '../invites/invites';
@@ -18,6 +20,8 @@ import { withdrawFromFuture } from './withdraw';
 /** Each feature erases its own part of a user. */
 const ERASERS: ((w: Write, user: Pick<Me, 'id' | 'email' | 'pushId'>) => Promise<void>)[] = [
   eraseChat,
+  eraseCalendarFeed,
+  eraseAvailabilities,
   eraseInvites,
   eraseFriendships,
   eraseReports,
