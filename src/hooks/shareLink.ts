@@ -5,7 +5,7 @@ import { copyText } from './device';
 export function copyLink(url: string) {
   return copyText(url).then(
     () => showToast('Link copied'),
-    () => showToast('Could not copy. Select the link and copy it by hand.'),
+    () => showToast(`Could not copy. The link is ${url}`),
   );
 }
 

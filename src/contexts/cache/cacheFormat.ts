@@ -1,18 +1,12 @@
 // How the cache is written as one text, and read back.
-import type { DehydratedState } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import type { Centre } from '../../types/api/centres';
-import type { List } from '../../types/api/common';
-import type { Me } from '../../types/api/users';
-import { serverUrl } from '../network/serverUrl';
+import { UPGRADES, type StoredQuery } from './cacheUpgrades';
 
-/** Raise it when a reply's shape changes. An older cache is dropped, unless `decodeCache` upgrades it. */
-export const CACHE_FORMAT = '2';
+/** Raise it when a reply's shape changes. An older cache is dropped, unless `UPGRADES` has its format. */
+export const CACHE_FORMAT = '3';
 
 /** Android cannot read back an entry over 2 MB. */
 export const MAX_CACHE_BYTES = 1_500_000;
-
-type StoredQuery = DehydratedState['queries'][number];
 
 const bytesOf = (value: unknown) => new TextEncoder().encode(JSON.stringify(value)).length;
 
@@ -57,34 +51,11 @@ export function encodeCache(client: PersistedClient) {
   return JSON.stringify(withQueries(client, fitting));
 }
 
-const UNCHANGED_SINCE_FORMAT_1: unknown[] = ['my-bookings', 'my-matches', 'notifications', 'unread'];
-const NEW_CENTRE_FIELDS = { phone: null, info: null, hidden: false, isListed: true };
-
-const upgradeMe = (me: Me): Me => ({
-  ...me,
-  photoUrl: null,
-  thumbnailUrl: null,
-  profileUrl: `${serverUrl}/u/${me.id}`,
-  pushId: '',
-  notify: { matches: true, friends: true, chat: true, email: true },
-});
-
-/** Keeps what a phone needs to start offline after the update. */
-function upgradeFormat1(old: StoredQuery): StoredQuery[] {
-  const query: StoredQuery = { ...old, meta: { follows: [], stored: 'always' } };
-  const [kind] = query.queryKey;
-  const withData = (data: unknown) => [{ ...query, state: { ...query.state, data } }];
-  if (kind === 'me') return withData(upgradeMe(query.state.data as Me));
-  if (kind !== 'centres') return UNCHANGED_SINCE_FORMAT_1.includes(kind) ? [query] : [];
-  const items = (query.state.data as List<Centre>).items.map((centre) => ({
-    ...NEW_CENTRE_FIELDS,
-    ...centre,
-  }));
-  return withData({ items });
-}
-
 export function decodeCache(text: string): PersistedClient {
-  const client: PersistedClient = JSON.parse(text);
-  if (client.buster !== '1') return client;
-  return withQueries({ ...client, buster: CACHE_FORMAT }, client.clientState.queries.flatMap(upgradeFormat1));
+  let client: PersistedClient = JSON.parse(text);
+  for (let upgrade; (upgrade = UPGRADES[client.buster]); ) {
+    const buster = String(Number(client.buster) + 1);
+    client = withQueries({ ...client, buster }, client.clientState.queries.flatMap(upgrade));
+  }
+  return client;
 }

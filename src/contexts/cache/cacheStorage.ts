@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
+import { wipeDownloads } from '../downloads/downloads';
 import { reportError } from '../errors/reportError';
 import { useSession } from '../session/session';
 import { CACHE_FORMAT, decodeCache, encodeCache } from './cacheFormat';
@@ -42,5 +43,7 @@ export function persistOptionsFor(authId: string | null) {
 export async function wipeCachesExcept(authId: string | null) {
   const keys = await AsyncStorage.getAllKeys();
   const others = keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== KEY_PREFIX + authId);
-  if (others.length > 0) await AsyncStorage.multiRemove(others);
+  if (others.length === 0) return;
+  await AsyncStorage.multiRemove(others);
+  wipeDownloads();
 }
