@@ -34,7 +34,7 @@ export const lockCentre = async (tx: Db, id: string) =>
 
 export const hintCentres = ({ hint }: Write) => hint([EVERYONE], { topic: 'centres' });
 
-export function requireSoundWeek(week: Week, slotMinutes: number, field: string) {
+function requireSoundWeek(week: Week, slotMinutes: number, field: string) {
   const problem = WEEKDAYS.map((weekday) => problemInWeek(week, weekday, slotMinutes)).find(Boolean);
   if (problem) throw invalidField(field, problem);
 }
@@ -57,18 +57,39 @@ export async function createCentre(w: Write, fields: NewCentre) {
   return toCentre(centre, []);
 }
 
-export async function changeCentre(w: Write, user: Me, id: string, changes: CentreChanges) {
+/** Bookings lock their pitch, so under these locks none can slip in on the old hours, prices or zone. */
+export async function lockVenue(tx: Db, user: Me, id: string) {
   requireStaffOf(user, id);
-  const before = await lockCentre(w.tx, id);
-  const after = checked({ ...before, ...changes }, changes);
-  // Bookings lock their pitch, so none can slip in under the old hours or zone.
-  const ownPitches = await w.tx
-    .select({ active: pitches.active })
+  const centre = await lockCentre(tx, id);
+  const ownPitches = await tx
+    .select({ id: pitches.id, active: pitches.active })
     .from(pitches)
     .where(eq(pitches.centreId, id))
     .orderBy(pitches.id)
     .for('no key update');
+  return { centre, ownPitches };
+}
+
+export function requireOwnPitches(ownPitches: { id: string }[], ids: string[] | undefined, field: string) {
+  if (ids?.some((id) => !ownPitches.some((pitch) => pitch.id === id)))
+    throw invalidField(field, 'Choose among the pitches of this centre.');
+}
+
+type Change = (centre: CentreRow, ownPitches: { id: string }[]) => CentreRow;
+
+export async function rewriteCentre(w: Write, user: Me, id: string, change: Change) {
+  const { centre: before, ownPitches } = await lockVenue(w.tx, user, id);
+  const after = change(before, ownPitches);
   await w.tx.update(centres).set(after).where(eq(centres.id, id));
   hintCentres(w);
   return { before, after: toCentre(after, ownPitches) };
 }
+
+export const changeCentre = (w: Write, user: Me, id: string, changes: CentreChanges) =>
+  rewriteCentre(w, user, id, (centre) => checked({ ...centre, ...changes }, changes));
+
+export const changeWeek = (w: Write, user: Me, id: string, days: Week) =>
+  rewriteCentre(w, user, id, (centre) => {
+    requireSoundWeek(days, centre.slotMinutes, 'days');
+    return { ...centre, ...days.find(Boolean), days };
+  });

@@ -39,9 +39,9 @@ export async function lockPitches(tx: Db, ids: string[]) {
   return rows.map(toPitch);
 }
 
-function requirePayable(priceCents: number, currency: string) {
+export function requirePayable(priceCents: number, currency: string, field = 'pricePerSlotCents') {
   const reading = checkPrice(priceCents, currency);
-  if ('problem' in reading) throw invalidField('pricePerSlotCents', reading.problem);
+  if ('problem' in reading) throw invalidField(field, reading.problem);
 }
 
 export async function createPitch(w: Write, user: Me, centreId: string, fields: NewPitch) {

@@ -1,9 +1,18 @@
-import { Centre, NewCentreBody, NewPitchBody, Pitch, PitchChangesBody } from '../../src/types/api/centres';
+import {
+  Centre,
+  NewCentreBody,
+  NewPitchBody,
+  Pitch,
+  PitchChangesBody,
+  Prices,
+  PricesBody,
+} from '../../src/types/api/centres';
 import { listOf } from '../../src/types/api/common';
 import { IdParams } from '../../src/types/api/inputs';
 import { requireStaffOf } from '../auth/roles';
 import { ADMIN, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
+import { setBands } from './bands';
 import { listCentres, readVenue } from './catalogue';
 import { createCentre } from './centres';
 import { createPitch, updatePitch } from './pitches';
@@ -55,6 +64,29 @@ export function centreRoutes(api: Api, services: Services) {
       schema: { summary: 'Add a pitch', params: IdParams, body: NewPitchBody, response: replyWith(Pitch) },
     },
     ({ write, user, params, body }) => write((w) => createPitch(w, user, params.id, body)),
+  );
+
+  api.get(
+    '/centres/:id/prices',
+    { config: STAFF, schema: { summary: 'The price bands', params: IdParams, response: replyWith(Prices) } },
+    async (request) => {
+      requireStaffOf(request.user, request.params.id);
+      return { bands: (await readVenue(services, request, request.params.id)).centre.priceBands };
+    },
+  );
+
+  api.put(
+    '/centres/:id/prices',
+    {
+      config: STAFF,
+      schema: {
+        summary: 'Replace the price bands',
+        params: IdParams,
+        body: PricesBody,
+        response: replyWith(Prices),
+      },
+    },
+    ({ write, user, params, body }) => write((w) => setBands(w, user, params.id, body.bands)),
   );
 
   api.patch(

@@ -1,9 +1,13 @@
-import { Centre, CentreChangesBody } from '../../src/types/api/centres';
+import { Centre, CentreChangesBody, HoursBody } from '../../src/types/api/centres';
+import { listOf } from '../../src/types/api/common';
 import { IdParams } from '../../src/types/api/inputs';
+import { AffectedBooking, Closure, ClosureBody, ClosureQuery } from '../../src/types/api/schedule';
 import { replyWith, STAFF, type Api } from '../http/api';
-import { updateCentre } from './update-centre';
+import type { Services } from '../services';
+import { closeDays, previewClosure } from './close-days';
+import { setHours, updateCentre } from './update-centre';
 
-export function centreFlowRoutes(api: Api) {
+export function centreFlowRoutes(api: Api, services: Services) {
   api.patch(
     '/centres/:id',
     {
@@ -16,5 +20,47 @@ export function centreFlowRoutes(api: Api) {
       },
     },
     ({ write, user, params, body }) => write((w) => updateCentre(w, user, params.id, body)),
+  );
+
+  api.put(
+    '/centres/:id/hours',
+    {
+      config: STAFF,
+      schema: {
+        summary: 'Set the hours of each weekday',
+        params: IdParams,
+        body: HoursBody,
+        response: replyWith(Centre),
+      },
+    },
+    ({ write, user, params, body }) => write((w) => setHours(w, user, params.id, body.days)),
+  );
+
+  api.get(
+    '/centres/:id/closures/affected',
+    {
+      config: STAFF,
+      schema: {
+        summary: 'The bookings that stand in the way of a closure',
+        params: IdParams,
+        querystring: ClosureQuery,
+        response: replyWith(listOf(AffectedBooking)),
+      },
+    },
+    async (request) => ({ items: await previewClosure(services, request, request.params.id, request.query) }),
+  );
+
+  api.post(
+    '/centres/:id/closures',
+    {
+      config: STAFF,
+      schema: {
+        summary: 'Close some opening days, and cancel their bookings if asked',
+        params: IdParams,
+        body: ClosureBody,
+        response: replyWith(Closure),
+      },
+    },
+    ({ write, user, params, body }) => write((w) => closeDays(w, user, params.id, body)),
   );
 }

@@ -1,9 +1,11 @@
 import type { CentreChanges } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
+import type { Week } from '../../src/types/hours-rules';
 import { hasFutureBookings } from '../bookings/future';
-import { changeCentre } from '../centres/centres';
+import { changeCentre, changeWeek } from '../centres/centres';
 import { invalidField } from '../refusal';
 import { keepBlocksOnTheClock } from '../schedule/blocks';
+import { keepClosuresOnTheirDays } from '../schedule/closures';
 import type { Write } from '../writes/write';
 
 export async function updateCentre(w: Write, user: Me, id: string, changes: CentreChanges) {
@@ -13,5 +15,12 @@ export async function updateCentre(w: Write, user: Me, id: string, changes: Cent
       throw invalidField('timezone', 'The time zone cannot change while the centre has future bookings.');
     await keepBlocksOnTheClock(w, id, before.timezone, after.timezone);
   }
+  if (changes.timezone ?? changes.openTime ?? changes.closeTime) await keepClosuresOnTheirDays(w, after);
+  return after;
+}
+
+export async function setHours(w: Write, user: Me, id: string, days: Week) {
+  const { after } = await changeWeek(w, user, id, days);
+  await keepClosuresOnTheirDays(w, after);
   return after;
 }

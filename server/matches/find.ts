@@ -8,7 +8,7 @@ import { statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
-import { calendarOf, openingDay, rangeOf, spanOfDays, turnAfter, type Span } from '../time';
+import { calendarOf, openingDay, rangeOf, spanOfDays, turnAfter, type Hours, type Span } from '../time';
 import { apartFrom } from '../users/blocking';
 import { selectMatches, toMatch } from './view';
 
@@ -37,7 +37,6 @@ const search = (name: string, where?: SQL) =>
   );
 
 const searchCentre = search('find_at_centre', sql`matches.centre_id = ${placeholder('centreId')}`);
-const searchEverywhere = search('find_everywhere');
 
 /** `turnAfter` in SQL, for the weekday in a placeholder. */
 function turnAfterIn(name: string) {
@@ -46,12 +45,41 @@ function turnAfterIn(name: string) {
 }
 
 // `days` has the date's span for each zone and pair of times at which an opening day begins and ends.
-const searchDayEverywhere = search(
-  'find_day_everywhere',
-  sql`matches.start_at <@ (
+const onItsOwnDay = sql`matches.start_at <@ (
     select (${placeholder('days')}::jsonb ->> concat_ws(' ', timezone, ${turnAfterIn('eve')}, ${turnAfterIn('weekday')}))::tstzrange
-    from centres own where own.id = matches.centre_id)`,
-);
+    from centres own where own.id = matches.centre_id)`;
+
+const atCentres = sql`matches.centre_id = any(${placeholder('centreIds')})`;
+const SOME_CENTRES = {
+  anyDay: search('find_at_centres', atCentres),
+  oneDay: search('find_day_at_centres', and(atCentres, onItsOwnDay)),
+};
+const ALL_CENTRES = { anyDay: search('find_everywhere'), oneDay: search('find_day_everywhere', onItsOwnDay) };
+
+/** What `onItsOwnDay` needs, and the span that holds the date at all of these centres. */
+function dayAcross(kinds: Hours[], date: string) {
+  const weekday = weekdayOf(date);
+  const eve = weekdayBefore(weekday);
+  const days = kinds.map((hours) => ({
+    kind: `${hours.timezone} ${turnAfter(hours, eve)} ${turnAfter(hours, weekday)}`,
+    ...spanOfDays(hours, date, date),
+  }));
+  return {
+    values: {
+      eve,
+      weekday,
+      days: JSON.stringify(Object.fromEntries(days.map((day) => [day.kind, rangeOf(day)]))),
+    },
+    start: Math.min(ALWAYS.end, ...days.map(({ start }) => start)),
+    end: Math.max(ALWAYS.start, ...days.map(({ end }) => end)),
+  };
+}
+
+/** Every date that is bookable at one of these centres. */
+function datesAcross(kinds: Hours[], now: Date) {
+  const calendars = new Set(kinds.map((hours) => calendarOf(hours, now).dates));
+  return [...new Set([...calendars].flat())].sort();
+}
 
 /** Where a page starts: after the cursor, and no earlier than `earliest`. */
 function startOfPage(cursor: string | undefined, earliest: number) {
@@ -65,7 +93,7 @@ function startOfPage(cursor: string | undefined, earliest: number) {
 export async function findMatches(
   services: Services,
   caller: Caller,
-  { centreId, date, level, cursor }: MatchSearch,
+  { centreId, centreIds, date, level, cursor }: MatchSearch,
 ): Promise<FoundMatches> {
   const { db } = services.database;
   const now = services.now();
@@ -77,34 +105,23 @@ export async function findMatches(
   });
 
   const centre = centreId ? (await readVenue(services, caller, centreId)).centre : undefined;
+  const { venues, weekKinds } = await readCatalogue(services, caller);
+  const kinds = centre ? [centre] : (centreIds?.flatMap((id) => venues.get(id)?.centre ?? []) ?? weekKinds);
+  const { anyDay, oneDay } = centreIds ? SOME_CENTRES : ALL_CENTRES;
   let rows;
   if (centre) {
     rows = await searchCentre(db, { centreId, ...within(date ? openingDay(centre, date) : ALWAYS) });
   } else if (date) {
-    const { weekKinds } = await readCatalogue(services, caller);
-    const weekday = weekdayOf(date);
-    const eve = weekdayBefore(weekday);
-    const days = weekKinds.map((hours) => ({
-      kind: `${hours.timezone} ${turnAfter(hours, eve)} ${turnAfter(hours, weekday)}`,
-      ...spanOfDays(hours, date, date),
-    }));
-    rows = await searchDayEverywhere(db, {
-      eve,
-      weekday,
-      days: JSON.stringify(Object.fromEntries(days.map((day) => [day.kind, rangeOf(day)]))),
-      ...within({
-        start: Math.min(ALWAYS.end, ...days.map(({ start }) => start)),
-        end: Math.max(ALWAYS.start, ...days.map(({ end }) => end)),
-      }),
-    });
+    const day = dayAcross(kinds, date);
+    rows = await oneDay(db, { centreIds, ...day.values, ...within(day) });
   } else {
-    rows = await searchEverywhere(db, within(ALWAYS));
+    rows = await anyDay(db, { centreIds, ...within(ALWAYS) });
   }
 
   const { items, nextCursor } = toPage(rows, PAGE_SIZE, (last) => `${last.startAt.getTime()}.${last.id}`);
   return {
     items: items.map((row) => toMatch(services, caller.user, row)),
     nextCursor,
-    dates: centre ? calendarOf(centre, now).dates : [],
+    dates: datesAcross(kinds, now),
   };
 }

@@ -1,7 +1,18 @@
-import type { Closure } from '../../src/types/api/schedule';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Closure, ClosureRange, Closures, NewClosure } from '../../src/types/api/schedule';
+import type { Me } from '../../src/types/api/users';
+import { MAX_CLOSURE_DAYS, MAX_UPCOMING_CLOSURES } from '../../src/types/hours-rules';
+import { requireStaffOf, type Caller } from '../auth/roles';
+import { readVenue } from '../centres/catalogue';
+import { lockCentre } from '../centres/centres';
 import { statement, type Db } from '../db/database';
+import { newId } from '../db/ids';
 import { closures } from '../db/schema';
-import type { Span } from '../time';
+import { found, invalidField } from '../refusal';
+import type { Services } from '../services';
+import { addDays, DAY_MS, openingDayAt, spanOfDays, type Hours, type Span } from '../time';
+import type { Write } from '../writes/write';
+import { hintOccupancy } from './hints';
 import { closuresInSpan, spanValues } from './occupancy';
 
 type ClosureRow = typeof closures.$inferSelect;
@@ -18,3 +29,92 @@ const selectClosures = statement('select_closures', (db) =>
 
 export const readClosures = async (db: Db, centreId: string, span: Span) =>
   (await selectClosures(db, spanValues(centreId, span))).map(toClosure);
+
+const readUpcoming = (db: Db, centreId: string, now: Date) =>
+  db
+    .select()
+    .from(closures)
+    .where(and(eq(closures.centreId, centreId), gt(closures.endAt, now)))
+    .orderBy(closures.startAt, closures.id);
+
+export async function listClosures(services: Services, caller: Caller, centreId: string): Promise<Closures> {
+  requireStaffOf(caller.user, centreId);
+  const now = services.now();
+  const { centre } = await readVenue(services, caller, centreId);
+  const rows = await readUpcoming(services.database.db, centreId, now);
+  return { items: rows.map(toClosure), today: openingDayAt(centre, now).date };
+}
+
+/** The part of a new closure that is still ahead. */
+export function spanToClose(hours: Hours, { fromDate, toDate }: ClosureRange, now: Date): Span {
+  if (fromDate < openingDayAt(hours, now).date)
+    throw invalidField('fromDate', 'Choose today or a later day.');
+  if (toDate < fromDate) throw invalidField('toDate', 'The last day cannot be before the first.');
+  if (toDate >= addDays(fromDate, MAX_CLOSURE_DAYS))
+    throw invalidField('toDate', `A closure can last at most ${MAX_CLOSURE_DAYS} days.`);
+  const { start, end } = spanOfDays(hours, fromDate, toDate);
+  return { start: Math.max(start, now.getTime()), end };
+}
+
+function daysOf(hours: Hours, fromDate: string, toDate: string) {
+  const { start, end } = spanOfDays(hours, fromDate, toDate);
+  return { fromDate, toDate, startAt: new Date(start), endAt: new Date(end) };
+}
+
+type OwnHours = Hours & { id: string };
+
+/** Needs the centre and its pitches locked. Asking again for the same days and pitches returns the closure that is there. */
+export async function placeClosure(
+  w: Write,
+  centre: OwnHours,
+  { fromDate, toDate, pitchIds, reason }: NewClosure,
+) {
+  const upcoming = await readUpcoming(w.tx, centre.id, w.now());
+  const repeated = upcoming.find(
+    (row) => row.fromDate === fromDate && row.toDate === toDate && row.pitchIds?.join() === pitchIds?.join(),
+  );
+  if (repeated) return toClosure(repeated);
+  if (upcoming.length >= MAX_UPCOMING_CLOSURES)
+    throw invalidField('fromDate', `A centre can have at most ${MAX_UPCOMING_CLOSURES} closures ahead.`);
+
+  const row = {
+    id: newId(w.now()),
+    centreId: centre.id,
+    ...daysOf(centre, fromDate, toDate),
+    pitchIds: pitchIds ?? null,
+    reason,
+  };
+  await w.tx.insert(closures).values(row);
+  hintOccupancy(w, centre.id);
+  return toClosure(row);
+}
+
+/** The days that have passed stay closed, so that a report does not count them as open. */
+export async function removeClosure(w: Write, user: Me, id: string) {
+  const isThis = eq(closures.id, id);
+  const { centreId, fromDate, toDate } = found(
+    (await w.tx.select().from(closures).where(isThis))[0],
+    'closure',
+  );
+  requireStaffOf(user, centreId);
+  const centre = await lockCentre(w.tx, centreId);
+  const yesterday = addDays(openingDayAt(centre, w.now()).date, -1);
+  if (fromDate > yesterday) await w.tx.delete(closures).where(isThis);
+  else if (toDate > yesterday)
+    await w.tx
+      .update(closures)
+      .set(daysOf(centre, fromDate, yesterday))
+      .where(isThis);
+  hintOccupancy(w, centreId);
+}
+
+/** Staff close days, not instants, so a closure follows its days when their hours or the zone change. */
+export async function keepClosuresOnTheirDays({ tx, now }: Write, centre: OwnHours) {
+  // A last day that has just ended may be in progress again under later hours.
+  const since = new Date(now().getTime() - 2 * DAY_MS);
+  for (const { id, fromDate, toDate } of await readUpcoming(tx, centre.id, since))
+    await tx
+      .update(closures)
+      .set(daysOf(centre, fromDate, toDate))
+      .where(eq(closures.id, id));
+}

@@ -1,4 +1,4 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import { MAX_BOOKING_MINUTES } from '../../src/types/limits';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
@@ -14,20 +14,31 @@ export interface Occupation extends Span {
   userId: string | null;
 }
 
-const centreId = sql.placeholder('centreId');
-const from = sql`${sql.placeholder('from')}::timestamptz`;
-const to = sql`${sql.placeholder('to')}::timestamptz`;
+const { placeholder } = sql;
+
+type Scope = Record<'centreId' | 'from' | 'to', SQLWrapper>;
+
+/** The centre and span that `spanValues` fills in. */
+const ASKED: Scope = {
+  centreId: placeholder('centreId'),
+  from: sql`${placeholder('from')}::timestamptz`,
+  to: sql`${placeholder('to')}::timestamptz`,
+};
 
 /** A booking's greatest length keeps the index scan clear of the history. */
 export const bookingsEndingAfter = (centre: string | SQLWrapper, instant: Date | SQLWrapper) =>
   sql`${bookings.centreId} = ${centre} and ${bookings.status} = 'confirmed' and ${bookings.endAt} > ${instant}
     and ${bookings.startAt} > ${instant}::timestamptz - interval '${sql.raw(String(MAX_BOOKING_MINUTES))} minutes'`;
 
-export const bookingsInSpan = sql`${bookingsEndingAfter(centreId, from)} and ${bookings.startAt} < ${to}`;
+const bookingsIn = ({ centreId, from, to }: Scope) =>
+  sql`${bookingsEndingAfter(centreId, from)} and ${bookings.startAt} < ${to}`;
 
-export const blocksInSpan = sql`${blocks.centreId} = ${centreId} and ${blocks.endAt} > ${from} and ${blocks.startAt} < ${to}`;
+const rowsIn = (table: typeof blocks | typeof closures, { centreId, from, to }: Scope) =>
+  sql`${table.centreId} = ${centreId} and ${table.endAt} > ${from} and ${table.startAt} < ${to}`;
 
-export const closuresInSpan = sql`${closures.centreId} = ${centreId} and ${closures.endAt} > ${from} and ${closures.startAt} < ${to}`;
+export const bookingsInSpan = bookingsIn(ASKED);
+export const blocksInSpan = rowsIn(blocks, ASKED);
+export const closuresInSpan = rowsIn(closures, ASKED);
 
 export const spanValues = (centre: string, { start, end }: Span) => ({
   centreId: centre,
@@ -35,32 +46,43 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
   to: new Date(end),
 });
 
-const occupations = packed(
-  {
-    id: sql`id`,
-    kind: sql`kind`,
-    pitchId: sql`pitch_id`,
-    userId: sql`user_id`,
-    start: epochMs(sql`start_at`),
-    end: epochMs(sql`end_at`),
-  },
-  sql`from (
-    select id, 'booking' as kind, pitch_id, user_id, start_at, end_at from bookings where ${bookingsInSpan}
-    union all select id, 'block', pitch_id, null, start_at, end_at from blocks where ${blocksInSpan}
-    union all select id, 'closure', unnest(coalesce(pitch_ids, array(select id from pitches where centre_id = ${centreId}))),
-      null, start_at, end_at from closures where ${closuresInSpan}) taken`,
-  ({ id, kind, pitchId, userId, start, end }): Occupation => ({
-    id,
-    kind: kind as Occupation['kind'],
-    pitchId,
-    userId: userId || null,
-    start: Number(start),
-    end: Number(end),
-  }),
-);
+const occupations = (source: SQL) =>
+  packed(
+    {
+      id: sql`id`,
+      kind: sql`kind`,
+      pitchId: sql`pitch_id`,
+      userId: sql`user_id`,
+      start: epochMs(sql`start_at`),
+      end: epochMs(sql`end_at`),
+    },
+    source,
+    ({ id, kind, pitchId, userId, start, end }): Occupation => ({
+      id,
+      kind: kind as Occupation['kind'],
+      pitchId,
+      userId: userId || null,
+      start: Number(start),
+      end: Number(end),
+    }),
+  );
+
+const takenIn = (scope: Scope) => sql`(
+  select id, 'booking' as kind, pitch_id, user_id, start_at, end_at from bookings where ${bookingsIn(scope)}
+  union all select id, 'block', pitch_id, null, start_at, end_at from blocks where ${rowsIn(blocks, scope)}
+  union all select id, 'closure', unnest(coalesce(pitch_ids, array(select id from pitches where centre_id = ${scope.centreId}))),
+    null, start_at, end_at from closures where ${rowsIn(closures, scope)}) taken`;
+
 const selectOccupations = statement('select_occupations', (db) =>
-  db.select({ all: occupations }).from(ONE_ROW),
+  db.select({ all: occupations(sql`from ${takenIn(ASKED)}`) }).from(ONE_ROW),
 );
+
+const selectOccupationsOfMany = statement('select_occupations_of_many', (db) => {
+  const asked = sql`unnest(${placeholder('centreIds')}::text[], ${placeholder('starts')}::timestamptz[],
+    ${placeholder('ends')}::timestamptz[]) asked (centre, since, until)`;
+  const each = { centreId: sql`asked.centre`, from: sql`asked.since`, to: sql`asked.until` };
+  return db.select({ all: occupations(sql`from ${asked}, lateral ${takenIn(each)}`) }).from(ONE_ROW);
+});
 
 /** What overlaps a span at a centre: confirmed bookings, blocks, and closures once for each of their pitches. */
 export const readOccupations = async (db: Db, centre: string, span: Span) =>
@@ -68,3 +90,13 @@ export const readOccupations = async (db: Db, centre: string, span: Span) =>
 
 export const readOccupationsOfPitch = async (db: Db, pitch: Pitch, span: Span) =>
   (await readOccupations(db, pitch.centreId, span)).filter(({ pitchId }) => pitchId === pitch.id);
+
+/** `readOccupations` for several centres in one query, each with a span of its own. */
+export async function readOccupationsOfMany(db: Db, asked: (Span & { centreId: string })[]) {
+  const rows = await selectOccupationsOfMany(db, {
+    centreIds: asked.map(({ centreId }) => centreId),
+    starts: asked.map(({ start }) => new Date(start).toISOString()),
+    ends: asked.map(({ end }) => new Date(end).toISOString()),
+  });
+  return only(rows).all;
+}

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
-import { openingDay, openingDayAt } from '../time';
+import { instantAt, openingDay, openingDayAt, sameClockWeeksLater } from '../time';
+import { anyWeek, clockTime, wallClockOf } from './support/weeks';
 
 const ODD_ZONES = [
   'Europe/Paris',
@@ -14,25 +15,13 @@ const ODD_ZONES = [
   'Antarctica/Troll',
 ];
 
-const clockTime = fc
-  .tuple(
-    fc.oneof(fc.integer({ min: 0, max: 3 }), fc.integer({ min: 0, max: 23 })),
-    fc.constantFrom('00', '15', '30', '50'),
-  )
-  .map(([hour, minutes]) => `${String(hour).padStart(2, '0')}:${minutes}`);
-
 const anyHours = fc.record({
   timezone: fc.oneof(fc.constantFrom(...ODD_ZONES), fc.constantFrom(...Intl.supportedValuesOf('timeZone'))),
   openTime: clockTime,
   closeTime: clockTime,
+  days: fc.option(anyWeek, { freq: 2 }),
   slotMinutes: fc.constantFrom(30, 45, 60, 90, 240),
 });
-
-/** The centre's clock by another road than the code under test. */
-function wallClockOf(timeZone) {
-  const format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-  return (instant) => format.format(instant);
-}
 
 test('slots never overlap or leave the opening hours, whatever the zone, hours and date', () => {
   fc.assert(
@@ -51,10 +40,15 @@ test('slots never overlap or leave the opening hours, whatever the zone, hours a
 
         for (const date of [-2, -1, 0, 1].map((days) => middle.add({ days }))) {
           const day = openingDay(hours, date.toString());
-          const opens = `${date} ${hours.openTime}`;
-          const closes = `${date.add({ days: hours.closeTime <= hours.openTime ? 1 : 0 })} ${hours.closeTime}`;
           if (previous) assert.equal(day.start, previous.end, 'opening days meet');
           previous = day;
+          const own = hours.days ? hours.days[date.dayOfWeek - 1] : hours;
+          if (!own) {
+            assert.deepEqual([day.slots, day.open.end - day.open.start], [[], 0]);
+            continue;
+          }
+          const opens = `${date} ${own.openTime}`;
+          const closes = `${date.add({ days: own.closeTime <= own.openTime ? 1 : 0 })} ${own.closeTime}`;
 
           for (const { start, end, times } of day.slots) {
             assert.ok(start >= lastEnd, 'no overlap, within a day or between days');
@@ -74,7 +68,7 @@ test('slots never overlap or leave the opening hours, whatever the zone, hours a
         }
       },
     ),
-    { seed: 20270328, numRuns: 400 },
+    { seed: 20270328, numRuns: 600 },
   );
 });
 
@@ -83,4 +77,14 @@ test('a night with a clock change has as many slots as it has real hours', () =>
   const starts = (date) => openingDay(hours, date).slots.map(({ times }) => times.localStart);
   assert.deepEqual(starts('2027-03-27'), ['22:00', '23:00', '00:00', '01:00', '03:00']);
   assert.deepEqual(starts('2027-10-30'), ['22:00', '23:00', '00:00', '01:00', '02:00', '02:00', '03:00']);
+});
+
+test('a time that a clock change skips has no instant, and one that it repeats has the first', () => {
+  const utc = (instant) => instant && new Date(instant).toISOString().slice(0, 16);
+  assert.equal(instantAt('Europe/Paris', '2027-03-28', '02:30'), undefined);
+  assert.equal(utc(instantAt('Europe/Paris', '2027-10-31', '02:30')), '2027-10-31T00:30');
+  assert.equal(
+    utc(sameClockWeeksLater('Europe/Paris', Date.parse('2027-03-23T18:00Z'), 1)),
+    '2027-03-30T17:00',
+  );
 });

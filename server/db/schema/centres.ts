@@ -15,7 +15,7 @@ export const centres = pgTable('centres', {
   currency: text('currency').notNull(),
   openTime: text('open_time').notNull(),
   closeTime: text('close_time').notNull(),
-  // Null while every day has the hours above. Otherwise those are the first open day's.
+  // Null gives every day the hours above. Otherwise those are the first open day's.
   days: jsonb('days').$type<Week>(),
   priceBands: jsonb('price_bands').$type<Band[]>().notNull().default([]),
   slotMinutes: integer('slot_minutes').notNull(),

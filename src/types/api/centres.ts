@@ -132,7 +132,7 @@ export const PricesBody = z.object({
 
 export const CentreOffer = z.object({
   centreId: text,
-  fromPriceCents: count.describe('The lowest price of a slot in the bookable days'),
+  fromPriceCents: count.describe('The lowest price of a slot in its week'),
   currency: text,
   nextFree: Times.extend({ date: clockText.describe('Its opening day') }).nullable(),
 });

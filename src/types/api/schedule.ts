@@ -3,7 +3,7 @@ import { MAX_CANCELLED_BY_CLOSURE } from '../hours-rules';
 import { MAX_CANCELLED_BY_BLOCK, MAX_PITCHES } from '../limits';
 import { readReason } from '../readers';
 import { Centre, Pitch } from './centres';
-import { count, Deadline, text, Times } from './common';
+import { count, Deadline, listOf, text, Times } from './common';
 import { date, id, idsInQuery, instant, pitchIds, typed } from './inputs';
 
 export const Slot = Times.extend({
@@ -55,6 +55,11 @@ export const Closure = z.object({
   reason: text,
 });
 export type Closure = z.infer<typeof Closure>;
+
+export const Closures = listOf(Closure).extend({
+  today: text.describe('The centre’s opening day in progress'),
+});
+export type Closures = z.infer<typeof Closures>;
 
 export const ClosureBody = z.object({
   fromDate: date,
