@@ -1,4 +1,5 @@
 import type { Centre, CentreChanges, NewCentre, NewPitch, Pitch, PitchChanges } from '../types/api/centres';
+import type { Week } from '../types/hours-rules';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
 import { storeInList, useList, useRead } from './useServer';
@@ -56,6 +57,8 @@ export function useCentreWrites() {
     createCentre: (fields: NewCentre) => writeCentre('Creating the centre', 'POST', '/centres', fields),
     updateCentre: (id: string, changes: CentreChanges) =>
       writeCentre('Your change to the centre', 'PATCH', path`/centres/${id}`, changes),
+    setHours: (id: string, days: Week) =>
+      writeCentre('Your change to the hours', 'PUT', path`/centres/${id}/hours`, { days }),
     createPitch: (centreId: string, fields: NewPitch) =>
       writePitch('Adding the pitch', 'POST', path`/centres/${centreId}/pitches`, fields),
     updatePitch: (id: string, changes: PitchChanges) =>

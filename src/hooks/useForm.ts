@@ -1,6 +1,7 @@
 import { useFormik, validateYupSchema, yupToFormErrors } from 'formik';
 import { useState } from 'react';
 import { object, string } from 'yup';
+import { Failure } from '../types/failure';
 import type { Reader } from '../types/readers';
 import { useAction } from './useAction';
 
@@ -35,6 +36,25 @@ export const asTick = ({ value, onValueChange }: FieldState) => ({
   isOn: value === 'true',
   onValueChange: (isOn: boolean) => onValueChange(String(isOn)),
 });
+
+/** For chips, whose values a form holds with commas between them. */
+const choicesIn = (text: string) => text.split(',').filter(Boolean);
+
+export const readChoices: Reader<string[]> = (typed) => ({ value: choicesIn(typed) });
+
+export const asChoices = ({ value, onValueChange }: FieldState) => ({
+  values: choicesIn(value),
+  onValuesChange: (values: string[]) => onValueChange(values.join()),
+});
+
+/** For a rule that spans fields: called on submitting, it shows any of these problems beside their fields. */
+export function refuseFields(problems: Record<string, string | undefined>) {
+  const fields = Object.fromEntries(
+    Object.entries(problems).flatMap(([name, problem]) => (problem ? [[name, problem]] : [])),
+  );
+  const [message] = Object.values(fields);
+  if (message) throw new Failure({ code: 'invalid_input', message, fields });
+}
 
 /**
  * Holds the text that the user has edited, checks it with the server's own readers, and submits the clean

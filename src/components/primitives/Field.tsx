@@ -12,19 +12,23 @@ export interface Labelling {
   problem?: string;
 }
 
-export function Labelled({ label, hint, problem, children }: Labelling & { children: ReactNode }) {
+export function Problem({ label, problem }: Labelling) {
   useAnnouncement(problem && `${label}: ${problem}`);
+  if (!problem) return null;
+  return (
+    <Text preset="caption" color="danger" role="alert">
+      {problem}
+    </Text>
+  );
+}
+
+export function Labelled({ label, hint, problem, children }: Labelling & { children: ReactNode }) {
   return (
     <Stack gap="xs">
       <Text preset="label">{label}</Text>
       {children}
-      {problem ? (
-        <Text preset="caption" color="danger" role="alert">
-          {problem}
-        </Text>
-      ) : (
-        hint !== undefined && <Hint>{hint}</Hint>
-      )}
+      <Problem label={label} problem={problem} />
+      {!problem && hint !== undefined && <Hint>{hint}</Hint>}
     </Stack>
   );
 }
@@ -44,29 +48,40 @@ export const EMAIL_INPUT = {
   autoCorrect: false,
 } satisfies TextInputProps;
 
+// The number pads have no colon and no minus sign.
+export const WITH_PUNCTUATION = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCorrect: false,
+} satisfies TextInputProps;
+
 type Props = Labelling & FieldState & Omit<TextInputProps, keyof FieldState>;
 
-export function Field({ label, hint, problem, onValueChange, style, ...input }: Props) {
+/** The box alone. Its label is for screen readers. */
+export function BareField({ label, problem, onValueChange, style, ...input }: Omit<Props, 'hint'>) {
   const colors = useColors();
   return (
-    <Labelled label={label} hint={hint} problem={problem}>
-      <TextInput
-        aria-label={label}
-        onChangeText={onValueChange}
-        placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
-        style={[
-          useBoxStyle(problem),
-          styles.input,
-          input.multiline && styles.lines,
-          { color: colors.text, outlineColor: colors.accent },
-          style,
-        ]}
-        {...input}
-      />
-    </Labelled>
+    <TextInput
+      aria-label={label}
+      onChangeText={onValueChange}
+      placeholderTextColor={colors.muted}
+      maxFontSizeMultiplier={2}
+      style={[
+        useBoxStyle(problem),
+        styles.input,
+        input.multiline && styles.lines,
+        { color: colors.text, outlineColor: colors.accent },
+        style,
+      ]}
+      {...input}
+    />
   );
 }
+
+export const Field = ({ hint, ...props }: Props) => (
+  <Labelled label={props.label} hint={hint} problem={props.problem}>
+    <BareField {...props} />
+  </Labelled>
+);
 
 const styles = StyleSheet.create({
   box: { minHeight: 48, borderWidth: 1, borderRadius: RADIUS, paddingHorizontal: space.m },

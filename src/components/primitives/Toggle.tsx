@@ -23,8 +23,9 @@ export function TickRow({
   isOn,
   isDisabled,
   onValueChange,
+  isBoxFirst,
   children,
-}: Props & { children?: ReactNode }) {
+}: Props & { isBoxFirst?: boolean; children?: ReactNode }) {
   const colors = useColors();
   return (
     <Tap
@@ -34,7 +35,7 @@ export function TickRow({
       aria-label={label}
       accessibilityHint={hint}
       onPress={() => onValueChange(!isOn)}
-      style={styles.row}
+      style={[styles.row, isBoxFirst && styles.reversed]}
     >
       {children}
       <View
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.m,
   },
+  reversed: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   round: { borderRadius: 14 },
   off: { opacity: 0.35 },
   box: {

@@ -1,8 +1,10 @@
-import { Field } from '../../components/primitives/Field';
+import { Field, WITH_PUNCTUATION } from '../../components/primitives/Field';
 import { Form } from '../../components/primitives/Form';
 import { Card } from '../../components/primitives/layout';
+import { LinkRow } from '../../components/primitives/LinkRow';
 import { Heading } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { asTick, readTick, useForm } from '../../hooks/useForm';
 import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
 import { SLOT_MINUTES } from '../../types/limits';
@@ -17,6 +19,7 @@ import {
   readSlotMinutes,
   readTimeZone,
 } from '../../types/readers';
+import { describeWeek, isSameEveryDay } from './wording';
 
 const READERS = {
   name: readCentreName,
@@ -32,9 +35,6 @@ const READERS = {
   hidden: readTick,
 };
 
-// The number pads have no colon and no minus sign.
-const WITH_PUNCTUATION = { keyboardType: 'numbers-and-punctuation', autoCorrect: false } as const;
-
 interface Props {
   centre?: Centre;
   submitLabel: string;
@@ -43,6 +43,7 @@ interface Props {
 }
 
 export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
+  const navigation = useAppNavigation();
   const initial = {
     name: centre?.name ?? '',
     addressText: centre?.addressText ?? '',
@@ -63,13 +64,23 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
     <Form form={form} submitLabel={submitLabel} onSaved={onSaved}>
       <Field label="Name" {...form.field('name')} />
       <Heading>Hours</Heading>
-      <Field label="Opens" hint="Like 09:00." {...WITH_PUNCTUATION} {...form.field('openTime')} />
-      <Field
-        label="Closes"
-        hint="A time at or before opening is on the next day."
-        {...WITH_PUNCTUATION}
-        {...form.field('closeTime')}
-      />
+      {centre && !isSameEveryDay(centre.days) ? (
+        <LinkRow
+          title="Hours by weekday"
+          detail={describeWeek(centre.days).join('\n')}
+          onPress={() => navigation.navigate('Hours', { centreId: centre.id })}
+        />
+      ) : (
+        <>
+          <Field label="Opens" hint="Like 09:00." {...WITH_PUNCTUATION} {...form.field('openTime')} />
+          <Field
+            label="Closes"
+            hint="A time at or before opening is on the next day."
+            {...WITH_PUNCTUATION}
+            {...form.field('closeTime')}
+          />
+        </>
+      )}
       <Field label="Slot length in minutes" inputMode="numeric" {...form.field('slotMinutes')} />
       <Heading>Place</Heading>
       <Field label="Address" autoComplete="street-address" {...form.field('addressText')} />

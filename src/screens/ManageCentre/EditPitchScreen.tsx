@@ -3,16 +3,17 @@ import { Form } from '../../components/primitives/Form';
 import { Card } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
 import { Segments } from '../../components/primitives/Segments';
-import { EmptyState, Loaded } from '../../components/primitives/states';
+import { EmptyState } from '../../components/primitives/states';
 import { Toggle } from '../../components/primitives/Toggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentreQuery, useCentreWrites, usePitches } from '../../hooks/useCentres';
+import { useCentreWrites } from '../../hooks/useCentres';
 import { asTick, readChoice, readTick, useForm } from '../../hooks/useForm';
 import type { Centre, Pitch } from '../../types/api/centres';
 import { PITCH_FORMATS, PLACES_BY_FORMAT } from '../../types/limits';
-import { smallestUnitOf } from '../../types/money';
 import { priceReader, readPitchName } from '../../types/readers';
 import type { ScreenProps } from '../../types/routes';
+import { WithVenue } from './WithVenue';
+import { priceAsTyped } from './wording';
 
 const FORMATS = PITCH_FORMATS.map((value) => ({
   value,
@@ -31,9 +32,7 @@ function PitchForm({ centre: { id: centreId, currency }, pitch }: { centre: Cent
   const initial = {
     name: pitch?.name ?? '',
     format: pitch?.format ?? PITCH_FORMATS[0],
-    pricePerSlotCents: pitch
-      ? (pitch.pricePerSlotCents / 100).toFixed(smallestUnitOf(currency) === 1 ? 2 : 0)
-      : '',
+    pricePerSlotCents: pitch ? priceAsTyped(pitch.pricePerSlotCents, currency) : '',
     active: String(pitch?.active ?? true),
   };
   const form = useForm(
@@ -50,7 +49,7 @@ function PitchForm({ centre: { id: centreId, currency }, pitch }: { centre: Cent
       </Labelled>
       <Field
         label={`Price a slot, in ${currency}`}
-        hint="Bookings already made keep their price."
+        hint="Where no price band applies. Bookings already made keep their price."
         inputMode="decimal"
         {...form.field('pricePerSlotCents')}
       />
@@ -67,21 +66,16 @@ function PitchForm({ centre: { id: centreId, currency }, pitch }: { centre: Cent
 
 export function EditPitchScreen({ route }: ScreenProps<'EditPitch'>) {
   const { centreId, pitchId } = route.params;
-  const pitches = usePitches(centreId);
   return (
     <Screen title={pitchId ? 'Edit pitch' : 'New pitch'}>
-      <Loaded query={useCentreQuery(centreId)}>
-        {(centre) => (
-          <Loaded query={pitches}>
-            {(items) => {
-              const pitch = items.find(({ id }) => id === pitchId);
-              if (pitchId && !pitch)
-                return <EmptyState title="Not available" message="This centre has no such pitch." />;
-              return <PitchForm centre={centre} pitch={pitch} />;
-            }}
-          </Loaded>
-        )}
-      </Loaded>
+      <WithVenue centreId={centreId}>
+        {(centre, pitches) => {
+          const pitch = pitches.find(({ id }) => id === pitchId);
+          if (pitchId && !pitch)
+            return <EmptyState title="Not available" message="This centre has no such pitch." />;
+          return <PitchForm centre={centre} pitch={pitch} />;
+        }}
+      </WithVenue>
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { useCentreQuery, usePitches } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
 import { formatMoney } from '../../types/money';
 import type { ScreenProps } from '../../types/routes';
+import { describeWeek, isSameEveryDay } from './wording';
 
 export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {
   const { centreId } = route.params;
@@ -23,14 +24,29 @@ export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {
   return (
     <Screen title="Manage centre" subtitle={centre.data?.name}>
       <Loaded query={centre}>
-        {({ openTime, closeTime, slotMinutes, currency }) => (
+        {({ days, openTime, closeTime, slotMinutes, currency }) => (
           <Content>
             <UnlistedNotice centre={centre.data} />
             <ClashNotice centreId={centreId} />
             <LinkRow
               title="Hours and details"
-              detail={`${openTime}–${closeTime} · ${slotMinutes}-minute slots`}
+              detail={`${isSameEveryDay(days) ? `${openTime}–${closeTime}` : 'Hours vary'} · ${slotMinutes}-minute slots`}
               onPress={() => navigation.navigate('EditCentre', { centreId })}
+            />
+            <LinkRow
+              title="Hours by weekday"
+              detail={describeWeek(days).join('\n')}
+              onPress={() => navigation.navigate('Hours', { centreId })}
+            />
+            <LinkRow
+              title="Price bands"
+              detail="Peak and off-peak prices, by weekday and time"
+              onPress={() => navigation.navigate('Prices', { centreId })}
+            />
+            <LinkRow
+              title="Closures"
+              detail="Holidays and repairs"
+              onPress={() => navigation.navigate('Closures', { centreId })}
             />
             {isAdmin && (
               <LinkRow

@@ -1,0 +1,70 @@
+import { Fragment, useState } from 'react';
+import { Button } from '../../components/primitives/Button';
+import { Problem } from '../../components/primitives/Field';
+import { Card, Divider, Stack } from '../../components/primitives/layout';
+import { Notice } from '../../components/primitives/Notice';
+import { Hint, Text } from '../../components/primitives/Text';
+import { Toggle } from '../../components/primitives/Toggle';
+import { asChoices, type FieldState } from '../../hooks/useForm';
+import type { AffectedBooking } from '../../types/api/schedule';
+import { formatDate, formatHours, plural } from '../../types/phrases';
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 50;
+
+/** A booking that came after the tick takes the tick away, so that none is cancelled unseen. */
+export function areAllAgreed(bookings: AffectedBooking[], agreedIds: string[]) {
+  const agreed = new Set(agreedIds);
+  return bookings.every(({ id }) => agreed.has(id));
+}
+
+/** The field holds the ids of the bookings that staff have agreed to cancel. */
+export function AffectedBookings({ bookings, ...field }: FieldState & { bookings: AffectedBooking[] }) {
+  const [shownCount, setShownCount] = useState(FIRST_ROWS);
+  if (bookings.length === 0) return <Notice tone="good" message="No bookings are affected." />;
+
+  const { values, onValuesChange } = asChoices(field);
+  const label = `Cancel ${plural(bookings.length, 'booking')}`;
+  const untoldCount = bookings.filter(({ isToldByApp }) => !isToldByApp).length;
+  const hiddenCount = bookings.length - shownCount;
+  return (
+    <Card>
+      <Toggle
+        label={label}
+        hint="Their players get the reason as your message. This cannot be undone."
+        isOn={areAllAgreed(bookings, values)}
+        onValueChange={(isOn) => onValuesChange(isOn ? bookings.map(({ id }) => id) : [])}
+      />
+      <Problem label={label} problem={field.problem} />
+      {untoldCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="call"
+          message={`${plural(untoldCount, 'booking is', 'bookings are')} not in the app. Tell those customers yourself.`}
+        />
+      )}
+      {bookings.slice(0, shownCount).map((booking) => (
+        <Fragment key={booking.id}>
+          <Divider />
+          <Stack>
+            <Text preset="strong">{booking.name}</Text>
+            <Hint>{`${formatDate(booking.localDate)}, ${formatHours(booking)} · ${booking.pitchName}`}</Hint>
+            {!booking.isToldByApp && (
+              <Hint color="warning" selectable>
+                {booking.phone ? `Call ${booking.phone}` : 'Not in the app, and no phone number'}
+              </Hint>
+            )}
+          </Stack>
+        </Fragment>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          preset="quiet"
+          isCompact
+          label={`Show ${Math.min(hiddenCount, MORE_ROWS)} more`}
+          onPress={() => setShownCount(shownCount + MORE_ROWS)}
+        />
+      )}
+    </Card>
+  );
+}
