@@ -1,3 +1,4 @@
+import { shortWeekday } from '../../components/centre/week';
 import { Chips } from '../../components/primitives/Chips';
 import { Dialog } from '../../components/primitives/Dialog';
 import { Field, Labelled, WITH_PUNCTUATION } from '../../components/primitives/Field';
@@ -9,7 +10,7 @@ import type { Centre, Pitch } from '../../types/api/centres';
 import { WEEKDAYS, type Band } from '../../types/hours-rules';
 import { priceReader, readClockTime, type Reader } from '../../types/readers';
 import { ALL_PITCHES, PitchChoice, readPitchIds } from './PitchChoice';
-import { priceAsTyped, shortWeekday } from './wording';
+import { priceAsTyped } from './wording';
 
 const DAYS = WEEKDAYS.map((weekday) => ({ value: String(weekday), label: shortWeekday(weekday) }));
 

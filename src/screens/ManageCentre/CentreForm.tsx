@@ -1,3 +1,4 @@
+import { describeWeek, isSameEveryDay } from '../../components/centre/week';
 import { Field, WITH_PUNCTUATION } from '../../components/primitives/Field';
 import { Form } from '../../components/primitives/Form';
 import { Card } from '../../components/primitives/layout';
@@ -19,7 +20,6 @@ import {
   readSlotMinutes,
   readTimeZone,
 } from '../../types/readers';
-import { describeWeek, isSameEveryDay } from './wording';
 
 const READERS = {
   name: readCentreName,

@@ -1,5 +1,6 @@
 import { ClashNotice } from '../../components/centre/ClashNotice';
 import { UnlistedNotice } from '../../components/centre/UnlistedNotice';
+import { describeWeek, isSameEveryDay } from '../../components/centre/week';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { LinkRow } from '../../components/primitives/LinkRow';
@@ -12,7 +13,6 @@ import { useCentreQuery, usePitches } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
 import { formatMoney } from '../../types/money';
 import type { ScreenProps } from '../../types/routes';
-import { describeWeek, isSameEveryDay } from './wording';
 
 export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {
   const { centreId } = route.params;

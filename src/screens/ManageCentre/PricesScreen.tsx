@@ -1,3 +1,4 @@
+import { formatWeekdays } from '../../components/centre/week';
 import { Button, IconButton } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
@@ -15,7 +16,7 @@ import { formatMoney } from '../../types/money';
 import type { ScreenProps } from '../../types/routes';
 import { BandDialog } from './BandDialog';
 import { WithVenue } from './WithVenue';
-import { formatWeekdays, namePitches } from './wording';
+import { namePitches } from './wording';
 
 interface Venue {
   centre: Centre;
