@@ -36,6 +36,21 @@ const storedBy01 = (queryKey, data) => ({
 const without = (object, ...names) =>
   Object.fromEntries(Object.entries(object).filter(([name]) => !names.includes(name)));
 
+const NEW_IN_03 = [
+  'days',
+  'countsTowardLimit',
+  'pricePerHeadNowCents',
+  'shareCents',
+  'isPaid',
+  'guestNames',
+  'isOwnBooking',
+  'bookerId',
+  'waitingCount',
+  'waitingPosition',
+  'fillsFromWaitingList',
+];
+const before03 = (value) => JSON.stringify(value, (key, part) => (NEW_IN_03.includes(key) ? undefined : part));
+
 /** Signs in, then puts the session and the cache in 0.1's shapes. Firebase's own record has not changed. */
 async function storeAs01({ centre, player }, session = {}) {
   await launchAs(player);
@@ -61,7 +76,7 @@ async function storeAs01({ centre, player }, session = {}) {
     device.storage.set('session', JSON.stringify({ state, version: 1 }));
     device.storage.set(
       `cache:${authId}`,
-      JSON.stringify({ buster: '1', timestamp: Date.now(), clientState: { mutations: [], queries } }),
+      before03({ buster: '1', timestamp: Date.now(), clientState: { mutations: [], queries } }),
     );
     return launch();
   };
@@ -84,6 +99,23 @@ test('a phone updated from 0.1 starts offline, signed in and with its lists, and
   setNetwork(true);
   await app.chooseDay(3);
   expect(await app.find('button', /^Pitch B, 18:00, free.*80/)).toBeTruthy();
+});
+
+test('a phone updated from 0.2 opens its stored match and centres offline', async () => {
+  const { centre, player } = await newRegular();
+  const match = await addMatch(player, await centre.slot('18:00'), { guests: 3 });
+  const { waitFor } = await launchAs(player);
+  await waitFor(() => expect(storedText()).toContain(match.id));
+  await waitFor(() => expect(storedText()).toContain('slotMinutes'));
+  const key = [...device.storage.keys()].find((name) => name.startsWith('cache:'));
+  device.storage.set(key, before03({ ...JSON.parse(device.storage.get(key)), buster: '2' }));
+  setNetwork(false);
+  const app = launch();
+  await app.tap(/Your match/);
+  await app.see(/€20.00 each now/);
+  await app.tap('Back');
+  await app.tab('Centres');
+  await app.screen.findAllByText(/09:00–23:00/);
 });
 
 test('a share link that 0.1 had not opened yet opens after the update', async () => {

@@ -20,7 +20,7 @@ export const START = '2027-01-11T09:00:00Z';
  * The real server, database, Auth emulator and SMTP, with a clock that tests can set.
  * The database is PostgreSQL under `npm run test:postgres`, and the embedded one otherwise.
  */
-export async function startWorld(environment = {}, opened = undefined) {
+export async function startWorld(environment = {}, opened = undefined, start = START) {
   const database =
     opened ??
     (process.env.TEST_DATABASE_URL ? await openPostgres(await createDatabase()) : await openEmbedded({}));
@@ -28,7 +28,7 @@ export async function startWorld(environment = {}, opened = undefined) {
   const mailbox = await startMailbox();
   const settings = readSettings({ CODES_PER_IP_HOUR: '100000', LOG_LEVEL: 'info', ...environment });
 
-  let now = new Date(START);
+  let now = new Date(start);
   const services = {
     settings,
     database,
@@ -48,7 +48,7 @@ export async function startWorld(environment = {}, opened = undefined) {
   const admin = await (opened ? signInAgain('admin@example.com') : signIn({ email: 'admin@example.com' }));
 
   beforeEach(() => {
-    now = new Date(START);
+    now = new Date(start);
   });
   after(async () => {
     await Promise.all([app.close(), stopBackground()]);

@@ -24,7 +24,7 @@ export const ROUTES = {
     }),
   },
   'GET /me/bookings': { allowed: SIGNED_IN },
-  'GET /me/matches': { allowed: SIGNED_IN },
+  'GET /me/matches': { allowed: SIGNED_IN, query: ['past', 'cursor'] },
   'GET /centres': { allowed: SIGNED_IN },
   'GET /centres/{id}': { allowed: SIGNED_IN },
   'POST /centres': {
@@ -67,12 +67,12 @@ export const ROUTES = {
     body: () => ({ reason: 'Flood' }),
     usesUpScene: true,
   },
-  'GET /matches': { allowed: SIGNED_IN, query: ['centreId', 'date', 'level', 'cursor'] },
+  'GET /matches': { allowed: SIGNED_IN, query: ['centreId', 'centreIds', 'date', 'level', 'cursor'] },
   'GET /matches/{id}': { allowed: ['invitee', ...MEMBERS, ...STAFF], refusal: '403 not_member' },
   'GET /match-links/{shareCode}': { allowed: SIGNED_IN },
   'PUT /matches/{id}/guests': {
     allowed: MEMBERS,
-    body: () => ({ guestCount: 1 }),
+    body: () => ({ guestCount: 1, guestNames: ['Guest 1'] }),
     refusal: '403 not_member',
   },
   'POST /matches/{id}/join': {
