@@ -120,8 +120,9 @@ test('a delayed push does not reach someone who has left since', async () => {
   await jobsDone();
   oneSignal.state.trouble = 500;
   await at('2027-01-14T14:00:00Z');
-  await waitFor(async () => (await rows(`select from pgboss.job where state = 'retry'`)).length > 0);
   await leaver.post(`/matches/${match.id}/leave`);
+  // A try that began before the leave ends while OneSignal is still down.
+  await waitFor(async () => (await rows(`select from pgboss.job where state = 'active'`)).length === 0);
   delete oneSignal.state.trouble;
   assert.deepEqual(
     [(await pushed(stayer, 'reminder')).length, (await pushed(leaver, 'reminder')).length],
