@@ -14,7 +14,10 @@ async function withDropOut(organiser, leaver, slot) {
   return match;
 }
 
-test('a drop-out’s notice publishes the search, and a player who can play then joins', async ({ product, openPhone }) => {
+test('a drop-out’s notice publishes the search, and a player who can play then joins', async ({
+  product,
+  openPhone,
+}) => {
   const { centre, organiser, player } = await setUp(product);
   const [leaver, friend] = await times(2, () => product.signIn());
   await befriend(organiser, friend);
@@ -46,7 +49,9 @@ test('a drop-out’s notice publishes the search, and a player who can play then
   expect(await countsOf([player, leaver], 'match_available')).toEqual([1, 0]);
 });
 
-test('a booking goes into a calendar as a file, or by Google’s address', async ({ scene: { app, user, slot, centre, open } }) => {
+test('a booking goes into a calendar as a file, or by Google’s address', async ({
+  scene: { app, user, slot, centre, open },
+}) => {
   const booking = await user.post('/bookings', slot);
   const start = booking.startAt.replace(/[-:]|\.000/g, '');
   await open(`/bookings/${booking.id}`);
@@ -79,43 +84,62 @@ test('a booking goes into a calendar as a file, or by Google’s address', async
 
 const savedCount = async (user) => (await user.get('/me/availability')).items.length;
 
-test('a lost reply: saying when one can play', losingBoth(async ({ app, user, open }) => {
-  await open('/can-play');
-  await app.day(3).click();
-  return { button: 'Tell me of a place', shows: app.button(/^Remove /), times: () => savedCount(user) };
-}));
+test(
+  'a lost reply: saying when one can play',
+  losingBoth(async ({ app, user, open }) => {
+    await open('/can-play');
+    await app.day(3).click();
+    return { button: 'Tell me of a place', shows: app.button(/^Remove /), times: () => savedCount(user) };
+  }),
+);
 
-test('a lost reply: removing such a time', losingBoth(async ({ app, user, centre, open }) => {
-  const { dates } = await centre.schedule();
-  await times(2, (n) => user.post('/me/availability', { localDate: dates[3], localStart: `${18 + n}:00`, localEnd: '22:00', centreIds: [centre.id] }));
-  await open('/can-play');
-  return {
-    button: /^Remove .*18:00/,
-    shows: app.page.locator('body', { hasNotText: '18:00–22:00' }),
-    times: async () => 2 - (await savedCount(user)),
-  };
-}));
+test(
+  'a lost reply: removing such a time',
+  losingBoth(async ({ app, user, centre, open }) => {
+    const { dates } = await centre.schedule();
+    await times(2, (n) =>
+      user.post('/me/availability', {
+        localDate: dates[3],
+        localStart: `${18 + n}:00`,
+        localEnd: '22:00',
+        centreIds: [centre.id],
+      }),
+    );
+    await open('/can-play');
+    return {
+      button: /^Remove .*18:00/,
+      shows: app.page.locator('body', { hasNotText: '18:00–22:00' }),
+      times: async () => 2 - (await savedCount(user)),
+    };
+  }),
+);
 
-test('a lost reply: replacing the calendar’s address', losingBoth(async ({ app, user, open }) => {
-  const { url } = await user.get('/me/calendar');
-  await open('/settings/calendar');
-  await app.tap('Replace address');
-  return {
-    button: 'Replace',
-    shows: app.text(/\.ics$/).filter({ hasNotText: url }),
-    times: async () => Number((await user.get('/me/calendar')).url !== url),
-  };
-}));
+test(
+  'a lost reply: replacing the calendar’s address',
+  losingBoth(async ({ app, user, open }) => {
+    const { url } = await user.get('/me/calendar');
+    await open('/settings/calendar');
+    await app.tap('Replace address');
+    return {
+      button: 'Replace',
+      shows: app.text(/\.ics$/).filter({ hasNotText: url }),
+      times: async () => Number((await user.get('/me/calendar')).url !== url),
+    };
+  }),
+);
 
-test('a lost reply: publishing from a drop-out’s notice', losingBoth(async ({ app, user, other, slot, open }) => {
-  const { id } = await withDropOut(user, other, slot);
-  await open('/notifications');
-  return {
-    button: 'Publish search',
-    shows: app.text(/Your search is published/),
-    times: async () => Number((await user.get(`/matches/${id}`)).searchPublished),
-  };
-}));
+test(
+  'a lost reply: publishing from a drop-out’s notice',
+  losingBoth(async ({ app, user, other, slot, open }) => {
+    const { id } = await withDropOut(user, other, slot);
+    await open('/notifications');
+    return {
+      button: 'Publish search',
+      shows: app.text(/Your search is published/),
+      times: async () => Number((await user.get(`/matches/${id}`)).searchPublished),
+    };
+  }),
+);
 
 for (const [look, options] of Object.entries(LOOKS)) {
   test(`the screens of alerts and the calendar, ${look}`, async ({ product, openPhone }) => {
@@ -125,7 +149,12 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const to = { pitchId: centre.pitches[1].id, localDate: dates[4], localStart: '11:30', minutes: 60 };
     await product.admin.post(`/bookings/${booking.id}/move`, to);
     await addMatch(player, await centre.slot('19:00', 2));
-    await organiser.post('/me/availability', { localDate: dates[2], localStart: '18:00', localEnd: '22:00', centreIds: [centre.id] });
+    await organiser.post('/me/availability', {
+      localDate: dates[2],
+      localStart: '18:00',
+      localEnd: '22:00',
+      centreIds: [centre.id],
+    });
     await expect.poll(() => countsOf([organiser], 'match_available')).toEqual([1]);
     await withDropOut(organiser, player, await centre.slot());
 

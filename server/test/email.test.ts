@@ -57,3 +57,28 @@ test('a removal and a cancellation are emailed, a join is not, and the switch tu
   );
   assert.ok(mailbox.mails.every(({ to }) => to.length === 1));
 });
+
+test('a move is emailed with both times, and so is a place that was waited for', async () => {
+  const [centre, [organiser, leaver, waiter, late]] = await Promise.all([
+    addCentre({ name: 'Arena' }),
+    times(4, () => signIn()),
+  ]);
+  const match = await addMatch(organiser, await centre.slot(), { guests: 4 });
+  await leaver.post(`/matches/${match.id}/join`, { guestCount: 4 });
+  for (const user of [waiter, late]) await user.post(`/matches/${match.id}/waitlist`, { guestCount: 4 });
+  await leaver.post(`/matches/${match.id}/leave`);
+  assert.deepEqual(await subjectsTo(waiter), ['A place came free: you are in with 4 guests']);
+
+  const to = { pitchId: centre.pitches[1].id, localDate: '2027-01-11', localStart: '12:00', minutes: 60 };
+  await admin.post(`/bookings/${match.bookingId}/move`, to);
+  assert.match(
+    (await mailsTo(waiter))[1],
+    /Subject: The centre moved your match[^]*Now Mon 11 Jan, 12:00[^]*Pitch B[^]*Was Thu 14 Jan, 18:00/,
+  );
+  await waiter.post(`/matches/${match.id}/leave`);
+  assert.deepEqual(await subjectsTo(late), [
+    'The centre moved your match',
+    'A place came free: the first to join has it',
+  ]);
+  assert.deepEqual(await subjectsTo(leaver), []);
+});

@@ -129,3 +129,17 @@ test('deletion removes the user at OneSignal, also after an outage', async () =>
   await jobsDone();
   assert.deepEqual(oneSignal.deleted, [leaver.pushId]);
 });
+
+test('a delayed push of a free place is dropped after a block, or once the player has joined', async () => {
+  const [centre, [organiser, ...players]] = await Promise.all([addCentre(), times(4, () => signIn())]);
+  const [, blocker, joiner] = players;
+  const evening = { localDate: '2027-01-14', localStart: '18:00', localEnd: '22:00', centreIds: [centre.id] };
+  for (const player of players) await player.post('/me/availability', evening);
+  let match;
+  const recover = await during(500, async () => (match = await addMatch(organiser, await centre.slot())));
+  await blocker.put(`/me/blocked/${organiser.id}`);
+  await joiner.post(`/matches/${match.id}/join`, {});
+  await waitFor(async () => (await rows(`select from pgboss.job where state = 'active'`)).length === 0);
+  recover();
+  assert.deepEqual(await Promise.all(players.map(typesPushedTo)), [['match_available'], [], []]);
+});

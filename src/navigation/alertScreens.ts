@@ -1,8 +1,10 @@
 import { screenOnDemand } from '../components/primitives/onDemand';
-import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 
 export const alertScreens = {
-  Notifications: NotificationsScreen,
+  Notifications: screenOnDemand(
+    'Notifications',
+    async () => (await import('../screens/Notifications/NotificationsScreen')).NotificationsScreen,
+  ),
   CanPlay: screenOnDemand(
     'I can play',
     async () => (await import('../screens/CanPlay/CanPlayScreen')).CanPlayScreen,
