@@ -1,7 +1,9 @@
 import type { Me } from '../../src/types/api/users';
 import { renotifyWithout } from '../chat/unread';
 import { endFriendship, readFriendshipOf } from '../friends/friendships';
-import { endInvitesToMatchesOf } from '../invites/invites';
+import { endInvitesOf } from '../invites/invites';
+import { lockFutureMatchesOf } from '../matches/locks';
+import { endWaitsOf } from '../matches/waiting';
 import { invalidField } from '../refusal';
 import { lockWithOther } from '../users/accounts';
 import { addBlock } from '../users/blocking';
@@ -18,7 +20,10 @@ export async function blockPlayer(w: Write, user: Me, otherId: string) {
     [user.id, otherId],
     [otherId, user.id],
   ] as const) {
-    await endInvitesToMatchesOf(w, one, other);
+    // Any match that the other is in may be passing to them just now.
+    await lockFutureMatchesOf(w.tx, other, w.now());
+    await endWaitsOf(w, one, other);
+    await endInvitesOf(w, one, other);
     await renotifyWithout(w, one, other);
   }
 }

@@ -1,4 +1,5 @@
 import type { Me, ProfileChanges } from '../../src/types/api/users';
+import { announceMatchesTo } from '../availability/announce';
 import { hintDesksOf } from '../bookings/hints';
 import { hasCentre } from '../centres/centres';
 import { hintFriendsOf } from '../friends/friendships';
@@ -27,6 +28,7 @@ export async function updateProfile(w: Write, user: Me, changes: ProfileChanges)
   if (changes.favouriteCentreId && !(await hasCentre(w.tx, changes.favouriteCentreId)))
     throw invalidField('favouriteCentreId', 'This centre does not exist. Choose another.');
   if (changes.displayName ?? changes.level) await hintAppearance(w, user);
+  if (changes.level && changes.level !== user.level) announceMatchesTo(w, user.id);
   return changeAccount(w, user, changes);
 }
 

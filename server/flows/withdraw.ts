@@ -1,11 +1,13 @@
 import { lockFutureBookingsOf } from '../bookings/future';
+import { passOn } from '../matches/hand-over';
 import { lockFutureMatchesOf } from '../matches/locks';
 import { giveUpPlace } from '../matches/places';
 import { entryOf, readMatch } from '../matches/view';
+import { endWaitsOf } from '../matches/waiting';
 import type { Write } from '../writes/write';
 import { cancelWithMatch } from './cancel-booking';
 
-/** Cancels a locked account's future bookings, inside the deadline too, and frees its places in matches. */
+/** Cancels a locked account's future bookings, inside the deadline too, and frees its places in matches and on waiting lists. */
 export async function withdrawFromFuture(
   w: Write,
   userId: string,
@@ -15,11 +17,14 @@ export async function withdrawFromFuture(
   const ownBookings = await lockFutureBookingsOf(w.tx, userId, w.now());
   const futureMatches = await lockFutureMatchesOf(w.tx, userId, w.now());
 
+  await endWaitsOf(w, userId);
   for (const booking of ownBookings)
     await cancelWithMatch(w, booking, byCentre?.actorId ?? userId, byCentre?.reason);
-  for (const { id } of futureMatches.filter(({ organiserId }) => organiserId !== userId)) {
+  for (const { id } of futureMatches) {
     const match = await readMatch(w.tx, id);
     const entry = entryOf(match, userId);
-    if (entry?.status === 'joined') await giveUpPlace(w, match, entry);
+    if (match.cancelledBy || entry?.status !== 'joined') continue;
+    const kept = match.organiserId === userId ? await passOn(w, match) : match;
+    if (!kept.cancelledBy) await giveUpPlace(w, kept, entry);
   }
 }

@@ -1,26 +1,43 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
+import type { Guests } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { DAILY_LIMITS } from '../../src/types/limits';
 import { spendDaily } from '../auth/allowances';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
-import { invites, matches } from '../db/schema';
+import { invites, matches, users } from '../db/schema';
 import { readFriendshipOf } from '../friends/friendships';
 import { requireMember } from '../matches/access';
 import { endInvites, hintInvites } from '../matches/invitees';
 import { lockMatch } from '../matches/locks';
 import { joinMatch } from '../matches/membership';
-import { aboutMatch, requireNotStarted } from '../matches/places';
-import { entryOf, toMatch } from '../matches/view';
+import { aboutMatch, dropWaiters, requireNotStarted } from '../matches/places';
+import { presentMatch } from '../matches/present';
+import { entryOf, isOpenInvite, type MatchRow } from '../matches/view';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import { lockAccount, lockWithOther } from '../users/accounts';
-import { areApart } from '../users/blocking';
+import { apartFrom, areApart } from '../users/blocking';
 import type { Write } from '../writes/write';
 
 const notFriends = () =>
   new Refusal('not_friends', 'You can invite only your friends. Share the link instead.');
+
+type NewInvite = Pick<Invite, 'fromUserId' | 'toUserId'> & { id?: string; friendshipId: string | null };
+
+async function writeInvite(w: Write, match: MatchRow, { id = newId(w.now()), ...parties }: NewInvite) {
+  const { fromUserId, toUserId } = parties;
+  await spendDaily(w, `invites by ${fromUserId}`, DAILY_LIMITS.invites, 'invites');
+  const invite = { id, matchId: match.id, ...parties, status: 'sent' } as const;
+  await w.tx
+    .insert(invites)
+    .values({ ...invite, matchStartAt: match.startAt })
+    .onConflictDoUpdate({ target: invites.id, set: { status: 'sent' } });
+  await notify(w, [toUserId], { type: 'invite', ...aboutMatch(match), playerId: fromUserId });
+  hintInvites(w, [{ ...invite, organiserId: match.organiserId }]);
+  return invite;
+}
 
 /** Inviting again returns the same invite, so someone who declined is not asked twice. */
 export async function sendInvite(w: Write, user: Me, matchId: string, toUserId: string): Promise<Invite> {
@@ -39,7 +56,6 @@ export async function sendInvite(w: Write, user: Me, matchId: string, toUserId: 
   if (status === 'removed' || (await areApart(tx, toUserId, match.organiserId)))
     throw new Refusal('forbidden', `${friend.displayName} cannot be invited to this match.`);
 
-  const parties = { matchId, fromUserId: user.id, toUserId };
   const [earlier] = await tx
     .select()
     .from(invites)
@@ -48,15 +64,38 @@ export async function sendInvite(w: Write, user: Me, matchId: string, toUserId: 
     );
   if (earlier && earlier.status !== 'accepted') return earlier;
 
-  await spendDaily(w, `invites by ${user.id}`, DAILY_LIMITS.invites, 'invites');
-  const invite = { id: earlier?.id ?? newId(w.now()), ...parties, status: 'sent' } as const;
-  await tx
-    .insert(invites)
-    .values({ ...invite, friendshipId: friendship.id, matchStartAt: match.startAt })
-    .onConflictDoUpdate({ target: invites.id, set: { status: 'sent' } });
-  await notify(w, [toUserId], { type: 'invite', ...aboutMatch(match), playerId: user.id });
-  hintInvites(w, [invite]);
-  return invite;
+  return writeInvite(w, match, {
+    id: earlier?.id,
+    fromUserId: user.id,
+    toUserId,
+    friendshipId: friendship.id,
+  });
+}
+
+/** Those of `userIds` who can still be asked by this player. */
+export async function readInvitable(db: Db, user: Me, userIds: string[]) {
+  const rows = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        inArray(users.id, userIds),
+        ne(users.id, user.id),
+        isNull(users.deletedAt),
+        isNull(users.suspendedFor),
+        sql`users.id not in ${apartFrom(sql`${user.id}`)}`,
+      ),
+    );
+  return rows.map(({ id }) => id);
+}
+
+/** Asks last time's players, friends or not, to a locked match. Nobody is asked who has had to do with it already. */
+export async function inviteSquad(w: Write, user: Me, match: MatchRow, squadIds: string[]) {
+  const asked = await w.tx.select().from(invites).where(eq(invites.matchId, match.id));
+  for (const toUserId of await readInvitable(w.tx, user, squadIds)) {
+    if (entryOf(match, toUserId) || asked.some((invite) => invite.toUserId === toUserId)) continue;
+    await writeInvite(w, match, { fromUserId: user.id, toUserId, friendshipId: null });
+  }
 }
 
 const ended = () => new Refusal('not_found', 'This invite has ended. Ask for a new one.');
@@ -76,12 +115,12 @@ async function lockReceived(tx: Db, user: Me, id: string) {
 }
 
 /** A join, with every rule of one. */
-export async function acceptInvite(w: Write, user: Me, id: string, guestCount = 0) {
+export async function acceptInvite(w: Write, user: Me, id: string, guests: Guests) {
   const { match, invite } = await lockReceived(w.tx, user, id);
-  if (entryOf(match, user.id)?.status === 'joined') return toMatch(w, user, match);
+  if (entryOf(match, user.id)?.status === 'joined') return presentMatch(w.tx, w, user, match);
   if (invite.status !== 'sent') throw ended();
   requireNotStarted(match, w.now());
-  return joinMatch(w, user, match.id, { guestCount });
+  return joinMatch(w, user, match.id, guests);
 }
 
 /** The answer is about the match, so it goes to everyone who invited the user to it. */
@@ -93,17 +132,25 @@ export async function declineInvite(w: Write, user: Me, id: string) {
     .set({ status: 'declined' })
     .where(and(eq(invites.matchId, match.id), eq(invites.toUserId, user.id), eq(invites.status, 'sent')))
     .returning();
-  hintInvites(w, declined);
+  hintInvites(
+    w,
+    declined.map((invite) => ({ ...invite, organiserId: match.organiserId })),
+  );
+  if (declined.length > 0) await dropWaiters(w, match, [user.id]);
 }
 
-/** Ends the invites that `userId` holds, from anyone, to the matches of an organiser. */
-export async function endInvitesToMatchesOf(w: Write, userId: string, organiserId: string) {
+/** Ends the invites that `userId` holds from another player, or from anyone to that player's matches. */
+export async function endInvitesOf(w: Write, userId: string, otherId: string) {
   const held = await w.tx
     .select({ id: invites.id })
     .from(invites)
     .innerJoin(matches, eq(matches.id, invites.matchId))
     .where(
-      and(eq(invites.toUserId, userId), eq(invites.status, 'sent'), eq(matches.organiserId, organiserId)),
+      and(
+        eq(invites.toUserId, userId),
+        isOpenInvite,
+        or(eq(matches.organiserId, otherId), eq(invites.fromUserId, otherId)),
+      ),
     );
   await endInvites(
     w,

@@ -24,7 +24,8 @@ export function inviteRoutes(api: Api, services: Services) {
     '/matches/:id/invites',
     {
       schema: {
-        summary: 'The invites that the user sent for a match, with their answers',
+        summary:
+          'The invites that the user sent for a match, or all of them for its organiser, with their answers',
         params: IdParams,
         response: replyWith(listOf(SentInvite)),
       },
@@ -50,7 +51,8 @@ export function inviteRoutes(api: Api, services: Services) {
         response: replyWith(Match),
       },
     },
-    ({ write, user, params, body }) => write((w) => acceptInvite(w, user, params.id, body?.guestCount)),
+    ({ write, user, params, body }) =>
+      write((w) => acceptInvite(w, user, params.id, body ?? { guestCount: 0 })),
   );
 
   api.post(

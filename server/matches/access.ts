@@ -4,7 +4,8 @@ import type { Db } from '../db/database';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { areApart } from '../users/blocking';
-import { entryOf, inviteOf, toMatch, type MatchRow } from './view';
+import { hasAccess, presentMatch } from './present';
+import { entryOf, type MatchRow } from './view';
 
 export const wasRemoved = () => new Refusal('not_member', 'The organiser removed you from this match.');
 
@@ -22,14 +23,10 @@ export async function requireNotApart(db: Db, match: MatchRow, user: Me) {
     throw isPrivate();
 }
 
-/** An unlisted match is for its members, the centre's staff, and anyone with an invite or its link who was not removed. */
 export function requireAccess(match: MatchRow, user: Me, now: Date, shareCode?: string) {
-  const status = entryOf(match, user.id)?.status;
-  if (match.listed || status === 'joined' || isStaffOf(user, match.centreId)) return;
-  if (status === 'removed') throw wasRemoved();
-  if (shareCode === match.shareCode || inviteOf(match, user.id, now.getTime())) return;
-  const wasInvited = match.invites.some(({ toUserId }) => toUserId === user.id);
-  throw wasInvited
+  if (hasAccess(match, user, now, shareCode)) return;
+  if (entryOf(match, user.id)?.status === 'removed') throw wasRemoved();
+  throw match.invites.some(({ toUserId }) => toUserId === user.id)
     ? new Refusal(
         'not_member',
         `Your invite has ended: the match ${match.cancelledBy ? 'was cancelled' : 'has kicked off'}.`,
@@ -38,7 +35,8 @@ export function requireAccess(match: MatchRow, user: Me, now: Date, shareCode?: 
 }
 
 export async function showMatch(services: Services, user: Me, match: MatchRow, shareCode?: string) {
+  const { db } = services.database;
   requireAccess(match, user, services.now(), shareCode);
-  if (!isStaffOf(user, match.centreId)) await requireNotApart(services.database.db, match, user);
-  return toMatch(services, user, match);
+  if (!isStaffOf(user, match.centreId)) await requireNotApart(db, match, user);
+  return presentMatch(db, services, user, match);
 }

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { NewMatch } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { PLACES_BY_FORMAT } from '../../src/types/limits';
+import { announcePlace } from '../availability/announce';
 import { lockBookingAs } from '../bookings/access';
 import { hintBooking } from '../bookings/hints';
 import type { BookingRow } from '../bookings/view';
@@ -13,7 +14,8 @@ import { lockAccount } from '../users/accounts';
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
 import { writePlace } from './places';
-import { readMatch, toMatch } from './view';
+import { presentMatch } from './present';
+import { readMatch } from './view';
 
 const { placeholder } = sql;
 
@@ -77,6 +79,7 @@ export async function insertMatch(
     invites: [],
     bookerId: organiser.id,
   });
+  if (isPublic) announcePlace(w, id);
   hintBooking(w, { id: bookingId, centreId }, organiser.id);
   return id;
 }
@@ -99,5 +102,5 @@ export async function createMatch(w: Write, user: Me, bookingId: string, request
     );
     matchId = await insertMatch(w, user, booking, PLACES_BY_FORMAT[format], request);
   }
-  return toMatch(w, user, await readMatch(tx, matchId));
+  return presentMatch(w.tx, w, user, await readMatch(tx, matchId));
 }

@@ -5,7 +5,8 @@ import { invites, matches, matchPlayers, matchWaiters, tencentGroups } from '../
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
 import { lockMatchOfBooking } from './locks';
-import { closingOf, memberIdsOf, waiterIdsOf } from './view';
+import { offerPlaces } from './places';
+import { closingOf, freePlacesOf, memberIdsOf, waiterIdsOf } from './view';
 
 /** `capacity` is the new pitch's. A smaller pitch puts nobody out. */
 export async function moveMatch(
@@ -36,7 +37,8 @@ export async function moveMatch(
       .execute(),
   );
   hintMatch(w, match);
-  return { matchId: id, memberIds: memberIdsOf(match), waiterIds: waiterIdsOf(match) };
+  const after = await offerPlaces(w, { ...match, ...changes }, freePlacesOf(match));
+  return { matchId: id, memberIds: memberIdsOf(after), waiterIds: waiterIdsOf(after) };
 }
 
 /** Call it before the booking's price changes. After kick-off, the shares stay as they were. */

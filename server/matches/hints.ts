@@ -17,6 +17,14 @@ export function hintMatch({ hint }: Write, match: Readable, ...others: string[])
   else hint([`link:${match.shareCode}`, ...toStaffOf(centreId)], { topic: 'match', id });
 }
 
+/** The earlier matches of a run lead to this one, for all who may open it. */
+export const hintRun = ({ hint }: Write, match: MatchRow) =>
+  hint(
+    [...concernedIdsOf(match), ...match.invites.map(({ toUserId }) => toUserId)].map(toUser),
+    { topic: 'match' },
+    { topic: 'my-matches' },
+  );
+
 /** For a change to how a player appears to the people in their matches. */
 export async function hintMatchesOf(w: Write, userId: string) {
   for (const match of await readRecentMatches(w.tx, userId, w.now())) {

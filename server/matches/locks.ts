@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { together, statement, type Db } from '../db/database';
-import { matches, matchPlayers } from '../db/schema';
+import { matches, matchPlayers, matchWaiters } from '../db/schema';
 import { isThisMatch, joinedAndEndingAfter, readMatch } from './view';
 
 const lockMatchRow = statement('lock_match', (db) =>
@@ -23,16 +23,17 @@ export async function lockMatchOfBooking(tx: Db, bookingId: string) {
   return live && readMatch(tx, live.id);
 }
 
-/** Locks the matches that a user is in and that have not started. An organiser is a player too. */
+/** Locks the matches that a user is in or waits for and that have not started. An organiser is a player too. */
 export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {
-  const joined = tx
+  const own = tx
     .select({ id: matchPlayers.matchId })
     .from(matchPlayers)
-    .where(joinedAndEndingAfter(userId, now));
+    .where(joinedAndEndingAfter(userId, now))
+    .union(tx.select({ id: matchWaiters.matchId }).from(matchWaiters).where(eq(matchWaiters.userId, userId)));
   return tx
-    .select({ id: matches.id, organiserId: matches.organiserId })
+    .select({ id: matches.id })
     .from(matches)
-    .where(and(inArray(matches.id, joined), isNull(matches.cancelledAt), gt(matches.startAt, now)))
+    .where(and(inArray(matches.id, own), isNull(matches.cancelledAt), gt(matches.startAt, now)))
     .orderBy(matches.id)
     .for('no key update');
 }

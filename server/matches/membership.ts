@@ -1,19 +1,20 @@
 import { and, eq } from 'drizzle-orm';
-import type { JoinRequest } from '../../src/types/api/matches';
+import type { Guests, JoinRequest } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { JOINS_PER_MATCH_HOUR } from '../../src/types/limits';
 import { together, only } from '../db/database';
 import { matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
-import { Refusal } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 import { HOUR_MS } from '../time';
 import { lockAccount } from '../users/accounts';
 import { NAMELESS_PLAYER } from '../users/names';
 import type { Write } from '../writes/write';
 import { requireAccess, requireMember, requireNotApart, wasRemoved } from './access';
 import { lockMatch } from './locks';
-import { aboutMatch, giveUpPlace, requireNotStarted, setPlace } from './places';
-import { entryOf, toMatch, type MatchRow } from './view';
+import { aboutMatch, admit, changePlace, giveUpPlace, requireNotStarted } from './places';
+import { presentMatch } from './present';
+import { entryOf, waiterOf, type MatchRow, type Party } from './view';
 
 /** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
 async function countReturn({ tx, now }: Write, matchId: string, userId: string) {
@@ -31,54 +32,54 @@ async function countReturn({ tx, now }: Write, matchId: string, userId: string) 
   await tx.update(matchPlayers).set({ earlierJoins }).where(isThisPlace);
 }
 
-async function takePlace(w: Write, user: Me, match: MatchRow, guestCount: number) {
-  const status = entryOf(match, user.id)?.status;
-  if (status === 'removed') throw wasRemoved();
-  requireNotStarted(match, w.now());
-  if (status === 'joined') throw new Refusal('already_member', 'You are already in this match.');
-  if (status === 'left') await countReturn(w, match.id, user.id);
-
-  const player = {
+/** The party that a request describes. Names that it leaves out stay as they were. */
+export function partyOf(user: Me, { guestCount, guestNames }: Guests, before?: Party): Party {
+  if (guestNames && guestNames.length > guestCount)
+    throw invalidField('guestNames', 'Give at most one name for each guest.');
+  return {
     userId: user.id,
     displayName: user.displayName ?? NAMELESS_PLAYER,
     level: user.level,
     photoUrl: user.thumbnailUrl,
+    guestCount,
+    guestNames: guestNames ?? before?.guestNames.slice(0, guestCount) ?? [],
   };
-  const [after] = await together(
-    setPlace(w, match, { ...player, guestCount, guestNames: [], isPaid: false, status: 'joined' }),
-    notify(w, [match.organiserId], {
-      type: 'player_joined',
-      ...aboutMatch(match),
-      playerId: user.id,
-      guestCount,
-    }),
-  );
-  return after;
 }
 
-export async function joinMatch(w: Write, user: Me, id: string, { guestCount, shareCode }: JoinRequest) {
+export function requireMayJoin(match: MatchRow, user: Me, now: Date) {
+  const status = entryOf(match, user.id)?.status;
+  if (status === 'removed') throw wasRemoved();
+  requireNotStarted(match, now);
+  if (status === 'joined') throw new Refusal('already_member', 'You are already in this match.');
+}
+
+export async function takePlace(w: Write, user: Me, match: MatchRow, guests: Guests) {
+  requireMayJoin(match, user, w.now());
+  if (entryOf(match, user.id)?.status === 'left') await countReturn(w, match.id, user.id);
+  return admit(w, match, partyOf(user, guests, waiterOf(match, user.id)));
+}
+
+export async function joinMatch(w: Write, user: Me, id: string, request: JoinRequest) {
   const [, match] = await together(lockAccount(w.tx, user), lockMatch(w.tx, id));
-  requireAccess(match, user, w.now(), shareCode);
+  requireAccess(match, user, w.now(), request.shareCode);
   // A block's refusal comes before any other, and undoes the place.
-  const [, after] = await together(requireNotApart(w.tx, match, user), takePlace(w, user, match, guestCount));
-  return toMatch(w, user, after);
+  const [, after] = await together(requireNotApart(w.tx, match, user), takePlace(w, user, match, request));
+  return presentMatch(w.tx, w, user, after);
 }
 
-export async function changeGuests(w: Write, user: Me, id: string, guestCount: number) {
+export async function changeGuests(w: Write, user: Me, id: string, guests: Guests) {
   const match = await lockMatch(w.tx, id);
   const entry = requireMember(match, user);
   requireNotStarted(match, w.now());
-  if (guestCount === entry.guestCount) return toMatch(w, user, match);
-
-  const after = await setPlace(w, match, { ...entry, guestCount });
-  if (user.id !== match.organiserId)
+  const { guestCount, guestNames } = partyOf(user, guests, entry);
+  if (guestCount !== entry.guestCount && user.id !== match.organiserId)
     await notify(w, [match.organiserId], {
       type: 'guests_changed',
       ...aboutMatch(match),
       playerId: user.id,
       guestCount,
     });
-  return toMatch(w, user, after);
+  return presentMatch(w.tx, w, user, await changePlace(w, match, { ...entry, guestCount, guestNames }));
 }
 
 export async function leaveMatch(w: Write, user: Me, id: string) {
@@ -86,7 +87,11 @@ export async function leaveMatch(w: Write, user: Me, id: string) {
   if (entryOf(match, user.id)?.status === 'left') return;
   const entry = requireMember(match, user);
   if (match.organiserId === user.id)
-    throw new Refusal('forbidden', 'An organiser cannot leave. Cancel the match instead.');
+    throw new Refusal('forbidden', 'An organiser cannot leave. Hand the match over, or cancel it.');
   requireNotStarted(match, w.now());
   await giveUpPlace(w, match, entry);
+}
+
+export async function eraseGuestNames({ tx }: Write, { id }: { id: string }) {
+  await tx.update(matchPlayers).set({ guestNames: [] }).where(eq(matchPlayers.userId, id));
 }

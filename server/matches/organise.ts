@@ -1,21 +1,29 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { MatchChanges } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
+import { announcePlace } from '../availability/announce';
 import { hintBooking } from '../bookings/hints';
 import { newShareCode } from '../db/ids';
-import { matches } from '../db/schema';
+import { matches, matchPlayers } from '../db/schema';
+import { toUser } from '../live/hints';
 import { notify } from '../notifications/notify';
-import { found, Refusal } from '../refusal';
+import { found, notFound, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
-import { hintMatch } from './hints';
+import { hintMatch, hintRun } from './hints';
 import { lockMatch } from './locks';
-import { aboutMatch, requireNotStarted, setPlace } from './places';
-import { entryOf, memberIdsOf, readMatch, toMatch, type MatchRow } from './view';
+import { aboutMatch, changePlace, requireNotStarted } from './places';
+import { presentMatch } from './present';
+import { concernedIdsOf, entryOf, memberIdsOf, readMatch, type MatchRow } from './view';
 
-async function asOrganiser(w: Write, user: Me, id: string, change: (match: MatchRow) => Promise<MatchRow>) {
+export async function asOrganiser(
+  w: Write,
+  user: Me,
+  id: string,
+  change: (match: MatchRow) => Promise<MatchRow>,
+) {
   const match = await lockMatch(w.tx, id);
   if (match.organiserId !== user.id) throw new Refusal('forbidden', 'Only the organiser can do that.');
-  return toMatch(w, user, await change(match));
+  return presentMatch(w.tx, w, user, await change(match));
 }
 
 async function update(
@@ -25,7 +33,9 @@ async function update(
 ) {
   await w.tx.update(matches).set(changes).where(eq(matches.id, match.id));
   hintMatch(w, { ...match, listed: match.listed || changes.listed === true });
-  return { ...match, ...changes };
+  const after = { ...match, ...changes };
+  if (after.listed && (!match.listed || after.level !== match.level)) announcePlace(w, match.id);
+  return after;
 }
 
 export const setListed = (w: Write, user: Me, id: string, listed: boolean) =>
@@ -48,11 +58,25 @@ export const removePlayer = (w: Write, user: Me, id: string, playerId: string) =
   asOrganiser(w, user, id, async (match) => {
     if (playerId === user.id)
       throw new Refusal('forbidden', 'You cannot remove yourself. Cancel the match instead.');
+    if (playerId === match.bookerId)
+      throw new Refusal('forbidden', 'This player booked the pitch, so they cannot be removed.');
     const entry = found(entryOf(match, playerId), 'player');
     requireNotStarted(match, w.now());
     if (entry.status === 'removed') return match;
     await notify(w, [playerId], { type: 'player_removed', ...aboutMatch(match) });
-    return setPlace(w, match, { ...entry, status: 'removed' });
+    return changePlace(w, match, { ...entry, status: 'removed' });
+  });
+
+/** The app takes no money, so this is only the organiser's tick. */
+export const markPaid = (w: Write, user: Me, id: string, playerId: string, isPaid: boolean) =>
+  asOrganiser(w, user, id, async (match) => {
+    if (!memberIdsOf(match).includes(playerId)) throw notFound('player');
+    await w.tx
+      .update(matchPlayers)
+      .set({ isPaid })
+      .where(and(eq(matchPlayers.matchId, id), eq(matchPlayers.userId, playerId)));
+    w.hint([toUser(user.id), toUser(playerId)], { topic: 'match', id }, { topic: 'my-matches' });
+    return readMatch(w.tx, id);
   });
 
 /** Cancels a booking's live match, if it has one, and returns it. */
@@ -63,18 +87,24 @@ export async function callOffMatch(w: Write, bookingId: string, cancelledBy: 'or
     .where(and(eq(matches.bookingId, bookingId), isNull(matches.cancelledAt)))
     .returning({ id: matches.id });
   const match = cancelled && (await readMatch(w.tx, cancelled.id));
-  if (match) hintMatch(w, match);
+  if (!match) return undefined;
+  hintMatch(w, match);
+  if (match.runId) hintRun(w, match);
   return match;
 }
 
-/** Keeps the booking. */
+/** Calls off a locked match and tells everyone but its organiser. The booking stays. */
+export async function abandonMatch(w: Write, match: MatchRow) {
+  const cancelled = found(await callOffMatch(w, match.bookingId, 'organiser'), 'match');
+  const others = concernedIdsOf(match).filter((userId) => userId !== match.organiserId);
+  await notify(w, others, { type: 'match_cancelled', ...aboutMatch(match) });
+  hintBooking(w, { id: match.bookingId, centreId: match.centreId }, match.bookerId);
+  return cancelled;
+}
+
 export const cancelMatch = (w: Write, user: Me, id: string) =>
   asOrganiser(w, user, id, async (match) => {
     if (match.cancelledBy) return match;
     requireNotStarted(match, w.now());
-    const cancelled = found(await callOffMatch(w, match.bookingId, 'organiser'), 'match');
-    const others = memberIdsOf(match).filter((playerId) => playerId !== user.id);
-    await notify(w, others, { type: 'match_cancelled', ...aboutMatch(match) });
-    hintBooking(w, { id: match.bookingId, centreId: match.centreId }, user.id);
-    return cancelled;
+    return abandonMatch(w, match);
   });

@@ -1,13 +1,25 @@
-// The one place where a locked match's players change, so that `occupied` always agrees with them.
-import { eq, sql } from 'drizzle-orm';
-import { statement } from '../db/database';
-import { matches, matchPlayers } from '../db/schema';
+// The one place where a locked match's players change, so that `occupied` always agrees with them,
+// and no place stays free for a waiting party that fits. Each function returns the match as it is afterwards.
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { announcePlace } from '../availability/announce';
+import { statement, together } from '../db/database';
+import { matches, matchPlayers, matchWaiters } from '../db/schema';
 import { notify, retract } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
 import { settleInvites } from './invitees';
-import { entryOf, type MatchRow, type RosterEntry } from './view';
+import {
+  entryOf,
+  fillsUnasked,
+  freePlacesOf,
+  isAhead,
+  placesOf,
+  waiterIdsOf,
+  type MatchRow,
+  type Party,
+  type RosterEntry,
+} from './view';
 
 const { placeholder } = sql;
 
@@ -42,7 +54,7 @@ export const writePlace = statement('write_place', (db) =>
     }),
 );
 
-const placesOf = (entry: RosterEntry | undefined) => (entry?.status === 'joined' ? 1 + entry.guestCount : 0);
+const placesHeldBy = (entry: RosterEntry | undefined) => (entry?.status === 'joined' ? placesOf(entry) : 0);
 
 function matchFull(free: number) {
   if (free === 0) return new Refusal('match_full', 'This match is full: 0 places are left.');
@@ -58,11 +70,23 @@ export function requireNotStarted(match: MatchRow, now: Date) {
   if (match.startAt <= now) throw new Refusal('match_closed', 'This match has already kicked off.');
 }
 
-/** Returns the match as it is afterwards. */
-export async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<MatchRow> {
+export const aboutMatch = ({ id, bookingId }: MatchRow) => ({ bookingId, matchId: id });
+
+export async function dropWaiters(w: Write, match: MatchRow, userIds: string[]): Promise<MatchRow> {
+  const dropped = waiterIdsOf(match).filter((userId) => userIds.includes(userId));
+  if (dropped.length === 0) return match;
+  await w.tx
+    .delete(matchWaiters)
+    .where(and(eq(matchWaiters.matchId, match.id), inArray(matchWaiters.userId, dropped)));
+  for (const userId of dropped) await retract(w, userId, { type: 'place_free', matchId: match.id });
+  hintMatch(w, match);
+  return { ...match, waiters: match.waiters.filter(({ userId }) => !dropped.includes(userId)) };
+}
+
+async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<MatchRow> {
   const before = entryOf(match, entry.userId);
-  const occupied = match.occupied - placesOf(before) + placesOf(entry);
-  if (occupied > match.capacity) throw matchFull(match.capacity - match.occupied);
+  const occupied = match.occupied - placesHeldBy(before) + placesHeldBy(entry);
+  if (occupied > match.capacity) throw matchFull(freePlacesOf(match));
   await writePlace(w.tx, { ...entry, matchId: match.id, matchEndAt: match.endAt, occupied, now: w.now() });
   hintMatch(w, match, entry.userId);
   if (entry.status !== 'joined') await retract(w, entry.userId, { type: 'chat_message', matchId: match.id });
@@ -70,14 +94,57 @@ export async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): P
     before?.status === 'joined'
       ? match.roster.map((other) => (other === before ? entry : other))
       : [...match.roster.filter((other) => other !== before), entry];
-  return { ...match, occupied, roster, invites: await settleInvites(w, match, entry) };
+  const invites = await settleInvites(w, match, entry);
+  return dropWaiters(w, { ...match, occupied, roster, invites }, [entry.userId]);
 }
 
-export const aboutMatch = ({ id, bookingId }: MatchRow) => ({ bookingId, matchId: id });
+/** Puts a party in, and tells the organiser. */
+export async function admit(w: Write, match: MatchRow, party: Party) {
+  const { userId: playerId, guestCount } = party;
+  const [after] = await together(
+    setPlace(w, match, { ...party, status: 'joined', isPaid: entryOf(match, playerId)?.isPaid ?? false }),
+    notify(w, [match.organiserId], { type: 'player_joined', ...aboutMatch(match), playerId, guestCount }),
+  );
+  return after;
+}
+
+/** Admits each waiting party that fits, in their order, unless kick-off is too near to do so unasked. */
+export async function admitWaiters(w: Write, match: MatchRow) {
+  let after = match;
+  if (!fillsUnasked(match, w.now().getTime())) return after;
+  for (const party of match.waiters) {
+    if (placesOf(party) > freePlacesOf(after)) continue;
+    after = await admit(w, after, party);
+    await notify(w, [party.userId], {
+      type: 'waitlist_joined',
+      ...aboutMatch(match),
+      guestCount: party.guestCount,
+    });
+  }
+  return after;
+}
+
+/** Free places go to the waiting list. What is left is told to the waiters who newly fit, and to those who can play. */
+export async function offerPlaces(w: Write, match: MatchRow, freeBefore: number) {
+  const after = await admitWaiters(w, match);
+  const free = freePlacesOf(after);
+  if (free === 0 || !isAhead(after, w.now().getTime())) return after;
+  const waiters = after.waiters.filter((party) => placesOf(party) > freeBefore && placesOf(party) <= free);
+  if (waiters.length > 0)
+    await notify(w, waiterIdsOf({ waiters }), { type: 'place_free', ...aboutMatch(match) });
+  if (after.listed) announcePlace(w, after.id);
+  return after;
+}
+
+/** Changes a player's guests or status, and offers whatever that frees. */
+export async function changePlace(w: Write, match: MatchRow, entry: RosterEntry) {
+  const after = await setPlace(w, match, entry.status === 'joined' ? entry : { ...entry, guestNames: [] });
+  return after.occupied < match.occupied ? offerPlaces(w, after, freePlacesOf(match)) : after;
+}
 
 /** Frees a member's places and tells the organiser. */
 export async function giveUpPlace(w: Write, match: MatchRow, entry: RosterEntry) {
   const { userId: playerId, guestCount } = entry;
-  await setPlace(w, match, { ...entry, status: 'left' });
   await notify(w, [match.organiserId], { type: 'player_left', ...aboutMatch(match), playerId, guestCount });
+  await changePlace(w, match, { ...entry, status: 'left' });
 }

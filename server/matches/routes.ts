@@ -1,4 +1,5 @@
 import { listOf } from '../../src/types/api/common';
+import { PlayerBody } from '../../src/types/api/friends';
 import { IdParams, UserParams } from '../../src/types/api/inputs';
 import {
   FindMatchesQuery,
@@ -7,29 +8,46 @@ import {
   JoinBody,
   Match,
   MatchChangesBody,
+  MyMatches,
+  MyMatchesQuery,
   NewMatchBody,
+  PaidBody,
   ShareCodeParams,
+  StopWaitingBody,
 } from '../../src/types/api/matches';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { showMatch } from './access';
 import { createMatch } from './create';
 import { findMatches } from './find';
+import { handOver } from './hand-over';
 import { countWrongLink, openLink } from './links';
+import { listAwaitedMatches, listPastMatches, listUpcomingMatches } from './lists';
 import { changeGuests, joinMatch, leaveMatch } from './membership';
-import { cancelMatch, changeMatch, removePlayer, replaceLink, setListed } from './organise';
-import { readMatch, readUpcomingMatches, toMatch } from './view';
+import { cancelMatch, changeMatch, markPaid, removePlayer, replaceLink, setListed } from './organise';
+import { readMatch } from './view';
+import { stopWaiting, waitForPlaces } from './waiting';
 
 export function matchRoutes(api: Api, services: Services) {
   const oneMatch = { params: IdParams, response: replyWith(Match) };
 
   api.get(
     '/me/matches',
-    { schema: { summary: 'The user’s matches that have not ended', response: replyWith(listOf(Match)) } },
-    async ({ user }) => {
-      const rows = await readUpcomingMatches(services.database.db, user.id, services.now());
-      return { items: rows.map((row) => toMatch(services, user, row)) };
+    {
+      schema: {
+        summary: 'The user’s matches that have not ended, or else those played',
+        querystring: MyMatchesQuery,
+        response: replyWith(MyMatches),
+      },
     },
+    ({ user, query }) =>
+      query.past ? listPastMatches(services, user, query.cursor) : listUpcomingMatches(services, user),
+  );
+
+  api.get(
+    '/me/waiting',
+    { schema: { summary: 'The matches that the user waits for', response: replyWith(listOf(Match)) } },
+    ({ user }) => listAwaitedMatches(services, user),
   );
 
   api.get(
@@ -69,10 +87,34 @@ export function matchRoutes(api: Api, services: Services) {
     },
   );
 
+  api.post(
+    '/matches/:id/waitlist',
+    {
+      schema: {
+        summary: 'Wait for places, or change the waiting party. A new party that fits joins',
+        ...oneMatch,
+        body: JoinBody,
+      },
+    },
+    async ({ write, user, ip, params, body }) => {
+      if (body.shareCode) await countWrongLink(services, user, ip, body.shareCode);
+      return write((w) => waitForPlaces(w, user, params.id, body));
+    },
+  );
+
+  api.delete(
+    '/matches/:id/waitlist',
+    { schema: { summary: 'Leave the waiting list', ...oneMatch, body: StopWaitingBody } },
+    async ({ write, user, ip, params, body }) => {
+      if (body?.shareCode) await countWrongLink(services, user, ip, body.shareCode);
+      return write((w) => stopWaiting(w, user, params.id, body?.shareCode));
+    },
+  );
+
   api.put(
     '/matches/:id/guests',
-    { schema: { summary: 'Change the number of guests', ...oneMatch, body: GuestsBody } },
-    ({ write, user, params, body }) => write((w) => changeGuests(w, user, params.id, body.guestCount)),
+    { schema: { summary: 'Change the number of guests, or their names', ...oneMatch, body: GuestsBody } },
+    ({ write, user, params, body }) => write((w) => changeGuests(w, user, params.id, body)),
   );
 
   api.post(
@@ -109,6 +151,31 @@ export function matchRoutes(api: Api, services: Services) {
     '/matches/:id/cancel',
     { schema: { summary: 'Cancel a match and keep its booking', ...oneMatch } },
     ({ write, user, params }) => write((w) => cancelMatch(w, user, params.id)),
+  );
+
+  api.put(
+    '/matches/:id/organiser',
+    {
+      schema: {
+        summary: 'Hand the match to another member. The booking stays whose it was',
+        ...oneMatch,
+        body: PlayerBody,
+      },
+    },
+    ({ write, user, params, body }) => write((w) => handOver(w, user, params.id, body.userId)),
+  );
+
+  api.put(
+    '/matches/:id/players/:userId/paid',
+    {
+      schema: {
+        summary: 'Tick whether a player has paid their share',
+        ...oneMatch,
+        params: UserParams,
+        body: PaidBody,
+      },
+    },
+    ({ write, user, params, body }) => write((w) => markPaid(w, user, params.id, params.userId, body.isPaid)),
   );
 
   api.delete(

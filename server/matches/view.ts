@@ -60,6 +60,8 @@ const waiters = packed(
   sql`waiter.id`,
 );
 
+export const isOpenInvite = sql`(invites.status = 'sent' or invites.friendship_id is null)`;
+
 const openInvites = (where: SQL) =>
   packed(
     {
@@ -69,7 +71,7 @@ const openInvites = (where: SQL) =>
       status: sql`invites.status`,
       isSquad: sql`friendship_id is null`,
     },
-    sql`from invites where match_id = matches.id and (invites.status = 'sent' or friendship_id is null) and ${where}`,
+    sql`from invites where match_id = matches.id and ${isOpenInvite} and ${where}`,
     (row): OpenInvite => ({
       ...row,
       status: row.status as Invite['status'],
@@ -113,6 +115,8 @@ export type MatchRow = Awaited<ReturnType<typeof selectMatches>>[number];
 
 export const placesOf = ({ guestCount }: Pick<Party, 'guestCount'>) => 1 + guestCount;
 
+export const freePlacesOf = ({ capacity, occupied }: MatchRow) => capacity - occupied;
+
 export const entryOf = (match: MatchRow, userId: string) =>
   match.roster.find((entry) => entry.userId === userId);
 
@@ -126,6 +130,9 @@ export const inviteOf = (match: MatchRow, userId: string, now: number) =>
 
 export const memberIdsOf = ({ roster }: Pick<MatchRow, 'roster'>) =>
   roster.filter(({ status }) => status === 'joined').map(({ userId }) => userId);
+
+export const waiterOf = (match: MatchRow, userId: string) =>
+  match.waiters.find((party) => party.userId === userId);
 
 export const waiterIdsOf = ({ waiters }: Pick<MatchRow, 'waiters'>) => waiters.map(({ userId }) => userId);
 
@@ -157,6 +164,7 @@ export function toMatch(
   { settings, now: clock }: Pick<Services, 'settings' | 'now'>,
   user: Me,
   row: MatchRow,
+  nextMatchId?: string,
 ): Match {
   const now = clock().getTime();
   const { startAt, endAt, localDate, localStart, localEnd } = timesOf(row.timezone, row.startAt, row.endAt);
@@ -182,8 +190,8 @@ export function toMatch(
         isPaid: seesShare ? entry.isPaid : undefined,
       };
     });
-  const waiters = isAhead(row, now) ? row.waiters : [];
-  const waiter = waiters.find(({ userId }) => userId === user.id);
+  const isListOpen = isAhead(row, now);
+  const waiter = isListOpen ? waiterOf(row, user.id) : undefined;
   return {
     id: row.id,
     bookingId: row.bookingId,
@@ -207,7 +215,7 @@ export function toMatch(
     hasStarted: row.startAt.getTime() <= now,
     capacity: row.capacity,
     occupied: row.occupied,
-    freePlaces: row.capacity - row.occupied,
+    freePlaces: freePlacesOf(row),
     players,
     viewer,
     inviteId: inviteOf(row, user.id, now)?.id,
@@ -215,10 +223,11 @@ export function toMatch(
     shareUrl: isMember ? `${settings.publicUrl}/m/${row.shareCode}` : undefined,
     isOwnBooking: row.bookerId === user.id,
     bookerId: isMember ? (row.bookerId ?? undefined) : undefined,
-    waitingCount: waiters.length,
-    waitingPosition: waiter ? waiters.indexOf(waiter) + 1 : null,
+    waitingCount: isListOpen ? row.waiters.length : 0,
+    waitingPosition: waiter ? row.waiters.indexOf(waiter) + 1 : null,
     waitingParty: waiter && { guestCount: waiter.guestCount, guestNames: waiter.guestNames },
     fillsFromWaitingList: fillsUnasked(row, now),
+    nextMatchId,
     startAt,
     endAt,
     localDate,

@@ -116,11 +116,13 @@ export const JoinBody = z.object({
 });
 export type JoinRequest = z.output<typeof JoinBody>;
 
+export const StopWaitingBody = JoinBody.pick({ shareCode: true }).nullish();
+
 export const PaidBody = z.object({ isPaid: z.boolean() });
 
 export const AgainBody = z
   .object({
-    pitchId: id.optional().describe('By default one that the caller holds, else the match’s own'),
+    pitchId: id.optional().describe('By default the match’s own'),
     priceCents: priceCents.optional().describe('As shown. Any other price is refused as `price_changed`'),
   })
   .nullish();

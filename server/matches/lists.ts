@@ -1,0 +1,72 @@
+import { and, desc, eq, gt, isNull, lte, sql } from 'drizzle-orm';
+import type { Me } from '../../src/types/api/users';
+import { statement } from '../db/database';
+import { matches, matchPlayers, matchWaiters } from '../db/schema';
+import { toPage } from '../http/paging';
+import type { Services } from '../services';
+import { presentMatches } from './present';
+import { readUpcomingMatches, selectMatches } from './view';
+
+const PAGE_SIZE = 20;
+const { placeholder } = sql;
+
+const selectPast = statement('select_past_matches', (db) =>
+  selectMatches(db)
+    .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
+    .where(
+      and(
+        eq(matchPlayers.userId, placeholder('userId')),
+        lte(matchPlayers.matchEndAt, placeholder('untilEnd')),
+        sql`(${matchPlayers.matchEndAt}, ${matchPlayers.matchId}) < (${placeholder('untilEnd')}, ${placeholder('beforeId')})`,
+        eq(matchPlayers.status, 'joined'),
+        isNull(matches.cancelledAt),
+      ),
+    )
+    .orderBy(desc(matchPlayers.matchEndAt), desc(matchPlayers.matchId))
+    .limit(PAGE_SIZE + 1),
+);
+
+const selectAwaited = statement('select_awaited_matches', (db) =>
+  selectMatches(db)
+    .innerJoin(matchWaiters, eq(matchWaiters.matchId, matches.id))
+    .where(
+      and(
+        eq(matchWaiters.userId, placeholder('userId')),
+        gt(matchWaiters.matchStartAt, placeholder('now')),
+        isNull(matches.cancelledAt),
+      ),
+    )
+    .orderBy(matchWaiters.matchStartAt, matches.id),
+);
+
+export async function listUpcomingMatches(services: Services, user: Me) {
+  const { db } = services.database;
+  return {
+    items: await presentMatches(db, services, user, await readUpcomingMatches(db, user.id, services.now())),
+  };
+}
+
+export async function listAwaitedMatches(services: Services, user: Me) {
+  const { db } = services.database;
+  return {
+    items: await presentMatches(
+      db,
+      services,
+      user,
+      await selectAwaited(db, { userId: user.id, now: services.now() }),
+    ),
+  };
+}
+
+export async function listPastMatches(services: Services, user: Me, cursor?: string) {
+  const { db } = services.database;
+  const now = services.now().getTime();
+  const [end = Infinity, beforeId] = cursor?.split('.') ?? [];
+  const from =
+    Number(end) <= now
+      ? { untilEnd: new Date(Number(end)), beforeId }
+      : { untilEnd: new Date(now + 1), beforeId: '' };
+  const rows = await selectPast(db, { userId: user.id, ...from });
+  const { items, nextCursor } = toPage(rows, PAGE_SIZE, (last) => `${last.endAt.getTime()}.${last.id}`);
+  return { items: await presentMatches(db, services, user, items), nextCursor };
+}
