@@ -1,10 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { isStaffOf } from '../auth/roles';
+import { isStaffOf, requireStaffOf } from '../auth/roles';
 import { together, statement, type Db } from '../db/database';
-import { bookings } from '../db/schema';
+import { bookings, matches } from '../db/schema';
 import { found, Refusal } from '../refusal';
-import { selectBookings } from './view';
+import { isItsLiveMatch, selectBookings } from './view';
 
 const isThisBooking = eq(bookings.id, sql.placeholder('id'));
 const selectBooking = statement('select_booking', (db) => selectBookings(db).where(isThisBooking));
@@ -26,3 +26,29 @@ export async function lockBookingAs(tx: Db, user: Me, id: string) {
   const [, row] = await together(lockBookingRow(tx, { id }), readBookingAs(tx, user, id));
   return row;
 }
+
+export async function readBookingAsStaff(db: Db, user: Me, id: string) {
+  const row = await readBookingAs(db, user, id);
+  requireStaffOf(user, row.centreId);
+  return row;
+}
+
+const isOneOfThese = sql`${bookings.id} = any(${sql.placeholder('ids')}::text[])`;
+const lockBookingRows = statement('lock_bookings', (db) =>
+  db.select({ id: bookings.id }).from(bookings).where(isOneOfThese).orderBy(bookings.id).for('no key update'),
+);
+const selectHeld = statement('select_held_bookings', (db) =>
+  db
+    .select({ ...getTableColumns(bookings), matchId: matches.id })
+    .from(bookings)
+    .leftJoin(matches, isItsLiveMatch)
+    .where(isOneOfThese),
+);
+
+/** For whoever has checked the right to change them. */
+export async function lockHeldBookings(tx: Db, ids: string[]) {
+  const [, rows] = await together(lockBookingRows(tx, { ids }), selectHeld(tx, { ids }));
+  return rows;
+}
+
+export type HeldBooking = Awaited<ReturnType<typeof lockHeldBookings>>[number];

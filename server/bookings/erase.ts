@@ -1,11 +1,10 @@
-import { and, eq, gt, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, or, type SQL } from 'drizzle-orm';
 import { blocks, bookings } from '../db/schema';
 import type { Write } from '../writes/write';
 
-/** Staff write a cancellation's reason freely, so it may name the booker. So may a block's note that repeats it. */
-export async function eraseCancelReasons({ tx }: Write, user: { id: string }) {
-  const hasReason = and(eq(bookings.userId, user.id), isNotNull(bookings.cancelReason));
-  const repeatsIt = and(
+/** Staff write a note and a cancellation's reason freely, so they may name the booker. So may a block's note that repeats one. */
+export async function eraseStaffText({ tx }: Write, whichBookings: SQL) {
+  const repeatsReason = and(
     eq(blocks.centreId, bookings.centreId),
     eq(blocks.pitchId, bookings.pitchId),
     gt(blocks.endAt, bookings.startAt),
@@ -16,6 +15,12 @@ export async function eraseCancelReasons({ tx }: Write, user: { id: string }) {
     .update(blocks)
     .set({ reason: null, bookingId: bookings.id })
     .from(bookings)
-    .where(and(hasReason, repeatsIt));
-  await tx.update(bookings).set({ cancelReason: null }).where(hasReason);
+    .where(and(whichBookings, isNotNull(bookings.cancelReason), repeatsReason));
+  await tx
+    .update(bookings)
+    .set({ cancelReason: null, note: null })
+    .where(and(whichBookings, or(isNotNull(bookings.cancelReason), isNotNull(bookings.note))));
 }
+
+export const eraseCancelReasons = (w: Write, user: { id: string }) =>
+  eraseStaffText(w, eq(bookings.userId, user.id));

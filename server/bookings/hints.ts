@@ -8,11 +8,25 @@ import type { Write } from '../writes/write';
 // As far back as the desk's strip of days reaches.
 const RECENT_MS = 8 * DAY_MS;
 
+const audienceOf = (centreId: string, bookerId: string | null) => [
+  ...(bookerId ? [toUser(bookerId)] : []),
+  ...toStaffOf(centreId),
+];
+
 export const hintBooking = (
   { hint }: Write,
   { id, centreId }: { id: string; centreId: string },
   bookerId: string | null,
-) => hint([...(bookerId ? [toUser(bookerId)] : []), ...toStaffOf(centreId)], { topic: 'booking', id });
+) => hint(audienceOf(centreId, bookerId), { topic: 'booking', id });
+
+/** Of several, a hint names none, which stands for all. */
+export function hintBookings(
+  { hint }: Write,
+  changed: { id: string; centreId: string; userId: string | null }[],
+) {
+  const audience = changed.flatMap(({ centreId, userId }) => audienceOf(centreId, userId));
+  hint([...new Set(audience)], { topic: 'booking', id: changed.length === 1 ? changed[0]?.id : undefined });
+}
 
 /** For a change to the name that staff see on someone's bookings. */
 export async function hintDesksOf(w: Write, userId: string) {

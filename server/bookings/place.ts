@@ -1,8 +1,8 @@
 // Taking and freeing time on a pitch, whoever asks. What a player may ask for is in policy.ts.
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import type { CentreRow } from '../centres/centres';
-import { statement, together } from '../db/database';
+import { only, statement, together } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -11,7 +11,8 @@ import { hintOccupancy } from '../schedule/hints';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
 import type { Span } from '../time';
 import type { Write } from '../writes/write';
-import { hintBooking } from './hints';
+import type { HeldBooking } from './access';
+import { hintBookings } from './hints';
 import type { BookingRow } from './view';
 
 const { placeholder } = sql;
@@ -64,6 +65,8 @@ export async function placeBooking(w: Write, { centre, pitch, span, userId, pric
     cancelReason: null,
     matchId: null,
     customerId: null,
+    seriesId: null,
+    settlement: 'unpaid',
   };
   const [inTheWay, inserted] = await together(
     readOccupationsOfPitch(w.tx, pitch, span),
@@ -75,20 +78,26 @@ export async function placeBooking(w: Write, { centre, pitch, span, userId, pric
   return booking;
 }
 
-export interface HeldBooking {
-  id: string;
-  centreId: string;
-  userId: string | null;
-}
-
-/** Frees a locked booking's time. With a reason, it is the centre that cancels. */
-export async function releaseBooking(w: Write, booking: HeldBooking, reason?: string) {
-  const outcome = {
-    status: reason ? 'cancelled_by_centre' : 'cancelled_by_user',
-    cancelReason: reason ?? null,
-  } as const;
-  await w.tx.update(bookings).set(outcome).where(eq(bookings.id, booking.id));
-  hintOccupancy(w, booking.centreId);
-  hintBooking(w, booking, booking.userId);
-  return outcome;
+/** Frees locked bookings' time. Each group is one line of the desk's feed. With a reason, it is the centre that cancels. */
+export async function releaseBookings(w: Write, groups: HeldBooking[][], actorId: string, reason?: string) {
+  const released = groups.flat();
+  if (released.length === 0) return;
+  const counts = Object.fromEntries(groups.map((group) => [only(group).id, group.length]));
+  await w.tx
+    .update(bookings)
+    .set({
+      status: reason ? 'cancelled_by_centre' : 'cancelled_by_user',
+      cancelReason: reason ?? null,
+      cancelledAt: w.now(),
+      cancelledById: actorId,
+      cancelledCount: sql`coalesce((${JSON.stringify(counts)}::jsonb ->> ${bookings.id})::int, 0)`,
+    })
+    .where(
+      inArray(
+        bookings.id,
+        released.map(({ id }) => id),
+      ),
+    );
+  for (const centreId of new Set(released.map(({ centreId }) => centreId))) hintOccupancy(w, centreId);
+  hintBookings(w, released);
 }

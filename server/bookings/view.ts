@@ -23,6 +23,8 @@ export const sessionColumns = {
   currency: bookings.currency,
 };
 
+export const isItsLiveMatch = and(eq(matches.bookingId, bookings.id), isNull(matches.cancelledAt));
+
 export const selectBookings = (db: Db) =>
   db
     .select({
@@ -32,16 +34,26 @@ export const selectBookings = (db: Db) =>
       cancelReason: bookings.cancelReason,
       matchId: matches.id,
       customerId: bookings.customerId,
+      seriesId: bookings.seriesId,
+      settlement: bookings.settlement,
       bookedBy: { userId: bookings.userId },
     })
     .from(bookings)
     .innerJoin(centres, eq(centres.id, bookings.centreId))
     .innerJoin(pitches, eq(pitches.id, bookings.pitchId))
-    .leftJoin(matches, and(eq(matches.bookingId, bookings.id), isNull(matches.cancelledAt)));
+    .leftJoin(matches, isItsLiveMatch);
 
 export type BookingRow = Awaited<ReturnType<typeof selectBookings>>[number];
 
-export function toBooking(row: Omit<BookingRow, 'bookedBy'>, now: Date): Booking {
+/** Staff can move or cancel a booking until it ends, and one that they entered by mistake until it is settled. */
+export const isChangeable = (
+  row: Pick<BookingRow, 'status' | 'endAt' | 'customerId' | 'matchId' | 'settlement'>,
+  now: Date,
+) =>
+  row.status === 'confirmed' &&
+  (row.endAt > now || (row.customerId !== null && row.matchId === null && row.settlement === 'unpaid'));
+
+export function toBooking(row: Omit<BookingRow, 'bookedBy' | 'seriesId' | 'settlement'>, now: Date): Booking {
   const deadline = deadlineOf(row.timezone, row.startAt.getTime(), now);
   return {
     id: row.id,

@@ -20,7 +20,12 @@ async function findMissingAccounts({ database: { db }, firebase, settings }: Ser
     isNotNull(users.displayName),
     isNotNull(users.level),
     isNotNull(users.favouriteCentreId),
-    exists(db.select().from(bookings).where(eq(bookings.userId, users.id))),
+    exists(
+      db
+        .select()
+        .from(bookings)
+        .where(and(eq(bookings.userId, users.id), isNull(bookings.customerId))),
+    ),
     exists(db.select().from(matchPlayers).where(eq(matchPlayers.userId, users.id))),
   );
   const accounts = await db

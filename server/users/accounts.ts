@@ -8,6 +8,7 @@ import { users } from '../db/schema';
 import { toUser } from '../live/hints';
 import { found, signInAgain } from '../refusal';
 import type { Write } from '../writes/write';
+import { claimDeskBookings } from './desk-bookings';
 import { playerColumns } from './names';
 import { claimPendingStaff } from './pending-staff';
 import { inheritedSuspension } from './suspensions';
@@ -22,6 +23,7 @@ export async function findOrCreateAccount(tx: Db, email: string, now: Date) {
     .onConflictDoNothing();
   const [account] = await tx.select(accountColumns).from(users).where(eq(users.email, email));
   if (!account) throw signInAgain();
+  await claimDeskBookings(tx, account.id, email);
   return account.authId;
 }
 

@@ -1,0 +1,40 @@
+import { eq, inArray, type SQL } from 'drizzle-orm';
+import type { Me } from '../../src/types/api/users';
+import { requireStaffOf } from '../auth/roles';
+import { eraseStaffText } from '../bookings/erase';
+import { bookings, customers } from '../db/schema';
+import { found } from '../refusal';
+import { hintDesk } from '../schedule/hints';
+import type { Write } from '../writes/write';
+
+/** Their bookings stay, for the diary and the takings. */
+async function eraseCustomers(w: Write, which: SQL) {
+  // The strongest lock, so that it waits for whoever is booking for one of them.
+  const erased = await w.tx
+    .select({ id: customers.id, centreId: customers.centreId })
+    .from(customers)
+    .where(which)
+    .orderBy(customers.id)
+    .for('update');
+  if (erased.length === 0) return;
+  const ids = erased.map(({ id }) => id);
+  await w.tx
+    .update(customers)
+    .set({ name: null, phone: null, email: null })
+    .where(inArray(customers.id, ids));
+  await eraseStaffText(w, inArray(bookings.customerId, ids));
+  for (const centreId of new Set(erased.map(({ centreId }) => centreId))) hintDesk(w, centreId);
+}
+
+/** Erases every way that this centre's desk has typed the person. */
+export async function eraseCustomer(w: Write, staff: Me, id: string) {
+  const { centreId, personId } = found(
+    (await w.tx.select().from(customers).where(eq(customers.id, id)))[0],
+    'customer',
+  );
+  requireStaffOf(staff, centreId);
+  await eraseCustomers(w, eq(customers.personId, personId));
+}
+
+export const eraseDeskDetails = (w: Write, { email }: Pick<Me, 'email'>) =>
+  eraseCustomers(w, eq(customers.email, email));

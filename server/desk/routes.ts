@@ -1,0 +1,154 @@
+import { listOf, pageOf } from '../../src/types/api/common';
+import {
+  Customer,
+  CustomerQuery,
+  EndingSeries,
+  ExtendBody,
+  FeedItem,
+  FeedQuery,
+  FoundReservations,
+  MoveBody,
+  Quote,
+  QuoteQuery,
+  Reservation,
+  ReservationBody,
+  ReservationChangesBody,
+  ReservationDay,
+  SearchQuery,
+  SettlementBody,
+} from '../../src/types/api/desk';
+import { DateQuery, IdParams } from '../../src/types/api/inputs';
+import { NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
+import type { Services } from '../services';
+import { bookAtDesk } from './book';
+import { changeBooking, settleBooking } from './change';
+import { readClashes, readDay } from './day';
+import { eraseCustomer } from './erase';
+import { readFeed } from './feed';
+import { moveBooking } from './move';
+import { quote } from './plan';
+import { readReservation } from './reservations';
+import { searchBookings, suggestCustomers } from './search';
+import { dismissSeries, extendSeries, listEndingSeries } from './series';
+
+const forStaff = <Schema extends object>(summary: string, schema: Schema) => ({
+  config: STAFF,
+  schema: { summary, params: IdParams, ...schema },
+});
+
+const [ONE, SEVERAL] = [replyWith(Reservation), replyWith(listOf(Reservation))];
+
+function readingRoutes(api: Api, services: Services) {
+  api.get(
+    '/centres/:id/reservations',
+    forStaff('The diary of an opening day', { querystring: DateQuery, response: replyWith(ReservationDay) }),
+    (request) => readDay(services, request, request.params.id, request.query.date),
+  );
+
+  api.get(
+    '/centres/:id/clashes',
+    forStaff('Bookings that the hours have left outside, or on an inactive pitch', { response: SEVERAL }),
+    async (request) => ({ items: await readClashes(services, request, request.params.id) }),
+  );
+
+  api.get(
+    '/centres/:id/quote',
+    forStaff('The prices, dates and clashes of a desk booking before it is made', {
+      querystring: QuoteQuery,
+      response: replyWith(Quote),
+    }),
+    (request) => quote(services, request, request.params.id, request.query),
+  );
+
+  api.get(
+    '/centres/:id/customers',
+    forStaff('Known customers, by name, phone or email', {
+      querystring: CustomerQuery,
+      response: replyWith(listOf(Customer)),
+    }),
+    async (request) => ({
+      items: await suggestCustomers(services, request, request.params.id, request.query.q),
+    }),
+  );
+
+  api.get(
+    '/centres/:id/bookings',
+    forStaff('A customer’s bookings, by name, phone or email: those ahead, then the past ones', {
+      querystring: SearchQuery,
+      response: replyWith(FoundReservations),
+    }),
+    (request) => searchBookings(services, request, request.params.id, request.query),
+  );
+
+  api.get(
+    '/centres/:id/feed',
+    forStaff('New and cancelled bookings, newest first', {
+      querystring: FeedQuery,
+      response: replyWith(pageOf(FeedItem)),
+    }),
+    (request) => readFeed(services, request, request.params.id, request.query.cursor),
+  );
+
+  api.get(
+    '/centres/:id/ending-series',
+    forStaff('Series that end within four weeks', { response: replyWith(listOf(EndingSeries)) }),
+    async (request) => ({ items: await listEndingSeries(services, request, request.params.id) }),
+  );
+
+  api.get(
+    '/bookings/:id/reservation',
+    forStaff('One booking, as staff see it', { response: ONE }),
+    ({ user, params }) => readReservation(services.database.db, services.now(), user, params.id),
+  );
+}
+
+function writingRoutes(api: Api) {
+  api.post(
+    '/centres/:id/reservations',
+    forStaff('Book for a caller, once or as a series', { body: ReservationBody, response: SEVERAL }),
+    ({ write, user, params, body }) =>
+      write(async (w) => ({ items: await bookAtDesk(w, user, params.id, body) })),
+  );
+
+  api.patch(
+    '/bookings/:id',
+    forStaff('Change a booking’s customer, price or note', { body: ReservationChangesBody, response: ONE }),
+    ({ write, user, params, body }) => write((w) => changeBooking(w, user, params.id, body)),
+  );
+
+  api.post(
+    '/bookings/:id/move',
+    forStaff('Move a booking and its match', { body: MoveBody, response: ONE }),
+    ({ write, user, params, body }) => write((w) => moveBooking(w, user, params.id, body)),
+  );
+
+  api.put(
+    '/bookings/:id/settlement',
+    forStaff('Mark a booking paid, waived, a no-show or unpaid', { body: SettlementBody, response: ONE }),
+    ({ write, user, params, body }) => write((w) => settleBooking(w, user, params.id, body.state)),
+  );
+
+  api.post(
+    '/series/:id/extend',
+    forStaff('Extend a series', { body: ExtendBody, response: SEVERAL }),
+    ({ write, user, params, body }) =>
+      write(async (w) => ({ items: await extendSeries(w, user, params.id, body) })),
+  );
+
+  api.post(
+    '/series/:id/dismiss',
+    forStaff('Let a series end without more warning', { response: NO_REPLY }),
+    ({ write, user, params }) => write((w) => dismissSeries(w, user, params.id)),
+  );
+
+  api.delete(
+    '/customers/:id',
+    forStaff('Erase what the desk typed about a caller', { response: NO_REPLY }),
+    ({ write, user, params }) => write((w) => eraseCustomer(w, user, params.id)),
+  );
+}
+
+export function diaryRoutes(api: Api, services: Services) {
+  readingRoutes(api, services);
+  writingRoutes(api);
+}

@@ -1,0 +1,16 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { bookings, customers } from '../db/schema';
+import { sendOnCommit, toStaffOf } from '../live/hints';
+
+/** Gives an account the bookings that a desk made for its address before it existed. Lock its mailbox first. */
+export async function claimDeskBookings(tx: Db, userId: string, email: string) {
+  const claimed = await tx
+    .update(bookings)
+    .set({ userId })
+    .from(customers)
+    .where(and(eq(customers.email, email), eq(bookings.customerId, customers.id), isNull(bookings.userId)))
+    .returning({ centreId: bookings.centreId });
+  for (const id of new Set(claimed.map(({ centreId }) => centreId)))
+    await sendOnCommit(tx, [{ to: toStaffOf(id), hints: [{ topic: 'desk', id }] }]);
+}
