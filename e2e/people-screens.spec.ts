@@ -74,9 +74,9 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('match-invited', app.button('Accept invite'));
     await app.tap('Back');
     await app.tap(/^19:00/);
-    await see('match-faces', app.heading('Your invites'));
+    await see('match-faces', app.heading('Invited players'));
     await app.button('Invite friends').scrollIntoViewIfNeeded();
-    await see('match-invites', app.text('Declined'));
+    await see('match-invites', app.text(/^Out$/));
     await app.tap('Invite friends');
     await app.role('checkbox', uninvited.displayName).click();
     await see('invite-friends', app.button('Invite 1 friend'));

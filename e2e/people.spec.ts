@@ -39,7 +39,7 @@ test('check 10: a request is accepted, each lists the other, and an invite fills
   await a.tap('Send invite');
   await a.tap('Back');
   await a.tap(/^20:00/);
-  await expect(a.text(/^Invited$/)).toBeVisible();
+  await expect(a.text(/^No answer$/)).toBeVisible();
   await expect(a.heading('Players · 1 of 10')).toBeVisible();
 
   await b.tap('Back');
@@ -48,7 +48,7 @@ test('check 10: a request is accepted, each lists the other, and an invite fills
   await b.tap('Accept with 1 guest');
   await expect(b.text('You are in')).toBeVisible();
   await expect(a.heading('Players · 3 of 10')).toBeVisible();
-  await expect(a.text(/^Accepted$/)).toBeVisible();
+  await expect(a.text(/^In$/)).toBeVisible();
   await b.tap('Back');
   await expect(b.heading('Invites')).toHaveCount(0);
 });
@@ -125,8 +125,8 @@ test('a member invites several at once, one refusal stops no other, and a declin
   await invited.tap('Yes, decline');
   await expect(invited.heading('No matches yet')).toBeVisible();
   await expect(invited.heading('Invites')).toHaveCount(0);
-  await expect(app.text(/^Declined$/)).toBeVisible();
-  await expect(app.text(/^Invited$/)).toHaveCount(1);
+  await expect(app.text(/^Out$/)).toBeVisible();
+  await expect(app.text(/^No answer$/)).toHaveCount(1);
   await expect.poll(invited.storage).not.toContain(organiser.displayName);
 });
 

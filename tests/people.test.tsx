@@ -41,7 +41,7 @@ test('an invite is accepted with a guest, and the new member invites a friend', 
   await app.see('In the match');
   await app.tap(friend.displayName, 'checkbox');
   await app.tap('Invite 1 friend');
-  await app.see('Your invites');
+  await app.see('Invited players');
   expect((await friend.get('/me/invites')).items).toMatchObject([{ fromUserId: user.id }]);
 });
 

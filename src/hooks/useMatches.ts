@@ -10,14 +10,14 @@ import { forgetLostThreads } from './forgetLostThreads';
 import { matchMoments } from './moments';
 import { foundKey } from './useFoundMatches';
 import { useMe } from './useMe';
-import { itemsOf, seedFromLists, storeInList, useList, usePages, useRead } from './useServer';
+import { itemsOf, seedFromLists, storeInList, usePages, useRead } from './useServer';
+import { waitingKey } from './useWaiting';
 import { useWrite } from './useWrite';
 
 export type MatchAddress = { matchId: string } | { shareCode: string };
 
 const myMatchesKey = ['my-matches'];
 const pastKey = ['past-matches'];
-const waitingKey = ['waiting-matches'];
 export const invitingKey = ['inviting-matches'];
 export const matchKey = (address: MatchAddress) =>
   'matchId' in address ? ['match', address.matchId] : ['match', 'link', address.shareCode];
@@ -69,14 +69,6 @@ export const useMyMatches = () =>
     },
     select: itemsOf<Match>,
     meta: { follows: [{ topic: 'my-matches' }, { topic: 'centres' }], stored: 'always', isKeptFresh: true },
-    changesAt: ({ items }) => items.flatMap(matchMoments),
-  });
-
-export const useWaitingMatches = () =>
-  useList<Match>({
-    queryKey: waitingKey,
-    url: '/me/waiting',
-    meta: { follows: [{ topic: 'my-matches' }, { topic: 'centres' }], stored: 'always' },
     changesAt: ({ items }) => items.flatMap(matchMoments),
   });
 

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useOpenPlayer } from '../../hooks/useAppNavigation';
 import type { Match, MatchPlayer } from '../../types/api/matches';
-import { placesHeadline } from '../../types/match-wording';
-import { formatMoney } from '../../types/money';
+import { placesHeadline, priceLine } from '../../types/match-wording';
 import { plural } from '../../types/phrases';
 import { Avatar } from '../people/Avatar';
 import { Row, Stack, Tap } from '../primitives/layout';
@@ -34,14 +33,6 @@ const placesOf = ({ players, freePlaces }: Match) => [
 
 const describe = ({ players, occupied, freePlaces }: Match) =>
   `${plural(players.length, 'player')}, ${plural(occupied - players.length, 'guest')}, ${freePlaces} free`;
-
-/** What each place costs as things stand, which is final from kick-off. */
-function priceLine({ pricePerHeadNowCents, pricePerHeadCents, currency, freePlaces, hasStarted }: Match) {
-  const each = `${formatMoney(pricePerHeadNowCents, currency)} each`;
-  return hasStarted || freePlaces === 0
-    ? each
-    : `${each} now, ${formatMoney(pricePerHeadCents, currency)} if full`;
-}
 
 export function PlacesSummary({ match }: { match: Match }) {
   const isUnderWay = match.hasStarted && (match.status === 'open' || match.status === 'full');

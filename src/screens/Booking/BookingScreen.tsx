@@ -1,4 +1,5 @@
 import { DeadlineNotice, Ticket } from '../../components/booking/Ticket';
+import { AddToCalendar } from '../../components/calendar/AddToCalendar';
 import { CentreContact } from '../../components/centre/CentreContact';
 import { lookUp } from '../../components/format';
 import { Button } from '../../components/primitives/Button';
@@ -44,6 +45,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
         <StatusNotice booking={booking} />
         <Ticket {...booking} isCancelled={booking.status.startsWith('cancelled')} />
         {isAhead && <DeadlineNotice deadline={booking} />}
+        {isAhead && <AddToCalendar fixture={booking} />}
         <CentreContact centreId={booking.centreId} />
         {canCancelAt(now, booking) && (
           <DialogButton

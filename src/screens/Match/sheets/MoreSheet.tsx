@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CalendarSheet } from '../../../components/calendar/AddToCalendar';
 import { Sheet } from '../../../components/primitives/Dialog';
 import { Icon, type IconName } from '../../../components/primitives/Icon';
 import { Stack, Tap } from '../../../components/primitives/layout';
@@ -66,6 +67,9 @@ export function MoreSheet({ match, openDialog }: Props) {
           <Choice icon="share" label="Share link" onChosen={() => shareMatch(match)} />
         )}
         {hasPlace && shareUrl && <Choice icon="copy" label="Copy link" onChosen={() => copyLink(shareUrl)} />}
+        {hasPlace && (
+          <Choice icon="addToCalendar" label="Add to calendar" onChosen={() => openDialog(<CalendarSheet fixture={match} />)} />
+        )}
         {organises && (
           <Choice
             icon="cash"
