@@ -1,8 +1,10 @@
 import { screenOnDemand } from '../components/primitives/onDemand';
-import { InviteFriendsScreen } from '../screens/Friends/InviteFriendsScreen';
 
 export const matchScreens = {
-  InviteFriends: InviteFriendsScreen,
+  InviteFriends: screenOnDemand(
+    'Invite friends',
+    async () => (await import('../screens/Friends/InviteFriendsScreen')).InviteFriendsScreen,
+  ),
   PastMatches: screenOnDemand(
     'Past matches',
     async () => (await import('../screens/Match/PastMatchesScreen')).PastMatchesScreen,
