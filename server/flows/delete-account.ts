@@ -3,8 +3,10 @@ import { eraseAvailabilities } from '../availability/availabilities';
 import { eraseCancelReasons } from '../bookings/erase';
 import { eraseCalendarFeed } from '../calendar/address';
 import { eraseChat } from '../chat/erase';
+import { eraseDeskDetails } from '../desk/erase';
 import { eraseFriendships } from '../friends/friendships';
 import { eraseInvites } from '../invites/invites';
+import { eraseGuestNames } from '../matches/membership';
 import { eraseReports } from '../moderation/reports';
 import { eraseNotifications } from '../notifications/erase';
 import { signInAgain } from '../refusal';
@@ -23,8 +25,10 @@ const ERASERS: ((w: Write, user: Pick<Me, 'id' | 'email' | 'pushId'>) => Promise
   eraseCalendarFeed,
   eraseAvailabilities,
   eraseInvites,
+  eraseGuestNames,
   eraseFriendships,
   eraseReports,
+  eraseDeskDetails,
   eraseCancelReasons,
   eraseNotifications,
   ({ tx }, { email }) => eraseSignInRecords(tx, email),
