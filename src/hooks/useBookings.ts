@@ -52,10 +52,10 @@ export function useBookingWrites() {
   return {
     book: (booking: NewBookingJson) =>
       write({ what: 'Your booking', request: ['POST', '/bookings', booking], ...effects }),
-    cancelBooking: (id: string, reason?: string) =>
+    cancelBooking: (id: string, reason?: string, following?: boolean) =>
       write({
         what: 'Cancelling the booking',
-        request: ['POST', path`/bookings/${id}/cancel`, { reason }],
+        request: ['POST', path`/bookings/${id}/cancel`, { reason, following }],
         ...effects,
       }),
   };

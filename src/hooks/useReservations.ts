@@ -1,12 +1,30 @@
+import { keepPreviousData, type QueryClient } from '@tanstack/react-query';
 import type { QueryRules } from '../contexts/cache/queryRules';
-import type { List } from '../types/api/common';
-import type { Reservation, ReservationDay } from '../types/api/desk';
+import type { List, Page } from '../types/api/common';
+import type {
+  Customer,
+  EndingSeries,
+  Extension,
+  FeedItem,
+  FoundReservations,
+  Move,
+  NewReservationJson,
+  Quote,
+  QuoteRequest,
+  Reservation,
+  ReservationChangesJson,
+  ReservationDay,
+} from '../types/api/desk';
 import type { NewBlockJson } from '../types/api/schedule';
-import { api, path } from './api';
+import type { SettlementState } from '../types/desk-rules';
+import type { Hint } from '../types/live';
+import { api, path, type Change } from './api';
 import { momentIf, nextPossibleDayStart } from './moments';
 import { BOOKING_HINTS } from './useBookings';
-import { useList, useRead } from './useServer';
+import { itemsOf, useList, usePages, useRead } from './useServer';
 import { useWrite } from './useWrite';
+
+const DESK: Hint[] = [{ topic: 'desk' }];
 
 const deskRules = (centreId: string): QueryRules => ({
   follows: [{ topic: 'desk', id: centreId }, { topic: 'centres' }],
@@ -16,6 +34,7 @@ const deskRules = (centreId: string): QueryRules => ({
 const endings = ({ items }: List<Reservation>) =>
   items.flatMap(({ hasEnded, endAt }) => momentIf(!hasEnded, endAt));
 
+/** No date means today, which only the server knows. */
 export const useReservations = (centreId: string, date?: string) =>
   useRead({
     queryKey: ['reservations', centreId, date ?? null],
@@ -23,6 +42,15 @@ export const useReservations = (centreId: string, date?: string) =>
     meta: { ...deskRules(centreId), stored: 'recent' },
     changesAt: (day, readAt) => [...endings(day), nextPossibleDayStart(readAt)],
   });
+
+/** Starts as the copy that was tapped, and follows what colleagues do to it. */
+export const useReservation = (tapped: Reservation) =>
+  useRead({
+    queryKey: ['reservation', tapped.id],
+    queryFn: () => api.get<Reservation>(path`/bookings/${tapped.id}/reservation`),
+    meta: deskRules(tapped.centreId),
+    gcTime: 0,
+  }).data ?? tapped;
 
 export const useClashes = (centreId: string) =>
   useList<Reservation>({
@@ -32,21 +60,95 @@ export const useClashes = (centreId: string) =>
     changesAt: endings,
   });
 
-export function useBlockWrites() {
+export const useEndingSeries = (centreId: string) =>
+  useList<EndingSeries>({
+    queryKey: ['ending-series', centreId],
+    url: path`/centres/${centreId}/ending-series`,
+    meta: { ...deskRules(centreId), stored: 'recent' },
+    changesAt: (_list, readAt) => [nextPossibleDayStart(readAt)],
+  });
+
+export const useQuote = (centreId: string, request: QuoteRequest | undefined) =>
+  useRead({
+    queryKey: ['quote', centreId, request],
+    queryFn: () =>
+      api.get<Quote>(path`/centres/${centreId}/quote`, { ...request, pitchIds: request?.pitchIds.join() }),
+    meta: deskRules(centreId),
+    enabled: request !== undefined,
+    gcTime: 0,
+  });
+
+export const useKnownCustomers = (centreId: string, q: string | undefined) =>
+  useRead({
+    queryKey: ['customers', centreId, q],
+    queryFn: () => api.get<List<Customer>>(path`/centres/${centreId}/customers`, { q }),
+    select: itemsOf<Customer>,
+    meta: deskRules(centreId),
+    enabled: q !== undefined,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+export const useFoundReservations = (centreId: string, q: string) =>
+  usePages<FoundReservations>({
+    queryKey: ['found-reservations', centreId, q],
+    url: path`/centres/${centreId}/bookings`,
+    params: { q },
+    meta: deskRules(centreId),
+  });
+
+export const useFeed = (centreId: string) =>
+  usePages<Page<FeedItem>>({
+    queryKey: ['desk-feed', centreId],
+    url: path`/centres/${centreId}/feed`,
+    meta: { ...deskRules(centreId), stored: 'recent' },
+  });
+
+/** Takes a paid booking off the unpaid list before the next tap. The totals follow with the refresh. */
+function storeInDay(client: QueryClient, reservation: Reservation) {
+  client.setQueriesData<ReservationDay>({ queryKey: ['reservations', reservation.centreId] }, (day) =>
+    day?.items.some(({ id }) => id === reservation.id)
+      ? { ...day, items: day.items.map((other) => (other.id === reservation.id ? reservation : other)) }
+      : undefined,
+  );
+}
+
+export function useDeskWrites() {
   const write = useWrite();
+  const writeBookings = <Reply = void>(what: string, ...request: Change) =>
+    write<Reply>({ what, request, hints: BOOKING_HINTS });
   return {
-    block: (pitchId: string, block: NewBlockJson) =>
+    reserve: (centreId: string, reservation: NewReservationJson) =>
+      writeBookings<List<Reservation>>(
+        'The booking',
+        'POST',
+        path`/centres/${centreId}/reservations`,
+        reservation,
+      ),
+    move: (id: string, to: Move) =>
+      writeBookings<Reservation>('Moving the booking', 'POST', path`/bookings/${id}/move`, to),
+    change: (id: string, changes: ReservationChangesJson) =>
+      writeBookings('Your change to the booking', 'PATCH', path`/bookings/${id}`, changes),
+    settle: (id: string, state: SettlementState) =>
       write({
-        what: 'Blocking the slot',
-        request: ['POST', path`/pitches/${pitchId}/blocks`, block],
-        // It may cancel the bookings in its way.
-        hints: BOOKING_HINTS,
+        what: 'Marking the booking',
+        request: ['PUT', path`/bookings/${id}/settlement`, { state }],
+        hints: DESK,
+        store: storeInDay,
       }),
+    extendSeries: (id: string, extension: Extension) =>
+      writeBookings<List<Reservation>>('Extending the series', 'POST', path`/series/${id}/extend`, extension),
+    letSeriesEnd: (id: string) =>
+      write({ what: 'Letting the series end', request: ['POST', path`/series/${id}/dismiss`], hints: DESK }),
+    eraseCustomer: (id: string) => writeBookings('Erasing the customer', 'DELETE', path`/customers/${id}`),
+    // It may cancel the bookings in its way.
+    block: (pitchId: string, block: NewBlockJson) =>
+      writeBookings('Blocking the slot', 'POST', path`/pitches/${pitchId}/blocks`, block),
     unblock: (id: string) =>
       write({
         what: 'Unblocking the slot',
         request: ['DELETE', path`/blocks/${id}`],
-        hints: [{ topic: 'schedule' }, { topic: 'desk' }],
+        hints: [{ topic: 'schedule' }, ...DESK],
       }),
   };
 }

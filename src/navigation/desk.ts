@@ -7,8 +7,15 @@ export const CentreTab = screenOnDemand('Centre', async () => (await load()).Cen
 
 export const staffScreens = {
   Clashes: screenOnDemand('Centre', async () => (await load()).ClashesScreen),
+  DeskFeed: screenOnDemand('Centre', async () => (await load()).FeedScreen),
+  DeskSearch: screenOnDemand('Centre', async () => (await load()).SearchScreen),
   EditCentre: screenOnDemand('Centre', async () => (await load()).EditCentreScreen),
   EditPitch: screenOnDemand('Centre', async () => (await load()).EditPitchScreen),
+  Closures: screenOnDemand('Centre', async () => (await load()).ClosuresScreen),
+  Hours: screenOnDemand('Centre', async () => (await load()).HoursScreen),
+  NewClosure: screenOnDemand('Centre', async () => (await load()).NewClosureScreen),
+  Prices: screenOnDemand('Centre', async () => (await load()).PricesScreen),
+  Report: screenOnDemand('Centre', async () => (await load()).ReportScreen),
   ManageCentre: screenOnDemand('Centre', async () => (await load()).ManageCentreScreen),
 };
 

@@ -1,8 +1,17 @@
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClashes } from '../../hooks/useReservations';
 import { plural } from '../../types/phrases';
 import { Button } from '../primitives/Button';
 import { Notice } from '../primitives/Notice';
+import { space } from '../theme';
+
+/** Fills a notice's padding, so that the notice takes little room from the diary. */
+export const ReviewButton = ({ what, onPress }: { what: string; onPress(): void }) => (
+  <View style={styles.review}>
+    <Button preset="quiet" isCompact label="Review" fullLabel={`Review ${what}`} onPress={onPress} />
+  </View>
+);
 
 export function ClashNotice({ centreId }: { centreId: string }) {
   const navigation = useAppNavigation();
@@ -13,13 +22,9 @@ export function ClashNotice({ centreId }: { centreId: string }) {
       tone="warning"
       message={`${plural(count, 'booking clashes', 'bookings clash')} with the hours or pitches.`}
     >
-      <Button
-        preset="quiet"
-        isCompact
-        label="Review"
-        fullLabel="Review clashes"
-        onPress={() => navigation.navigate('Clashes', { centreId })}
-      />
+      <ReviewButton what="clashes" onPress={() => navigation.navigate('Clashes', { centreId })} />
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ review: { margin: -space.m, marginLeft: 0 } });

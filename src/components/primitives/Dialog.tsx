@@ -1,57 +1,75 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeDialog, useEnclosingDialog } from '../../contexts/display/dialog';
 import { useAction } from '../../hooks/useAction';
 import { useFinishDialog } from '../../hooks/useDialog';
+import { useIsWide } from '../../hooks/useIsWide';
 import type { Failure } from '../../types/failure';
 import { column, space, useColors } from '../theme';
 import { Button } from './Button';
 import { DialogLayer } from './DialogLayer';
 import { FindingOutNotice } from './FindingOutNotice';
 import { Stack } from './layout';
-import { FailureNotice, OfflineReason } from './Notice';
+import { FailureNotice, Notice, OfflineReason } from './Notice';
 import { Text } from './Text';
 
 interface SheetProps {
   title: string;
   closeLabel: string;
+  hasUnsavedText?: boolean;
   children?: ReactNode;
 }
 
-/** The frame of whatever `useDialog` opens. It can always be closed. */
-export function Sheet({ title, closeLabel, children }: SheetProps) {
+interface Footed {
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+}
+
+/** The frame of whatever `useDialog` opens. It can always be closed, and asks first if typed text would be lost. */
+export function Sheet({ title, closeLabel, footer, hasUnsavedText = false, children }: SheetProps & Footed) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const dialog = useEnclosingDialog();
-  const close = () => closeDialog(dialog);
+  const [isAsking, setAsking] = useState(false);
+  const close = () => (hasUnsavedText && !isAsking ? setAsking(true) : closeDialog(dialog));
   return (
     <DialogLayer title={title} onRequestClose={close}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+        style={[
+          styles.backdrop,
+          isWide && styles.centred,
+          { backgroundColor: colors.scrim, paddingTop: insets.top },
+        ]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[column, styles.sheet, { backgroundColor: colors.surface }]}
-        >
-          <Stack gap="xs" style={[styles.content, { paddingBottom: space.l + insets.bottom }]}>
-            <Stack gap="m">
-              <Text preset="title" role="heading" aria-level={2}>
-                {title}
-              </Text>
-              {children}
-            </Stack>
-            <Button preset="quiet" label={closeLabel} onPress={close} />
+        <Stack style={[column, styles.sheet, isWide && styles.floating, { backgroundColor: colors.surface }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text preset="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          <Stack gap="xs" style={[styles.footer, { paddingBottom: space.s + insets.bottom }]}>
+            {isAsking ? (
+              <>
+                <Notice tone="danger" message="What you typed has not been saved." />
+                <Button preset="secondary" label="Keep editing" onPress={() => setAsking(false)} />
+              </>
+            ) : (
+              footer
+            )}
+            <Button preset="quiet" isCompact label={isAsking ? 'Discard' : closeLabel} onPress={close} />
           </Stack>
-        </ScrollView>
+        </Stack>
       </KeyboardAvoidingView>
     </DialogLayer>
   );
 }
 
 export interface DialogProps extends SheetProps {
-  message: string;
+  message?: string;
   confirmLabel: string;
   isDestructive?: boolean;
   /** Confirming needs no server. */
@@ -66,22 +84,29 @@ interface Submission {
 
 /** A sheet that asks one question. Closing it does not call off a write, so it then stops offering "Keep". */
 export function Dialog({ submission, ...props }: DialogProps & { submission: Submission }) {
+  const { isBusy } = submission;
   return (
-    <Sheet title={props.title} closeLabel={submission.isBusy ? 'Close' : props.closeLabel}>
-      <Text color="muted">{props.message}</Text>
+    <Sheet
+      title={props.title}
+      closeLabel={isBusy ? 'Close' : props.closeLabel}
+      hasUnsavedText={props.hasUnsavedText && !isBusy}
+      footer={
+        <>
+          <FindingOutNotice />
+          <FailureNotice failure={submission.failure} />
+          <Button
+            preset={props.isDestructive ? 'danger' : 'primary'}
+            label={props.confirmLabel}
+            writes={!props.isLocal}
+            isBusy={isBusy}
+            onPress={submission.submit}
+          />
+          {!props.isLocal && !isBusy && <OfflineReason />}
+        </>
+      }
+    >
+      {Boolean(props.message) && <Text color="muted">{props.message}</Text>}
       {props.children}
-      <FindingOutNotice />
-      <FailureNotice failure={submission.failure} />
-      <Stack gap="xs">
-        <Button
-          preset={props.isDestructive ? 'danger' : 'primary'}
-          label={props.confirmLabel}
-          writes={!props.isLocal}
-          isBusy={submission.isBusy}
-          onPress={submission.submit}
-        />
-        {!props.isLocal && !submission.isBusy && <OfflineReason />}
-      </Stack>
     </Sheet>
   );
 }
@@ -101,6 +126,9 @@ export function ConfirmDialog<Reply>({ onConfirm, onDone, ...props }: ConfirmPro
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end' },
-  sheet: { flexGrow: 0, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
-  content: { paddingHorizontal: space.l, paddingTop: space.xl },
+  centred: { justifyContent: 'center' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+  floating: { borderRadius: 20, marginVertical: space.l },
+  content: { paddingHorizontal: space.l, paddingTop: space.xl, paddingBottom: space.xs, gap: space.m },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Animated, BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../contexts/display/announcer';
 
@@ -12,8 +12,9 @@ export interface DialogLayerProps {
 export function DialogLayer({ title, onRequestClose, children }: DialogLayerProps) {
   const [opacity] = useState(() => new Animated.Value(0));
   useAnnouncement(title);
+  // Before a field of the dialog takes the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
-    Keyboard.dismiss();
     Animated.timing(opacity, { toValue: 1, duration: 150, useNativeDriver: true }).start();
   }, [opacity]);
   useEffect(() => {

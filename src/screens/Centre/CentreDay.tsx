@@ -1,60 +1,161 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DateStrip } from '../../components/primitives/DateStrip';
-import { Stack } from '../../components/primitives/layout';
+import { ClashNotice } from '../../components/centre/ClashNotice';
+import { UnlistedNotice } from '../../components/centre/UnlistedNotice';
+import { Button, IconButton } from '../../components/primitives/Button';
+import { Row, Stack } from '../../components/primitives/layout';
 import { Segments } from '../../components/primitives/Segments';
-import { Loaded } from '../../components/primitives/states';
-import { column, space } from '../../components/theme';
+import { EmptyState, Loaded } from '../../components/primitives/states';
+import { Text } from '../../components/primitives/Text';
+import { space } from '../../components/theme';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDialog } from '../../hooks/useDialog';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useReservations } from '../../hooks/useReservations';
-import { BlockGrid } from './BlockGrid';
-import { ReservationList } from './ReservationList';
+import type { Centre } from '../../types/api/centres';
+import type { ReservationDay } from '../../types/api/desk';
+import { isDate } from '../../types/dates';
+import { formatShortMoney } from '../../types/money';
+import { plural } from '../../types/phrases';
+import type { TabParams } from '../../types/routes';
+import { Arrivals } from './Arrivals';
+import { DayChooser } from './DayChooser';
+import { Diary } from './diary/Diary';
+import { EndingSeriesNotice } from './EndingSeries';
+import { NewBookingSheet } from './sheets/NewBookingSheet';
+import { Takings } from './Takings';
+import { dotted, formatFullDate } from './wording';
 
 const VIEWS = [
-  { value: 'list', label: 'Reservations' },
-  { value: 'grid', label: 'Block slots' },
+  { value: 'diary', label: 'Diary' },
+  { value: 'list', label: 'List' },
+  { value: 'takings', label: 'Takings' },
 ];
 
-const PAST_DAYS = 7;
-
-function daysBefore(date: string) {
-  const dayMs = 86_400_000;
-  return Array.from({ length: PAST_DAYS }, (_, index) =>
-    new Date(Date.parse(date) - (PAST_DAYS - index) * dayMs).toISOString().slice(0, 10),
+const summaryOf = ({ date, hours, items, totals }: ReservationDay) =>
+  dotted(
+    formatFullDate(date),
+    !hours && 'Closed',
+    plural(items.length, 'reservation'),
+    ...totals.map(
+      ({ unpaidCents, currency }) => unpaidCents > 0 && `${formatShortMoney(unpaidCents, currency)} unpaid`,
+    ),
   );
+
+function DayView({ view, centre, day }: { view: string; centre: Centre; day: ReservationDay }) {
+  const navigation = useAppNavigation();
+  if (view === 'takings') return <Takings centreId={centre.id} day={day} />;
+  if (view === 'list') return <Arrivals day={day} />;
+  if (day.items.length === 0 && !day.pitches.some(({ active }) => active))
+    return (
+      <EmptyState title="No open pitch" message="Players can book as soon as the centre has one.">
+        <Button
+          label="Add a pitch"
+          writes
+          onPress={() => navigation.navigate('EditPitch', { centreId: centre.id })}
+        />
+      </EmptyState>
+    );
+  if (day.marks.length === 0)
+    return <EmptyState title="Closed on this day" message="The desk can still book it, with New booking." />;
+  return <Diary centre={centre} day={day} />;
 }
 
-export function CentreDay({ centreId }: { centreId: string }) {
-  const [view, setView] = useState('list');
+export function CentreDay({ centre, params }: { centre: Centre; params: TabParams['Centre'] }) {
+  const centreId = centre.id;
+  const navigation = useAppNavigation();
+  const openDialog = useDialog();
+  const isWide = useIsWide();
+  const [view, setView] = useState('diary');
   const [chosen, choose] = useState<string>();
-  const dates = useReservations(centreId).data?.dates ?? [];
-  const [today] = dates;
+  // Each navigation to a date brings new params, also to the same date.
+  const [followed, setFollowed] = useState<typeof params>();
+  if (params !== followed) {
+    setFollowed(params);
+    if (params?.date && isDate(params.date)) {
+      choose(params.date);
+      setView('diary');
+    }
+  }
+  const today = useReservations(centreId).data?.date;
   // With no date chosen, a screen left open at the desk moves on to each new day by itself.
-  const date = chosen === today ? undefined : chosen;
-  const reservations = useReservations(centreId, date);
+  const reservations = useReservations(centreId, chosen === today ? undefined : chosen);
+  const { data: day } = reservations;
+
+  const views = <Segments label="View" options={VIEWS} value={view} onValueChange={setView} />;
+  const days = today && (
+    <DayChooser
+      today={today}
+      date={chosen ?? today}
+      onChoose={(date) => choose(date === today ? undefined : date)}
+    />
+  );
+  const newBooking = {
+    label: 'New booking',
+    icon: 'plus' as const,
+    writes: true,
+    isDisabled: !day?.pitches.some(({ active }) => active),
+    onPress: () => day && openDialog(<NewBookingSheet centre={centre} day={day} />),
+  };
+  const tools = (
+    <>
+      <IconButton
+        icon="search"
+        label="Search bookings"
+        onPress={() => navigation.navigate('DeskSearch', { centreId })}
+      />
+      <IconButton
+        icon="history"
+        label="Activity"
+        onPress={() => navigation.navigate('DeskFeed', { centreId })}
+      />
+    </>
+  );
 
   return (
     <>
-      <Stack style={[column, styles.top]}>
-        <Segments label="View" options={VIEWS} value={view} onValueChange={setView} />
-      </Stack>
-      {today && (
-        <DateStrip
-          dates={[...daysBefore(today), ...dates]}
-          value={date ?? today}
-          onValueChange={(day) => choose(day === today ? undefined : day)}
-        />
+      {isWide ? (
+        <Row gap="xs" style={styles.wideBar}>
+          <Stack style={styles.views}>{views}</Stack>
+          {days || <Stack grows />}
+          {tools}
+          <Button isCompact {...newBooking} />
+        </Row>
+      ) : (
+        <>
+          <Row gap="xs" style={styles.bar}>
+            <Stack grows>{views}</Stack>
+            {tools}
+          </Row>
+          <Row gap="xs" style={styles.days}>
+            {days || <Stack grows />}
+            <IconButton color="accent" {...newBooking} />
+          </Row>
+        </>
       )}
       <Loaded query={reservations}>
-        {(day) =>
-          view === 'list' ? (
-            <ReservationList key={day.date} centreId={centreId} day={day} />
-          ) : (
-            <BlockGrid centreId={centreId} date={date} day={day} />
-          )
-        }
+        {(shown) => (
+          <>
+            <Stack gap="xs" style={styles.notices}>
+              <UnlistedNotice centre={centre} />
+              <ClashNotice centreId={centreId} />
+              <EndingSeriesNotice centreId={centreId} />
+              <Text preset="label" color="muted">
+                {summaryOf(shown)}
+              </Text>
+            </Stack>
+            <DayView key={shown.date} view={view} centre={centre} day={shown} />
+          </>
+        )}
       </Loaded>
     </>
   );
 }
 
-const styles = StyleSheet.create({ top: { paddingHorizontal: space.l } });
+const styles = StyleSheet.create({
+  wideBar: { paddingHorizontal: space.l },
+  views: { width: 240 },
+  bar: { paddingLeft: space.l, paddingRight: space.s },
+  days: { paddingHorizontal: space.s },
+  notices: { paddingHorizontal: space.l },
+});

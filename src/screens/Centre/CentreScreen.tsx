@@ -4,9 +4,10 @@ import { Row, Stack } from '../../components/primitives/layout';
 import { BarePicker, centreOptions } from '../../components/primitives/Picker';
 import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
-import { column, space } from '../../components/theme';
+import { space } from '../../components/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentres } from '../../hooks/useCentres';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useMe } from '../../hooks/useMe';
 import type { TabParams } from '../../types/routes';
 import { ReportsButton } from '../Moderation/ReportsButton';
@@ -16,6 +17,7 @@ import { CentreDay } from './CentreDay';
 export function CentreScreen({ route }: { route: { params?: TabParams['Centre'] } }) {
   const navigation = useAppNavigation();
   const me = useMe();
+  const isWide = useIsWide();
   const query = useCentres();
   const isAdmin = me.role === 'admin';
   const wantedId = isAdmin
@@ -25,12 +27,35 @@ export function CentreScreen({ route }: { route: { params?: TabParams['Centre'] 
   const createCentre = () => navigation.navigate('NewCentre');
   const choose = (centreId: string) =>
     navigation.navigate('Tabs', { screen: 'Centre', params: { centreId } });
+  const chooser = isAdmin && centre && (
+    <Row gap="s" style={isWide ? styles.inHeader : styles.chooser}>
+      <Stack grows>
+        <BarePicker
+          label="Centre"
+          options={centreOptions(query.data ?? [])}
+          value={centre.id}
+          onValueChange={choose}
+        />
+      </Stack>
+      <Button
+        preset="secondary"
+        isCompact
+        icon="plus"
+        label="New"
+        fullLabel="New centre"
+        writes
+        onPress={createCentre}
+      />
+    </Row>
+  );
 
   return (
     <Screen
+      isWide
       title={isAdmin ? 'Centre' : (centre?.name ?? 'Centre')}
       action={
         <>
+          {isWide && chooser}
           {isAdmin && <ReportsButton />}
           {centre && (
             <IconButton
@@ -43,31 +68,11 @@ export function CentreScreen({ route }: { route: { params?: TabParams['Centre'] 
       }
     >
       <Loaded query={query}>
-        {(centres) =>
+        {() =>
           centre ? (
             <>
-              {isAdmin && (
-                <Row gap="s" style={[column, styles.chooser]}>
-                  <Stack grows>
-                    <BarePicker
-                      label="Centre"
-                      options={centreOptions(centres)}
-                      value={centre.id}
-                      onValueChange={choose}
-                    />
-                  </Stack>
-                  <Button
-                    preset="secondary"
-                    isCompact
-                    icon="plus"
-                    label="New"
-                    fullLabel="New centre"
-                    writes
-                    onPress={createCentre}
-                  />
-                </Row>
-              )}
-              <CentreDay key={centre.id} centreId={centre.id} />
+              {!isWide && chooser}
+              <CentreDay key={centre.id} centre={centre} params={route.params} />
             </>
           ) : (
             <EmptyState
@@ -83,4 +88,7 @@ export function CentreScreen({ route }: { route: { params?: TabParams['Centre'] 
   );
 }
 
-const styles = StyleSheet.create({ chooser: { paddingHorizontal: space.l, paddingBottom: space.s } });
+const styles = StyleSheet.create({
+  inHeader: { width: 420 },
+  chooser: { paddingHorizontal: space.l, paddingBottom: space.s },
+});

@@ -2,23 +2,20 @@ import { List } from '../../components/primitives/Content';
 import { Card } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
-import { Heading } from '../../components/primitives/Text';
 import { useClashes } from '../../hooks/useReservations';
-import { formatDate } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
 import { ReservationRow } from './ReservationRow';
 
 export function ClashesScreen({ route }: ScreenProps<'Clashes'>) {
   return (
-    <Screen title="Clashing bookings" subtitle="They stand until you cancel them.">
+    <Screen title="Clashing bookings" subtitle="They stand until you move or cancel them.">
       <Loaded query={useClashes(route.params.centreId)}>
         {(clashes) => (
           <List
             items={clashes}
             renderItem={(reservation) => (
               <Card>
-                <Heading>{`${formatDate(reservation.localDate)} · ${reservation.pitchName}`}</Heading>
-                <ReservationRow reservation={reservation} />
+                <ReservationRow reservation={reservation} hasDate />
               </Card>
             )}
             empty={

@@ -1,0 +1,52 @@
+import { lookUp } from '../../components/format';
+import { List } from '../../components/primitives/Content';
+import { Card, Stack } from '../../components/primitives/layout';
+import { Screen } from '../../components/primitives/Screen';
+import { EmptyState, Loaded } from '../../components/primitives/states';
+import { Hint, Text } from '../../components/primitives/Text';
+import { useFeed } from '../../hooks/useReservations';
+import { itemsOf } from '../../hooks/useServer';
+import type { FeedItem } from '../../types/api/desk';
+import { formatDate } from '../../types/phrases';
+import type { ScreenProps } from '../../types/routes';
+import { ReservationRow } from './ReservationRow';
+import { dotted } from './wording';
+
+const DEEDS = { booked: 'Booked', cancelled: 'Cancelled' };
+
+function FeedCard({ item: { kind, count, byName, localDate, localTime, reservation } }: { item: FeedItem }) {
+  const isCancelled = kind === 'cancelled';
+  return (
+    <Card>
+      <Stack>
+        <Text preset="label" color={isCancelled ? 'danger' : 'accent'}>
+          {lookUp(DEEDS, kind) ?? 'Changed'} by {byName}
+          {isCancelled && reservation.cancelReason && `: ${reservation.cancelReason}`}
+        </Text>
+        <Hint>
+          {dotted(`${formatDate(localDate)}, ${localTime}`, count > 1 && `this and ${count - 1} more`)}
+        </Hint>
+      </Stack>
+      <ReservationRow reservation={reservation} hasDate />
+    </Card>
+  );
+}
+
+export function FeedScreen({ route }: ScreenProps<'DeskFeed'>) {
+  const feed = useFeed(route.params.centreId);
+  return (
+    <Screen title="Activity" subtitle="New and cancelled bookings, latest first">
+      <Loaded query={feed}>
+        {({ pages }) => (
+          <List
+            items={pages.flatMap(itemsOf)}
+            pages={feed}
+            firstItems={5}
+            renderItem={(item) => <FeedCard item={item} />}
+            empty={<EmptyState title="Nothing yet" message="Each booking and cancellation will show here." />}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { Dialog } from '../../../components/primitives/Dialog';
+import { Field } from '../../../components/primitives/Field';
+import { Toggle } from '../../../components/primitives/Toggle';
+import { useFinishDialog } from '../../../hooks/useDialog';
+import { asTick, readTick, useForm } from '../../../hooks/useForm';
+import { useDeskWrites } from '../../../hooks/useReservations';
+import type { Reservation } from '../../../types/api/desk';
+import { readNote } from '../../../types/desk-rules';
+import { formatKickOff } from '../../../types/phrases';
+import { priceReader } from '../../../types/readers';
+import { priceAsTyped } from '../../ManageCentre/wording';
+import { dotted } from '../wording';
+import { ContactFields, CUSTOMER_READERS, NameField, NoteField } from './fields';
+
+/** A player's own booking keeps their name and the price that they agreed to, and takes only a note. */
+export function EditDialog({ reservation }: { reservation: Reservation }) {
+  const { id, customer, currency, isDesk, series, settlement } = reservation;
+  const { change } = useDeskWrites();
+  const finish = useFinishDialog();
+  const form = useForm(
+    { ...CUSTOMER_READERS, priceCents: priceReader(currency), note: readNote, following: readTick },
+    {
+      name: customer.name,
+      phone: customer.phone ?? '',
+      email: customer.email ?? '',
+      priceCents: priceAsTyped(reservation.priceCents, currency),
+      note: reservation.note ?? '',
+      following: 'false',
+    },
+    ({ name, phone, email }, { priceCents, note, following, ...details }) => {
+      const changed = Object.keys(details).length > 0 ? { name, phone, email } : undefined;
+      return finish(change(id, { customer: changed, priceCents, note, following }));
+    },
+  );
+  const isPaid = settlement.state === 'cash' || settlement.state === 'card';
+  return (
+    <Dialog
+      title="Edit this booking"
+      message={dotted(reservation.pitchName, formatKickOff(reservation))}
+      confirmLabel="Save"
+      closeLabel="Close"
+      hasUnsavedText={form.isDirty}
+      submission={form}
+    >
+      {isDesk && (
+        <>
+          <NameField {...form.field('name')} onSubmitEditing={form.submit} />
+          <ContactFields phone={form.field('phone')} email={form.field('email')} />
+        </>
+      )}
+      {isDesk && !isPaid && (
+        <Field label={`Price, in ${currency}`} inputMode="decimal" {...form.field('priceCents')} />
+      )}
+      <NoteField {...form.field('note')} />
+      {series && (
+        <Toggle
+          label="This and following"
+          hint="Change the rest of the series too."
+          {...asTick(form.field('following'))}
+        />
+      )}
+    </Dialog>
+  );
+}

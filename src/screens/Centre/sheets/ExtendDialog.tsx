@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { DatePicker } from '../../../components/primitives/DatePicker';
+import { Dialog } from '../../../components/primitives/Dialog';
+import { useFinishDialog } from '../../../hooks/useDialog';
+import { asTick, readTick, useForm } from '../../../hooks/useForm';
+import { useDeskWrites, useReservations } from '../../../hooks/useReservations';
+import type { Reservation } from '../../../types/api/desk';
+import { addDays, readDate } from '../../../types/dates';
+import { aYearAfter } from '../../../types/desk-rules';
+import { formatFullDate } from '../wording';
+import { ClashingDates, type Clash } from './ClashingDates';
+import { announceBooked, USUAL_WEEKS } from './useNewBooking';
+
+interface Props {
+  centreId: string;
+  series: NonNullable<Reservation['series']>;
+  name: string;
+}
+
+export function ExtendDialog({ centreId, series, name }: Props) {
+  const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
+  const lastDate = aYearAfter(today ?? series.until);
+  const usual = addDays(series.until, 7 * USUAL_WEEKS);
+  const { extendSeries } = useDeskWrites();
+  const finish = useFinishDialog(announceBooked);
+  // A refusal books nothing and names the clashes. They are skipped only up to the date that it was for.
+  const [refused, setRefused] = useState<{ until: string; clashes: Clash[] }>();
+  const form = useForm(
+    { until: readDate, skipClashes: readTick },
+    { until: usual < lastDate ? usual : lastDate, skipClashes: 'false' },
+    ({ until, skipClashes }) =>
+      finish(extendSeries(series.id, { until, skipClashes: skipClashes && refused?.until === until })),
+  );
+  const until = form.field('until');
+  const named = form.failure?.clashes ?? [];
+  if (named.length > 0 && named !== refused?.clashes) setRefused({ until: until.value, clashes: named });
+
+  return (
+    <Dialog
+      title="Extend this series"
+      message={`${name} is booked until ${formatFullDate(series.until)}.`}
+      confirmLabel="Extend series"
+      closeLabel="Close"
+      submission={form}
+    >
+      <DatePicker label="Until" min={addDays(series.until, 1)} max={lastDate} {...until} />
+      <ClashingDates
+        clashes={refused?.until === until.value ? refused.clashes : []}
+        pitches={pitches}
+        skip={asTick(form.field('skipClashes'))}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,164 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatAge } from '../../../components/format';
+import { Button } from '../../../components/primitives/Button';
+import { ConfirmDialog, Sheet } from '../../../components/primitives/Dialog';
+import { FindingOutNotice } from '../../../components/primitives/FindingOutNotice';
+import { Divider, Row, Stack } from '../../../components/primitives/layout';
+import { FailureNotice, Notice, OfflineReason, Pill } from '../../../components/primitives/Notice';
+import { Hint, Text } from '../../../components/primitives/Text';
+import { callCentre } from '../../../hooks/contactCentre';
+import { useAction } from '../../../hooks/useAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useCentre } from '../../../hooks/useCentres';
+import { useFinishDialog } from '../../../hooks/useDialog';
+import { useNow } from '../../../hooks/useNow';
+import { useDeskWrites, useReservation } from '../../../hooks/useReservations';
+import type { Customer, Reservation } from '../../../types/api/desk';
+import { SETTLEMENT_STATES, type SettlementState } from '../../../types/desk-rules';
+import { formatMoney } from '../../../types/money';
+import { formatHours, plural } from '../../../types/phrases';
+import { openingDayOf } from '../days';
+import { clashOf, dotted, formatFullDate, rhythmOf, settlementOf, SETTLEMENTS } from '../wording';
+import { CancelAndBlockDialog, CancelDialog } from './CancelDialog';
+import { EditDialog } from './EditDialog';
+import { ExtendDialog } from './ExtendDialog';
+import { MoveDialog } from './MoveDialog';
+
+function EraseDialog({ customer }: { customer: Customer }) {
+  const { eraseCustomer } = useDeskWrites();
+  return (
+    <ConfirmDialog
+      title="Erase this customer?"
+      message={`The name, phone, email and notes of ${customer.name} leave all their bookings at this centre, for good. The bookings and their prices stay.`}
+      confirmLabel="Erase details"
+      closeLabel="Keep details"
+      isDestructive
+      onConfirm={() => eraseCustomer(customer.id)}
+    />
+  );
+}
+
+function Settling({ reservation }: { reservation: Reservation }) {
+  const { settle } = useDeskWrites();
+  const finish = useFinishDialog();
+  const { run, isBusy, failure } = useAction();
+  const [pressed, setPressed] = useState<SettlementState>();
+  const now = useNow();
+  const { state, byName, at } = reservation.settlement;
+  const mark = (wanted: SettlementState) =>
+    run(() => {
+      setPressed(wanted);
+      return finish(settle(reservation.id, wanted));
+    });
+  return (
+    <Stack gap="s">
+      <Row gap="s" wraps>
+        <Text preset="heading">{formatMoney(reservation.priceCents, reservation.currency)}</Text>
+        <Stack>
+          <Pill {...settlementOf(reservation)} />
+        </Stack>
+        {at && <Hint>{dotted(byName && `Marked by ${byName}`, formatAge(at, now))}</Hint>}
+      </Row>
+      <Row gap="s" wraps>
+        {SETTLEMENT_STATES.filter((other) => other !== state).map((other) => (
+          <Stack key={other} style={styles.choice}>
+            <Button
+              preset={state === 'unpaid' && SETTLEMENTS[other].tone === 'good' ? 'primary' : 'secondary'}
+              isCompact
+              writes
+              label={SETTLEMENTS[other].label}
+              isBusy={isBusy && pressed === other}
+              onPress={() => mark(other)}
+            />
+          </Stack>
+        ))}
+      </Row>
+      <FindingOutNotice />
+      <FailureNotice failure={failure} />
+      <OfflineReason />
+    </Stack>
+  );
+}
+
+interface Props {
+  reservation: Reservation;
+  /** It was opened away from the diary. */
+  leadsToDiary?: boolean;
+}
+
+/** All about one booking. What is done to it opens in its place, on the booking as it was at that tap. */
+export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: Props) {
+  const reservation = useReservation(tapped);
+  const navigation = useAppNavigation();
+  const centre = useCentre(tapped.centreId);
+  const leave = useFinishDialog((next: () => void) => next());
+  const [step, setStep] = useState<ReactElement>();
+  if (step) return step;
+
+  const { centreId, customer, series, note, status, isChangeable } = reservation;
+  const { userId, phone } = customer;
+  const isConfirmed = status === 'confirmed';
+  const clash = clashOf(reservation);
+  const offer = (label: string, dialog: ReactElement, preset: 'quiet' | 'quietDanger' = 'quiet') => (
+    <Button preset={preset} isSmall writes label={label} onPress={() => setStep(dialog)} />
+  );
+  const link = (label: string, go: () => void) => (
+    <Button preset="quiet" isSmall label={label} onPress={() => void leave(go)} />
+  );
+  const showInDiary =
+    centre &&
+    (() =>
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Centre', params: { centreId, date: openingDayOf(centre, reservation) } },
+        { pop: true },
+      ));
+
+  return (
+    <Sheet title={customer.name} closeLabel="Close">
+      <Stack gap="xs">
+        <Text preset="strong">
+          {dotted(reservation.pitchName, formatFullDate(reservation.localDate), formatHours(reservation))}
+        </Text>
+        <Hint>
+          {dotted(
+            reservation.isDesk ? 'Booked at the desk' : 'Booked in the app',
+            series && `${rhythmOf(series.everyWeeks)} until ${formatFullDate(series.until)}`,
+          )}
+        </Hint>
+        {Boolean(phone ?? customer.email) && <Text selectable>{dotted(phone, customer.email)}</Text>}
+        {customer.noShows > 0 && <Pill tone="danger" label={plural(customer.noShows, 'earlier no-show')} />}
+        {clash && <Pill tone="warning" label={clash} />}
+      </Stack>
+      {note && <Notice icon="note" message={note} />}
+      {isConfirmed ? (
+        <Settling reservation={reservation} />
+      ) : (
+        <Notice
+          tone="warning"
+          message={dotted(
+            status === 'cancelled_by_user' ? 'Cancelled by the player' : 'Cancelled by the centre',
+            reservation.cancelReason,
+          )}
+        />
+      )}
+      <Divider />
+      <Row gap="xs" wraps>
+        {isChangeable && offer('Move', <MoveDialog reservation={reservation} />)}
+        {isConfirmed && offer('Edit', <EditDialog reservation={reservation} />)}
+        {series && offer('Extend', <ExtendDialog centreId={centreId} series={series} name={customer.name} />)}
+        {phone && <Button preset="quiet" isSmall label="Call" onPress={() => void callCentre(phone)} />}
+        {userId && customer.email && link('Profile', () => navigation.navigate('Player', { userId }))}
+        {leadsToDiary && showInDiary && link('Show in diary', showInDiary)}
+        {isChangeable && offer('Cancel', <CancelDialog reservation={reservation} />, 'quietDanger')}
+        {isChangeable &&
+          !reservation.hasEnded &&
+          offer('Block', <CancelAndBlockDialog reservation={reservation} />, 'quietDanger')}
+        {customer.isErasable && offer('Erase customer', <EraseDialog customer={customer} />, 'quietDanger')}
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: 130 } });

@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { showToast } from '../../../contexts/display/toast';
+import { useFinishDialog } from '../../../hooks/useDialog';
+import { readTick, useForm } from '../../../hooks/useForm';
+import { useDeskWrites, useQuote } from '../../../hooks/useReservations';
+import type { Centre } from '../../../types/api/centres';
+import type { List } from '../../../types/api/common';
+import type { QuoteRequest, Reservation } from '../../../types/api/desk';
+import { addDays, readDate } from '../../../types/dates';
+import { aYearAfter, readNote } from '../../../types/desk-rules';
+import { formatKickOff, plural } from '../../../types/phrases';
+import { optional, priceReader, readClockTime, type Reader } from '../../../types/readers';
+import { priceAsTyped } from '../../ManageCentre/wording';
+import type { Space } from '../diary/lanes';
+import { CUSTOMER_READERS, readNumber, valueOf } from './fields';
+
+export const USUAL_WEEKS = 10;
+
+const readPitchIds: Reader<string[]> = (typed) =>
+  typed === '' ? { problem: 'Choose a pitch.' } : { value: typed.split(',') };
+
+export function announceBooked({ items }: List<Reservation>) {
+  const [first] = items;
+  if (!first) return;
+  const what = items.length > 1 ? `${plural(items.length, 'booking')} from` : `${first.pitchName},`;
+  showToast(`Booked ${first.customer.name}: ${what} ${formatKickOff(first)}.`);
+}
+
+/** The form of a desk booking, with what the server would make of it as it stands. */
+export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 'startAt'>) {
+  const { reserve } = useDeskWrites();
+  const finish = useFinishDialog(announceBooked);
+  // The form proposes an end from its date, and a price from its quote, so both come back round to it.
+  const [proposed, propose] = useState({ until: '', priceCents: '' });
+  const form = useForm(
+    {
+      ...CUSTOMER_READERS,
+      pitchIds: readPitchIds,
+      localDate: readDate,
+      localStart: readClockTime,
+      minutes: readNumber,
+      priceCents: optional(priceReader(centre.currency)),
+      note: readNote,
+      everyWeeks: readNumber,
+      until: (typed): ReturnType<Reader<string>> => (isSeries ? readDate(typed) : { value: '' }),
+      skipClashes: readTick,
+    },
+    {
+      name: '',
+      phone: '',
+      email: '',
+      pitchIds: start.pitchId,
+      localDate: start.localDate,
+      localStart: start.localStart,
+      minutes: String(start.minutes),
+      note: '',
+      everyWeeks: '0',
+      skipClashes: 'false',
+      ...proposed,
+    },
+    ({ name, phone, email, everyWeeks, until, priceCents: _shown, ...booking }, { priceCents }) =>
+      finish(
+        reserve(centre.id, {
+          ...booking,
+          customer: { name, phone, email },
+          priceCents: priceCents ?? undefined,
+          repeat: everyWeeks > 0 ? { everyWeeks, until } : undefined,
+        }),
+      ),
+  );
+
+  const typed = (name: Parameters<typeof form.field>[0]) => form.field(name).value;
+  const everyWeeks = Number(typed('everyWeeks'));
+  const isSeries: boolean = everyWeeks > 0;
+  const pitchIds = valueOf(readPitchIds, typed('pitchIds'));
+  const localDate = valueOf(readDate, typed('localDate'));
+  const localStart = valueOf(readClockTime, typed('localStart'));
+  const until = valueOf(readDate, typed('until'));
+  const request: QuoteRequest | undefined =
+    pitchIds && localDate && localStart && (until || !isSeries)
+      ? {
+          pitchIds,
+          localDate,
+          localStart,
+          minutes: Number(typed('minutes')),
+          ...(isSeries && { everyWeeks, until }),
+        }
+      : undefined;
+  const { data: quote, error } = useQuote(centre.id, request);
+
+  const lastDate = aYearAfter(today);
+  const [price, ...otherPrices] = new Set(quote?.items.map(({ priceCents }) => priceCents));
+  const proposal = {
+    until: [addDays(localDate ?? start.localDate, 7 * (USUAL_WEEKS - 1)), lastDate].sort()[0] ?? '',
+    priceCents: price === undefined || otherPrices.length > 0 ? '' : priceAsTyped(price, centre.currency),
+  };
+  if (proposal.until !== proposed.until || proposal.priceCents !== proposed.priceCents) propose(proposal);
+
+  const ownPrice = valueOf(priceReader(centre.currency), typed('priceCents'));
+  return {
+    form,
+    request,
+    quote,
+    isSeries,
+    lastDate,
+    refusal: error?.code === 'invalid_input' ? error : undefined,
+    totalCents: quote?.items.reduce((sum, { priceCents }) => sum + (ownPrice ?? priceCents), 0),
+  };
+}
