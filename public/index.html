@@ -32,7 +32,9 @@
         background: light-dark(#f2f4f1, #0d1310);
         color: light-dark(#111d17, #eef3ef);
         font:
-          16px/22px system-ui,
+          16px/22px -apple-system,
+          Roboto,
+          Arial,
           sans-serif;
       }
       #link h1,
@@ -48,13 +50,15 @@
           'Avenir Next Condensed',
           sans-serif-condensed,
           'Arial Narrow',
-          system-ui;
+          Arial,
+          sans-serif;
       }
       #link h1 {
         display: flex;
         align-items: center;
         gap: 12px;
         padding: 12px 0 20px;
+        font-size: 26px;
       }
       #link h1 svg,
       #link article {
@@ -77,7 +81,7 @@
         margin-bottom: 8px;
       }
       #link h2 {
-        font-size: clamp(30px, 9vw, 44px);
+        font-size: clamp(28px, 9.5vw, 44px);
         line-height: 50px;
       }
       #link small {

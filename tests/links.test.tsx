@@ -10,10 +10,13 @@ async function privateMatch() {
 test('a new user opens a link, the app is killed during sign-in, and setup lands on the match', async () => {
   const [{ match }, email] = [await privateMatch(), newEmail()];
   device.launchUrl = `https://play.example.com/m/${match.shareCode}?from=chat`;
-  await launch().askForCode(email);
+  const first = launch();
+  await first.see('9 places free');
+  await first.askForCode(email);
 
   device.launchUrl = null;
   const app = launch();
+  await app.see('9 places free');
   await app.enterCode(email);
   await app.type('Name', "Zoë O'Neil");
   // The dropdown's menu needs a real screen to be measured on, so this goes a screen reader's way.
@@ -38,6 +41,7 @@ test('a link in the app’s own scheme opens while it runs, and a member shares 
   const share = jest.spyOn(jest.requireActual('react-native').Share, 'share').mockResolvedValue({});
   await app.tap('Share link');
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(match.shareUrl) });
+  await app.tap('More');
   await app.tap('Copy link');
   expect(jest.requireMock('@react-native-clipboard/clipboard').setString).toHaveBeenCalledWith(
     match.shareUrl,

@@ -64,12 +64,14 @@ test('a dialog is no native Modal, hides the screen from readers, and is gone be
   const app = await launchAs(player);
   await app.tap(/^Joined$/);
   const onBack = jest.spyOn(native().BackHandler, 'addEventListener');
+  await app.tap('More');
   await app.tap('Leave match');
   await app.find('button', 'Stay in');
   expect(app.screen.UNSAFE_queryByType(native().Modal)).toBeNull();
   expect(app.screen.queryByRole('button', { name: 'Back' })).toBeNull();
   expect(onBack.mock.lastCall[1]()).toBe(true);
 
+  await app.tap('More');
   await app.tap('Leave match');
   const { CommonActions } = jest.requireActual('@react-navigation/routers');
   const wasDialogUp = [];
@@ -120,8 +122,11 @@ test('a booking and a match offer Call and Directions', async () => {
   const app = await launchAs(player);
   const openURL = jest.spyOn(native().Linking, 'openURL').mockResolvedValue();
   await app.tap(/^Your match$/);
+  await app.tap('Getting there');
   await app.see('No studs.');
   await app.tap('Call');
+  await app.tap('Close');
+  await app.tap('More');
   await app.tap(/^Your booking$/);
   await app.see(/^Confirmed/);
   await app.tap('Directions');

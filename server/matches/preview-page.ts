@@ -16,7 +16,7 @@ function pitch(preview: MatchPreview) {
     const look = isTaken ? 'fill="#fff"' : `stroke-dasharray="${PITCH.dashes}"`;
     return `<circle cx="${x}" cy="${y}" r="${PITCH.placeRadius}" ${look}/>`;
   });
-  return `<svg aria-hidden="true" viewBox="${PITCH.viewBox}" fill="none" stroke="#fff" stroke-width="2">
+  return `<svg aria-hidden="true" viewBox="0 0 ${PITCH.length} ${PITCH.width}" fill="none" stroke="#fff" stroke-width="2">
 <path d="${PITCH.lines}" opacity=".25"/>${places.join('')}</svg>`;
 }
 

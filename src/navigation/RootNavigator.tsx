@@ -15,22 +15,16 @@ import { isSetUp, postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
 import { useRoleChanges } from '../hooks/useRoleChanges';
 import { BookingScreen } from '../screens/Booking/BookingScreen';
 import { BookingConfirmScreen } from '../screens/BookingConfirmScreen';
-import { FriendsScreen } from '../screens/Friends/FriendsScreen';
 import { MatchScreen } from '../screens/Match/MatchScreen';
-import { PlayerScreen } from '../screens/Player/PlayerScreen';
-import { EditProfileScreen } from '../screens/Profile/EditProfileScreen';
-import { ProfileSetupScreen } from '../screens/Profile/ProfileSetupScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
-import { BlockedScreen } from '../screens/Settings/BlockedScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StartingScreen } from '../screens/StartingScreen';
 import { SuspendedScreen } from '../screens/SuspendedScreen';
 import type { RootParams, ScreenProps } from '../types/routes';
-import { alertScreens } from './alertScreens';
 import { adminScreens, staffScreens } from './desk';
 import { useOpenPendingDestination } from './destination';
+import { laterScreens, preloadLaterScreens, ProfileSetup } from './laterScreens';
 import { linking } from './linking';
-import { matchScreens } from './matchScreens';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
@@ -105,13 +99,14 @@ export function RootNavigator() {
       onReady={() => {
         noteScreens();
         hideSplash();
+        preloadLaterScreens();
       }}
     >
       <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {isSuspended && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
         {isSignedIn && !isSuspended && !me && <Stack.Screen name="Starting" component={StartingScreen} />}
-        {me && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {me && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetup} />}
         {hasProfile && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
@@ -121,11 +116,7 @@ export function RootNavigator() {
             <Stack.Screen name="Match" component={MatchScreen} listeners={{ focus: ChatScreen.preload }} />
             <Stack.Screen name="MatchLink" component={MatchScreen} />
             <Stack.Screen name="Chat" component={ChatScreen} />
-            {screensOf({ ...matchScreens, ...alertScreens })}
-            <Stack.Screen name="Player" component={PlayerScreen} />
-            <Stack.Screen name="Friends" component={FriendsScreen} />
-            <Stack.Screen name="Blocked" component={BlockedScreen} />
-            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            {screensOf(laterScreens)}
           </>
         )}
         {hasProfile && me && worksAtDesk(me) && (

@@ -7,9 +7,9 @@ import { useMe, worksAtDesk } from '../hooks/useMe';
 import { CentresScreen } from '../screens/Centres/CentresScreen';
 import { FindMatchesScreen } from '../screens/Find/FindMatchesScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { TabParams } from '../types/routes';
 import { CentreTab, preloadDesk } from './desk';
+import { SettingsTab } from './laterScreens';
 import { screenLayout } from './screenLayout';
 
 const BAR_HEIGHT = 58;
@@ -43,7 +43,7 @@ export function Tabs() {
       <Tab.Screen name="Centres" component={CentresScreen} options={withIcon('centre')} />
       <Tab.Screen name="Find" component={FindMatchesScreen} options={withIcon('search')} />
       {isStaff && <Tab.Screen name="Centre" component={CentreTab} options={withIcon('desk')} />}
-      <Tab.Screen name="Settings" component={SettingsScreen} options={withIcon('settings')} />
+      <Tab.Screen name="Settings" component={SettingsTab} options={withIcon('settings')} />
     </Tab.Navigator>
   );
 }

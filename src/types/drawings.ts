@@ -11,7 +11,8 @@ export const LOGO = {
 };
 
 export const PITCH = {
-  viewBox: '0 0 320 210',
+  length: 320,
+  width: 210,
   lines:
     'M9 1h302a8 8 0 0 1 8 8v192a8 8 0 0 1-8 8H9a8 8 0 0 1-8-8V9a8 8 0 0 1 8-8z' +
     'M160 1v208M132 105a28 28 0 0 0 56 0a28 28 0 0 0-56 0M1 55a50 50 0 0 1 0 100M319 55a50 50 0 0 0 0 100',
@@ -42,6 +43,6 @@ export const lineUp = ({ capacity, occupied }: { capacity: number; occupied: num
   (capacity > 2 * FIVE.length ? SIX : FIVE)
     .flatMap(([x, y]): { x: number; y: number }[] => [
       { x, y },
-      { x: 320 - x, y },
+      { x: PITCH.length - x, y },
     ])
     .map((spot, index) => ({ ...spot, isTaken: index < occupied }));

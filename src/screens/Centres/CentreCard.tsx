@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CentreBadge } from '../../components/centre/CentreBadge';
 import { FavouriteStar } from '../../components/centre/FavouriteStar';
+import { describeWeek } from '../../components/centre/week';
 import { formatDistance } from '../../components/format';
 import { Button } from '../../components/primitives/Button';
 import { Card, Row, Stack, Tap } from '../../components/primitives/layout';
@@ -14,7 +15,6 @@ import { useNow } from '../../hooks/useNow';
 import type { CentreOffer } from '../../types/api/centres';
 import { formatShortMoney } from '../../types/money';
 import { nameKickOff } from '../../types/phrases';
-import { describeWeek } from './describeWeek';
 
 function NextFree({ slot }: { slot: CentreOffer['nextFree'] }) {
   const now = useNow();
@@ -48,7 +48,7 @@ export const CentreCard = memo(function CentreCard({
               {kilometres !== undefined && <Text preset="label">{formatDistance(kilometres)} · </Text>}
               {addressText}
             </Hint>
-            <Hint>{describeWeek(days)}</Hint>
+            <Hint>{describeWeek(days).join('\n')}</Hint>
           </Stack>
         </Tap>
         <FavouriteStar centre={centre} />

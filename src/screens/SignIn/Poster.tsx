@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { RADIUS, space, useColors } from '../../components/theme';
@@ -10,35 +10,37 @@ import { previewWording } from '../../types/match-wording';
 
 type Places = Pick<MatchPreview, 'capacity' | 'occupied'>;
 
-const LEAST_DRAWING = 72;
+const LEAST_DRAWING = 48;
+const { length, width } = PITCH;
+const ACROSS = { viewBox: `0 0 ${length} ${width}`, transform: undefined };
+const UPRIGHT = { viewBox: `0 0 ${width} ${length}`, transform: `translate(${width} 0) rotate(90)` };
 const NEARLY_FULL = { capacity: 10, occupied: 8 };
 
 /** It takes the room that the form leaves, and gives it back to a keyboard. */
 function Poster({ places, children }: { places: Places; children: ReactNode }) {
   const { turf, turfLine, onTurf } = useColors();
-  const [hasRoom, setHasRoom] = useState(true);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const { viewBox, transform } = room.height > 1.2 * room.width ? UPRIGHT : ACROSS;
   return (
     <Stack gap="xs" style={[styles.poster, { backgroundColor: turf }]}>
-      <View
-        aria-hidden
-        style={styles.drawing}
-        onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.height >= LEAST_DRAWING)}
-      >
-        {hasRoom && (
-          <Svg width="100%" height="100%" viewBox={PITCH.viewBox} style={StyleSheet.absoluteFill}>
-            <Path d={PITCH.lines} fill="none" stroke={turfLine} strokeWidth={2} />
-            {lineUp(places).map(({ x, y, isTaken }, index) => (
-              <Circle
-                key={index}
-                cx={x}
-                cy={y}
-                r={PITCH.placeRadius}
-                fill={isTaken ? onTurf : turf}
-                stroke={onTurf}
-                strokeWidth={2}
-                strokeDasharray={isTaken ? undefined : PITCH.dashes}
-              />
-            ))}
+      <View aria-hidden style={styles.drawing} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+        {room.height >= LEAST_DRAWING && (
+          <Svg width="100%" height="100%" viewBox={viewBox} style={StyleSheet.absoluteFill}>
+            <G transform={transform}>
+              <Path d={PITCH.lines} fill="none" stroke={turfLine} strokeWidth={2} />
+              {lineUp(places).map(({ x, y, isTaken }, index) => (
+                <Circle
+                  key={index}
+                  cx={x}
+                  cy={y}
+                  r={PITCH.placeRadius}
+                  fill={isTaken ? onTurf : turf}
+                  stroke={onTurf}
+                  strokeWidth={2}
+                  strokeDasharray={isTaken ? undefined : PITCH.dashes}
+                />
+              ))}
+            </G>
           </Svg>
         )}
       </View>
