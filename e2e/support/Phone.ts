@@ -90,11 +90,10 @@ export class Phone {
     await this.tap(new RegExp(`^${pitch}, ${time}, free`));
   }
 
-  /** From a tab to the staff's grid, three days ahead. */
-  async openDeskGrid() {
+  /** From a tab to the staff's diary, three days ahead. */
+  async openDiary() {
     await this.tab('Centre');
     await this.day(7 + 3).click();
-    await this.role('radio', 'Block slots').click();
   }
 
   async openCentreForm() {

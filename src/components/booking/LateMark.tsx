@@ -3,7 +3,13 @@ import { dateParts } from '../../types/phrases';
 import { Text } from '../primitives/Text';
 
 /** The true day of a time after midnight, which is listed under the day that opened. */
-export function LateMark({ times: { localDate }, openingDay }: { times: Times; openingDay: string }) {
+export function LateMark({
+  times: { localDate },
+  openingDay,
+}: {
+  times: Pick<Times, 'localDate'>;
+  openingDay: string;
+}) {
   if (localDate <= openingDay) return null;
   const { weekday, day } = dateParts(localDate);
   return (

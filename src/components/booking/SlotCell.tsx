@@ -49,7 +49,11 @@ export const SlotCell = memo(function SlotCell({
     'aria-label': `${pitchName}, ${slot.localStart}, ${word ?? `free, ${price}`}${isAfterMidnight ? ', after midnight' : ''}`,
     style: [styles.cell, { height, backgroundColor: colors[isGreyed ? 'surface' : fill] }],
     children: (
-      <Text preset={word ? 'caption' : 'figure'} color={isGreyed ? 'muted' : ink} maxFontSizeMultiplier={1.5}>
+      <Text
+        preset={word ? 'caption' : isDearer ? 'figure' : 'title'}
+        color={isGreyed ? 'muted' : ink}
+        maxFontSizeMultiplier={1.5}
+      >
         {word ?? (isDearer ? price : '+')}
       </Text>
     ),

@@ -57,9 +57,10 @@ export const CentreCard = memo(function CentreCard({
         <Stack grows>
           {offer && (
             <>
-              <Text preset="figure">
-                From {formatShortMoney(offer.fromPriceCents, offer.currency)} <Hint>/ {slotMinutes} min</Hint>
-              </Text>
+              <Row wraps gap="xs">
+                <Text preset="figure">From {formatShortMoney(offer.fromPriceCents, offer.currency)}</Text>
+                <Hint>for {slotMinutes} min</Hint>
+              </Row>
               <NextFree slot={offer.nextFree} />
             </>
           )}
