@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addCentre, addMatch, tally, times } from '../support/client';
+import { addCentre, addMatch, befriend, tally, times } from '../support/client';
 import { startProduction } from '../support/production';
 import { raceCases } from '../support/race-cases';
 
@@ -26,11 +26,18 @@ test('a change through one process shows at once through the other', async () =>
 const PLAYERS = 14;
 const MATCHES = 3;
 const AT_ONCE = 16;
+const HANDED_OVER = 2;
 
 const kinds = {
-  join: 40,
-  guests: 16,
-  leave: 12,
+  join: 36,
+  wait: 24,
+  stopWaiting: 5,
+  invite: 12,
+  answer: 10,
+  handOver: 4,
+  block: 2,
+  guests: 14,
+  leave: 20,
   remove: 5,
   rename: 4,
   createMatch: 3,
@@ -48,7 +55,36 @@ const move = fc.record({
   guestCount: fc.nat(4),
 });
 
-test('a seeded storm of joins, guest changes, leaves, removals, cancellations and deletions keeps every rule', async () => {
+// One statement sees one moment, so this holds in the middle of a storm too.
+const BROKEN_RULES = `
+  select m.id, rule from matches m join bookings b on b.id = m.booking_id,
+  lateral (select array(select user_id from match_players where match_id = m.id and status = 'joined') as members,
+    array(select user_id from match_players where match_id = m.id and status = 'removed') as removed,
+    array(select user_id from match_waiters where match_id = m.id) as waiters,
+    array(select to_user_id from invites where match_id = m.id and status = 'sent') as invited) people,
+  lateral (values
+    ('within capacity', m.occupied <= m.capacity),
+    ('places counted', m.occupied = (select sum(1 + guest_count) from match_players where match_id = m.id and status = 'joined')),
+    ('in one list', not (waiters || invited) && (members || removed)),
+    ('nobody apart', not exists (select from blocked_players
+      where blocked_id = m.organiser_id and user_id = any(waiters || invited))),
+    ('nobody deleted waits', not exists (select from users where deleted_at is not null and id = any(waiters || invited))),
+    ('booked', m.cancelled_at is not null or b.status = 'confirmed'),
+    ('organised', m.organiser_id = any(members)),
+    ('nobody deleted plays', m.cancelled_at is not null or not exists (select from users where deleted_at is not null and id = any(members))),
+    ('no waiter fits', not exists (select from match_waiters where match_id = m.id and m.occupied + 1 + guest_count <= m.capacity))
+  ) rules (rule, holds)
+  where m.centre_id = $1 and not holds`;
+
+// The organiser was told of one join more than of leaves for a member, and of as many for someone who left.
+const MISCOUNTED = `
+  select p.user_id from match_players p join matches m on m.id = p.match_id join users o on o.id = m.organiser_id
+  where m.id = any($1) and o.deleted_at is null and p.user_id <> o.id and p.status <> 'removed'
+    and (p.status = 'joined')::int <> (
+      select count(*) filter (where type = 'player_joined') - count(*) filter (where type = 'player_left')
+      from notifications where match_id = m.id and player_id = p.user_id)`;
+
+test('a seeded storm of joins, waits, invites, leaves, hand-overs, blocks, cancellations and deletions keeps every rule', async () => {
   const seen = [];
   const storms = fc.sample(fc.array(move, { minLength: 120, maxLength: 120 }), {
     seed: 7,
@@ -65,10 +101,23 @@ test('a seeded storm of joins, guest changes, leaves, removals, cancellations an
       addMatch(players[index], await centre.slot('18:00', 3, index)),
     );
 
-    const play = ({ kind, who, where, guestCount }) => {
+    await times(PLAYERS - MATCHES, (n) => befriend(players[n % MATCHES], players[MATCHES + n]));
+
+    const play = async ({ kind, who, where: anywhere, guestCount }) => {
+      const where = { invite: who % MATCHES, handOver: HANDED_OVER }[kind] ?? anywhere;
+      const [held] =
+        kind === 'answer'
+          ? await rows(`select id from invites where to_user_id = $1`, [players[who].id])
+          : [];
       const [player, organiser, { id, bookingId }] = [players[who], players[where], matches[where]];
       const [caller, ...request] = {
         join: [player, 'POST', `/matches/${id}/join`, { guestCount }],
+        wait: [player, 'POST', `/matches/${id}/waitlist`, { guestCount }],
+        stopWaiting: [player, 'DELETE', `/matches/${id}/waitlist`],
+        invite: [organiser, 'POST', `/matches/${id}/invites`, { userId: player.id }],
+        answer: [player, 'POST', `/invites/${held?.id}/${guestCount < 4 ? 'accept' : 'decline'}`],
+        handOver: [organiser, 'PUT', `/matches/${id}/organiser`, { userId: player.id }],
+        block: [player, 'PUT', `/me/blocked/${organiser.id}`],
         guests: [player, 'PUT', `/matches/${id}/guests`, { guestCount }],
         leave: [player, 'POST', `/matches/${id}/leave`],
         remove: [organiser, 'DELETE', `/matches/${id}/players/${player.id}`],
@@ -84,7 +133,10 @@ test('a seeded storm of joins, guest changes, leaves, removals, cancellations an
     const outcomes = [];
     const queue = moves.entries();
     await times(AT_ONCE, async () => {
-      for (const [index, next] of queue) outcomes[index] = await play(next);
+      for (const [index, next] of queue) {
+        outcomes[index] = await play(next);
+        assert.deepEqual(await rows(BROKEN_RULES, [centre.id]), []);
+      }
     });
     assert.deepEqual(
       outcomes.filter((outcome) => outcome.startsWith('5')),
@@ -92,32 +144,19 @@ test('a seeded storm of joins, guest changes, leaves, removals, cancellations an
     );
     seen.push(...outcomes.map((outcome, index) => `${moves[index].kind} ${outcome}`));
 
-    for (const [where, { id }] of matches.entries()) {
-      const joins = moves.filter(
-        (each, index) => each.kind === 'join' && each.where === where && outcomes[index] === 'ok',
-      );
-      const [{ told, isGone }] = await rows(
-        `select (select count(*)::int from notifications where match_id = $1 and type = 'player_joined') as told,
-          deleted_at is not null as "isGone" from users where id = $2`,
-        [id, players[where].id],
-      );
-      assert.equal(told, isGone ? 0 : joins.length, 'one notification a join');
-    }
+    const kept = matches.filter((_, where) => where !== HANDED_OVER).map(({ id }) => id);
+    assert.deepEqual(await rows(MISCOUNTED, [kept]), [], 'one notification a join');
   }
 
-  const broken = await rows(`
-    select m.id from matches m join bookings b on b.id = m.booking_id
-    where m.occupied > m.capacity
-      or m.occupied <> (select sum(1 + guest_count) from match_players where match_id = m.id and status = 'joined')
-      or (m.cancelled_at is null and b.status <> 'confirmed')
-      or (m.cancelled_at is null and exists (
-        select from match_players p join users u on u.id = p.user_id
-        where p.match_id = m.id and p.status = 'joined' and u.deleted_at is not null))`);
-  assert.deepEqual(broken, []);
+  const [{ admitted }] = await rows(
+    `select count(*)::int as admitted from notifications where type = 'waitlist_joined'`,
+  );
+  assert.ok(admitted > 0, 'the storm let waiters in');
   const counts = tally(seen);
   for (const outcome of [
     ...Object.keys(kinds).map((kind) => `${kind} ok`),
     'join 422 match_full',
+    'answer 422 match_full',
     'join 422 match_closed',
   ]) {
     assert.ok(counts[outcome] > 0, `the storm included ${outcome}`);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCentre, addMatch, befriend, tally, times, unique } from './client';
+import { addSquad } from './squad';
 
 /** The same races run in one process on either database, and through two processes on PostgreSQL. */
 export function raceCases({ admin, addUser }) {
@@ -80,6 +81,51 @@ export function raceCases({ admin, addUser }) {
     assert.deepEqual(tally(outcomes), { ok: 2, '422 match_full': 3 });
     const { items } = await host.get(`/matches/${id}/invites`);
     assert.deepEqual(tally(items.map(({ status }) => status)), { accepted: 2, sent: 3 });
+  });
+
+  test('two leave, one joins and a waiter withdraws, all at once: nobody passes a waiter who fits', async () => {
+    const players = { addCentre: () => addCentre(admin), signIn: addUser };
+    for (let round = 0; round < 6; round++) {
+      const { members, others, path, wait, playerIds } = await addSquad(players, [4, 2, 0, 0], {
+        outsiders: 4,
+      });
+      const [fickle, first, second, newcomer] = others;
+      for (const waiter of [fickle, first, second]) await wait(waiter);
+      const requests = [
+        () => members[2].post(`${path}/leave`),
+        () => members[3].post(`${path}/leave`),
+        async () => assert.equal(await newcomer.outcome('POST', `${path}/join`, {}), '422 match_full'),
+        () => fickle.delete(`${path}/waitlist`),
+      ];
+      await times(4, (n) => requests[(n + round) % 4]());
+      const wasTooLate = (await fickle.get(path)).viewer === 'player';
+      assert.deepEqual(
+        (await playerIds()).sort(),
+        [members[0], members[1], first, wasTooLate ? fickle : second].map(({ id }) => id).sort(),
+      );
+    }
+  });
+
+  test('Same again is sent many times at once, while a player blocks and another is deleted', async () => {
+    const players = { addCentre: () => addCentre(admin), signIn: addUser };
+    for (let round = 0; round < 4; round++) {
+      const {
+        organiser,
+        members: [, stays, blocker, deleted],
+        path,
+      } = await addSquad(players, [0, 0, 0, 0], { outsiders: 0 });
+      const [replies] = await Promise.all([
+        times(4, () => organiser.post(`${path}/again`)),
+        blocker.put(`/me/blocked/${organiser.id}`),
+        deleted.delete('/me'),
+      ]);
+      assert.equal(new Set(replies.map(({ id }) => id)).size, 1);
+      const { items } = await organiser.get(`/matches/${replies[0].id}/invites`);
+      assert.deepEqual(
+        items.map(({ to }) => to.id),
+        [stays.id],
+      );
+    }
   });
 
   test('a booking races its owner’s suspension: none is left standing', async () => {
