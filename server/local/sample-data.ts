@@ -1,17 +1,22 @@
 import { sql } from 'drizzle-orm';
+import type { Centre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
+import { WEEKDAYS } from '../../src/types/hours-rules';
 import { LEVELS } from '../../src/types/limits';
 import { accountColumns, toMe } from '../auth/callers';
+import { setBands } from '../centres/bands';
 import { createCentre } from '../centres/centres';
 import { createPitch } from '../centres/pitches';
 import { only } from '../db/database';
 import { newId } from '../db/ids';
 import { centres, users } from '../db/schema';
 import { bookWithMatch } from '../flows/book-with-match';
+import { setHours } from '../flows/update-centre';
 import { joinMatch } from '../matches/membership';
 import type { Services } from '../services';
 import { calendarOf, openingDay } from '../time';
 import { runWrite, type Write } from '../writes/write';
+import { addSampleWeek } from './sample-week';
 
 export { startSampleFriends } from './sample-friends';
 
@@ -56,20 +61,39 @@ const SAMPLE_CENTRES = [
   },
 ];
 
-async function addPlayer({ tx, now, settings }: Write, number: number): Promise<Me> {
-  const player = {
-    id: newId(now()),
-    email: `sample${number}@example.com`,
-    displayName: `Sample Player ${number}`,
-    level: LEVELS[number % LEVELS.length] ?? null,
-    favouriteCentreId: null,
-    staffCentreId: null,
-  };
+async function addUser(
+  { tx, now, settings }: Write,
+  profile: Partial<typeof users.$inferInsert>,
+): Promise<Me> {
   const rows = await tx
     .insert(users)
-    .values({ ...player, authId: newId(now()), createdAt: now(), notify: { email: false } })
+    .values({
+      ...profile,
+      id: newId(now()),
+      authId: newId(now()),
+      createdAt: now(),
+      notify: { email: false },
+    })
     .returning(accountColumns);
   return toMe(only(rows), settings);
+}
+
+const addPlayer = (w: Write, number: number) =>
+  addUser(w, {
+    email: `sample${number}@example.com`,
+    displayName: `Sample Player ${number}`,
+    level: LEVELS[number % LEVELS.length],
+  });
+
+/** Sunday closes earlier, weekday evenings cost more, and weekday mornings less. */
+async function addTerms(w: Write, staff: Me, { id, openTime, closeTime }: Centre) {
+  const weekdays = [1, 2, 3, 4, 5];
+  await setBands(w, staff, id, [
+    { weekdays, from: '09:00', to: '12:00', pricePerSlotCents: 6000 },
+    { weekdays, from: '19:00', to: '22:00', pricePerSlotCents: 10_000 },
+  ]);
+  const days = WEEKDAYS.map((weekday) => ({ openTime, closeTime: weekday === 7 ? '22:00' : closeTime }));
+  return setHours(w, staff, id, days);
 }
 
 async function addCentre(
@@ -77,9 +101,15 @@ async function addCentre(
   index: number,
   { pitches: pitchCount, ...fields }: (typeof SAMPLE_CENTRES)[number],
 ) {
-  const centre = await createCentre(w, { ...PARIS, ...fields });
-  const host = await addPlayer(w, index * PLAYERS_PER_CENTRE + 1);
-  const players = [host];
+  const created = await createCentre(w, { ...PARIS, ...fields });
+  const staff = await addUser(w, {
+    email: `staff${index + 1}@example.com`,
+    displayName: `Sample Staff ${index + 1}`,
+    level: 'intermediate',
+    staffCentreId: created.id,
+  });
+  const centre = await addTerms(w, staff, created);
+  const players = [];
   while (players.length < PLAYERS_PER_CENTRE)
     players.push(await addPlayer(w, index * PLAYERS_PER_CENTRE + players.length + 1));
 
@@ -91,7 +121,7 @@ async function addCentre(
         : ({ format: '5v5', pricePerSlotCents: 8000 } as const);
     pitchIds.push(
       (
-        await createPitch(w, { ...host, role: 'admin' }, centre.id, {
+        await createPitch(w, staff, centre.id, {
           name: `Pitch ${letter}`,
           active: true,
           ...size,
@@ -114,6 +144,7 @@ async function addCentre(
     const joiners = players.filter((other) => other !== player).slice(0, 1 + (turn % 3));
     for (const [guestCount, joiner] of joiners.entries()) await joinMatch(w, joiner, matchId, { guestCount });
   }
+  await addSampleWeek(w, staff, centre, pitchIds);
 }
 
 /** Fills an empty database, all or nothing, by the same rules as real requests. */
