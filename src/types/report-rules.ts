@@ -1,20 +1,17 @@
+import { addDays, daysBetween } from './dates';
+
 export const MAX_REPORT_DAYS = 366;
 /** The length of a report that names no first date. */
 export const USUAL_REPORT_DAYS = 7;
-
-const DAY_MS = 86_400_000;
 
 export interface DateRange {
   from: string;
   to: string;
 }
 
-export const daysIn = ({ from, to }: DateRange) => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+export const daysIn = ({ from, to }: DateRange) => daysBetween(from, to) + 1;
 
-export const daysUpTo = (to: string, days: number): DateRange => ({
-  from: new Date(Date.parse(to) - (days - 1) * DAY_MS).toISOString().slice(0, 10),
-  to,
-});
+export const daysUpTo = (to: string, days: number): DateRange => ({ from: addDays(to, 1 - days), to });
 
 export function problemOfRange(range: DateRange) {
   const days = daysIn(range);

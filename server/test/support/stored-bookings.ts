@@ -1,0 +1,6 @@
+/** Puts the admin's bookings on every pitch straight into the table, since they are many. */
+export const storeBookings = (world, centre, spans) =>
+  world.rows(`insert into bookings (id, pitch_id, centre_id, user_id, start_at, end_at, status, price_cents, currency, created_at)
+    select md5(pitches.id || start), pitches.id, centre_id, '${world.admin.id}', to_timestamp(start / 1000), to_timestamp("end" / 1000),
+      'confirmed', 8000, 'EUR', now()
+    from pitches, json_to_recordset('${JSON.stringify(spans)}') spans (start bigint, "end" bigint) where centre_id = '${centre.id}'`);
