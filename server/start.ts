@@ -9,6 +9,7 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { explainListenError } from './startup-error';
 import { respellStoredAddresses } from './users/addresses';
+import { indexEarlierBookers } from './users/search-terms';
 
 // Local mode's parts are imported on demand: they are large, and production never loads them.
 export async function openDatabase({ databaseUrl, dataDir }: Settings) {
@@ -39,6 +40,7 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
   const database = await openDatabase(settings);
   try {
     await respellStoredAddresses(database);
+    await indexEarlierBookers(database);
     report('Starting sign-in…');
     const services = await openServices(settings, database);
     // A database that was named may be a real one.

@@ -21,6 +21,3 @@ export async function eraseStaffText({ tx }: Write, whichBookings: SQL) {
     .set({ cancelReason: null, note: null })
     .where(and(whichBookings, or(isNotNull(bookings.cancelReason), isNotNull(bookings.note))));
 }
-
-export const eraseCancelReasons = (w: Write, user: { id: string }) =>
-  eraseStaffText(w, eq(bookings.userId, user.id));

@@ -1,6 +1,7 @@
 // Taking and freeing time on a pitch, whoever asks. What a player may ask for is in policy.ts.
 import { inArray, sql } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
+import type { Me } from '../../src/types/api/users';
 import type { CentreRow } from '../centres/centres';
 import { only, statement, together } from '../db/database';
 import { newId } from '../db/ids';
@@ -10,6 +11,7 @@ import { Refusal } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
 import type { Span } from '../time';
+import { insertTerms, termValues } from '../users/search-terms';
 import type { Write } from '../writes/write';
 import type { HeldBooking } from './access';
 import { hintBookings } from './hints';
@@ -19,6 +21,7 @@ const { placeholder } = sql;
 
 const insertBooking = statement('insert_booking', (db) =>
   db
+    .with(db.$with('indexed', {}).as(insertTerms))
     .insert(bookings)
     .values({
       id: placeholder('id'),
@@ -43,11 +46,11 @@ interface Placing {
   /** Locked by this transaction. */
   pitch: Pitch;
   span: Span;
-  userId: string;
+  user: Me;
   priceCents: number;
 }
 
-export async function placeBooking(w: Write, { centre, pitch, span, userId, priceCents }: Placing) {
+export async function placeBooking(w: Write, { centre, pitch, span, user, priceCents }: Placing) {
   const now = w.now();
   const booking: Omit<BookingRow, 'bookedBy'> = {
     id: newId(now),
@@ -70,11 +73,16 @@ export async function placeBooking(w: Write, { centre, pitch, span, userId, pric
   };
   const [inTheWay, inserted] = await together(
     readOccupationsOfPitch(w.tx, pitch, span),
-    insertBooking(w.tx, { ...booking, userId, now }),
+    insertBooking(w.tx, {
+      ...booking,
+      userId: user.id,
+      now,
+      ...termValues([{ centreId: centre.id, ownerId: user.id, name: user.displayName, email: user.email }]),
+    }),
   );
   if (inTheWay.length > 0 || inserted.length === 0) throw slotTaken();
   hintOccupancy(w, centre.id);
-  w.hint([toUser(userId)], { topic: 'booking', id: booking.id });
+  w.hint([toUser(user.id)], { topic: 'booking', id: booking.id });
   return booking;
 }
 

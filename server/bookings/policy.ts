@@ -97,7 +97,7 @@ export async function bookSlot(
   }
   const priceCents = slotPriceOf(centre, pitch, slot.start);
   requireAsShown(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
-  const booking = await placeBooking(w, { centre, pitch, span: slot, userId: user.id, priceCents });
+  const booking = await placeBooking(w, { centre, pitch, span: slot, user, priceCents });
   if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: booking.id });
   return booking;
 }

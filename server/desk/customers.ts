@@ -1,14 +1,13 @@
-import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, notExists } from 'drizzle-orm';
 import type { CustomerDetails } from '../../src/types/api/desk';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
-import { bookings, customers, users } from '../db/schema';
+import { bookings, customers, customerTerms, users } from '../db/schema';
 import { storedAddress } from '../users/addresses';
+import { keyOf, phoneKeyOf } from '../users/folding';
 import { lockMailbox } from '../users/mailboxes';
+import { addTerms, removeTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
-
-/** The end of a number is the same with or without its country's code. */
-export const phoneKeyOf = (phone: string) => phone.replace(/\D/g, '').replace(/^0+/, '').slice(-8);
 
 /** An email in its stored spelling, and its account. Neither a first sign-in nor a deletion can now pass this write. */
 export async function lockAddressee(tx: Db, typedEmail: string | null) {
@@ -25,31 +24,29 @@ export async function lockAddressee(tx: Db, typedEmail: string | null) {
 
 /** Those who may be the same person. They are locked against being erased meanwhile. */
 function lockAlike(tx: Db, centreId: string, { name, phone, email }: CustomerDetails) {
-  const terms = sql`array[search_key(${name}), search_key(${email}), ${phone && phoneKeyOf(phone)}]`;
+  const terms = [keyOf(name), email && keyOf(email), phone && phoneKeyOf(phone)].flatMap(
+    (term) => term || [],
+  );
+  const owners = tx
+    .select({ id: customerTerms.ownerId })
+    .from(customerTerms)
+    .where(and(eq(customerTerms.centreId, centreId), inArray(customerTerms.term, terms)));
   return tx
-    .select({
-      id: customers.id,
-      personId: customers.personId,
-      name: customers.name,
-      phone: customers.phone,
-      email: customers.email,
-      hasSameName: sql<boolean>`search_key(${customers.name}) = search_key(${name})`,
-    })
+    .select()
     .from(customers)
-    .where(
-      sql`${customers.id} = any(array(select owner_id from customer_terms
-        where centre_id = ${centreId} and term = any(${terms})))`,
-    )
+    .where(inArray(customers.id, owners))
     .orderBy(customers.id)
     .for('key share');
 }
 
 /** One person is one email; else one phone, unless its emails differ; else a name with nothing beside it. */
-function personAmong(alike: Awaited<ReturnType<typeof lockAlike>>, { phone, email }: CustomerDetails) {
+function personAmong(alike: Awaited<ReturnType<typeof lockAlike>>, { name, phone, email }: CustomerDetails) {
   const ofEmail = email && alike.find((other) => other.email === email);
   if (ofEmail) return ofEmail;
   if (!phone)
-    return email ? undefined : alike.find((other) => other.hasSameName && !other.phone && !other.email);
+    return email
+      ? undefined
+      : alike.find((other) => keyOf(other.name ?? '') === keyOf(name) && !other.phone && !other.email);
   const ofPhone = alike.filter((other) => other.phone && phoneKeyOf(other.phone) === phoneKeyOf(phone));
   const hasAnotherEmail = (personId: string) =>
     email && alike.some((other) => other.personId === personId && other.email);
@@ -67,6 +64,7 @@ export async function findOrAddCustomer({ tx, now }: Write, centreId: string, de
   await tx
     .insert(customers)
     .values({ id, centreId, personId: personAmong(alike, details)?.personId ?? id, ...details });
+  await addTerms(tx, [{ centreId, ownerId: id, ...details }]);
   return id;
 }
 
@@ -80,5 +78,12 @@ export async function forgetUnusedCustomers(tx: Db, ids: string[]) {
     .orderBy(customers.id)
     .for('update');
   const theirBookings = tx.select().from(bookings).where(eq(bookings.customerId, customers.id));
-  await tx.delete(customers).where(and(isOneOfThem, notExists(theirBookings)));
+  const unused = await tx
+    .delete(customers)
+    .where(and(isOneOfThem, notExists(theirBookings)))
+    .returning();
+  await removeTerms(
+    tx,
+    unused.map(({ id }) => id),
+  );
 }

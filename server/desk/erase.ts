@@ -5,6 +5,7 @@ import { eraseStaffText } from '../bookings/erase';
 import { bookings, customers } from '../db/schema';
 import { found } from '../refusal';
 import { hintDesk } from '../schedule/hints';
+import { removeTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
 
 /** Their bookings stay, for the diary and the takings. */
@@ -22,6 +23,7 @@ async function eraseCustomers(w: Write, which: SQL) {
     .update(customers)
     .set({ name: null, phone: null, email: null })
     .where(inArray(customers.id, ids));
+  await removeTerms(w.tx, ids);
   await eraseStaffText(w, inArray(bookings.customerId, ids));
   for (const centreId of new Set(erased.map(({ centreId }) => centreId))) hintDesk(w, centreId);
 }
@@ -36,5 +38,9 @@ export async function eraseCustomer(w: Write, staff: Me, id: string) {
   await eraseCustomers(w, eq(customers.personId, personId));
 }
 
-export const eraseDeskDetails = (w: Write, { email }: Pick<Me, 'email'>) =>
-  eraseCustomers(w, eq(customers.email, email));
+/** What any desk typed on an account's bookings, and what it found the account by. */
+export async function eraseDeskDetails(w: Write, { id, email }: Pick<Me, 'id' | 'email'>) {
+  await eraseCustomers(w, eq(customers.email, email));
+  await eraseStaffText(w, eq(bookings.userId, id));
+  await removeTerms(w.tx, [id]);
+}

@@ -8,8 +8,8 @@ import { statement, type Db } from '../db/database';
 import { epochMs } from '../db/packed';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
+import { keyOf, phoneKeyOf, startsOf } from '../users/folding';
 import { shownName } from '../users/names';
-import { phoneKeyOf } from './customers';
 import { noShowsOf } from './holders';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
 
@@ -21,16 +21,16 @@ const TERMS_PER_OWNER = 4;
 
 /** Those with a term that starts as the text does, from whichever of its words. The closest come first. */
 const ownersMatching = (most: number) => sql`(select owner_id as id, min(term) as term
-  from (select search_terms(${placeholder('q')}, null, null) union select ${placeholder('phoneKey')}::text) wanted (start),
+  from unnest(${placeholder('starts')}::text[]) start,
     lateral (select owner_id, term from customer_terms
-      where centre_id = ${centreId} and term >= start and term < start || chr(1114111)
+      where centre_id = ${centreId} and term >= start and term < start || ${placeholder('lastCharacter')}::text
       order by term limit ${sql.raw(String(most * TERMS_PER_OWNER))}) terms
   group by owner_id order by 2, 1 desc limit ${sql.raw(String(most))}) owners`;
 
 const searchValues = (centre: string, q: string) => ({
   centreId: centre,
-  q,
-  phoneKey: (/^[\d\s()+./\p{Pd}]+$/u.test(q) && phoneKeyOf(q)) || null,
+  starts: startsOf(q),
+  lastCharacter: '\u{10FFFF}',
 });
 
 const selectSuggestions = statement('select_suggestions', (db) =>
@@ -60,7 +60,7 @@ const detailsOf = ({ phone, email, isErasable }: Suggestion) =>
 
 const saysAllOf = (one: Suggestion, other: Suggestion) =>
   (other.personId ? one.personId === other.personId : one.userId === other.userId) &&
-  one.name.localeCompare(other.name, 'en', { sensitivity: 'base' }) === 0 &&
+  keyOf(one.name) === keyOf(other.name) &&
   (!other.phone || phoneKeyOf(other.phone) === phoneKeyOf(one.phone ?? '')) &&
   (!other.email || other.email === one.email);
 

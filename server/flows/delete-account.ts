@@ -1,6 +1,5 @@
 import type { Me } from '../../src/types/api/users';
 import { eraseAvailabilities } from '../availability/availabilities';
-import { eraseCancelReasons } from '../bookings/erase';
 import { eraseCalendarFeed } from '../calendar/address';
 import { eraseChat } from '../chat/erase';
 import { eraseDeskDetails } from '../desk/erase';
@@ -29,7 +28,6 @@ const ERASERS: ((w: Write, user: Pick<Me, 'id' | 'email' | 'pushId'>) => Promise
   eraseFriendships,
   eraseReports,
   eraseDeskDetails,
-  eraseCancelReasons,
   eraseNotifications,
   ({ tx }, { email }) => eraseSignInRecords(tx, email),
   eraseBlocks,

@@ -11,6 +11,7 @@ import type { Write } from '../writes/write';
 import { claimDeskBookings } from './desk-bookings';
 import { playerColumns } from './names';
 import { claimPendingStaff } from './pending-staff';
+import { renewTerms } from './search-terms';
 import { inheritedSuspension } from './suspensions';
 
 /** Returns the account's Firebase uid. Firebase is given that and never the email. */
@@ -81,6 +82,7 @@ export async function changeAccount(
     })
     .where(eq(users.id, user.id))
     .returning(accountColumns);
+  if (changes.displayName) await renewTerms(tx, rows);
   hint([toUser(user.id)], { topic: 'me' });
   return toMe(only(rows), settings);
 }

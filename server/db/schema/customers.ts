@@ -23,7 +23,7 @@ export const customers = pgTable(
   ],
 );
 
-// The search's index. Triggers in a custom migration keep it in step with customers, bookings and users.
+// The search's index, which users/search-terms.ts keeps.
 export const customerTerms = pgTable(
   'customer_terms',
   {

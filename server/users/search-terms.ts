@@ -1,0 +1,79 @@
+// Keeps the index in which a centre's staff look people up. An owner is a customer, or a user who has booked there.
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { ONE_ROW, statement, type Database, type Db } from '../db/database';
+import { centres, customerTerms, users } from '../db/schema';
+import { termsOf, type Searchable } from './folding';
+
+const { placeholder } = sql;
+const USERS_AT_ONCE = 500;
+
+type Entry = Searchable & { centreId: string; ownerId: string };
+
+/** Takes `termValues`. A booking runs it as a part of its own statement. */
+export const insertTerms = sql`insert into customer_terms (centre_id, term, owner_id)
+  select * from unnest(${placeholder('termCentreIds')}::text[], ${placeholder('terms')}::text[], ${placeholder('termOwnerIds')}::text[])
+  on conflict do nothing`;
+
+export function termValues(entries: Entry[]) {
+  const rows = entries.flatMap((entry) => termsOf(entry).map((term) => ({ entry, term })));
+  return {
+    termCentreIds: rows.map(({ entry }) => entry.centreId),
+    terms: rows.map(({ term }) => term),
+    termOwnerIds: rows.map(({ entry }) => entry.ownerId),
+  };
+}
+
+const runInsertTerms = statement('insert_terms', (db) =>
+  db
+    .with(db.$with('indexed', {}).as(insertTerms))
+    .select({ done: sql`1` })
+    .from(ONE_ROW),
+);
+
+export const addTerms = (tx: Db, entries: Entry[]) => runInsertTerms(tx, termValues(entries));
+
+export const removeTerms = (tx: Db, ownerIds: string[]) =>
+  tx.delete(customerTerms).where(inArray(customerTerms.ownerId, ownerIds)).returning();
+
+/** Gives locked accounts their present terms, at each centre that knows them. */
+export async function renewTerms(
+  tx: Db,
+  accounts: { id: string; displayName: string | null; email: string | null }[],
+) {
+  const removed = await removeTerms(
+    tx,
+    accounts.map(({ id }) => id),
+  );
+  const entries = accounts.flatMap(({ id, displayName: name, email }) => {
+    const centreIds = new Set(
+      removed.filter(({ ownerId }) => ownerId === id).map(({ centreId }) => centreId),
+    );
+    return [...centreIds].map((centreId) => ({ centreId, ownerId: id, name, email }));
+  });
+  if (entries.length > 0) await addTerms(tx, entries);
+}
+
+/** The migration that made the index gave those who had booked before it an empty term. */
+export async function indexEarlierBookers(database: Database) {
+  const renewSome = async (tx: Db) => {
+    const waiting = tx
+      .select({ id: customerTerms.ownerId })
+      .from(customerTerms)
+      .where(
+        and(
+          sql`${customerTerms.centreId} = any(array(select id from ${centres}))`,
+          eq(customerTerms.term, sql`''`),
+        ),
+      )
+      .limit(USERS_AT_ONCE);
+    const accounts = await tx
+      .select({ id: users.id, displayName: users.displayName, email: users.email })
+      .from(users)
+      .where(inArray(users.id, waiting))
+      .orderBy(users.id)
+      .for('no key update');
+    await renewTerms(tx, accounts);
+    return accounts.length > 0;
+  };
+  while (await database.transaction(renewSome));
+}
