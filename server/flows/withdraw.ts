@@ -5,9 +5,9 @@ import { giveUpPlace } from '../matches/places';
 import { entryOf, readMatch } from '../matches/view';
 import { endWaitsOf } from '../matches/waiting';
 import type { Write } from '../writes/write';
-import { cancelWithMatch } from './cancel-booking';
+import { cancelTogether } from './cancel-booking';
 
-/** Cancels a locked account's future bookings, inside the deadline too, and frees its places in matches and on waiting lists. */
+/** Cancels a locked account's future bookings, inside the deadline too, and takes it out of others' matches. */
 export async function withdrawFromFuture(
   w: Write,
   userId: string,
@@ -18,8 +18,12 @@ export async function withdrawFromFuture(
   const futureMatches = await lockFutureMatchesOf(w.tx, userId, w.now());
 
   await endWaitsOf(w, userId);
-  for (const booking of ownBookings)
-    await cancelWithMatch(w, booking, byCentre?.actorId ?? userId, byCentre?.reason);
+  await cancelTogether(
+    w,
+    ownBookings.map(({ id }) => id),
+    byCentre?.actorId ?? userId,
+    byCentre?.reason,
+  );
   for (const { id } of futureMatches) {
     const match = await readMatch(w.tx, id);
     const entry = entryOf(match, userId);

@@ -5,7 +5,8 @@ import { invites } from '../db/schema';
 import { toUser } from '../live/hints';
 import { retract } from '../notifications/notify';
 import type { Write } from '../writes/write';
-import type { MatchRow, OpenInvite, RosterEntry } from './view';
+import type { OpenInvite, RosterEntry } from './people';
+import type { MatchRow } from './view';
 
 const idsOf = (some: OpenInvite[]) => some.map(({ id }) => id);
 

@@ -12,9 +12,10 @@ import { NAMELESS_PLAYER } from '../users/names';
 import type { Write } from '../writes/write';
 import { requireAccess, requireMember, requireNotApart, wasRemoved } from './access';
 import { lockMatch } from './locks';
+import type { Party } from './people';
 import { aboutMatch, admit, changePlace, giveUpPlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
-import { entryOf, waiterOf, type MatchRow, type Party } from './view';
+import { entryOf, waiterOf, type MatchRow } from './view';
 
 /** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
 async function countReturn({ tx, now }: Write, matchId: string, userId: string) {

@@ -9,17 +9,8 @@ import { Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
 import { settleInvites } from './invitees';
-import {
-  entryOf,
-  fillsUnasked,
-  freePlacesOf,
-  isAhead,
-  placesOf,
-  waiterIdsOf,
-  type MatchRow,
-  type Party,
-  type RosterEntry,
-} from './view';
+import type { Party, RosterEntry } from './people';
+import { entryOf, fillsUnasked, freePlacesOf, isAhead, placesOf, waiterIdsOf, type MatchRow } from './view';
 
 const { placeholder } = sql;
 

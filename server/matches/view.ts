@@ -1,83 +1,17 @@
 import { and, eq, gt, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Invite } from '../../src/types/api/invites';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import { THREAD_DAYS_AFTER_MATCH, type Level } from '../../src/types/limits';
+import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
 import { WAITING_CUTOFF_HOURS } from '../../src/types/match-rules';
 import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
 import { sessionColumns } from '../bookings/view';
 import { statement, type Db } from '../db/database';
-import { packed } from '../db/packed';
-import { bookings, centres, matches, matchPlayers, pitches, smallPhotoUrl } from '../db/schema';
+import { bookings, centres, matches, matchPlayers, pitches } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS, timesOf } from '../time';
-import { shownName } from '../users/names';
-
-/** A player with their guests. */
-export type Party = Required<Omit<MatchPlayer, 'shareCents' | 'isPaid'>>;
-
-export type RosterEntry = Party & Pick<typeof matchPlayers.$inferSelect, 'status' | 'isPaid'>;
-
-/** One that is unanswered, or else one of "same again", which keeps the match open to its receiver. */
-export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId' | 'status'> & { isSquad: boolean };
-
-const partyCells = {
-  userId: sql`user_id`,
-  displayName: shownName,
-  level: sql`users.level`,
-  photoUrl: smallPhotoUrl,
-  guestCount: sql`guest_count`,
-  // A name is on one line.
-  guestNames: sql`array_to_string(guest_names, chr(10))`,
-};
-
-const toParty = (row: Record<keyof typeof partyCells, string>): Party => ({
-  userId: row.userId,
-  displayName: row.displayName,
-  level: (row.level as Level) || null,
-  photoUrl: row.photoUrl || null,
-  guestCount: Number(row.guestCount),
-  guestNames: row.guestNames ? row.guestNames.split('\n') : [],
-});
-
-const roster = packed(
-  { ...partyCells, status: sql`player.status`, isPaid: sql`is_paid` },
-  sql`from match_players player join users on users.id = player.user_id where player.match_id = matches.id`,
-  (row): RosterEntry =>
-    Object.assign(toParty(row), {
-      status: row.status as RosterEntry['status'],
-      isPaid: row.isPaid === 'true',
-    }),
-  sql`user_id <> matches.organiser_id, joined_at, user_id`,
-);
-
-const waiters = packed(
-  partyCells,
-  sql`from match_waiters waiter join users on users.id = waiter.user_id where waiter.match_id = matches.id`,
-  toParty,
-  sql`waiter.id`,
-);
-
-export const isOpenInvite = sql`(invites.status = 'sent' or invites.friendship_id is null)`;
-
-const openInvites = (where: SQL) =>
-  packed(
-    {
-      id: sql`id`,
-      fromUserId: sql`from_user_id`,
-      toUserId: sql`to_user_id`,
-      status: sql`invites.status`,
-      isSquad: sql`friendship_id is null`,
-    },
-    sql`from invites where match_id = matches.id and ${isOpenInvite} and ${where}`,
-    (row): OpenInvite => ({
-      ...row,
-      status: row.status as Invite['status'],
-      isSquad: row.isSquad === 'true',
-    }),
-  );
+import { openInvites, roster, waiters, type Party } from './people';
 
 const isRepeated = sql<boolean>`matches.run_id is not null and exists (
   select from matches later

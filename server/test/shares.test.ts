@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { times } from './support/client';
 import { listenAs } from './support/socket';
 import { addSquad } from './support/squad';
 import { startWorld } from './support/world';
@@ -25,14 +26,24 @@ test('80.00 over 7 places is 11.43 each, and a player with 2 guests owes 34.29',
 });
 
 test('the shares follow the price until kick-off, and then nothing changes them', async () => {
-  const { match, organiser, members, path } = await addSquad(world, [0, 2]);
+  const [centre, [organiser, host]] = await Promise.all([world.addCentre(), times(2, () => world.signIn())]);
+  const { items } = await admin.post(`/centres/${centre.id}/reservations`, {
+    pitchIds: [centre.pitchId],
+    localDate: '2027-01-14',
+    localStart: '18:00',
+    minutes: 60,
+    customer: { name: 'Caller 1', email: organiser.email },
+  });
+  const match = await organiser.post(`/bookings/${items[0].id}/match`, { isPublic: true });
+  const path = `/matches/${match.id}`;
+  await host.post(`${path}/join`, { guestCount: 2 });
   const reprice = (priceCents) => admin.patch(`/bookings/${match.bookingId}`, { priceCents });
   await reprice(6000);
   assert.deepEqual(await sharesSeenBy(organiser, path), [1500, 4500]);
   setNow(match.startAt);
   await reprice(2000);
   await reprice(1000);
-  await members[1].delete('/me');
+  await host.delete('/me');
   assert.deepEqual(await sharesSeenBy(organiser, path), [1500, 4500]);
 });
 
