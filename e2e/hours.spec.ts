@@ -61,7 +61,7 @@ for (const [size, options] of Object.entries({ desk: DESK, phone: {} })) {
     await player.post('/bookings', await centre.slot('10:00', 5, 7));
     await expect(app.role('checkbox', 'Cancel 3 bookings')).not.toBeChecked();
     await app.tap('Close these days');
-    await expect(app.text('Tick this to close')).toBeVisible();
+    await expect(app.text('3 bookings are in the way.')).toBeVisible();
     await tick(app, 'Cancel 3 bookings');
     await app.tap('Close these days');
     await expect(app.button(/^Reopen .*All pitches/)).toBeVisible();

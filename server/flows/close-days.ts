@@ -68,11 +68,10 @@ export async function closeDays(w: Write, user: Me, centreId: string, closure: N
   const ids = (await readAffected(w.tx, centre, closure, w.now())).map(({ id }) => id).sort();
 
   const mayCancel = new Set(closure.cancelBookings ? (closure.shownBookingIds ?? ids) : []);
-  const standing = ids.filter((id) => !mayCancel.has(id)).length;
-  if (standing > 0) {
+  if (ids.some((id) => !mayCancel.has(id))) {
     throw new Refusal(
       'slot_taken',
-      `${plural(standing, 'booking stands', 'bookings stand')} in those days. Check the list, and cancel them with the closure.`,
+      `${plural(ids.length, 'booking is', 'bookings are')} in the way. Agree to cancel, or choose other days or pitches.`,
     );
   }
   for (const id of ids) await cancelBooking(w, user, id, closure.reason);

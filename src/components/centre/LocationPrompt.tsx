@@ -1,7 +1,7 @@
-import { Button } from '../primitives/Button';
-import { Notice } from '../primitives/Notice';
 import { openAppSettings } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
+import { Button } from '../primitives/Button';
+import { Notice } from '../primitives/Notice';
 
 const promptsFor = (purpose: string) => ({
   unasked: { message: `Allow location to see ${purpose}.`, label: 'Allow' },

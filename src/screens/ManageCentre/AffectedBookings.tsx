@@ -1,6 +1,5 @@
 import { Fragment, useState } from 'react';
 import { Button } from '../../components/primitives/Button';
-import { Problem } from '../../components/primitives/Field';
 import { Card, Divider, Stack } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
@@ -12,30 +11,23 @@ import { formatDate, formatHours, plural } from '../../types/phrases';
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
 
-/** A booking that came after the tick takes the tick away, so that none is cancelled unseen. */
-export function areAllAgreed(bookings: AffectedBooking[], agreedIds: string[]) {
-  const agreed = new Set(agreedIds);
-  return bookings.every(({ id }) => agreed.has(id));
-}
-
-/** The field holds the ids of the bookings that staff have agreed to cancel. */
+/** The field holds the ids of the bookings that staff have agreed to cancel. One that comes later takes the tick away. */
 export function AffectedBookings({ bookings, ...field }: FieldState & { bookings: AffectedBooking[] }) {
   const [shownCount, setShownCount] = useState(FIRST_ROWS);
   if (bookings.length === 0) return <Notice tone="good" message="No bookings are affected." />;
 
   const { values, onValuesChange } = asChoices(field);
-  const label = `Cancel ${plural(bookings.length, 'booking')}`;
+  const agreed = new Set(values);
   const untoldCount = bookings.filter(({ isToldByApp }) => !isToldByApp).length;
   const hiddenCount = bookings.length - shownCount;
   return (
     <Card>
       <Toggle
-        label={label}
+        label={`Cancel ${plural(bookings.length, 'booking')}`}
         hint="Their players get the reason as your message. This cannot be undone."
-        isOn={areAllAgreed(bookings, values)}
+        isOn={bookings.every(({ id }) => agreed.has(id))}
         onValueChange={(isOn) => onValuesChange(isOn ? bookings.map(({ id }) => id) : [])}
       />
-      <Problem label={label} problem={field.problem} />
       {untoldCount > 0 && (
         <Notice
           tone="warning"

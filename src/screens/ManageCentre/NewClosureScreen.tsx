@@ -7,12 +7,11 @@ import { Loaded, Pending } from '../../components/primitives/states';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentre } from '../../hooks/useCentres';
 import { useAffectedBookings, useClosures, useClosureWrites } from '../../hooks/useClosures';
-import { readChoices, refuseFields, useForm } from '../../hooks/useForm';
+import { readChoices, useForm } from '../../hooks/useForm';
 import type { Pitch } from '../../types/api/centres';
-import type { Closure } from '../../types/api/schedule';
 import { readReason, type Reader } from '../../types/readers';
 import type { ScreenProps } from '../../types/routes';
-import { AffectedBookings, areAllAgreed } from './AffectedBookings';
+import { AffectedBookings } from './AffectedBookings';
 import { ALL_PITCHES, PitchChoice, readPitchIds } from './PitchChoice';
 import { WithVenue } from './WithVenue';
 
@@ -33,11 +32,7 @@ const BLANK = { fromDate: '', toDate: '', pitchIds: ALL_PITCHES, reason: '', sho
 function ClosureForm({ centreId, pitches, today }: { centreId: string; pitches: Pitch[]; today: string }) {
   const navigation = useAppNavigation();
   const { close } = useClosureWrites(centreId);
-  const form = useForm(READERS, BLANK, (closure): Promise<Closure> => {
-    if (!areAllAgreed(affected.data ?? [], closure.shownBookingIds))
-      refuseFields({ shownBookingIds: 'Tick this to close, or choose other days or pitches.' });
-    return close({ ...closure, cancelBookings: true });
-  });
+  const form = useForm(READERS, BLANK, (closure) => close({ ...closure, cancelBookings: true }));
 
   const [from, to] = [form.field('fromDate'), form.field('toDate')];
   const chosen = readPitchIds(form.field('pitchIds').value);
