@@ -2,8 +2,11 @@
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 import type { Deadline, Times } from '../src/types/api/common';
+import { addDays } from '../src/types/dates';
 import { turnOfDayOf, weekdayBefore, weekdayOf, type DayHours, type Week } from '../src/types/hours-rules';
 import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, MAX_BOOKING_MINUTES } from '../src/types/limits';
+
+export { addDays };
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -50,7 +53,6 @@ function remembered<Args extends unknown[], Answer extends object>(
 }
 
 const utcDate = (instant: number) => new Date(instant).toISOString().slice(0, 10);
-export const addDays = (date: string, days: number) => utcDate(Date.parse(date) + days * DAY_MS);
 
 /** The zone's name as the database of zones spells it, or undefined if there is no such zone. */
 export function knownTimeZone(name: string): string | undefined {

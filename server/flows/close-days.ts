@@ -15,7 +15,7 @@ import { bookingsInSpan, spanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
 import { timesOf, type Hours } from '../time';
 import type { Write } from '../writes/write';
-import { cancelBooking } from './cancel-booking';
+import { cancelTogether } from './cancel-booking';
 
 const { placeholder } = sql;
 
@@ -65,7 +65,7 @@ export async function previewClosure(
 export async function closeDays(w: Write, user: Me, centreId: string, closure: NewClosure) {
   const { centre, ownPitches } = await lockVenue(w.tx, user, centreId);
   requireOwnPitches(ownPitches, closure.pitchIds, 'pitchIds');
-  const ids = (await readAffected(w.tx, centre, closure, w.now())).map(({ id }) => id).sort();
+  const ids = (await readAffected(w.tx, centre, closure, w.now())).map(({ id }) => id);
 
   const mayCancel = new Set(closure.cancelBookings ? (closure.shownBookingIds ?? ids) : []);
   if (ids.some((id) => !mayCancel.has(id))) {
@@ -74,6 +74,6 @@ export async function closeDays(w: Write, user: Me, centreId: string, closure: N
       `${plural(ids.length, 'booking is', 'bookings are')} in the way. Agree to cancel, or choose other days or pitches.`,
     );
   }
-  for (const id of ids) await cancelBooking(w, user, id, closure.reason);
+  if (ids.length > 0) await cancelTogether(w, ids, user.id, closure.reason);
   return placeClosure(w, centre, closure);
 }

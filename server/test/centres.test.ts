@@ -62,10 +62,12 @@ test('a centre is cleaned up as typed, and a change leaves its other fields alon
     info: null,
     hidden: false,
     isListed: false,
+    days: Array(7).fill({ openTime: '09:00', closeTime: '23:00' }),
   });
   assert.deepEqual(await admin.patch(`/centres/${centre.id}`, { closeTime: '24:00' }), {
     ...centre,
     closeTime: '00:00',
+    days: Array(7).fill({ openTime: '09:00', closeTime: '00:00' }),
   });
   for (const [field, value] of Object.entries({
     timezone: 'Europe/Atlantis',

@@ -32,7 +32,7 @@ export function AffectedBookings({ bookings, ...field }: FieldState & { bookings
         <Notice
           tone="warning"
           icon="call"
-          message={`${plural(untoldCount, 'booking is', 'bookings are')} not in the app. Tell those customers yourself.`}
+          message={`The app cannot tell the customer of ${plural(untoldCount, 'booking')}. Tell them yourself.`}
         />
       )}
       {bookings.slice(0, shownCount).map((booking) => (

@@ -39,6 +39,7 @@ export function BandDialog({ centre, pitches, band }: { centre: Centre; pitches:
       message="It prices the slots that start in this time. A late slot counts under the day that opened."
       confirmLabel="Save"
       closeLabel="Cancel"
+      hasUnsavedText={form.isDirty}
       submission={form}
     >
       <Labelled label="Days" problem={weekdays.problem}>

@@ -36,10 +36,12 @@ function ClosureList({ centreId, pitches, items, today }: Closures & { centreId:
       );
     return (
       <Card>
+        <Row wraps gap="s">
+          <Text preset="heading">{when}</Text>
+          {fromDate <= today && <Pill tone="warning" label="Closed now" />}
+        </Row>
         <Row>
-          <Stack grows gap="xs">
-            {fromDate <= today && <Pill tone="warning" label="Closed now" />}
-            <Text preset="heading">{when}</Text>
+          <Stack grows>
             <Text>{reason}</Text>
             <Hint>{where}</Hint>
           </Stack>

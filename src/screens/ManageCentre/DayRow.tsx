@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BareField, Problem, WITH_PUNCTUATION } from '../../components/primitives/Field';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
@@ -7,6 +7,9 @@ import { space } from '../../components/theme';
 import type { FieldState } from '../../hooks/useForm';
 import { turnOfDayOf, weekdayAfter, weekdayName, type DayHours } from '../../types/hours-rules';
 import { readClockTime, type Reader } from '../../types/readers';
+
+// With less room than this beside the day's name, the times go under it.
+const TIMES_WIDTH = 176;
 
 /** A closed day keeps its times, for when it is ticked again. */
 interface TypedDay extends DayHours {
@@ -28,6 +31,7 @@ export const readDay: Reader<DayHours | null> = (text) => {
 
 export function DayRow({ weekday, value, problem, onValueChange }: FieldState & { weekday: number }) {
   const name = weekdayName(weekday);
+  const { fontScale } = useWindowDimensions();
   const day = fromDayText(value);
   const change = (changes: Partial<TypedDay>) => onValueChange(toDayText({ ...day, ...changes }));
   const reading = readDay(value);
@@ -56,7 +60,7 @@ export function DayRow({ weekday, value, problem, onValueChange }: FieldState & 
             <Text preset="strong">{name}</Text>
           </TickRow>
         </Stack>
-        <Row gap="s" style={styles.times}>
+        <Row gap="s" style={[styles.times, { flexBasis: TIMES_WIDTH * fontScale }]}>
           {day.isOpen ? (
             <>
               {time('openTime', 'opens')}
@@ -78,6 +82,6 @@ export function DayRow({ weekday, value, problem, onValueChange }: FieldState & 
 
 const styles = StyleSheet.create({
   day: { flexGrow: 1, minWidth: 136 },
-  times: { flexGrow: 1, flexBasis: 176, minHeight: 48 },
+  times: { flexGrow: 1, flexShrink: 1, minHeight: 48 },
   time: { flex: 1, minWidth: 0, paddingHorizontal: space.xs, textAlign: 'center' },
 });

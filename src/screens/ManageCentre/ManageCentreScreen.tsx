@@ -35,7 +35,7 @@ export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {
             />
             <LinkRow
               title="Hours by weekday"
-              detail={describeWeek(days).join('\n')}
+              detail={isSameEveryDay(days) ? 'The same every day' : describeWeek(days).join('\n')}
               onPress={() => navigation.navigate('Hours', { centreId })}
             />
             <LinkRow

@@ -1,5 +1,6 @@
 import { Chips } from '../../components/primitives/Chips';
 import { Labelled } from '../../components/primitives/Field';
+import { Stack } from '../../components/primitives/layout';
 import { Segments } from '../../components/primitives/Segments';
 import { asChoices, type FieldState } from '../../hooks/useForm';
 import type { Pitch } from '../../types/api/centres';
@@ -22,21 +23,23 @@ export function PitchChoice({ pitches, ...field }: FieldState & { pitches: Pitch
   const scope = field.value === ALL_PITCHES ? 'all' : 'some';
   return (
     <Labelled label="Pitches" problem={field.problem}>
-      <Segments
-        label="Pitches"
-        options={SCOPES}
-        value={scope}
-        onValueChange={(chosen) =>
-          chosen !== scope && field.onValueChange(chosen === 'all' ? ALL_PITCHES : '')
-        }
-      />
-      {scope === 'some' && (
-        <Chips
-          label="Which pitches"
-          options={pitches.map(({ id, name }) => ({ value: id, label: name }))}
-          {...asChoices(field)}
+      <Stack gap="s">
+        <Segments
+          label="Pitches"
+          options={SCOPES}
+          value={scope}
+          onValueChange={(chosen) =>
+            chosen !== scope && field.onValueChange(chosen === 'all' ? ALL_PITCHES : '')
+          }
         />
-      )}
+        {scope === 'some' && (
+          <Chips
+            label="Which pitches"
+            options={pitches.map(({ id, name }) => ({ value: id, label: name }))}
+            {...asChoices(field)}
+          />
+        )}
+      </Stack>
     </Labelled>
   );
 }

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { formatWeekdays } from '../../components/centre/week';
 import { Button, IconButton } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
@@ -7,6 +8,7 @@ import { OfflineReason } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Hint, Text } from '../../components/primitives/Text';
+import { space } from '../../components/theme';
 import { useBands, useBandWrites } from '../../hooks/useBands';
 import { useCentre } from '../../hooks/useCentres';
 import { useDialog } from '../../hooks/useDialog';
@@ -46,12 +48,10 @@ function BandList({ centre, pitches, bands }: Venue & { bands: Band[] }) {
         />,
       );
     return (
-      <Card key={JSON.stringify(band)}>
+      <Card key={JSON.stringify(band)} style={styles.card}>
         <Row gap="xs">
           <Stack grows>
             <Text preset="heading">{formatMoney(band.pricePerSlotCents, centre.currency)}</Text>
-            <Text preset="strong">{when}</Text>
-            <Hint>{where}</Hint>
           </Stack>
           <IconButton icon="edit" label={`Edit ${when}, ${where}`} writes onPress={() => edit(band)} />
           <IconButton
@@ -62,6 +62,8 @@ function BandList({ centre, pitches, bands }: Venue & { bands: Band[] }) {
             onPress={askToRemove}
           />
         </Row>
+        <Text preset="strong">{when}</Text>
+        <Hint>{where}</Hint>
       </Card>
     );
   }
@@ -104,3 +106,5 @@ export function PricesScreen({ route }: ScreenProps<'Prices'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingTop: space.xs, paddingRight: space.xs } });
