@@ -38,7 +38,7 @@ test('centres sort by distance once location is allowed', async () => {
   device.position = { latitude: 45.75, longitude: 4.85 };
   await app.tab('Centres');
   await app.tap('Allow location');
-  await app.see('1.4 km');
+  await app.see(/^1\.4 km · \w/);
   expect(app.screen.getAllByRole('button', { name: /^Book / })[0].props.accessibilityLabel).toBe(
     'Book Sample Warehouse',
   );
@@ -51,7 +51,8 @@ test('staff see a reservation with its email, and type a price with a comma', as
   const app = await launchAs(staff);
   await app.tab('Centre');
   await app.chooseDay(7 + 3);
-  await app.see(player.email);
+  await app.tap('List', 'radio');
+  await app.see(new RegExp(player.email));
 
   await app.tap('Manage centre');
   await app.tap('Pitch A');

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/primitives/Icon';
 import { useColors } from '../components/theme';
@@ -24,6 +24,8 @@ export function Tabs() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const isStaff = worksAtDesk(useMe());
+  // Find is drawn behind Home once that is up, so that it opens at once. It reads nothing until it is in view.
+  const isFirstFrame = useDeferredValue(false, true);
   useEffect(() => {
     if (isStaff) preloadDesk();
   }, [isStaff]);
@@ -41,7 +43,11 @@ export function Tabs() {
     >
       <Tab.Screen name="Home" component={HomeScreen} options={withIcon('home')} />
       <Tab.Screen name="Centres" component={CentresScreen} options={withIcon('centre')} />
-      <Tab.Screen name="Find" component={FindMatchesScreen} options={withIcon('search')} />
+      <Tab.Screen
+        name="Find"
+        component={FindMatchesScreen}
+        options={{ ...withIcon('search'), lazy: isFirstFrame }}
+      />
       {isStaff && <Tab.Screen name="Centre" component={CentreTab} options={withIcon('desk')} />}
       <Tab.Screen name="Settings" component={SettingsTab} options={withIcon('settings')} />
     </Tab.Navigator>
