@@ -1,12 +1,11 @@
 // The page of a match's link: tags for chat apps, and a card that paints before the app has loaded.
+import escape from 'escape-html';
 import type { MatchPreview, PaintedLink } from '../../src/types/api/preview';
 import { lineUp, LOGO, PITCH } from '../../src/types/drawings';
 import { previewWording } from '../../src/types/match-wording';
 import { LINK_PICTURE } from '../http/web';
 
 const APP_NAME = 'Indoor Football';
-
-const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 const logo = `<svg aria-hidden="true" width="36" height="36" viewBox="${LOGO.viewBox}">
 <path d="${LOGO.lines}" fill="none" stroke="#fff" stroke-width="30"/><path d="${LOGO.ball}" fill="#fff"/></svg>`;

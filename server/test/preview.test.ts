@@ -16,7 +16,8 @@ const site = await buildApp(world.services, {
 beforeEach(() => world.rows('delete from attempts'));
 
 const open = (url, remoteAddress = '192.0.2.1') => site.inject({ url, remoteAddress });
-const decode = (html) => html.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
+const MARKS = { '&quot;': '"', '&#39;': "'", '&lt;': '<', '&gt;': '>', '&amp;': '&' };
+const decode = (html) => html.replace(/&#?\w+;/g, (entity) => MARKS[entity]);
 const tagOf = ({ body }, name) => {
   const content = new RegExp(`<meta property="og:${name}" content="([^"]*)">`).exec(body)?.[1];
   return content && decode(content);
