@@ -132,6 +132,8 @@ test(
   'a lost reply: publishing from a drop-out’s notice',
   losingBoth(async ({ app, user, other, slot, open }) => {
     const { id } = await withDropOut(user, other, slot);
+    // Or marking them as read would be the write that is lost.
+    await user.post('/notifications/read');
     await open('/notifications');
     return {
       button: 'Publish search',
@@ -173,3 +175,23 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await inspect('calendar-replace', app.heading('Replace the address?'));
   });
 }
+
+test('a deletion says what becomes of a match that was handed over, for both players', async ({
+  product,
+  openPhone,
+}) => {
+  const { centre, organiser, player } = await setUp(product);
+  const match = await addMatch(organiser, await centre.slot());
+  await player.post(`/matches/${match.id}/join`, {});
+  await organiser.put(`/matches/${match.id}/organiser`, { userId: player.id });
+  const [booker, heir] = await Promise.all([openPhone(organiser), openPhone(player)]);
+  await heir.tap(/^Notifications/);
+  await expect(heir.text('You are now the organiser')).toBeVisible();
+  await heir.tap('Back');
+  for (const app of [booker, heir]) {
+    await app.tab('Settings');
+    await app.tap('Delete my account and data');
+  }
+  await expect(booker.text(/^Your booking and match on .* are cancelled/)).toBeVisible();
+  await expect(heir.text(/^Your match on .* passes to another player/)).toBeVisible();
+});

@@ -98,19 +98,23 @@ test('jobs that run at once tell a player once', async () => {
   assert.deepEqual(await matchesToldTo(player), [id]);
 });
 
-test('a block in either direction, a removal of the hours and a deletion each end it', async () => {
+test('a block in either direction, a removal of the hours, a suspension and a deletion each end it', async () => {
   const { centre, organiser, player, canPlay } = await setUp();
-  const [blocker, blocked, withdrawn, deleted] = await times(4, () => signIn());
-  const [{ id }] = await Promise.all([withdrawn, blocker, blocked, deleted].map((user) => canPlay(user)));
+  const [blocker, blocked, withdrawn, deleted, suspended] = await times(5, () => signIn());
+  const [{ id }] = await Promise.all(
+    [withdrawn, blocker, blocked, deleted, suspended].map((user) => canPlay(user)),
+  );
   const kept = await canPlay();
   await blocker.put(`/me/blocked/${organiser.id}`);
   await organiser.put(`/me/blocked/${blocked.id}`);
   await withdrawn.delete(`/me/availability/${id}`);
   await withdrawn.delete(`/me/availability/${kept.id}`);
   await deleted.delete('/me');
+  await admin.post(`/users/${suspended.id}/suspend`, { reason: 'Rude' });
   await addMatch(organiser, await centre.slot());
   await jobsDone();
   assert.deepEqual(await countsOf([player, blocker, blocked, withdrawn], 'match_available'), [1, 0, 0, 0]);
+  assert.deepEqual(await rows(`select from notifications where user_id = '${suspended.id}'`), []);
   for (const table of ['availabilities', 'notifications'])
     assert.deepEqual(await rows(`select from ${table} where user_id = '${deleted.id}'`), []);
 });

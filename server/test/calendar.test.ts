@@ -90,3 +90,10 @@ test('the address stays until it is replaced, dies with the account, and is neve
   const kept = logs.join() + (await dump());
   for (const feed of [first, second]) assert.ok(!kept.includes(/(\w+)\.ics/.exec(feed)[1]));
 });
+
+test('a suspended player’s feed is closed', async () => {
+  const player = await signIn();
+  const feed = await feedOf(player);
+  await admin.post(`/users/${player.id}/suspend`, { reason: 'Rude' });
+  assert.equal(await nobody.outcome('GET', feed), '404 not_found');
+});

@@ -73,11 +73,11 @@ test('a move is emailed with both times, and so is a place that was waited for',
   await admin.post(`/bookings/${match.bookingId}/move`, to);
   assert.match(
     (await mailsTo(waiter))[1],
-    /Subject: The centre moved your match[^]*Now Mon 11 Jan, 12:00[^]*Pitch B[^]*Was Thu 14 Jan, 18:00/,
+    /Subject: The centre moved the match[^]*Now Mon 11 Jan, 12:00[^]*Pitch B[^]*Was Thu 14 Jan, 18:00/,
   );
   await waiter.post(`/matches/${match.id}/leave`);
   assert.deepEqual(await subjectsTo(late), [
-    'The centre moved your match',
+    'The centre moved the match',
     'A place came free: the first to join has it',
   ]);
   assert.deepEqual(await subjectsTo(leaver), []);

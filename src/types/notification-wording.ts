@@ -61,9 +61,11 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
   const { matchId, bookingId, localDate, localStart, was } = payload;
   const hasNewStart = was && (was.localDate !== localDate || was.localStart !== localStart);
   return {
-    headline: `The centre moved your ${matchId ? 'match' : 'booking'}`,
+    // Not "your match", as the waiting list hears it too.
+    headline: matchId ? 'The centre moved the match' : 'The centre moved your booking',
     details: [
-      `Now ${formatDate(localDate)}, ${formatHours(payload)} · ${payload.pitchName} · ${payload.centreName}`,
+      `Now ${formatDate(localDate)}, ${formatHours(payload)}`,
+      `${payload.pitchName} · ${payload.centreName}`,
       ...(hasNewStart ? [`Was ${formatKickOff(was)}`] : []),
     ],
     opens: matchId ? { matchId } : { bookingId },

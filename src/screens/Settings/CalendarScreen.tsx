@@ -21,8 +21,8 @@ function Feed({ feed }: { feed: CalendarFeed }) {
     <>
       <Content>
         <Card>
-          <Stack>
-            <Heading>Every game, by itself</Heading>
+          <Stack gap="xs">
+            <Heading>All your games</Heading>
             <Text color="muted">
               Subscribe once, and your bookings and matches appear in your calendar. Moves and cancellations
               follow when it next refreshes, which can take some hours.
