@@ -29,7 +29,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const app = await openPhone(player, { ...options, deviceScaleFactor: 2 });
     const see = inspector(app, look);
     await see('chat-home', app.text(/new message/));
-    await app.tap(/^18:00/);
+    await app.tap(/18:00/);
     await see('chat-match', app.button(/^Chat, /));
     await app.tap(/^Chat/);
     await see('chat', app.text('Great'));

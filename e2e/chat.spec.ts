@@ -23,7 +23,7 @@ async function setUpChat(product) {
 }
 
 async function openChat(app) {
-  await app.tap(/^18:00/);
+  await app.tap(/18:00/);
   await app.tap(/^Chat/);
   await expect(app.field('Message')).toBeEditable();
 }
@@ -84,7 +84,7 @@ test('a cancelled match keeps its thread, and the draft in it', async ({ openPho
   await app.tap('Back');
   await app.tap('Back');
   await organiser.post(`${url}/cancel`);
-  await expect(app.button(/^18:00/)).toHaveCount(0);
+  await expect(app.button(/18:00/)).toHaveCount(0);
   await say(organiser, 'Sorry, all');
   await app.tap(/^1 new message/);
   await expect(app.field('Message')).toHaveValue('Half a thought');
@@ -290,7 +290,7 @@ test('Home and the match mark unread messages until they are read', async ({ ope
   const app = await openPhone(player);
   await say(organiser, 'Who has a ball?');
   await say(organiser, 'Anyone?');
-  await app.tap(/^18:00.*2 new messages/);
+  await app.tap(/18:00.*2 new messages/);
   await app.tap('Chat, 2 new messages');
   await say(organiser, 'Found one');
   await expect(app.text('Found one')).toBeVisible();
@@ -298,10 +298,10 @@ test('Home and the match mark unread messages until they are read', async ({ ope
   await app.tap('Back');
   await expect(app.button('Chat')).toBeVisible();
   await app.tap('Back');
-  await expect(app.button(/^18:00/)).not.toContainText('new message');
+  await expect(app.button(/18:00/)).not.toContainText('new message');
 
   await say(organiser, 'It is flat');
-  await expect(app.button(/^18:00/)).toContainText('1 new message');
+  await expect(app.button(/18:00/)).toContainText('1 new message');
   await app.tap(/^Notifications/);
   await app
     .button(/wrote in the match chat/)
@@ -330,7 +330,7 @@ test('Home leads to the unread thread of a match that it no longer lists', async
   const { centre, organiser, player, say } = await setUpChat(product);
   await say(organiser, 'Good game');
   const app = await openPhone(player);
-  await expect(app.button(/^18:00/)).toBeVisible();
+  await expect(app.button(/18:00/)).toBeVisible();
   await rewriteReplies(app, '**/api/me/matches', () => '{"items":[]}');
   await app.page.reload();
   await app.tap(new RegExp(`^1 new message ${centre.name}`));

@@ -20,18 +20,18 @@ async function setScene(product, isNarrow) {
     await player.post(`/matches/${own.id}/join`, { shareCode: own.shareCode, ...guests });
   }
   await user.put(`/matches/${own.id}/players/${players[1].id}/paid`, { isPaid: true });
-  await other.post('/bookings', await centre.slot('19:00', 10));
+  const inTheWay = await other.post('/bookings', await centre.slot('19:00', 10));
   const full = await addMatch(other, await centre.slot('20:00', 2), { guests: 4 });
   await players[0].post(`/matches/${full.id}/join`, { guestCount: 4 });
   const joined = await addMatch(other, await centre.slot('18:00', 1), { guests: 3 });
   await user.post(`/matches/${joined.id}/join`, {});
-  return { user, own, full, joined };
+  return { user, other, own, full, joined, inTheWay };
 }
 
 for (const [look, options] of Object.entries(LOOKS)) {
   test(`the weekly game’s screens pass axe and fit: ${look}`, async ({ openPhone, product, travelTo }) => {
     test.setTimeout(300_000);
-    const { user, own, full, joined } = await setScene(product, look === 'narrow');
+    const { user, other, own, full, joined, inTheWay } = await setScene(product, look === 'narrow');
     const app = await openPhone(user, { ...options, deviceScaleFactor: 2 });
     const see = inspector(app, look);
     async function seeSheet(screen, taps, close) {
@@ -50,6 +50,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.page.goto(`/matches/${own.id}`);
     await see('match-organiser', app.heading('Players · 9 of 10'));
     await seeSheet('match-centre', [/Getting there/], 'Close');
+    await seeSheet('same-again-taken', [/^Same again/], 'Not now');
+    await other.post(`/bookings/${inTheWay.id}/cancel`, {});
     await seeSheet('match-more', ['More'], 'Close');
     await seeSheet('match-paid-ahead', ['More', 'Who has paid'], 'Done');
     await seeSheet('match-hand-over', ['More', 'Hand over'], 'Keep organising');
@@ -63,11 +65,10 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('past-matches', app.button(/to come/));
     await app.tap(/to come/);
     await see('match-played', app.heading('Who has paid'));
-    await seeSheet('same-again-taken', ['Same again'], 'Not now');
+    await seeSheet('same-again', ['Same again'], 'Not now');
     await app.tap('Same again');
     await app.tap(/^Confirm booking/);
     await app.heading('Invited players').scrollIntoViewIfNeeded();
     await see('match-answers', app.text('5 no answer'));
-    await seeSheet('same-again', [/^Same again/], 'Not now');
   });
 }

@@ -19,7 +19,7 @@ test('values from a newer server get a plain fallback', async ({ openPhone, prod
   await app.page.goto('/');
   await app.signIn(staff.email);
 
-  await app.tap(/^20:00/);
+  await app.tap(/20:00/);
   await expect(app.text('Update the app, or ask the centre')).toBeVisible();
   await app.tap('Back');
   await app.tab('Find');

@@ -73,7 +73,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.tap(/Invited/);
     await see('match-invited', app.button('Accept invite'));
     await app.tap('Back');
-    await app.tap(/^19:00/);
+    await app.tap(/19:00/);
     await see('match-faces', app.heading('Invited players'));
     await app.button('Invite friends').scrollIntoViewIfNeeded();
     await see('match-invites', app.text(/^Out$/));

@@ -14,7 +14,7 @@ test('check 10: a request is accepted, each lists the other, and an invite fills
   await addMatch(organiser, await centre.slot('20:00', 9), { isPublic: false });
   const [a, b] = await Promise.all([openPhone(organiser), openPhone(player)]);
 
-  await a.tap(/^18:00/);
+  await a.tap(/18:00/);
   await rowOf(a, player).click();
   await expect(a.text('Matches played')).toBeVisible();
   await expect(a.text(player.email)).toHaveCount(0);
@@ -38,12 +38,12 @@ test('check 10: a request is accepted, each lists the other, and an invite fills
   await expect(a.role('radio', /18:00/)).toHaveCount(0);
   await a.tap('Send invite');
   await a.tap('Back');
-  await a.tap(/^20:00/);
+  await a.tap(/20:00/);
   await expect(a.text(/^No answer$/)).toBeVisible();
   await expect(a.heading('Players · 1 of 10')).toBeVisible();
 
   await b.tap('Back');
-  await b.tap(/^20:00.*Invited/);
+  await b.tap(/20:00.*Invited/);
   await b.tap('One guest more');
   await b.tap('Accept with 1 guest');
   await expect(b.text('You are in')).toBeVisible();

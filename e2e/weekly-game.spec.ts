@@ -188,6 +188,19 @@ test('guests get names, and their host owes their shares', async ({ openPhone, p
   await expect(app.text('+2 guests')).toBeVisible();
 });
 
+test('a match and its booking each offer Add to calendar', async ({ openPhone, product }) => {
+  const { centre, organiser } = await setUp(product);
+  const { id, bookingId } = await addMatch(organiser, await centre.slot());
+  const app = await openPhone(organiser);
+  await app.page.goto(`/matches/${id}`);
+  await app.tap('More');
+  await app.tap('Add to calendar');
+  await expect(app.button('Google Calendar')).toBeVisible();
+  await app.page.goto(`/bookings/${bookingId}`);
+  await app.tap('Add to calendar');
+  await expect(app.button('Google Calendar')).toBeVisible();
+});
+
 test('a match is handed over, and its booking stays behind', async ({ openPhone, product }) => {
   const { centre, organiser, player } = await setUp(product);
   const match = await addMatch(organiser, await centre.slot());

@@ -5,6 +5,7 @@ import { watch } from '../contexts/network/liveSocket';
 import type { List, Page } from '../types/api/common';
 import type { Guests, JoinRequest, Match, MatchChanges, MatchPlayer, NewMatch } from '../types/api/matches';
 import type { Hint } from '../types/live';
+import { WAITING_CUTOFF_HOURS } from '../types/match-rules';
 import { api, path, type Change } from './api';
 import { forgetLostThreads } from './forgetLostThreads';
 import { matchMoments } from './moments';
@@ -82,6 +83,11 @@ export const usePastMatches = () =>
     staleTime: 0,
   });
 
+const waitingMoments = (match: Match) =>
+  isWaiting(match) && match.fillsFromWaitingList
+    ? [Date.parse(match.startAt) - WAITING_CUTOFF_HOURS * 3_600_000]
+    : [];
+
 const MATCH_LISTS = [myMatchesKey, foundKey, invitingKey, waitingKey, pastKey];
 
 export function useMatch(address: MatchAddress) {
@@ -105,7 +111,7 @@ export function useMatch(address: MatchAddress) {
       return match;
     },
     meta: { follows, stored: 'recent' },
-    changesAt: matchMoments,
+    changesAt: (match) => [...matchMoments(match), ...waitingMoments(match)],
     ...(id && seedFromLists<Match>(client, { queryKey, listKeys: MATCH_LISTS, id })),
   });
 }

@@ -91,7 +91,7 @@ export function PlacesOnPitch({ match }: { match: Match }) {
       {lines.map((line, lineIndex) => (
         <Stack key={lineIndex} grows style={styles.line}>
           {line.map((place, index) => {
-            const face = place && <Avatar {...place} size={34} />;
+            const face = place && <Avatar {...place} size={34} isOnTurf />;
             const userId = place?.userId;
             return userId ? (
               // A shortcut for the thumb. The roster below has the same link for every way of use.

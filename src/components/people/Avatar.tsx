@@ -12,24 +12,33 @@ interface Props {
   /** Stands in for the name's own. */
   initials?: string;
   size?: number;
+  /** On a drawn pitch a face is white in both themes, so that it never reads as an empty ring. */
+  isOnTurf?: boolean;
 }
 
 /** The initials lie under the picture, so they stand in while it loads and when it cannot. */
-export function Face({ name, initials = initialsOf(name), uri, size = 40 }: Props & { uri: string | null }) {
-  const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: useColors().accentSoft };
+export function Face({
+  name,
+  initials = initialsOf(name),
+  uri,
+  size = 40,
+  isOnTurf,
+}: Props & { uri: string | null }) {
+  const [fill, ink] = isOnTurf ? (['onTurf', 'turf'] as const) : (['accentSoft', 'accent'] as const);
+  const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: useColors()[fill] };
   return (
     <View aria-hidden style={[styles.disc, disc]}>
       {initials ? (
         <Text
           preset="figure"
-          color="accent"
+          color={ink}
           maxFontSizeMultiplier={1}
           style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
         >
           {initials}
         </Text>
       ) : (
-        <Icon name="person" color="accent" size={size / 2} />
+        <Icon name="person" color={ink} size={size / 2} />
       )}
       {uri && (
         <Image key={uri} source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} />

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { levelName } from '../../components/format';
 import { PlacesOnPitch, PlacesSummary } from '../../components/match/Places';
-import { Icon } from '../../components/primitives/Icon';
 import { Card, Row, Stack, Tap } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
-import { space, TARGET } from '../../components/theme';
+import { TARGET } from '../../components/theme';
 import { useDialog } from '../../hooks/useDialog';
 import { isAhead, isMember, useOwnPlace } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
@@ -21,16 +20,15 @@ function Venue({ match }: { match: Match }) {
       onPress={() => openDialog(<CentreSheet match={match} />)}
       style={styles.venue}
     >
-      <Stack grows>
-        <Text preset="strong">{match.centreName}</Text>
+      <Text preset="strong">{match.centreName}</Text>
+      <Row wraps gap="xs" style={styles.spread}>
         <Hint>
           {match.pitchName} · {formatHours(match)}
         </Hint>
-      </Stack>
-      <Text preset="label" color="accent">
-        Getting there
-      </Text>
-      <Icon name="next" color="accent" size={18} />
+        <Text preset="label" color="accent">
+          Getting there
+        </Text>
+      </Row>
     </Tap>
   );
 }
@@ -43,7 +41,7 @@ function YourShare({ match }: { match: Match }) {
     <Row gap="s">
       <Stack grows>
         <Text preset="strong">
-          {match.hasStarted || match.freePlaces === 0 ? 'Your share' : 'Your share so far'}
+          {match.hasStarted || match.freePlaces === 0 ? 'Your share' : 'Your share now'}
           {guestCount > 0 && <Text color="muted">, with {plural(guestCount, 'guest')}</Text>}
         </Text>
       </Stack>
@@ -86,5 +84,6 @@ export function MatchSummary({ match }: { match: Match }) {
 }
 
 const styles = StyleSheet.create({
-  venue: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  venue: { minHeight: TARGET, justifyContent: 'center' },
+  spread: { justifyContent: 'space-between' },
 });

@@ -21,15 +21,17 @@ function PastMatch({ match }: { match: Match }) {
   const isOrganiser = match.viewer === 'organiser';
   return (
     <Card onPress={() => navigation.navigate('Match', { matchId: match.id })}>
-      <Row>
-        <Stack grows>
-          <Text preset="heading">{formatKickOff(match)}</Text>
-          <Hint>
-            {match.centreName} · {match.pitchName}
-          </Hint>
-        </Stack>
-        {isOrganiser ? <Pill label="Your match" /> : isPaid && <Pill tone="good" label="Paid" />}
-      </Row>
+      <Stack>
+        <Row>
+          <Stack grows>
+            <Text preset="heading">{formatKickOff(match)}</Text>
+          </Stack>
+          {isOrganiser ? <Pill label="Your match" /> : isPaid && <Pill tone="good" label="Paid" />}
+        </Row>
+        <Hint>
+          {match.centreName} · {match.pitchName}
+        </Hint>
+      </Stack>
       <PlacesBar match={{ ...match, freePlaces: 0 }} />
       {shareCents !== undefined && (
         <Text preset="caption">

@@ -12,7 +12,7 @@ function outlook({ fillsFromWaitingList, freePlaces, waitingParty }: Match) {
   const size = 1 + (waitingParty?.guestCount ?? 0);
   const room = size === 1 ? 'a place is free' : `${size} places are free`;
   if (fillsFromWaitingList)
-    return `Until ${plural(WAITING_CUTOFF_HOURS, 'hour')} before kick-off, you are put in and told when ${room} and your turn has come.`;
+    return `You are put in when ${room} and it is your turn. In the last ${plural(WAITING_CUTOFF_HOURS, 'hour')} you are only told.`;
   return size <= freePlaces
     ? 'There is room for you now, and the first to join has it.'
     : `Kick-off is near, so you are only told when ${room}. The first to join has it.`;
