@@ -25,6 +25,8 @@ export interface Span {
   end: number;
 }
 
+export const ALWAYS: Span = { start: 0, end: Date.parse('2200-01-01') };
+
 /** A span as PostgreSQL writes a `tstzrange`. */
 export const rangeOf = ({ start, end }: Span) =>
   `[${new Date(start).toISOString()},${new Date(end).toISOString()})`;

@@ -8,12 +8,20 @@ import { statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
-import { calendarOf, openingDay, rangeOf, spanOfDays, turnAfter, type Hours, type Span } from '../time';
+import {
+  ALWAYS,
+  calendarOf,
+  openingDay,
+  rangeOf,
+  spanOfDays,
+  turnAfter,
+  type Hours,
+  type Span,
+} from '../time';
 import { apartFrom } from '../users/blocking';
 import { selectMatches, toMatch } from './view';
 
 const PAGE_SIZE = 20;
-const ALWAYS = { start: 0, end: Date.parse('2200-01-01') };
 const { placeholder } = sql;
 
 // One lower bound, so that the index scan starts there and never in the history.
@@ -45,9 +53,10 @@ function turnAfterIn(name: string) {
 }
 
 // `days` has the date's span for each zone and pair of times at which an opening day begins and ends.
-const onItsOwnDay = sql`matches.start_at <@ (
+// `shared` is what those spans have in common, where no centre need be looked up.
+const onItsOwnDay = sql`(matches.start_at <@ ${placeholder('shared')}::tstzrange or matches.start_at <@ (
     select (${placeholder('days')}::jsonb ->> concat_ws(' ', timezone, ${turnAfterIn('eve')}, ${turnAfterIn('weekday')}))::tstzrange
-    from centres own where own.id = matches.centre_id)`;
+    from centres own where own.id = matches.centre_id))`;
 
 const atCentres = sql`matches.centre_id = any(${placeholder('centreIds')})`;
 const SOME_CENTRES = {
@@ -64,14 +73,17 @@ function dayAcross(kinds: Hours[], date: string) {
     kind: `${hours.timezone} ${turnAfter(hours, eve)} ${turnAfter(hours, weekday)}`,
     ...spanOfDays(hours, date, date),
   }));
+  const [starts, ends] = [days.map(({ start }) => start), days.map(({ end }) => end)];
+  const shared = { start: Math.max(ALWAYS.start, ...starts), end: Math.min(ALWAYS.end, ...ends) };
   return {
     values: {
+      shared: shared.start < shared.end ? rangeOf(shared) : 'empty',
       eve,
       weekday,
       days: JSON.stringify(Object.fromEntries(days.map((day) => [day.kind, rangeOf(day)]))),
     },
-    start: Math.min(ALWAYS.end, ...days.map(({ start }) => start)),
-    end: Math.max(ALWAYS.start, ...days.map(({ end }) => end)),
+    start: Math.min(ALWAYS.end, ...starts),
+    end: Math.max(ALWAYS.start, ...ends),
   };
 }
 
@@ -106,7 +118,7 @@ export async function findMatches(
 
   const centre = centreId ? (await readVenue(services, caller, centreId)).centre : undefined;
   const { venues, weekKinds } = await readCatalogue(services, caller);
-  const kinds = centre ? [centre] : (centreIds?.flatMap((id) => venues.get(id)?.centre ?? []) ?? weekKinds);
+  const kinds = centreIds?.flatMap((id) => venues.get(id)?.centre ?? []) ?? weekKinds;
   const { anyDay, oneDay } = centreIds ? SOME_CENTRES : ALL_CENTRES;
   let rows;
   if (centre) {
@@ -122,6 +134,6 @@ export async function findMatches(
   return {
     items: items.map((row) => toMatch(services, caller.user, row)),
     nextCursor,
-    dates: datesAcross(kinds, now),
+    dates: centre ? calendarOf(centre, now).dates : datesAcross(kinds, now),
   };
 }

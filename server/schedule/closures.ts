@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Closure, ClosureRange, Closures, NewClosure } from '../../src/types/api/schedule';
 import type { Me } from '../../src/types/api/users';
 import { MAX_CLOSURE_DAYS, MAX_UPCOMING_CLOSURES } from '../../src/types/hours-rules';
@@ -10,7 +10,7 @@ import { newId } from '../db/ids';
 import { closures } from '../db/schema';
 import { found, invalidField } from '../refusal';
 import type { Services } from '../services';
-import { addDays, DAY_MS, openingDayAt, spanOfDays, type Hours, type Span } from '../time';
+import { addDays, ALWAYS, DAY_MS, openingDayAt, spanOfDays, type Hours, type Span } from '../time';
 import type { Write } from '../writes/write';
 import { hintOccupancy } from './hints';
 import { closuresInSpan, spanValues } from './occupancy';
@@ -31,11 +31,7 @@ export const readClosures = async (db: Db, centreId: string, span: Span) =>
   (await selectClosures(db, spanValues(centreId, span))).map(toClosure);
 
 const readUpcoming = (db: Db, centreId: string, now: Date) =>
-  db
-    .select()
-    .from(closures)
-    .where(and(eq(closures.centreId, centreId), gt(closures.endAt, now)))
-    .orderBy(closures.startAt, closures.id);
+  selectClosures(db, spanValues(centreId, { ...ALWAYS, start: now.getTime() }));
 
 export async function listClosures(services: Services, caller: Caller, centreId: string): Promise<Closures> {
   requireStaffOf(caller.user, centreId);
@@ -112,9 +108,9 @@ export async function removeClosure(w: Write, user: Me, id: string) {
 export async function keepClosuresOnTheirDays({ tx, now }: Write, centre: OwnHours) {
   // A last day that has just ended may be in progress again under later hours.
   const since = new Date(now().getTime() - 2 * DAY_MS);
-  for (const { id, fromDate, toDate } of await readUpcoming(tx, centre.id, since))
-    await tx
-      .update(closures)
-      .set(daysOf(centre, fromDate, toDate))
-      .where(eq(closures.id, id));
+  for (const { id, fromDate, toDate, startAt, endAt } of await readUpcoming(tx, centre.id, since)) {
+    const days = daysOf(centre, fromDate, toDate);
+    if (days.startAt.getTime() !== startAt.getTime() || days.endAt.getTime() !== endAt.getTime())
+      await tx.update(closures).set(days).where(eq(closures.id, id));
+  }
 }

@@ -3,7 +3,7 @@ import type { Caller } from '../auth/roles';
 import { readCatalogue, type Venue } from '../centres/catalogue';
 import type { Db } from '../db/database';
 import type { Services } from '../services';
-import { calendarOf, openingDay } from '../time';
+import { calendarOf, openingDay, type Span } from '../time';
 import { readOccupationsOfMany } from './occupancy';
 import { priceOnClock } from './prices';
 
@@ -31,56 +31,59 @@ function lowestPriceOf(venue: Venue, now: Date) {
   return lowest;
 }
 
-/** The slots that have not started, of the first `dayCount` bookable days that have any. */
-function slotsAhead({ centre }: Venue, now: Date, dayCount: number) {
-  const days = [];
+/** The first `count` bookable slots that have not started. */
+function slotsAhead({ centre }: Venue, now: Date, count: number) {
+  const ahead = [];
   for (const date of calendarOf(centre, now).dates) {
-    const slots = openingDay(centre, date).slots.filter(({ start }) => start > now.getTime());
-    if (slots.length > 0) days.push(slots.map((slot) => ({ ...slot, date })));
-    if (days.length === dayCount) break;
+    for (const { start, end, times } of openingDay(centre, date).slots) {
+      if (start > now.getTime()) ahead.push({ start, end, times, date });
+      if (ahead.length === count) return ahead;
+    }
   }
-  return days.flat();
+  return ahead;
 }
 
-async function findFreeSlots(db: Db, venues: Venue[], now: Date, dayCount: number) {
-  const searches = venues.flatMap((venue) => {
-    const slots = slotsAhead(venue, now, dayCount);
-    const [first, last] = [slots[0], slots.at(-1)];
-    return first && last
-      ? { venue, slots, centreId: venue.centre.id, start: first.start, end: last.end }
-      : [];
-  });
-  const free = new Map<Venue, CentreOffer['nextFree']>();
-  if (searches.length === 0) return free;
+// One of the first few slots is nearly always free, so more are read only where none is.
+const SLOTS_SEARCHED = [2, 16, Infinity];
 
-  const occupations = await readOccupationsOfMany(db, searches);
-  for (const { venue, slots } of searches) {
-    const byPitch = openPitchesOf(venue).map(({ id }) => occupations.filter(({ pitchId }) => pitchId === id));
-    const slot = slots.find(({ start, end }) =>
-      byPitch.some((taken) => taken.every((other) => other.start >= end || other.end <= start)),
+async function findFreeSlots(db: Db, venues: Venue[], now: Date) {
+  const free = new Map<Venue, CentreOffer['nextFree']>();
+  for (const count of SLOTS_SEARCHED) {
+    const searches = venues.flatMap((venue) => {
+      const slots = free.has(venue) ? [] : slotsAhead(venue, now, count);
+      const [first, last] = [slots[0], slots.at(-1)];
+      return first && last
+        ? { venue, slots, centreId: venue.centre.id, start: first.start, end: last.end }
+        : [];
+    });
+    if (searches.length === 0) break;
+
+    const takenOf = new Map<string, Span[]>(
+      searches.flatMap(({ venue }) => venue.pitches.map(({ id }) => [id, []])),
     );
-    if (slot) free.set(venue, { ...slot.times, date: slot.date });
+    for (const occupation of await readOccupationsOfMany(db, searches))
+      takenOf.get(occupation.pitchId)?.push(occupation);
+    for (const { venue, slots } of searches) {
+      const slot = slots.find(({ start, end }) =>
+        openPitchesOf(venue).some(({ id }) =>
+          takenOf.get(id)?.every((taken) => taken.start >= end || taken.end <= start),
+        ),
+      );
+      if (slot) free.set(venue, { ...slot.times, date: slot.date });
+    }
   }
   return free;
 }
 
 export async function readOffers(services: Services, caller: Caller, ids: string[]): Promise<CentreOffer[]> {
-  const { db } = services.database;
   const now = services.now();
   const catalogue = await readCatalogue(services, caller);
   const venues = ids.flatMap((id) => catalogue.venues.get(id) ?? []).filter(({ centre }) => centre.isListed);
-  // The first day nearly always has a free slot, so the others are read only where it has none.
-  const soon = await findFreeSlots(db, venues, now, 1);
-  const later = await findFreeSlots(
-    db,
-    venues.filter((venue) => !soon.has(venue)),
-    now,
-    Infinity,
-  );
+  const free = await findFreeSlots(services.database.db, venues, now);
   return venues.map((venue) => ({
     centreId: venue.centre.id,
     fromPriceCents: lowestPriceOf(venue, now),
     currency: venue.centre.currency,
-    nextFree: soon.get(venue) ?? later.get(venue) ?? null,
+    nextFree: free.get(venue) ?? null,
   }));
 }
