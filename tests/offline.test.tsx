@@ -39,12 +39,12 @@ test('a refresh fails, the app restarts, and the cached lists are still there', 
   await openOnce();
   device.unreachable = /\/api\/(me|centres)/;
   const failing = launch();
-  await failing.see('18:00');
+  await failing.see(/, 18:00$/);
   await failing.waitFor(() => expect(storedText()).toMatch(/"errorUpdateCount":1/));
 
   device.unreachable = /./;
   const app = launch();
-  await app.see('18:00');
+  await app.see(/, 18:00$/);
   await app.see(BANNER);
   await app.tab('Centres');
   await app.screen.findAllByText('1 Test Street');

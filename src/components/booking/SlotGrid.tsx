@@ -35,7 +35,7 @@ function useCellSize(pitchCount: number) {
     pitchCount <= fitting ? (room + GAP) / pitchCount - GAP : (room + space.l) / (fitting + 0.4) - GAP;
   const cellHeight = MIN_CELL.height * scale;
   const rowsInView = Math.ceil((height - HEADERS_HEIGHT) / (cellHeight + GAP));
-  return { hoursWidth, cellWidth, cellHeight, pitchesInView: fitting + 1, rowsInView };
+  return { hoursWidth, cellWidth, cellHeight, pitchesInView: fitting, rowsInView };
 }
 
 /** Hours down and pitches across, with both headers staying in view. It opens at the next free hour. */
