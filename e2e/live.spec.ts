@@ -141,7 +141,7 @@ const CASES = {
     const other = await far.signIn();
     await openDesk();
     await expect(app.text('0 reservations')).toBeVisible();
-    return [() => book(other), () => soon(app.text(other.email)).toBeVisible()];
+    return [() => book(other), () => soon(app.text(other.displayName)).toBeVisible()];
   },
 
   async 'the clash notice appears'({ app, openDesk, far, book, admin, centre }) {

@@ -1,16 +1,11 @@
 // Every write that a screen makes, over a network that loses first its request and then its reply.
 import { addMatch, befriend, newEmail, unique } from '../server/test/support/client';
 import { aPhoto } from '../server/test/support/photos';
+import { entry, openDiary, tapFreeTime } from './support/desk';
 import { expect } from './support/fixtures';
 import { lossyNetwork } from './support/lossy';
 import { count, FINDING_OUT, loseAndRecover, losingBoth, NOT_DONE, test } from './support/lost-replies';
 import { holdRequests } from './support/scenes';
-
-async function openGrid({ app, openAsStaff }) {
-  await openAsStaff('/desk');
-  await app.day(7 + 3).click();
-  await app.role('radio', 'Block slots').click();
-}
 
 const friendshipsOf = async (user, status) =>
   count((await user.get('/friendships')).items, (friendship) => friendship.status === status);
@@ -80,6 +75,7 @@ const WRITES = {
     await user.post(`/matches/${id}/join`, { shareCode });
     await open();
     await app.tap(/Joined/);
+    await app.tap('More');
     await app.tap('Leave match');
     const times = async () =>
       count((await host.get('/notifications')).items, ({ type }) => type === 'player_left');
@@ -106,6 +102,7 @@ const WRITES = {
 
   async 'change a match’s level'({ app, openOwnMatch }) {
     const { read } = await openOwnMatch();
+    await app.tap('More');
     await app.tap('Change level');
     await app.role('radio', 'Advanced').click();
     const times = async () => Number((await read()).level === 'advanced');
@@ -114,9 +111,10 @@ const WRITES = {
 
   async 'replace a link'({ app, openOwnMatch }) {
     const { match, read } = await openOwnMatch();
+    await app.tap('More');
     await app.tap('Replace link');
     const times = async () => Number((await read()).shareCode !== match.shareCode);
-    return { button: 'Yes, replace link', shows: app.text(new RegExp(`/m/(?!${match.shareCode})`)), times };
+    return { button: 'Yes, replace link', shows: app.text("The match has a new link."), times };
   },
 
   async 'remove a player'({ app, openOwnMatch, product }) {
@@ -130,6 +128,7 @@ const WRITES = {
 
   async 'cancel a match'({ app, openOwnMatch }) {
     const { read } = await openOwnMatch();
+    await app.tap('More');
     await app.tap('Cancel match');
     const times = async () => Number((await read()).status === 'cancelled');
     return { button: 'Yes, cancel match', shows: app.button('Find matches'), times };
@@ -240,7 +239,7 @@ const WRITES = {
     await app.tap('Invite friends');
     await app.role('checkbox', other.displayName).click();
     const times = async () => count((await other.get('/me/invites')).items);
-    return { button: 'Invite 1 friend', shows: app.heading('Your invites'), times };
+    return { button: 'Invite 1 friend', shows: app.heading('Invited players'), times };
   },
 
   async 'invite to the next match'({ app, open, user, other, slot }) {
@@ -347,7 +346,8 @@ const WRITES = {
     await user.post('/bookings', slot);
     await openAsStaff('/desk');
     await app.day(7 + 3).click();
-    await app.tap(`Cancel ${user.displayName} at 18:00`);
+    await entry(app, 'Pitch A', '18:00').click();
+    await app.tap('Cancel');
     await app.field('Reason').fill('Roof leak');
     const times = async () => count((await user.get('/notifications')).items);
     return { button: 'Cancel reservation', shows: app.text('0 reservations'), times };
@@ -355,21 +355,23 @@ const WRITES = {
 
   async 'block a slot'(scene) {
     const { app, deskDay } = scene;
-    await openGrid(scene);
-    await app.tap(/^Pitch A, 18:00, free/);
+    await openDiary(scene);
+    await tapFreeTime(app, 'Pitch A', '18:00');
+    await app.tap('Block instead');
     await app.field('Reason').fill('New turf');
     const times = async () => count((await deskDay()).blocks);
-    return { button: 'Block slot', shows: app.button('Pitch A, 18:00, Blocked'), times };
+    return { button: 'Block slot', shows: entry(app, 'Pitch A', '18:00', 'Blocked'), times };
   },
 
   async 'cancel a booking and block its slot'(scene) {
     const { app, user, slot } = scene;
     await user.post('/bookings', slot);
-    await openGrid(scene);
-    await app.tap('Pitch A, 18:00, Taken');
+    await openDiary(scene);
+    await entry(app, 'Pitch A', '18:00').click();
+    await app.tap('Block');
     await app.field('Reason').fill('Roof leak');
     const times = async () => count((await user.get('/notifications')).items);
-    return { button: 'Cancel booking and block', shows: app.button('Pitch A, 18:00, Blocked'), times };
+    return { button: 'Cancel booking and block', shows: entry(app, 'Pitch A', '18:00', 'Blocked'), times };
   },
 
   async 'unblock a slot'(scene) {
@@ -380,10 +382,10 @@ const WRITES = {
       endAt,
       reason: 'New turf',
     });
-    await openGrid(scene);
-    await app.tap('Pitch A, 18:00, Blocked');
+    await openDiary(scene);
+    await entry(app, 'Pitch A', '18:00', 'Blocked').click();
     const times = async () => 1 - count((await deskDay()).blocks);
-    return { button: 'Unblock', shows: app.button(/^Pitch A, 18:00, free/), times };
+    return { button: 'Unblock', shows: app.button('Pitch A, 09:00–23:00, free'), times };
   },
 
   async 'create a centre'({ app, openAsAdmin, product }) {

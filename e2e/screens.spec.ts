@@ -1,5 +1,6 @@
 // Visits every screen, scans it with axe, and leaves its picture in test-results/screens.
 import { addMatch, times, unique } from '../server/test/support/client';
+import { entry } from './support/desk';
 import { expect, test } from './support/fixtures';
 import { LOOKS, inspector } from './support/looks';
 
@@ -73,14 +74,16 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await player.post(`/matches/${matchId}/join`, { guestCount: guestCount * 2 });
     await app.page.reload();
     await see('match', app.heading('Players · 5 of 10'));
-    await app.button('Cancel match').scrollIntoViewIfNeeded();
+    await app.tap('More');
     await see('match-tools', app.button('Cancel match'));
     await app.tap('Cancel match');
     await see('cancel-match', app.button('Keep match'));
     await app.tap('Keep match');
+    await app.tap('More');
     await app.tap('Change level');
     await see('change-level', app.button('Keep level'));
     await app.tap('Keep level');
+    await app.tap('More');
     await app.tap('Replace link');
     await see('replace-link', app.button('Keep link'));
     await app.tap('Keep link');
@@ -99,7 +102,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('home', app.button('Notifications, 2 unread'));
     await app.tap(/^Your centre/);
     await app.day(3).click();
-    await see('schedule', app.role('img', 'Pitch A, 12:00, Blocked'));
+    await see('schedule', app.role('img', 'Pitch A, 12:00, Closed'));
     await app.tap(/^Pitch B, 19:00, free/);
     await app.tap(/^Confirm booking/);
     await app.heading('Coming up').waitFor();
@@ -156,9 +159,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.tab('Centre');
     await app.day(7 + 3).click();
     await see('desk', app.text('Goal repair'));
-    await app.role('radio', 'Block slots').click();
-    await see('desk-grid', app.button('Pitch A, 12:00, Blocked'));
-    await app.tap('Pitch A, 10:00, Taken');
+    await entry(app, 'Pitch A', '10:00').click();
+    await app.tap('Block');
     await see('desk-booked', app.field('Reason'));
     await app.tap('Leave as it is');
     await app.tap('Manage centre');

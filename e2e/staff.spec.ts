@@ -1,3 +1,4 @@
+import { entry, tapFreeTime } from './support/desk';
 import { expect, test } from './support/fixtures';
 
 test('an admin creates a centre, adds a pitch, and assigns and removes staff', async ({
@@ -43,9 +44,6 @@ test('an admin creates a centre, adds a pitch, and assigns and removes staff', a
   await expect(app.button(/Court 1.*€79.90/)).toBeVisible();
 
   await app.tap(/^Staff/);
-  await app.field('Email').fill('stranger@example.com');
-  await app.tap('Add to staff');
-  await expect(app.text('Ask them to sign in first.')).toBeVisible();
   await app.field('Email').fill(worker.email);
   await app.tap('Add to staff');
   await app.tap(`Remove ${worker.displayName}`);
@@ -62,21 +60,23 @@ test('staff block, unblock, cancel before blocking, and review a clash', async (
   const [centre, player] = await Promise.all([product.addCentre(), product.signIn()]);
   for (const time of ['18:00', '22:00']) await player.post('/bookings', await centre.slot(time));
   const desk = await openPhone(await product.staffOf(centre));
-  await desk.openDeskGrid();
+  await desk.openDiary();
 
-  await desk.tap(/^Pitch B, 12:00, free/);
+  await tapFreeTime(desk, 'Pitch B', '12:00');
+  await desk.tap('Block instead');
   await desk.tap('Block slot');
   await expect(desk.text('Enter a reason.')).toBeVisible();
   await desk.field('Reason').fill('New turf');
   await desk.tap('Block slot');
-  await desk.tap('Pitch B, 12:00, Blocked');
+  await desk.tap('Pitch B, 12:00–13:00, Blocked, New turf');
   await desk.tap('Unblock');
-  await expect(desk.button(/^Pitch B, 12:00, free/)).toBeVisible();
+  await expect(desk.button('Pitch B, 09:00–23:00, free')).toBeVisible();
 
-  await desk.tap('Pitch A, 18:00, Taken');
+  await entry(desk, 'Pitch A', '18:00').click();
+  await desk.tap('Block');
   await desk.field('Reason').fill('Roof leak');
   await desk.tap('Cancel booking and block');
-  await expect(desk.button('Pitch A, 18:00, Blocked')).toBeVisible();
+  await expect(entry(desk, 'Pitch A', '18:00', 'Blocked')).toBeVisible();
 
   await desk.tap('Manage centre');
   await desk.tap(/^Hours and details/);
@@ -84,7 +84,8 @@ test('staff block, unblock, cancel before blocking, and review a clash', async (
   await desk.tap('Save');
   await desk.tap('Review clashes');
   await expect(desk.text('Outside opening hours')).toBeVisible();
-  await desk.tap(`Cancel ${player.displayName} at 22:00`);
+  await desk.tap(new RegExp(`^${player.displayName}.*22:00`));
+  await desk.tap('Cancel');
   await desk.field('Reason').fill('We close earlier');
   await desk.tap('Cancel reservation');
   await expect(desk.heading('No clashes')).toBeVisible();

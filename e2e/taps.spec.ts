@@ -1,5 +1,6 @@
 // Double taps, quick taps, and dialogs that stay open while the world moves.
 import { addMatch } from '../server/test/support/client';
+import { entry, tapFreeTime } from './support/desk';
 import { expect, test } from './support/fixtures';
 import { holdRequests, setUp } from './support/scenes';
 
@@ -45,24 +46,26 @@ test('three quick taps on + make three guests, however slow the server', async (
 test('a note typed for a block never cancels a booking made meanwhile', async ({ openPhone, product }) => {
   const { centre, player } = await setUp(product);
   const desk = await openPhone(await product.staffOf(centre));
-  await desk.openDeskGrid();
-  await desk.tap(/^Pitch A, 18:00, free/);
+  await desk.openDiary();
+  await tapFreeTime(desk, 'Pitch A', '18:00');
+  await desk.tap('Block instead');
   await desk.field('Reason').fill('Owner’s private party');
   await player.post('/bookings', await centre.slot());
-  await expect(desk.page.getByLabel('Pitch A, 18:00, Taken')).toBeAttached();
+  await expect(desk.page.getByLabel(/^Pitch A, 18:00–19:00/)).toBeAttached();
 
   await desk.tap('Block slot');
   await expect(desk.page.getByRole('alert')).toContainText('booked');
   expect((await player.get('/me/bookings')).items).toMatchObject([{ status: 'confirmed' }]);
   await desk.tap('Leave as it is');
-  await desk.tap('Pitch A, 18:00, Taken');
+  await entry(desk, 'Pitch A', '18:00').click();
+  await desk.tap('Block');
   await expect(desk.field('Reason')).toHaveValue('');
 
   const writes = [];
   desk.page.on('request', (request) => request.method() === 'POST' && writes.push(request.url()));
   await desk.field('Reason').fill('Roof leak');
   await desk.tap('Cancel booking and block');
-  await expect(desk.button('Pitch A, 18:00, Blocked')).toBeVisible();
+  await expect(entry(desk, 'Pitch A', '18:00', 'Blocked')).toBeVisible();
   expect(writes).toEqual([`${product.url}/api/pitches/${centre.pitchId}/blocks`]);
 });
 
