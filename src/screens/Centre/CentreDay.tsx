@@ -56,8 +56,6 @@ function DayView({ view, centre, day }: { view: string; centre: Centre; day: Res
         />
       </EmptyState>
     );
-  if (day.marks.length === 0)
-    return <EmptyState title="Closed on this day" message="The desk can still book it, with New booking." />;
   return <Diary centre={centre} day={day} />;
 }
 
