@@ -71,7 +71,8 @@ const WRITES = {
     const { app, product, centre } = scene;
     await withCaller(scene, 1);
     await app.tap('Review regulars');
-    const times = async () => 1 - count((await product.admin.get(`/centres/${centre.id}/ending-series`)).items);
+    const times = async () =>
+      1 - count((await product.admin.get(`/centres/${centre.id}/ending-series`)).items);
     return { button: 'Let it end: Caller 1', shows: app.text('Letting the series end went through'), times };
   },
 };

@@ -18,7 +18,12 @@ for (const [look, options] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
       repeat: { everyWeeks: 1, until: addDays(date, 7) },
     });
     const customer = { phone: '06 12 34 56 78', email: 'party@example.com' };
-    await book('Birthday party of the under-tens', { localStart: '16:30', minutes: 90, customer, note: 'Cake at six' });
+    await book('Birthday party of the under-tens', {
+      localStart: '16:30',
+      minutes: 90,
+      customer,
+      note: 'Cake at six',
+    });
     await book('Warm-up', { localStart: '17:45', minutes: 15, pitch: 1 });
     for (const [index, state] of ['cash', 'card', 'waived', 'unpaid'].entries()) {
       const { id } = await book(`Caller ${index + 1}`, { pitch: index });
@@ -46,12 +51,12 @@ for (const [look, options] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
     await app.tap('Close');
     await app.tap('Discard');
 
-    const steps = { Move: 'Move booking', Edit: 'Save', Cancel: 'Cancel reservation' };
+    const steps = { Move: 'Move booking', Edit: 'Save', 'Cancel booking': 'Cancel reservation' };
     for (const [step, button] of Object.entries(steps)) {
       await entry(app, 'Pitch A', '16:30').click();
       if (step === 'Move') await see('diary-booking', app.button('Paid cash'));
       await app.tap(step);
-      await see(`diary-${step.toLowerCase()}`, app.button(button));
+      await see(`diary-${step.toLowerCase().replace(' ', '-')}`, app.button(button));
       await app.tap(/^(Close|Keep reservation)$/);
     }
     await app.tap('Review regulars');

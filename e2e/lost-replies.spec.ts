@@ -114,7 +114,7 @@ const WRITES = {
     await app.tap('More');
     await app.tap('Replace link');
     const times = async () => Number((await read()).shareCode !== match.shareCode);
-    return { button: 'Yes, replace link', shows: app.text("The match has a new link."), times };
+    return { button: 'Yes, replace link', shows: app.text('The match has a new link.'), times };
   },
 
   async 'remove a player'({ app, openOwnMatch, product }) {
@@ -347,7 +347,7 @@ const WRITES = {
     await openAsStaff('/desk');
     await app.day(7 + 3).click();
     await entry(app, 'Pitch A', '18:00').click();
-    await app.tap('Cancel');
+    await app.tap('Cancel booking');
     await app.field('Reason').fill('Roof leak');
     const times = async () => count((await user.get('/notifications')).items);
     return { button: 'Cancel reservation', shows: app.text('0 reservations'), times };

@@ -85,7 +85,7 @@ test('staff block, unblock, cancel before blocking, and review a clash', async (
   await desk.tap('Review clashes');
   await expect(desk.text('Outside opening hours')).toBeVisible();
   await desk.tap(new RegExp(`^${player.displayName}.*22:00`));
-  await desk.tap('Cancel');
+  await desk.tap('Cancel booking');
   await desk.field('Reason').fill('We close earlier');
   await desk.tap('Cancel reservation');
   await expect(desk.heading('No clashes')).toBeVisible();

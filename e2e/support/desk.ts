@@ -11,10 +11,16 @@ export async function tapFreeTime(app, pitch, time, runFrom = '09:00') {
     .click({ position: { x: 30, y: (hours(time) - hours(runFrom)) * HOUR + 8 } });
 }
 
-export const entry = (app, pitch, time, rest = '') => app.button(new RegExp(`^${pitch}, ${time}–..:.., ${rest}`));
+export const entry = (app, pitch, time, rest = '') =>
+  app.button(new RegExp(`^${pitch}, ${time}–..:.., ${rest}`));
 
 /** Books at the desk through the API, some days ahead. */
-export async function reserve(staff, centre, name, { daysAhead = 3, pitch = 0, customer = {}, ...rest } = {}) {
+export async function reserve(
+  staff,
+  centre,
+  name,
+  { daysAhead = 3, pitch = 0, customer = {}, ...rest } = {},
+) {
   const { dates } = await centre.schedule();
   const { items } = await staff.post(`/centres/${centre.id}/reservations`, {
     pitchIds: [centre.pitches[pitch].id],

@@ -113,6 +113,13 @@ function storeInDay(client: QueryClient, reservation: Reservation) {
   );
 }
 
+/** They would keep an erased name on this device until they were next opened. */
+const forgetPagesOutOfView = (client: QueryClient) =>
+  void client.resetQueries({
+    type: 'inactive',
+    predicate: ({ meta }) => meta?.follows.some(({ topic }) => topic === 'desk') ?? false,
+  });
+
 export function useDeskWrites() {
   const write = useWrite();
   const writeBookings = <Reply = void>(what: string, ...request: Change) =>
@@ -140,7 +147,13 @@ export function useDeskWrites() {
       writeBookings<List<Reservation>>('Extending the series', 'POST', path`/series/${id}/extend`, extension),
     letSeriesEnd: (id: string) =>
       write({ what: 'Letting the series end', request: ['POST', path`/series/${id}/dismiss`], hints: DESK }),
-    eraseCustomer: (id: string) => writeBookings('Erasing the customer', 'DELETE', path`/customers/${id}`),
+    eraseCustomer: (id: string) =>
+      write({
+        what: 'Erasing the customer',
+        request: ['DELETE', path`/customers/${id}`],
+        hints: BOOKING_HINTS,
+        store: forgetPagesOutOfView,
+      }),
     // It may cancel the bookings in its way.
     block: (pitchId: string, block: NewBlockJson) =>
       writeBookings('Blocking the slot', 'POST', path`/pitches/${pitchId}/blocks`, block),

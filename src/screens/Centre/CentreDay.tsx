@@ -117,6 +117,11 @@ export function CentreDay({ centre, params }: { centre: Centre; params: TabParam
           <Stack style={styles.views}>{views}</Stack>
           {days || <Stack grows />}
           {tools}
+          <IconButton
+            icon="chart"
+            label="Report"
+            onPress={() => navigation.navigate('Report', { centreId })}
+          />
           <Button isCompact {...newBooking} />
         </Row>
       ) : (
@@ -134,11 +139,15 @@ export function CentreDay({ centre, params }: { centre: Centre; params: TabParam
       <Loaded query={reservations}>
         {(shown) => (
           <>
-            <Stack gap="xs" style={styles.notices}>
+            <Stack gap="s" style={isWide ? styles.wideNotices : styles.notices}>
               <UnlistedNotice centre={centre} />
               <ClashNotice centreId={centreId} />
               <EndingSeriesNotice centreId={centreId} />
-              <Text preset="label" color="muted">
+              <Text
+                preset={isWide ? 'heading' : 'label'}
+                color={isWide ? 'text' : 'muted'}
+                style={styles.summary}
+              >
                 {summaryOf(shown)}
               </Text>
             </Stack>
@@ -155,5 +164,12 @@ const styles = StyleSheet.create({
   views: { width: 240 },
   bar: { paddingLeft: space.l, paddingRight: space.s },
   days: { paddingHorizontal: space.s },
+  wideNotices: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: space.l,
+  },
+  summary: { flexGrow: 1 },
   notices: { paddingHorizontal: space.l },
 });

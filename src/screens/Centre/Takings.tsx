@@ -6,6 +6,7 @@ import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Heading, Hint } from '../../components/primitives/Text';
 import { space } from '../../components/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useDeskWrites } from '../../hooks/useReservations';
 import type { Reservation, ReservationDay } from '../../types/api/desk';
 import { TakingsCard } from '../Report/Summary';
@@ -35,6 +36,8 @@ function UnpaidRow({ reservation }: { reservation: Reservation }) {
 /** The day's totals, and who has not paid. */
 export function Takings({ centreId, day }: { centreId: string; day: ReservationDay }) {
   const navigation = useAppNavigation();
+  // A desk's toolbar already leads to the report.
+  const isWide = useIsWide();
   const unpaid = day.items.filter(({ settlement }) => settlement.state === 'unpaid');
   return (
     <List
@@ -49,13 +52,15 @@ export function Takings({ centreId, day }: { centreId: string; day: ReservationD
             <Stack grows>
               <Heading>{`Not paid · ${unpaid.length}`}</Heading>
             </Stack>
-            <Button
-              preset="quiet"
-              isCompact
-              icon="chart"
-              label="Report"
-              onPress={() => navigation.navigate('Report', { centreId })}
-            />
+            {!isWide && (
+              <Button
+                preset="quiet"
+                isCompact
+                icon="chart"
+                label="Report"
+                onPress={() => navigation.navigate('Report', { centreId })}
+              />
+            )}
           </Row>
         </Stack>
       }

@@ -29,7 +29,9 @@ export function MoveDialog({ reservation }: { reservation: Reservation }) {
   const form = useForm(READERS, { pitchId, localDate, localStart, minutes: String(minutes) }, (to) =>
     finish(move(id, to)),
   );
-  const told = customer.userId ? 'Everyone in it is told.' : `Tell ${customer.name} yourself.`;
+  const told = customer.userId
+    ? 'Everyone in it is told.'
+    : 'This customer has no account, so tell them yourself.';
   const options = pitches
     .filter((pitch) => pitch.active || pitch.id === pitchId)
     .map((pitch) => ({ value: pitch.id, label: pitch.name }));

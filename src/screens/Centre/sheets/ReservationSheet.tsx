@@ -4,9 +4,11 @@ import { formatAge } from '../../../components/format';
 import { Button } from '../../../components/primitives/Button';
 import { ConfirmDialog, Sheet } from '../../../components/primitives/Dialog';
 import { FindingOutNotice } from '../../../components/primitives/FindingOutNotice';
+import type { IconName } from '../../../components/primitives/Icon';
 import { Divider, Row, Stack } from '../../../components/primitives/layout';
 import { FailureNotice, Notice, OfflineReason, Pill } from '../../../components/primitives/Notice';
 import { Hint, Text } from '../../../components/primitives/Text';
+import { space } from '../../../components/theme';
 import { callCentre } from '../../../hooks/contactCentre';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -100,11 +102,14 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
   const { userId, phone } = customer;
   const isConfirmed = status === 'confirmed';
   const clash = clashOf(reservation);
-  const offer = (label: string, dialog: ReactElement, preset: 'quiet' | 'quietDanger' = 'quiet') => (
-    <Button preset={preset} isSmall writes label={label} onPress={() => setStep(dialog)} />
+  const offer = (label: string, icon: IconName, dialog: ReactElement) => (
+    <Button preset="secondary" isCompact writes icon={icon} label={label} onPress={() => setStep(dialog)} />
   );
-  const link = (label: string, go: () => void) => (
-    <Button preset="quiet" isSmall label={label} onPress={() => void leave(go)} />
+  const link = (label: string, icon: IconName, go: () => void) => (
+    <Button preset="secondary" isCompact icon={icon} label={label} onPress={() => void leave(go)} />
+  );
+  const offerLoss = (label: string, dialog: ReactElement) => (
+    <Button preset="quietDanger" isCompact writes label={label} onPress={() => setStep(dialog)} />
   );
   const showInDiary =
     centre &&
@@ -144,21 +149,33 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
         />
       )}
       <Divider />
-      <Row gap="xs" wraps>
-        {isChangeable && offer('Move', <MoveDialog reservation={reservation} />)}
-        {isConfirmed && offer('Edit', <EditDialog reservation={reservation} />)}
-        {series && offer('Extend', <ExtendDialog centreId={centreId} series={series} name={customer.name} />)}
-        {phone && <Button preset="quiet" isSmall label="Call" onPress={() => void callCentre(phone)} />}
-        {userId && customer.email && link('Profile', () => navigation.navigate('Player', { userId }))}
-        {leadsToDiary && showInDiary && link('Show in diary', showInDiary)}
-        {isChangeable && offer('Cancel', <CancelDialog reservation={reservation} />, 'quietDanger')}
+      <Row gap="s" wraps>
+        {isChangeable && offer('Move', 'move', <MoveDialog reservation={reservation} />)}
+        {isConfirmed && offer('Edit', 'edit', <EditDialog reservation={reservation} />)}
+        {series &&
+          offer(
+            'Extend',
+            'repeat',
+            <ExtendDialog centreId={centreId} series={series} name={customer.name} />,
+          )}
+        {phone && link('Call', 'call', () => void callCentre(phone))}
+        {userId &&
+          customer.email &&
+          link('Profile', 'person', () => navigation.navigate('Player', { userId }))}
+        {leadsToDiary && showInDiary && link('Show in diary', 'calendar', showInDiary)}
+      </Row>
+      <Row gap="xs" wraps style={styles.losses}>
+        {isChangeable && offerLoss('Cancel booking', <CancelDialog reservation={reservation} />)}
         {isChangeable &&
           !reservation.hasEnded &&
-          offer('Block', <CancelAndBlockDialog reservation={reservation} />, 'quietDanger')}
-        {customer.isErasable && offer('Erase customer', <EraseDialog customer={customer} />, 'quietDanger')}
+          offerLoss('Block', <CancelAndBlockDialog reservation={reservation} />)}
+        {customer.isErasable && offerLoss('Erase customer', <EraseDialog customer={customer} />)}
       </Row>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, flexBasis: 130 },
+  losses: { marginHorizontal: -space.l },
+});
