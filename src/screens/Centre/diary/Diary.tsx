@@ -14,9 +14,9 @@ import { UnblockDialog } from '../sheets/BlockDialogs';
 import { NewBookingSheet } from '../sheets/NewBookingSheet';
 import { ReservationSheet } from '../sheets/ReservationSheet';
 import { FreeTime } from './FreeTime';
-import { clockAt, lanesOf, lengthOf, minutesInto, stretchOf, type Stretch } from './lanes';
+import { clockAt, lanesOf, lengthOf, MAX_TEXT_SCALE, minutesInto, stretchOf, type Stretch } from './lanes';
 import { NowLine, Ruling } from './Ruling';
-import { MAX_TEXT_SCALE, TakenTime, type Taken } from './TakenTime';
+import { TakenTime, type Taken } from './TakenTime';
 
 const GUTTER = 54;
 const MIN_LANE = 100;

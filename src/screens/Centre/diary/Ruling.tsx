@@ -6,8 +6,7 @@ import { Text } from '../../../components/primitives/Text';
 import { space, useColors } from '../../../components/theme';
 import { useNow } from '../../../hooks/useNow';
 import type { ReservationDay } from '../../../types/api/desk';
-import { lengthOf, minutesInto, stretchOf } from './lanes';
-import { MAX_TEXT_SCALE } from './TakenTime';
+import { lengthOf, MAX_TEXT_SCALE, minutesInto, stretchOf } from './lanes';
 
 interface Props {
   day: ReservationDay;

@@ -6,6 +6,8 @@ import { DESK_STEP_MINUTES } from '../../../types/desk-rules';
 import { coversPitch } from '../../../types/hours-rules';
 
 const MINUTE_MS = 60_000;
+/** How far the diary grows with the phone's text size. */
+export const MAX_TEXT_SCALE = 1.5;
 
 /** In minutes from the top of the diary. */
 export interface Stretch {
