@@ -272,3 +272,33 @@ test('a regular is warned of, extended past a clash, edited and cancelled from a
   await expect(app.text(`Cancelled by ${staff.displayName}: Season over`)).toBeVisible();
   await expect(app.text('this and 2 more')).toBeVisible();
 });
+
+test('a no-show marked by a colleague shows in the open sheet, and beside the next booking', async ({ desk }) => {
+  const { app, book, staff } = desk;
+  const { id } = await book('Caller 1');
+  await book('Caller 1', { localStart: '20:00' });
+  await entry(app, 'Pitch A', '18:00').click();
+  await staff.put(`/bookings/${id}/settlement`, { state: 'no_show' });
+  await expect(app.text(`Marked by ${staff.displayName}`)).toBeVisible();
+  await app.tap('Close');
+  await expect(entry(app, 'Pitch A', '20:00', 'Caller 1, Unpaid, 1 no-show')).toBeVisible();
+});
+
+test('a closure is drawn, and New booking books several pitches that are out of view', async ({ desk }) => {
+  const { app, centre, staff, date, read } = desk;
+  const closure = { fromDate: date, toDate: date, reason: 'New turf', pitchIds: [centre.pitchId] };
+  await staff.post(`/centres/${centre.id}/closures`, closure);
+  await expect(app.role('group', 'Pitch A').getByRole('button')).toHaveText([/Closed New turf/]);
+  await app.tap('New booking');
+  await app.field('Name').fill('Tournament');
+  await app.tap('Book');
+  await expect(app.text('Choose a pitch.')).toBeVisible();
+  for (const letter of 'DE') await app.role('checkbox', `Pitch ${letter}`).click();
+  await app.field('Start').fill('8');
+  await expect(app.text('outside the opening hours')).toBeVisible();
+  await app.tap('Make 2 bookings · €160');
+  await app.tap('More pitches');
+  await entry(app, 'Pitch E', '08:00', 'Tournament').waitFor();
+  await expect(app.role('group', 'Pitch E')).toBeInViewport();
+  expect(await read()).toMatchObject([{ clash: null }, { clash: null }]);
+});

@@ -13,6 +13,7 @@ export function ReasonDialog({
   const form = useForm({ reason: readReason }, { reason: '' }, ({ reason }) => finish(onConfirm(reason)));
   return (
     <Dialog {...props} submission={form}>
+      {props.children}
       <Field label="Reason" hint={hint} {...form.field('reason')} onSubmitEditing={form.submit} />
     </Dialog>
   );
