@@ -15,7 +15,7 @@ export async function hasFutureBookings(db: Db, centreId: string, now: Date) {
 
 export const lockFutureBookingsOf = (tx: Db, userId: string, now: Date) =>
   tx
-    .select({ id: bookings.id, centreId: bookings.centreId, userId: bookings.userId })
+    .select({ id: bookings.id })
     .from(bookings)
     .where(and(eq(bookings.userId, userId), isConfirmed, gt(bookings.endAt, now), gt(bookings.startAt, now)))
     .orderBy(bookings.id)

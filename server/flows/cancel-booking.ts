@@ -52,9 +52,6 @@ export async function cancelTogether(w: Write, ids: string[], actorId: string, r
   for (const group of groups) await callOffAndTell(w, group, actorId, reason ? 'centre' : 'organiser');
 }
 
-export const cancelWithMatch = (w: Write, { id }: { id: string }, actorId: string, reason?: string) =>
-  cancelTogether(w, [id], actorId, reason);
-
 const noReason = () => invalidField('reason', 'Enter a reason. The players will see it.');
 const isOver = () => new Refusal('too_late', 'This booking is over and cannot be cancelled.');
 
