@@ -193,7 +193,7 @@ test('the web build is compressed, cached by its hash, and under a content secur
   request,
   product,
 }) => {
-  const page = await request.get(`${product.url}/m/anything`);
+  const page = await request.get(`${product.url}/matches/anything`);
   expect(page.headers()).toMatchObject({
     'cache-control': 'public, max-age=0',
     'content-security-policy': expect.stringContaining("script-src 'self'"),
