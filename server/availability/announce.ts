@@ -1,92 +1,85 @@
 // Tells those who can play. A match and an availability each look for the other after their own commit,
 // so two that are saved at the same moment cannot miss each other.
-import { and, eq, gt, gte, isNull, lt, lte, sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
-import { availabilities, centres, matches, users } from '../db/schema';
+import { and, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { statement } from '../db/database';
+import { availabilities, matches, users } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
-import { timesOf } from '../time';
 import { apartFrom } from '../users/blocking';
 import { runWrite, type Write } from '../writes/write';
 
-const hasPlace = (now: Date) =>
-  and(
-    sql`matches.listed and matches.cancelled_at is null`,
-    lt(matches.occupied, matches.capacity),
-    gt(matches.startAt, now),
+const { placeholder } = sql;
+
+/** Each player who can play all of a match and could join it, but has not joined, left, waited or been told. */
+const selectUntold = (name: string, which: SQL) =>
+  statement(name, (db) =>
+    db
+      .select({ matchId: matches.id, bookingId: matches.bookingId, userId: users.id })
+      .from(matches)
+      .innerJoin(
+        availabilities,
+        and(
+          eq(availabilities.centreId, matches.centreId),
+          lte(availabilities.startAt, matches.startAt),
+          gte(availabilities.expiresAt, matches.endAt),
+          // Both follow from the hours, and bound the scan of either table's index.
+          gt(availabilities.expiresAt, matches.startAt),
+          sql`availabilities.expires_at <= matches.start_at + interval '25 hours'`,
+        ),
+      )
+      .innerJoin(users, and(eq(users.id, availabilities.userId), eq(users.level, matches.level)))
+      .where(
+        and(
+          which,
+          gt(matches.startAt, placeholder('now')),
+          lt(matches.occupied, matches.capacity),
+          isNull(users.suspendedFor),
+          sql`matches.listed and matches.cancelled_at is null
+            and users.id not in ${apartFrom(matches.organiserId)}
+            and not exists (select from match_players where match_id = matches.id and user_id = users.id)
+            and not exists (select from match_waiters where match_id = matches.id and user_id = users.id)
+            and not exists (select from notifications
+              where match_id = matches.id and user_id = users.id and type = 'match_available')`,
+        ),
+      )
+      .groupBy(matches.id, users.id)
+      .orderBy(matches.startAt),
   );
 
-function onClock(timezone: string, instant: Date) {
-  const { localDate, localStart } = timesOf(timezone, instant, instant);
-  return `${localDate}T${localStart}`;
-}
+const selectUntoldOfMatch = selectUntold('select_untold_of_match', eq(matches.id, placeholder('matchId')));
+const selectUntoldToPlayer = selectUntold(
+  'select_untold_to_player',
+  eq(availabilities.userId, placeholder('userId')),
+);
 
-/** Who can play all of this match and could join it, but has not joined, left, waited or been told. */
-async function readUntold(db: Db, matchId: string, now: Date) {
-  const [found] = await db
-    .select({ match: matches, timezone: centres.timezone })
-    .from(matches)
-    .innerJoin(centres, eq(centres.id, matches.centreId))
-    .where(and(eq(matches.id, matchId), hasPlace(now)));
-  if (!found) return undefined;
-  const { match, timezone } = found;
-  const players = await db
-    .selectDistinct({ id: users.id })
-    .from(availabilities)
-    .innerJoin(users, eq(users.id, availabilities.userId))
-    .where(
-      and(
-        eq(availabilities.centreId, match.centreId),
-        lte(availabilities.localFrom, onClock(timezone, match.startAt)),
-        gte(availabilities.localTo, onClock(timezone, match.endAt)),
-        eq(users.level, match.level),
-        isNull(users.suspendedFor),
-        sql`users.id not in ${apartFrom(sql`${match.organiserId}`)}
-          and users.id not in (select user_id from match_players where match_id = ${matchId})
-          and users.id not in (select user_id from match_waiters where match_id = ${matchId})
-          and users.id not in (select user_id from notifications where match_id = ${matchId} and type = 'match_available')`,
-      ),
-    );
-  return players.length > 0
-    ? { bookingId: match.bookingId, userIds: players.map(({ id }) => id) }
-    : undefined;
-}
-
-async function announce(services: Services, matchId: string) {
-  // Mostly there is nobody to tell, and then no join has to wait for this lock.
-  if (!(await readUntold(services.database.db, matchId, services.now()))) return;
-  await runWrite(services, async (w) => {
+/** Looks again under the match's lock, so that two jobs never tell the same player. */
+const announce = (services: Services, matchId: string) =>
+  runWrite(services, async (w) => {
     await w.tx.select({ id: matches.id }).from(matches).where(eq(matches.id, matchId)).for('no key update');
-    const untold = await readUntold(w.tx, matchId, w.now());
-    if (untold)
-      await notify(w, untold.userIds, { type: 'match_available', bookingId: untold.bookingId, matchId });
+    const untold = await selectUntoldOfMatch(w.tx, { matchId, now: w.now() });
+    if (!untold[0]) return;
+    const userIds = untold.map(({ userId }) => userId);
+    await notify(w, userIds, { type: 'match_available', bookingId: untold[0].bookingId, matchId });
   });
-}
 
 export const announceMatch: Job<{ matchId: string }> = {
   name: 'announce-match',
-  run: (services, { matchId }) => announce(services, matchId),
+  async run(services, { matchId }) {
+    // Mostly there is nobody to tell, and then no join has to wait for a lock.
+    const untold = await selectUntoldOfMatch(services.database.db, { matchId, now: services.now() });
+    if (untold.length > 0) await announce(services, matchId);
+  },
 };
 
 export const announceToPlayer: Job<{ userId: string }> = {
   name: 'announce-to-player',
   async run(services, { userId }) {
-    const nearby = await services.database.db
-      .selectDistinct({ id: matches.id, startAt: matches.startAt })
-      .from(availabilities)
-      .innerJoin(users, eq(users.id, availabilities.userId))
-      .innerJoin(matches, and(eq(matches.centreId, availabilities.centreId), eq(matches.level, users.level)))
-      .where(
-        and(
-          eq(availabilities.userId, userId),
-          hasPlace(services.now()),
-          // An availability lasts a day at most, which a clock change can make 25 hours.
-          sql`matches.start_at between availabilities.expires_at - interval '25 hours' and availabilities.expires_at`,
-        ),
-      )
-      .orderBy(matches.startAt);
-    for (const { id } of nearby) await announce(services, id);
+    for (const { matchId } of await selectUntoldToPlayer(services.database.db, {
+      userId,
+      now: services.now(),
+    }))
+      await announce(services, matchId);
   },
 };
 

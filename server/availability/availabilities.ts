@@ -73,8 +73,11 @@ export async function addAvailability(
   const localFrom = `${localDate}T${localStart}`;
   const localTo = `${localEnd > localStart ? localDate : addDays(localDate, 1)}T${localEnd}`;
   const inUtc = { start: Date.parse(`${localFrom}Z`), end: Date.parse(`${localTo}Z`) };
-  const endAt = ({ timezone }: Centre) => new Date(onSameClock(inUtc, 'UTC', timezone).end);
-  const expiresAt = new Date(Math.max(...centres.map((centre) => endAt(centre).getTime())));
+  const spans = centres.map(({ id: centreId, timezone }) => ({
+    centreId,
+    ...onSameClock(inUtc, 'UTC', timezone),
+  }));
+  const expiresAt = new Date(Math.max(...spans.map(({ end }) => end)));
   if (expiresAt <= now) throw invalidField('localEnd', 'These hours are over. Pick a later time or day.');
   if (centres.every((centre) => calendarOf(centre, now).dates.every((date) => date < localDate)))
     throw invalidField('localDate', `Pick one of the next ${BOOKABLE_DAYS} days.`);
@@ -88,16 +91,19 @@ export async function addAvailability(
     throw new Refusal('invalid_input', `You can name at most ${MAX_AVAILABILITIES} times. Remove one first.`);
 
   const id = newId(now);
-  await w.tx.insert(availabilities).values(
-    centres.map((centre) => ({
-      id,
-      centreId: centre.id,
-      userId: user.id,
-      localFrom,
-      localTo,
-      expiresAt: endAt(centre),
-    })),
-  );
+  await w.tx
+    .insert(availabilities)
+    .values(
+      spans.map(({ centreId, start, end }) => ({
+        id,
+        centreId,
+        userId: user.id,
+        localFrom,
+        localTo,
+        startAt: new Date(start),
+        expiresAt: new Date(end),
+      })),
+    );
   w.hint([toUser(user.id)], { topic: 'availability' });
   announceMatchesTo(w, user.id);
   return { id, ...wanted, expiresAt: expiresAt.toISOString() };

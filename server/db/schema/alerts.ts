@@ -4,7 +4,7 @@ import { instant, key } from './columns';
 import { matchKey } from './matches';
 import { userKey } from './users';
 
-// "I can play", with a row for each of its centres. The times are on that centre's clock, as 2027-03-28T19:00.
+// "I can play", with a row for each of its centres. The local times read as 2027-03-28T19:00.
 export const availabilities = pgTable(
   'availabilities',
   {
@@ -13,11 +13,12 @@ export const availabilities = pgTable(
     userId: userKey().notNull(),
     localFrom: key('local_from').notNull(),
     localTo: key('local_to').notNull(),
+    startAt: instant('start_at').notNull(),
     expiresAt: instant('expires_at').notNull(),
   },
   (availability) => [
     primaryKey({ columns: [availability.id, availability.centreId] }),
-    index('availabilities_centre').on(availability.centreId, availability.localTo),
+    index('availabilities_centre').on(availability.centreId, availability.expiresAt),
     index('availabilities_user').on(availability.userId),
     index('availabilities_expiry').on(availability.expiresAt),
   ],
