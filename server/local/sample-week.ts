@@ -62,6 +62,8 @@ const REGULARS: (Entry & { weeks?: number })[] = [
       localStart: '18:00',
       pitches: 'ACD'.charAt(index % 3),
     },
+    { name: `${night} coaching`, weekday: index + 1, localStart: '17:00', pitches: 'BEF', minutes: 120 },
+    { name: `${night} social club`, weekday: index + 1, localStart: '19:00', pitches: 'CH', minutes: 120 },
   ]),
 ];
 
@@ -153,7 +155,7 @@ export async function addSampleWeek(w: Write, staff: Me, centre: Centre, pitchId
   await closeDays(w, staff, centre.id, { ...repairs, reason: 'New turf', cancelBookings: false });
 
   const lastWeek = { ...w, now: () => new Date(w.now().getTime() - 8 * DAY_MS) };
-  for (const { weeks = 8, ...regular } of REGULARS)
+  for (const { weeks = 7, ...regular } of REGULARS)
     await book(lastWeek, regular, addDays(nextOn(regular.weekday), -7), weeks);
   for (const caller of CALLERS) await book(w, caller, nextOn(caller.weekday));
 
