@@ -30,7 +30,7 @@ export function DateBox({ label, value, min, max, problem, onValueChange }: Date
         padding: `0 ${space.m}px`,
         border: `1px solid ${problem ? colors.danger : colors.outline}`,
         borderRadius: RADIUS,
-        font: '16px system-ui, sans-serif',
+        font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         color: colors.text,
         background: colors.surface,
         outlineColor: colors.accent,
