@@ -26,10 +26,14 @@ class PhoneWebSocket extends NodeWebSocket {
   }
 }
 
+// The phone's files by their address, which outlive a launch.
+const mockFiles = (mockDevice.files ??= new Map());
+
 beforeEach(() => {
   globalThis.fetch = phoneFetch;
   globalThis.WebSocket = PhoneWebSocket;
   mockDevice.storage.clear();
+  mockFiles.clear();
   Object.assign(mockDevice, {
     hasNetwork: true,
     unreachable: undefined,
@@ -98,3 +102,43 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-file-system', () => {
+  const files = mockFiles;
+  const pathOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
+  class Directory {
+    constructor(...parts) {
+      this.uri = pathOf(parts);
+    }
+    get exists() {
+      return files.has(this.uri);
+    }
+    create() {
+      if (this.exists) throw new Error('It exists');
+      files.set(this.uri, undefined);
+    }
+    delete() {
+      for (const uri of files.keys()) if (uri.startsWith(this.uri)) files.delete(uri);
+    }
+  }
+  class File {
+    constructor(...parts) {
+      this.uri = pathOf(parts);
+    }
+    static async downloadFileAsync(url, file, { headers }) {
+      const response = await globalThis.fetch(url, { headers });
+      if (!response.ok || files.has(file.uri)) throw new Error('Unable to download');
+      files.set(file.uri, await response.text());
+      return file;
+    }
+  }
+  return { Directory, File, Paths: { cache: 'file:///cache' } };
+});
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+// Android's dialogs are native modules, which the library demands as soon as it is imported.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    open: jest.fn(),
+  }));
