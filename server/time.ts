@@ -40,7 +40,7 @@ export interface OpeningDay extends Span {
   slots: (Span & { times: Times })[];
 }
 
-function remembered<Args extends unknown[], Answer extends object>(
+function remembered<Args extends unknown[], Answer extends object | number>(
   max: number,
   keyOf: (...args: Args) => string | number,
   compute: (...args: Args) => Answer,
@@ -49,7 +49,7 @@ function remembered<Args extends unknown[], Answer extends object>(
   return (...args: Args): Answer => {
     const key = keyOf(...args);
     let answer = answers.get(key);
-    if (!answer) answers.set(key, (answer = compute(...args)));
+    if (answer === undefined) answers.set(key, (answer = compute(...args)));
     return answer;
   };
 }
@@ -90,9 +90,15 @@ function instantOf(timezone: string, date: string, time: string) {
   return (change ?? earliest).epochMilliseconds;
 }
 
+const knownInstantOf = remembered(
+  5000,
+  (timezone: string, date: string, time: string) => `${timezone} ${date} ${time}`,
+  instantOf,
+);
+
 /** When the clock first shows this time, or undefined if a clock change skips it. */
 export function instantAt(timezone: string, localDate: string, localTime: string) {
-  const instant = instantOf(timezone, localDate, localTime);
+  const instant = knownInstantOf(timezone, localDate, localTime);
   const { date, time } = clockOf(timezone)(instant);
   return date === localDate && time === localTime ? instant : undefined;
 }

@@ -1,10 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { problemInWeek, problemOfDay, WEEKDAYS, type Week } from '../../src/types/hours-rules';
 import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
-import type { Db } from '../db/database';
+import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { centres, pitches } from '../db/schema';
 import { EVERYONE } from '../live/hints';
@@ -25,12 +25,17 @@ export const toCentre = (row: CentreRow, ownPitches: { active: boolean }[]): Pri
   isListed: !row.hidden && ownPitches.some(({ active }) => active),
 });
 
-const selectCentre = (db: Db, id: string) => db.select().from(centres).where(eq(centres.id, id));
+const thisCentre = (db: Db) =>
+  db
+    .select()
+    .from(centres)
+    .where(eq(centres.id, sql.placeholder('id')));
+const selectCentre = statement('select_centre', thisCentre);
+const lockCentreRow = statement('lock_centre', (db) => thisCentre(db).for('no key update'));
 
-export const hasCentre = async (db: Db, id: string) => (await selectCentre(db, id)).length > 0;
-export const readCentre = async (db: Db, id: string) => found((await selectCentre(db, id))[0], 'centre');
-export const lockCentre = async (tx: Db, id: string) =>
-  found((await selectCentre(tx, id).for('no key update'))[0], 'centre');
+export const hasCentre = async (db: Db, id: string) => (await selectCentre(db, { id })).length > 0;
+export const readCentre = async (db: Db, id: string) => found((await selectCentre(db, { id }))[0], 'centre');
+export const lockCentre = async (tx: Db, id: string) => found((await lockCentreRow(tx, { id }))[0], 'centre');
 
 export const hintCentres = ({ hint }: Write) => hint([EVERYONE], { topic: 'centres' });
 
