@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { doChores } from '../../background';
+import { indexEarlierBookers } from '../../users/search-terms';
 import { times } from './client';
 import { openUpgraded } from './releases';
 import { deskOf } from './desk';
@@ -9,6 +10,7 @@ import { startWorld } from './world';
 
 export async function startUpgraded(recorded) {
   const world = await startWorld({}, await openUpgraded(recorded), recorded.now);
+  await indexEarlierBookers(world.services.database);
   const users = {};
   for (const email of Object.keys(recorded.replies)) users[email] = await world.signInAgain(email);
   return { world, users, recorded };
@@ -127,6 +129,7 @@ function testDesk(world, { organiser, member, staff, centre, at, played, late })
     await staff.put(`${at}/prices`, {
       bands: [{ weekdays: [4], from: '22:00', to: '02:00', pricePerSlotCents: 6000 }],
     });
+    assert.equal((await staff.get(`${at}/report?from=2027-01-17&to=2027-01-17`)).openMinutes, 0);
     const slotsOn = async (date) => (await organiser.get(`${at}/schedule?date=${date}`)).pitches[1].slots;
     assert.deepEqual(
       [(await slotsOn('2027-01-14')).at(-1).priceCents, await slotsOn('2027-01-17')],
