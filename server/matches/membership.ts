@@ -12,7 +12,7 @@ import { NAMELESS_PLAYER } from '../users/names';
 import type { Write } from '../writes/write';
 import { requireAccess, requireMember, requireNotApart, wasRemoved } from './access';
 import { lockMatch } from './locks';
-import type { Party } from './people';
+import type { Appearance, Party } from './people';
 import { aboutMatch, admit, changePlace, giveUpPlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
 import { entryOf, waiterOf, type MatchRow } from './view';
@@ -34,7 +34,7 @@ async function countReturn({ tx, now }: Write, matchId: string, userId: string) 
 }
 
 /** The party that a request describes. Names that it leaves out stay as they were. */
-export function partyOf(user: Me, { guestCount, guestNames }: Guests, before?: Party): Party {
+export function partyOf(user: Me, { guestCount, guestNames }: Guests, before?: Party): Party & Appearance {
   if (guestNames && guestNames.length > guestCount)
     throw invalidField('guestNames', 'Give at most one name for each guest.');
   return {

@@ -8,48 +8,54 @@ import { smallPhotoUrl, type matchPlayers } from '../db/schema';
 import { shownName } from '../users/names';
 
 /** A player with their guests. */
-export type Party = Required<Omit<MatchPlayer, 'shareCents' | 'isPaid'>>;
+export type Party = Required<Pick<MatchPlayer, 'userId' | 'guestCount' | 'guestNames'>>;
 
-export type RosterEntry = Party & Pick<typeof matchPlayers.$inferSelect, 'status' | 'isPaid'>;
+export type Appearance = Pick<MatchPlayer, 'displayName' | 'level' | 'photoUrl'>;
+
+export type RosterEntry = Party & Appearance & Pick<typeof matchPlayers.$inferSelect, 'status' | 'isPaid'>;
 
 /** One that is unanswered, or else one of "same again", which keeps the match open to its receiver. */
 export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId' | 'status'> & { isSquad: boolean };
 
-const partyCells = {
-  userId: sql`user_id`,
-  displayName: shownName,
-  level: sql`users.level`,
-  photoUrl: smallPhotoUrl,
-  guestCount: sql`guest_count`,
-  // A name is on one line.
-  guestNames: sql`array_to_string(guest_names, chr(10))`,
-};
-
-const toParty = (row: Record<keyof typeof partyCells, string>): Party => ({
-  userId: row.userId,
-  displayName: row.displayName,
-  level: (row.level as Level) || null,
-  photoUrl: row.photoUrl || null,
-  guestCount: Number(row.guestCount),
-  guestNames: row.guestNames ? row.guestNames.split('\n') : [],
-});
+// A name is on one line.
+const guestNames = sql`case when guest_count > 0 then array_to_string(guest_names, chr(10)) end`;
+const toNames = (lines: string) => (lines === '' ? [] : lines.split('\n'));
 
 export const roster = packed(
-  { ...partyCells, status: sql`player.status`, isPaid: sql`is_paid` },
+  {
+    userId: sql`user_id`,
+    displayName: shownName,
+    level: sql`users.level`,
+    photoUrl: smallPhotoUrl,
+    guestCount: sql`guest_count`,
+    guestNames,
+    status: sql`player.status`,
+    isPaid: sql`nullif(is_paid, false)`,
+  },
   sql`from match_players player join users on users.id = player.user_id where player.match_id = matches.id`,
-  (row): RosterEntry =>
-    Object.assign(toParty(row), {
-      status: row.status as RosterEntry['status'],
-      isPaid: row.isPaid === 'true',
-    }),
+  (row): RosterEntry => ({
+    userId: row.userId,
+    displayName: row.displayName,
+    level: (row.level as Level) || null,
+    photoUrl: row.photoUrl || null,
+    guestCount: Number(row.guestCount),
+    guestNames: toNames(row.guestNames),
+    status: row.status as RosterEntry['status'],
+    isPaid: row.isPaid !== '',
+  }),
   sql`user_id <> matches.organiser_id, joined_at, user_id`,
 );
 
+// Most lists are empty, and the database would set up a sort for each of them, so they come unordered.
 export const waiters = packed(
-  partyCells,
-  sql`from match_waiters waiter join users on users.id = waiter.user_id where waiter.match_id = matches.id`,
-  toParty,
-  sql`waiter.id`,
+  { id: sql`id`, userId: sql`user_id`, guestCount: sql`guest_count`, guestNames },
+  sql`from match_waiters where match_id = matches.id`,
+  (row) => ({
+    ticket: Number(row.id),
+    userId: row.userId,
+    guestCount: Number(row.guestCount),
+    guestNames: toNames(row.guestNames),
+  }),
 );
 
 export const isOpenInvite = sql`(invites.status = 'sent' or invites.friendship_id is null)`;

@@ -2,15 +2,25 @@
 // and no place stays free for a waiting party that fits. Each function returns the match as it is afterwards.
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { announcePlace } from '../availability/announce';
-import { statement, together } from '../db/database';
-import { matches, matchPlayers, matchWaiters } from '../db/schema';
+import { only, statement, together } from '../db/database';
+import { matches, matchPlayers, matchWaiters, users } from '../db/schema';
 import { notify, retract } from '../notifications/notify';
 import { Refusal } from '../refusal';
+import { playerColumns } from '../users/names';
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
 import { settleInvites } from './invitees';
-import type { Party, RosterEntry } from './people';
-import { entryOf, fillsUnasked, freePlacesOf, isAhead, placesOf, waiterIdsOf, type MatchRow } from './view';
+import type { Appearance, Party, RosterEntry } from './people';
+import {
+  entryOf,
+  fillsUnasked,
+  freePlacesOf,
+  isAhead,
+  placesOf,
+  queueOf,
+  waiterIdsOf,
+  type MatchRow,
+} from './view';
 
 const { placeholder } = sql;
 
@@ -90,7 +100,7 @@ async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<
 }
 
 /** Puts a party in, and tells the organiser. */
-export async function admit(w: Write, match: MatchRow, party: Party) {
+export async function admit(w: Write, match: MatchRow, party: Party & Appearance) {
   const { userId: playerId, guestCount } = party;
   const [after] = await together(
     setPlace(w, match, { ...party, status: 'joined', isPaid: entryOf(match, playerId)?.isPaid ?? false }),
@@ -103,9 +113,10 @@ export async function admit(w: Write, match: MatchRow, party: Party) {
 export async function admitWaiters(w: Write, match: MatchRow) {
   let after = match;
   if (!fillsUnasked(match, w.now().getTime())) return after;
-  for (const party of match.waiters) {
+  for (const party of queueOf(match)) {
     if (placesOf(party) > freePlacesOf(after)) continue;
-    after = await admit(w, after, party);
+    const player = only(await w.tx.select(playerColumns).from(users).where(eq(users.id, party.userId)));
+    after = await admit(w, after, { ...player, ...party });
     await notify(w, [party.userId], {
       type: 'waitlist_joined',
       ...aboutMatch(match),

@@ -17,8 +17,8 @@ const isRepeated = sql<boolean>`matches.run_id is not null and exists (
   select from matches later
   where later.run_id = matches.run_id and later.end_at > matches.end_at and later.cancelled_at is null)`;
 
-/** One query, however many matches and players there are. */
-export const selectMatches = (db: Db, whichInvites = sql`true`) =>
+/** One query, however many matches and players there are. A search reads only some invites, and looks for no later match. */
+export const selectMatches = (db: Db, searchedInvites?: SQL) =>
   db
     .select({
       id: matches.id,
@@ -33,12 +33,12 @@ export const selectMatches = (db: Db, whichInvites = sql`true`) =>
       cancelReason: bookings.cancelReason,
       bookerId: bookings.userId,
       runId: matches.runId,
-      isRepeated,
+      isRepeated: searchedInvites ? sql<boolean>`false` : isRepeated,
       kickOffPriceCents: matches.kickOffPriceCents,
       ...sessionColumns,
       roster,
       waiters,
-      invites: openInvites(whichInvites),
+      invites: openInvites(searchedInvites ?? sql`true`),
     })
     .from(matches)
     .innerJoin(bookings, eq(bookings.id, matches.bookingId))
@@ -64,6 +64,9 @@ export const inviteOf = (match: MatchRow, userId: string, now: number) =>
 
 export const memberIdsOf = ({ roster }: Pick<MatchRow, 'roster'>) =>
   roster.filter(({ status }) => status === 'joined').map(({ userId }) => userId);
+
+/** The waiting list in its order. */
+export const queueOf = ({ waiters }: MatchRow) => [...waiters].sort((a, b) => a.ticket - b.ticket);
 
 export const waiterOf = (match: MatchRow, userId: string) =>
   match.waiters.find((party) => party.userId === userId);
@@ -158,7 +161,7 @@ export function toMatch(
     isOwnBooking: row.bookerId === user.id,
     bookerId: isMember ? (row.bookerId ?? undefined) : undefined,
     waitingCount: isListOpen ? row.waiters.length : 0,
-    waitingPosition: waiter ? row.waiters.indexOf(waiter) + 1 : null,
+    waitingPosition: waiter ? queueOf(row).indexOf(waiter) + 1 : null,
     waitingParty: waiter && { guestCount: waiter.guestCount, guestNames: waiter.guestNames },
     fillsFromWaitingList: fillsUnasked(row, now),
     nextMatchId,

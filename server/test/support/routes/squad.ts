@@ -4,9 +4,10 @@ export const ROUTES = {
   'GET /me/waiting': { allowed: SIGNED_IN },
   'POST /matches/{id}/waitlist': {
     allowed: ['invitee', ...STAFF],
+    // A scene that other rows have used may be too full for this already.
     arrange: async ({ organiser, member, match }) => {
       for (const user of [organiser, member])
-        await user.put(`/matches/${match.id}/guests`, { guestCount: 4 });
+        await user.call('PUT', `/matches/${match.id}/guests`, { guestCount: 4 });
     },
     body: () => ({ guestCount: 1, guestNames: ['Guest 1'] }),
     refusal: '403 not_member',
