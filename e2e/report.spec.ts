@@ -104,7 +104,7 @@ for (const [look, options] of Object.entries({ ...LOOKS, desk: DESK })) {
     await inspect('report-chain', app.heading('By centre'));
     await app.tap(/^Sample Dome/);
     await inspect('report', figure(app, /^Collected/));
-    await app.text(/^The percentage of each hour/).scrollIntoViewIfNeeded();
+    await app.text(/^The percentage of each open hour/).scrollIntoViewIfNeeded();
     await inspect('report-heat-map', app.role('table', 'Hours sold by weekday'));
   });
 }

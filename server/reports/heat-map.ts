@@ -1,7 +1,17 @@
 import type { HeatCell, Usage } from '../../src/types/api/report';
 import type { Closure } from '../../src/types/api/schedule';
 import { coversPitch, weekdayOf } from '../../src/types/hours-rules';
-import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, openingDay, openingDayAt, type Span } from '../time';
+import {
+  addDays,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  openingDay,
+  openingDayAt,
+  type OpeningDay,
+  type Span,
+} from '../time';
+import type { Openings } from './openings';
 import type { Period } from './range';
 
 /** A span that stands for `count` like it, each on the same weekday and at the same time on the clock. */
@@ -22,8 +32,8 @@ export function mergeCells(cells: HeatCell[]) {
   return [...merged].sort(([a], [b]) => a - b).map(([, cell]) => cell);
 }
 
-function cellsOf({ centre, onClock }: Period, kind: keyof Usage, { start, end, count }: Repeated) {
-  const { date, weekday } = openingDayAt(centre, new Date(start));
+function cellsOf({ onClock }: Period, day: OpeningDay, kind: keyof Usage, { start, end, count }: Repeated) {
+  const { date, weekday } = day;
   const cells: HeatCell[] = [];
   for (let from = start; from < end;) {
     const sinceMidnight = onClock(from) - Date.parse(date);
@@ -35,28 +45,34 @@ function cellsOf({ centre, onClock }: Period, kind: keyof Usage, { start, end, c
   return cells;
 }
 
-/** Each day's hours, counted once for each pitch that no closure covers. */
-export function openSpansOf(
-  { centre, range, clockChanges }: Period,
-  pitchIds: string[],
-  closures: Closure[],
-) {
-  const changesBefore = (instant: number) => clockChanges.filter((change) => change < instant).length;
-  const spans = new Map<string, Repeated>();
+/** The days that stand for all of a range, each counted once for each pitch that no closure covers. */
+function openDaysOf({ range }: Period, openings: Openings, closures: Closure[]) {
+  const changesBefore = (instant: number) => openings.changes.filter((change) => change < instant).length;
+  const days = new Map<string, { day: OpeningDay; count: number }>();
   for (let date = range.from; date <= range.to; date = addDays(date, 1)) {
+    const { hours, pitchIds } = openings.on(date);
     const closed = closures.filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate);
-    const count = pitchIds.filter((id) => !closed.some((closure) => coversPitch(closure, id))).length;
-    // In any zone an opening day lies between these two instants, so only days near a clock change differ.
-    const around = [-1, 3].map((days) => changesBefore(Date.parse(date) + days * DAY_MS));
+    const open = pitchIds.filter((id) => !closed.some((closure) => coversPitch(closure, id)));
+    // In any zone an opening day lies between these two instants, so only days near a change differ.
+    const around = [-1, 3].map((offset) => changesBefore(Date.parse(date) + offset * DAY_MS));
     const key = around[0] === around[1] ? `${weekdayOf(date)} ${around[0]}` : date;
-    const span = spans.get(key) ?? { ...openingDay(centre, date).open, count: 0 };
-    spans.set(key, { ...span, count: span.count + count });
+    const { day, count } = days.get(key) ?? { day: openingDay(hours, date), count: 0 };
+    days.set(key, { day, count: count + open.length });
   }
-  return [...spans.values()].filter(({ count }) => count > 0);
+  return [...days.values()].filter(({ count }) => count > 0);
 }
 
-export const heatMapOf = (period: Period, open: Repeated[], booked: Repeated[]) =>
+export const heatMapOf = (period: Period, openings: Openings, closures: Closure[], booked: Repeated[]) =>
   mergeCells([
-    ...open.flatMap((span) => cellsOf(period, 'openMinutes', span)),
-    ...booked.flatMap((span) => cellsOf(period, 'bookedMinutes', span)),
+    ...openDaysOf(period, openings, closures).flatMap(({ day, count }) =>
+      cellsOf(period, day, 'openMinutes', { ...day.open, count }),
+    ),
+    ...booked.flatMap((span) =>
+      cellsOf(
+        period,
+        openingDayAt(openings.hoursAt(span.start), new Date(span.start)),
+        'bookedMinutes',
+        span,
+      ),
+    ),
   ]);

@@ -6,7 +6,8 @@ import { only, type Db } from '../db/database';
 import { totalsOf, type Amount } from '../desk/totals';
 import { readClosures } from '../schedule/closures';
 import type { Services } from '../services';
-import { heatMapOf, mergeCells, openSpansOf } from './heat-map';
+import { heatMapOf, mergeCells } from './heat-map';
+import { readOpenings } from './openings';
 import { checkedRange, periodOf } from './range';
 import { readSold } from './sold';
 
@@ -18,18 +19,12 @@ interface Tally {
   heatMap: HeatCell[];
 }
 
-async function tally(db: Db, { centre, pitches }: Venue, range: DateRange): Promise<Tally> {
-  const period = periodOf(centre, range);
-  const { amounts, weeklySpans } = await readSold(db, period);
-  const closures = await readClosures(db, centre.id, period.span);
-  // A pitch that has since been taken out of use was open while it sold.
-  const inUse = pitches.filter(({ id, active }) => active || amounts.some(({ pitchId }) => pitchId === id));
-  const open = openSpansOf(
-    period,
-    inUse.map(({ id }) => id),
-    closures,
-  );
-  return { amounts, heatMap: heatMapOf(period, open, weeklySpans) };
+async function tally(db: Db, venue: Venue, range: DateRange): Promise<Tally> {
+  const period = periodOf(venue.centre, range);
+  const openings = await readOpenings(db, venue, period);
+  const closures = await readClosures(db, venue.centre.id, period.span);
+  const { amounts, weeklySpans } = await readSold(db, period, openings.changes);
+  return { amounts, heatMap: heatMapOf(period, openings, closures, weeklySpans) };
 }
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);

@@ -6,6 +6,7 @@ export * from './closures';
 export * from './customers';
 export * from './matches';
 export * from './notifications';
+export * from './openings';
 export * from './people';
 export * from './sign-in';
 export * from './staff';

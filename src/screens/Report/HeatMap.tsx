@@ -75,7 +75,7 @@ export const HeatMap = memo(function HeatMap({ cells }: { cells: HeatCell[] }) {
         ))}
       </View>
       <Hint>
-        The percentage of each hour that was sold, by today’s opening hours less closures.
+        The percentage of each open hour that was sold.
         {hasExtras && ' A + marks bookings while closed.'}
       </Hint>
     </Card>

@@ -20,7 +20,7 @@ export type Separator = z.output<typeof CsvQuery>['separator'];
 
 const Usage = z.object({
   bookedMinutes: count.describe('Of the confirmed bookings that start on these days'),
-  openMinutes: count.describe('The present hours less closures, of each pitch that is active or was booked'),
+  openMinutes: count.describe('Of each pitch, by the hours that held on each day, less closures'),
 });
 export type Usage = z.infer<typeof Usage>;
 
