@@ -1,6 +1,5 @@
 import { formatDate } from '../src/types/phrases';
-import { launchAs } from './support/app';
-import { admin, newRegular, newUser } from './support/with-server';
+import { admin, launchAs, newRegular, newUser } from './support/app';
 
 test('a press books the slot under the finger, and the booking is then settled', async () => {
   const [{ centre }, staff] = await Promise.all([newRegular(), newUser()]);

@@ -7,7 +7,7 @@ import { FindingOutNotice } from '../../components/primitives/FindingOutNotice';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
-import { useDialog } from '../../hooks/useDialog';
+import { useDialog, useFinishDialog } from '../../hooks/useDialog';
 import { useDeskWrites, useEndingSeries } from '../../hooks/useReservations';
 import type { EndingSeries } from '../../types/api/desk';
 import { SERIES_WARNING_WEEKS } from '../../types/desk-rules';
@@ -18,6 +18,8 @@ import { dotted, rhythmOf } from './wording';
 function EndingSeriesSheet({ centreId }: { centreId: string }) {
   const ending = useEndingSeries(centreId).data ?? [];
   const { letSeriesEnd } = useDeskWrites();
+  const finish = useFinishDialog();
+  const letEnd = (id: string) => (ending.length > 1 ? letSeriesEnd(id) : finish(letSeriesEnd(id)));
   const [extended, extend] = useState<EndingSeries>();
   if (extended) return <ExtendDialog centreId={centreId} series={extended} name={extended.customer.name} />;
   return (
@@ -53,7 +55,7 @@ function EndingSeriesSheet({ centreId }: { centreId: string }) {
                 isCompact
                 label="Let it end"
                 fullLabel={`Let it end: ${customer.name}`}
-                action={() => letSeriesEnd(id)}
+                action={() => letEnd(id)}
               />
             </Row>
           </Card>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack, Tap } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
-import { TARGET } from '../../components/theme';
+import { space, TARGET } from '../../components/theme';
 import { useDialog } from '../../hooks/useDialog';
 import type { Reservation } from '../../types/api/desk';
 import { formatMoney } from '../../types/money';
@@ -26,7 +26,13 @@ export const ReservationRow = memo(function ReservationRow({
 }: Props) {
   const openDialog = useDialog();
   const { customer, note, status } = reservation;
-  const contact = dotted(customer.phone, customer.email);
+  const hours = formatHours(reservation);
+  const lines = [
+    hasDate && dotted(formatFullDate(reservation.localDate), hours),
+    dotted(!hasDate && hours, reservation.pitchName, formatMoney(reservation.priceCents, reservation.currency)),
+    dotted(customer.phone, customer.email),
+    note,
+  ];
   const warning = dotted(noShowsOf(customer), clashOf(reservation));
   return (
     <Row gap="s">
@@ -39,15 +45,7 @@ export const ReservationRow = memo(function ReservationRow({
             {customer.name}
             {warning !== '' && <Text preset="label" color="danger">{`  ${warning}`}</Text>}
           </Text>
-          <Hint style={styles.words}>
-            {dotted(
-              hasDate && formatFullDate(reservation.localDate),
-              formatHours(reservation),
-              reservation.pitchName,
-              formatMoney(reservation.priceCents, reservation.currency),
-            )}
-            {[contact, note].map((line) => line && `\n${line}`)}
-          </Hint>
+          <Hint style={styles.words}>{lines.filter(Boolean).join('\n')}</Hint>
         </Stack>
         {children === undefined && (
           <Stack>
@@ -65,6 +63,6 @@ export const ReservationRow = memo(function ReservationRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.s },
   words: { textAlign: 'left' },
 });

@@ -6,7 +6,8 @@ import type { TileProps } from './Tile';
 const CSS = `
 .tile { position: absolute; left: 2px; width: calc(100% - 4px); display: flex; flex-direction: column;
   justify-content: center; padding: 0 6px; border: 0; border-radius: 6px; overflow: hidden; cursor: pointer;
-  font: 12px/16px system-ui, sans-serif; text-align: left; align-items: stretch }
+  font: 12px/16px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  text-align: left; align-items: stretch }
 .tile.tall { justify-content: flex-start; padding-top: 4px }
 .tile:hover { filter: brightness(0.96) }
 .tile:active { opacity: 0.6 }
