@@ -108,7 +108,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.heading('Coming up').waitFor();
     await expect(app.text('Booked: ')).toHaveCount(0);
     await app.tab('Find');
-    await app.tap(/^19:00.*5 places free/);
+    await app.tap(/19:00.*5 places free/);
     await see('match-overlap', app.text('You already have a booking'));
     await app.tap('Back');
     await app.tab('Home');

@@ -97,7 +97,7 @@ test('a dialog closes while its write is pending, and goes when its question doe
   const book = async (time) => player.post('/bookings', await centre.slot(time));
   const [, second] = [await book('18:00'), await book('20:00')];
   const app = await openPhone(player);
-  await app.tap(/^18:00/);
+  await app.tap(/18:00/);
   await app.tap('Cancel booking');
   const release = await holdRequests(app, '**/cancel');
   await app.tap('Yes, cancel booking');
@@ -107,7 +107,7 @@ test('a dialog closes while its write is pending, and goes when its question doe
   await expect(app.text('This booking was cancelled.')).toBeVisible();
 
   await app.tap('Back');
-  await app.tap(/^20:00/);
+  await app.tap(/20:00/);
   await app.tap('Cancel booking');
   await product.admin.post(`/bookings/${second.id}/cancel`, { reason: 'Roof leak' });
   await expect(app.text('Cancelled by the centre: Roof leak')).toBeVisible();
