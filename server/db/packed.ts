@@ -17,9 +17,11 @@ export function packed<Name extends string, Row>(
   const names = Object.keys(cells) as Name[];
   const texts = names.map((name) => sql`coalesce((${cells[name]})::text, '')`);
   const order = orderBy ? sql` order by ${orderBy}` : sql``;
+  // A row that grew key by key would turn into a slow dictionary.
+  const blank = Object.fromEntries(names.map((name) => [name, ''])) as Record<Name, string>;
 
   function unpack(text: string) {
-    const row = {} as Record<Name, string>;
+    const row = { ...blank };
     const values = text.split(NEXT_CELL);
     names.forEach((name, index) => (row[name] = values[index] ?? ''));
     return toRow(row);
