@@ -195,3 +195,20 @@ test('a deletion says what becomes of a match that was handed over, for both pla
   await expect(booker.text(/^Your booking and match on .* are cancelled/)).toBeVisible();
   await expect(heir.text(/^Your match on .* passes to another player/)).toBeVisible();
 });
+
+test('a centre beyond the first few is added from a menu, and none at all cannot be saved', async ({
+  scene,
+}) => {
+  const { app, product, user, centre, open } = scene;
+  const far = await product.addCentre({ name: `Zone ${centre.name}` });
+  await open('/can-play');
+  await app.day(3).click();
+  await app.role('checkbox', centre.name).click();
+  await expect(app.button('Tell me of a place')).toBeDisabled();
+  await app.pick('Another centre', far.name);
+  await expect(app.role('checkbox', far.name)).toBeChecked();
+  await app.pick('Until', '01:00');
+  await app.tap('Tell me of a place');
+  await expect(app.button(/^Remove .*, 18:00–01:00$/)).toBeVisible();
+  expect((await user.get('/me/availability')).items).toMatchObject([{ centreIds: [far.id] }]);
+});

@@ -91,19 +91,17 @@ export async function addAvailability(
     throw new Refusal('invalid_input', `You can name at most ${MAX_AVAILABILITIES} times. Remove one first.`);
 
   const id = newId(now);
-  await w.tx
-    .insert(availabilities)
-    .values(
-      spans.map(({ centreId, start, end }) => ({
-        id,
-        centreId,
-        userId: user.id,
-        localFrom,
-        localTo,
-        startAt: new Date(start),
-        expiresAt: new Date(end),
-      })),
-    );
+  await w.tx.insert(availabilities).values(
+    spans.map(({ centreId, start, end }) => ({
+      id,
+      centreId,
+      userId: user.id,
+      localFrom,
+      localTo,
+      startAt: new Date(start),
+      expiresAt: new Date(end),
+    })),
+  );
   w.hint([toUser(user.id)], { topic: 'availability' });
   announceMatchesTo(w, user.id);
   return { id, ...wanted, expiresAt: expiresAt.toISOString() };
