@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq, sql } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
@@ -11,17 +12,20 @@ import { EVERYONE } from '../live/hints';
 import { found, invalidField } from '../refusal';
 import { hoursOn, knownTimeZone } from '../time';
 import type { Write } from '../writes/write';
+import { keepEarlierOpening } from './earlier-openings';
 
 export type CentreRow = typeof centres.$inferSelect;
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
+
+const weekOf = (row: CentreRow) => WEEKDAYS.map((weekday) => hoursOn(row, weekday));
 
 /** A centre as the server holds it. Replies leave its bands out. */
 export type PricedCentre = Centre & Pick<CentreRow, 'priceBands'>;
 
 export const toCentre = (row: CentreRow, ownPitches: { active: boolean }[]): PricedCentre => ({
   ...row,
-  days: WEEKDAYS.map((weekday) => hoursOn(row, weekday)),
+  days: weekOf(row),
   isListed: !row.hidden && ownPitches.some(({ active }) => active),
 });
 
@@ -85,6 +89,7 @@ type Change = (centre: CentreRow, ownPitches: { id: string }[]) => CentreRow;
 export async function rewriteCentre(w: Write, user: Me, id: string, change: Change) {
   const { centre: before, ownPitches } = await lockVenue(w.tx, user, id);
   const after = change(before, ownPitches);
+  if (!isDeepStrictEqual(weekOf(before), weekOf(after))) await keepEarlierOpening(w, id);
   await w.tx.update(centres).set(after).where(eq(centres.id, id));
   hintCentres(w);
   return { before, after: toCentre(after, ownPitches) };

@@ -10,6 +10,7 @@ import { pitches } from '../db/schema';
 import { found, invalidField, notFound, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintCentres, lockCentre, readCentre } from './centres';
+import { keepEarlierOpening } from './earlier-openings';
 
 type PitchRow = typeof pitches.$inferSelect;
 
@@ -55,6 +56,7 @@ export async function createPitch(w: Write, user: Me, centreId: string, fields: 
     );
   }
   const pitch = { id: newId(w.now()), centreId, ...fields };
+  await keepEarlierOpening(w, centreId);
   await w.tx.insert(pitches).values(pitch);
   hintCentres(w);
   return toPitch(pitch);
@@ -66,6 +68,7 @@ export async function updatePitch(w: Write, user: Me, id: string, changes: Pitch
   if (Object.keys(changes).length === 0) return pitch;
   if (changes.pricePerSlotCents !== undefined)
     requirePayable(changes.pricePerSlotCents, (await readCentre(w.tx, pitch.centreId)).currency);
+  if (changes.active !== undefined) await keepEarlierOpening(w, pitch.centreId);
   await w.tx.update(pitches).set(changes).where(eq(pitches.id, id));
   hintCentres(w);
   return toPitch({ ...pitch, ...changes });
