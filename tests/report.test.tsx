@@ -1,5 +1,5 @@
-import { deskOf } from '../server/test/support/desk';
 import { addCentre } from '../server/test/support/client';
+import { deskOf } from '../server/test/support/desk';
 import { admin, launchAs, newUser } from './support/app';
 import { device } from './support/device';
 

@@ -140,8 +140,17 @@ test('a file that fails on its way never passes for a whole one', async () => {
   const centre = await addCentre();
   const first = Date.parse('2027-06-01T00:00Z');
   const hours = Array.from({ length: ROWS_PER_PAGE }, (_, n) => first + n * HOUR_MS);
-  await storeBookings(world, centre, hours.map((start) => ({ start, end: start + HOUR_MS })));
+  await storeBookings(
+    world,
+    centre,
+    hours.map((start) => ({ start, end: start + HOUR_MS })),
+  );
   // No spreadsheet cell can be made of the last booking.
-  await world.rows(`update bookings set end_at = 'infinity' where centre_id = '${centre.id}' and start_at = to_timestamp(${hours.at(-1) / 1000})`);
-  await assert.rejects(admin.call('GET', `/centres/${centre.id}/reservations.csv?from=2027-06-01&to=2027-06-30`), /terminated|fetch failed/);
+  await world.rows(
+    `update bookings set end_at = 'infinity' where centre_id = '${centre.id}' and start_at = to_timestamp(${hours.at(-1) / 1000})`,
+  );
+  await assert.rejects(
+    admin.call('GET', `/centres/${centre.id}/reservations.csv?from=2027-06-01&to=2027-06-30`),
+    /terminated|fetch failed/,
+  );
 });

@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { doChores } from '../../background';
 import { indexEarlierBookers } from '../../users/search-terms';
 import { times } from './client';
-import { openUpgraded } from './releases';
 import { deskOf } from './desk';
+import { openUpgraded } from './releases';
 import { startWorld } from './world';
 
 export async function startUpgraded(recorded) {
