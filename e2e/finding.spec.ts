@@ -1,5 +1,6 @@
 import { addMatch, times } from '../server/test/support/client';
 import { aPhoto } from '../server/test/support/photos';
+import { formatDate } from '../src/types/phrases';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
 import { setUp } from './support/scenes';
@@ -48,8 +49,8 @@ for (const [index, [look, options]] of Object.entries(LOOKS).entries()) {
     await seeNearestFirst();
     await see('find-elsewhere', app.heading('No open matches'));
     await app.pick('Centre', 'All centres');
+    await app.role('radio', formatDate((await far.schedule()).dates[1])).click();
     await see('find-all', app.heading('Tomorrow'));
-    await app.day(1 + 1).click();
     await app.tap(new RegExp(`^10:00.*${far.name}.* 21 km`));
     await app.tap('Join match');
     await expect(app.text('You are in')).toBeVisible();

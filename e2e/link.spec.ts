@@ -45,3 +45,16 @@ test('a dead link says so before anyone signs in for it', async ({ openPhone }) 
   await expect(app.text('Sign in to open')).toHaveCount(0);
   await expect(app.field('Email')).toBeVisible();
 });
+
+test('the card goes when its link is replaced during sign-in', async ({ openPhone, product }) => {
+  const { centre, organiser } = await setUp(product);
+  const { id, shareUrl } = await addMatch(organiser, await centre.slot());
+  const app = await openPhone();
+  await app.page.clock.install();
+  await app.page.goto(shareUrl);
+  await app.field('Email').waitFor();
+  await organiser.post(`/matches/${id}/link`);
+  await app.page.clock.fastForward(70_000);
+  await expect(app.text('No match has this link.')).toBeVisible();
+  await expect(app.text('9 places free')).toHaveCount(0);
+});

@@ -59,8 +59,8 @@ export function useNearestMatches(centres: Centre[], origin: Centre | undefined,
   );
   const byDistance = (a: string, b: string) => (distances.get(a) ?? 0) - (distances.get(b) ?? 0);
   const neighbours = origin && [...distances.keys()].sort(byDistance).slice(0, NEAR_CENTRES);
-  const isJoinable = ({ viewer, inviteId, startAt }: Match) =>
-    viewer === 'visitor' && !inviteId && Date.parse(startAt) > now;
+  const isJoinable = ({ viewer, inviteId, waitingPosition, startAt }: Match) =>
+    viewer === 'visitor' && !inviteId && !waitingPosition && Date.parse(startAt) > now;
 
   const near = useFirstPage(neighbours, filter, centres.length > 0)?.filter(isJoinable);
   const looksFurther = near?.length === 0 && origin !== undefined && centres.length > NEAR_CENTRES;

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { paintedLink } from '../contexts/display/splash';
 import { useSession } from '../contexts/session/session';
 import type { MatchPreview } from '../types/api/preview';
@@ -12,10 +13,13 @@ export function useLinkPreview() {
   const shareCode = useSession(({ pendingDestination: destination }) =>
     destination?.name === 'MatchLink' ? destination.params.shareCode : '',
   );
+  const queryKey = ['link-preview', shareCode];
+  // Once only, or the page's copy would come back after the link was refused.
+  const isNew = useQueryClient().getQueryState(queryKey) === undefined;
   return useAmbientRead({
-    queryKey: ['link-preview', shareCode],
+    queryKey,
     queryFn: () => publicApi.get<MatchPreview>(path`/match-links/${shareCode}/preview`),
-    initialData: paintedLink?.shareCode === shareCode ? paintedLink.preview : undefined,
+    initialData: isNew && paintedLink?.shareCode === shareCode ? paintedLink.preview : undefined,
     // Each try of a wrong code counts against the network.
     enabled: ({ state }) => shareCode !== '' && !state.error?.isFinal && state.error?.code !== 'rate_limited',
     meta: { follows: [] },
