@@ -6,7 +6,8 @@ import { useNow } from './useNow';
 export function useBookingLimit() {
   const now = useNow();
   const ahead = useMyBookings().data?.filter(
-    ({ countsTowardLimit, hasStarted, startAt }) => countsTowardLimit && !hasStarted && Date.parse(startAt) > now,
+    ({ countsTowardLimit, hasStarted, startAt }) =>
+      countsTowardLimit && !hasStarted && Date.parse(startAt) > now,
   );
   return ahead && ahead.length >= MAX_FUTURE_BOOKINGS
     ? `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`

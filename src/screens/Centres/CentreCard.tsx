@@ -57,7 +57,7 @@ export const CentreCard = memo(function CentreCard({
         <Stack grows>
           {offer && (
             <>
-              <Row wraps gap="xs">
+              <Row wraps gap="xs" style={styles.price}>
                 <Text preset="figure">From {formatShortMoney(offer.fromPriceCents, offer.currency)}</Text>
                 <Hint>for {slotMinutes} min</Hint>
               </Row>
@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   top: { alignItems: 'flex-start', padding: space.xs },
   about: { flex: 1, flexDirection: 'row', gap: space.m, padding: space.s, paddingRight: 0 },
+  price: { alignItems: 'baseline' },
   offer: { borderTopWidth: 1, marginHorizontal: space.m, paddingVertical: space.s },
 });
