@@ -44,10 +44,14 @@ test('the table holds every route of the API, and each has its schemas', async (
   }
 });
 
+// It deletes the callers that every scene shares.
+const LAST = 'DELETE /me';
+const { [LAST]: last, ...others } = ROUTES;
+
 for (const [
   route,
   { allowed, gives = 'ok', refusal = '403 forbidden', except = {}, usesUpScene },
-] of Object.entries(ROUTES)) {
+] of Object.entries({ ...others, [LAST]: last })) {
   test(`${route} is for ${allowed.join(', ')}`, async () => {
     let own = await arranged(route, scene, world);
     const outcomeAs = (role) => own.callers[role].outcome(...requestFor(route, own));
@@ -65,8 +69,7 @@ for (const [
 
     for (const role of allowed) {
       assert.equal(await outcomeAs(role), gives, role);
-      if (usesUpScene && route !== 'DELETE /me')
-        own = await arranged(route, (scene = await newScene()), world);
+      if (usesUpScene && route !== LAST) own = await arranged(route, (scene = await newScene()), world);
     }
   });
 }
