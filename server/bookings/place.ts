@@ -11,7 +11,7 @@ import { Refusal } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
 import type { Span } from '../time';
-import { insertTerms, termValues } from '../users/search-terms';
+import { termValues, withTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
 import type { HeldBooking } from './access';
 import { hintBookings } from './hints';
@@ -20,8 +20,7 @@ import type { BookingRow } from './view';
 const { placeholder } = sql;
 
 const insertBooking = statement('insert_booking', (db) =>
-  db
-    .with(db.$with('indexed', {}).as(insertTerms))
+  withTerms(db)
     .insert(bookings)
     .values({
       id: placeholder('id'),

@@ -54,6 +54,7 @@ export const isChangeable = (
   (row.endAt > now || (row.customerId !== null && row.matchId === null && row.settlement === 'unpaid'));
 
 export function toBooking(row: Omit<BookingRow, 'bookedBy' | 'seriesId' | 'settlement'>, now: Date): Booking {
+  const times = timesOf(row.timezone, row.startAt, row.endAt);
   const deadline = deadlineOf(row.timezone, row.startAt.getTime(), now);
   return {
     id: row.id,
@@ -69,8 +70,15 @@ export function toBooking(row: Omit<BookingRow, 'bookedBy' | 'seriesId' | 'settl
     matchId: row.matchId,
     countsTowardLimit: row.customerId === null,
     hasStarted: row.startAt <= now,
-    ...timesOf(row.timezone, row.startAt, row.endAt),
-    ...deadline,
+    // Spelled out, since spreading is slow and a day has a hundred bookings.
+    startAt: times.startAt,
+    endAt: times.endAt,
+    localDate: times.localDate,
+    localStart: times.localStart,
+    localEnd: times.localEnd,
+    cancellableUntil: deadline.cancellableUntil,
+    localCancelDate: deadline.localCancelDate,
+    localCancelTime: deadline.localCancelTime,
     canCancel: deadline.canCancel && row.status === 'confirmed',
   };
 }

@@ -1,10 +1,12 @@
+import { sql } from 'drizzle-orm';
 import type { NewReservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import { checkPrice } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
 import { hintBookings } from '../bookings/hints';
 import { readCentre, type CentreRow } from '../centres/centres';
-import { lockPitches } from '../centres/pitches';
+import { lockPitch } from '../centres/pitches';
+import { statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings, series } from '../db/schema';
 import { invalidField } from '../refusal';
@@ -20,11 +22,43 @@ export function requirePayable(priceCents: number, currency: string) {
   if ('problem' in reading) throw invalidField('priceCents', reading.problem);
 }
 
+/** Reads the centre after locking, to see the hours and prices that hold. */
+export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {
+  const locks = together(...[...new Set(pitchIds)].sort().map((id) => lockPitch(tx, id)));
+  const [pitches, centre] = await together(locks, readCentre(tx, centreId));
+  return { centre, pitches };
+}
+
 /** All of a plan or none, unless its clashes are to be skipped. */
 export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
   if (clashes.length > 0 && (!skipClashes || free.length === 0)) throw notFree(clashes);
   return free;
 }
+
+const { placeholder } = sql;
+
+const insertDeskBooking = statement('insert_desk_booking', (db) =>
+  db
+    .insert(bookings)
+    .values({
+      id: placeholder('id'),
+      centreId: placeholder('centreId'),
+      pitchId: placeholder('pitchId'),
+      userId: placeholder('userId'),
+      customerId: placeholder('customerId'),
+      seriesId: placeholder('seriesId'),
+      note: placeholder('note'),
+      startAt: placeholder('startAt'),
+      endAt: placeholder('endAt'),
+      isOutsideHours: placeholder('isOutsideHours'),
+      priceCents: placeholder('priceCents'),
+      currency: placeholder('currency'),
+      createdAt: placeholder('createdAt'),
+      createdById: placeholder('createdById'),
+      createdCount: placeholder('createdCount'),
+      status: 'confirmed',
+    }),
+);
 
 interface Terms {
   userId: string | null;
@@ -45,21 +79,23 @@ export async function placePlanned(w: Write, staff: Me, centre: CentreRow, free:
     startAt: new Date(span.start),
     endAt: new Date(span.end),
     isOutsideHours,
-    status: 'confirmed' as const,
     priceCents: terms.priceCents ?? priceCents,
     currency: centre.currency,
     createdAt: now,
     createdById: staff.id,
     createdCount: index === 0 ? free.length : 0,
   }));
-  await w.tx.insert(bookings).values(rows);
   hintOccupancy(w, centre.id);
   hintBookings(w, rows);
-  return readReservations(
-    w.tx,
-    { centre, now },
-    rows.map(({ id }) => id),
+  const [, reservations] = await together(
+    together(...rows.map((row) => insertDeskBooking(w.tx, row))),
+    readReservations(
+      w.tx,
+      { centre, now },
+      rows.map(({ id }) => id),
+    ),
   );
+  return reservations;
 }
 
 export async function bookAtDesk(w: Write, staff: Me, centreId: string, request: NewReservation) {
@@ -67,15 +103,17 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
   const { tx } = w;
   const { localDate, localStart, minutes, repeat, note = null, priceCents = null } = request;
   const { email, userId } = await lockAddressee(tx, request.customer.email);
-  const pitches = await lockPitches(tx, request.pitchIds);
-  const centre = await readCentre(tx, centreId);
+  const { centre, pitches } = await lockForBooking(tx, centreId, request.pitchIds);
   const now = w.now();
   deskSpan(centre, now, request);
   if (priceCents !== null) requirePayable(priceCents, centre.currency);
 
   const dates = repeat ? datesOfSeries(centre, now, localDate, repeat, 'repeat') : [localDate];
-  const free = freePartOf(await planBookings(tx, centre, pitches, dates, request), request.skipClashes);
-  const customerId = await findOrAddCustomer(w, centreId, { ...request.customer, email });
+  const [plan, customerId] = await together(
+    planBookings(tx, centre, pitches, dates, request),
+    findOrAddCustomer(w, centreId, { ...request.customer, email }),
+  );
+  const free = freePartOf(plan, request.skipClashes);
   const regular = repeat && {
     ...repeat,
     id: newId(now),

@@ -1,43 +1,58 @@
-import { and, eq, inArray, notExists } from 'drizzle-orm';
+import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { CustomerDetails } from '../../src/types/api/desk';
-import type { Db } from '../db/database';
+import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings, customers, customerTerms, users } from '../db/schema';
 import { storedAddress } from '../users/addresses';
 import { keyOf, phoneKeyOf } from '../users/folding';
 import { lockMailbox } from '../users/mailboxes';
-import { addTerms, removeTerms } from '../users/search-terms';
+import { removeTerms, termValues, withTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
+
+const { placeholder } = sql;
+
+const lockAccountOf = statement('lock_account_of_email', (db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.email, placeholder('email')))
+    .for('no key update'),
+);
 
 /** An email in its stored spelling, and its account. Neither a first sign-in nor a deletion can now pass this write. */
 export async function lockAddressee(tx: Db, typedEmail: string | null) {
   if (!typedEmail) return { email: null, userId: null };
   await lockMailbox(tx, typedEmail);
   const email = await storedAddress(tx, typedEmail);
-  const [account] = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.email, email))
-    .for('no key update');
+  const [account] = await lockAccountOf(tx, { email });
   return { email, userId: account?.id ?? null };
 }
 
 /** Those who may be the same person. They are locked against being erased meanwhile. */
-function lockAlike(tx: Db, centreId: string, { name, phone, email }: CustomerDetails) {
-  const terms = [keyOf(name), email && keyOf(email), phone && phoneKeyOf(phone)].flatMap(
-    (term) => term || [],
-  );
-  const owners = tx
-    .select({ id: customerTerms.ownerId })
-    .from(customerTerms)
-    .where(and(eq(customerTerms.centreId, centreId), inArray(customerTerms.term, terms)));
-  return tx
+const lockAlike = statement('lock_alike_customers', (db) =>
+  db
     .select()
     .from(customers)
-    .where(inArray(customers.id, owners))
+    .where(
+      sql`${customers.id} = any(array(select owner_id from customer_terms
+        where centre_id = ${placeholder('centreId')} and term = any(${placeholder('terms')}::text[])))`,
+    )
     .orderBy(customers.id)
-    .for('key share');
-}
+    .for('key share'),
+);
+
+const insertCustomer = statement('insert_customer', (db) =>
+  withTerms(db)
+    .insert(customers)
+    .values({
+      id: placeholder('id'),
+      centreId: placeholder('centreId'),
+      personId: placeholder('personId'),
+      name: placeholder('name'),
+      phone: placeholder('phone'),
+      email: placeholder('email'),
+    }),
+);
 
 /** One person is one email; else one phone, unless its emails differ; else a name with nothing beside it. */
 function personAmong(alike: Awaited<ReturnType<typeof lockAlike>>, { name, phone, email }: CustomerDetails) {
@@ -55,16 +70,20 @@ function personAmong(alike: Awaited<ReturnType<typeof lockAlike>>, { name, phone
 
 /** Returns the id of the customer with exactly these details. */
 export async function findOrAddCustomer({ tx, now }: Write, centreId: string, details: CustomerDetails) {
-  const alike = await lockAlike(tx, centreId, details);
-  const known = alike.find(
-    ({ name, phone, email }) => name === details.name && phone === details.phone && email === details.email,
-  );
+  const { name, phone, email } = details;
+  const terms = [keyOf(name), email && keyOf(email), phone && phoneKeyOf(phone)].filter(Boolean);
+  const alike = await lockAlike(tx, { centreId, terms });
+  const known = alike.find((other) => other.name === name && other.phone === phone && other.email === email);
   if (known) return known.id;
   const id = newId(now());
-  await tx
-    .insert(customers)
-    .values({ id, centreId, personId: personAmong(alike, details)?.personId ?? id, ...details });
-  await addTerms(tx, [{ centreId, ownerId: id, ...details }]);
+  const personId = personAmong(alike, details)?.personId ?? id;
+  await insertCustomer(tx, {
+    id,
+    centreId,
+    personId,
+    ...details,
+    ...termValues([{ centreId, ownerId: id, ...details }]),
+  });
   return id;
 }
 

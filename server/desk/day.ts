@@ -3,9 +3,10 @@ import type { Mark, Reservation, ReservationDay } from '../../src/types/api/desk
 import { CLASH_WEEKS } from '../../src/types/desk-rules';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
+import { ONE_ROW, only, statement } from '../db/database';
 import { readBlocks } from '../schedule/blocks';
 import { readClosures } from '../schedule/closures';
-import { bookingsInSpan, spanValues } from '../schedule/occupancy';
+import { blocksInSpan, bookingsInSpan, closuresInSpan, spanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
 import {
   calendarOf,
@@ -21,14 +22,23 @@ import {
   type OpeningDay,
   type Span,
 } from '../time';
-import { reservationsWhere } from './reservations';
+import { packedReservations, reservationsWhere, toReservation } from './reservations';
 import { totalsOf } from './totals';
 
 const { placeholder } = sql;
 // No booking starts later than a year from now.
 const ALL_AHEAD_MS = 368 * DAY_MS;
 
-const readOverlapping = reservationsWhere('select_reservations', bookingsInSpan);
+// Most days have no closure and many no block, and asking that here saves their queries.
+const selectDay = statement('select_day', (db) =>
+  db
+    .select({
+      rows: packedReservations(bookingsInSpan),
+      hasBlocks: sql<boolean>`exists (select from blocks where ${blocksInSpan})`,
+      hasClosures: sql<boolean>`exists (select from closures where ${closuresInSpan})`,
+    })
+    .from(ONE_ROW),
+);
 
 const readClashing = reservationsWhere(
   'select_clashes',
@@ -75,11 +85,13 @@ export async function readDay(
   const { centre, pitches } = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(centre, now, date);
   const { open } = day;
-  const [overlapping, blocks, closures] = await Promise.all([
-    readOverlapping(db, { centre, now, open }, spanValues(centreId, day)),
-    readBlocks(db, centre, day),
-    readClosures(db, centreId, day),
+  const { rows, hasBlocks, hasClosures } = only(await selectDay(db, spanValues(centreId, day)));
+  const [blocks, closures] = await Promise.all([
+    hasBlocks ? readBlocks(db, centre, day) : [],
+    hasClosures ? readClosures(db, centreId, day) : [],
   ]);
+  const setting = { centre, now, open };
+  const overlapping = rows.map((cells) => toReservation(cells, setting));
   const dayStartAt = new Date(day.start).toISOString();
   const items = overlapping.filter(({ startAt }) => startAt >= dayStartAt);
   return {
@@ -91,7 +103,12 @@ export async function readDay(
     blocks,
     closures,
     hours: open.end > open.start ? timesOf(centre.timezone, new Date(open.start), new Date(open.end)) : null,
-    marks: marksOf(centre, day, overlapping.map(spanOf), blocks.map(spanOf)),
+    marks: marksOf(
+      centre,
+      day,
+      rows.map(({ start, end }) => ({ start: Number(start), end: Number(end) })),
+      blocks.map(spanOf),
+    ),
     totals: totalsOf(
       items.map(({ currency, settlement, priceCents }) => ({
         currency,

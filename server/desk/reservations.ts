@@ -48,7 +48,7 @@ const CELLS = {
 };
 type Cells = Record<keyof typeof CELLS, string>;
 
-export interface Setting {
+interface Setting {
   centre: Hours & Pick<Centre, 'id' | 'name' | 'addressText'>;
   now: Date;
   /** Hours that most of the bookings lie in, which saves looking up each one's day. */
@@ -83,7 +83,7 @@ function toSeries(cell: string): Reservation['series'] {
   return { id, everyWeeks: Number(everyWeeks), until, pitchCount: Number(pitchCount) };
 }
 
-function toReservation(cells: Cells, setting: Setting): Reservation {
+export function toReservation(cells: Cells, setting: Setting): Reservation {
   const { centre, now } = setting;
   const span = { start: Number(cells.start), end: Number(cells.end) };
   const row = {
@@ -123,15 +123,21 @@ function toReservation(cells: Cells, setting: Setting): Reservation {
   });
 }
 
-/** Makes a reader of one centre's bookings that meet a condition. */
-export function reservationsWhere(name: string, condition: SQL, order = sql`bookings.start_at, bookings.id`) {
+/** The cells of the bookings that meet a condition, as one column. */
+export function packedReservations(condition: SQL, order = sql`bookings.start_at, bookings.id`) {
   const source = sql`from bookings
     join pitches on pitches.id = bookings.pitch_id
     ${joinHolder}
     left join matches on matches.booking_id = bookings.id and matches.cancelled_at is null
     where ${condition}`;
-  const rows = packed(CELLS, source, (cells) => cells, order);
-  const select = statement(name, (db) => db.select({ all: rows }).from(ONE_ROW));
+  return packed(CELLS, source, (cells) => cells, order);
+}
+
+/** Makes a reader of one centre's bookings that meet a condition. */
+export function reservationsWhere(name: string, condition: SQL, order?: SQL) {
+  const select = statement(name, (db) =>
+    db.select({ all: packedReservations(condition, order) }).from(ONE_ROW),
+  );
   return async (db: Db, setting: Setting, values: Record<string, unknown>) =>
     only(await select(db, values)).all.map((cells) => toReservation(cells, setting));
 }

@@ -5,8 +5,6 @@ import { SERIES_WARNING_WEEKS } from '../../src/types/desk-rules';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { isConfirmed, type BookingRow } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
-import { readCentre } from '../centres/centres';
-import { lockPitches } from '../centres/pitches';
 import type { Db } from '../db/database';
 import { bookings, customers, series } from '../db/schema';
 import { found, Refusal } from '../refusal';
@@ -14,7 +12,7 @@ import { hintDesk } from '../schedule/hints';
 import type { Services } from '../services';
 import { addDays, timesOf } from '../time';
 import type { Write } from '../writes/write';
-import { freePartOf, placePlanned } from './book';
+import { freePartOf, lockForBooking, placePlanned } from './book';
 import { lockAddressee } from './customers';
 import { todayAt } from './hours';
 import { datesOfSeries, planBookings } from './plan';
@@ -131,7 +129,7 @@ export async function extendSeries(
   requireStaffOf(staff, centreId);
   const [seen] = await selectLatest(tx, id);
   const { userId } = await lockAddressee(tx, seen?.email ?? null);
-  const pitches = await lockPitches(tx, pitchIds);
+  const { centre, pitches } = await lockForBooking(tx, centreId, pitchIds);
   const row = await lockSeries(tx, id);
   const [latest] = await selectLatest(tx, id).for('key share', { of: customers });
   if (!latest?.name || !latest.customerId)
@@ -139,7 +137,6 @@ export async function extendSeries(
   if (latest.email !== seen?.email) return extendSeries(w, staff, id, { until, skipClashes });
   if (until === row.until) return [];
 
-  const centre = await readCentre(tx, centreId);
   const now = w.now();
   const first = nextDateOf(row, todayAt(centre, now));
   const dates = datesOfSeries(centre, now, first, { ...row, until }, 'until');

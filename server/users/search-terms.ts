@@ -9,10 +9,12 @@ const USERS_AT_ONCE = 500;
 
 type Entry = Searchable & { centreId: string; ownerId: string };
 
-/** Takes `termValues`. A booking runs it as a part of its own statement. */
-export const insertTerms = sql`insert into customer_terms (centre_id, term, owner_id)
+const insertTerms = sql`insert into customer_terms (centre_id, term, owner_id)
   select * from unnest(${placeholder('termCentreIds')}::text[], ${placeholder('terms')}::text[], ${placeholder('termOwnerIds')}::text[])
   on conflict do nothing`;
+
+/** Begins a statement that also adds the terms of its `termValues`. */
+export const withTerms = (db: Db) => db.with(db.$with('indexed', {}).as(insertTerms));
 
 export function termValues(entries: Entry[]) {
   const rows = entries.flatMap((entry) => termsOf(entry).map((term) => ({ entry, term })));
@@ -23,14 +25,11 @@ export function termValues(entries: Entry[]) {
   };
 }
 
-const runInsertTerms = statement('insert_terms', (db) =>
-  db
-    .with(db.$with('indexed', {}).as(insertTerms))
+const addTerms = statement('insert_terms', (db) =>
+  withTerms(db)
     .select({ done: sql`1` })
     .from(ONE_ROW),
 );
-
-export const addTerms = (tx: Db, entries: Entry[]) => runInsertTerms(tx, termValues(entries));
 
 export const removeTerms = (tx: Db, ownerIds: string[]) =>
   tx.delete(customerTerms).where(inArray(customerTerms.ownerId, ownerIds)).returning();
@@ -50,7 +49,7 @@ export async function renewTerms(
     );
     return [...centreIds].map((centreId) => ({ centreId, ownerId: id, name, email }));
   });
-  if (entries.length > 0) await addTerms(tx, entries);
+  if (entries.length > 0) await addTerms(tx, termValues(entries));
 }
 
 /** The migration that made the index gave those who had booked before it an empty term. */
