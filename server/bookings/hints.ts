@@ -1,12 +1,8 @@
-import { and, eq, gt } from 'drizzle-orm';
-import { bookings } from '../db/schema';
+import { eq } from 'drizzle-orm';
+import { customerTerms } from '../db/schema';
 import { toStaffOf, toUser } from '../live/hints';
 import { hintDesk } from '../schedule/hints';
-import { DAY_MS } from '../time';
 import type { Write } from '../writes/write';
-
-// As far back as the desk's strip of days reaches.
-const RECENT_MS = 8 * DAY_MS;
 
 const audienceOf = (centreId: string, bookerId: string | null) => [
   ...(bookerId ? [toUser(bookerId)] : []),
@@ -30,9 +26,9 @@ export function hintBookings(
 
 /** For a change to the name that staff see on someone's bookings. */
 export async function hintDesksOf(w: Write, userId: string) {
-  const recent = await w.tx
-    .selectDistinct({ centreId: bookings.centreId })
-    .from(bookings)
-    .where(and(eq(bookings.userId, userId), gt(bookings.endAt, new Date(w.now().getTime() - RECENT_MS))));
-  for (const { centreId } of recent) hintDesk(w, centreId);
+  const knownAt = await w.tx
+    .selectDistinct({ centreId: customerTerms.centreId })
+    .from(customerTerms)
+    .where(eq(customerTerms.ownerId, userId));
+  for (const { centreId } of knownAt) hintDesk(w, centreId);
 }

@@ -38,26 +38,24 @@ export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
 const { placeholder } = sql;
 
 const insertDeskBooking = statement('insert_desk_booking', (db) =>
-  db
-    .insert(bookings)
-    .values({
-      id: placeholder('id'),
-      centreId: placeholder('centreId'),
-      pitchId: placeholder('pitchId'),
-      userId: placeholder('userId'),
-      customerId: placeholder('customerId'),
-      seriesId: placeholder('seriesId'),
-      note: placeholder('note'),
-      startAt: placeholder('startAt'),
-      endAt: placeholder('endAt'),
-      isOutsideHours: placeholder('isOutsideHours'),
-      priceCents: placeholder('priceCents'),
-      currency: placeholder('currency'),
-      createdAt: placeholder('createdAt'),
-      createdById: placeholder('createdById'),
-      createdCount: placeholder('createdCount'),
-      status: 'confirmed',
-    }),
+  db.insert(bookings).values({
+    id: placeholder('id'),
+    centreId: placeholder('centreId'),
+    pitchId: placeholder('pitchId'),
+    userId: placeholder('userId'),
+    customerId: placeholder('customerId'),
+    seriesId: placeholder('seriesId'),
+    note: placeholder('note'),
+    startAt: placeholder('startAt'),
+    endAt: placeholder('endAt'),
+    isOutsideHours: placeholder('isOutsideHours'),
+    priceCents: placeholder('priceCents'),
+    currency: placeholder('currency'),
+    createdAt: placeholder('createdAt'),
+    createdById: placeholder('createdById'),
+    createdCount: placeholder('createdCount'),
+    status: 'confirmed',
+  }),
 );
 
 interface Terms {

@@ -2,7 +2,7 @@ import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { CustomerDetails } from '../../src/types/api/desk';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { bookings, customers, customerTerms, users } from '../db/schema';
+import { bookings, customers, users } from '../db/schema';
 import { storedAddress } from '../users/addresses';
 import { keyOf, phoneKeyOf } from '../users/folding';
 import { lockMailbox } from '../users/mailboxes';
