@@ -26,10 +26,13 @@ test('values from a newer server get a plain fallback', async ({ openPhone, prod
   await app.tap(/Other level.*Not open/);
   await expect(app.text('This match is not open to join.')).toBeVisible();
   await app.tap('Back');
-  await app.openDeskGrid();
+  await app.tab('Home');
+  await app.tap(/^Your centre/);
+  await app.day(3).click();
   await expect(app.role('img', 'Pitch A, 18:00, Closed')).toBeVisible();
-  await app.role('radio', 'Reservations').click();
-  await expect(app.text('Clashes with the schedule')).toHaveCount(2);
+  await app.tap('Back');
+  await app.openDiary();
+  await expect(app.button(/^Pitch A, .*Clashes with the schedule/)).toHaveCount(2);
 
   await app.tap('Manage centre');
   await app.tap(/^Pitch A/);

@@ -175,6 +175,14 @@ test('guests get names, and their host owes their shares', async ({ openPhone, p
   await expect(app.text('€11.43 each now, €8.00 if full')).toBeVisible();
   await expect(app.text(/^€34.29$/)).toBeVisible();
 
+  await app.page
+    .getByRole('img', { name: '2 players, 5 guests, 3 free' })
+    .locator('[tabindex="-1"]')
+    .first()
+    .click();
+  await expect(app.heading(organiser.displayName)).toBeVisible();
+  await app.tap('Back');
+
   await app.tap('Name your guests');
   await app.field('Guest 2').fill('x'.repeat(31));
   await app.tap('Save names');

@@ -39,12 +39,11 @@ const onePerPlayer = ({ items }: List<SentInvite>) =>
   items.filter((invite) => invite === items.findLast(({ toUserId }) => toUserId === invite.toUserId));
 
 /** A member's own invites, and all of them for the organiser. */
-export const useSentInvites = (matchId: string, enabled = true) =>
+export const useSentInvites = (matchId: string) =>
   useRead({
     queryKey: sentKey(matchId),
     queryFn: () => api.get<List<SentInvite>>(path`/matches/${matchId}/invites`),
     select: onePerPlayer,
-    enabled,
     meta: { follows: [INVITES, { topic: 'match', id: matchId }], stored: 'recent' },
   });
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenPlayer } from '../../hooks/useAppNavigation';
 import type { Match, MatchPlayer } from '../../types/api/matches';
@@ -7,7 +8,7 @@ import { Avatar } from '../people/Avatar';
 import { Row, Stack, Tap } from '../primitives/layout';
 import { PitchLines } from '../primitives/PitchLines';
 import { Text } from '../primitives/Text';
-import { RADIUS, useColors } from '../theme';
+import { RADIUS, TARGET, useColors } from '../theme';
 
 /** Whoever holds a place. A guest has no account, and without a name is their host's "+1". */
 interface Holder {
@@ -68,13 +69,29 @@ export function PlacesBar({ match }: { match: Match }) {
   );
 }
 
+/** For the thumb. The roster has the same link for every way of use. */
+function ProfileShortcut({ userId }: { userId: string }) {
+  const openPlayer = useOpenPlayer();
+  return (
+    <Tap
+      role="none"
+      repeats={false}
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => openPlayer(userId)}
+      style={styles.shortcut}
+    />
+  );
+}
+
 // Players in each line of one team, from the goal outwards.
 const formationFor = (capacity: number) => (capacity > 10 ? [1, 3, 2] : [1, 2, 2]);
 
 /** The places as two teams on a pitch. */
 export function PlacesOnPitch({ match }: { match: Match }) {
   const colors = useColors();
-  const openPlayer = useOpenPlayer();
+  // The faces are painted first, and can be tapped a frame later.
+  const isTappable = useDeferredValue(true, false);
   const places = placesOf(match);
   const team = formationFor(match.capacity);
   const lines = [...team, ...[...team].reverse()].map((size) => places.splice(0, size));
@@ -90,29 +107,12 @@ export function PlacesOnPitch({ match }: { match: Match }) {
       <PitchLines />
       {lines.map((line, lineIndex) => (
         <Stack key={lineIndex} grows style={styles.line}>
-          {line.map((place, index) => {
-            const face = place && <Avatar {...place} size={34} isOnTurf />;
-            const userId = place?.userId;
-            return userId ? (
-              // A shortcut for the thumb. The roster below has the same link for every way of use.
-              <Tap
-                key={index}
-                role="none"
-                repeats={false}
-                accessible={false}
-                tabIndex={-1}
-                hitSlop={3}
-                onPress={() => openPlayer(userId)}
-                style={taken}
-              >
-                {face}
-              </Tap>
-            ) : (
-              <View key={index} style={place ? taken : free}>
-                {face}
-              </View>
-            );
-          })}
+          {line.map((place, index) => (
+            <View key={index} style={place ? taken : free}>
+              {place && <Avatar {...place} size={34} isOnTurf />}
+              {isTappable && place?.userId && <ProfileShortcut userId={place.userId} />}
+            </View>
+          ))}
         </Stack>
       ))}
     </View>
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
+  shortcut: { position: 'absolute', width: TARGET, height: TARGET },
   line: { alignItems: 'center', justifyContent: 'space-evenly' },
   disc: {
     width: 38,

@@ -8,16 +8,20 @@ import { Notice, Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useInviteWrites, useInvitingMatches } from '../../hooks/useInvites';
+import { useInviteWrites, useInvitingMatches, useSentInvites } from '../../hooks/useInvites';
 import type { SentInvite } from '../../types/api/invites';
 
 const TONES = { in: 'good', waiting: 'info', out: 'warning', none: 'info' } as const;
 
-export const AnswerPill = ({ answer }: Pick<SentInvite, 'answer'>) => (
+const AnswerPill = ({ answer }: Pick<SentInvite, 'answer'>) => (
   <Row>
     <Pill tone={lookUp(TONES, answer)} label={lookUp(INVITE_ANSWERS, answer) ?? 'Invited'} />
   </Row>
 );
+
+/** For a player on the roster. */
+export const InvitedMark = ({ matchId, userId }: { matchId: string; userId: string }) =>
+  useSentInvites(matchId).data?.some(({ toUserId }) => toUserId === userId) && <AnswerPill answer="in" />;
 
 const tally = (invites: SentInvite[]) =>
   Object.entries(INVITE_ANSWERS)
@@ -28,7 +32,8 @@ const tally = (invites: SentInvite[]) =>
     .join(' · ');
 
 /** The answers so far, and the way to more invites. Whoever is in is on the roster above. */
-export function SentInvites({ matchId, invites }: { matchId: string; invites: SentInvite[] }) {
+export function SentInvites({ matchId }: { matchId: string }) {
+  const invites = useSentInvites(matchId).data ?? [];
   const navigation = useAppNavigation();
   return (
     <>

@@ -71,10 +71,10 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
         <BelowTheFold>
           {hasPlace && isOrganiser && <SearchCard match={match} />}
           {hasPlace && <YourPlace match={match} />}
+          {needsNoLink(match) && isAhead(match) && <PushOffer />}
           <PreloadSheets />
         </BelowTheFold>
       </Content>
-      {needsNoLink(match) && isAhead(match) && <PushOffer />}
       <MatchFooter match={match} shareCode={shareCode} onNextWeek={goToNextWeek} />
     </>
   );

@@ -2,18 +2,17 @@ import { levelName } from '../../components/format';
 import { PersonRow } from '../../components/people/PersonRow';
 import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { BelowTheFold, useDrawnCount } from '../../components/primitives/firstFrame';
+import { useDrawnCount } from '../../components/primitives/firstFrame';
 import { Card } from '../../components/primitives/layout';
 import { Heading } from '../../components/primitives/Text';
 import { useDialog } from '../../hooks/useDialog';
-import { useSentInvites } from '../../hooks/useInvites';
 import { isAhead, isMember, useMatchWrites } from '../../hooks/useMatches';
 import type { Match, MatchPlayer } from '../../types/api/matches';
 import { plural } from '../../types/phrases';
 import { describeGuests } from './describeGuests';
-import { AnswerPill, SentInvites } from './Invites';
+import { InvitedMark, SentInvites } from './Invites';
 
-const PLAYERS_IN_VIEW = 3;
+const PLAYERS_IN_VIEW = { organiser: 2, others: 4 };
 
 function RemoveDialog({ matchId, player }: { matchId: string; player: MatchPlayer }) {
   const { removePlayer } = useMatchWrites();
@@ -30,12 +29,14 @@ function RemoveDialog({ matchId, player }: { matchId: string; player: MatchPlaye
 }
 
 export function PlayerList({ match }: { match: Match }) {
-  const drawn = useDrawnCount(PLAYERS_IN_VIEW);
+  const drawn = useDrawnCount(
+    match.viewer === 'organiser' ? PLAYERS_IN_VIEW.organiser : PLAYERS_IN_VIEW.others,
+  );
+  const isAllDrawn = drawn === Infinity;
   // Held by the list and not by the row, so that a player who leaves meanwhile can still be kept out.
   const openDialog = useDialog();
   const canInvite = isMember(match) && isAhead(match);
   const canRemove = canInvite && match.viewer === 'organiser';
-  const invites = useSentInvites(match.id, canInvite).data ?? [];
   return (
     <Card>
       <Heading>{`Players · ${match.occupied} of ${match.capacity}`}</Heading>
@@ -54,7 +55,7 @@ export function PlayerList({ match }: { match: Match }) {
             player={{ ...player, id: userId }}
             detail={facts.filter(Boolean).join(' · ')}
           >
-            {canInvite && invites.some(({ toUserId }) => toUserId === userId) && <AnswerPill answer="in" />}
+            {canInvite && isAllDrawn && <InvitedMark matchId={match.id} userId={userId} />}
             {canRemove && !isOrganiser && !isBooker && (
               <IconButton
                 icon="left"
@@ -67,7 +68,7 @@ export function PlayerList({ match }: { match: Match }) {
           </PersonRow>
         );
       })}
-      <BelowTheFold>{canInvite && <SentInvites matchId={match.id} invites={invites} />}</BelowTheFold>
+      {canInvite && isAllDrawn && <SentInvites matchId={match.id} />}
     </Card>
   );
 }
