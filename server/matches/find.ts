@@ -4,7 +4,6 @@ import { weekdayBefore, weekdayOf } from '../../src/types/hours-rules';
 import { LEVELS } from '../../src/types/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
-import { statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
@@ -19,14 +18,15 @@ import {
   type Span,
 } from '../time';
 import { apartFrom } from '../users/blocking';
-import { selectMatches, toMatch } from './view';
+import { matchStatement, selectMatches } from './row';
+import { toMatch } from './view';
 
 const PAGE_SIZE = 20;
 const { placeholder } = sql;
 
 // One lower bound, so that the index scan starts there and never in the history.
 const search = (name: string, where?: SQL) =>
-  statement(name, (db) =>
+  matchStatement(name, (db) =>
     selectMatches(db, sql`to_user_id = ${placeholder('userId')}`)
       .where(
         and(

@@ -5,47 +5,15 @@ import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
 import { WAITING_CUTOFF_HOURS } from '../../src/types/match-rules';
 import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
-import { sessionColumns } from '../bookings/view';
-import { statement, type Db } from '../db/database';
-import { bookings, centres, matches, matchPlayers, pitches } from '../db/schema';
+import type { Db } from '../db/database';
+import { bookings, matches, matchPlayers } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS, timesOf } from '../time';
-import { openInvites, roster, waiters, type Party } from './people';
+import type { Party } from './people';
+import { matchStatement, selectMatches, type MatchRow } from './row';
 
-const isRepeated = sql<boolean>`matches.run_id is not null and exists (
-  select from matches later
-  where later.run_id = matches.run_id and later.end_at > matches.end_at and later.cancelled_at is null)`;
-
-/** One query, however many matches and players there are. A search reads only some invites, and looks for no later match. */
-export const selectMatches = (db: Db, searchedInvites?: SQL) =>
-  db
-    .select({
-      id: matches.id,
-      bookingId: matches.bookingId,
-      organiserId: matches.organiserId,
-      level: matches.level,
-      listed: matches.listed,
-      capacity: matches.capacity,
-      occupied: matches.occupied,
-      shareCode: matches.shareCode,
-      cancelledBy: matches.cancelledBy,
-      cancelReason: bookings.cancelReason,
-      bookerId: bookings.userId,
-      runId: matches.runId,
-      isRepeated: searchedInvites ? sql<boolean>`false` : isRepeated,
-      kickOffPriceCents: matches.kickOffPriceCents,
-      ...sessionColumns,
-      roster,
-      waiters,
-      invites: openInvites(searchedInvites ?? sql`true`),
-    })
-    .from(matches)
-    .innerJoin(bookings, eq(bookings.id, matches.bookingId))
-    .innerJoin(centres, eq(centres.id, bookings.centreId))
-    .innerJoin(pitches, eq(pitches.id, bookings.pitchId));
-
-export type MatchRow = Awaited<ReturnType<typeof selectMatches>>[number];
+export type { MatchRow };
 
 export const placesOf = ({ guestCount }: Pick<Party, 'guestCount'>) => 1 + guestCount;
 
@@ -182,9 +150,9 @@ export const joinedAndEndingAfter = (userId: string | SQLWrapper, instant: Date 
   );
 
 export const isThisMatch = eq(matches.id, sql.placeholder('id'));
-const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
+const selectMatch = matchStatement('select_match', (db) => selectMatches(db).where(isThisMatch));
 const selectJoined = (name: string, more?: SQL) =>
-  statement(name, (db) =>
+  matchStatement(name, (db) =>
     selectMatches(db)
       .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
       .where(and(joinedAndEndingAfter(sql.placeholder('userId'), sql.placeholder('after')), more))
