@@ -1,9 +1,9 @@
 // Spells out what the server sends, for screens, pushes and emails. Times are never converted here.
 import type { Deadline, Times } from './api/common';
+import { daysBetween } from './dates';
 
 const WEEKDAYS = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-const DAY_MS = 86_400_000;
 
 export function dateParts(date: string) {
   const midnight = new Date(date);
@@ -38,7 +38,7 @@ const DAWN = '05:00';
 /** Days from the centre's today. Its clock is as far from UTC now as it is at `startAt`, give or take a clock change. */
 function daysUntil({ startAt, localDate, localStart }: Times, now: number) {
   const offset = Date.parse(`${localDate}T${localStart}:00Z`) - Date.parse(startAt);
-  return Date.parse(localDate) / DAY_MS - Math.floor((now + offset) / DAY_MS);
+  return daysBetween(new Date(now + offset).toISOString().slice(0, 10), localDate);
 }
 
 /** "Today", "Tomorrow", or else the date. */
