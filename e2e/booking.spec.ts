@@ -21,8 +21,8 @@ test('check 1: a new user signs in, sets up a profile and sees the empty Home', 
   await expect(app.text('Enter your name.')).toBeVisible();
   await app.pick('Favourite centre', 'Sample Arena');
   await app.tap('Level: choose');
-  await expect(app.button('Advanced')).toContainText('played for a club');
-  await app.tap('Beginner');
+  await expect(app.button(/^Advanced/)).toContainText('played for a club');
+  await app.tap(/^Beginner/);
   await expect(app.text('New to the game')).toBeVisible();
   await app.setUpProfile('<b>Al</b>', 'Advanced');
 

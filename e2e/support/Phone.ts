@@ -41,7 +41,7 @@ export class Phone {
   async pick(picker: string, option: string) {
     await this.tap(new RegExp(`^${picker}: `));
     const menu = this.page.getByRole('group', { name: picker });
-    const wanted = menu.getByRole('button', { name: option, exact: true });
+    const wanted = menu.getByRole('button').filter({ has: this.page.getByText(option, { exact: true }) });
     // A long menu draws its options as it is scrolled.
     await expect(async () => {
       if ((await wanted.count()) === 0) await menu.getByRole('button').last().scrollIntoViewIfNeeded();

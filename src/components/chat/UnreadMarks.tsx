@@ -14,9 +14,9 @@ export function ChatButton({ matchId }: { matchId: string }) {
   const unread = useUnreadMessages(matchId);
   const look =
     unread > 0
-      ? { label: `Chat · ${unread} new`, fullLabel: `Chat, ${newMessages(unread)}` }
+      ? { label: `${unread} new`, fullLabel: `Chat, ${newMessages(unread)}` }
       : { label: 'Chat', preset: 'secondary' as const };
-  return <Button {...look} isCompact icon="chat" onPress={() => navigation.navigate('Chat', { matchId })} />;
+  return <Button {...look} isSmall icon="chat" onPress={() => navigation.navigate('Chat', { matchId })} />;
 }
 
 /** For a match's card. */

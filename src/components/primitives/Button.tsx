@@ -79,7 +79,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={20} />
       )}
-      <Text preset={isSmall ? 'label' : 'strong'} color={color} style={styles.label}>
+      <Text
+        preset={isSmall ? 'label' : 'strong'}
+        color={color}
+        maxFontSizeMultiplier={isSmall ? 1.3 : 2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tap>

@@ -58,14 +58,7 @@ export function BarePicker({ label, problem, options, value, onValueChange }: Pr
         flatListProps={{ role: 'group', 'aria-label': label }}
         renderRightIcon={() => <Icon name="down" color="muted" />}
         renderItem={(option: Option) => (
-          <Row
-            ref={(item) => nameMenu?.(item, label)}
-            accessible
-            role="button"
-            aria-label={option.label}
-            accessibilityHint={option.detail}
-            style={styles.option}
-          >
+          <Row ref={(item) => nameMenu?.(item, label)} accessible role="button" style={styles.option}>
             <Stack grows>
               <Text>{option.label}</Text>
               {option.detail !== undefined && <Hint>{option.detail}</Hint>}

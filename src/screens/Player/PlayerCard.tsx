@@ -18,7 +18,7 @@ const STANDINGS = {
 
 const Figure = ({ label, value }: { label: string; value: string }) => (
   <Stack grows accessible style={styles.centre}>
-    <Text preset="heading" style={styles.words}>
+    <Text preset="heading" maxFontSizeMultiplier={1.3} style={styles.words}>
       {value}
     </Text>
     <Hint style={styles.words}>{label}</Hint>
