@@ -17,18 +17,6 @@ import { deskSpan } from './hours';
 import { datesOfSeries, notFree, planBookings, type Plan } from './plan';
 import { readReservations } from './reservations';
 
-export function requirePayable(priceCents: number, currency: string) {
-  const reading = checkPrice(priceCents, currency);
-  if ('problem' in reading) throw invalidField('priceCents', reading.problem);
-}
-
-/** Reads the centre after locking, to see the hours and prices that hold. */
-export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {
-  const locks = together(...[...new Set(pitchIds)].sort().map((id) => lockPitch(tx, id)));
-  const [pitches, centre] = await together(locks, readCentre(tx, centreId));
-  return { centre, pitches };
-}
-
 /** All of a plan or none, unless its clashes are to be skipped. */
 export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
   if (clashes.length > 0 && (!skipClashes || free.length === 0)) throw notFree(clashes);
