@@ -273,7 +273,9 @@ test('a regular is warned of, extended past a clash, edited and cancelled from a
   await expect(app.text('this and 2 more')).toBeVisible();
 });
 
-test('a no-show marked by a colleague shows in the open sheet, and beside the next booking', async ({ desk }) => {
+test('a no-show marked by a colleague shows in the open sheet, and beside the next booking', async ({
+  desk,
+}) => {
   const { app, book, staff } = desk;
   const { id } = await book('Caller 1');
   await book('Caller 1', { localStart: '20:00' });

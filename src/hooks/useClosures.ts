@@ -1,24 +1,19 @@
-import type { QueryRules } from '../contexts/cache/queryRules';
 import type { List } from '../types/api/common';
 import type { AffectedBooking, Closure, ClosureRange, Closures, NewClosureJson } from '../types/api/schedule';
 import { api, path } from './api';
 import { nextPossibleDayStart } from './moments';
 import { BOOKING_HINTS } from './useBookings';
+import { deskRules } from './useReservations';
 import { dropFromList, itemsOf, storeInList, useRead } from './useServer';
 import { useWrite } from './useWrite';
 
 const closuresKey = (centreId: string) => ['closures', centreId];
 
-const rulesAt = (centreId: string): QueryRules => ({
-  follows: [{ topic: 'desk', id: centreId }, { topic: 'centres' }],
-  needs: { staffAt: centreId },
-});
-
 export const useClosures = (centreId: string) =>
   useRead({
     queryKey: closuresKey(centreId),
     queryFn: () => api.get<Closures>(path`/centres/${centreId}/closures`),
-    meta: { ...rulesAt(centreId), stored: 'recent' },
+    meta: { ...deskRules(centreId), stored: 'recent' },
     changesAt: (_, readAt) => [nextPossibleDayStart(readAt)],
   });
 
@@ -29,7 +24,7 @@ export function useAffectedBookings(centreId: string, range: ClosureRange | unde
     queryKey: ['affected-bookings', centreId, params ?? null],
     queryFn: () => api.get<List<AffectedBooking>>(path`/centres/${centreId}/closures/affected`, params),
     select: itemsOf<AffectedBooking>,
-    meta: rulesAt(centreId),
+    meta: deskRules(centreId),
     enabled: range !== undefined,
   });
 }

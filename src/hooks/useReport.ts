@@ -4,6 +4,7 @@ import type { CentreReport, ChainReport, Separator } from '../types/api/report';
 import { csvNameOf, problemOfRange, type DateRange } from '../types/report-rules';
 import { api, path, requestForFile } from './api';
 import { nextPossibleDayStart } from './moments';
+import { deskRules } from './useReservations';
 import { useRead } from './useServer';
 
 const CHAIN_REFRESH_MS = 60_000;
@@ -12,9 +13,7 @@ const scopeOf = (centreId: string | undefined) => (centreId ? path`/centres/${ce
 
 // Some centre of a chain is always taking a booking, so its report follows the clock instead.
 const rulesOf = (centreId: string | undefined): QueryRules =>
-  centreId
-    ? { follows: [{ topic: 'desk', id: centreId }, { topic: 'centres' }], needs: { staffAt: centreId } }
-    : { follows: [{ topic: 'centres' }], needs: 'admin' };
+  centreId ? deskRules(centreId) : { follows: [{ topic: 'centres' }], needs: 'admin' };
 
 /** Without a centre it is the chain's, and without a range it covers the last days. */
 export const useReport = (centreId: string | undefined, range: DateRange | undefined) =>

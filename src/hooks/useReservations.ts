@@ -26,7 +26,7 @@ import { useWrite } from './useWrite';
 
 const DESK: Hint[] = [{ topic: 'desk' }];
 
-const deskRules = (centreId: string): QueryRules => ({
+export const deskRules = (centreId: string): QueryRules => ({
   follows: [{ topic: 'desk', id: centreId }, { topic: 'centres' }],
   needs: { staffAt: centreId },
 });

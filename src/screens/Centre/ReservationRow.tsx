@@ -29,7 +29,11 @@ export const ReservationRow = memo(function ReservationRow({
   const hours = formatHours(reservation);
   const lines = [
     hasDate && dotted(formatFullDate(reservation.localDate), hours),
-    dotted(!hasDate && hours, reservation.pitchName, formatMoney(reservation.priceCents, reservation.currency)),
+    dotted(
+      !hasDate && hours,
+      reservation.pitchName,
+      formatMoney(reservation.priceCents, reservation.currency),
+    ),
     dotted(customer.phone, customer.email),
     note,
   ];

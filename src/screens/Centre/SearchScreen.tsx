@@ -32,7 +32,7 @@ function Results({ centreId, q }: { centreId: string; q: string }) {
               <ReservationRow reservation={reservation} hasDate />
             </Card>
           )}
-          empty={<EmptyState title="No bookings found" message="Try a part of the name, phone or email." />}
+          empty={<EmptyState title="No bookings found" message="Try the start of a name, phone or email." />}
         />
       )}
     </Loaded>

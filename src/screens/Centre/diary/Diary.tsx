@@ -122,7 +122,7 @@ export const Diary = memo(function Diary({ centre, day }: { centre: Centre; day:
         </View>
       </View>
       <ScrollView ref={down} tabIndex={0} contentOffset={offset} refreshControl={usePullToRefresh()}>
-        <Ruling day={day} scale={scale} gutter={gutter} />
+        <Ruling day={day} scale={scale} gutter={gutter} isDrawn={isDrawn} />
         <Animated.ScrollView
           ref={across}
           horizontal

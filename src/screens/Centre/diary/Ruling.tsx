@@ -1,21 +1,29 @@
 // What lies behind and beside the diary's entries.
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LateMark } from '../../../components/booking/LateMark';
 import { Text } from '../../../components/primitives/Text';
 import { space, useColors } from '../../../components/theme';
 import { useNow } from '../../../hooks/useNow';
 import type { ReservationDay } from '../../../types/api/desk';
-import { lengthOf, MAX_TEXT_SCALE, minutesInto, stretchOf } from './lanes';
+import { lengthOf, MAX_TEXT_SCALE, minutesInto, stretchOf, type Stretch } from './lanes';
 
 interface Props {
   day: ReservationDay;
   scale: number;
 }
 
+interface RulingProps extends Props {
+  gutter: number;
+  isDrawn(hour: Stretch): boolean;
+}
+
 /** The hours with their lines, and the opening hours as the lighter ground. */
-export const Ruling = memo(function Ruling({ day, scale, gutter }: Props & { gutter: number }) {
+export function Ruling({ day, scale, gutter, isDrawn }: RulingProps) {
   const colors = useColors();
+  const hours = day.marks.slice(0, -1).map((mark) => {
+    const from = minutesInto(day, Date.parse(mark.startAt));
+    return { mark, from, to: from + 60 };
+  });
   const open = day.hours && stretchOf(day, day.hours);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -32,14 +40,10 @@ export const Ruling = memo(function Ruling({ day, scale, gutter }: Props & { gut
           ]}
         />
       )}
-      {day.marks.slice(0, -1).map((mark) => (
+      {hours.filter(isDrawn).map(({ mark, from }) => (
         <View
           key={mark.startAt}
-          style={[
-            styles.across,
-            styles.hour,
-            { top: minutesInto(day, Date.parse(mark.startAt)) * scale, borderColor: colors.line },
-          ]}
+          style={[styles.across, styles.hour, { top: from * scale, borderColor: colors.line }]}
         >
           <Text preset="figure" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {mark.localStart}
@@ -49,7 +53,7 @@ export const Ruling = memo(function Ruling({ day, scale, gutter }: Props & { gut
       ))}
     </View>
   );
-});
+}
 
 export function NowLine({ day, scale }: Props) {
   const { danger } = useColors();
