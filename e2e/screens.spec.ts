@@ -36,7 +36,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const isNarrow = look === 'narrow';
     const name = isNarrow
       ? 'Example Indoor Football and Futsal Centre by the Old Harbour'
-      : `Example ${look === 'dark' ? 'Park' : 'Hall'}`;
+      : `Example ${look === 'dark' ? 'Park' : 'Dome'}`;
     const { centre, others } = await setScene(product, name);
     const app = await openPhone(undefined, { ...options, deviceScaleFactor: 2 });
 
@@ -50,8 +50,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.enterCode(email);
     await see('setup', app.button(/^Favourite centre/));
     await app.tap(/^Level: /);
-    await see('picker', app.button('Beginner'));
-    await app.tap('Beginner');
+    await see('picker', app.button(/^Beginner/));
+    await app.tap(/^Beginner/);
     await app.pick('Favourite centre', name);
     await app.setUpProfile(isNarrow ? 'Sample Player With A Long Name' : 'Sample Player');
     await see('home-empty', app.heading('No matches yet'));
