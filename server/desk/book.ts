@@ -1,21 +1,26 @@
 import { sql } from 'drizzle-orm';
 import type { NewReservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
-import { checkPrice } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
 import { hintBookings } from '../bookings/hints';
 import { readCentre, type CentreRow } from '../centres/centres';
-import { lockPitch } from '../centres/pitches';
+import { lockPitch, requirePayable } from '../centres/pitches';
 import { statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings, series } from '../db/schema';
-import { invalidField } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
 import type { Write } from '../writes/write';
 import { findOrAddCustomer, lockAddressee } from './customers';
 import { deskSpan } from './hours';
 import { datesOfSeries, notFree, planBookings, type Plan } from './plan';
 import { readReservations } from './reservations';
+
+/** Reads the centre after locking, to see the hours and prices that hold. */
+export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {
+  const locks = together(...[...new Set(pitchIds)].sort().map((id) => lockPitch(tx, id)));
+  const [pitches, centre] = await together(locks, readCentre(tx, centreId));
+  return { centre, pitches };
+}
 
 /** All of a plan or none, unless its clashes are to be skipped. */
 export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
@@ -92,7 +97,7 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
   const { centre, pitches } = await lockForBooking(tx, centreId, request.pitchIds);
   const now = w.now();
   deskSpan(centre, now, request);
-  if (priceCents !== null) requirePayable(priceCents, centre.currency);
+  if (priceCents !== null) requirePayable(priceCents, centre.currency, 'priceCents');
 
   const dates = repeat ? datesOfSeries(centre, now, localDate, repeat, 'repeat') : [localDate];
   const [plan, customerId] = await together(

@@ -6,12 +6,12 @@ import type { SettlementState } from '../../src/types/desk-rules';
 import { requireStaffOf } from '../auth/roles';
 import { lockBookingAs, lockHeldBookings, readBookingAsStaff, type HeldBooking } from '../bookings/access';
 import { hintBookings } from '../bookings/hints';
+import { requirePayable } from '../centres/pitches';
 import { bookings, series } from '../db/schema';
 import { repriceMatch } from '../matches/follow-booking';
 import { invalidField, Refusal } from '../refusal';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
 import type { Write } from '../writes/write';
-import { requirePayable } from './book';
 import { findOrAddCustomer, forgetUnusedCustomers, lockAddressee } from './customers';
 import { readReservation } from './reservations';
 import { lockFollowing } from './series';
@@ -72,7 +72,7 @@ export async function changeBooking(w: Write, staff: Me, id: string, changes: Re
   const held = await lockHeldBookings(tx, ids);
   if (holder) requireNoMatchLost(held, userId);
   if (priceCents !== undefined) {
-    requirePayable(priceCents, booking.currency);
+    requirePayable(priceCents, booking.currency, 'priceCents');
     await reprice(w, held, priceCents);
     if (seriesId) await tx.update(series).set({ priceCents }).where(eq(series.id, seriesId));
   }
