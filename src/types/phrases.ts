@@ -35,20 +35,22 @@ export const plural = (count: number, one: string, many = `${one}s`) =>
 const EVENING = '17:00';
 const DAWN = '05:00';
 
-/** Days from the centre's today. Its clock is as far from UTC now as it is at `startAt`, give or take a clock change. */
-function daysUntil({ startAt, localDate, localStart }: Times, now: number) {
+/** The centre's clock, which is as far from UTC now as it is at `startAt`, give or take a clock change. */
+function clockNow({ startAt, localDate, localStart }: Times, now: number) {
   const offset = Date.parse(`${localDate}T${localStart}:00Z`) - Date.parse(startAt);
-  return daysBetween(new Date(now + offset).toISOString().slice(0, 10), localDate);
+  const clock = new Date(now + offset).toISOString();
+  return { daysUntil: daysBetween(clock.slice(0, 10), localDate), time: clock.slice(11, 16) };
 }
 
 /** "Today", "Tomorrow", or else the date. */
 export const nameDay = (times: Times, now: number) =>
-  ['Today', 'Tomorrow'][daysUntil(times, now)] ?? formatDate(times.localDate);
+  ['Today', 'Tomorrow'][clockNow(times, now).daysUntil] ?? formatDate(times.localDate);
 
 /** As in "Tonight, 19:00". A night runs past midnight. */
 export function nameKickOff(times: Times, now: number) {
   const { localStart } = times;
-  const days = daysUntil(times, now);
-  const isTonight = localStart < DAWN ? days === 0 || days === 1 : days === 0 && localStart >= EVENING;
+  const { daysUntil, time } = clockNow(times, now);
+  const isTonight =
+    localStart < DAWN ? daysUntil === (time < DAWN ? 0 : 1) : daysUntil === 0 && localStart >= EVENING;
   return `${isTonight ? 'Tonight' : nameDay(times, now)}, ${localStart}`;
 }
