@@ -1,7 +1,5 @@
 // The players' screens that a browser fetches after its first one.
 import { onDemand, screenOnDemand } from '../components/primitives/onDemand';
-import { alertScreens } from './alertScreens';
-import { matchScreens } from './matchScreens';
 
 const load = () => import('../screens/peopleScreens');
 
@@ -9,8 +7,26 @@ export const SettingsTab = screenOnDemand('Settings', async () => (await load())
 export const ProfileSetup = onDemand(async () => (await load()).ProfileSetupScreen);
 
 export const laterScreens = {
-  ...matchScreens,
-  ...alertScreens,
+  InviteFriends: screenOnDemand(
+    'Invite friends',
+    async () => (await import('../screens/Friends/InviteFriendsScreen')).InviteFriendsScreen,
+  ),
+  PastMatches: screenOnDemand(
+    'Past matches',
+    async () => (await import('../screens/Match/PastMatchesScreen')).PastMatchesScreen,
+  ),
+  Notifications: screenOnDemand(
+    'Notifications',
+    async () => (await import('../screens/Notifications/NotificationsScreen')).NotificationsScreen,
+  ),
+  CanPlay: screenOnDemand(
+    'I can play',
+    async () => (await import('../screens/CanPlay/CanPlayScreen')).CanPlayScreen,
+  ),
+  Calendar: screenOnDemand(
+    'Calendar',
+    async () => (await import('../screens/Settings/CalendarScreen')).CalendarScreen,
+  ),
   Player: screenOnDemand('Player', async () => (await load()).PlayerScreen),
   Friends: screenOnDemand('Friends', async () => (await load()).FriendsScreen),
   Blocked: screenOnDemand('Blocked players', async () => (await load()).BlockedScreen),
@@ -19,6 +35,5 @@ export const laterScreens = {
 
 /** So that they open at once, and offline too. */
 export function preloadLaterScreens() {
-  for (const screen of Object.values({ SettingsTab, ProfileSetup, ...laterScreens }))
-    if ('preload' in screen) screen.preload();
+  for (const screen of Object.values({ SettingsTab, ProfileSetup, ...laterScreens })) screen.preload();
 }

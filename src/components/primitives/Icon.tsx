@@ -16,7 +16,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -26,8 +25,6 @@ import Info from 'lucide-react-native/icons/info';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import Mail from 'lucide-react-native/icons/mail';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -81,7 +78,6 @@ const ICONS = {
   joined: UserPlus,
   left: UserMinus,
   cancelled: CalendarX,
-  unblock: LockOpen,
   manage: SlidersHorizontal,
   call: Phone,
   directions: Navigation,
@@ -110,9 +106,7 @@ const ICONS = {
   download: Download,
   history: History,
   waiting: Hourglass,
-  more: Ellipsis,
   organiser: Crown,
-  mail: Mail,
   note: StickyNote,
   link: Link,
 };
