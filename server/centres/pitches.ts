@@ -1,13 +1,13 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { NewPitch, Pitch, PitchChanges } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { MAX_PITCHES, PLACES_BY_FORMAT } from '../../src/types/limits';
 import { checkPrice } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
-import { statement, type Db } from '../db/database';
+import { statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { pitches } from '../db/schema';
-import { found, invalidField, notFound, Refusal } from '../refusal';
+import { found, invalidField, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintCentres, lockCentre, readCentre } from './centres';
 import { keepEarlierOpening } from './earlier-openings';
@@ -29,16 +29,8 @@ export const lockPitch = async (tx: Db, id: string) =>
   toPitch(found((await lockPitchRow(tx, { id }))[0], 'pitch'));
 
 /** Locks several pitches, in the order of their ids. */
-export async function lockPitches(tx: Db, ids: string[]) {
-  const rows = await tx
-    .select()
-    .from(pitches)
-    .where(inArray(pitches.id, ids))
-    .orderBy(pitches.id)
-    .for('no key update');
-  if (rows.length < new Set(ids).size) throw notFound('pitch');
-  return rows.map(toPitch);
-}
+export const lockPitches = (tx: Db, ids: string[]) =>
+  together(...[...new Set(ids)].sort().map((id) => lockPitch(tx, id)));
 
 export function requirePayable(priceCents: number, currency: string, field = 'pricePerSlotCents') {
   const reading = checkPrice(priceCents, currency);

@@ -4,7 +4,7 @@ import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
 import { hintBookings } from '../bookings/hints';
 import { readCentre, type CentreRow } from '../centres/centres';
-import { lockPitch, requirePayable } from '../centres/pitches';
+import { lockPitches, requirePayable } from '../centres/pitches';
 import { statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { bookings, series } from '../db/schema';
@@ -17,8 +17,7 @@ import { readReservations } from './reservations';
 
 /** Reads the centre after locking, to see the hours and prices that hold. */
 export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {
-  const locks = together(...[...new Set(pitchIds)].sort().map((id) => lockPitch(tx, id)));
-  const [pitches, centre] = await together(locks, readCentre(tx, centreId));
+  const [pitches, centre] = await together(lockPitches(tx, pitchIds), readCentre(tx, centreId));
   return { centre, pitches };
 }
 
