@@ -333,7 +333,7 @@ test('data whose refresh fails says how old it is, until a refresh works', async
 test('a booking is read again when its time to cancel runs out', async ({ scene }) => {
   const { app, open, socket, book } = scene;
   const { id } = await book();
-  // The server's clock cannot be moved, so the reply is made to end the right to cancel in a moment.
+  // The reply is made to end the right to cancel in a moment.
   const until = new Date(Date.now() + 10_000);
   await app.page.route(`**/api/bookings/${id}`, async (route) => {
     const booking = await (await route.fetch()).json();

@@ -65,7 +65,9 @@ const Day = memo(function Day({
 export function DateStrip({ dates, closed, value, onValueChange }: Props) {
   const strip = useRef<ScrollView>(null);
   const daysBefore = Math.max(0, dates.indexOf(value ?? '') - 1);
-  const drawn = useDrawnCount(daysBefore + Math.ceil(useWindowDimensions().width / STEP));
+  const inView = Math.ceil(useWindowDimensions().width / STEP);
+  const drawn = useDrawnCount(inView);
+  const first = Math.max(0, Math.min(daysBefore, dates.length - drawn));
   return (
     <ScrollView
       ref={strip}
@@ -74,10 +76,13 @@ export function DateStrip({ dates, closed, value, onValueChange }: Props) {
       aria-label="Day"
       showsHorizontalScrollIndicator={false}
       style={[column, styles.strip]}
-      contentContainerStyle={[styles.days, { width: dates.length * STEP - space.s + 2 * space.l }]}
+      contentContainerStyle={[
+        styles.days,
+        { width: dates.length * STEP - space.s + 2 * space.l, paddingLeft: space.l + first * STEP },
+      ]}
       onContentSizeChange={() => strip.current?.scrollTo({ x: daysBefore * STEP, animated: false })}
     >
-      {dates.slice(0, drawn).map((date) => (
+      {dates.slice(first, first + drawn).map((date) => (
         <Day
           key={date}
           date={date}
