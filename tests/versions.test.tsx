@@ -49,7 +49,8 @@ const NEW_IN_03 = [
   'waitingPosition',
   'fillsFromWaitingList',
 ];
-const before03 = (value) => JSON.stringify(value, (key, part) => (NEW_IN_03.includes(key) ? undefined : part));
+const before03 = (value) =>
+  JSON.stringify(value, (key, part) => (NEW_IN_03.includes(key) ? undefined : part));
 
 /** Signs in, then puts the session and the cache in 0.1's shapes. Firebase's own record has not changed. */
 async function storeAs01({ centre, player }, session = {}) {

@@ -53,7 +53,7 @@ export function encodeCache(client: PersistedClient) {
 
 export function decodeCache(text: string): PersistedClient {
   let client: PersistedClient = JSON.parse(text);
-  for (let upgrade; (upgrade = UPGRADES[client.buster]); ) {
+  for (let upgrade; (upgrade = UPGRADES[client.buster]);) {
     const buster = String(Number(client.buster) + 1);
     client = withQueries({ ...client, buster }, client.clientState.queries.flatMap(upgrade));
   }

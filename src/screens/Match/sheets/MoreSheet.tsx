@@ -68,7 +68,11 @@ export function MoreSheet({ match, openDialog }: Props) {
         )}
         {hasPlace && shareUrl && <Choice icon="copy" label="Copy link" onChosen={() => copyLink(shareUrl)} />}
         {hasPlace && (
-          <Choice icon="addToCalendar" label="Add to calendar" onChosen={() => openDialog(<CalendarSheet fixture={match} />)} />
+          <Choice
+            icon="addToCalendar"
+            label="Add to calendar"
+            onChosen={() => openDialog(<CalendarSheet fixture={match} />)}
+          />
         )}
         {organises && (
           <Choice
