@@ -148,6 +148,8 @@ test.describe('with a mouse and a keyboard', () => {
     await app.button(/^Pitch H, .*free$/).press('Enter');
     await expect(app.field('Name')).toBeFocused();
     await app.page.keyboard.type('Caller 1');
+    // A sheet hears Escape once it has faded in, which is when it gets its role.
+    await app.page.getByRole('dialog').waitFor();
     await app.page.keyboard.press('Escape');
     await app.tap('Keep editing');
     await app.field('Name').press('Enter');
