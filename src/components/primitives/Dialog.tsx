@@ -45,7 +45,7 @@ export function Sheet({ title, closeLabel, footer, hasUnsavedText = false, child
         ]}
       >
         <Stack style={[column, styles.sheet, isWide && styles.floating, { backgroundColor: colors.surface }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text preset="title" role="heading" aria-level={2}>
               {title}
             </Text>
