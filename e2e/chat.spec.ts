@@ -83,8 +83,9 @@ test('a cancelled match keeps its thread, and the draft in it', async ({ openPho
   await app.field('Message').fill('Half a thought');
   await app.tap('Back');
   await app.tap('Back');
+  await expect(app.button(/18:00.*Joined/)).toBeVisible();
   await organiser.post(`${url}/cancel`);
-  await expect(app.button(/18:00/)).toHaveCount(0);
+  await expect(app.button(/18:00.*Joined/)).toHaveCount(0);
   await say(organiser, 'Sorry, all');
   await app.tap(/^1 new message/);
   await expect(app.field('Message')).toHaveValue('Half a thought');

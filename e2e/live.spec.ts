@@ -5,6 +5,7 @@ import { createDatabase, startCluster } from '../server/test/support/postgres-cl
 import { FROM_BUILD } from '../server/test/support/process';
 import { CLOSED_UNAUTHENTICATED, HEARTBEAT_MS } from '../src/types/live';
 import { test as base, expect } from './support/fixtures';
+import { cardAt } from './support/scenes';
 import { tapSocket } from './support/socket';
 
 // Sooner than polling could. On a quiet machine, LIVE_WITHIN_MS=2000 checks the product's promise.
@@ -98,7 +99,7 @@ const CASES = {
     await open();
     await app.tab('Find');
     await expect(app.heading('No open matches')).toBeVisible();
-    return [() => addMatch(host, slot), () => soon(app.button(/9 places free/)).toBeVisible()];
+    return [() => addMatch(host, slot), () => soon(cardAt(app, centre)).toContainText('9 places free')];
   },
 
   async 'the schedule shows a slot as taken'({ app, open, far, book }) {

@@ -1,6 +1,6 @@
 import { addMatch, befriend, newEmail, times } from '../server/test/support/client';
 import { expect, test } from './support/fixtures';
-import { holdRequests, setUp } from './support/scenes';
+import { cardAt, holdRequests, setUp } from './support/scenes';
 
 const rowOf = (app, { displayName }) => app.link(new RegExp(`^${displayName}`));
 
@@ -160,7 +160,8 @@ test('a block hides the profile and the listed match from both, until it is undo
   await expect(other.heading('Player not found')).toBeVisible();
   await expect(app.heading('You are not in this match')).toBeVisible();
   await app.tap('Back');
-  await expect(app.button(/9 places free/)).toHaveCount(0);
+  await expect(app.heading('No open matches')).toBeVisible();
+  await expect(cardAt(app, centre)).toHaveCount(0);
 
   await app.tab('Settings');
   await app.tap(/^Blocked players/);
@@ -168,7 +169,7 @@ test('a block hides the profile and the listed match from both, until it is undo
   await expect(other.button('Add friend')).toBeVisible();
   await app.tap('Back');
   await app.tab('Find');
-  await expect(app.button(/9 places free/)).toBeVisible();
+  await expect(cardAt(app, centre)).toContainText('9 places free');
 });
 
 test('a report reaches an admin, whose suspension shows its reason and ends when it is lifted', async ({

@@ -21,3 +21,6 @@ export const rewriteReplies = (app, url, rewrite) =>
     const response = await route.fetch();
     await route.fulfill({ response, body: rewrite(await response.text()) });
   });
+
+/** A match at this centre. The cards of matches elsewhere name it too, but after their pitch. */
+export const cardAt = (app, centre) => app.button(new RegExp(`${centre.name}.*Pitch`));
