@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ClashNotice } from '../../components/centre/ClashNotice';
 import { UnlistedNotice } from '../../components/centre/UnlistedNotice';
 import { Button, IconButton } from '../../components/primitives/Button';
@@ -139,7 +139,11 @@ export function CentreDay({ centre, params }: { centre: Centre; params: TabParam
       <Loaded query={reservations}>
         {(shown) => (
           <>
-            <Stack gap="s" style={isWide ? styles.wideNotices : styles.notices}>
+            <ScrollView
+              tabIndex={0}
+              style={styles.aboveDay}
+              contentContainerStyle={[styles.notices, isWide && styles.wideNotices]}
+            >
               <UnlistedNotice centre={centre} />
               <ClashNotice centreId={centreId} />
               <EndingSeriesNotice centreId={centreId} />
@@ -150,7 +154,7 @@ export function CentreDay({ centre, params }: { centre: Centre; params: TabParam
               >
                 {summaryOf(shown)}
               </Text>
-            </Stack>
+            </ScrollView>
             <DayView key={shown.date} view={view} centre={centre} day={shown} />
           </>
         )}
@@ -168,8 +172,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row-reverse',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingHorizontal: space.l,
   },
   summary: { flexGrow: 1 },
-  notices: { paddingHorizontal: space.l },
+  // However many notices there are, a small phone keeps room for the day.
+  aboveDay: { flexGrow: 0, flexShrink: 0, maxHeight: '25%' },
+  notices: { gap: space.s, paddingHorizontal: space.l },
 });
