@@ -65,9 +65,7 @@ const Day = memo(function Day({
 export function DateStrip({ dates, closed, value, onValueChange }: Props) {
   const strip = useRef<ScrollView>(null);
   const daysBefore = Math.max(0, dates.indexOf(value ?? '') - 1);
-  const inView = Math.ceil(useWindowDimensions().width / STEP);
-  const drawn = useDrawnCount(inView);
-  const first = Math.max(0, Math.min(daysBefore, dates.length - drawn));
+  const drawn = useDrawnCount(daysBefore + Math.ceil(useWindowDimensions().width / STEP));
   return (
     <ScrollView
       ref={strip}
@@ -76,13 +74,10 @@ export function DateStrip({ dates, closed, value, onValueChange }: Props) {
       aria-label="Day"
       showsHorizontalScrollIndicator={false}
       style={[column, styles.strip]}
-      contentContainerStyle={[
-        styles.days,
-        { width: dates.length * STEP - space.s + 2 * space.l, paddingLeft: space.l + first * STEP },
-      ]}
+      contentContainerStyle={[styles.days, { width: dates.length * STEP - space.s + 2 * space.l }]}
       onContentSizeChange={() => strip.current?.scrollTo({ x: daysBefore * STEP, animated: false })}
     >
-      {dates.slice(first, first + drawn).map((date) => (
+      {dates.slice(0, drawn).map((date) => (
         <Day
           key={date}
           date={date}
