@@ -117,6 +117,8 @@ export function List<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderItem(item)}
       initialNumToRender={firstItems}
+      // A tap has to wait for the batch that is being drawn.
+      maxToRenderPerBatch={Math.min(firstItems, 4)}
       windowSize={7}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
