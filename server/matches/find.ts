@@ -25,26 +25,26 @@ const PAGE_SIZE = 20;
 const { placeholder } = sql;
 
 // One lower bound, so that the index scan starts there and never in the history.
-const search = (name: string, where?: SQL) =>
+const isOffered = sql`matches.listed and matches.cancelled_at is null and matches.occupied < matches.capacity
+  and matches.level = any(${placeholder('levels')})
+  and (matches.start_at, matches.id) > (${placeholder('afterStart')}, ${placeholder('afterId')})
+  and matches.start_at < ${placeholder('before')}
+  and matches.organiser_id not in ${apartFrom(placeholder('userId'))}
+  and matches.id not in (select match_id from match_players
+    where user_id = ${placeholder('userId')} and match_end_at > ${placeholder('afterStart')} and status = 'removed')`;
+
+const search = (name: string, where: SQL | undefined) =>
   matchStatement(name, (db) =>
     selectMatches(db, sql`to_user_id = ${placeholder('userId')}`)
-      .where(
-        and(
-          sql`matches.listed and matches.cancelled_at is null and matches.occupied < matches.capacity
-            and matches.level = any(${placeholder('levels')})
-            and (matches.start_at, matches.id) > (${placeholder('afterStart')}, ${placeholder('afterId')})
-            and matches.start_at < ${placeholder('before')}
-            and matches.organiser_id not in ${apartFrom(placeholder('userId'))}
-            and matches.id not in (select match_id from match_players
-              where user_id = ${placeholder('userId')} and match_end_at > ${placeholder('afterStart')} and status = 'removed')`,
-          where,
-        ),
-      )
+      .where(where)
       .orderBy(matches.startAt, matches.id)
       .limit(PAGE_SIZE + 1),
   );
 
-const searchCentre = search('find_at_centre', sql`matches.centre_id = ${placeholder('centreId')}`);
+const searchCentre = search(
+  'find_at_centre',
+  and(isOffered, sql`matches.centre_id = ${placeholder('centreId')}`),
+);
 
 /** `turnAfter` in SQL, for the weekday in a placeholder. */
 function turnAfterIn(name: string) {
@@ -58,12 +58,22 @@ const onItsOwnDay = sql`(matches.start_at <@ ${placeholder('shared')}::tstzrange
     select (${placeholder('days')}::jsonb ->> concat_ws(' ', timezone, ${turnAfterIn('eve')}, ${turnAfterIn('weekday')}))::tstzrange
     from centres own where own.id = matches.centre_id))`;
 
-const atCentres = sql`matches.centre_id = any(${placeholder('centreIds')})`;
+const isOfferedThatDay = sql`${isOffered} and ${onItsOwnDay}`;
+const onePage = sql.raw(`order by start_at, id limit ${PAGE_SIZE + 1}`);
+
+/** Reads a page at each centre, since a filter over the chain's matches would pass those of every other. */
+const atCentres = (where: SQL) => sql`matches.id = any(array(
+  select id from unnest(${placeholder('centreIds')}::text[]) wanted (centre),
+    lateral (select id, start_at from matches where centre_id = wanted.centre and ${where} ${onePage}) found ${onePage}))`;
+
 const SOME_CENTRES = {
-  anyDay: search('find_at_centres', atCentres),
-  oneDay: search('find_day_at_centres', and(atCentres, onItsOwnDay)),
+  anyDay: search('find_at_centres', atCentres(isOffered)),
+  oneDay: search('find_day_at_centres', atCentres(isOfferedThatDay)),
 };
-const ALL_CENTRES = { anyDay: search('find_everywhere'), oneDay: search('find_day_everywhere', onItsOwnDay) };
+const ALL_CENTRES = {
+  anyDay: search('find_everywhere', isOffered),
+  oneDay: search('find_day_everywhere', isOfferedThatDay),
+};
 
 /** What `onItsOwnDay` needs, and the span that holds the date at all of these centres. */
 function dayAcross(kinds: Hours[], date: string) {
