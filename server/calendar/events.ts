@@ -3,7 +3,7 @@ import { union } from 'drizzle-orm/pg-core';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import { CALENDAR_PAST_DAYS } from '../../src/types/alert-rules';
 import { eventWordingOf } from '../../src/types/calendar-event';
-import { isConfirmed, sessionColumns } from '../bookings/view';
+import { isConfirmed, isItsLiveMatch, sessionColumns } from '../bookings/view';
 import { statement } from '../db/database';
 import { bookings, centres, matches, matchPlayers, pitches } from '../db/schema';
 import { joinedAndEndingAfter } from '../matches/view';
@@ -37,7 +37,7 @@ const selectGames = statement('select_calendar_games', (db) => {
     .from(bookings)
     .innerJoin(centres, eq(centres.id, bookings.centreId))
     .innerJoin(pitches, eq(pitches.id, bookings.pitchId))
-    .leftJoin(matches, and(eq(matches.bookingId, bookings.id), isNull(matches.cancelledAt)))
+    .leftJoin(matches, isItsLiveMatch)
     .where(and(sql`${bookings.id} = any(array${union(booked, joined)})`, isConfirmed))
     .orderBy(bookings.startAt, bookings.id);
 });
