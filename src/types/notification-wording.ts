@@ -10,7 +10,11 @@ export interface Wording {
 }
 
 export type Opens =
-  { matchId: string } | { bookingId: string } | { chatOfMatchId: string } | { userId: string };
+  | { matchId: string }
+  | { bookingId: string }
+  | { chatOfMatchId: string }
+  | { userId: string }
+  | { centreId: string; customerId: string };
 
 /** What a push carries beside its text. */
 export interface PushData {
@@ -72,6 +76,18 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
   };
 }
 
+function customerLeft(payload: PayloadOf<'customer_left'>): Wording {
+  const { centreId, customerId, followingCount = 0 } = payload;
+  return {
+    headline: 'A desk customer can no longer be reached through the app',
+    details: [
+      `${plural(followingCount + 1, 'booking stands', 'bookings stand')}. Ring them about any change.`,
+      whenAndWhere(payload),
+    ],
+    opens: { centreId, customerId },
+  };
+}
+
 export function wordingOf({ type, payload }: Notification): Wording {
   switch (type) {
     case 'player_joined':
@@ -90,6 +106,8 @@ export function wordingOf({ type, payload }: Notification): Wording {
       return bookingCancelled(payload);
     case 'booking_moved':
       return bookingMoved(payload);
+    case 'customer_left':
+      return customerLeft(payload);
     case 'waitlist_joined':
       return aboutMatch(
         payload,

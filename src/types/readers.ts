@@ -75,6 +75,7 @@ export const readMessage = textReader('a message', MESSAGE_LENGTH, (text) =>
   text.replace(/\r\n?/g, '\n').trim(),
 );
 export const readCentreInfo = optional(textReader('the information', CENTRE_INFO_LENGTH, onItsLines));
+export const readBusinessDetails = optional(textReader('the details', CENTRE_INFO_LENGTH, onItsLines));
 export const readCentreName = textReader('the name of the centre', CENTRE_NAME_LENGTH);
 export const readAddress = textReader('the address', ADDRESS_LENGTH);
 export const readPitchName = textReader('the name of the pitch', PITCH_NAME_LENGTH);

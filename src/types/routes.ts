@@ -43,6 +43,7 @@ export type RootParams = {
   NewClosure: { centreId: string };
   DeskSearch: { centreId: string };
   DeskFeed: { centreId: string };
+  Customer: { centreId: string; customerId: string };
   /** Without a centre it is the chain's. */
   Report: { centreId?: string } | undefined;
   Moderation: undefined;
@@ -57,6 +58,7 @@ export const DESTINATIONS = [
   'Schedule',
   'Notifications',
   'Player',
+  'Customer',
 ] as const;
 
 export type Destination = {
@@ -66,6 +68,7 @@ export type Destination = {
 /** Where a notification leads, from the list and from a push. */
 export function destinationOf(opens: Opens): Destination {
   if ('userId' in opens) return { name: 'Player', params: opens };
+  if ('customerId' in opens) return { name: 'Customer', params: opens };
   if ('bookingId' in opens) return { name: 'Booking', params: opens };
   if ('chatOfMatchId' in opens) return { name: 'Chat', params: { matchId: opens.chatOfMatchId } };
   return { name: 'Match', params: opens };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../limits';
 import { readCurrency, readReason } from '../readers';
-import { Deadline, place, price, text, Times } from './common';
+import { count, Deadline, place, price, text, Times } from './common';
 import { id, instant, priceCents, typed } from './inputs';
 import { NewMatchBody } from './matches';
 
@@ -10,6 +10,8 @@ export const Booking = z.object({
   ...place,
   ...Times.shape,
   ...price,
+  paidCents: count.describe('Its payments less its refunds'),
+  dueCents: count.describe('What is left to pay. Below zero, the centre is to refund it'),
   ...Deadline.shape,
   status: z.enum(BOOKING_STATUSES),
   hasStarted: z.boolean(),

@@ -5,6 +5,7 @@ import {
   MAX_LATITUDE,
   MAX_LONGITUDE,
   readAddress,
+  readBusinessDetails,
   readCentreInfo,
   readCentreName,
   readCurrency,
@@ -12,6 +13,7 @@ import {
   readPitchName,
   readTimeZone,
 } from '../readers';
+import { isVatPercent, VAT_PROBLEM } from '../till-rules';
 import { clockText, count, text, Times } from './common';
 import { clockTime, degrees, idsInQuery, pitchIds, priceCents, typed, wholeNumber } from './inputs';
 
@@ -21,6 +23,10 @@ export const Centre = z.object({
   addressText: text,
   phone: text.nullable(),
   info: text.nullable().describe('A few lines for players, such as parking and footwear'),
+  businessDetails: text
+    .nullable()
+    .describe('A few lines for receipts, such as a legal name and a VAT number'),
+  vatPercent: z.number().nullable().describe('The VAT that its prices include'),
   lat: z.number(),
   lng: z.number(),
   timezone: text,
@@ -52,6 +58,8 @@ const centreFields = z.object({
   addressText: typed(readAddress),
   phone: typed(readPhone).nullable(),
   info: typed(readCentreInfo).nullable(),
+  businessDetails: typed(readBusinessDetails).nullable(),
+  vatPercent: z.number(VAT_PROBLEM).min(0).max(100).refine(isVatPercent, VAT_PROBLEM).nullable(),
   lat: degrees(MAX_LATITUDE),
   lng: degrees(MAX_LONGITUDE),
   timezone: typed(readTimeZone),
@@ -64,6 +72,8 @@ const centreFields = z.object({
 export const NewCentreBody = centreFields.extend({
   phone: centreFields.shape.phone.default(null),
   info: centreFields.shape.info.default(null),
+  businessDetails: centreFields.shape.businessDetails.default(null),
+  vatPercent: centreFields.shape.vatPercent.default(null),
   slotMinutes: centreFields.shape.slotMinutes.default(SLOT_MINUTES.usual),
   hidden: z.boolean().default(false),
 });

@@ -40,6 +40,7 @@ const Series = z.object({
 
 export const Reservation = Booking.extend({
   bookedBy: Contact.describe('For a caller without an account, `userId` is the customer’s id'),
+  date: clockText.describe('The opening day that it belongs to, whatever the hours have become'),
   hasEnded: z.boolean(),
   clash: z.enum(['outside_hours', 'pitch_inactive']).nullable(),
   isDesk: z.boolean(),
@@ -47,21 +48,32 @@ export const Reservation = Booking.extend({
   customer: Customer,
   note: text.nullable().describe('For staff alone'),
   series: Series.nullable(),
-  settlement: z.object({ state: settlementState, byName: text.nullable(), at: clockText.nullable() }),
+  settlement: z.object({
+    state: z
+      .enum([...SETTLEMENT_STATES, 'transfer'])
+      .describe('The first that holds of: a no-show, waived, not paid in full, the last payment’s method'),
+    byName: text.nullable().describe('Who last marked it, or took or refunded money'),
+    at: clockText.nullable(),
+  }),
+  isNoShow: z.boolean(),
+  isWaived: z.boolean(),
   isChangeable: z.boolean().describe('Whether staff can still move or cancel it'),
 });
 export type Reservation = z.infer<typeof Reservation>;
 
-/** Of confirmed bookings. The last five amounts add up to `bookedCents`. */
+/** Of some opening days. The last four amounts add up to `bookedCents`. */
 export const Totals = z.object({
   currency: text,
-  bookedCents: count,
-  collectedCents: count.describe('Cash and card'),
+  collectedCents: count.describe('Payments less refunds made on these days, for bookings of any day'),
   cashCents: count,
   cardCents: count,
+  transferCents: count,
+  vatCents: count.describe('Included in `collectedCents`'),
+  bookedCents: count.describe('The price of the confirmed bookings of these days'),
+  paidCents: count.describe('The part of that which has been paid, on whichever day'),
   waivedCents: count,
-  noShowCents: count,
-  unpaidCents: count,
+  noShowCents: count.describe('Due on no-shows'),
+  unpaidCents: count.describe('Due on the others'),
 });
 export type Totals = z.infer<typeof Totals>;
 
@@ -74,12 +86,12 @@ export const ReservationDay = listOf(Reservation).extend({
   pitches: z.array(Pitch),
   blocks: z.array(Block),
   closures: z.array(Closure),
-  carriedOver: z.array(Reservation).describe('Those of the day before that run on into this one'),
+  carriedOver: z.array(Reservation).describe('Those of another day that run into this one'),
   hours: Times.nullable().describe('Null on a closed day'),
   marks: z
     .array(Mark)
     .describe('Each hour of the clock, from before the opening and every booking to after them'),
-  totals: z.array(Totals).describe('Of `items`, for each currency; the centre’s own comes first'),
+  totals: z.array(Totals).describe('For each currency; the centre’s own comes first'),
 });
 export type ReservationDay = z.infer<typeof ReservationDay>;
 
@@ -122,6 +134,7 @@ export const QuoteQuery = z.object({
   minutes: z.string('Enter the minutes.').transform(Number).pipe(when.minutes),
   everyWeeks: z.string().transform(Number).pipe(everyWeeks).optional(),
   until: date.optional().describe('With it, a series'),
+  movingId: id.optional().describe('A booking that is being moved, and so is not in the way'),
 });
 export type QuoteRequest = z.output<typeof QuoteQuery>;
 
@@ -134,14 +147,18 @@ export const Quote = z.object({
 });
 export type Quote = z.infer<typeof Quote>;
 
-export const MoveBody = z.object({ pitchId: id, ...when });
+export const MoveBody = z.object({
+  pitchId: id,
+  ...when,
+  priceCents: priceCents.optional().describe('Without it, the booking keeps its price'),
+});
 export type Move = z.output<typeof MoveBody>;
 
 export const SettlementBody = z.object({ state: settlementState });
 
 export const ReservationChangesBody = z.object({
   customer: CustomerBody.optional().describe('Of a desk booking'),
-  priceCents: priceCents.optional().describe('Of a desk booking that is not paid'),
+  priceCents: priceCents.optional().describe('What was paid stays, so the rest is due or to refund'),
   note,
   following: yesOrNo.optional().describe('Also change the rest of its series'),
 });
@@ -171,16 +188,18 @@ export const FoundReservations = pageOf(Reservation).extend({
 export type FoundReservations = z.infer<typeof FoundReservations>;
 
 export const FeedQuery = z.object({
-  cursor: cursor.regex(/^\d{1,13}\.(booked|cancelled)\.[\w-]{1,64}$/).optional(),
+  cursor: cursor.regex(/^\d{1,13}\.(booked|cancelled|left_account)\.[\w-]{1,64}$/).optional(),
 });
 export const FeedItem = z.object({
   id: text,
-  kind: z.enum(['booked', 'cancelled']),
+  kind: z
+    .enum(['booked', 'cancelled', 'left_account'])
+    .describe('`left_account`: desk bookings that stand, though their account was deleted or suspended'),
   at: clockText,
   localDate: clockText.describe('When it happened'),
   localTime: clockText,
   byName: text.describe('The player, or the member of staff'),
-  count: count.describe('How many were booked or cancelled in this one step'),
+  count: count.describe('How many bookings this one step was about'),
   reservation: Reservation.describe('The first of them, as it is now. It has the reason'),
 });
 export type FeedItem = z.infer<typeof FeedItem>;

@@ -1,9 +1,18 @@
 import { z } from 'zod';
-import { MAX_GUESTS } from '../limits';
+import { MAX_GUESTS, MAX_PRICE_CENTS } from '../limits';
 import { readGuestName, WAITING_CUTOFF_HOURS } from '../match-rules';
 import { readShareCode } from '../readers';
 import { count, Deadline, level, listOf, pageOf, place, price, text, Times } from './common';
 import { cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './inputs';
+
+/** For the organiser, and each player's own. */
+const PlayerMoney = z.object({
+  paidCents: count.describe('What the organiser has ticked, and what they paid the centre by name'),
+  tickedCents: count.describe('What they have handed the organiser, less what they got back'),
+  dueCents: count.describe('What they owe the organiser. Below zero, the organiser is to give it back'),
+  fromCentreCents: count.describe('What the centre is to refund them, once the booking is cancelled'),
+});
+export type PlayerMoney = z.infer<typeof PlayerMoney>;
 
 export const MatchPlayer = z.object({
   userId: text,
@@ -13,7 +22,8 @@ export const MatchPlayer = z.object({
   guestCount: count,
   guestNames: z.array(text).optional().describe('For members: those of the guests who have a name'),
   shareCents: count.optional().describe('With their guests. For the organiser, and each player’s own'),
-  isPaid: z.boolean().optional().describe('For the organiser, and each player’s own'),
+  isPaid: z.boolean().optional().describe('`paidCents` covers their share'),
+  ...PlayerMoney.partial().shape,
 });
 export type MatchPlayer = z.infer<typeof MatchPlayer>;
 
@@ -25,8 +35,18 @@ export const Match = z.object({
   ...Times.shape,
   ...price,
   pricePerHeadCents: count.describe('If the match is full'),
-  pricePerHeadNowCents: count.describe('For the places that are taken. Fixed at kick-off'),
+  pricePerHeadNowCents: count.describe('For the places that are taken, rounded up'),
   shareCents: count.optional().describe('What the caller owes as a member, with their guests'),
+  bookingPaidCents: count.optional().describe('For members: what has been paid at the centre'),
+  bookingDueCents: count
+    .optional()
+    .describe('For members: what is left to pay there, or below zero to refund'),
+  toComeCents: count.optional().describe('For the organiser: what the others still owe'),
+  toGiveBackCents: count.optional().describe('For the organiser: what the others are to get back'),
+  leavers: z
+    .array(PlayerMoney.extend({ userId: text, displayName: text }))
+    .optional()
+    .describe('For the organiser: those who left or were removed, and are to get money back'),
   level,
   isPublic: z.boolean(),
   searchPublished: z.boolean(),
@@ -118,7 +138,13 @@ export type JoinRequest = z.output<typeof JoinBody>;
 
 export const StopWaitingBody = JoinBody.pick({ shareCode: true }).nullish();
 
-export const PaidBody = z.object({ isPaid: z.boolean() });
+export const PaidBody = z.object({
+  isPaid: z.boolean().describe('True ticks what they owe at this moment, and false takes the tick back'),
+  tickedCents: wholeNumber(-MAX_PRICE_CENTS, MAX_PRICE_CENTS)
+    .optional()
+    .describe('With true, their new `tickedCents`: the one that was shown, plus the `dueCents` beside it'),
+});
+export type Tick = z.output<typeof PaidBody>;
 
 export const AgainBody = z
   .object({

@@ -53,6 +53,14 @@ export const Notification = z.discriminatedUnion('type', [
         .describe('The start before this move'),
     }),
   ),
+  ofTypes(
+    ['customer_left'],
+    AboutBooking.extend({
+      centreId: text,
+      customerId: text,
+      followingCount: count.optional().describe('Their later desk bookings at the centre, which stand too'),
+    }),
+  ),
   ofTypes(['friend_request', 'friend_accepted'], AboutPlayer),
 ]);
 export type Notification = z.infer<typeof Notification>;

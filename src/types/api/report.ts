@@ -47,7 +47,7 @@ const Report = Figures.extend({
 export const CentreReport = Report.extend({
   currency: text.describe('The centre’s own, which the two amounts beside it are in'),
   bookedCents: count,
-  collectedCents: count.describe('Cash and card'),
+  collectedCents: count.describe('Payments less refunds made on these days'),
 });
 export type CentreReport = z.infer<typeof CentreReport>;
 

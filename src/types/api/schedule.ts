@@ -89,6 +89,8 @@ export const AffectedBooking = z.object({
   ...Times.shape,
   name: text.describe('Whose booking it is'),
   phone: text.nullable(),
+  paidCents: count.describe('To refund, if it is cancelled'),
+  currency: text,
   isToldByApp: z.boolean().describe('Its holder has an account. Staff must tell anyone else themselves'),
 });
 export type AffectedBooking = z.infer<typeof AffectedBooking>;

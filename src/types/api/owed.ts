@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { count, text, Times } from './common';
+
+/** Money that the user is to get back, or as an organiser to give back. */
+export const OwedBack = z.object({
+  id: text,
+  kind: z.enum(['from_centre', 'from_organiser', 'to_players']),
+  amountCents: count,
+  currency: text,
+  centreId: text,
+  centreName: text,
+  organiserName: text.nullable().describe('With `from_organiser`'),
+  ...Times.shape,
+  bookingId: text.nullable().describe('Set if it is about the user’s own booking'),
+  matchId: text.nullable().describe('Set if it is about a match that the user is in'),
+});
+export type OwedBack = z.infer<typeof OwedBack>;
