@@ -43,10 +43,12 @@ export const useReservations = (centreId: string, date?: string) =>
     changesAt: (day, readAt) => [...endings(day), nextPossibleDayStart(readAt)],
   });
 
+const reservationKey = (id: string) => ['reservation', id];
+
 /** Starts as the copy that was tapped, and follows what colleagues do to it. */
 export const useReservation = (tapped: Reservation) =>
   useRead({
-    queryKey: ['reservation', tapped.id],
+    queryKey: reservationKey(tapped.id),
     queryFn: () => api.get<Reservation>(path`/bookings/${tapped.id}/reservation`),
     meta: deskRules(tapped.centreId),
     gcTime: 0,
@@ -104,8 +106,9 @@ export const useFeed = (centreId: string) =>
     meta: { ...deskRules(centreId), stored: 'recent' },
   });
 
-/** Takes a paid booking off the unpaid list before the next tap. The totals follow with the refresh. */
-function storeInDay(client: QueryClient, reservation: Reservation) {
+/** Shows what is now due before the next tap. The totals follow with the refresh. */
+export function storeReservation(client: QueryClient, reservation: Reservation) {
+  client.setQueryData<Reservation>(reservationKey(reservation.id), (open) => open && reservation);
   client.setQueriesData<ReservationDay>({ queryKey: ['reservations', reservation.centreId] }, (day) =>
     day?.items.some(({ id }) => id === reservation.id)
       ? { ...day, items: day.items.map((other) => (other.id === reservation.id ? reservation : other)) }
@@ -141,7 +144,7 @@ export function useDeskWrites() {
         what: 'Marking the booking',
         request: ['PUT', path`/bookings/${id}/settlement`, { state }],
         hints: DESK,
-        store: storeInDay,
+        store: storeReservation,
       }),
     extendSeries: (id: string, extension: Extension) =>
       writeBookings<List<Reservation>>('Extending the series', 'POST', path`/series/${id}/extend`, extension),

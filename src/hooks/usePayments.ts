@@ -1,0 +1,47 @@
+import type { Reservation } from '../types/api/desk';
+import type { BookingLedger, FollowingBookings, NewEntry } from '../types/api/till';
+import type { BookingMark } from '../types/till-rules';
+import { api, path, type Change } from './api';
+import { BOOKING_HINTS } from './useBookings';
+import { deskRules, storeReservation } from './useReservations';
+import { useRead } from './useServer';
+import { useWrite } from './useWrite';
+
+export const useLedger = ({ id, centreId }: Reservation) =>
+  useRead({
+    queryKey: ['ledger', id],
+    queryFn: () => api.get<BookingLedger>(path`/bookings/${id}/ledger`),
+    meta: deskRules(centreId),
+    gcTime: 0,
+  });
+
+export const useFollowingBookings = ({ id, centreId, series }: Reservation) =>
+  useRead({
+    queryKey: ['following-bookings', id],
+    queryFn: () => api.get<FollowingBookings>(path`/bookings/${id}/following`),
+    meta: deskRules(centreId),
+    enabled: series !== null,
+    gcTime: 0,
+  });
+
+export function usePaymentWrites() {
+  const write = useWrite();
+  const writeMoney = (what: string, ...request: Change) =>
+    write({ what, request, hints: BOOKING_HINTS, store: storeReservation });
+  return {
+    pay: (bookingId: string, payment: NewEntry) =>
+      writeMoney('The payment', 'POST', path`/bookings/${bookingId}/payments`, payment),
+    refund: (bookingId: string, refund: NewEntry) =>
+      writeMoney('The refund', 'POST', path`/bookings/${bookingId}/refunds`, refund),
+    keep: (bookingId: string) => writeMoney('Keeping the fee', 'POST', path`/bookings/${bookingId}/keep`),
+    undo: (bookingId: string, entryId: string) =>
+      writeMoney('Undoing the entry', 'POST', path`/bookings/${bookingId}/entries/${entryId}/undo`),
+    /** For a booking that is paid in full, whose last payment was entered by the wrong method. */
+    correctMethod: (bookingId: string, state: 'cash' | 'card') =>
+      writeMoney('Correcting the payment', 'PUT', path`/bookings/${bookingId}/settlement`, { state }),
+    mark: (bookingId: string, state: BookingMark) =>
+      writeMoney('Marking the booking', 'PUT', path`/bookings/${bookingId}/settlement`, { state }),
+    unmark: (bookingId: string, mark: BookingMark) =>
+      writeMoney('Taking the mark off', 'DELETE', path`/bookings/${bookingId}/marks/${mark}`),
+  };
+}
