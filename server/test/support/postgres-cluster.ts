@@ -72,10 +72,10 @@ export async function query<Row extends object>(url: string, text: string, value
   }
 }
 
-/** Makes an empty database on a server and returns its address. */
-export async function createDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
+/** Makes a database on a server, empty or as a copy of another, and returns its address. */
+export async function createDatabase(serverUrl = process.env.TEST_DATABASE_URL, template = 'template1') {
   if (!serverUrl) throw new Error('Run this through `npm run test:postgres`.');
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await query(serverUrl, `create database ${name}`);
+  await query(serverUrl, `create database ${name} template ${template}`);
   return new URL(`/${name}`, serverUrl).href;
 }

@@ -2,7 +2,8 @@
 import { spawnSync } from 'node:child_process';
 import { startCluster } from './postgres-cluster';
 
-const cluster = await startCluster(['max_connections=300']);
+// No test stops this server, so nothing has to reach the disk.
+const cluster = await startCluster(['max_connections=300', 'fsync=off']);
 process.on('SIGINT', () => undefined);
 const { status } = spawnSync(process.execPath, ['--import', 'tsx', ...process.argv.slice(2)], {
   stdio: 'inherit',

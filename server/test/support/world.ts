@@ -2,15 +2,13 @@ import { after, beforeEach } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { buildApp } from '../../app';
 import { JOBS, startBackground } from '../../background';
-import { openEmbedded } from '../../db/embedded';
-import { openPostgres } from '../../db/postgres';
 import { openQueue } from '../../jobs/queue';
 import { startEmulator } from '../../local/emulator';
 import { smtpMailer } from '../../providers/mail';
 import { readSettings } from '../../settings';
 import { addCentre, clientOf, signInAt } from './client';
 import { startMailbox } from './mailbox';
-import { createDatabase } from './postgres-cluster';
+import { openPrepared } from './prepared-database';
 import { waitFor } from './process';
 
 /** A Monday, 10:00 in Paris. */
@@ -21,9 +19,7 @@ export const START = '2027-01-11T09:00:00Z';
  * The database is PostgreSQL under `npm run test:postgres`, and the embedded one otherwise.
  */
 export async function startWorld(environment = {}, opened = undefined, start = START) {
-  const database =
-    opened ??
-    (process.env.TEST_DATABASE_URL ? await openPostgres(await createDatabase()) : await openEmbedded({}));
+  const database = opened ?? (await openPrepared());
   const emulator = await startEmulator(0, database.db);
   const mailbox = await startMailbox();
   const settings = readSettings({ CODES_PER_IP_HOUR: '100000', LOG_LEVEL: 'info', ...environment });
