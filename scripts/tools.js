@@ -1,5 +1,6 @@
 // These scripts run before anything is installed, so they use Node alone.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -18,8 +19,50 @@ function runNode(args, output) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const npm = (...args) => runNode([process.env.npm_execpath, ...args], 'inherit');
 export const expo = (...args) => runNode([join(root, 'node_modules/expo/bin/cli'), ...args], process.stderr);
+
+/** Runs one of package.json's scripts, and prints its output in one piece when it ends. */
+async function runScript(script) {
+  console.log(`▶ npm run ${script}`);
+  const startedAt = Date.now();
+  const child = spawn(process.execPath, [process.env.npm_execpath, 'run', '--silent', script], {
+    cwd: root,
+    env,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
+  // A run that is stopped still shows how far it got.
+  const stop = () => {
+    process.stdout.write(Buffer.concat(output.splice(0)));
+    child.kill();
+  };
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  const [status] = await once(child, 'close');
+  process.off('SIGINT', stop).off('SIGTERM', stop);
+
+  const hasPassed = status === 0;
+  const seconds = Math.round((Date.now() - startedAt) / 1000);
+  const verdict = `${hasPassed ? '✔' : '✖'} npm run ${script} ${hasPassed ? 'passed' : 'failed'} in ${seconds} s`;
+  console.log(`${Buffer.concat(output)}${verdict}\n`);
+  return { hasPassed, verdict, wasStopped: child.killed };
+}
+
+/**
+ * Runs scripts in their order, and fails if any does. Only two run at once, since the test runners
+ * spread over the cores themselves and a starved server misses its deadlines.
+ */
+export async function runSideBySide(scripts) {
+  const waiting = [...scripts];
+  const results = [];
+  async function work() {
+    while (waiting.length > 0 && !results.some(({ wasStopped }) => wasStopped))
+      results.push(await runScript(waiting.shift()));
+  }
+  await Promise.all([work(), work()]);
+  console.log(results.map(({ verdict }) => verdict).join('\n'));
+  if (waiting.length > 0 || results.some(({ hasPassed }) => !hasPassed)) process.exitCode = 1;
+}
 
 function isInstalled() {
   const record = join(root, 'node_modules/.package-lock.json');
