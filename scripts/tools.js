@@ -1,4 +1,5 @@
 // These scripts run before anything is installed, so they use Node alone.
+import { Buffer } from 'node:buffer';
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
