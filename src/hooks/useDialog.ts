@@ -33,20 +33,25 @@ export function useDialog() {
   );
 }
 
-/**
- * For a dialog's own work. Success closes the dialog, and `onDone` runs after it has gone, unless the user
- * has left the screen. A failure that comes after the user closed it is shown as a toast.
- */
-export function useFinishDialog<Reply>(onDone?: (reply: Reply) => void) {
+/** For a dialog's own work. A failure that comes after the user closed the dialog is shown as a toast. */
+export function useDialogWork() {
   const dialog = useEnclosingDialog();
-  return async (work: Promise<Reply> | Reply) => {
-    let reply: Reply;
+  return async <Reply>(work: Promise<Reply> | Reply) => {
     try {
-      reply = await work;
+      return await work;
     } catch (error) {
       if (!isShown(dialog)) toastFailure(error);
       throw error;
     }
+  };
+}
+
+/** Success closes the dialog, and `onDone` runs after it has gone, unless the user has left the screen. */
+export function useFinishDialog<Reply>(onDone?: (reply: Reply) => void) {
+  const dialog = useEnclosingDialog();
+  const watch = useDialogWork();
+  return async (work: Promise<Reply> | Reply) => {
+    const reply = await watch(work);
     closeDialog(dialog);
     await dialog.gone;
     if (dialog.opener.isFocused()) onDone?.(reply);

@@ -15,12 +15,11 @@ export const useLedger = ({ id, centreId }: Reservation) =>
     gcTime: 0,
   });
 
-export const useFollowingBookings = ({ id, centreId, series }: Reservation) =>
+export const useFollowingBookings = ({ id, centreId }: Reservation) =>
   useRead({
     queryKey: ['following-bookings', id],
     queryFn: () => api.get<FollowingBookings>(path`/bookings/${id}/following`),
     meta: deskRules(centreId),
-    enabled: series !== null,
     gcTime: 0,
   });
 

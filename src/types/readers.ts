@@ -120,13 +120,15 @@ const PLAIN_AMOUNT = /^(?<whole>\d+)(?:[.,](?<fraction>\d{1,2}))?$/;
 const GROUPED_AMOUNT =
   /^(?<whole>\d{1,3}(?<mark>[., ])\d{3}(?:\k<mark>\d{3})*)(?:(?!\k<mark>)[.,](?<fraction>\d{1,2}))?$/;
 
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** Reads an amount of a currency, with a decimal point or comma, as hundredths. */
 export const priceReader =
-  (currency: string): Reader<number> =>
+  (currency: string, what = 'a price'): Reader<number> =>
   (typed) => {
     const text = onOneLine(typed.replace(/^\s*\p{Sc}|\p{Sc}\s*$/gu, ''));
-    if (text === '') return { problem: 'Enter a price.' };
-    if (/^[-−–]/.test(text)) return { problem: 'A price cannot be negative.' };
+    if (text === '') return { problem: `Enter ${what}.` };
+    if (/^[-−–]/.test(text)) return { problem: `${capitalised(what)} cannot be negative.` };
     if (smallestUnitOf(currency) === 1 && /^\d+[.,]\d{3}$/.test(text)) {
       return {
         problem: `“${text}” could mean thousands or decimals. Use at most 2 decimals and no thousands mark.`,
@@ -134,11 +136,20 @@ export const priceReader =
     }
     const { whole, fraction = '' } = (PLAIN_AMOUNT.exec(text) ?? GROUPED_AMOUNT.exec(text))?.groups ?? {};
     if (whole === undefined) return { problem: 'Enter an amount like 80 or 79.90.' };
-    return checkPrice(Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0')), currency);
+    return checkPrice(Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0')), currency, what);
   };
 
-export function checkPrice(value: number, currency: string): Reading<number> {
-  if (value > MAX_PRICE_CENTS) return { problem: `A price can be at most ${MAX_PRICE_CENTS / 100}.` };
+/** For money that changes hands, which cannot be nothing. */
+export const amountReader =
+  (currency: string): Reader<number> =>
+  (typed) => {
+    const reading = priceReader(currency, 'an amount')(typed);
+    return 'value' in reading && reading.value === 0 ? { problem: 'Enter an amount above 0.' } : reading;
+  };
+
+export function checkPrice(value: number, currency: string, what = 'a price'): Reading<number> {
+  if (value > MAX_PRICE_CENTS)
+    return { problem: `${capitalised(what)} can be at most ${MAX_PRICE_CENTS / 100}.` };
   return value % smallestUnitOf(currency) === 0
     ? { value }
     : { problem: `${currency} has no decimals. Enter a whole amount.` };

@@ -136,6 +136,7 @@ jest.mock('expo-file-system', () => {
 });
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 
 // Android's dialogs are native modules, which the library demands as soon as it is imported.
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])

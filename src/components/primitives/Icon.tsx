@@ -34,6 +34,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -104,6 +105,7 @@ const ICONS = {
   card: CreditCard,
   chart: ChartColumn,
   download: Download,
+  print: Printer,
   history: History,
   waiting: Hourglass,
   organiser: Crown,

@@ -12,16 +12,21 @@ import type { ScreenProps } from '../../types/routes';
 import { ReservationRow } from './ReservationRow';
 import { dotted } from './wording';
 
-const DEEDS = { booked: 'Booked', cancelled: 'Cancelled' };
+const DEEDS: Record<FeedItem['kind'], (item: FeedItem) => string> = {
+  booked: ({ byName }) => `Booked by ${byName}`,
+  cancelled: ({ byName, reservation }) =>
+    [`Cancelled by ${byName}`, reservation.cancelReason].filter(Boolean).join(': '),
+  left_account: () => 'Still booked, but the account was deleted or suspended',
+};
+const COLORS = { booked: 'accent', cancelled: 'danger', left_account: 'warning' } as const;
 
-function FeedCard({ item: { kind, count, byName, localDate, localTime, reservation } }: { item: FeedItem }) {
-  const isCancelled = kind === 'cancelled';
+function FeedCard({ item }: { item: FeedItem }) {
+  const { kind, count, byName, localDate, localTime, reservation } = item;
   return (
     <Card>
       <Stack>
-        <Text preset="label" color={isCancelled ? 'danger' : 'accent'}>
-          {lookUp(DEEDS, kind) ?? 'Changed'} by {byName}
-          {isCancelled && reservation.cancelReason && `: ${reservation.cancelReason}`}
+        <Text preset="label" color={lookUp(COLORS, kind) ?? 'accent'}>
+          {lookUp(DEEDS, kind)?.(item) ?? `Changed by ${byName}`}
         </Text>
         <Hint>
           {dotted(`${formatDate(localDate)}, ${localTime}`, count > 1 && `this and ${count - 1} more`)}

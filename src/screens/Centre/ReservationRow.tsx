@@ -9,13 +9,14 @@ import type { Reservation } from '../../types/api/desk';
 import { formatMoney } from '../../types/money';
 import { formatHours } from '../../types/phrases';
 import { ReservationSheet } from './sheets/ReservationSheet';
-import { clashOf, dotted, formatFullDate, noShowsOf, settlementOf } from './wording';
+import { statesOf, UNPAID } from './states';
+import { clashOf, dotted, formatFullDate, noShowsOf } from './wording';
 
 interface Props {
   reservation: Reservation;
   /** It stands in a list that spans days. */
   hasDate?: boolean;
-  /** Stands in place of its state. */
+  /** Stands in place of its states, which then join its lines. */
   children?: ReactNode;
 }
 
@@ -25,8 +26,9 @@ export const ReservationRow = memo(function ReservationRow({
   children,
 }: Props) {
   const openDialog = useDialog();
-  const { customer, note, status } = reservation;
+  const { customer, note } = reservation;
   const hours = formatHours(reservation);
+  const states = statesOf(reservation);
   const lines = [
     hasDate && dotted(formatFullDate(reservation.localDate), hours),
     dotted(
@@ -34,6 +36,7 @@ export const ReservationRow = memo(function ReservationRow({
       reservation.pitchName,
       formatMoney(reservation.priceCents, reservation.currency),
     ),
+    children !== undefined && dotted(...states.map((state) => state !== UNPAID && state.label)),
     dotted(customer.phone, customer.email),
     note,
   ];
@@ -52,12 +55,12 @@ export const ReservationRow = memo(function ReservationRow({
           <Hint style={styles.words}>{lines.filter(Boolean).join('\n')}</Hint>
         </Stack>
         {children === undefined && (
-          <Stack>
-            {status === 'confirmed' ? (
-              <Pill {...settlementOf(reservation)} />
-            ) : (
-              <Pill tone="danger" label="Cancelled" />
-            )}
+          <Stack gap="xs" style={styles.states}>
+            {states.map((state) => (
+              <Stack key={state.label}>
+                <Pill {...state} />
+              </Stack>
+            ))}
           </Stack>
         )}
       </Tap>
@@ -68,5 +71,6 @@ export const ReservationRow = memo(function ReservationRow({
 
 const styles = StyleSheet.create({
   row: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  states: { alignItems: 'flex-end', maxWidth: '45%' },
   words: { textAlign: 'left' },
 });

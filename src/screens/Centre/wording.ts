@@ -1,24 +1,25 @@
 import { lookUp } from '../../components/format';
-import type { Tone } from '../../components/primitives/Notice';
 import type { Customer, Reservation } from '../../types/api/desk';
-import type { SettlementState } from '../../types/desk-rules';
+import type { Amount } from '../../types/api/till';
+import { formatMoney } from '../../types/money';
 import { formatDate, plural } from '../../types/phrases';
-
-export const SETTLEMENTS: Record<SettlementState, { label: string; tone: Tone }> = {
-  unpaid: { label: 'Unpaid', tone: 'warning' },
-  cash: { label: 'Paid cash', tone: 'good' },
-  card: { label: 'Paid card', tone: 'good' },
-  waived: { label: 'Waived', tone: 'info' },
-  no_show: { label: 'No-show', tone: 'danger' },
-};
-
-export const settlementOf = ({ settlement }: Reservation) =>
-  lookUp(SETTLEMENTS, settlement.state) ?? { label: 'Settled', tone: 'info' as const };
+import { METHOD_NAMES, type PaymentMethod } from '../../types/till-rules';
 
 const CLASHES = { outside_hours: 'Outside opening hours', pitch_inactive: 'Pitch is closed' };
 
 export const clashOf = ({ clash }: Reservation) =>
   clash && (lookUp(CLASHES, clash) ?? 'Clashes with the schedule');
+
+export const methodName = (method: PaymentMethod) => lookUp(METHOD_NAMES, method) ?? 'Other';
+
+/** What becomes of the money on bookings that are about to be cancelled. Nothing, if none was paid. */
+export function refundWarningOf(paid: Amount[]) {
+  const sums = new Map<string, number>();
+  for (const { currency, cents } of paid)
+    if (cents > 0) sums.set(currency, (sums.get(currency) ?? 0) + cents);
+  const amounts = [...sums].map(([currency, cents]) => formatMoney(cents, currency)).join(' and ');
+  return amounts && `${amounts} was paid. It goes under To refund, until you refund it or keep it.`;
+}
 
 export const noShowsOf = ({ noShows }: Customer) => noShows > 0 && plural(noShows, 'no-show');
 

@@ -6,7 +6,9 @@ import { Hint, Text } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
 import { asChoices, type FieldState } from '../../hooks/useForm';
 import type { AffectedBooking } from '../../types/api/schedule';
+import { formatMoney } from '../../types/money';
 import { formatDate, formatHours, plural } from '../../types/phrases';
+import { dotted, refundWarningOf } from '../Centre/wording';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
@@ -19,6 +21,9 @@ export function AffectedBookings({ bookings, ...field }: FieldState & { bookings
   const { values, onValuesChange } = asChoices(field);
   const agreed = new Set(values);
   const untoldCount = bookings.filter(({ isToldByApp }) => !isToldByApp).length;
+  const refundWarning = refundWarningOf(
+    bookings.map(({ paidCents, currency }) => ({ cents: paidCents, currency })),
+  );
   const hiddenCount = bookings.length - shownCount;
   return (
     <Card>
@@ -28,6 +33,7 @@ export function AffectedBookings({ bookings, ...field }: FieldState & { bookings
         isOn={bookings.every(({ id }) => agreed.has(id))}
         onValueChange={(isOn) => onValuesChange(isOn ? bookings.map(({ id }) => id) : [])}
       />
+      {refundWarning !== '' && <Notice tone="warning" icon="cash" message={refundWarning} />}
       {untoldCount > 0 && (
         <Notice
           tone="warning"
@@ -40,7 +46,13 @@ export function AffectedBookings({ bookings, ...field }: FieldState & { bookings
           <Divider />
           <Stack>
             <Text preset="strong">{booking.name}</Text>
-            <Hint>{`${formatDate(booking.localDate)}, ${formatHours(booking)} · ${booking.pitchName}`}</Hint>
+            <Hint>
+              {dotted(
+                `${formatDate(booking.localDate)}, ${formatHours(booking)}`,
+                booking.pitchName,
+                booking.paidCents > 0 && `${formatMoney(booking.paidCents, booking.currency)} paid`,
+              )}
+            </Hint>
             {!booking.isToldByApp && (
               <Hint color="warning" selectable>
                 {booking.phone ? `Call ${booking.phone}` : 'Not in the app, and no phone number'}

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { lookUp } from '../../../components/format';
 import { useColors, type ColorName } from '../../../components/theme';
-import type { SettlementState } from '../../../types/desk-rules';
+import type { Reservation } from '../../../types/api/desk';
 import { formatHours } from '../../../types/phrases';
-import { clashOf, noShowsOf, rhythmOf, settlementOf } from '../wording';
+import { statesOf } from '../states';
+import { clashOf, noShowsOf, rhythmOf } from '../wording';
 import type { Entry } from './lanes';
 import { Tile } from './Tile';
 
@@ -14,13 +14,14 @@ type Paint = { fill: ColorName; ink: ColorName };
 const PAID: Paint = { fill: 'accent', ink: 'onAccent' };
 const GREY: Paint = { fill: 'sunken', ink: 'muted' };
 const BLOCKED: Paint = { fill: 'warningSoft', ink: 'warning' };
-const PAINTS: Record<SettlementState, Paint> = {
-  unpaid: { fill: 'accentSoft', ink: 'text' },
-  cash: PAID,
-  card: PAID,
-  waived: GREY,
-  no_show: { fill: 'dangerSoft', ink: 'danger' },
-};
+const DUE: Paint = { fill: 'accentSoft', ink: 'text' };
+const NO_SHOW: Paint = { fill: 'dangerSoft', ink: 'danger' };
+
+function paintOf({ isNoShow, isWaived, dueCents }: Reservation) {
+  if (isNoShow) return NO_SHOW;
+  if (dueCents !== 0) return DUE;
+  return isWaived ? GREY : PAID;
+}
 
 function describe(entry: Taken): Paint & { hours: string; title: string; detail: string } {
   if (entry.kind === 'closure')
@@ -28,16 +29,16 @@ function describe(entry: Taken): Paint & { hours: string; title: string; detail:
   if (entry.kind === 'block')
     return { ...BLOCKED, hours: formatHours(entry.block), title: 'Blocked', detail: entry.block.reason };
   const { reservation } = entry;
-  const { customer, series, note, settlement } = reservation;
+  const { customer, series, note } = reservation;
   const details = [
-    settlementOf(reservation).label,
+    ...statesOf(reservation).map(({ label }) => label),
     noShowsOf(customer),
     clashOf(reservation),
     series && rhythmOf(series.everyWeeks),
     note,
   ];
   return {
-    ...(lookUp(PAINTS, settlement.state) ?? GREY),
+    ...paintOf(reservation),
     hours: formatHours(reservation),
     title: customer.name,
     detail: details.filter(Boolean).join(', '),

@@ -1,10 +1,13 @@
 import { useState } from 'react';
+import { Notice } from '../../../components/primitives/Notice';
 import { ReasonDialog } from '../../../components/primitives/ReasonDialog';
 import { Segments } from '../../../components/primitives/Segments';
 import { useBookingWrites } from '../../../hooks/useBookings';
-import { useDeskWrites } from '../../../hooks/useReservations';
+import { useFollowingBookings } from '../../../hooks/usePayments';
+import { useDeskWrites, useReservation } from '../../../hooks/useReservations';
 import type { Reservation } from '../../../types/api/desk';
 import { formatKickOff } from '../../../types/phrases';
+import { refundWarningOf } from '../wording';
 
 const SCOPES = [
   { value: 'one', label: 'Only this one' },
@@ -18,6 +21,22 @@ const hintFor = ({ customer }: Reservation) =>
 
 const lossOf = (reservation: Reservation) =>
   `${reservation.customer.name} loses ${reservation.pitchName} on ${formatKickOff(reservation)}`;
+
+const RefundWarning = ({ message }: { message: string }) =>
+  message !== '' && <Notice tone="warning" icon="cash" message={message} />;
+
+/** It follows a payment that a colleague takes while the question is open. */
+function PaidOnOne({ reservation }: { reservation: Reservation }) {
+  const { paidCents, currency } = useReservation(reservation);
+  return <RefundWarning message={refundWarningOf([{ cents: paidCents, currency }])} />;
+}
+
+function PaidOnFollowing({ reservation }: { reservation: Reservation }) {
+  const { data } = useFollowingBookings(reservation);
+  return (
+    <RefundWarning message={data ? refundWarningOf(data.paid) : 'Whatever was paid goes under To refund.'} />
+  );
+}
 
 export function CancelDialog({ reservation }: { reservation: Reservation }) {
   const { cancelBooking } = useBookingWrites();
@@ -39,6 +58,7 @@ export function CancelDialog({ reservation }: { reservation: Reservation }) {
       onConfirm={(reason) => cancelBooking(id, reason, following)}
     >
       {series && <Segments label="Cancel" options={SCOPES} value={scope} onValueChange={setScope} />}
+      {following ? <PaidOnFollowing reservation={reservation} /> : <PaidOnOne reservation={reservation} />}
     </ReasonDialog>
   );
 }
@@ -56,6 +76,8 @@ export function CancelAndBlockDialog({ reservation }: { reservation: Reservation
       closeLabel="Leave as it is"
       isDestructive
       onConfirm={(reason) => block(pitchId, { startAt, endAt, reason, cancelBookingIds: [id] })}
-    />
+    >
+      <PaidOnOne reservation={reservation} />
+    </ReasonDialog>
   );
 }

@@ -1,5 +1,4 @@
 import { Dialog } from '../../../components/primitives/Dialog';
-import { Field } from '../../../components/primitives/Field';
 import { Toggle } from '../../../components/primitives/Toggle';
 import { useFinishDialog } from '../../../hooks/useDialog';
 import { asTick, readTick, useForm } from '../../../hooks/useForm';
@@ -11,10 +10,11 @@ import { priceReader } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { dotted } from '../wording';
 import { ContactFields, CUSTOMER_READERS, NameField, NoteField } from './fields';
+import { PriceField } from './money/PriceField';
 
-/** A player's own booking keeps their name and the price that they agreed to, and takes only a note. */
+/** A player's own booking keeps their name, and takes only a price and a note. */
 export function EditDialog({ reservation }: { reservation: Reservation }) {
-  const { id, customer, currency, isDesk, series, settlement } = reservation;
+  const { id, customer, currency, isDesk, series } = reservation;
   const { change } = useDeskWrites();
   const finish = useFinishDialog();
   const form = useForm(
@@ -32,7 +32,6 @@ export function EditDialog({ reservation }: { reservation: Reservation }) {
       return finish(change(id, { customer: changed, priceCents, note, following }));
     },
   );
-  const isPaid = settlement.state === 'cash' || settlement.state === 'card';
   return (
     <Dialog
       title="Edit this booking"
@@ -48,9 +47,7 @@ export function EditDialog({ reservation }: { reservation: Reservation }) {
           <ContactFields phone={form.field('phone')} email={form.field('email')} />
         </>
       )}
-      {isDesk && !isPaid && (
-        <Field label={`Price, in ${currency}`} inputMode="decimal" {...form.field('priceCents')} />
-      )}
+      <PriceField reservation={reservation} {...form.field('priceCents')} />
       <NoteField {...form.field('note')} />
       {series && (
         <Toggle

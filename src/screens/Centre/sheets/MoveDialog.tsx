@@ -1,16 +1,19 @@
+import { useState } from 'react';
 import { DatePicker } from '../../../components/primitives/DatePicker';
 import { Dialog } from '../../../components/primitives/Dialog';
 import { Picker } from '../../../components/primitives/Picker';
 import { showToast } from '../../../contexts/display/toast';
 import { useFinishDialog } from '../../../hooks/useDialog';
 import { useForm } from '../../../hooks/useForm';
-import { useDeskWrites, useReservations } from '../../../hooks/useReservations';
+import { useDeskWrites, useQuote, useReservations } from '../../../hooks/useReservations';
 import type { Reservation } from '../../../types/api/desk';
 import { readDate } from '../../../types/dates';
 import { aYearAfter } from '../../../types/desk-rules';
 import { formatKickOff } from '../../../types/phrases';
-import { readClockTime } from '../../../types/readers';
-import { FieldRow, LengthPicker, readNumber, StartField } from './fields';
+import { priceReader, readClockTime } from '../../../types/readers';
+import { priceAsTyped } from '../../ManageCentre/wording';
+import { FieldRow, LengthPicker, readNumber, StartField, valueOf } from './fields';
+import { PriceField } from './money/PriceField';
 
 const READERS = {
   pitchId: (value: string) => ({ value }),
@@ -19,16 +22,48 @@ const READERS = {
   minutes: readNumber,
 };
 
+/** The booking's own price, unless its length changes. Undefined while the server is being asked. */
+function useProposedPrice(reservation: Reservation, typed: (name: keyof typeof READERS) => string) {
+  const minutes = Number(typed('minutes'));
+  const localDate = valueOf(readDate, typed('localDate'));
+  const localStart = valueOf(readClockTime, typed('localStart'));
+  const isResized = minutes !== reservation.minutes;
+  const { data: quote, error } = useQuote(
+    reservation.centreId,
+    isResized && localDate && localStart
+      ? { pitchIds: [typed('pitchId')], localDate, localStart, minutes, movingId: reservation.id }
+      : undefined,
+  );
+  if (isResized && !quote && !error) return undefined;
+  const quoted = quote?.currency === reservation.currency ? quote.items[0] : undefined;
+  return (quoted ?? reservation).priceCents;
+}
+
 export function MoveDialog({ reservation }: { reservation: Reservation }) {
-  const { id, centreId, customer, pitchId, localDate, localStart, minutes } = reservation;
+  const { id, centreId, customer, pitchId, localDate, localStart, minutes, priceCents, currency } =
+    reservation;
   const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
   const { move } = useDeskWrites();
   const finish = useFinishDialog((moved: Reservation) =>
     showToast(`Moved to ${moved.pitchName}, ${formatKickOff(moved)}.`),
   );
-  const form = useForm(READERS, { pitchId, localDate, localStart, minutes: String(minutes) }, (to) =>
-    finish(move(id, to)),
+  // The form's length asks for a quote, whose price comes back round to the form.
+  const [proposedCents, propose] = useState(priceCents);
+  const form = useForm(
+    { ...READERS, priceCents: priceReader(currency) },
+    {
+      pitchId,
+      localDate,
+      localStart,
+      minutes: String(minutes),
+      priceCents: priceAsTyped(proposedCents, currency),
+    },
+    // A price that is left as it was is not sent, so a colleague's change to it stands.
+    (to) => finish(move(id, { ...to, priceCents: to.priceCents === priceCents ? undefined : to.priceCents })),
   );
+  const proposal = useProposedPrice(reservation, (name) => form.field(name).value);
+  if (proposal !== undefined && proposal !== proposedCents) propose(proposal);
+
   const told = customer.userId
     ? 'Everyone in it is told.'
     : 'This customer has no account, so tell them yourself.';
@@ -38,7 +73,7 @@ export function MoveDialog({ reservation }: { reservation: Reservation }) {
   return (
     <Dialog
       title="Move this booking"
-      message={`It keeps its price${reservation.matchId ? ' and its match' : ''}. ${told}`}
+      message={`It keeps its payments${reservation.matchId ? ' and its match' : ''}. A new length proposes a new price. ${told}`}
       confirmLabel="Move booking"
       closeLabel="Close"
       submission={form}
@@ -51,6 +86,7 @@ export function MoveDialog({ reservation }: { reservation: Reservation }) {
         <StartField {...form.field('localStart')} />
         <LengthPicker usual={minutes} {...form.field('minutes')} />
       </FieldRow>
+      <PriceField reservation={reservation} {...form.field('priceCents')} />
     </Dialog>
   );
 }

@@ -1,30 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatAge } from '../../../components/format';
 import { Button } from '../../../components/primitives/Button';
 import { ConfirmDialog, Sheet } from '../../../components/primitives/Dialog';
-import { FindingOutNotice } from '../../../components/primitives/FindingOutNotice';
 import type { IconName } from '../../../components/primitives/Icon';
 import { Divider, Row, Stack } from '../../../components/primitives/layout';
-import { FailureNotice, Notice, OfflineReason, Pill } from '../../../components/primitives/Notice';
+import { Notice, Pill } from '../../../components/primitives/Notice';
 import { Hint, Text } from '../../../components/primitives/Text';
 import { space } from '../../../components/theme';
 import { callCentre } from '../../../hooks/contactCentre';
-import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCentre } from '../../../hooks/useCentres';
 import { useFinishDialog } from '../../../hooks/useDialog';
-import { useNow } from '../../../hooks/useNow';
 import { useDeskWrites, useReservation } from '../../../hooks/useReservations';
 import type { Customer, Reservation } from '../../../types/api/desk';
-import { SETTLEMENT_STATES, type SettlementState } from '../../../types/desk-rules';
-import { formatMoney } from '../../../types/money';
 import { formatHours, plural } from '../../../types/phrases';
-import { openingDayOf } from '../days';
-import { clashOf, dotted, formatFullDate, rhythmOf, settlementOf, SETTLEMENTS } from '../wording';
+import { clashOf, dotted, formatFullDate, rhythmOf } from '../wording';
 import { CancelAndBlockDialog, CancelDialog } from './CancelDialog';
 import { EditDialog } from './EditDialog';
 import { ExtendDialog } from './ExtendDialog';
+import { Settling } from './money/Settling';
 import { MoveDialog } from './MoveDialog';
 
 function EraseDialog({ customer }: { customer: Customer }) {
@@ -41,48 +34,6 @@ function EraseDialog({ customer }: { customer: Customer }) {
   );
 }
 
-function Settling({ reservation }: { reservation: Reservation }) {
-  const { settle } = useDeskWrites();
-  const finish = useFinishDialog();
-  const { run, isBusy, failure } = useAction();
-  const [pressed, setPressed] = useState<SettlementState>();
-  const now = useNow();
-  const { state, byName, at } = reservation.settlement;
-  const mark = (wanted: SettlementState) =>
-    run(() => {
-      setPressed(wanted);
-      return finish(settle(reservation.id, wanted));
-    });
-  return (
-    <Stack gap="s">
-      <Row gap="s" wraps>
-        <Text preset="heading">{formatMoney(reservation.priceCents, reservation.currency)}</Text>
-        <Stack>
-          <Pill {...settlementOf(reservation)} />
-        </Stack>
-        {at && <Hint>{dotted(byName && `Marked by ${byName}`, formatAge(at, now))}</Hint>}
-      </Row>
-      <Row gap="s" wraps>
-        {SETTLEMENT_STATES.filter((other) => other !== state).map((other) => (
-          <Stack key={other} style={styles.choice}>
-            <Button
-              preset={state === 'unpaid' && SETTLEMENTS[other].tone === 'good' ? 'primary' : 'secondary'}
-              isCompact
-              writes
-              label={SETTLEMENTS[other].label}
-              isBusy={isBusy && pressed === other}
-              onPress={() => mark(other)}
-            />
-          </Stack>
-        ))}
-      </Row>
-      <FindingOutNotice />
-      <FailureNotice failure={failure} />
-      <OfflineReason />
-    </Stack>
-  );
-}
-
 interface Props {
   reservation: Reservation;
   /** It was opened away from the diary. */
@@ -93,7 +44,6 @@ interface Props {
 export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: Props) {
   const reservation = useReservation(tapped);
   const navigation = useAppNavigation();
-  const centre = useCentre(tapped.centreId);
   const leave = useFinishDialog((next: () => void) => next());
   const [step, setStep] = useState<ReactElement>();
   if (step) return step;
@@ -111,14 +61,13 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
   const offerLoss = (label: string, dialog: ReactElement) => (
     <Button preset="quietDanger" isCompact writes label={label} onPress={() => setStep(dialog)} />
   );
-  const showInDiary =
-    centre &&
-    (() =>
-      navigation.navigate(
-        'Tabs',
-        { screen: 'Centre', params: { centreId, date: openingDayOf(centre, reservation) } },
-        { pop: true },
-      ));
+  const showInDiary = () =>
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Centre', params: { centreId, date: reservation.date } },
+      { pop: true },
+    );
+  const isErased = !userId && !customer.isErasable;
 
   return (
     <Sheet title={customer.name} closeLabel="Close">
@@ -137,9 +86,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
         {clash && <Pill tone="warning" label={clash} />}
       </Stack>
       {note && <Notice icon="note" message={note} />}
-      {isConfirmed ? (
-        <Settling reservation={reservation} />
-      ) : (
+      {!isConfirmed && (
         <Notice
           tone="warning"
           message={dotted(
@@ -148,6 +95,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
           )}
         />
       )}
+      <Settling reservation={reservation} onStep={setStep} />
       <Divider />
       <Row gap="s" wraps>
         {isChangeable && offer('Move', 'move', <MoveDialog reservation={reservation} />)}
@@ -159,10 +107,14 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
             <ExtendDialog centreId={centreId} series={series} name={customer.name} />,
           )}
         {phone && link('Call', 'call', () => void callCentre(phone))}
+        {!isErased &&
+          link('Customer', 'desk', () =>
+            navigation.navigate('Customer', { centreId, customerId: customer.id }),
+          )}
         {userId &&
           customer.email &&
           link('Profile', 'person', () => navigation.navigate('Player', { userId }))}
-        {leadsToDiary && showInDiary && link('Show in diary', 'calendar', showInDiary)}
+        {leadsToDiary && link('Show in diary', 'calendar', showInDiary)}
       </Row>
       <Row gap="xs" wraps style={styles.losses}>
         {isChangeable && offerLoss('Cancel booking', <CancelDialog reservation={reservation} />)}
@@ -176,6 +128,5 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 1, flexBasis: 130 },
   losses: { marginHorizontal: -space.l },
 });

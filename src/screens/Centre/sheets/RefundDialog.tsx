@@ -1,0 +1,54 @@
+import { Dialog } from '../../../components/primitives/Dialog';
+import { showToast } from '../../../contexts/display/toast';
+import { useFinishDialog } from '../../../hooks/useDialog';
+import { useLedger, usePaymentWrites } from '../../../hooks/usePayments';
+import { useReservation } from '../../../hooks/useReservations';
+import type { Reservation } from '../../../types/api/desk';
+import type { NewEntry } from '../../../types/api/till';
+import { formatMoney } from '../../../types/money';
+import { EntryFields, useEntryForm } from './money/entryForm';
+import { describeMethods, lastPaymentOf, nameBooking } from './money/ledger';
+
+/** It follows the booking, so that what a colleague has just refunded is not proposed again. */
+export function RefundDialog({ reservation: tapped }: { reservation: Reservation }) {
+  const reservation = useReservation(tapped);
+  const { id, currency, paidCents, dueCents, status } = reservation;
+  const { entries = [], payers = [] } = useLedger(tapped).data ?? {};
+  const { refund } = usePaymentWrites();
+  const money = (cents: number) => formatMoney(cents, currency);
+  const finish = useFinishDialog(({ amountCents }: NewEntry) => showToast(`Refunded ${money(amountCents)}.`));
+  const toRefundCents = Math.max(0, -dueCents);
+  const form = useEntryForm({
+    currency,
+    payers: payers.filter(({ paidAtCentreCents }) => paidAtCentreCents > 0),
+    propose: (payer) => ({
+      amountCents: Math.min(toRefundCents, payer?.paidAtCentreCents ?? toRefundCents),
+      method: lastPaymentOf(entries.filter(({ payerId }) => !payer || payerId === payer.userId))?.method,
+    }),
+    save: (entry) => finish(refund(id, entry).then(() => entry)),
+  });
+  const isDueAgain = status === 'confirmed' && (form.amountCents ?? 0) > toRefundCents && !form.isBusy;
+  return (
+    <Dialog
+      title="Refund"
+      message={nameBooking(reservation)}
+      confirmLabel={form.amountCents ? `Refund ${money(form.amountCents)}` : 'Refund'}
+      closeLabel="Close"
+      hasUnsavedText={form.hasTypedAmount}
+      submission={form}
+    >
+      <EntryFields
+        form={form}
+        payerLabel="Refund to"
+        describePayer={({ paidAtCentreCents }) => `Paid ${money(paidAtCentreCents)}`}
+        hint={[
+          `${money(paidCents)} was paid${entries.length > 0 ? ` (${describeMethods(entries)})` : ''}.`,
+          toRefundCents > 0 && toRefundCents < paidCents && `${money(toRefundCents)} of it is to refund.`,
+          isDueAgain && 'The booking stands, so lower its price or waive it if this is not to be due again.',
+        ]
+          .filter(Boolean)
+          .join(' ')}
+      />
+    </Dialog>
+  );
+}
