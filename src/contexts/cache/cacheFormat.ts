@@ -3,7 +3,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import { UPGRADES, type StoredQuery } from './cacheUpgrades';
 
 /** Raise it when a reply's shape changes. An older cache is dropped, unless `UPGRADES` has its format. */
-export const CACHE_FORMAT = '3';
+export const CACHE_FORMAT = '4';
 
 /** Android cannot read back an entry over 2 MB. */
 export const MAX_CACHE_BYTES = 1_500_000;

@@ -52,18 +52,32 @@ const upgradeCentre = (centre: Centre): Centre => ({
 });
 
 /** Matches, centres and bookings stand inside many replies, so each is known by a field that it alone has. */
-function upgradePart(_key: string, part: unknown) {
+function upgradePartOfFormat2(_key: string, part: unknown) {
   if (typeof part !== 'object' || !part) return part;
   if ('pricePerHeadCents' in part) return upgradeMatch(part as Match);
   if ('slotMinutes' in part) return upgradeCentre(part as Centre);
   return 'canCancel' in part && 'matchId' in part ? { ...part, countsTowardLimit: true } : part;
 }
 
-const upgradeFormat2 = (query: StoredQuery): StoredQuery[] =>
-  RESHAPED_IN_FORMAT_3.includes(query.queryKey[0]) ? [] : [JSON.parse(JSON.stringify(query), upgradePart)];
+const RESHAPED_IN_FORMAT_4: unknown[] = ['reservations', 'clashes', 'desk-feed', 'report'];
+
+/** What was paid on a booking or in a match is left unknown, which the screens allow for. */
+function upgradePartOfFormat3(key: string, part: unknown) {
+  // A tick had no amount, so it does not tell whether a share is covered.
+  if (key === 'isPaid') return undefined;
+  const isCentre = typeof part === 'object' && part && 'slotMinutes' in part;
+  return isCentre ? { businessDetails: null, vatPercent: null, ...part } : part;
+}
+
+/** Drops the replies that were reshaped, and revives each part of the others. */
+const upgradeParts =
+  (reshaped: unknown[], revive: (key: string, part: unknown) => unknown) =>
+  (query: StoredQuery): StoredQuery[] =>
+    reshaped.includes(query.queryKey[0]) ? [] : [JSON.parse(JSON.stringify(query), revive)];
 
 /** From each format to the next. */
 export const UPGRADES: Record<string, (query: StoredQuery) => StoredQuery[]> = {
   1: upgradeFormat1,
-  2: upgradeFormat2,
+  2: upgradeParts(RESHAPED_IN_FORMAT_3, upgradePartOfFormat2),
+  3: upgradeParts(RESHAPED_IN_FORMAT_4, upgradePartOfFormat3),
 };
