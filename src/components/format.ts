@@ -30,6 +30,9 @@ export function formatAge(instant: string, now: number) {
   return `${hours < 24 ? plural(hours, 'hour') : plural(Math.floor(hours / 24), 'day')} ago`;
 }
 
+/** Joins those of the sentences that apply. */
+export const sentences = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' ');
+
 export const INVITE_ANSWERS = { in: 'In', waiting: 'Waiting', out: 'Out', none: 'No answer' };
 
 /** The first letters of the first and the last word, or the first two of a single word. */

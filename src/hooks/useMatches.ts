@@ -3,7 +3,16 @@ import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { watch } from '../contexts/network/liveSocket';
 import type { List, Page } from '../types/api/common';
-import type { Guests, JoinRequest, Match, MatchChanges, MatchPlayer, NewMatch } from '../types/api/matches';
+import type {
+  Guests,
+  JoinRequest,
+  Match,
+  MatchChanges,
+  MatchPlayer,
+  NewMatch,
+  PlayerMoney,
+  Tick,
+} from '../types/api/matches';
 import type { Hint } from '../types/live';
 import { WAITING_CUTOFF_HOURS } from '../types/match-rules';
 import { api, path, type Change } from './api';
@@ -16,6 +25,9 @@ import { waitingKey } from './useWaiting';
 import { useWrite } from './useWrite';
 
 export type MatchAddress = { matchId: string } | { shareCode: string };
+
+/** A player, or someone who has left, as the organiser sees their money. */
+export type Payer = Pick<MatchPlayer, 'userId' | 'displayName'> & PlayerMoney;
 
 const myMatchesKey = ['my-matches'];
 const pastKey = ['past-matches'];
@@ -137,6 +149,10 @@ export const matchHints = (id?: string): Hint[] => [
   { topic: 'listings' },
 ];
 
+/** A tick settles the amount that was on screen, whichever way it was owed, even if the shares have just changed. */
+const tickOf = ({ tickedCents, dueCents }: Payer, isPaid: boolean): Tick =>
+  isPaid ? { isPaid, tickedCents: tickedCents + dueCents } : { isPaid };
+
 export function useMatchWrites() {
   const write = useWrite();
   const change = (what: string, id: string, ...request: Change) =>
@@ -177,10 +193,14 @@ export function useMatchWrites() {
     changeMatch: (id: string, changes: MatchChanges) =>
       change('Your change to the match', id, 'PATCH', path`/matches/${id}`, changes),
     replaceLink: (id: string) => change('Replacing the link', id, 'POST', path`/matches/${id}/link`),
-    setPaid: (id: string, { userId, displayName }: MatchPlayer, isPaid: boolean) =>
-      change(`The tick for ${displayName}`, id, 'PUT', path`/matches/${id}/players/${userId}/paid`, {
-        isPaid,
-      }),
+    setPaid: (id: string, payer: Payer, isPaid: boolean) =>
+      change(
+        `The tick for ${payer.displayName}`,
+        id,
+        'PUT',
+        path`/matches/${id}/players/${payer.userId}/paid`,
+        tickOf(payer, isPaid),
+      ),
     handOver: (id: string, userId: string) =>
       change('Handing over the match', id, 'PUT', path`/matches/${id}/organiser`, { userId }),
     removePlayer: (id: string, userId: string) =>

@@ -101,7 +101,14 @@ function ConfirmOffer({ offer, reload }: { offer: Offer; reload(): Promise<Offer
   return (
     <>
       <Content isForm>
-        <Ticket {...terms} centreName={centre.name} addressText={centre.addressText} pitchName={pitch.name} />
+        <Ticket
+          {...terms}
+          paidCents={0}
+          dueCents={terms.priceCents}
+          centreName={centre.name}
+          addressText={centre.addressText}
+          pitchName={pitch.name}
+        />
         <DeadlineNotice deadline={deadline} />
         {!slot.mine && <OverlapNotice times={terms} pitchId={pitch.id} />}
         <Card>

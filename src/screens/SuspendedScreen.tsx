@@ -21,7 +21,7 @@ export function SuspendedScreen() {
         <OperatorLinks />
         <Button preset="secondary" label="Sign out" onPress={signOut} />
         <Stack>
-          <DeleteAccountButton />
+          <DeleteAccountButton isSuspended />
           <OfflineReason />
         </Stack>
       </EmptyState>

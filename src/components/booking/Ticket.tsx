@@ -4,18 +4,19 @@ import { useNow } from '../../hooks/useNow';
 import type { Booking } from '../../types/api/bookings';
 import type { Deadline, Times } from '../../types/api/common';
 import { CANCEL_NOTICE_HOURS } from '../../types/limits';
-import { formatMoney } from '../../types/money';
 import { formatDate, formatDeadline, formatHours } from '../../types/phrases';
 import { formatDuration } from '../format';
-import { Card, Row, Stack } from '../primitives/layout';
+import { Card, Stack } from '../primitives/layout';
 import { Notice } from '../primitives/Notice';
 import { Hint, Text } from '../primitives/Text';
 import { space, useColors } from '../theme';
+import type { Balance } from './balance';
+import { TicketMoney } from './TicketMoney';
 
-type Props = Times & Pick<Booking, 'centreName' | 'addressText' | 'pitchName' | 'priceCents' | 'currency'>;
+type Props = Times & Balance & Pick<Booking, 'centreName' | 'addressText' | 'pitchName'>;
 
 /** When, where and how much: the same before and after booking. */
-export function Ticket({ isCancelled, ...ticket }: Props & { isCancelled?: boolean }) {
+export function Ticket(ticket: Props) {
   return (
     <Card style={styles.card}>
       <View style={[styles.part, { backgroundColor: useColors().turf }]}>
@@ -33,12 +34,7 @@ export function Ticket({ isCancelled, ...ticket }: Props & { isCancelled?: boole
           </Text>
           <Hint>{ticket.addressText}</Hint>
         </View>
-        {!isCancelled && (
-          <Row wraps style={styles.spread}>
-            <Text color="muted">Pay at the centre</Text>
-            <Text preset="title">{formatMoney(ticket.priceCents, ticket.currency)}</Text>
-          </Row>
-        )}
+        <TicketMoney {...ticket} />
       </Stack>
     </Card>
   );
@@ -58,5 +54,4 @@ export function DeadlineNotice({ deadline }: { deadline: Deadline }) {
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   part: { padding: space.l },
-  spread: { justifyContent: 'space-between' },
 });

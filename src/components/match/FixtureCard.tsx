@@ -4,8 +4,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isMember } from '../../hooks/useMatches';
 import { isMatch, type Fixture } from '../../hooks/useUpcoming';
 import type { Match } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
 import { formatDate } from '../../types/phrases';
+import { describePrice } from '../booking/balance';
 import { UnreadMark } from '../chat/UnreadMarks';
 import { levelName, lookUp } from '../format';
 import { Card, Row, Stack } from '../primitives/layout';
@@ -31,7 +31,7 @@ export function PartPill({ fixture }: { fixture: Fixture }) {
 }
 
 export const describeFixture = (fixture: Fixture) =>
-  `${fixture.pitchName} · ${isMatch(fixture) ? levelName(fixture.level) : formatMoney(fixture.priceCents, fixture.currency)}`;
+  `${fixture.pitchName} · ${isMatch(fixture) ? levelName(fixture.level) : describePrice(fixture)}`;
 
 export function useOpenFixture(fixture: Fixture) {
   const navigation = useAppNavigation();

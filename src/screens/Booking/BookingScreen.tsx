@@ -1,7 +1,8 @@
+import { describeRefund } from '../../components/booking/balance';
 import { DeadlineNotice, Ticket } from '../../components/booking/Ticket';
 import { AddToCalendar } from '../../components/calendar/AddToCalendar';
 import { CentreContact } from '../../components/centre/CentreContact';
-import { lookUp } from '../../components/format';
+import { lookUp, sentences } from '../../components/format';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
@@ -54,7 +55,11 @@ function BookingDetail({ booking }: { booking: Booking }) {
             dialog={
               <ConfirmDialog
                 title="Cancel this booking?"
-                message={`${booking.pitchName} on ${formatKickOff(booking)} becomes free for others.${matchId ? ' Its match is cancelled too, and the players are told.' : ''}`}
+                message={sentences(
+                  describeRefund(booking),
+                  `${booking.pitchName} on ${formatKickOff(booking)} becomes free for others.`,
+                  matchId && 'Its match is cancelled too, and the players are told.',
+                )}
                 confirmLabel="Yes, cancel booking"
                 closeLabel="Keep booking"
                 isDestructive

@@ -2,6 +2,7 @@ import { OtherUnreadThreads } from '../../components/chat/UnreadMarks';
 import { FixtureCard } from '../../components/match/FixtureCard';
 import { IconButton } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
+import { BelowTheFold } from '../../components/primitives/firstFrame';
 import { Stack } from '../../components/primitives/layout';
 import { LinkRow } from '../../components/primitives/LinkRow';
 import { Screen } from '../../components/primitives/Screen';
@@ -16,6 +17,7 @@ import { useUpcoming, type Fixture } from '../../hooks/useUpcoming';
 import { useWaitingMatches } from '../../hooks/useWaiting';
 import { AwaitingAnswer } from '../Friends/AwaitingAnswer';
 import { NextGame, NoGame } from './LeadCard';
+import { MoneyBack } from './MoneyBack';
 import { OpenMatches } from './OpenMatches';
 import { Section } from './Section';
 import { YourCentre } from './YourCentre';
@@ -70,6 +72,9 @@ export function HomeScreen() {
           />
         )}
         <AwaitingAnswer />
+        <BelowTheFold>
+          <MoneyBack />
+        </BelowTheFold>
         {upcoming.data && <OtherUnreadThreads shown={upcoming.data} />}
         <Fixtures title="Waiting for a place" items={waiting} />
         <Fixtures title="After that" items={upcoming.data?.slice(1) ?? []} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ChatButton } from '../../components/chat/UnreadMarks';
+import { describePayments, totalOf } from '../../components/match/shares';
 import { Content } from '../../components/primitives/Content';
 import { BelowTheFold } from '../../components/primitives/firstFrame';
 import { Card } from '../../components/primitives/layout';
@@ -21,6 +22,7 @@ import {
 import type { Match } from '../../types/api/matches';
 import { formatKickOff } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
+import { CancelledMoney } from './CancelledMoney';
 import { InvitedNotice } from './Invites';
 import { mainActionOf, nextWeekActionOf } from './mainAction';
 import { FindMatchesButton, MatchFooter } from './MatchFooter';
@@ -28,7 +30,7 @@ import { MatchSummary } from './MatchSummary';
 import { Payments } from './Payments';
 import { PlayerList } from './PlayerList';
 import { SearchCard } from './SearchCard';
-import { PreloadSheets, SameAgainSheet } from './sheetsOnDemand';
+import { PaymentsSheet, PreloadSheets, SameAgainSheet } from './sheetsOnDemand';
 import { WaitingNotice } from './Waiting';
 import { YourPlace } from './YourPlace';
 
@@ -48,6 +50,7 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
   const nextWeek = nextWeekActionOf(match);
   const isOrganiser = match.viewer === 'organiser';
   const hasPlace = isMember(match) && isAhead(match);
+  const hasTakenMoneyAhead = hasPlace && isOrganiser && totalOf(match, 'paidCents') > 0;
   return (
     <>
       <Content>
@@ -57,6 +60,14 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
           match.inviteId && <InvitedNotice matchId={match.id} />
         )}
         <MatchSummary match={match} />
+        {match.status === 'cancelled' && <CancelledMoney match={match} />}
+        {hasTakenMoneyAhead && (
+          <LinkRow
+            title="Who has paid"
+            detail={describePayments(match) ?? ''}
+            onPress={() => openDialog(<PaymentsSheet matchId={match.id} />)}
+          />
+        )}
         {nextWeek && nextWeek !== mainActionOf(match) && (
           <LinkRow {...NEXT_WEEK_ROWS[nextWeek]} onPress={goToNextWeek} />
         )}

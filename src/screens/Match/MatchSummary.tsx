@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { standingOf, type Standing } from '../../components/booking/balance';
 import { levelName } from '../../components/format';
 import { PlacesOnPitch, PlacesSummary } from '../../components/match/Places';
 import { Card, Row, Stack, Tap } from '../../components/primitives/layout';
@@ -6,11 +7,12 @@ import { Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { TARGET } from '../../components/theme';
 import { useDialog } from '../../hooks/useDialog';
-import { isAhead, isMember, useOwnPlace } from '../../hooks/useMatches';
+import { isAhead, isMember } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
-import { formatHours, plural } from '../../types/phrases';
+import { formatHours } from '../../types/phrases';
 import { CentreSheet } from './sheetsOnDemand';
+import { YourShare } from './YourShare';
 
 function Venue({ match }: { match: Match }) {
   const openDialog = useDialog();
@@ -33,26 +35,21 @@ function Venue({ match }: { match: Match }) {
   );
 }
 
-function YourShare({ match }: { match: Match }) {
-  const own = useOwnPlace(match);
-  if (own?.shareCents === undefined) return null;
-  const { shareCents, guestCount, isPaid } = own;
-  return (
-    <Row gap="s">
-      <Stack grows>
-        <Text preset="strong">
-          {match.hasStarted || match.freePlaces === 0 ? 'Your share' : 'Your share now'}
-          {guestCount > 0 && <Text color="muted">, with {plural(guestCount, 'guest')}</Text>}
-        </Text>
-      </Stack>
-      {isPaid && (
-        <Row>
-          <Pill tone="good" label="Paid" />
-        </Row>
-      )}
-      <Text preset="heading">{formatMoney(shareCents, match.currency)}</Text>
-    </Row>
-  );
+function describePitchCost({ priceCents, currency, bookingPaidCents, bookingDueCents }: Match) {
+  const { kind, amount } = standingOf({
+    priceCents,
+    currency,
+    paidCents: bookingPaidCents,
+    dueCents: bookingDueCents,
+  });
+  const endings: Partial<Record<Standing['kind'], string>> = {
+    unpaid: ', to pay at the centre',
+    partPaid: `, with ${amount} left to pay at the centre`,
+    paid: ', and the centre has been paid',
+    waived: `, and the centre has waived ${amount}`,
+    toRefund: `, and the centre is to refund ${amount}`,
+  };
+  return `The pitch costs ${formatMoney(priceCents, currency)}${endings[kind] ?? ''}.`;
 }
 
 /** Where it is, who is in, and what it costs. */
@@ -74,7 +71,7 @@ export function MatchSummary({ match }: { match: Match }) {
           <PlacesOnPitch match={match} />
           <Stack>
             <PlacesSummary match={match} />
-            <Hint>The pitch costs {formatMoney(match.priceCents, match.currency)}, paid at the centre.</Hint>
+            <Hint>{describePitchCost(match)}</Hint>
           </Stack>
           <YourShare match={match} />
         </Card>

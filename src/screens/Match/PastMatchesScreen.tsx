@@ -1,4 +1,6 @@
+import { sentences } from '../../components/format';
 import { PlacesBar } from '../../components/match/Places';
+import { describeOwnDue, describePayments } from '../../components/match/shares';
 import { List } from '../../components/primitives/Content';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
@@ -7,17 +9,22 @@ import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOwnPlace, usePastMatches } from '../../hooks/useMatches';
-import type { Match } from '../../types/api/matches';
+import type { Match, MatchPlayer } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { dateParts, formatKickOff } from '../../types/phrases';
 import { FindMatchesButton } from './MatchFooter';
-import { describePayments } from './Payments';
+import { PaidMark } from './YourShare';
 
 const monthOf = ({ localDate }: Match) => `${dateParts(localDate).month} ${localDate.slice(0, 4)}`;
 
+const describeShare = (match: Match, own: MatchPlayer | undefined) =>
+  own?.shareCents !== undefined &&
+  sentences(`Your share: ${formatMoney(own.shareCents, match.currency)}.`, describeOwnDue(match, own));
+
 function PastMatch({ match }: { match: Match }) {
   const navigation = useAppNavigation();
-  const { shareCents, isPaid } = useOwnPlace(match) ?? {};
+  const own = useOwnPlace(match);
+  const money = describePayments(match) ?? describeShare(match, own);
   const isOrganiser = match.viewer === 'organiser';
   return (
     <Card onPress={() => navigation.navigate('Match', { matchId: match.id })}>
@@ -26,18 +33,14 @@ function PastMatch({ match }: { match: Match }) {
           <Stack grows>
             <Text preset="heading">{formatKickOff(match)}</Text>
           </Stack>
-          {isOrganiser ? <Pill label="Your match" /> : isPaid && <Pill tone="good" label="Paid" />}
+          {isOrganiser ? <Pill label="Your match" /> : <PaidMark player={own} />}
         </Row>
         <Hint>
           {match.centreName} · {match.pitchName}
         </Hint>
       </Stack>
       <PlacesBar match={{ ...match, freePlaces: 0 }} />
-      {shareCents !== undefined && (
-        <Text preset="caption">
-          {isOrganiser ? describePayments(match) : `Your share: ${formatMoney(shareCents, match.currency)}`}
-        </Text>
-      )}
+      {money ? <Text preset="caption">{money}</Text> : null}
     </Card>
   );
 }

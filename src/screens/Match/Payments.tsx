@@ -1,29 +1,51 @@
+import { describePayments, hasMoney } from '../../components/match/shares';
 import { PersonRow } from '../../components/people/PersonRow';
 import { useDrawnCount } from '../../components/primitives/firstFrame';
+import { Divider } from '../../components/primitives/layout';
 import { FailureNotice } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { TickRow } from '../../components/primitives/Toggle';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import { useMatchWrites } from '../../hooks/useMatches';
 import { useSavedValue } from '../../hooks/useSavedValue';
-import type { Match, MatchPlayer } from '../../types/api/matches';
+import type { Match, MatchPlayer, PlayerMoney } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
+import { Creditors } from './Creditors';
 import { describeGuests } from './describeGuests';
 
 const PAYMENTS_IN_VIEW = 3;
 
-function Payment({ match, player }: { match: Match; player: MatchPlayer }) {
+const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join('\n');
+
+/** What the tick and the share beside it do not say. */
+function describePaid({ paidCents, tickedCents, dueCents }: PlayerMoney, currency: string) {
+  const money = (cents: number) => formatMoney(cents, currency);
+  const atCentreCents = paidCents - tickedCents;
+  return lines(
+    paidCents > 0 &&
+      dueCents !== 0 &&
+      `Paid ${money(paidCents)}${dueCents > 0 ? `, owes ${money(dueCents)}` : ''}`,
+    atCentreCents > 0 && `${money(atCentreCents)} paid at the centre`,
+  );
+}
+
+function Payment({ match, player }: { match: Match; player: MatchPlayer & PlayerMoney }) {
   const { setPaid } = useMatchWrites();
   const isOffline = useIsOffline();
-  const paid = useSavedValue(player.isPaid ?? false, (isPaid) => setPaid(match.id, player, isPaid));
+  const isPaidUp = player.dueCents <= 0;
+  const paid = useSavedValue(isPaidUp, (isPaid) => setPaid(match.id, player, isPaid));
   const share = formatMoney(player.shareCents ?? 0, match.currency);
+  const hasNoTickToUndo = isPaidUp && player.tickedCents <= 0;
   return (
     <>
-      <PersonRow player={{ ...player, id: player.userId }} detail={describeGuests(player) ?? ''}>
+      <PersonRow
+        player={{ ...player, id: player.userId }}
+        detail={lines(describeGuests(player), describePaid(player, match.currency))}
+      >
         <TickRow
           label={`${player.displayName} has paid ${share}`}
           isOn={paid.value}
-          isDisabled={isOffline}
+          isDisabled={isOffline || hasNoTickToUndo}
           onValueChange={paid.change}
         >
           <Text preset="figure">{share}</Text>
@@ -34,25 +56,41 @@ function Payment({ match, player }: { match: Match; player: MatchPlayer }) {
   );
 }
 
-/** For the organiser, who alone sees everyone's share. */
-export function describePayments({ players, currency }: Match) {
-  const unpaid = players.filter(({ isPaid }) => !isPaid);
-  if (unpaid.length === 0) return 'Everyone has paid';
-  const owed = unpaid.reduce((sum, { shareCents = 0 }) => sum + shareCents, 0);
-  return `${players.length - unpaid.length} of ${players.length} paid · ${formatMoney(owed, currency)} to come`;
-}
+/** Without a tick: the organiser's own, and anyone's while the app does not know what they paid. */
+const Share = ({ match, player }: { match: Match; player: MatchPlayer }) => (
+  <PersonRow
+    player={{ ...player, id: player.userId }}
+    detail={lines(describeGuests(player), player.userId === match.organiserId && 'Your own share')}
+  >
+    <Text preset="figure" color="muted">
+      {formatMoney(player.shareCents ?? 0, match.currency)}
+    </Text>
+  </PersonRow>
+);
 
-/** Each player's share, with the organiser's tick. */
+/** What is to give back, then each player's share with the organiser's tick. */
 export function Payments({ match }: { match: Match }) {
   const drawn = useDrawnCount(PAYMENTS_IN_VIEW);
   return (
     <>
       <Text preset="label" role="status">
-        {describePayments(match)}
+        {describePayments(match) ?? 'Payments show once this match has been refreshed.'}
       </Text>
-      {match.players.slice(0, drawn).map((player) => (
-        <Payment key={player.userId} match={match} player={player} />
-      ))}
+      {Boolean(match.toGiveBackCents) && (
+        <>
+          <Creditors match={match} />
+          <Divider />
+        </>
+      )}
+      {match.players
+        .slice(0, drawn)
+        .map((player) =>
+          hasMoney(player) && player.userId !== match.organiserId ? (
+            <Payment key={player.userId} match={match} player={player} />
+          ) : (
+            <Share key={player.userId} match={match} player={player} />
+          ),
+        )}
       <Hint>The app takes no money. Each player sees only their own tick.</Hint>
     </>
   );

@@ -1,4 +1,4 @@
-import { levelName } from '../../components/format';
+import { levelName, sentences } from '../../components/format';
 import { PersonRow } from '../../components/people/PersonRow';
 import { IconButton } from '../../components/primitives/Button';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
@@ -8,22 +8,28 @@ import { Heading } from '../../components/primitives/Text';
 import { useDialog } from '../../hooks/useDialog';
 import { isAhead, isMember, useMatchWrites } from '../../hooks/useMatches';
 import type { Match, MatchPlayer } from '../../types/api/matches';
+import { formatMoney } from '../../types/money';
 import { plural } from '../../types/phrases';
 import { describeGuests } from './describeGuests';
 import { InvitedMark, SentInvites } from './Invites';
 
 const PLAYERS_IN_VIEW = { organiser: 2, others: 4 };
 
-function RemoveDialog({ matchId, player }: { matchId: string; player: MatchPlayer }) {
+function RemoveDialog({ match, player }: { match: Match; player: MatchPlayer }) {
   const { removePlayer } = useMatchWrites();
+  const { guestCount, paidCents = 0 } = player;
   return (
     <ConfirmDialog
       title={`Remove ${player.displayName}?`}
-      message={`This frees ${plural(1 + player.guestCount, 'place')}. They are told, and cannot join this match again.`}
+      message={sentences(
+        `This frees ${plural(1 + guestCount, 'place')}. They are told, and cannot join this match again.`,
+        paidCents > 0 &&
+          `They have paid ${formatMoney(paidCents, match.currency)}, which you are to give back.`,
+      )}
       confirmLabel="Remove player"
       closeLabel="Keep player"
       isDestructive
-      onConfirm={() => removePlayer(matchId, player.userId)}
+      onConfirm={() => removePlayer(match.id, player.userId)}
     />
   );
 }
@@ -62,7 +68,7 @@ export function PlayerList({ match }: { match: Match }) {
                 color="muted"
                 label={`Remove ${displayName}`}
                 writes
-                onPress={() => openDialog(<RemoveDialog matchId={match.id} player={player} />)}
+                onPress={() => openDialog(<RemoveDialog match={match} player={player} />)}
               />
             )}
           </PersonRow>

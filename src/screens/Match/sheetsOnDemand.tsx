@@ -15,11 +15,13 @@ const sheetOnDemand = <Props extends object>(title: string, pick: () => Promise<
 export const CentreSheet = sheetOnDemand('Getting there', async () => (await load()).CentreSheet);
 export const GuestNamesDialog = sheetOnDemand('Your guests', async () => (await load()).GuestNamesDialog);
 export const MoreSheet = sheetOnDemand('More', async () => (await load()).MoreSheet);
+export const PaymentsSheet = sheetOnDemand('Who has paid', async () => (await load()).PaymentsSheet);
 export const SameAgainSheet = sheetOnDemand('Same again', async () => (await load()).SameAgainSheet);
 
 export function PreloadSheets() {
   useEffect(() => {
-    for (const sheet of [CentreSheet, GuestNamesDialog, MoreSheet, SameAgainSheet]) sheet.preload();
+    for (const sheet of [CentreSheet, GuestNamesDialog, MoreSheet, PaymentsSheet, SameAgainSheet])
+      sheet.preload();
   }, []);
   return null;
 }

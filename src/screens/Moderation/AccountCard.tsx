@@ -62,7 +62,7 @@ export function AccountCard({ account, action, children }: Props) {
             dialog={
               <ConfirmDialog
                 title={`Let ${name} back in?`}
-                message="They can use the app again. What was cancelled stays cancelled."
+                message="They can use the app again. What was cancelled stays cancelled, and desk bookings do not return to the account."
                 confirmLabel="Yes, lift suspension"
                 closeLabel="Keep suspended"
                 onConfirm={() => lift(suspensionId).then(() => showToast('The suspension was lifted.'))}
@@ -77,7 +77,7 @@ export function AccountCard({ account, action, children }: Props) {
             dialog={
               <ReasonDialog
                 title={`Suspend ${name}?`}
-                message="Their future bookings and places are cancelled, and the reports about them are closed. It holds for a new account at this address too, until you lift it."
+                message="Their places and the future bookings that they made in the app are cancelled, and what was paid on those is to refund. Desk bookings stand without the account, and staff are told. The reports about them are closed. It holds for a new account at this address too, until you lift it."
                 hint="They see this."
                 confirmLabel="Suspend account"
                 closeLabel="Do not suspend"

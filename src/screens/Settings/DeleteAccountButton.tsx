@@ -1,47 +1,37 @@
-import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
-import { Notice } from '../../components/primitives/Notice';
+import { Hint, Text } from '../../components/primitives/Text';
 import { useDeleteAccount } from '../../hooks/useMe';
-import { isMatch, useUpcoming, type Fixture } from '../../hooks/useUpcoming';
-import { formatKickOff, plural } from '../../types/phrases';
+import { Consequences } from './Consequences';
+import { Unsettled } from './Unsettled';
 
-/** A regular may hold a year of bookings. */
-const MOST_LISTED = 8;
+const DeskTerms = () => (
+  <Hint>
+    Bookings that a centre’s desk made for you stand, without your account, and its staff are told. The name
+    and phone that the desk typed stay until the last has ended and nothing is to refund, and are then erased.
+  </Hint>
+);
 
-function consequenceFor(fixture: Fixture) {
-  const where = `${formatKickOff(fixture)} at ${fixture.centreName}`;
-  if (!isMatch(fixture) && !fixture.matchId) return `Your booking on ${where} is cancelled.`;
-  if (!isMatch(fixture) || fixture.isOwnBooking)
-    return `Your booking and match on ${where} are cancelled, and the players are told.`;
-  if (fixture.viewer !== 'organiser') return `Your place in the match on ${where} is given up.`;
-  return `Your match on ${where} ${fixture.players.length > 1 ? 'passes to another player' : 'is cancelled'}.`;
-}
+const WhileActive = () => (
+  <>
+    <Unsettled />
+    <Text color="muted">
+      Your name, email, photo and friendships are erased at once, the future bookings that you made in the app
+      are cancelled and your places in matches and on waiting lists are freed. This cannot be undone.
+    </Text>
+    <Consequences />
+  </>
+);
 
-/** What a deletion would cancel. */
-export function Consequences() {
-  const affected = useUpcoming().data?.filter(({ hasStarted }) => !hasStarted);
-  if (!affected) return null;
-  if (affected.length === 0) return <Notice message="You have nothing coming up, so nothing is cancelled." />;
-  const unlisted = affected.length - MOST_LISTED;
-  return (
-    <>
-      {affected.slice(0, MOST_LISTED).map((fixture) => (
-        <Notice key={fixture.id} tone="warning" icon="cancelled" message={consequenceFor(fixture)} />
-      ))}
-      {unlisted > 0 && (
-        <Notice
-          tone="warning"
-          icon="cancelled"
-          message={`You also give up ${plural(unlisted, 'later game')}.`}
-        />
-      )}
-    </>
-  );
-}
+/** A suspended account has lost its games already, and may not read what it is owed. */
+const WhileSuspended = () => (
+  <Text color="muted">
+    If you paid for a booking that the suspension cancelled, the centre is to refund it, so ask there first.
+    Your name, email, photo and friendships are erased at once. This cannot be undone.
+  </Text>
+);
 
-/** `children` are shown in its dialog. */
-export function DeleteAccountButton({ children }: { children?: ReactNode }) {
+export function DeleteAccountButton({ isSuspended = false }: { isSuspended?: boolean }) {
   const deleteAccount = useDeleteAccount();
   return (
     <DialogButton
@@ -50,13 +40,13 @@ export function DeleteAccountButton({ children }: { children?: ReactNode }) {
       dialog={
         <ConfirmDialog
           title="Delete your account?"
-          message="Your name, email, photo and friendships are erased at once, your future bookings are cancelled and your places in matches and on waiting lists are freed. This cannot be undone."
           confirmLabel="Delete for good"
           closeLabel="Keep my account"
           isDestructive
           onConfirm={deleteAccount}
         >
-          {children}
+          {isSuspended ? <WhileSuspended /> : <WhileActive />}
+          <DeskTerms />
         </ConfirmDialog>
       }
     />

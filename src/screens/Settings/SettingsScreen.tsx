@@ -13,7 +13,7 @@ import { signOut } from '../../contexts/session/firebase';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentre } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
-import { Consequences, DeleteAccountButton } from './DeleteAccountButton';
+import { DeleteAccountButton } from './DeleteAccountButton';
 import { NotifyToggles } from './NotifyToggles';
 
 const Fact = ({ label, value }: { label: string; value: string }) => (
@@ -81,9 +81,7 @@ export function SettingsScreen() {
         />
         <Stack>
           <Button preset="quiet" label="Sign out" onPress={signOut} />
-          <DeleteAccountButton>
-            <Consequences />
-          </DeleteAccountButton>
+          <DeleteAccountButton />
         </Stack>
         <OperatorLinks />
       </Content>

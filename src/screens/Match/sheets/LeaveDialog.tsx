@@ -1,3 +1,5 @@
+import { sentences } from '../../../components/format';
+import { describeOwnReturn } from '../../../components/match/shares';
 import { ConfirmDialog } from '../../../components/primitives/Dialog';
 import { showToast } from '../../../contexts/display/toast';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -8,9 +10,11 @@ import { plural } from '../../../types/phrases';
 export function LeaveDialog({ match }: { match: Match }) {
   const navigation = useAppNavigation();
   const { leave } = useMatchWrites();
-  const guestCount = useOwnPlace(match)?.guestCount ?? 0;
+  const own = useOwnPlace(match);
+  const guestCount = own?.guestCount ?? 0;
   const consequences = [
     `This frees ${plural(1 + guestCount, 'place')}, and the organiser is told.`,
+    describeOwnReturn(match, own),
     match.waitingCount > 0 && 'Others are waiting, so you may not get back in.',
     match.isOwnBooking
       ? 'The booking of the pitch stays yours.'
@@ -19,7 +23,7 @@ export function LeaveDialog({ match }: { match: Match }) {
   return (
     <ConfirmDialog
       title="Leave this match?"
-      message={consequences.filter(Boolean).join(' ')}
+      message={sentences(...consequences)}
       confirmLabel="Yes, leave"
       closeLabel="Stay in"
       isDestructive

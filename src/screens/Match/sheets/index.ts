@@ -1,4 +1,5 @@
 export { CentreSheet } from './CentreSheet';
 export { GuestNamesDialog } from './GuestNamesDialog';
 export { MoreSheet } from './MoreSheet';
+export { PaymentsSheet } from './organiserDialogs';
 export { SameAgainSheet } from './SameAgainSheet';

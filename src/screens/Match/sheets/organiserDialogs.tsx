@@ -1,5 +1,8 @@
 import { useState } from 'react';
+import { describeRefund } from '../../../components/booking/balance';
+import { sentences } from '../../../components/format';
 import { LevelChoice } from '../../../components/match/LevelChoice';
+import { describeCollected, othersIn, totalOf } from '../../../components/match/shares';
 import { Avatar } from '../../../components/people/Avatar';
 import { ConfirmDialog, Sheet } from '../../../components/primitives/Dialog';
 import { FindingOutNotice } from '../../../components/primitives/FindingOutNotice';
@@ -13,6 +16,7 @@ import { useBooking, useBookingWrites } from '../../../hooks/useBookings';
 import { useMatch, useMatchWrites } from '../../../hooks/useMatches';
 import { useNow } from '../../../hooks/useNow';
 import type { Match } from '../../../types/api/matches';
+import { formatMoney } from '../../../types/money';
 import { formatDeadline } from '../../../types/phrases';
 import { Payments } from '../Payments';
 
@@ -49,7 +53,7 @@ export function ReplaceLinkDialog({ matchId }: { matchId: string }) {
 /** For those who pay ahead. From kick-off the ticks are on the screen itself. */
 export const PaymentsSheet = ({ matchId }: { matchId: string }) => (
   <Sheet title="Who has paid" closeLabel="Done">
-    <Text color="muted">Shares change as players come and go, and are fixed at kick-off.</Text>
+    <Text color="muted">Shares change as players come and go. A tick keeps the amount that was paid.</Text>
     <Loaded query={useMatch({ matchId })}>{(match) => <Payments match={match} />}</Loaded>
     <FindingOutNotice />
   </Sheet>
@@ -57,7 +61,8 @@ export const PaymentsSheet = ({ matchId }: { matchId: string }) => (
 
 export function HandOverDialog({ match }: { match: Match }) {
   const { handOver } = useMatchWrites();
-  const others = match.players.filter(({ userId }) => userId !== match.organiserId);
+  const others = othersIn(match);
+  const collected = describeCollected(match);
   const [chosen, setChosen] = useState(others[0]);
   async function confirm() {
     if (!chosen) return;
@@ -67,7 +72,11 @@ export function HandOverDialog({ match }: { match: Match }) {
   return (
     <ConfirmDialog
       title="Hand over the match"
-      message={`You stay in as a player, and only they can hand it back. The booking stays ${match.isOwnBooking ? 'yours' : 'with whoever made it'}.`}
+      message={sentences(
+        `You stay in as a player, and only they can hand it back. The booking stays ${match.isOwnBooking ? 'yours' : 'with whoever made it'}.`,
+        collected &&
+          `${collected} The ticks stay with the match, so pass it on${match.bookingPaidCents ? ', less what you have paid the centre' : ''}.`,
+      )}
       confirmLabel="Yes, hand over"
       closeLabel="Keep organising"
       onConfirm={confirm}
@@ -119,10 +128,17 @@ export function CancelMatchDialog({ match }: { match: Match }) {
   const keeping = match.isOwnBooking
     ? 'You keep the booking of the pitch.'
     : 'Whoever booked the pitch keeps it.';
+  // What players paid at the centre comes back from there only if the booking goes too.
+  const toGiveBackCents = totalOf(match, releasesPitch ? 'tickedCents' : 'paidCents');
   return (
     <ConfirmDialog
       title="Cancel this match?"
-      message={`The players are told. ${releasesPitch ? 'The pitch becomes free for others.' : keeping}`}
+      message={sentences(
+        'The players are told.',
+        toGiveBackCents > 0 && `You are to give them back ${formatMoney(toGiveBackCents, match.currency)}.`,
+        releasesPitch ? 'The pitch becomes free for others.' : keeping,
+        releasesPitch && describeRefund({ paidCents: match.bookingPaidCents, currency: match.currency }),
+      )}
       confirmLabel="Yes, cancel match"
       closeLabel="Keep match"
       isDestructive

@@ -1,0 +1,58 @@
+// Who owes whom in a match. A copy from release 0.3 has no amounts, and then nothing is said.
+import type { Match, MatchPlayer, PlayerMoney } from '../../types/api/matches';
+import { formatMoney } from '../../types/money';
+
+export const hasMoney = (player: MatchPlayer): player is MatchPlayer & PlayerMoney =>
+  player.dueCents !== undefined;
+
+/** Everyone who settles with the organiser. */
+export const othersIn = ({ players, organiserId }: Match) =>
+  players.filter(({ userId }) => userId !== organiserId);
+
+const organiserNameOf = ({ players, organiserId }: Match) =>
+  players.find(({ userId }) => userId === organiserId)?.displayName ?? 'The organiser';
+
+/** For the organiser: one amount, added up over the other players and those who left. */
+export const totalOf = (match: Match, amount: keyof PlayerMoney) =>
+  [...othersIn(match), ...(match.leavers ?? [])].reduce((sum, player) => sum + (player[amount] ?? 0), 0);
+
+function describeToCome(match: Match, toComeCents: number) {
+  const others = othersIn(match);
+  if (others.length === 0) return 'Nobody to collect from';
+  if (toComeCents === 0) return 'Everyone has paid';
+  const paidUp = others.filter(({ isPaid }) => isPaid);
+  return `${paidUp.length} of ${others.length} paid · ${formatMoney(toComeCents, match.currency)} to come`;
+}
+
+/** For the organiser, who alone sees everyone's share. */
+export function describePayments(match: Match) {
+  const { toComeCents, toGiveBackCents = 0, currency, status } = match;
+  if (toComeCents === undefined) return undefined;
+  return [
+    status !== 'cancelled' && describeToCome(match, toComeCents),
+    toGiveBackCents > 0 && `${formatMoney(toGiveBackCents, currency)} to give back`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** What stands between a player and the organiser, if anything does. */
+export function describeOwnDue(match: Match, { paidCents = 0, dueCents = 0 }: MatchPlayer) {
+  if (match.viewer !== 'player' || dueCents === 0) return undefined;
+  const name = organiserNameOf(match);
+  const amount = formatMoney(Math.abs(dueCents), match.currency);
+  const debt = dueCents > 0 ? `You owe ${name} ${amount}.` : `${name} owes you ${amount}.`;
+  return paidCents > 0 ? `You have paid ${formatMoney(paidCents, match.currency)}. ${debt}` : debt;
+}
+
+/** What giving up a place means for a player's money. */
+export const describeOwnReturn = (match: Match, own: MatchPlayer | undefined) =>
+  own?.paidCents !== undefined &&
+  own.paidCents > 0 &&
+  `You have paid ${formatMoney(own.paidCents, match.currency)}, which ${organiserNameOf(match)} is to give back.`;
+
+/** What the organiser has taken from the others. */
+export function describeCollected(match: Match) {
+  const cents = totalOf(match, 'tickedCents');
+  return cents > 0 && `You have collected ${formatMoney(cents, match.currency)}.`;
+}

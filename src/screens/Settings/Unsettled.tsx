@@ -1,0 +1,50 @@
+// The money that deleting the account would leave to be paid back.
+import { describeRefund } from '../../components/booking/balance';
+import { describeOwedBack } from '../../components/booking/describeOwedBack';
+import { describeCollected, describeOwnReturn } from '../../components/match/shares';
+import { Text } from '../../components/primitives/Text';
+import { useMyBookings } from '../../hooks/useBookings';
+import { useMyMatches } from '../../hooks/useMatches';
+import { useMe } from '../../hooks/useMe';
+import { useOwedBack } from '../../hooks/useOwedBack';
+import type { Match } from '../../types/api/matches';
+import type { OwedBack } from '../../types/api/owed';
+import { plural } from '../../types/phrases';
+import { nameGame, Warnings } from './Warnings';
+
+function describeStake(match: Match, userId: string) {
+  const own = match.players.find((player) => player.userId === userId);
+  if (match.viewer !== 'organiser') return describeOwnReturn(match, own);
+  const collected = describeCollected(match);
+  return collected && `${collected} Give it back, or pass it on if the match goes ahead.`;
+}
+
+export function Unsettled() {
+  const me = useMe();
+  const refunds = (useMyBookings().data ?? [])
+    .filter(({ countsTowardLimit, hasStarted }) => countsTowardLimit && !hasStarted)
+    .map((booking) => ({ game: booking, sentence: describeRefund(booking) }));
+  const stakes = (useMyMatches().data ?? [])
+    .filter(({ hasStarted }) => !hasStarted)
+    .map((match) => ({ game: match, sentence: describeStake(match, me.id) }));
+  const caused = [...refunds, ...stakes].filter(({ sentence }) => sentence);
+  // What was overpaid on one of those games is part of the amount that is named for it.
+  const isNamed = ({ kind, bookingId, matchId }: OwedBack) =>
+    caused.some(({ game }) => game.id === (kind === 'from_centre' ? bookingId : matchId));
+  const owed = (useOwedBack().data ?? [])
+    .filter((item) => !isNamed(item))
+    .map((item) => ({ game: item, sentence: `${describeOwedBack(item)}.` }));
+
+  const messages = [...caused, ...owed].map(({ game, sentence }) => `${nameGame(game)}: ${sentence}`);
+  if (messages.length === 0) return null;
+  return (
+    <>
+      <Warnings
+        icon="cash"
+        messages={messages}
+        describeRest={(count) => `There is money to settle on ${plural(count, 'more game')}.`}
+      />
+      <Text preset="strong">Settle this first: afterwards, the app cannot show that it is yours.</Text>
+    </>
+  );
+}
