@@ -1,5 +1,5 @@
 // The form that a payment and a refund share.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Field, Labelled } from '../../../../components/primitives/Field';
 import { Picker } from '../../../../components/primitives/Picker';
 import { Segments } from '../../../../components/primitives/Segments';
@@ -30,12 +30,15 @@ export function useEntryForm({ currency, payers, propose, save }: EntryRules) {
   const form = useForm(
     { amountCents: readAmount, method: readChoice(PAYMENT_METHODS, 'Choose a method.') },
     { amountCents: proposedAmount, method: proposal.method ?? '' },
-    async (entry): Promise<void> => {
+    async (entry) => {
       await save({ ...entry, payerId: payer?.userId });
-      form.reset();
       choosePayer(NOBODY.value);
     },
   );
+  const { saved, reset } = form;
+  useEffect(() => {
+    if (saved) reset();
+  }, [saved, reset]);
   const typed = form.field('amountCents').value;
   return {
     ...form,
