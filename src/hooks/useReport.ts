@@ -2,6 +2,7 @@ import type { QueryRules } from '../contexts/cache/queryRules';
 import { saveCsv } from '../contexts/downloads/downloads';
 import type { CentreReport, ChainReport, Separator } from '../types/api/report';
 import { csvNameOf, problemOfRange, type DateRange } from '../types/report-rules';
+import { paymentsCsvNameOf } from '../types/till-rules';
 import { api, path, requestForFile } from './api';
 import { nextPossibleDayStart } from './moments';
 import { deskRules } from './useReservations';
@@ -25,9 +26,16 @@ export const useReport = (centreId: string | undefined, range: DateRange | undef
     changesAt: (_report, readAt) => [centreId ? nextPossibleDayStart(readAt) : readAt + CHAIN_REFRESH_MS],
   });
 
-export async function exportBookings(centreId: string | undefined, { from, to }: DateRange) {
+const EXPORTS = {
+  bookings: { file: 'reservations.csv', nameOf: csvNameOf },
+  payments: { file: 'payments.csv', nameOf: paymentsCsvNameOf },
+};
+export type Exported = keyof typeof EXPORTS;
+
+export async function exportCsv(what: Exported, centreId: string | undefined, { from, to }: DateRange) {
+  const { file, nameOf } = EXPORTS[what];
   // Where decimals have a comma, a spreadsheet splits its columns at semicolons.
   const separator: Separator = (0.5).toLocaleString().includes(',') ? 'semicolon' : 'comma';
-  const request = await requestForFile(`${scopeOf(centreId)}/reservations.csv`, { from, to, separator });
-  await saveCsv({ ...request, name: csvNameOf({ from, to }) });
+  const request = await requestForFile(`${scopeOf(centreId)}/${file}`, { from, to, separator });
+  await saveCsv({ ...request, name: nameOf({ from, to }) });
 }

@@ -49,5 +49,7 @@ export const addresses: LinkingOptions<RootParams>['config'] = {
     NewClosure: 'desk/:centreId/closures/new',
     DeskSearch: 'desk/:centreId/search',
     DeskFeed: 'desk/:centreId/feed',
+    ToRefund: 'desk/:centreId/refunds',
+    Customer: 'desk/:centreId/customers/:customerId',
   },
 };

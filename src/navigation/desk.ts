@@ -7,6 +7,8 @@ export const CentreTab = screenOnDemand('Centre', async () => (await load()).Cen
 
 export const staffScreens = {
   Clashes: screenOnDemand('Centre', async () => (await load()).ClashesScreen),
+  Customer: screenOnDemand('Centre', async () => (await load()).CustomerScreen),
+  ToRefund: screenOnDemand('Centre', async () => (await load()).ToRefundScreen),
   DeskFeed: screenOnDemand('Centre', async () => (await load()).FeedScreen),
   DeskSearch: screenOnDemand('Centre', async () => (await load()).SearchScreen),
   EditCentre: screenOnDemand('Centre', async () => (await load()).EditCentreScreen),

@@ -2,15 +2,15 @@ import type { Opens, PushData } from '../types/notification-wording';
 import { destinationOf } from '../types/routes';
 import { openWhenPossible } from './destination';
 
-const KNOWN_TARGETS = ['matchId', 'bookingId', 'chatOfMatchId', 'userId'];
+/** The ids that each target needs. */
+const KNOWN_TARGETS = [['matchId'], ['bookingId'], ['chatOfMatchId'], ['userId'], ['centreId', 'customerId']];
 
 /** The push may come from a newer server, or from OneSignal's own console with any data at all. */
 function targetOf(data: unknown) {
   const { opens, matchId } = (data ?? {}) as Partial<PushData>;
-  const known = Object.entries(opens ?? { matchId }).find(
-    ([name, id]) => KNOWN_TARGETS.includes(name) && typeof id === 'string',
-  );
-  return known && ({ [known[0]]: known[1] } as Opens);
+  const ids: Record<string, unknown> = opens ?? { matchId };
+  const names = KNOWN_TARGETS.find((needed) => needed.every((name) => typeof ids[name] === 'string'));
+  return names && (Object.fromEntries(names.map((name) => [name, ids[name]])) as Opens);
 }
 
 export function openPush(data: unknown) {

@@ -3,6 +3,8 @@ export { CentreScreen } from './Centre/CentreScreen';
 export { ClashesScreen } from './Centre/ClashesScreen';
 export { FeedScreen } from './Centre/FeedScreen';
 export { SearchScreen } from './Centre/SearchScreen';
+export { ToRefundScreen } from './Centre/takings/ToRefundScreen';
+export { CustomerScreen } from './Customer/CustomerScreen';
 export { ClosuresScreen } from './ManageCentre/ClosuresScreen';
 export { HoursScreen } from './ManageCentre/HoursScreen';
 export { NewClosureScreen } from './ManageCentre/NewClosureScreen';

@@ -43,6 +43,7 @@ export type RootParams = {
   NewClosure: { centreId: string };
   DeskSearch: { centreId: string };
   DeskFeed: { centreId: string };
+  ToRefund: { centreId: string };
   Customer: { centreId: string; customerId: string };
   /** Without a centre it is the chain's. */
   Report: { centreId?: string } | undefined;

@@ -23,7 +23,8 @@ import { DayChooser } from './DayChooser';
 import { Diary } from './diary/Diary';
 import { EndingSeriesNotice } from './EndingSeries';
 import { NewBookingSheet } from './sheets/NewBookingSheet';
-import { Takings } from './Takings';
+import { Takings } from './takings/Takings';
+import { ToRefundNotice } from './takings/ToRefundNotice';
 import { dotted, formatFullDate } from './wording';
 
 const VIEWS = [
@@ -44,7 +45,7 @@ const summaryOf = ({ date, hours, items, totals }: ReservationDay) =>
 
 function DayView({ view, centre, day }: { view: string; centre: Centre; day: ReservationDay }) {
   const navigation = useAppNavigation();
-  if (view === 'takings') return <Takings centreId={centre.id} day={day} />;
+  if (view === 'takings') return <Takings centre={centre} day={day} />;
   if (view === 'list') return <Arrivals day={day} />;
   if (day.items.length === 0 && !day.pitches.some(({ active }) => active))
     return (
@@ -146,6 +147,7 @@ export function CentreDay({ centre, params }: { centre: Centre; params: TabParam
             >
               <UnlistedNotice centre={centre} />
               <ClashNotice centreId={centreId} />
+              <ToRefundNotice centreId={centreId} />
               <EndingSeriesNotice centreId={centreId} />
               <Text
                 preset={isWide ? 'heading' : 'label'}

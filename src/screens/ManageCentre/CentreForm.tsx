@@ -11,6 +11,7 @@ import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
 import { SLOT_MINUTES } from '../../types/limits';
 import {
   readAddress,
+  readBusinessDetails,
   readCentreInfo,
   readCentreName,
   readClockTime,
@@ -20,6 +21,7 @@ import {
   readSlotMinutes,
   readTimeZone,
 } from '../../types/readers';
+import { readVatPercent } from '../../types/till-rules';
 
 const READERS = {
   name: readCentreName,
@@ -27,6 +29,8 @@ const READERS = {
   coordinates: readCoordinates,
   phone: readPhone,
   info: readCentreInfo,
+  businessDetails: readBusinessDetails,
+  vatPercent: readVatPercent,
   timezone: readTimeZone,
   currency: readCurrency,
   openTime: readClockTime,
@@ -50,6 +54,8 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
     coordinates: centre ? `${centre.lat}, ${centre.lng}` : '',
     phone: centre?.phone ?? '',
     info: centre?.info ?? '',
+    businessDetails: centre?.businessDetails ?? '',
+    vatPercent: String(centre?.vatPercent ?? ''),
     timezone: centre?.timezone ?? '',
     currency: centre?.currency ?? '',
     openTime: centre?.openTime ?? '',
@@ -124,6 +130,19 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
           {...asTick(form.field('hidden'))}
         />
       </Card>
+      <Heading>For receipts</Heading>
+      <Field
+        label="Business details"
+        hint="Optional. A few lines, such as the legal name and the VAT number."
+        multiline
+        {...form.field('businessDetails')}
+      />
+      <Field
+        label="VAT rate, in %"
+        hint="Optional. Prices include it. Money already taken keeps its rate."
+        inputMode="decimal"
+        {...form.field('vatPercent')}
+      />
     </Form>
   );
 }

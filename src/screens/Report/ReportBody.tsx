@@ -1,17 +1,18 @@
+import { Fragment } from 'react';
 import { BelowTheFold } from '../../components/primitives/firstFrame';
 import { LinkRow } from '../../components/primitives/LinkRow';
-import { Heading, Text } from '../../components/primitives/Text';
+import { Heading, Hint, Text } from '../../components/primitives/Text';
 import type { CentreReport, ChainReport, Figures } from '../../types/api/report';
 import { formatMoney } from '../../types/money';
 import { HeatMap } from './HeatMap';
-import { TakingsCard, UsageCard } from './Summary';
+import { BookedCard, CollectedCard, UsageCard } from './Summary';
 import { percentSold } from './usage';
 
 const describeTakings = ({ currencies }: Figures) =>
   currencies
     .map(
       ({ currency, collectedCents, bookedCents }) =>
-        `${formatMoney(collectedCents, currency)} collected of ${formatMoney(bookedCents, currency)}`,
+        `${formatMoney(collectedCents, currency)} collected · ${formatMoney(bookedCents, currency)} booked`,
     )
     .join('\n');
 
@@ -24,7 +25,14 @@ export const ReportBody = ({ report, onOpenCentre }: Props) => (
   <>
     <UsageCard figures={report} />
     {report.currencies.map((totals) => (
-      <TakingsCard key={totals.currency} totals={totals} />
+      <Fragment key={totals.currency}>
+        <CollectedCard totals={totals}>
+          <Hint>Payments less refunds made on these days, whenever their bookings are.</Hint>
+        </CollectedCard>
+        <BookedCard totals={totals}>
+          <Hint>The bookings of these days, whenever they were paid.</Hint>
+        </BookedCard>
+      </Fragment>
     ))}
     <BelowTheFold>
       {report.heatMap.length > 0 && (

@@ -1,39 +1,20 @@
 import { useState } from 'react';
-import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
-import { FailureNotice, Notice, OfflineReason } from '../../components/primitives/Notice';
+import { Notice } from '../../components/primitives/Notice';
 import { BarePicker, centreOptions } from '../../components/primitives/Picker';
-import { Footer, Screen } from '../../components/primitives/Screen';
+import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
-import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentres } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
-import { exportBookings, useReport } from '../../hooks/useReport';
+import { useReport } from '../../hooks/useReport';
 import { problemOfRange, type DateRange } from '../../types/report-rules';
 import type { ScreenProps } from '../../types/routes';
+import { ExportBar } from './ExportBar';
 import { RangeChoice } from './RangeChoice';
 import { ReportBody } from './ReportBody';
 
 const CHAIN = { value: 'chain', label: 'All centres' };
-
-function ExportBar({ centreId, range }: { centreId: string | undefined; range: DateRange }) {
-  const { run, isBusy, failure } = useAction([centreId ?? '', range.from, range.to]);
-  return (
-    <Footer>
-      <FailureNotice failure={failure} />
-      <Button
-        label="Export bookings as CSV"
-        icon="download"
-        writes
-        isBusy={isBusy}
-        isDisabled={problemOfRange(range) !== undefined}
-        onPress={() => run(() => exportBookings(centreId, range))}
-      />
-      <OfflineReason />
-    </Footer>
-  );
-}
 
 export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const navigation = useAppNavigation();

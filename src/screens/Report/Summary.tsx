@@ -1,18 +1,13 @@
-import { StyleSheet } from 'react-native';
-import { Card, Divider, Row, Stack } from '../../components/primitives/layout';
-import { Hint, Text } from '../../components/primitives/Text';
+import type { ReactNode } from 'react';
+import { Amounts, Figure } from '../../components/primitives/Figures';
+import { Card, Row } from '../../components/primitives/layout';
+import { Hint } from '../../components/primitives/Text';
 import type { Totals } from '../../types/api/desk';
 import type { Figures } from '../../types/api/report';
 import { formatMoney } from '../../types/money';
+import { METHOD_NAMES, PAYMENT_METHODS } from '../../types/till-rules';
 import { Meter } from './Meter';
 import { describeUsage, formatCount, percentSold } from './usage';
-
-const Figure = ({ label, value }: { label: string; value: string }) => (
-  <Stack accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-    <Hint>{label}</Hint>
-    <Text preset="title">{value}</Text>
-  </Stack>
-);
 
 export function UsageCard({ figures }: { figures: Figures }) {
   const percent = percentSold(figures);
@@ -29,36 +24,46 @@ export function UsageCard({ figures }: { figures: Figures }) {
   );
 }
 
-const PARTS = [
-  ['Cash', 'cashCents'],
-  ['Card', 'cardCents'],
-  ['Not paid', 'unpaidCents'],
-  ['Waived', 'waivedCents'],
-  ['Lost to no-shows', 'noShowCents'],
-] as const;
+interface Props {
+  totals: Totals;
+  children?: ReactNode;
+}
 
-export function TakingsCard({ totals }: { totals: Totals }) {
-  const money = (cents: number) => formatMoney(cents, totals.currency);
+/** Money by the day on which it was taken. */
+export function CollectedCard({ totals, action, children }: Props & { action?: ReactNode }) {
+  const { currency, vatCents } = totals;
   return (
     <Card>
       <Row wraps>
-        <Figure label="Collected" value={money(totals.collectedCents)} />
-        <Figure label="Booked" value={money(totals.bookedCents)} />
+        <Figure label="Collected" value={formatMoney(totals.collectedCents, currency)} />
+        {action}
       </Row>
-      <Meter part={totals.collectedCents} whole={totals.bookedCents} />
-      <Divider />
-      <Stack gap="xs">
-        {PARTS.map(([label, part]) => (
-          <Row key={part} accessible role="group" aria-label={`${label}: ${money(totals[part])}`} wraps>
-            <Text color="muted" style={styles.figure}>
-              {label}
-            </Text>
-            <Text preset="figure">{money(totals[part])}</Text>
-          </Row>
-        ))}
-      </Stack>
+      <Amounts
+        currency={currency}
+        amounts={[
+          ...PAYMENT_METHODS.map((method) => [METHOD_NAMES[method], totals[`${method}Cents`]] as const),
+          vatCents !== 0 && ['VAT included', vatCents],
+        ]}
+      />
+      {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+/** Money by the day of its booking. */
+export const BookedCard = ({ totals, children }: Props) => (
+  <Card>
+    <Figure label="Booked" value={formatMoney(totals.bookedCents, totals.currency)} />
+    <Meter part={totals.paidCents} whole={totals.bookedCents} />
+    <Amounts
+      currency={totals.currency}
+      amounts={[
+        ['Paid', totals.paidCents],
+        ['Not paid', totals.unpaidCents],
+        ['Waived', totals.waivedCents],
+        ['Due on no-shows', totals.noShowCents],
+      ]}
+    />
+    {children}
+  </Card>
+);

@@ -1,0 +1,67 @@
+import { Dialog } from '../../../components/primitives/Dialog';
+import { Field } from '../../../components/primitives/Field';
+import { Amounts } from '../../../components/primitives/Figures';
+import { Stack } from '../../../components/primitives/layout';
+import { useFinishDialog } from '../../../hooks/useDialog';
+import { useForm } from '../../../hooks/useForm';
+import { useCloseDay, useTakings } from '../../../hooks/useTakings';
+import type { Centre } from '../../../types/api/centres';
+import type { Takings } from '../../../types/api/till';
+import { priceReader } from '../../../types/readers';
+import { priceAsTyped } from '../../ManageCentre/wording';
+import { FieldRow, valueOf } from '../sheets/fields';
+import { formatFullDate } from '../wording';
+import { Difference } from './Difference';
+
+/** It follows the day's cash, which a colleague may add to while the till is being counted. */
+export function CloseDayDialog({ centre, takings: opened }: { centre: Centre; takings: Takings }) {
+  const { currency } = centre;
+  const { date, lastFloatCents } = opened;
+  const { totals } = useTakings(centre.id, date).data ?? opened;
+  const cashCents = totals.find((total) => total.currency === currency)?.cashCents ?? 0;
+  const closeDay = useCloseDay(centre.id);
+  const finish = useFinishDialog();
+  const readAmount = priceReader(currency, 'an amount');
+  const form = useForm(
+    { floatCents: readAmount, countedCashCents: readAmount },
+    { floatCents: priceAsTyped(lastFloatCents ?? 0, currency), countedCashCents: '' },
+    (counted) => finish(closeDay({ date, cashCents, ...counted })),
+  );
+  const [float, counted] = [form.field('floatCents'), form.field('countedCashCents')];
+  const floatCents = valueOf(readAmount, float.value);
+  const countedCents = valueOf(readAmount, counted.value);
+  const expectedCents = floatCents === undefined ? undefined : floatCents + cashCents;
+  return (
+    <Dialog
+      title={`Close ${formatFullDate(date)}`}
+      message="This freezes the day’s takings, and cannot be undone. Money taken afterwards goes to a later day."
+      confirmLabel="Close the day"
+      closeLabel="Not now"
+      hasUnsavedText={form.isDirty}
+      submission={form}
+    >
+      <FieldRow>
+        <Field
+          label="Float"
+          hint="In the till at opening."
+          inputMode="decimal"
+          selectTextOnFocus
+          {...float}
+        />
+        <Field label="Counted cash" hint="All of it, with the float." inputMode="decimal" {...counted} />
+      </FieldRow>
+      <Amounts
+        currency={currency}
+        amounts={[
+          ['Cash taken, less refunds', cashCents],
+          expectedCents !== undefined && ['Expected', expectedCents],
+        ]}
+      />
+      <Stack aria-live="polite">
+        {expectedCents !== undefined && countedCents !== undefined && (
+          <Difference cents={countedCents - expectedCents} currency={currency} />
+        )}
+      </Stack>
+    </Dialog>
+  );
+}

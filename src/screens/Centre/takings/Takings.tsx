@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/primitives/Button';
+import { Row, Stack } from '../../../components/primitives/layout';
+import { LongContent } from '../../../components/primitives/LongContent';
+import { Pending } from '../../../components/primitives/states';
+import { Heading, Hint } from '../../../components/primitives/Text';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useTakings } from '../../../hooks/useTakings';
+import type { Centre } from '../../../types/api/centres';
+import type { ReservationDay } from '../../../types/api/desk';
+import { DayTotals } from './DayTotals';
+import { EntryRow } from './EntryRow';
+import { UnpaidRow } from './UnpaidRow';
+
+/** The day's money, who has not paid, and its entries. A desk has room for the three side by side. */
+export function Takings({ centre, day }: { centre: Centre; day: ReservationDay }) {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const query = useTakings(centre.id, day.date);
+  const takings = query.error?.isFinal ? undefined : query.data;
+  const unpaid = day.items.filter(({ dueCents }) => dueCents > 0);
+
+  const totals = <DayTotals centre={centre} totals={day.totals} takings={takings} />;
+  const unpaidRows = [
+    <Row key="unpaid">
+      <Stack grows>
+        <Heading>{`Not paid · ${unpaid.length}`}</Heading>
+      </Stack>
+      {/* A desk's toolbar already leads to the report. */}
+      {!isWide && (
+        <Button
+          preset="quiet"
+          isCompact
+          icon="chart"
+          label="Report"
+          onPress={() => navigation.navigate('Report', { centreId: centre.id })}
+        />
+      )}
+    </Row>,
+    unpaid.length === 0 && (
+      <Hint key="none">
+        {day.items.length > 0 ? 'Every booking is settled.' : 'Nothing is booked on this day.'}
+      </Hint>
+    ),
+    unpaid.map((reservation) => <UnpaidRow key={reservation.id} reservation={reservation} />),
+  ];
+  const entryRows = [
+    <Heading key="entries">{takings ? `Entries · ${takings.items.length}` : 'Entries'}</Heading>,
+    !takings && <Pending key="pending" query={query} />,
+    takings?.items.length === 0 && <Hint key="none">No money was taken or refunded on this day.</Hint>,
+    [...(takings?.items ?? [])]
+      .sort((a, b) => Number(b.id) - Number(a.id))
+      .map((entry) => <EntryRow key={entry.id} entry={entry} />),
+  ];
+
+  if (!isWide)
+    return (
+      <LongContent firstItems={4}>
+        {totals}
+        {unpaidRows}
+        {entryRows}
+      </LongContent>
+    );
+  return (
+    <Stack grows style={styles.columns}>
+      <LongContent>{totals}</LongContent>
+      <LongContent>{unpaidRows}</LongContent>
+      <LongContent>{entryRows}</LongContent>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row', justifyContent: 'center' } });
