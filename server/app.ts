@@ -36,6 +36,7 @@ import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
 import type { Services } from './services';
 import { authRoutes } from './sign-in/routes';
+import { tillRoutes } from './till/routes';
 import { userRoutes } from './users/routes';
 import { serveWrites } from './writes/requests';
 
@@ -58,6 +59,7 @@ const FEATURES = [
   centreFlowRoutes,
   matchFlowRoutes,
   deskRoutes,
+  tillRoutes,
   calendarRoutes,
   availabilityRoutes,
   reportRoutes,

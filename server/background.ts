@@ -7,6 +7,7 @@ import { importAtTencent, removeAtTencent } from './chat/tencent-accounts';
 import { closeDueGroups, resumeTencent, syncGroup } from './chat/tencent-groups';
 import { mirrorGroup, mirrorOverdue } from './chat/tencent-mirror';
 import { forgetOldOriginals } from './chat/tencent-originals';
+import { eraseDepartedCustomers } from './desk/departed';
 import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
 import { emailNotification } from './notifications/email';
@@ -40,6 +41,7 @@ const CHORES = [
   forgetOldAttempts,
   forgetOldReceipts,
   forgetOldOriginals,
+  eraseDepartedCustomers,
   mirrorOverdue,
   closeDueGroups,
 ];

@@ -138,6 +138,12 @@ export function timesOf(timezone: string, start: Date, end: Date): Times {
   return { startAt: from.utc, endAt: to.utc, localDate: from.date, localStart: from.time, localEnd: to.time };
 }
 
+/** When something was done. The clock is read by the minute, so that its answers are worth remembering. */
+export function momentOf(timezone: string, at: Date) {
+  const { date, time } = clockOf(timezone)(at.getTime() - (at.getTime() % MINUTE_MS));
+  return { at: at.toISOString(), localDate: date, localTime: time };
+}
+
 export function deadlineOf(timezone: string, start: number, now: Date): Deadline {
   const deadline = start - CANCEL_NOTICE_HOURS * HOUR_MS;
   const { utc, date, time } = clockOf(timezone)(deadline);

@@ -15,7 +15,7 @@ const lockBookingRow = statement('lock_booking', (db) =>
 /** A booking is for its owner and the centre's staff alone. */
 export async function readBookingAs(db: Db, user: Me, id: string) {
   const row = found((await selectBooking(db, { id }))[0], 'booking');
-  if (row.bookedBy.userId !== user.id && !isStaffOf(user, row.centreId)) {
+  if (row.userId !== user.id && !isStaffOf(user, row.centreId)) {
     throw new Refusal('forbidden', 'This booking belongs to someone else.');
   }
   return row;

@@ -14,14 +14,16 @@ export const emailConfirmation: Job<{ bookingId: string }> = {
   async run(services, { bookingId }) {
     const [row] = await selectBookings(services.database.db).where(eq(bookings.id, bookingId));
     if (row?.status !== 'confirmed' || row.endAt <= services.now()) return;
-    const user = row.bookedBy.userId && (await readRecipient(services, row.bookedBy.userId));
+    const user = row.userId && (await readRecipient(services, row.userId));
     if (!user) return;
     const booking = toBooking(row, services.now());
     const lines = [
       `${formatDate(booking.localDate)}, ${formatHours(booking)}`,
       `${booking.pitchName}, ${booking.centreName}`,
       booking.addressText,
-      `${formatMoney(booking.priceCents, booking.currency)}, to pay at the centre`,
+      booking.dueCents > 0
+        ? `${formatMoney(booking.dueCents, booking.currency)}, to pay at the centre`
+        : 'Nothing is left to pay.',
       booking.canCancel
         ? `You can cancel until ${formatDeadline(booking)}.`
         : 'If you cannot come, contact the centre.',

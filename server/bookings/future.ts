@@ -13,10 +13,11 @@ export async function hasFutureBookings(db: Db, centreId: string, now: Date) {
   return some.length > 0;
 }
 
-export const lockFutureBookingsOf = (tx: Db, userId: string, now: Date) =>
+/** Those that have not ended. */
+export const lockComingBookingsOf = (tx: Db, userId: string, now: Date) =>
   tx
-    .select({ id: bookings.id })
+    .select()
     .from(bookings)
-    .where(and(eq(bookings.userId, userId), isConfirmed, gt(bookings.endAt, now), gt(bookings.startAt, now)))
+    .where(and(eq(bookings.userId, userId), isConfirmed, gt(bookings.endAt, now)))
     .orderBy(bookings.id)
     .for('no key update');

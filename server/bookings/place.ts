@@ -1,110 +1,99 @@
-// Taking and freeing time on a pitch, whoever asks. What a player may ask for is in policy.ts.
-import { inArray, sql } from 'drizzle-orm';
+// The one way that time on a pitch is booked, whoever asks. What a player may ask for is in policy.ts.
+import { sql } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
-import type { Me } from '../../src/types/api/users';
 import type { CentreRow } from '../centres/centres';
-import { only, statement, together } from '../db/database';
+import { only, statement } from '../db/database';
 import { newId } from '../db/ids';
+import { insertOfRows } from '../db/rows';
 import { bookings } from '../db/schema';
-import { toUser } from '../live/hints';
 import { Refusal } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
-import { readOccupationsOfPitch } from '../schedule/occupancy';
-import type { Span } from '../time';
-import { termValues, withTerms } from '../users/search-terms';
+import { openingDayAt, type Hours, type Span } from '../time';
+import { termValues, withTerms, type TermOwner } from '../users/search-terms';
 import type { Write } from '../writes/write';
-import type { HeldBooking } from './access';
 import { hintBookings } from './hints';
-import type { BookingRow } from './view';
 
-const { placeholder } = sql;
-
-const insertBooking = statement('insert_booking', (db) =>
-  withTerms(db)
-    .insert(bookings)
-    .values({
-      id: placeholder('id'),
-      pitchId: placeholder('pitchId'),
-      centreId: placeholder('centreId'),
-      userId: placeholder('userId'),
-      startAt: placeholder('startAt'),
-      endAt: placeholder('endAt'),
-      status: 'confirmed',
-      priceCents: placeholder('priceCents'),
-      currency: placeholder('currency'),
-      createdAt: placeholder('now'),
-    })
-    .onConflictDoNothing()
-    .returning({ id: bookings.id }),
-);
-
-const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Pick another time or pitch.');
-
-interface Placing {
-  centre: CentreRow;
+export interface Position {
   /** Locked by this transaction. */
   pitch: Pitch;
   span: Span;
-  user: Me;
-  priceCents: number;
+  isOutsideHours: boolean;
 }
 
-export async function placeBooking(w: Write, { centre, pitch, span, user, priceCents }: Placing) {
-  const now = w.now();
-  const booking: Omit<BookingRow, 'bookedBy'> = {
+/** Where and when a booking is, as it is stored. */
+export const columnsOfPosition = (centre: Hours, { pitch, span, isOutsideHours }: Position) => ({
+  pitchId: pitch.id,
+  startAt: new Date(span.start),
+  endAt: new Date(span.end),
+  openingDay: openingDayAt(centre, new Date(span.start)).date,
+  isOutsideHours,
+});
+
+/** Whose the bookings are. One with a customer is made at the desk. */
+export type Holder = Pick<
+  typeof bookings.$inferInsert,
+  'customerId' | 'seriesId' | 'note' | 'createdById'
+> & {
+  userId: string | null;
+};
+
+/** The rows of bookings that are made in one step. */
+export const draftBookings = (
+  now: Date,
+  centre: CentreRow,
+  holder: Holder,
+  wanted: (Position & { priceCents: number })[],
+) =>
+  wanted.map((one, index) => ({
+    ...holder,
+    ...columnsOfPosition(centre, one),
     id: newId(now),
     centreId: centre.id,
-    centreName: centre.name,
-    addressText: centre.addressText,
-    timezone: centre.timezone,
-    pitchId: pitch.id,
-    pitchName: pitch.name,
-    startAt: new Date(span.start),
-    endAt: new Date(span.end),
-    priceCents,
+    status: 'confirmed' as const,
+    priceCents: one.priceCents,
     currency: centre.currency,
-    status: 'confirmed',
-    cancelReason: null,
-    matchId: null,
-    customerId: null,
-    seriesId: null,
-    settlement: 'unpaid',
-  };
-  const [inTheWay, inserted] = await together(
-    readOccupationsOfPitch(w.tx, pitch, span),
-    insertBooking(w.tx, {
-      ...booking,
-      userId: user.id,
-      now,
-      ...termValues([{ centreId: centre.id, ownerId: user.id, name: user.displayName, email: user.email }]),
-    }),
-  );
-  if (inTheWay.length > 0 || inserted.length === 0) throw slotTaken();
-  hintOccupancy(w, centre.id);
-  w.hint([toUser(user.id)], { topic: 'booking', id: booking.id });
-  return booking;
-}
+    createdAt: now,
+    createdCount: index === 0 ? wanted.length : 0,
+  }));
 
-/** Frees locked bookings' time. Each group is one line of the desk's feed. With a reason, it is the centre that cancels. */
-export async function releaseBookings(w: Write, groups: HeldBooking[][], actorId: string, reason?: string) {
-  const released = groups.flat();
-  if (released.length === 0) return;
-  const counts = Object.fromEntries(groups.map((group) => [only(group).id, group.length]));
-  await w.tx
-    .update(bookings)
-    .set({
-      status: reason ? 'cancelled_by_centre' : 'cancelled_by_user',
-      cancelReason: reason ?? null,
-      cancelledAt: w.now(),
-      cancelledById: actorId,
-      cancelledCount: sql`coalesce((${JSON.stringify(counts)}::jsonb ->> ${bookings.id})::int, 0)`,
-    })
-    .where(
-      inArray(
-        bookings.id,
-        released.map(({ id }) => id),
-      ),
-    );
-  for (const centreId of new Set(released.map(({ centreId }) => centreId))) hintOccupancy(w, centreId);
-  hintBookings(w, released);
+const insertion = insertOfRows(bookings, [
+  'id',
+  'centreId',
+  'pitchId',
+  'userId',
+  'customerId',
+  'seriesId',
+  'note',
+  'startAt',
+  'endAt',
+  'openingDay',
+  'isOutsideHours',
+  'status',
+  'priceCents',
+  'currency',
+  'createdAt',
+  'createdById',
+  'createdCount',
+]);
+
+const insertBookings = statement('insert_bookings', (db) =>
+  withTerms(db, db.$with('placed', {}).as(sql`${insertion} on conflict do nothing returning id`))
+    .select({ count: sql<number>`count(*)::int` })
+    .from(sql`placed`),
+);
+
+export const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Pick another time or pitch.');
+
+/** Stores all the drafts or none. Blocks and closures are the caller's to check. `bookers` join the desk's search. */
+export async function placeBookings(
+  w: Write,
+  drafts: ReturnType<typeof draftBookings>,
+  bookers: TermOwner[] = [],
+) {
+  const { count } = only(
+    await insertBookings(w.tx, { rows: JSON.stringify(drafts), ...termValues(bookers) }),
+  );
+  if (count < drafts.length) throw slotTaken();
+  hintOccupancy(w, only(drafts).centreId);
+  hintBookings(w, drafts);
 }

@@ -5,16 +5,17 @@ import type { Pitch } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { BOOKABLE_DAYS, MAX_FUTURE_BOOKINGS } from '../../src/types/limits';
 import type { CentreRow } from '../centres/centres';
-import { only, statement } from '../db/database';
+import { only, statement, together } from '../db/database';
 import { bookings, centres, users } from '../db/schema';
 import { Refusal } from '../refusal';
+import { readOccupationsOfPitch } from '../schedule/occupancy';
 import { slotPriceOf } from '../schedule/prices';
-import { calendarOf, openingDayAt } from '../time';
+import { calendarOf, openingDayAt, type Span } from '../time';
 import { isOfMailbox, spellingsFor } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { lockBookingAs } from './access';
 import { emailConfirmation } from './confirmation';
-import { placeBooking } from './place';
+import { draftBookings, placeBookings, slotTaken } from './place';
 import { isConfirmed, type BookingRow } from './view';
 
 const { placeholder } = sql;
@@ -64,13 +65,39 @@ function requireAsShown(shown: NewBooking, terms: { priceCents: number; currency
   );
 }
 
-/** Needs the user's mailbox and the pitch locked. A slot that the user already holds returns that booking. */
-export async function bookSlot(
+async function placeSlot(
   w: Write,
   user: Me,
-  pitch: Pitch,
-  request: NewBooking,
-): Promise<Omit<BookingRow, 'bookedBy'>> {
+  centre: CentreRow,
+  slot: { pitch: Pitch; span: Span; priceCents: number },
+): Promise<BookingRow> {
+  const drafts = draftBookings(w.now(), centre, { userId: user.id }, [{ ...slot, isOutsideHours: false }]);
+  const [inTheWay] = await together(
+    readOccupationsOfPitch(w.tx, slot.pitch, slot.span),
+    placeBookings(w, drafts, [
+      { centreId: centre.id, ownerId: user.id, name: user.displayName, email: user.email },
+    ]),
+  );
+  if (inTheWay.length > 0) throw slotTaken();
+  return {
+    ...only(drafts),
+    centreName: centre.name,
+    addressText: centre.addressText,
+    timezone: centre.timezone,
+    pitchName: slot.pitch.name,
+    cancelReason: null,
+    matchId: null,
+    customerId: null,
+    seriesId: null,
+    paidCents: 0,
+    dueCents: slot.priceCents,
+    isWaived: false,
+    isNoShow: false,
+  };
+}
+
+/** Needs the user's mailbox and the pitch locked. A slot that the user already holds returns that booking. */
+export async function bookSlot(w: Write, user: Me, pitch: Pitch, request: NewBooking): Promise<BookingRow> {
   const { startAt } = request;
   const now = w.now();
   const { centre, notStarted, repeatedId } = only(
@@ -97,7 +124,7 @@ export async function bookSlot(
   }
   const priceCents = slotPriceOf(centre, pitch, slot.start);
   requireAsShown(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
-  const booking = await placeBooking(w, { centre, pitch, span: slot, user, priceCents });
+  const booking = await placeSlot(w, user, centre, { pitch, span: slot, priceCents });
   if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: booking.id });
   return booking;
 }

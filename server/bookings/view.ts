@@ -35,8 +35,11 @@ export const selectBookings = (db: Db) =>
       matchId: matches.id,
       customerId: bookings.customerId,
       seriesId: bookings.seriesId,
-      settlement: bookings.settlement,
-      bookedBy: { userId: bookings.userId },
+      userId: bookings.userId,
+      paidCents: bookings.paidCents,
+      dueCents: bookings.dueCents,
+      isWaived: bookings.isWaived,
+      isNoShow: bookings.isNoShow,
     })
     .from(bookings)
     .innerJoin(centres, eq(centres.id, bookings.centreId))
@@ -45,15 +48,26 @@ export const selectBookings = (db: Db) =>
 
 export type BookingRow = Awaited<ReturnType<typeof selectBookings>>[number];
 
-/** Staff can move or cancel a booking until it ends, and one that they entered by mistake until it is settled. */
+/** Staff can move or cancel a booking until it ends, and one that they entered by mistake until it is paid or marked. */
 export const isChangeable = (
-  row: Pick<BookingRow, 'status' | 'endAt' | 'customerId' | 'matchId' | 'settlement'>,
+  row: Pick<
+    BookingRow,
+    'status' | 'endAt' | 'customerId' | 'matchId' | 'paidCents' | 'isWaived' | 'isNoShow'
+  >,
   now: Date,
 ) =>
   row.status === 'confirmed' &&
-  (row.endAt > now || (row.customerId !== null && row.matchId === null && row.settlement === 'unpaid'));
+  (row.endAt > now ||
+    (row.customerId !== null &&
+      row.matchId === null &&
+      row.paidCents === 0 &&
+      !row.isWaived &&
+      !row.isNoShow));
 
-export function toBooking(row: Omit<BookingRow, 'bookedBy' | 'seriesId' | 'settlement'>, now: Date): Booking {
+export function toBooking(
+  row: Omit<BookingRow, 'userId' | 'seriesId' | 'isWaived' | 'isNoShow'>,
+  now: Date,
+): Booking {
   const times = timesOf(row.timezone, row.startAt, row.endAt);
   const deadline = deadlineOf(row.timezone, row.startAt.getTime(), now);
   return {
@@ -66,6 +80,8 @@ export function toBooking(row: Omit<BookingRow, 'bookedBy' | 'seriesId' | 'settl
     status: row.status,
     priceCents: row.priceCents,
     currency: row.currency,
+    paidCents: row.paidCents,
+    dueCents: row.dueCents,
     cancelReason: row.cancelReason,
     matchId: row.matchId,
     countsTowardLimit: row.customerId === null,

@@ -89,7 +89,8 @@ type Change = (centre: CentreRow, ownPitches: { id: string }[]) => CentreRow;
 export async function rewriteCentre(w: Write, user: Me, id: string, change: Change) {
   const { centre: before, ownPitches } = await lockVenue(w.tx, user, id);
   const after = change(before, ownPitches);
-  if (!isDeepStrictEqual(weekOf(before), weekOf(after))) await keepEarlierOpening(w, id);
+  if (before.timezone !== after.timezone || !isDeepStrictEqual(weekOf(before), weekOf(after)))
+    await keepEarlierOpening(w, id);
   await w.tx.update(centres).set(after).where(eq(centres.id, id));
   hintCentres(w);
   return { before, after: toCentre(after, ownPitches) };

@@ -1,30 +1,14 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { WEEKDAYS } from '../../src/types/hours-rules';
 import { only, statement, type Db } from '../db/database';
-import { bookings, centres, earlierOpenings, pitches } from '../db/schema';
+import { centres, earlierOpenings, pitches } from '../db/schema';
 import { addDays, hoursOn, openingDayAt } from '../time';
 import type { Write } from '../writes/write';
 
-/**
- * Comes before a change of a centre's hours or active pitches, so that reports of earlier days stay as they were.
- * A centre that has sold none of those days is still being set up, and has no past to keep.
- */
+/** Comes before a change of a centre's hours, zone or active pitches, so that earlier days stay as they were. */
 export async function keepEarlierOpening({ tx, now }: Write, centreId: string) {
   const centre = only(await tx.select().from(centres).where(eq(centres.id, centreId)));
   const today = openingDayAt(centre, now());
-  const sold = await tx
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.centreId, centreId),
-        sql`status = 'confirmed'`,
-        lt(bookings.startAt, new Date(today.start)),
-      ),
-    )
-    .limit(1);
-  if (sold.length === 0) return;
-
   const active = await tx
     .select({ id: pitches.id })
     .from(pitches)

@@ -17,7 +17,7 @@ export interface Database {
    * Statements that are started `together` run in that order, and cost one round trip.
    * Nothing is committed after `deadline`, a time of `performance.now()`.
    * Lock rows FOR NO KEY UPDATE and in this order, so that no two transactions deadlock:
-   * mailbox, user, centre, pitch, series and customer, booking, match; several of one kind by id.
+   * mailbox, user, centre, pitch, series and customer, booking, till, match; several of one kind by id.
    */
   transaction<Result>(work: (tx: Db) => Promise<Result>, deadline?: number): Promise<Result>;
   /** Runs a library's own SQL on `db` or a `tx`. Without values it may hold several statements. */

@@ -1,14 +1,12 @@
-import { sql } from 'drizzle-orm';
 import type { NewReservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
-import { hintBookings } from '../bookings/hints';
+import { draftBookings, placeBookings, type Holder } from '../bookings/place';
 import { readCentre, type CentreRow } from '../centres/centres';
 import { lockPitches, requirePayable } from '../centres/pitches';
-import { statement, together, type Db } from '../db/database';
+import { together, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { bookings, series } from '../db/schema';
-import { hintOccupancy } from '../schedule/hints';
+import { series } from '../db/schema';
 import type { Write } from '../writes/write';
 import { findOrAddCustomer, lockAddressee } from './customers';
 import { deskSpan } from './hours';
@@ -27,63 +25,21 @@ export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
   return free;
 }
 
-const { placeholder } = sql;
-
-const insertDeskBooking = statement('insert_desk_booking', (db) =>
-  db.insert(bookings).values({
-    id: placeholder('id'),
-    centreId: placeholder('centreId'),
-    pitchId: placeholder('pitchId'),
-    userId: placeholder('userId'),
-    customerId: placeholder('customerId'),
-    seriesId: placeholder('seriesId'),
-    note: placeholder('note'),
-    startAt: placeholder('startAt'),
-    endAt: placeholder('endAt'),
-    isOutsideHours: placeholder('isOutsideHours'),
-    priceCents: placeholder('priceCents'),
-    currency: placeholder('currency'),
-    createdAt: placeholder('createdAt'),
-    createdById: placeholder('createdById'),
-    createdCount: placeholder('createdCount'),
-    status: 'confirmed',
-  }),
-);
-
-interface Terms {
-  userId: string | null;
-  customerId: string;
-  seriesId: string | null;
-  note: string | null;
-  priceCents: number | null;
-}
-
-/** Books what was planned while its pitches were locked. */
-export async function placePlanned(w: Write, staff: Me, centre: CentreRow, free: Plan['free'], terms: Terms) {
+/** Books what was planned while its pitches were locked. Without a price, each gets its own proposal. */
+export async function placePlanned(
+  w: Write,
+  staff: Me,
+  centre: CentreRow,
+  free: Plan['free'],
+  { priceCents, ...holder }: Holder & { priceCents: number | null },
+) {
   const now = w.now();
-  const rows = free.map(({ pitch, span, priceCents, isOutsideHours }, index) => ({
-    ...terms,
-    id: newId(now),
-    centreId: centre.id,
-    pitchId: pitch.id,
-    startAt: new Date(span.start),
-    endAt: new Date(span.end),
-    isOutsideHours,
-    priceCents: terms.priceCents ?? priceCents,
-    currency: centre.currency,
-    createdAt: now,
-    createdById: staff.id,
-    createdCount: index === 0 ? free.length : 0,
-  }));
-  hintOccupancy(w, centre.id);
-  hintBookings(w, rows);
+  const priced = free.map((one) => ({ ...one, priceCents: priceCents ?? one.priceCents }));
+  const drafts = draftBookings(now, centre, { ...holder, createdById: staff.id }, priced);
+  const ids = drafts.map(({ id }) => id);
   const [, reservations] = await together(
-    together(...rows.map((row) => insertDeskBooking(w.tx, row))),
-    readReservations(
-      w.tx,
-      { centre, now },
-      rows.map(({ id }) => id),
-    ),
+    placeBookings(w, drafts),
+    readReservations(w.tx, { centre, now }, ids),
   );
   return reservations;
 }

@@ -4,6 +4,7 @@ import { CLASH_WEEKS } from '../../src/types/desk-rules';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { ONE_ROW, only, statement } from '../db/database';
+import { amountColumns, dayValues, soldOnTheDays, totalsOf } from '../ledger/totals';
 import { readBlocks } from '../schedule/blocks';
 import { readClosures } from '../schedule/closures';
 import { blocksInSpan, bookingsInSpan, closuresInSpan, spanValues } from '../schedule/occupancy';
@@ -22,8 +23,7 @@ import {
   type OpeningDay,
   type Span,
 } from '../time';
-import { packedReservations, reservationsWhere, toReservation } from './reservations';
-import { totalsOf } from './totals';
+import { reservationsWhere } from './reservations';
 
 const { placeholder } = sql;
 // No booking starts later than a year from now.
@@ -33,11 +33,16 @@ const ALL_AHEAD_MS = 368 * DAY_MS;
 const selectDay = statement('select_day', (db) =>
   db
     .select({
-      rows: packedReservations(bookingsInSpan),
+      ...amountColumns,
       hasBlocks: sql<boolean>`exists (select from blocks where ${blocksInSpan})`,
       hasClosures: sql<boolean>`exists (select from closures where ${closuresInSpan})`,
     })
     .from(ONE_ROW),
+);
+
+const readOfDay = reservationsWhere(
+  'select_reservations_of_day',
+  sql`(${soldOnTheDays}) or (${bookingsInSpan})`,
 );
 
 const readClashing = reservationsWhere(
@@ -53,18 +58,21 @@ const spanOf = ({ startAt, endAt }: { startAt: string; endAt: string }): Span =>
 });
 
 /** A closed day can still be booked at the desk, so it is drawn with the centre's usual hours. */
-function marksOf(centre: Hours, day: OpeningDay, reservations: Span[], blocks: Span[]): Mark[] {
+function marksOf(centre: Hours, day: OpeningDay, reservations: Reservation[], blocks: Span[]): Mark[] {
   const usual =
     day.open.end > day.open.start ? day.open : openingDay({ ...centre, days: null }, day.date).open;
   // A block that reaches into the hours is in view already, however long it is.
   const shown = [
     usual,
-    ...reservations,
+    ...reservations.map(spanOf),
     ...blocks
       .filter(({ start, end }) => end <= usual.start || start >= usual.end)
       .map(({ start, end }) => ({ start, end: Math.min(end, day.end) })),
   ];
-  const first = Math.max(day.start, Math.min(...shown.map(({ start }) => start)));
+  // One of its own bookings starts before the day does if the night before has since grown longer.
+  const own = reservations.filter(({ date }) => date === day.date).map(spanOf);
+  const earliest = (spans: Span[]) => Math.min(...spans.map(({ start }) => start));
+  const first = Math.max(earliest([day, ...own]), earliest(shown));
   const last = Math.max(...shown.map(({ end }) => end));
   const marks = [];
   const onTheHour = first - Number(localTimeOf(centre.timezone, first).slice(3)) * MINUTE_MS;
@@ -85,38 +93,26 @@ export async function readDay(
   const { centre, pitches } = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(centre, now, date);
   const { open } = day;
-  const { rows, hasBlocks, hasClosures } = only(await selectDay(db, spanValues(centreId, day)));
+  const values = { ...spanValues(centreId, day), ...dayValues(centreId, { from: day.date, to: day.date }) };
+  const [{ hasBlocks, hasClosures, ...amounts }, shown] = await Promise.all([
+    selectDay(db, values).then(only),
+    readOfDay(db, { centre, now, open }, values),
+  ]);
   const [blocks, closures] = await Promise.all([
     hasBlocks ? readBlocks(db, centre, day) : [],
     hasClosures ? readClosures(db, centreId, day) : [],
   ]);
-  const setting = { centre, now, open };
-  const overlapping = rows.map((cells) => toReservation(cells, setting));
-  const dayStartAt = new Date(day.start).toISOString();
-  const items = overlapping.filter(({ startAt }) => startAt >= dayStartAt);
   return {
     date: day.date,
     dates,
     pitches,
-    items,
-    carriedOver: overlapping.filter(({ startAt }) => startAt < dayStartAt),
+    items: shown.filter((one) => one.date === day.date),
+    carriedOver: shown.filter((one) => one.date !== day.date),
     blocks,
     closures,
     hours: open.end > open.start ? timesOf(centre.timezone, new Date(open.start), new Date(open.end)) : null,
-    marks: marksOf(
-      centre,
-      day,
-      rows.map(({ start, end }) => ({ start: Number(start), end: Number(end) })),
-      blocks.map(spanOf),
-    ),
-    totals: totalsOf(
-      items.map(({ currency, settlement, priceCents }) => ({
-        currency,
-        state: settlement.state,
-        cents: priceCents,
-      })),
-      centre.currency,
-    ),
+    marks: marksOf(centre, day, shown, blocks.map(spanOf)),
+    totals: totalsOf(amounts, centre.currency),
   };
 }
 

@@ -2,26 +2,25 @@ import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
 import { eraseStaffText } from '../bookings/erase';
+import type { Db } from '../db/database';
 import { bookings, customers } from '../db/schema';
 import { found } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import { removeTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
 
-/** Their bookings stay, for the diary and the takings. */
-async function eraseCustomers(w: Write, which: SQL) {
-  // The strongest lock, so that it waits for whoever is booking for one of them.
-  const erased = await w.tx
-    .select({ id: customers.id, centreId: customers.centreId })
-    .from(customers)
-    .where(which)
-    .orderBy(customers.id)
-    .for('update');
+/** The strongest lock, so that it waits for whoever is booking for one of them. */
+export const lockCustomers = (tx: Db, which: SQL) =>
+  tx.select().from(customers).where(which).orderBy(customers.id).for('update');
+
+/** Their bookings and entries stay, for the diary and the takings. */
+export async function eraseCustomers(w: Write, which: SQL) {
+  const erased = await lockCustomers(w.tx, which);
   if (erased.length === 0) return;
   const ids = erased.map(({ id }) => id);
   await w.tx
     .update(customers)
-    .set({ name: null, phone: null, email: null })
+    .set({ name: null, phone: null, email: null, isToErase: false })
     .where(inArray(customers.id, ids));
   await removeTerms(w.tx, ids);
   await eraseStaffText(w, inArray(bookings.customerId, ids));
@@ -36,11 +35,4 @@ export async function eraseCustomer(w: Write, staff: Me, id: string) {
   );
   requireStaffOf(staff, centreId);
   await eraseCustomers(w, eq(customers.personId, personId));
-}
-
-/** What any desk typed on an account's bookings, and what it found the account by. */
-export async function eraseDeskDetails(w: Write, { id, email }: Pick<Me, 'id' | 'email'>) {
-  await eraseCustomers(w, eq(customers.email, email));
-  await eraseStaffText(w, eq(bookings.userId, id));
-  await removeTerms(w.tx, [id]);
 }

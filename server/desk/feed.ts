@@ -8,19 +8,23 @@ import { epochMs } from '../db/packed';
 import { toPage } from '../http/paging';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { timesOf } from '../time';
-import { nameOfUser } from './holders';
+import { momentOf } from '../time';
+import { nameOfUser } from '../users/names';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
 
 const { placeholder } = sql;
 const PAGE_SIZE = 30;
 const onePage = sql.raw(`limit ${PAGE_SIZE + 1}`);
 
-function latest(kind: FeedItem['kind'], columns: 'created' | 'cancelled') {
-  const column = (name: string) => sql.raw(`${columns}_${name}`);
+const COLUMNS = { booked: 'created', cancelled: 'cancelled', left_account: 'left_account' };
+const KINDS = Object.keys(COLUMNS) as FeedItem['kind'][];
+
+function latest(kind: FeedItem['kind']) {
+  const column = (name: string) => sql.raw(`${COLUMNS[kind]}_${name}`);
   const [at, count] = [column('at'), column('count')];
+  const byId = kind === 'left_account' ? sql`null` : sql`coalesce(${column('by_id')}, user_id)`;
   return sql`(select id, '${sql.raw(kind)}' as kind, ${at} as at, ${count} as count,
-      coalesce(${column('by_id')}, user_id) as by_id
+      ${byId} as by_id
     from bookings where centre_id = ${placeholder('centreId')} and ${count} > 0
       and (${at}, id) < (${placeholder('before')}::timestamptz, ${placeholder(kind)})
     order by ${at} desc, id desc ${onePage})`;
@@ -38,20 +42,20 @@ const selectEvents = statement('select_feed', (db) =>
       byName: nameOfUser(sql`by_id`),
     })
     .from(
-      sql`(${latest('booked', 'created')} union all ${latest('cancelled', 'cancelled')}
+      sql`(${sql.join(KINDS.map(latest), sql` union all `)}
         order by ${newestFirst} ${onePage}) events`,
     )
     .orderBy(newestFirst),
 );
 
-/** Where each kind goes on from. Within one instant, cancellations come first. */
+/** Where each kind goes on from. Within one instant, the kinds come in the reverse order of their names. */
 function boundsOf(cursor?: string) {
-  if (!cursor) return { before: 'infinity', booked: '', cancelled: '' };
-  const [at, kind, id] = cursor.split('.');
-  const before = new Date(Number(at)).toISOString();
-  return kind === 'booked'
-    ? { before, booked: id, cancelled: '' }
-    : { before, booked: AFTER_EVERY_ID, cancelled: id };
+  const [at, lastKind = '', id] = cursor?.split('.') ?? [];
+  const idOf = (kind: string) => (kind === lastKind ? id : kind < lastKind ? AFTER_EVERY_ID : '');
+  return {
+    before: cursor ? new Date(Number(at)).toISOString() : 'infinity',
+    ...Object.fromEntries(KINDS.map((kind) => [kind, idOf(kind)])),
+  };
 }
 
 export async function readFeed(
@@ -73,13 +77,16 @@ export async function readFeed(
   );
   return {
     items: items.map((event) => {
-      const at = new Date(event.atMs);
-      const { startAt, localDate, localStart } = timesOf(centre.timezone, at, at);
       const reservation = found(
         reservations.find(({ id }) => id === event.bookingId),
         'booking',
       );
-      return { ...event, at: startAt, localDate, localTime: localStart, reservation };
+      return {
+        ...event,
+        ...momentOf(centre.timezone, new Date(event.atMs)),
+        byName: event.byName ?? reservation.customer.name,
+        reservation,
+      };
     }),
     nextCursor,
   };

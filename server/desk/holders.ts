@@ -14,12 +14,9 @@ export const holderEmail = sql<
   string | null
 >`case when customers.id is null then users.email else customers.email end`;
 
-/** Who did something to a booking, from the id of their account. */
-export const nameOfUser = (id: SQL) => sql<string>`(select ${shownName} from users where users.id = ${id})`;
-
 /** The no-shows at a centre of an account, and of everything that the desk has typed for one person. */
 export function noShowsOf(who: { centreId: SQL; userId: SQL; personId: SQL }, before = sql`'infinity'`) {
-  const isMissed = sql`missed.settlement = 'no_show' and missed.start_at < ${before}`;
+  const isMissed = sql`missed.is_no_show and missed.start_at < ${before}`;
   return sql<number>`((select count(*) from bookings missed
       where missed.user_id = ${who.userId} and missed.centre_id = ${who.centreId} and ${isMissed})
     + case when ${who.personId} is null then 0 else (select count(*) from customers same

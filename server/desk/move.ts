@@ -1,17 +1,14 @@
-import { eq, sql } from 'drizzle-orm';
 import type { Move, Reservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import { lockBookingAs, readBookingAsStaff } from '../bookings/access';
-import { hintBooking } from '../bookings/hints';
+import { relocateBooking, repriceBookings } from '../bookings/change';
 import { isChangeable } from '../bookings/view';
 import { readCentre } from '../centres/centres';
 import { lockPitches } from '../centres/pitches';
 import { only } from '../db/database';
-import { bookings } from '../db/schema';
-import { moveMatch } from '../matches/follow-booking';
+import { moveMatch, repriceMatches } from '../matches/follow-booking';
 import { notify } from '../notifications/notify';
 import { invalidField, Refusal } from '../refusal';
-import { hintOccupancy } from '../schedule/hints';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
 import { MINUTE_MS } from '../time';
 import type { Write } from '../writes/write';
@@ -19,7 +16,7 @@ import { deskSpan, isWithinHours } from './hours';
 import { notFree, requireBookable } from './plan';
 import { readReservations } from './reservations';
 
-/** Keeps the booking's match, price and settlement. Moving it to where it is changes nothing. */
+/** Keeps the booking's match and payments, and its price unless another is given. Moving it to where it is changes nothing. */
 export async function moveBooking(w: Write, staff: Me, id: string, to: Move): Promise<Reservation> {
   const { tx } = w;
   const { pitchId: fromPitchId } = await readBookingAsStaff(tx, staff, id);
@@ -39,6 +36,7 @@ export async function moveBooking(w: Write, staff: Me, id: string, to: Move): Pr
   requireBookable(centre.id, pitch);
   const was = { start: booking.startAt.getTime(), end: booking.endAt.getTime() };
   const span = deskSpan(centre, now, to, (was.end - was.start) / MINUTE_MS);
+  await repriceMatches(w, await repriceBookings(w, staff, [booking], to.priceCents ?? booking.priceCents));
   if (pitch.id === fromPitchId && span.start === was.start && span.end === was.end) return reply();
 
   const times = { startAt: new Date(span.start), endAt: new Date(span.end) };
@@ -47,17 +45,9 @@ export async function moveBooking(w: Write, staff: Me, id: string, to: Move): Pr
   const inTheWay = await readOccupationsOfPitch(tx, pitch, span);
   if (inTheWay.some((other) => other.id !== id)) throw notFree([to]);
 
-  await tx
-    .update(bookings)
-    .set({
-      ...times,
-      pitchId: pitch.id,
-      isOutsideHours: !isWithinHours(centre, span),
-      moveCount: sql`${bookings.moveCount} + 1`,
-    })
-    .where(eq(bookings.id, id));
+  await relocateBooking(w, centre, booking, { pitch, span, isOutsideHours: !isWithinHours(centre, span) });
   const match = await moveMatch(w, id, { ...times, capacity: pitch.capacity });
-  const { userId } = booking.bookedBy;
+  const { userId } = booking;
   const concerned = new Set([
     ...(userId ? [userId] : []),
     ...(match ? [...match.memberIds, ...match.waiterIds] : []),
@@ -71,7 +61,5 @@ export async function moveBooking(w: Write, staff: Me, id: string, to: Move): Pr
       wasStartAt: booking.startAt,
     });
   }
-  hintOccupancy(w, centre.id);
-  hintBooking(w, booking, userId);
   return reply();
 }

@@ -45,7 +45,7 @@ export async function planBookings(
   centre: DeskCentre,
   pitches: Pitch[],
   dates: string[],
-  { localStart, minutes }: Omit<When, 'localDate'>,
+  { localStart, minutes, movingId }: Omit<When, 'localDate'> & { movingId?: string },
 ): Promise<Plan> {
   for (const pitch of pitches) requireBookable(centre.id, pitch);
   if (pitches.length * dates.length > MAX_BOOKINGS_AT_ONCE)
@@ -64,7 +64,7 @@ export async function planBookings(
   for (const { localDate, span, taken } of days) {
     const isOutsideHours = span !== undefined && !isWithinHours(centre, span);
     for (const pitch of pitches) {
-      const inTheWay = taken.find(({ pitchId }) => pitchId === pitch.id);
+      const inTheWay = taken.find(({ id, pitchId }) => pitchId === pitch.id && id !== movingId);
       if (span && !inTheWay)
         plan.free.push({ pitch, span, priceCents: priceOfSpan(centre, pitch, span), isOutsideHours });
       else plan.clashes.push({ pitchId: pitch.id, localDate, cause: inTheWay?.kind ?? 'clock_change' });

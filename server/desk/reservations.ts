@@ -1,16 +1,17 @@
 // A booking as its centre's staff see it.
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Centre } from '../../src/types/api/centres';
 import type { Reservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
-import type { SettlementState } from '../../src/types/desk-rules';
 import { readBookingAsStaff } from '../bookings/access';
-import { isChangeable, toBooking } from '../bookings/view';
+import { isChangeable, isItsLiveMatch, toBooking } from '../bookings/view';
 import { readCentre } from '../centres/centres';
-import { ONE_ROW, only, statement, type Db } from '../db/database';
-import { epochMs, packed } from '../db/packed';
+import { only, statement, type Db } from '../db/database';
+import { bookings, customers, matches, pitches, users } from '../db/schema';
+import { lastMethod } from '../ledger/entries';
 import { MINUTE_MS, type Hours, type Span } from '../time';
-import { holderEmail, holderName, joinHolder, nameOfUser, noShowsOf } from './holders';
+import { nameOfUser } from '../users/names';
+import { holderEmail, holderName, noShowsOf } from './holders';
 import { isWithinHours } from './hours';
 
 const whose = {
@@ -19,34 +20,50 @@ const whose = {
   personId: sql`customers.person_id`,
 };
 
-const CELLS = {
-  id: sql`bookings.id`,
-  pitchId: sql`pitches.id`,
-  pitchName: sql`pitches.name`,
-  isPitchActive: sql`pitches.active`,
-  start: epochMs(sql`bookings.start_at`),
-  end: epochMs(sql`bookings.end_at`),
-  isOutsideHours: sql`bookings.is_outside_hours`,
-  price: sql`bookings.price_cents`,
-  currency: sql`bookings.currency`,
-  status: sql`bookings.status`,
-  cancelReason: sql`bookings.cancel_reason`,
-  note: sql`bookings.note`,
-  matchId: sql`matches.id`,
-  userId: sql`bookings.user_id`,
-  customerId: sql`customers.id`,
-  isErasable: sql`customers.name is not null`,
-  name: holderName,
-  phone: sql`customers.phone`,
-  email: holderEmail,
-  noShows: noShowsOf(whose, sql`bookings.start_at`),
-  series: sql`case when bookings.series_id is not null then (select concat_ws(' ',
-    id, every_weeks, until, jsonb_array_length(pitch_ids)) from series where id = bookings.series_id) end`,
-  settlement: sql`bookings.settlement`,
-  settledAt: epochMs(sql`bookings.settled_at`),
-  settledBy: sql`case when bookings.settled_by_id is not null then ${nameOfUser(sql`bookings.settled_by_id`)} end`,
-};
-type Cells = Record<keyof typeof CELLS, string>;
+const selectReservations = (db: Db) =>
+  db
+    .select({
+      id: bookings.id,
+      pitchId: bookings.pitchId,
+      pitchName: pitches.name,
+      isPitchActive: pitches.active,
+      startAt: bookings.startAt,
+      endAt: bookings.endAt,
+      date: bookings.openingDay,
+      isOutsideHours: bookings.isOutsideHours,
+      priceCents: bookings.priceCents,
+      currency: bookings.currency,
+      paidCents: bookings.paidCents,
+      dueCents: bookings.dueCents,
+      isWaived: bookings.isWaived,
+      isNoShow: bookings.isNoShow,
+      lastMethod,
+      settledAt: bookings.settledAt,
+      settledBy: nameOfUser(sql`bookings.settled_by_id`),
+      status: bookings.status,
+      cancelReason: bookings.cancelReason,
+      note: bookings.note,
+      matchId: matches.id,
+      userId: bookings.userId,
+      customerId: bookings.customerId,
+      holderId: sql<string>`coalesce(bookings.customer_id, bookings.user_id)`,
+      isErasable: sql<boolean>`customers.name is not null`,
+      name: holderName,
+      phone: customers.phone,
+      email: holderEmail,
+      noShows: noShowsOf(whose, sql`bookings.start_at`),
+      series: sql<
+        Reservation['series']
+      >`case when bookings.series_id is not null then (select json_build_object(
+        'id', id, 'everyWeeks', every_weeks, 'until', until, 'pitchCount', jsonb_array_length(pitch_ids))
+        from series where id = bookings.series_id) end`,
+    })
+    .from(bookings)
+    .innerJoin(pitches, eq(pitches.id, bookings.pitchId))
+    .leftJoin(users, eq(users.id, bookings.userId))
+    .leftJoin(customers, eq(customers.id, bookings.customerId))
+    .leftJoin(matches, isItsLiveMatch);
+type Row = Awaited<ReturnType<typeof selectReservations>>[number];
 
 interface Setting {
   centre: Hours & Pick<Centre, 'id' | 'name' | 'addressText'>;
@@ -56,90 +73,64 @@ interface Setting {
 }
 
 /** Why a booking that has not ended no longer fits, since its pitch was closed or the hours changed. */
-function clashOf(cells: Cells, span: Span, { centre, now, open }: Setting): Reservation['clash'] {
-  if (cells.status !== 'confirmed' || span.end <= now.getTime()) return null;
-  if (cells.isPitchActive !== 'true') return 'pitch_inactive';
-  if (cells.isOutsideHours === 'true' || (open && span.start >= open.start && span.end <= open.end))
-    return null;
+function clashOf(row: Row, span: Span, { centre, now, open }: Setting): Reservation['clash'] {
+  if (row.status !== 'confirmed' || span.end <= now.getTime()) return null;
+  if (!row.isPitchActive) return 'pitch_inactive';
+  if (row.isOutsideHours || (open && span.start >= open.start && span.end <= open.end)) return null;
   return isWithinHours(centre, span) ? null : 'outside_hours';
 }
 
-function toCustomer(cells: Cells): Reservation['customer'] {
-  const isErasable = cells.isErasable === 'true';
-  const isErased = cells.customerId !== '' && !isErasable;
+function toCustomer(row: Row): Reservation['customer'] {
+  const isErased = row.customerId !== null && !row.isErasable;
   return {
-    id: cells.customerId || cells.userId,
-    userId: isErased ? null : cells.userId || null,
-    name: cells.name,
-    phone: cells.phone || null,
-    email: cells.email || null,
-    noShows: isErased ? 0 : Number(cells.noShows),
-    isErasable,
+    id: row.holderId,
+    userId: isErased ? null : row.userId,
+    name: row.name,
+    phone: row.phone,
+    email: row.email,
+    noShows: isErased ? 0 : row.noShows,
+    isErasable: row.isErasable,
   };
 }
 
-function toSeries(cell: string): Reservation['series'] {
-  const [id = '', everyWeeks, until = '', pitchCount] = cell.split(' ');
-  return { id, everyWeeks: Number(everyWeeks), until, pitchCount: Number(pitchCount) };
+export function stateOf({
+  isNoShow,
+  isWaived,
+  dueCents,
+  lastMethod,
+}: Pick<Row, 'isNoShow' | 'isWaived' | 'dueCents' | 'lastMethod'>): Reservation['settlement']['state'] {
+  if (isNoShow) return 'no_show';
+  if (isWaived) return 'waived';
+  return dueCents > 0 ? 'unpaid' : (lastMethod ?? 'unpaid');
 }
 
-export function toReservation(cells: Cells, setting: Setting): Reservation {
+function toReservation(row: Row, setting: Setting): Reservation {
   const { centre, now } = setting;
-  const span = { start: Number(cells.start), end: Number(cells.end) };
-  const row = {
-    id: cells.id,
-    centreId: centre.id,
-    centreName: centre.name,
-    addressText: centre.addressText,
-    timezone: centre.timezone,
-    pitchId: cells.pitchId,
-    pitchName: cells.pitchName,
-    startAt: new Date(span.start),
-    endAt: new Date(span.end),
-    priceCents: Number(cells.price),
-    currency: cells.currency,
-    status: cells.status as Reservation['status'],
-    cancelReason: cells.cancelReason || null,
-    matchId: cells.matchId || null,
-    customerId: cells.customerId || null,
-    settlement: cells.settlement as SettlementState,
-  };
-  const customer = toCustomer(cells);
-  return Object.assign(toBooking(row, now), {
+  const span = { start: row.startAt.getTime(), end: row.endAt.getTime() };
+  const customer = toCustomer(row);
+  const { id: centreId, name: centreName, addressText, timezone } = centre;
+  return Object.assign(toBooking(Object.assign(row, { centreId, centreName, addressText, timezone }), now), {
     bookedBy: { userId: customer.userId ?? customer.id, displayName: customer.name, email: customer.email },
+    date: row.date,
     hasEnded: row.endAt <= now,
-    clash: clashOf(cells, span, setting),
+    clash: clashOf(row, span, setting),
     isDesk: row.customerId !== null,
     minutes: (span.end - span.start) / MINUTE_MS,
     customer,
-    note: cells.note || null,
-    series: cells.series ? toSeries(cells.series) : null,
-    settlement: {
-      state: row.settlement,
-      byName: cells.settledBy || null,
-      at: cells.settledAt ? new Date(Number(cells.settledAt)).toISOString() : null,
-    },
+    note: row.note,
+    series: row.series,
+    settlement: { state: stateOf(row), byName: row.settledBy, at: row.settledAt?.toISOString() ?? null },
+    isNoShow: row.isNoShow,
+    isWaived: row.isWaived,
     isChangeable: isChangeable(row, now),
   });
 }
 
-/** The cells of the bookings that meet a condition, as one column. */
-export function packedReservations(condition: SQL, order = sql`bookings.start_at, bookings.id`) {
-  const source = sql`from bookings
-    join pitches on pitches.id = bookings.pitch_id
-    ${joinHolder}
-    left join matches on matches.booking_id = bookings.id and matches.cancelled_at is null
-    where ${condition}`;
-  return packed(CELLS, source, (cells) => cells, order);
-}
-
 /** Makes a reader of one centre's bookings that meet a condition. */
-export function reservationsWhere(name: string, condition: SQL, order?: SQL) {
-  const select = statement(name, (db) =>
-    db.select({ all: packedReservations(condition, order) }).from(ONE_ROW),
-  );
+export function reservationsWhere(name: string, condition: SQL, order = sql`bookings.start_at, bookings.id`) {
+  const select = statement(name, (db) => selectReservations(db).where(condition).orderBy(order));
   return async (db: Db, setting: Setting, values: Record<string, unknown>) =>
-    only(await select(db, values)).all.map((cells) => toReservation(cells, setting));
+    (await select(db, values)).map((row) => toReservation(row, setting));
 }
 
 /** A bound for pages that are ordered by a time and then by id. */

@@ -15,13 +15,14 @@ import {
   ReservationChangesBody,
   ReservationDay,
   SearchQuery,
-  SettlementBody,
 } from '../../src/types/api/desk';
-import { DateQuery, IdParams } from '../../src/types/api/inputs';
-import { NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
+import { DateQuery } from '../../src/types/api/inputs';
+import { CustomerPage, CustomerParams, FollowingBookings } from '../../src/types/api/till';
+import { forStaff, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { bookAtDesk } from './book';
-import { changeBooking, settleBooking } from './change';
+import { changeBooking } from './change';
+import { readCustomerPage } from './customer-page';
 import { readClashes, readDay } from './day';
 import { eraseCustomer } from './erase';
 import { readFeed } from './feed';
@@ -29,12 +30,7 @@ import { moveBooking } from './move';
 import { quote } from './plan';
 import { readReservation } from './reservations';
 import { searchBookings, suggestCustomers } from './search';
-import { dismissSeries, extendSeries, listEndingSeries } from './series';
-
-const forStaff = <Schema extends object>(summary: string, schema: Schema) => ({
-  config: STAFF,
-  schema: { summary, params: IdParams, ...schema },
-});
+import { dismissSeries, extendSeries, listEndingSeries, previewFollowing } from './series';
 
 const [ONE, SEVERAL] = [replyWith(Reservation), replyWith(listOf(Reservation))];
 
@@ -72,6 +68,15 @@ function readingRoutes(api: Api, services: Services) {
   );
 
   api.get(
+    '/centres/:id/customers/:customerId',
+    forStaff('A customer’s details, bookings and balance', {
+      params: CustomerParams,
+      response: replyWith(CustomerPage),
+    }),
+    (request) => readCustomerPage(services, request, request.params.id, request.params.customerId),
+  );
+
+  api.get(
     '/centres/:id/bookings',
     forStaff('A customer’s bookings, by name, phone or email: those ahead, then the past ones', {
       querystring: SearchQuery,
@@ -100,6 +105,14 @@ function readingRoutes(api: Api, services: Services) {
     forStaff('One booking, as staff see it', { response: ONE }),
     ({ user, params }) => readReservation(services.database.db, services.now(), user, params.id),
   );
+
+  api.get(
+    '/bookings/:id/following',
+    forStaff('What cancelling this and the following bookings of its series would cancel', {
+      response: replyWith(FollowingBookings),
+    }),
+    ({ user, params }) => previewFollowing(services, user, params.id),
+  );
 }
 
 function writingRoutes(api: Api) {
@@ -120,12 +133,6 @@ function writingRoutes(api: Api) {
     '/bookings/:id/move',
     forStaff('Move a booking and its match', { body: MoveBody, response: ONE }),
     ({ write, user, params, body }) => write((w) => moveBooking(w, user, params.id, body)),
-  );
-
-  api.put(
-    '/bookings/:id/settlement',
-    forStaff('Mark a booking paid, waived, a no-show or unpaid', { body: SettlementBody, response: ONE }),
-    ({ write, user, params, body }) => write((w) => settleBooking(w, user, params.id, body.state)),
   );
 
   api.post(

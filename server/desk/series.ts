@@ -1,9 +1,12 @@
 import { and, between, desc, eq, gte, not, sql, type SQLWrapper } from 'drizzle-orm';
 import type { EndingSeries, Extension, Reservation } from '../../src/types/api/desk';
+import type { FollowingBookings } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
 import { SERIES_WARNING_WEEKS } from '../../src/types/desk-rules';
+import { currenciesAmong, sumOf } from '../../src/types/money';
 import { requireStaffOf, type Caller } from '../auth/roles';
-import { isConfirmed, type BookingRow } from '../bookings/view';
+import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
+import { isChangeable, isConfirmed, selectBookings, type BookingRow } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
 import type { Db } from '../db/database';
 import { bookings, customers, series } from '../db/schema';
@@ -53,14 +56,36 @@ function nextDateOf({ lastDate, everyWeeks }: SeriesRow, today: string) {
   return date;
 }
 
+const selectFollowing = (db: Db, seriesId: string, { startAt }: Pick<BookingRow, 'startAt'>) =>
+  selectBookings(db).where(and(eq(bookings.seriesId, seriesId), isConfirmed, gte(bookings.startAt, startAt)));
+
 /** Locks a booking's series, and returns the ids of its confirmed bookings from that one on. */
-export async function lockFollowing(tx: Db, seriesId: string, { startAt }: Pick<BookingRow, 'startAt'>) {
+export async function lockFollowing(tx: Db, seriesId: string, booking: Pick<BookingRow, 'startAt'>) {
   await lockSeries(tx, seriesId);
-  const rows = await tx
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(eq(bookings.seriesId, seriesId), isConfirmed, gte(bookings.startAt, startAt)));
-  return rows.map(({ id }) => id);
+  return (await selectFollowing(tx, seriesId, booking)).map(({ id }) => id);
+}
+
+/** Whether "this and following" cancels a later booking with the first. Weeks that have been played since stay. */
+export const goesWith = (first: BookingRow, later: BookingRow | HeldBooking, now: Date) =>
+  later.endAt > now || (later.startAt <= first.startAt && isChangeable(later, now));
+
+export async function previewFollowing(
+  services: Services,
+  staff: Me,
+  id: string,
+): Promise<FollowingBookings> {
+  const { db } = services.database;
+  const first = await readBookingAsStaff(db, staff, id);
+  const following = first.seriesId ? await selectFollowing(db, first.seriesId, first) : [first];
+  const going = following.filter((one) => one.status === 'confirmed' && goesWith(first, one, services.now()));
+  const paid = going.filter(({ paidCents }) => paidCents > 0);
+  return {
+    count: going.length,
+    paid: currenciesAmong(paid).map((currency) => ({
+      currency,
+      cents: sumOf(paid, (one) => (one.currency === currency ? one.paidCents : 0)),
+    })),
+  };
 }
 
 /** Makes a locked series end before this booking of it. */

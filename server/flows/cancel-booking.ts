@@ -9,9 +9,9 @@ import {
   readBookingAsStaff,
   type HeldBooking,
 } from '../bookings/access';
-import { releaseBookings } from '../bookings/place';
+import { releaseBookings } from '../bookings/change';
 import { isChangeable, toBooking } from '../bookings/view';
-import { cutShort, lockFollowing } from '../desk/series';
+import { cutShort, goesWith, lockFollowing } from '../desk/series';
 import { callOffMatch } from '../matches/organise';
 import { concernedIdsOf } from '../matches/view';
 import { notify } from '../notifications/notify';
@@ -62,8 +62,7 @@ export async function cancelBooking(w: Write, user: Me, id: string, reason?: str
   if (booking.status !== 'confirmed') return booking;
 
   // Staff who cancel their own booking act as the centre only when they give a reason.
-  const isByCentre =
-    isStaffOf(user, row.centreId) && (row.bookedBy.userId !== user.id || reason !== undefined);
+  const isByCentre = isStaffOf(user, row.centreId) && (row.userId !== user.id || reason !== undefined);
   if (isByCentre && !reason) throw noReason();
   if (isByCentre && !isChangeable(row, now)) throw isOver();
   if (!isByCentre && !booking.canCancel) {
@@ -86,10 +85,7 @@ export async function cancelFollowing(w: Write, staff: Me, id: string, reason?: 
   if (row.status === 'confirmed' && !isChangeable(row, w.now())) throw isOver();
 
   const held = await lockHeldBookings(tx, await lockFollowing(tx, row.seriesId, row));
-  // Weeks that have been played since stay in the diary.
-  const rest = held.filter(
-    (one) => one.endAt > w.now() || (one.startAt <= row.startAt && isChangeable(one, w.now())),
-  );
+  const rest = held.filter((one) => goesWith(row, one, w.now()));
   await cancelTogether(
     w,
     rest.map((one) => one.id),

@@ -28,6 +28,8 @@ const selectAffected = statement('select_affected_bookings', (db) =>
       endAt: sql`bookings.end_at`.mapWith(bookings.endAt),
       name: holderName,
       phone: sql<string | null>`customers.phone`,
+      paidCents: sql`bookings.paid_cents`.mapWith(Number),
+      currency: sql<string>`bookings.currency`,
       isToldByApp: sql<boolean>`users.email is not null`,
     })
     .from(sql`bookings join pitches on pitches.id = bookings.pitch_id ${joinHolder}`)

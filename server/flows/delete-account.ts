@@ -2,7 +2,7 @@ import type { Me } from '../../src/types/api/users';
 import { eraseAvailabilities } from '../availability/availabilities';
 import { eraseCalendarFeed } from '../calendar/address';
 import { eraseChat } from '../chat/erase';
-import { eraseDeskDetails } from '../desk/erase';
+import { eraseDeskDetails } from '../desk/departed';
 import { eraseFriendships } from '../friends/friendships';
 import { eraseInvites } from '../invites/invites';
 import { eraseGuestNames } from '../matches/membership';
@@ -38,7 +38,7 @@ const ERASERS: ((w: Write, user: Pick<Me, 'id' | 'email' | 'pushId'>) => Promise
 export async function deleteAccount(w: Write, { id }: Pick<Me, 'id'>) {
   const account = await lockEvenSuspended(w.tx, id);
   if (!account) throw signInAgain();
-  await withdrawFromFuture(w, id);
+  await withdrawFromFuture(w, account);
   await hintAppearance(w, account);
   for (const erase of ERASERS) await erase(w, account);
   await eraseAccount(w, account, account.authId);

@@ -1,5 +1,6 @@
 import type { Me } from '../../src/types/api/users';
 import { isAdminAddress } from '../auth/callers';
+import { dropEmailOf } from '../desk/departed';
 import { hintMatchesOf } from '../matches/hints';
 import { closeReportsAbout, hintModeration } from '../moderation/reports';
 import { Refusal } from '../refusal';
@@ -15,9 +16,10 @@ export async function suspendAccount(w: Write, admin: Me, userId: string, reason
   const accounts = await suspendMailbox(w, await readAccount(w.tx, userId), reason);
   if (accounts.some(({ email }) => isAdminAddress(email, w.settings)))
     throw new Refusal('forbidden', 'This address reaches an admin’s mailbox, so it cannot be suspended.');
-  for (const { id } of accounts) {
-    await withdrawFromFuture(w, id, { actorId: admin.id, reason: CANCEL_REASON });
-    await hintMatchesOf(w, id);
+  for (const account of accounts) {
+    const keptCustomers = await withdrawFromFuture(w, account, { actorId: admin.id, reason: CANCEL_REASON });
+    await dropEmailOf(w, keptCustomers);
+    await hintMatchesOf(w, account.id);
   }
   await closeReportsAbout(
     w,

@@ -8,6 +8,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { NoContent, RefusalReply } from '../../src/types/api/common';
+import { IdParams } from '../../src/types/api/inputs';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -24,3 +25,13 @@ export const ADMIN = { access: 'admin' } as const;
 
 export const replyWith = <Reply extends z.ZodType>(reply: Reply) => ({ 200: reply, default: RefusalReply });
 export const NO_REPLY = { 204: NoContent, default: RefusalReply };
+
+/** The options of a route for staff, whose address has an `:id` unless `schema` says more. */
+export const forStaff = <Schema extends object>(summary: string, schema: Schema) => ({
+  config: STAFF,
+  schema: { summary, params: IdParams, ...schema } as Omit<
+    { summary: string; params: typeof IdParams },
+    keyof Schema
+  > &
+    Schema,
+});

@@ -4,7 +4,7 @@ import type { Me } from '../../src/types/api/users';
 import { statement } from '../db/database';
 import { invites, matches, users } from '../db/schema';
 import { requireMember } from '../matches/access';
-import { matchStatement, selectMatches } from '../matches/row';
+import { selectMatches } from '../matches/row';
 import { memberIdsOf, readMatch, toMatch, waiterIdsOf, type MatchRow } from '../matches/view';
 import type { Services } from '../services';
 import { playerColumns } from '../users/names';
@@ -34,7 +34,7 @@ const selectReceived = statement('select_received_invites', (db) =>
     .orderBy(invites.matchStartAt, invites.id),
 );
 
-const selectLiveMatches = matchStatement('select_invited_matches', (db) =>
+const selectLiveMatches = statement('select_invited_matches', (db) =>
   selectMatches(db).where(and(sql`${matches.id} = any(${placeholder('ids')})`, isNull(matches.cancelledAt))),
 );
 

@@ -16,7 +16,7 @@ import { joinMatch } from '../matches/membership';
 import type { Services } from '../services';
 import { calendarOf, openingDay } from '../time';
 import { runWrite, type Write } from '../writes/write';
-import { addSampleWeek } from './sample-week';
+import { addSampleWeek, lastWeekOf } from './sample-week';
 
 export { startSampleFriends } from './sample-friends';
 
@@ -29,6 +29,8 @@ const PARIS = {
   slotMinutes: 60,
   phone: null,
   info: null,
+  businessDetails: null,
+  vatPercent: 20,
   hidden: false,
 };
 const SAMPLE_CENTRES = [
@@ -101,14 +103,15 @@ async function addCentre(
   index: number,
   { pitches: pitchCount, ...fields }: (typeof SAMPLE_CENTRES)[number],
 ) {
-  const created = await createCentre(w, { ...PARIS, ...fields });
+  const lastWeek = lastWeekOf(w);
+  const created = await createCentre(lastWeek, { ...PARIS, ...fields });
   const staff = await addUser(w, {
     email: `staff${index + 1}@example.com`,
     displayName: `Sample Staff ${index + 1}`,
     level: 'intermediate',
     staffCentreId: created.id,
   });
-  const centre = await addTerms(w, staff, created);
+  const centre = await addTerms(lastWeek, staff, created);
   const players = [];
   while (players.length < PLAYERS_PER_CENTRE)
     players.push(await addPlayer(w, index * PLAYERS_PER_CENTRE + players.length + 1));
@@ -121,7 +124,7 @@ async function addCentre(
         : ({ format: '5v5', pricePerSlotCents: 8000 } as const);
     pitchIds.push(
       (
-        await createPitch(w, staff, centre.id, {
+        await createPitch(lastWeek, staff, centre.id, {
           name: `Pitch ${letter}`,
           active: true,
           ...size,

@@ -1,5 +1,5 @@
 // A centre's ordinary business: last week cashed up, regulars for weeks ahead, and some callers.
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { Centre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import type { SettlementState } from '../../src/types/desk-rules';
@@ -8,6 +8,10 @@ import { bookings } from '../db/schema';
 import { bookAtDesk } from '../desk/book';
 import { cancelBooking } from '../flows/cancel-booking';
 import { closeDays } from '../flows/close-days';
+import { readTill } from '../ledger/days';
+import { appendEntries } from '../ledger/entries';
+import { atTill } from '../till/at-till';
+import { markBooking } from '../till/one-tap';
 import { addDays, DAY_MS, openingDayAt } from '../time';
 import type { Write } from '../writes/write';
 
@@ -108,20 +112,25 @@ const SETTLEMENTS: SettlementState[] = [
   'waived',
 ];
 
-async function cashUp({ tx, now }: Write, staff: Me, centreId: string) {
-  const played = await tx
-    .select({ id: bookings.id })
+export const lastWeekOf = (w: Write): Write => ({
+  ...w,
+  now: () => new Date(w.now().getTime() - 8 * DAY_MS),
+});
+
+async function cashUp(w: Write, staff: Me, centreId: string) {
+  const played = await w.tx
+    .select()
     .from(bookings)
-    .where(and(eq(bookings.centreId, centreId), lt(bookings.endAt, now())))
+    .where(and(eq(bookings.centreId, centreId), lt(bookings.endAt, w.now())))
     .orderBy(bookings.startAt, bookings.pitchId);
-  for (const settlement of new Set(SETTLEMENTS.filter((state) => state !== 'unpaid'))) {
-    const ids = played
-      .filter((_, turn) => SETTLEMENTS[turn % SETTLEMENTS.length] === settlement)
-      .map(({ id }) => id);
-    await tx
-      .update(bookings)
-      .set({ settlement, settledById: staff.id, settledAt: bookings.endAt })
-      .where(inArray(bookings.id, ids));
+  const till = await readTill(w.tx, centreId, w.now());
+  for (const [turn, { id, startAt, openingDay, priceCents, currency }] of played.entries()) {
+    const state = SETTLEMENTS[turn % SETTLEMENTS.length];
+    const then = { ...w, now: () => startAt };
+    if (state === 'cash' || state === 'card') {
+      const payment = { bookingId: id, amountCents: priceCents, currency, method: state };
+      await appendEntries(then, { ...till, tillDate: openingDay }, staff, [payment]);
+    } else if (state) await atTill(then, staff, id, (at) => markBooking(at, state));
   }
 }
 
@@ -154,9 +163,8 @@ export async function addSampleWeek(w: Write, staff: Me, centre: Centre, pitchId
   const repairs = { fromDate: addDays(today, 11), toDate: addDays(today, 12), pitchIds: pitchIds.slice(-1) };
   await closeDays(w, staff, centre.id, { ...repairs, reason: 'New turf', cancelBookings: false });
 
-  const lastWeek = { ...w, now: () => new Date(w.now().getTime() - 8 * DAY_MS) };
   for (const { weeks = 7, ...regular } of REGULARS)
-    await book(lastWeek, regular, addDays(nextOn(regular.weekday), -7), weeks);
+    await book(lastWeekOf(w), regular, addDays(nextOn(regular.weekday), -7), weeks);
   for (const caller of CALLERS) await book(w, caller, nextOn(caller.weekday));
 
   const dropout = { name: 'Caller 1', weekday: 1, localStart: '13:00', pitches: 'A' };

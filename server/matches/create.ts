@@ -89,8 +89,7 @@ export async function createMatch(w: Write, user: Me, bookingId: string, request
   const { tx } = w;
   await lockAccount(tx, user);
   const booking = await lockBookingAs(tx, user, bookingId);
-  if (booking.bookedBy.userId !== user.id)
-    throw new Refusal('forbidden', 'Only whoever booked can create the match.');
+  if (booking.userId !== user.id) throw new Refusal('forbidden', 'Only whoever booked can create the match.');
   if (booking.status !== 'confirmed')
     throw new Refusal('match_closed', 'This booking was cancelled. Book another slot.');
 

@@ -4,6 +4,7 @@ import { weekdayBefore, weekdayOf } from '../../src/types/hours-rules';
 import { LEVELS } from '../../src/types/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
+import { statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
@@ -18,7 +19,7 @@ import {
   type Span,
 } from '../time';
 import { apartFrom } from '../users/blocking';
-import { matchStatement, selectMatches } from './row';
+import { selectMatches } from './row';
 import { toMatch } from './view';
 
 const PAGE_SIZE = 20;
@@ -34,7 +35,7 @@ const isOffered = sql`matches.listed and matches.cancelled_at is null and matche
     where user_id = ${placeholder('userId')} and match_end_at > ${placeholder('afterStart')} and status = 'removed')`;
 
 const search = (name: string, where: SQL | undefined) =>
-  matchStatement(name, (db) =>
+  statement(name, (db) =>
     selectMatches(db, sql`to_user_id = ${placeholder('userId')}`)
       .where(where)
       .orderBy(matches.startAt, matches.id)

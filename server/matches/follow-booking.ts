@@ -6,7 +6,7 @@ import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
 import { lockMatchOfBooking } from './locks';
 import { offerPlaces } from './places';
-import { closingOf, freePlacesOf, memberIdsOf, waiterIdsOf } from './view';
+import { closingOf, freePlacesOf, memberIdsOf, readMatchesOf, waiterIdsOf } from './view';
 
 /** `capacity` is the new pitch's. A smaller pitch puts nobody out. */
 export async function moveMatch(
@@ -23,7 +23,6 @@ export async function moveMatch(
     startAt,
     endAt,
     capacity: Math.max(to.capacity, match.occupied),
-    kickOffPriceCents: startAt > w.now() ? null : match.kickOffPriceCents,
   };
   await together(
     tx.update(matches).set(changes).where(eq(matches.id, id)).execute(),
@@ -41,11 +40,7 @@ export async function moveMatch(
   return { matchId: id, memberIds: memberIdsOf(after), waiterIds: waiterIdsOf(after) };
 }
 
-/** Call it before the booking's price changes. After kick-off, the shares stay as they were. */
-export async function repriceMatch(w: Write, bookingId: string) {
-  const match = await lockMatchOfBooking(w.tx, bookingId);
-  if (!match) return;
-  if (match.startAt <= w.now() && match.kickOffPriceCents === null)
-    await w.tx.update(matches).set({ kickOffPriceCents: match.priceCents }).where(eq(matches.id, match.id));
-  hintMatch(w, match);
+/** Their shares follow their bookings' new price. */
+export async function repriceMatches(w: Write, repriced: { id: string; matchId: string | null }[]) {
+  for (const match of await readMatchesOf(w.tx, repriced)) hintMatch(w, match);
 }

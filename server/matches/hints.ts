@@ -11,6 +11,14 @@ type Readable = Pick<
 export function hintMatch({ hint }: Write, match: Readable, ...others: string[]) {
   const { id, centreId } = match;
   hint([...concernedIdsOf(match), ...others].map(toUser), { topic: 'match', id }, { topic: 'my-matches' });
+  const owedBack = match.roster.filter(
+    ({ status, tickedCents, paidAtCentreCents }) =>
+      status !== 'joined' && tickedCents + paidAtCentreCents > 0,
+  );
+  hint(
+    owedBack.map(({ userId }) => toUser(userId)),
+    { topic: 'my-matches' },
+  );
   const inviting = match.invites.flatMap(({ fromUserId, toUserId }) => [fromUserId, toUserId]);
   hint([...new Set(inviting)].map(toUser), { topic: 'match', id }, { topic: 'invites' });
   if (match.listed) hint([EVERYONE], { topic: 'match', id }, { topic: 'listings', id: centreId });

@@ -7,7 +7,7 @@ import { matches } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { showMatch } from './access';
-import { matchStatement, selectMatches } from './row';
+import { selectMatches } from './row';
 import { toMatch } from './view';
 
 const WRONG_LINKS_AN_HOUR = { bystander: 3, user: 20, network: 200, signedOut: 20 };
@@ -19,9 +19,7 @@ const noSuchLink = () =>
   new Refusal('not_found', 'No match has this link. Check that you have all of it, or ask for the newest.');
 
 const hasShareCode = eq(matches.shareCode, sql.placeholder('shareCode'));
-const selectByShareCode = matchStatement('select_match_by_code', (db) =>
-  selectMatches(db).where(hasShareCode),
-);
+const selectByShareCode = statement('select_match_by_code', (db) => selectMatches(db).where(hasShareCode));
 const selectIdByShareCode = statement('select_match_id_by_code', (db) =>
   db.select({ id: matches.id }).from(matches).where(hasShareCode),
 );

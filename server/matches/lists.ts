@@ -1,16 +1,17 @@
 import { and, desc, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
+import { statement } from '../db/database';
 import { matches, matchPlayers, matchWaiters } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
 import { presentMatches } from './present';
-import { matchStatement, selectMatches } from './row';
+import { selectMatches } from './row';
 import { readUpcomingMatches } from './view';
 
 const PAGE_SIZE = 20;
 const { placeholder } = sql;
 
-const selectPast = matchStatement('select_past_matches', (db) =>
+const selectPast = statement('select_past_matches', (db) =>
   selectMatches(db)
     .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
     .where(
@@ -26,7 +27,7 @@ const selectPast = matchStatement('select_past_matches', (db) =>
     .limit(PAGE_SIZE + 1),
 );
 
-const selectAwaited = matchStatement('select_awaited_matches', (db) =>
+const selectAwaited = statement('select_awaited_matches', (db) =>
   selectMatches(db)
     .innerJoin(matchWaiters, eq(matchWaiters.matchId, matches.id))
     .where(

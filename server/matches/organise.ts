@@ -4,16 +4,15 @@ import type { Me } from '../../src/types/api/users';
 import { announcePlace } from '../availability/announce';
 import { hintBooking } from '../bookings/hints';
 import { newShareCode } from '../db/ids';
-import { matches, matchPlayers } from '../db/schema';
-import { toUser } from '../live/hints';
+import { matches } from '../db/schema';
 import { notify } from '../notifications/notify';
-import { found, notFound, Refusal } from '../refusal';
+import { found, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintMatch, hintRun } from './hints';
 import { lockMatch } from './locks';
 import { aboutMatch, changePlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
-import { concernedIdsOf, entryOf, memberIdsOf, readMatch, type MatchRow } from './view';
+import { concernedIdsOf, entryOf, readMatch, type MatchRow } from './view';
 
 export async function asOrganiser(
   w: Write,
@@ -65,18 +64,6 @@ export const removePlayer = (w: Write, user: Me, id: string, playerId: string) =
     if (entry.status === 'removed') return match;
     await notify(w, [playerId], { type: 'player_removed', ...aboutMatch(match) });
     return changePlace(w, match, { ...entry, status: 'removed' });
-  });
-
-/** The app takes no money, so this is only the organiser's tick. */
-export const markPaid = (w: Write, user: Me, id: string, playerId: string, isPaid: boolean) =>
-  asOrganiser(w, user, id, async (match) => {
-    if (!memberIdsOf(match).includes(playerId)) throw notFound('player');
-    await w.tx
-      .update(matchPlayers)
-      .set({ isPaid })
-      .where(and(eq(matchPlayers.matchId, id), eq(matchPlayers.userId, playerId)));
-    w.hint([toUser(user.id), toUser(playerId)], { topic: 'match', id }, { topic: 'my-matches' });
-    return readMatch(w.tx, id);
   });
 
 /** Cancels a booking's live match, if it has one, and returns it. */

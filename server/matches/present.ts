@@ -3,16 +3,16 @@ import { and, gt, isNull, sql } from 'drizzle-orm';
 import type { Match } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { isStaffOf } from '../auth/roles';
-import { only, type Db } from '../db/database';
+import { only, statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import type { Services } from '../services';
 import { areApart } from '../users/blocking';
-import { matchStatement, selectMatches } from './row';
+import { selectMatches } from './row';
 import { entryOf, isAhead, memberIdsOf, toMatch, waiterIdsOf, type MatchRow } from './view';
 
 type Context = Pick<Services, 'settings' | 'now'>;
 
-const selectComing = matchStatement('select_coming_of_runs', (db) =>
+const selectComing = statement('select_coming_of_runs', (db) =>
   selectMatches(db)
     .where(
       and(

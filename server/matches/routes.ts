@@ -15,6 +15,7 @@ import {
   ShareCodeParams,
   StopWaitingBody,
 } from '../../src/types/api/matches';
+import { OwedBack } from '../../src/types/api/owed';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { showMatch } from './access';
@@ -24,7 +25,9 @@ import { handOver } from './hand-over';
 import { countWrongLink, openLink } from './links';
 import { listAwaitedMatches, listPastMatches, listUpcomingMatches } from './lists';
 import { changeGuests, joinMatch, leaveMatch } from './membership';
-import { cancelMatch, changeMatch, markPaid, removePlayer, replaceLink, setListed } from './organise';
+import { cancelMatch, changeMatch, removePlayer, replaceLink, setListed } from './organise';
+import { listOwedBack } from './owed-back';
+import { tickPlayer } from './ticks';
 import { readMatch } from './view';
 import { stopWaiting, waitForPlaces } from './waiting';
 
@@ -48,6 +51,17 @@ export function matchRoutes(api: Api, services: Services) {
     '/me/waiting',
     { schema: { summary: 'The matches that the user waits for', response: replyWith(listOf(Match)) } },
     ({ user }) => listAwaitedMatches(services, user),
+  );
+
+  api.get(
+    '/me/owed-back',
+    {
+      schema: {
+        summary: 'Money that the user is to get back, or as an organiser to give back',
+        response: replyWith(listOf(OwedBack)),
+      },
+    },
+    async ({ user }) => ({ items: await listOwedBack(services, user) }),
   );
 
   api.get(
@@ -169,13 +183,13 @@ export function matchRoutes(api: Api, services: Services) {
     '/matches/:id/players/:userId/paid',
     {
       schema: {
-        summary: 'Tick whether a player has paid their share',
+        summary: 'Tick what a player has paid the organiser, or has been given back',
         ...oneMatch,
         params: UserParams,
         body: PaidBody,
       },
     },
-    ({ write, user, params, body }) => write((w) => markPaid(w, user, params.id, params.userId, body.isPaid)),
+    ({ write, user, params, body }) => write((w) => tickPlayer(w, user, params.id, params.userId, body)),
   );
 
   api.delete(

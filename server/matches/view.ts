@@ -3,15 +3,15 @@ import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
 import { WAITING_CUTOFF_HOURS } from '../../src/types/match-rules';
-import { roundUpToUnit } from '../../src/types/money';
 import { isStaffOf } from '../auth/roles';
-import type { Db } from '../db/database';
+import { statement, type Db } from '../db/database';
 import { bookings, matches, matchPlayers } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS, timesOf } from '../time';
 import type { Party } from './people';
-import { matchStatement, selectMatches, type MatchRow } from './row';
+import { selectMatches, type MatchRow } from './row';
+import { accountsOf, headOf, organisersBalanceOf } from './shares';
 
 export type { MatchRow };
 
@@ -77,13 +77,13 @@ export function toMatch(
   const isMember = viewer === 'organiser' || viewer === 'player';
   // Staff write it freely, so it may name the booker.
   const seesReason = row.cancelledBy === 'centre' && (isMember || isStaffOf(user, row.centreId));
-  const sharedCents = row.kickOffPriceCents ?? row.priceCents;
-  // Rounded up, so that the shares always cover the pitch.
-  const pricePerHeadNowCents = roundUpToUnit(sharedCents / row.occupied, row.currency);
+  const accounts = isMember ? accountsOf(row) : [];
+  const balance = viewer === 'organiser' ? organisersBalanceOf(row, accounts) : undefined;
   const players = row.roster
     .filter(({ status }) => status === 'joined')
     .map((entry): MatchPlayer => {
       const seesShare = viewer === 'organiser' || entry.userId === user.id;
+      const account = seesShare ? accounts.find(({ userId }) => userId === entry.userId) : undefined;
       return {
         userId: entry.userId,
         displayName: entry.displayName,
@@ -91,8 +91,12 @@ export function toMatch(
         photoUrl: entry.photoUrl,
         guestCount: entry.guestCount,
         guestNames: isMember ? entry.guestNames : undefined,
-        shareCents: seesShare ? pricePerHeadNowCents * placesOf(entry) : undefined,
-        isPaid: seesShare ? entry.isPaid : undefined,
+        shareCents: account?.shareCents,
+        isPaid: account?.isPaid,
+        paidCents: account?.paidCents,
+        tickedCents: account?.tickedCents,
+        dueCents: account?.dueCents,
+        fromCentreCents: account?.fromCentreCents,
       };
     });
   const isListOpen = isAhead(row, now);
@@ -108,9 +112,14 @@ export function toMatch(
     pitchName: row.pitchName,
     priceCents: row.priceCents,
     currency: row.currency,
-    pricePerHeadCents: roundUpToUnit(sharedCents / row.capacity, row.currency),
-    pricePerHeadNowCents,
+    pricePerHeadCents: headOf(row.priceCents, row.capacity, row.currency),
+    pricePerHeadNowCents: headOf(row.priceCents, row.occupied, row.currency),
     shareCents: players.find(({ userId }) => userId === user.id)?.shareCents,
+    bookingPaidCents: isMember ? row.bookingPaidCents : undefined,
+    bookingDueCents: isMember ? row.bookingDueCents : undefined,
+    toComeCents: balance?.toComeCents,
+    toGiveBackCents: balance?.toGiveBackCents,
+    leavers: balance?.leavers,
     level: row.level,
     isPublic: row.listed,
     searchPublished: row.listed,
@@ -150,9 +159,9 @@ export const joinedAndEndingAfter = (userId: string | SQLWrapper, instant: Date 
   );
 
 export const isThisMatch = eq(matches.id, sql.placeholder('id'));
-const selectMatch = matchStatement('select_match', (db) => selectMatches(db).where(isThisMatch));
+const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
 const selectJoined = (name: string, more?: SQL) =>
-  matchStatement(name, (db) =>
+  statement(name, (db) =>
     selectMatches(db)
       .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
       .where(and(joinedAndEndingAfter(sql.placeholder('userId'), sql.placeholder('after')), more))
@@ -162,6 +171,18 @@ const selectUpcoming = selectJoined('select_upcoming_matches', isNull(matches.ca
 const selectRecent = selectJoined('select_recent_matches');
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
+
+const selectOfBookings = statement('select_matches_of_bookings', (db) =>
+  selectMatches(db).where(
+    and(sql`${matches.bookingId} = any(${sql.placeholder('ids')}::text[])`, isNull(matches.cancelledAt)),
+  ),
+);
+
+/** The live matches of those of these bookings that have one. */
+export async function readMatchesOf(db: Db, some: { id: string; matchId: string | null }[]) {
+  const ids = some.filter(({ matchId }) => matchId).map(({ id }) => id);
+  return ids.length > 0 ? selectOfBookings(db, { ids }) : [];
+}
 
 export const readUpcomingMatches = (db: Db, userId: string, now: Date) =>
   selectUpcoming(db, { userId, after: now });

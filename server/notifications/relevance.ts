@@ -84,6 +84,7 @@ const RULES: Record<NotificationType, Rule> = {
   player_removed: { until: 'endAt' },
   match_cancelled: { until: 'endAt' },
   booking_cancelled: { until: 'endAt' },
+  customer_left: {},
   friend_request: {},
   friend_accepted: {},
   chat_message: {},

@@ -22,6 +22,8 @@ export const selectNotifications = (db: Db) =>
       playerName: shownName,
       playerPhotoUrl: smallPhotoUrl,
       bookerId: bookings.userId,
+      centreId: bookings.centreId,
+      customerId: bookings.customerId,
       reason: bookings.cancelReason,
       startAt: bookings.startAt,
       endAt: bookings.endAt,
@@ -44,6 +46,8 @@ function particularsOf(row: Row, timezone: string, startAt: Date) {
     const was = wasStartAt && timesOf(timezone, wasStartAt, wasStartAt);
     return { was: was && { localDate: was.localDate, localStart: was.localStart } };
   }
+  if (type === 'customer_left')
+    return { centreId: row.centreId, customerId: row.customerId, followingCount: followingCount ?? 0 };
   if (type === 'organiser_changed') return { isYou: row.playerId === row.userId };
   if (type === 'short_of_players') {
     const { canCancel: _then, ...deadline } = deadlineOf(timezone, startAt.getTime(), row.createdAt);

@@ -1,21 +1,12 @@
 import type { HeatCell, Usage } from '../../src/types/api/report';
 import type { Closure } from '../../src/types/api/schedule';
 import { coversPitch, weekdayOf } from '../../src/types/hours-rules';
-import {
-  addDays,
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  openingDay,
-  openingDayAt,
-  type OpeningDay,
-  type Span,
-} from '../time';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, openingDay, type Span } from '../time';
 import type { Openings } from './openings';
 import type { Period } from './range';
 
-/** A span that stands for `count` like it, each on the same weekday and at the same time on the clock. */
-type Repeated = Span & { count: number };
+/** A span of an opening day that stands for `count` like it, each on the same weekday and at the same time on the clock. */
+export type Repeated = Span & { date: string; count: number };
 
 /** Adds up the cells of each hour of the week, and puts them in order. */
 export function mergeCells(cells: HeatCell[]) {
@@ -32,8 +23,8 @@ export function mergeCells(cells: HeatCell[]) {
   return [...merged].sort(([a], [b]) => a - b).map(([, cell]) => cell);
 }
 
-function cellsOf({ onClock }: Period, day: OpeningDay, kind: keyof Usage, { start, end, count }: Repeated) {
-  const { date, weekday } = day;
+function cellsOf({ onClock }: Period, kind: keyof Usage, { date, start, end, count }: Repeated) {
+  const weekday = weekdayOf(date);
   const cells: HeatCell[] = [];
   for (let from = start; from < end;) {
     const sinceMidnight = onClock(from) - Date.parse(date);
@@ -48,7 +39,7 @@ function cellsOf({ onClock }: Period, day: OpeningDay, kind: keyof Usage, { star
 /** The days that stand for all of a range, each counted once for each pitch that no closure covers. */
 function openDaysOf({ range }: Period, openings: Openings, closures: Closure[]) {
   const changesBefore = (instant: number) => openings.changes.filter((change) => change < instant).length;
-  const days = new Map<string, { day: OpeningDay; count: number }>();
+  const days = new Map<string, Repeated>();
   for (let date = range.from; date <= range.to; date = addDays(date, 1)) {
     const { hours, pitchIds } = openings.on(date);
     const closed = closures.filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate);
@@ -56,23 +47,14 @@ function openDaysOf({ range }: Period, openings: Openings, closures: Closure[]) 
     // In any zone an opening day lies between these two instants, so only days near a change differ.
     const around = [-1, 3].map((offset) => changesBefore(Date.parse(date) + offset * DAY_MS));
     const key = around[0] === around[1] ? `${weekdayOf(date)} ${around[0]}` : date;
-    const { day, count } = days.get(key) ?? { day: openingDay(hours, date), count: 0 };
-    days.set(key, { day, count: count + open.length });
+    const day = days.get(key) ?? { ...openingDay(hours, date).open, date, count: 0 };
+    days.set(key, { ...day, count: day.count + open.length });
   }
   return [...days.values()].filter(({ count }) => count > 0);
 }
 
 export const heatMapOf = (period: Period, openings: Openings, closures: Closure[], booked: Repeated[]) =>
   mergeCells([
-    ...openDaysOf(period, openings, closures).flatMap(({ day, count }) =>
-      cellsOf(period, day, 'openMinutes', { ...day.open, count }),
-    ),
-    ...booked.flatMap((span) =>
-      cellsOf(
-        period,
-        openingDayAt(openings.hoursAt(span.start), new Date(span.start)),
-        'bookedMinutes',
-        span,
-      ),
-    ),
+    ...openDaysOf(period, openings, closures).flatMap((span) => cellsOf(period, 'openMinutes', span)),
+    ...booked.flatMap((span) => cellsOf(period, 'bookedMinutes', span)),
   ]);

@@ -15,7 +15,6 @@ export async function readOpenings(db: Db, { centre, pitches }: Venue, { range, 
   );
   return {
     on: (date: string) => earlier.find(({ lastDate }) => date <= lastDate) ?? present,
-    hoursAt: (instant: number) => (earlier.find(({ end }) => instant < end) ?? present).hours,
     /** The instants, in order, between which one week is like the next. */
     changes: [...clockChanges, ...earlier.map(({ end }) => end)].sort((a, b) => a - b),
   };

@@ -16,8 +16,11 @@ export function checkedRange(query: RangeQuery, centre: Centre | undefined, now:
 /** A range of opening days at one centre. It reads the clock by a sum, which a year of bookings can afford. */
 export function periodOf(centre: Centre, range: DateRange) {
   const span = spanOfDays(centre, range.from, range.to);
-  // The last booking may run on past the last day.
-  const offsets = offsetsWithin(centre.timezone, { start: span.start, end: span.end + DAY_MS });
+  // The hours may have been others, and money that is taken after a close belongs to the next day.
+  const offsets = offsetsWithin(centre.timezone, {
+    start: span.start - 2 * DAY_MS,
+    end: span.end + 2 * DAY_MS,
+  });
   return {
     centre,
     range,

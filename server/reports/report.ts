@@ -1,9 +1,10 @@
 import type { CentreReport, ChainReport, HeatCell, RangeQuery } from '../../src/types/api/report';
+import { sumOf } from '../../src/types/money';
 import type { DateRange } from '../../src/types/report-rules';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readCatalogue, readVenue, type Venue } from '../centres/catalogue';
 import { only, type Db } from '../db/database';
-import { totalsOf, type Amount } from '../desk/totals';
+import { totalsOf, type Amounts } from '../ledger/totals';
 import { readClosures } from '../schedule/closures';
 import type { Services } from '../services';
 import { heatMapOf, mergeCells } from './heat-map';
@@ -14,8 +15,7 @@ import { readSold } from './sold';
 /** Of the 6 connections for reading, the chain's report leaves the rest to other requests. */
 const CENTRES_AT_ONCE = 3;
 
-interface Tally {
-  amounts: (Amount & { count: number })[];
+interface Tally extends Amounts {
   heatMap: HeatCell[];
 }
 
@@ -23,17 +23,15 @@ async function tally(db: Db, venue: Venue, range: DateRange): Promise<Tally> {
   const period = periodOf(venue.centre, range);
   const openings = await readOpenings(db, venue, period);
   const closures = await readClosures(db, venue.centre.id, period.span);
-  const { amounts, weeklySpans } = await readSold(db, period, openings.changes);
-  return { amounts, heatMap: heatMapOf(period, openings, closures, weeklySpans) };
+  const { weeklySpans, ...amounts } = await readSold(db, period);
+  return { ...amounts, heatMap: heatMapOf(period, openings, closures, weeklySpans) };
 }
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-
-const figuresOf = ({ amounts, heatMap }: Tally, ownCurrency?: string) => ({
-  bookedMinutes: sum(heatMap.map(({ bookedMinutes }) => bookedMinutes)),
-  openMinutes: sum(heatMap.map(({ openMinutes }) => openMinutes)),
-  bookings: sum(amounts.map(({ count }) => count)),
-  noShows: sum(amounts.map(({ state, count }) => (state === 'no_show' ? count : 0))),
+const figuresOf = ({ heatMap, ...amounts }: Tally, ownCurrency?: string) => ({
+  bookedMinutes: sumOf(heatMap, ({ bookedMinutes }) => bookedMinutes),
+  openMinutes: sumOf(heatMap, ({ openMinutes }) => openMinutes),
+  bookings: sumOf(amounts.sold, ({ bookings }) => bookings),
+  noShows: sumOf(amounts.sold, ({ noShows }) => noShows),
   currencies: totalsOf(amounts, ownCurrency),
 });
 
@@ -69,7 +67,11 @@ export async function readChainReport(
   const heatMap = mergeCells(tallies.flatMap((own) => own.heatMap));
   return {
     ...range,
-    ...figuresOf({ amounts: tallies.flatMap(({ amounts }) => amounts), heatMap }),
+    ...figuresOf({
+      taken: tallies.flatMap(({ taken }) => taken),
+      sold: tallies.flatMap(({ sold }) => sold),
+      heatMap,
+    }),
     heatMap,
     centres: tallies.map(({ centre, ...own }) => ({
       centreId: centre.id,

@@ -3,26 +3,46 @@ import { z } from 'zod';
 import type { Centre } from '../../src/types/api/centres';
 import { IdParams } from '../../src/types/api/inputs';
 import { CentreReport, ChainReport, CsvQuery, RangeQuery } from '../../src/types/api/report';
-import { csvNameOf } from '../../src/types/report-rules';
 import { requireStaffOf } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
-import { ADMIN, replyWith, STAFF, type Api } from '../http/api';
+import { ADMIN, forStaff, replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
-import { csvOf } from './csv';
+import { BOOKINGS } from './bookings-csv';
+import { csvOf, type Sheet } from './csv';
+import { PAYMENTS } from './payments-csv';
 import { checkedRange } from './range';
 import { readCentreReport, readChainReport } from './report';
 
-const CSV_REPLY = replyWith(z.unknown().describe('A text/csv file of the confirmed bookings'));
+const CSV = { querystring: CsvQuery, response: replyWith(z.unknown().describe('A text/csv file')) };
 
-export function reportRoutes(api: Api, services: Services) {
+/** The same file for one centre and for the chain. */
+function csvRoutes<Row>(api: Api, services: Services, file: string, what: string, sheet: Sheet<Row>) {
   function sendCsv(reply: FastifyReply, centres: Centre[], query: z.output<typeof CsvQuery>) {
     const range = checkedRange(query, centres[0], services.now());
     return reply
       .type('text/csv; charset=utf-8')
-      .header('content-disposition', `attachment; filename="${csvNameOf(range)}"`)
-      .send(csvOf(services.database.db, centres, range, query.separator));
+      .header('content-disposition', `attachment; filename="${sheet.nameOf(range)}"`)
+      .send(csvOf(services.database.db, sheet, centres, range, query.separator));
   }
 
+  api.get(
+    `/centres/:id/${file}`,
+    forStaff(`${what} of a centre, for a spreadsheet`, CSV),
+    async (request, reply) => {
+      requireStaffOf(request.user, request.params.id);
+      const { centre } = await readVenue(services, request, request.params.id);
+      return sendCsv(reply, [centre], request.query);
+    },
+  );
+
+  api.get(
+    `/${file}`,
+    { config: ADMIN, schema: { summary: `${what} of the chain, for a spreadsheet`, ...CSV } },
+    async (request, reply) => sendCsv(reply, (await readCatalogue(services, request)).centres, request.query),
+  );
+}
+
+export function reportRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/report',
     {
@@ -50,34 +70,6 @@ export function reportRoutes(api: Api, services: Services) {
     (request) => readChainReport(services, request, request.query),
   );
 
-  api.get(
-    '/centres/:id/reservations.csv',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'The bookings of a centre, for a spreadsheet',
-        params: IdParams,
-        querystring: CsvQuery,
-        response: CSV_REPLY,
-      },
-    },
-    async (request, reply) => {
-      requireStaffOf(request.user, request.params.id);
-      const { centre } = await readVenue(services, request, request.params.id);
-      return sendCsv(reply, [centre], request.query);
-    },
-  );
-
-  api.get(
-    '/reservations.csv',
-    {
-      config: ADMIN,
-      schema: {
-        summary: 'The bookings of the chain, for a spreadsheet',
-        querystring: CsvQuery,
-        response: CSV_REPLY,
-      },
-    },
-    async (request, reply) => sendCsv(reply, (await readCatalogue(services, request)).centres, request.query),
-  );
+  csvRoutes(api, services, 'reservations.csv', 'The confirmed bookings', BOOKINGS);
+  csvRoutes(api, services, 'payments.csv', 'The payments and refunds', PAYMENTS);
 }

@@ -1,5 +1,5 @@
 // Keeps the index in which a centre's staff look people up. An owner is a customer, or a user who has booked there.
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type WithSubquery } from 'drizzle-orm';
 import { ONE_ROW, statement, type Database, type Db } from '../db/database';
 import { centres, customerTerms, users } from '../db/schema';
 import { termsOf, type Searchable } from './folding';
@@ -7,16 +7,17 @@ import { termsOf, type Searchable } from './folding';
 const { placeholder } = sql;
 const USERS_AT_ONCE = 500;
 
-type Entry = Searchable & { centreId: string; ownerId: string };
+export type TermOwner = Searchable & { centreId: string; ownerId: string };
 
 const insertTerms = sql`insert into customer_terms (centre_id, term, owner_id)
   select * from unnest(${placeholder('termCentreIds')}::text[], ${placeholder('terms')}::text[], ${placeholder('termOwnerIds')}::text[])
   on conflict do nothing`;
 
 /** Begins a statement that also adds the terms of its `termValues`. */
-export const withTerms = (db: Db) => db.with(db.$with('indexed', {}).as(insertTerms));
+export const withTerms = (db: Db, ...more: WithSubquery[]) =>
+  db.with(db.$with('indexed', {}).as(insertTerms), ...more);
 
-export function termValues(entries: Entry[]) {
+export function termValues(entries: TermOwner[]) {
   const rows = entries.flatMap((entry) => termsOf(entry).map((term) => ({ entry, term })));
   return {
     termCentreIds: rows.map(({ entry }) => entry.centreId),
@@ -33,6 +34,15 @@ const addTerms = statement('insert_terms', (db) =>
 
 export const removeTerms = (tx: Db, ownerIds: string[]) =>
   tx.delete(customerTerms).where(inArray(customerTerms.ownerId, ownerIds)).returning();
+
+/** Replaces the terms of locked customers. */
+export async function replaceTerms(tx: Db, owners: TermOwner[]) {
+  await removeTerms(
+    tx,
+    owners.map(({ ownerId }) => ownerId),
+  );
+  await addTerms(tx, termValues(owners));
+}
 
 /** Gives locked accounts their present terms, at each centre that knows them. */
 export async function renewTerms(

@@ -25,3 +25,12 @@ export const formatMoney = (cents: number, currency: string) => describe(currenc
 
 export const formatShortMoney = (cents: number, currency: string) =>
   formatMoney(cents, currency).replace(/\.0+$/, '');
+
+export const sumOf = <Item>(items: Item[], amountOf: (item: Item) => number) =>
+  items.reduce((sum, item) => sum + amountOf(item), 0);
+
+/** Each currency once: a centre's own, used or not, and then the others by their codes. */
+export function currenciesAmong(amounts: { currency: string }[], ownCurrency?: string) {
+  const used = amounts.map(({ currency }) => currency).sort();
+  return [...new Set(ownCurrency ? [ownCurrency, ...used] : used)];
+}

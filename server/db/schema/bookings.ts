@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { SETTLEMENT_STATES } from '../../../src/types/desk-rules';
+import { boolean, check, date, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { BOOKING_STATUSES } from '../../../src/types/limits';
 import { centreKey, pitchKey } from './centres';
 import { instant, key, money, span } from './columns';
@@ -17,6 +16,8 @@ export const bookings = pgTable(
     // Null for a caller who has no account.
     userId: userKey(),
     ...span(),
+    // The one on which it starts, under the hours that held when it was placed or moved.
+    openingDay: date('opening_day').notNull(),
     status: text('status', { enum: BOOKING_STATUSES }).notNull(),
     priceCents: money('price_cents').notNull(),
     currency: text('currency').notNull(),
@@ -30,20 +31,45 @@ export const bookings = pgTable(
     isOutsideHours: boolean('is_outside_hours').notNull().default(false),
     // Calendars take an event with a higher count as the newer.
     moveCount: integer('move_count').notNull().default(0),
-    settlement: text('settlement', { enum: SETTLEMENT_STATES }).notNull().default('unpaid'),
+    // The sum of its entries, which a trigger keeps.
+    paidCents: money('paid_cents').notNull().default(0),
+    // The most that the centre keeps of what was paid, once it is waived or cancelled.
+    keptCents: money('kept_cents').notNull().default(0),
+    isWaived: boolean('is_waived').notNull().default(false),
+    isNoShow: boolean('is_no_show').notNull().default(false),
+    // Its charge, less what was paid.
+    dueCents: money('due_cents')
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when status <> 'confirmed' then least(kept_cents, paid_cents)
+          when is_waived then least(kept_cents, paid_cents, price_cents) else price_cents end - paid_cents`,
+      ),
+    // Who last marked it, or took or refunded money, and when.
     settledById: userKey('settled_by_id'),
     settledAt: instant('settled_at'),
     createdById: userKey('created_by_id'),
     cancelledById: userKey('cancelled_by_id'),
     cancelledAt: instant('cancelled_at'),
-    // Of those made or cancelled in one step, the first has their number and the rest 0: one line of the feed.
+    // A desk booking stands when its account is deleted or suspended.
+    leftAccountAt: instant('left_account_at'),
+    // Of those that one step was about, the first has their number and the rest 0: one line of the feed.
     createdCount: integer('created_count').notNull().default(1),
     cancelledCount: integer('cancelled_count').notNull().default(0),
+    leftAccountCount: integer('left_account_count').notNull().default(0),
   },
   (booking) => [
     index('bookings_centre')
       .on(booking.centreId, booking.startAt)
       .where(sql`status = 'confirmed'`),
+    index('bookings_day')
+      .on(booking.centreId, booking.openingDay)
+      .where(sql`status = 'confirmed'`),
+    index('bookings_to_refund')
+      .on(booking.centreId, booking.startAt, booking.id)
+      .where(sql`due_cents < 0`),
+    index('bookings_to_refund_by_user')
+      .on(booking.userId)
+      .where(sql`due_cents < 0`),
     index('bookings_user').on(booking.userId, booking.endAt),
     index('bookings_customer')
       .on(booking.customerId, booking.endAt)
@@ -53,16 +79,20 @@ export const bookings = pgTable(
       .where(sql`series_id is not null`),
     index('bookings_missed_by_user')
       .on(booking.userId, booking.centreId)
-      .where(sql`settlement = 'no_show'`),
+      .where(sql`is_no_show`),
     index('bookings_missed_by_customer')
       .on(booking.customerId)
-      .where(sql`settlement = 'no_show'`),
+      .where(sql`is_no_show`),
     index('bookings_created')
       .on(booking.centreId, booking.createdAt, booking.id)
       .where(sql`created_count > 0`),
     index('bookings_cancelled')
       .on(booking.centreId, booking.cancelledAt, booking.id)
       .where(sql`cancelled_count > 0`),
+    index('bookings_left_account')
+      .on(booking.centreId, booking.leftAccountAt, booking.id)
+      .where(sql`left_account_count > 0`),
+    check('bookings_paid', sql`paid_cents >= 0`),
     check('bookings_span', sql`end_at > start_at`),
     check('bookings_holder', sql`user_id is not null or customer_id is not null`),
   ],

@@ -1,7 +1,7 @@
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Band, Week } from '../../../src/types/hours-rules';
 import { PITCH_FORMATS } from '../../../src/types/limits';
-import { key, money } from './columns';
+import { key, money, percent } from './columns';
 
 export const centres = pgTable('centres', {
   id: key('id').primaryKey(),
@@ -9,6 +9,8 @@ export const centres = pgTable('centres', {
   addressText: text('address_text').notNull(),
   phone: text('phone'),
   info: text('info'),
+  businessDetails: text('business_details'),
+  vatPercent: percent('vat_percent'),
   lat: doublePrecision('lat').notNull(),
   lng: doublePrecision('lng').notNull(),
   timezone: text('timezone').notNull(),

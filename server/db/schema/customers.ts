@@ -14,12 +14,17 @@ export const customers = pgTable(
     name: text('name'),
     phone: text('phone'),
     email: key('email'),
+    // Their account is gone or suspended, so the rest is erased once the centre no longer needs it.
+    isToErase: boolean('is_to_erase').notNull().default(false),
   },
   (customer) => [
     index('customers_person').on(customer.personId),
     index('customers_email')
       .on(customer.email)
       .where(sql`email is not null`),
+    index('customers_to_erase')
+      .on(customer.personId)
+      .where(sql`is_to_erase`),
   ],
 );
 

@@ -4,6 +4,7 @@ export * from './centres';
 export * from './chat';
 export * from './closures';
 export * from './customers';
+export * from './ledger';
 export * from './matches';
 export * from './notifications';
 export * from './openings';

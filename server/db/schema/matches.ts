@@ -34,8 +34,6 @@ export const matches = pgTable(
     cancelledBy: text('cancelled_by', { enum: ['organiser', 'centre'] }),
     // Shared by the matches that "same again" has made of one another: the id of the first.
     runId: key('run_id'),
-    // Set when the booking's price changes after kick-off, which leaves the shares as they were.
-    kickOffPriceCents: money('kick_off_price_cents'),
   },
   (match) => [
     uniqueIndex('matches_live')
@@ -65,7 +63,8 @@ export const matchPlayers = pgTable(
     userId: userKey().notNull(),
     guestCount: integer('guest_count').notNull(),
     guestNames: guestNames(),
-    isPaid: boolean('is_paid').notNull().default(false),
+    // What they have handed the organiser, less what they got back.
+    tickedCents: money('ticked_cents').notNull().default(0),
     status: text('status', { enum: ['joined', 'left', 'removed'] }).notNull(),
     joinedAt: instant('joined_at').notNull(),
     // The joins before the latest that still count toward the hourly limit.

@@ -141,7 +141,7 @@ export type ToRefund = z.infer<typeof ToRefund>;
 
 export const CustomerParams = z.object({ id, customerId: id });
 
-/** One booking, or those of one series that stand. */
+/** One booking, or those of one series that stand, or those of it that were cancelled. */
 const CustomerLine = z.object({
   reservation: Reservation.describe('Of a series, the next if it is coming and the latest if it is past'),
   count,

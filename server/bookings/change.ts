@@ -1,0 +1,123 @@
+// The one way each that a locked booking is moved, repriced, marked and cancelled, whoever asks.
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { Me } from '../../src/types/api/users';
+import type { BookingMark } from '../../src/types/till-rules';
+import type { CentreRow } from '../centres/centres';
+import { requirePayable } from '../centres/pitches';
+import { only } from '../db/database';
+import { bookings } from '../db/schema';
+import { recordAdjustments } from '../ledger/adjustments';
+import { hintDesk, hintOccupancy } from '../schedule/hints';
+import type { Write } from '../writes/write';
+import type { HeldBooking } from './access';
+import { hintBookings } from './hints';
+import { columnsOfPosition, type Position } from './place';
+import type { BookingRow } from './view';
+
+type Changed = Pick<BookingRow, 'id' | 'centreId' | 'userId'>;
+
+const isAmong = (some: Changed[]) =>
+  inArray(
+    bookings.id,
+    some.map(({ id }) => id),
+  );
+
+/** Each group is one line of the desk's feed: its first booking gets their number, and the rest 0. */
+function countsOf(groups: Changed[][]) {
+  const counts = Object.fromEntries(groups.map((group) => [only(group).id, group.length]));
+  return sql`coalesce((${JSON.stringify(counts)}::jsonb ->> ${bookings.id})::int, 0)`;
+}
+
+export async function relocateBooking(w: Write, centre: CentreRow, booking: Changed, to: Position) {
+  await w.tx
+    .update(bookings)
+    .set({ ...columnsOfPosition(centre, to), moveCount: sql`${bookings.moveCount} + 1` })
+    .where(eq(bookings.id, booking.id));
+  hintOccupancy(w, centre.id);
+  hintBookings(w, [booking]);
+}
+
+/** Returns those whose price was another. What was paid stays, so the difference is due or to refund. */
+export async function repriceBookings<Priced extends Changed & Pick<BookingRow, 'priceCents' | 'currency'>>(
+  w: Write,
+  staff: Me,
+  held: Priced[],
+  priceCents: number,
+) {
+  const repriced = held.filter((booking) => booking.priceCents !== priceCents);
+  if (repriced.length === 0) return repriced;
+  for (const { currency } of repriced) requirePayable(priceCents, currency, 'priceCents');
+  await recordAdjustments(
+    w,
+    staff,
+    repriced.map(({ id, priceCents: fromCents }) => ({
+      bookingId: id,
+      kind: 'price',
+      fromCents,
+      cents: priceCents,
+    })),
+  );
+  await w.tx.update(bookings).set({ priceCents }).where(isAmong(repriced));
+  hintDesk(w, only(repriced).centreId);
+  hintBookings(w, repriced);
+  return repriced;
+}
+
+export const hasMark = (booking: Pick<BookingRow, 'isNoShow' | 'isWaived'>, mark: BookingMark) =>
+  mark === 'no_show' ? booking.isNoShow : booking.isWaived;
+
+type Adjusting = Exclude<Parameters<typeof recordAdjustments>[2][number]['kind'], 'price'>;
+
+function effectOf(kind: Adjusting, { paidCents, dueCents }: BookingRow) {
+  switch (kind) {
+    case 'no_show':
+    case 'no_show_undone':
+      return { changes: { isNoShow: kind === 'no_show' } };
+    case 'waived':
+      return { changes: { isWaived: true, keptCents: paidCents }, cents: dueCents };
+    case 'waived_undone':
+      return { changes: { isWaived: false } };
+    case 'fee':
+      return { changes: { keptCents: paidCents }, cents: paidCents };
+  }
+}
+
+/** Changes its attendance or its charge, and no entry. */
+export async function adjustBooking(w: Write, staff: Me, booking: BookingRow, kind: Adjusting) {
+  const { changes, cents } = effectOf(kind, booking);
+  await recordAdjustments(w, staff, [{ bookingId: booking.id, kind, cents }]);
+  await w.tx
+    .update(bookings)
+    .set({ ...changes, settledById: staff.id, settledAt: w.now() })
+    .where(eq(bookings.id, booking.id));
+}
+
+/** Frees their time, and leaves all that was paid to refund. With a reason, it is the centre that cancels. */
+export async function releaseBookings(w: Write, groups: HeldBooking[][], actorId: string, reason?: string) {
+  const released = groups.flat();
+  if (released.length === 0) return;
+  await w.tx
+    .update(bookings)
+    .set({
+      status: reason ? 'cancelled_by_centre' : 'cancelled_by_user',
+      keptCents: 0,
+      cancelReason: reason ?? null,
+      cancelledAt: w.now(),
+      cancelledById: actorId,
+      cancelledCount: countsOf(groups),
+    })
+    .where(isAmong(released));
+  for (const centreId of new Set(released.map(({ centreId }) => centreId))) hintOccupancy(w, centreId);
+  hintBookings(w, released);
+}
+
+/** Takes desk bookings out of their account. They stand. */
+export async function takeOutOfAccount(w: Write, groups: Changed[][]) {
+  const taken = groups.flat();
+  await w.tx
+    .update(bookings)
+    .set({ userId: null, leftAccountAt: w.now(), leftAccountCount: countsOf(groups) })
+    .where(isAmong(taken));
+  for (const centreId of new Set(taken.map(({ centreId }) => centreId))) hintDesk(w, centreId);
+  hintBookings(w, taken);
+}

@@ -1,0 +1,61 @@
+// Who owes what between the players of a match.
+import type { PlayerMoney } from '../../src/types/api/matches';
+import { roundUpToUnit } from '../../src/types/money';
+import type { RosterEntry } from './people';
+import type { MatchRow } from './row';
+
+export const headOf = (cents: number, places: number, currency: string) =>
+  roundUpToUnit(cents / places, currency);
+
+/** Each head is rounded up, and the booker's share, or else the organiser's, takes the difference. */
+function split(cents: number, { roster, bookerId, organiserId, occupied, currency }: MatchRow) {
+  const members = roster.filter(({ status }) => status === 'joined');
+  const lastId = members.find(({ userId }) => userId === bookerId)?.userId ?? organiserId;
+  const head = headOf(cents, occupied, currency);
+  const shares = new Map<string, number>();
+  let left = cents;
+  for (const { userId, guestCount } of members.filter(({ userId }) => userId !== lastId)) {
+    // A tiny price runs out before every head has had its coin.
+    const share = Math.min(head * (1 + guestCount), left);
+    shares.set(userId, share);
+    left -= share;
+  }
+  return shares.set(lastId, left);
+}
+
+export type Account = RosterEntry & PlayerMoney & { shareCents: number; isPaid: boolean };
+
+/** Of everyone who has ever been in the match. Nothing is owed for what was waived, or once it is cancelled. */
+export function accountsOf(match: MatchRow): Account[] {
+  const { priceCents, bookingPaidCents, bookingDueCents, cancelledBy, isBookingCancelled } = match;
+  const shares = split(priceCents, match);
+  const charged = cancelledBy ? undefined : split(bookingPaidCents + bookingDueCents, match);
+  return match.roster.map((entry) => {
+    const { userId, tickedCents } = entry;
+    const shareCents = shares.get(userId) ?? 0;
+    // A refund that named nobody may have given theirs back.
+    const atCentreCents = Math.min(entry.paidAtCentreCents, bookingPaidCents);
+    const paidCents = tickedCents + atCentreCents;
+    // The centre gives that back if the booking is off, and a booker whose match is off still has the pitch.
+    const isBetweenThem = !isBookingCancelled && !(cancelledBy && userId === match.bookerId);
+    return {
+      ...entry,
+      shareCents,
+      paidCents,
+      isPaid: paidCents >= (charged?.get(userId) ?? shareCents),
+      dueCents: (charged?.get(userId) ?? 0) - (isBetweenThem ? paidCents : tickedCents),
+      fromCentreCents: isBookingCancelled ? Math.min(atCentreCents, -bookingDueCents) : 0,
+    };
+  });
+}
+
+/** What the organiser is to collect and to give back, their own share aside. */
+export function organisersBalanceOf({ organiserId }: MatchRow, accounts: Account[]) {
+  const others = accounts.filter(({ userId }) => userId !== organiserId);
+  const total = (sign: number) => others.reduce((sum, { dueCents }) => sum + Math.max(0, sign * dueCents), 0);
+  return {
+    toComeCents: total(1),
+    toGiveBackCents: total(-1),
+    leavers: others.filter(({ status, dueCents }) => status !== 'joined' && dueCents < 0),
+  };
+}

@@ -1,0 +1,60 @@
+// What every change to a booking's money begins and ends with.
+import { sql } from 'drizzle-orm';
+import type { Me } from '../../src/types/api/users';
+import { requireStaffOf } from '../auth/roles';
+import { lockBookingAs } from '../bookings/access';
+import { hintBookings } from '../bookings/hints';
+import type { BookingRow } from '../bookings/view';
+import { only, statement, together } from '../db/database';
+import { readReservations } from '../desk/reservations';
+import { openTill, type Till } from '../ledger/days';
+import { toUser } from '../live/hints';
+import { hintDesk } from '../schedule/hints';
+import type { Write } from '../writes/write';
+
+/** A locked booking, with the member of staff and the open till that its money passes through. */
+export interface AtTill {
+  w: Write;
+  staff: Me;
+  till: Till;
+  booking: BookingRow;
+}
+
+const ids = sql`any(${sql.placeholder('ids')}::text[])`;
+const selectPlayers = statement('select_players_to_hint', (db) =>
+  db.select({ userId: sql<string>`user_id`, matchId: sql<string | null>`match_id` }).from(
+    sql`(select user_id, match_id from matches join match_players on match_id = matches.id
+        where booking_id = ${ids} and cancelled_at is null and status = 'joined'
+      union select payer_id, match_id from ledger_entries where booking_id = ${ids} and payer_id is not null) players`,
+  ),
+);
+
+type Changed = Pick<BookingRow, 'id' | 'centreId' | 'userId' | 'matchId' | 'paidCents'>;
+
+async function hintPlayers({ tx, hint }: Write, changed: Changed[]) {
+  const ids = changed.filter(({ matchId, paidCents }) => matchId || paidCents > 0).map(({ id }) => id);
+  for (const { userId, matchId } of ids.length > 0 ? await selectPlayers(tx, { ids }) : [])
+    hint([toUser(userId)], { topic: 'match', id: matchId ?? undefined }, { topic: 'my-matches' });
+}
+
+/** Tells whoever sees these bookings' money, and returns them as they now are. */
+export async function showChanged(w: Write, { centre }: Till, changed: Changed[]) {
+  hintDesk(w, centre.id);
+  hintBookings(w, changed);
+  const [, reservations] = await together(
+    hintPlayers(w, changed),
+    readReservations(
+      w.tx,
+      { centre, now: w.now() },
+      changed.map(({ id }) => id),
+    ),
+  );
+  return reservations;
+}
+
+export async function atTill(w: Write, staff: Me, id: string, change: (at: AtTill) => Promise<void>) {
+  const [booking, till] = await together(lockBookingAs(w.tx, staff, id), openTill(w, id));
+  requireStaffOf(staff, booking.centreId);
+  await change({ w, staff, till, booking });
+  return only(await showChanged(w, till, [booking]));
+}

@@ -1,0 +1,52 @@
+// The one-tap states of a booking, each in terms of entries and marks.
+import type { SettlementState } from '../../src/types/desk-rules';
+import { BOOKING_MARKS, type BookingMark } from '../../src/types/till-rules';
+import { adjustBooking, hasMark } from '../bookings/change';
+import { readAdjustmentsOf } from '../ledger/adjustments';
+import { appendEntries, lastPaymentOf, oppositeOf, readEntriesOf } from '../ledger/entries';
+import { Refusal } from '../refusal';
+import type { AtTill } from './at-till';
+import { takePayment, undo } from './payments';
+
+export async function takeMarkOff({ w, staff, booking }: AtTill, mark: BookingMark) {
+  if (hasMark(booking, mark)) await adjustBooking(w, staff, booking, `${mark}_undone`);
+}
+
+/** The last payment is undone and made again by the other method, with its payer and its VAT. */
+async function correctMethod({ w, staff, till, booking }: AtTill, method: 'cash' | 'card') {
+  const payment = lastPaymentOf(await readEntriesOf(w.tx, booking.id));
+  if (payment && payment.method !== method && payment.method !== 'transfer')
+    await appendEntries(w, till, staff, [oppositeOf(payment), { ...payment, method }]);
+}
+
+/** Whoever pays for what was waived is charged after all. */
+async function payInFull(at: AtTill, method: 'cash' | 'card') {
+  const dueCents = at.booking.priceCents - at.booking.paidCents;
+  if (dueCents <= 0) return correctMethod(at, method);
+  await takeMarkOff(at, 'waived');
+  await takePayment({ ...at, booking: { ...at.booking, dueCents } }, { amountCents: dueCents, method });
+}
+
+/** A deposit is no mark, so asking again on a booking that is unpaid leaves it alone. */
+async function undoLastMark(at: AtTill) {
+  const { w, booking } = at;
+  const entries = await readEntriesOf(w.tx, booking.id);
+  const payment = booking.dueCents <= 0 && booking.paidCents > 0 ? lastPaymentOf(entries) : undefined;
+  const marks = BOOKING_MARKS.filter((mark) => hasMark(booking, mark));
+  const marked = (await readAdjustmentsOf(w.tx, booking.id)).findLast(({ kind }) =>
+    marks.some((mark) => mark === kind),
+  );
+  const mark = marks.find((one) => one === marked?.kind);
+  if (payment && payment.id > (marked?.id ?? 0)) await undo(at, entries, payment);
+  else if (mark) await takeMarkOff(at, mark);
+}
+
+export async function markBooking(at: AtTill, state: SettlementState) {
+  const { w, staff, booking } = at;
+  if (state === 'unpaid') return undoLastMark(at);
+  if (booking.status !== 'confirmed')
+    throw new Refusal('too_late', 'This booking was cancelled, so there is nothing to settle.');
+  if (state === 'cash' || state === 'card') return payInFull(at, state);
+  if (!hasMark(booking, state) && (state === 'no_show' || booking.dueCents > 0))
+    await adjustBooking(w, staff, booking, state);
+}

@@ -1,0 +1,136 @@
+import { z } from 'zod';
+import { listOf } from '../../src/types/api/common';
+import { Reservation, SettlementBody } from '../../src/types/api/desk';
+import { DateQuery } from '../../src/types/api/inputs';
+import {
+  BookingLedger,
+  CloseBody,
+  CustomerParams,
+  CustomerPaymentBody,
+  DayClose,
+  EntryBody,
+  EntryParams,
+  MarkParams,
+  Takings,
+  ToRefund,
+  ToRefundQuery,
+} from '../../src/types/api/till';
+import { forStaff, replyWith, type Api } from '../http/api';
+import type { Services } from '../services';
+import { atTill } from './at-till';
+import { readBookingLedger } from './booking-ledger';
+import { takeCustomerPayment } from './customer-payment';
+import { markBooking, takeMarkOff } from './one-tap';
+import { giveRefund, keepAsFee, takePayment, undoEntry } from './payments';
+import { receiptOf } from './receipt';
+import { closeDay, readTakings } from './takings';
+import { listToRefund } from './to-refund';
+
+function bookingMoneyRoutes(api: Api, { database: { db }, now }: Services) {
+  const response = replyWith(Reservation);
+
+  api.post(
+    '/bookings/:id/payments',
+    forStaff('Take a payment of at most what is due', { body: EntryBody, response }),
+    ({ write, user, params, body }) =>
+      write((w) => atTill(w, user, params.id, (at) => takePayment(at, body))),
+  );
+
+  api.post(
+    '/bookings/:id/refunds',
+    forStaff('Refund at most what was paid', { body: EntryBody, response }),
+    ({ write, user, params, body }) => write((w) => atTill(w, user, params.id, (at) => giveRefund(at, body))),
+  );
+
+  api.post(
+    '/bookings/:id/keep',
+    forStaff('Keep what is paid on a cancelled booking as its fee', { response }),
+    ({ write, user, params }) => write((w) => atTill(w, user, params.id, keepAsFee)),
+  );
+
+  api.post(
+    '/bookings/:id/entries/:entryId/undo',
+    forStaff('Undo a mistaken entry by its opposite', { params: EntryParams, response }),
+    ({ write, user, params }) =>
+      write((w) => atTill(w, user, params.id, (at) => undoEntry(at, params.entryId))),
+  );
+
+  api.put(
+    '/bookings/:id/settlement',
+    forStaff('In one tap: pay what is due, waive it, mark a no-show, or undo the last of those', {
+      body: SettlementBody,
+      response,
+    }),
+    ({ write, user, params, body }) =>
+      write((w) => atTill(w, user, params.id, (at) => markBooking(at, body.state))),
+  );
+
+  api.delete(
+    '/bookings/:id/marks/:mark',
+    forStaff('Take a no-show or a waiver off a booking', { params: MarkParams, response }),
+    ({ write, user, params }) =>
+      write((w) => atTill(w, user, params.id, (at) => takeMarkOff(at, params.mark))),
+  );
+
+  api.get(
+    '/bookings/:id/ledger',
+    forStaff('A booking’s entries and adjustments, and who may pay', { response: replyWith(BookingLedger) }),
+    ({ user, params }) => readBookingLedger(db, user, params.id),
+  );
+
+  api.get(
+    '/bookings/:id/receipt',
+    forStaff('A booking’s receipt', {
+      response: replyWith(z.unknown().describe('A text/html page to print')),
+    }),
+    async ({ user, params }, reply) => {
+      const page = await receiptOf(db, now(), user, params.id);
+      return reply
+        .type('text/html; charset=utf-8')
+        .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
+        .send(page);
+    },
+  );
+}
+
+function centreMoneyRoutes(api: Api, services: Services) {
+  api.get(
+    '/centres/:id/takings',
+    forStaff('The money that was taken on an opening day', {
+      querystring: DateQuery,
+      response: replyWith(Takings),
+    }),
+    ({ user, params, query }) => readTakings(services, user, params.id, query.date),
+  );
+
+  api.post(
+    '/centres/:id/takings/close',
+    forStaff('Count the cash and freeze a day’s takings', { body: CloseBody, response: replyWith(DayClose) }),
+    ({ write, user, params, body }) => write((w) => closeDay(w, user, params.id, body)),
+  );
+
+  api.get(
+    '/centres/:id/refunds',
+    forStaff('The bookings on which something is to refund', {
+      querystring: ToRefundQuery,
+      response: replyWith(ToRefund),
+    }),
+    (request) => listToRefund(services, request, request.params.id, request.query.cursor),
+  );
+
+  api.post(
+    '/centres/:id/customers/:customerId/payments',
+    forStaff('Take one payment for a customer’s bookings, oldest first', {
+      params: CustomerParams,
+      body: CustomerPaymentBody,
+      response: replyWith(listOf(Reservation)),
+    }),
+    ({ write, user, params, body }) =>
+      write(async (w) => ({ items: await takeCustomerPayment(w, user, params.id, params.customerId, body) })),
+  );
+}
+
+export function tillRoutes(api: Api, services: Services) {
+  bookingMoneyRoutes(api, services);
+  centreMoneyRoutes(api, services);
+}

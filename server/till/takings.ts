@@ -1,0 +1,84 @@
+import type { DayClose, NewClose, Takings } from '../../src/types/api/till';
+import type { Me } from '../../src/types/api/users';
+import { currenciesAmong, formatMoney } from '../../src/types/money';
+import { requireStaffOf } from '../auth/roles';
+import { requirePayable } from '../centres/pitches';
+import { statement, type Db } from '../db/database';
+import { ledgerEntries } from '../db/schema';
+import { appendClose, readClose, readLastClose } from '../ledger/closes';
+import { lockTill, readTill } from '../ledger/days';
+import { dayValues, takenOnTheDays, takingsIn } from '../ledger/totals';
+import { found, invalidField, Refusal } from '../refusal';
+import { hintDesk } from '../schedule/hints';
+import type { Services } from '../services';
+import type { Write } from '../writes/write';
+import { selectEntries, toEntry } from './entry-view';
+
+const selectOfDays = statement('select_entries_of_days', (db) =>
+  selectEntries(db).where(takenOnTheDays).orderBy(ledgerEntries.id),
+);
+
+const readEntriesOn = (db: Db, centreId: string, date: string) =>
+  selectOfDays(db, dayValues(centreId, { from: date, to: date }));
+
+export async function readTakings(
+  { database: { db }, now }: Services,
+  staff: Me,
+  centreId: string,
+  asked?: string,
+): Promise<Takings> {
+  requireStaffOf(staff, centreId);
+  const [{ centre, today, tillDate }, last] = await Promise.all([
+    readTill(db, centreId, now()),
+    readLastClose(db, centreId),
+  ]);
+  const date = asked ?? today;
+  const [entries, close] = await Promise.all([
+    readEntriesOn(db, centreId, date),
+    last && last.openingDay >= date ? readClose(db, centre, date) : undefined,
+  ]);
+  return {
+    date,
+    today,
+    tillDate,
+    items: entries.map((row) => toEntry(row, centre.timezone)),
+    totals: currenciesAmong(entries, centre.currency).map((currency) => takingsIn(currency, entries)),
+    close: close ?? null,
+    lastFloatCents: last?.currency === centre.currency ? last.floatCents : null,
+  };
+}
+
+/** Closing it again with the same figures returns the close that is there. */
+export async function closeDay(w: Write, staff: Me, centreId: string, request: NewClose): Promise<DayClose> {
+  requireStaffOf(staff, centreId);
+  const { date, floatCents, countedCashCents } = request;
+  const { centre, today } = await lockTill(w, centreId);
+  const { currency } = centre;
+  if (date > today) throw invalidField('date', 'This day has not begun. Close today or an earlier day.');
+
+  const earlier = await readClose(w.tx, centre, date);
+  if (earlier?.floatCents === floatCents && earlier.countedCashCents === countedCashCents) return earlier;
+  if (earlier) throw new Refusal('day_closed', `${earlier.byName} has already closed this day.`);
+
+  requirePayable(floatCents, currency, 'floatCents');
+  requirePayable(countedCashCents, currency, 'countedCashCents');
+  const { cashCents } = takingsIn(currency, await readEntriesOn(w.tx, centreId, date));
+  if ((request.cashCents ?? cashCents) !== cashCents) {
+    throw new Refusal(
+      'takings_changed',
+      `The day’s cash has just changed to ${formatMoney(cashCents, currency)}. Count again, then close.`,
+    );
+  }
+  await appendClose(w.tx, {
+    centreId,
+    openingDay: date,
+    currency,
+    floatCents,
+    countedCashCents,
+    differenceCents: countedCashCents - floatCents - cashCents,
+    closedAt: w.now(),
+    closedById: staff.id,
+  });
+  hintDesk(w, centreId);
+  return found(await readClose(w.tx, centre, date), 'close');
+}

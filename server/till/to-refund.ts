@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import type { ToRefund } from '../../src/types/api/till';
+import { sumOf } from '../../src/types/money';
+import { requireStaffOf, type Caller } from '../auth/roles';
+import { readVenue } from '../centres/catalogue';
+import { statement } from '../db/database';
+import { bookings } from '../db/schema';
+import { reservationsWhere } from '../desk/reservations';
+import { toPage } from '../http/paging';
+import type { Services } from '../services';
+
+const { placeholder } = sql;
+const PAGE_SIZE = 50;
+
+const isToRefund = sql`centre_id = ${placeholder('centreId')} and due_cents < 0`;
+
+const selectTotals = statement('select_to_refund_totals', (db) =>
+  db
+    .select({
+      currency: bookings.currency,
+      cents: sql`-sum(due_cents)`.mapWith(Number),
+      count: sql<number>`count(*)::int`,
+    })
+    .from(bookings)
+    .where(isToRefund)
+    .groupBy(bookings.currency)
+    .orderBy(bookings.currency),
+);
+
+const readPage = reservationsWhere(
+  'select_to_refund',
+  sql`bookings.id = any(array(select id from bookings where ${isToRefund}
+    and (start_at, id) > (${placeholder('afterStart')}::timestamptz, ${placeholder('afterId')})
+    order by start_at, id limit ${sql.raw(String(PAGE_SIZE + 1))}))`,
+);
+
+/** The bookings of any day on which more was paid than is charged, oldest first. */
+export async function listToRefund(
+  services: Services,
+  caller: Caller,
+  centreId: string,
+  cursor = '0.',
+): Promise<ToRefund> {
+  requireStaffOf(caller.user, centreId);
+  const { db } = services.database;
+  const { centre } = await readVenue(services, caller, centreId);
+  const totals = await selectTotals(db, { centreId });
+  const [start, afterId] = cursor.split('.');
+  const from = { centreId, afterStart: new Date(Number(start)), afterId };
+  const rows = totals.length > 0 ? await readPage(db, { centre, now: services.now() }, from) : [];
+  return {
+    ...toPage(rows, PAGE_SIZE, (last) => `${Date.parse(last.startAt)}.${last.id}`),
+    count: sumOf(totals, ({ count }) => count),
+    totals,
+  };
+}
