@@ -1,31 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clientOf } from './support/client';
 import { RELEASE_0_2 } from './support/releases';
-import { startUpgraded, testKeptWhole, testNewFeatures } from './support/upgrade-cases';
+import {
+  startUpgraded,
+  testKeptWhole,
+  testKeyedWrites,
+  testNewFeatures,
+  testWaitingJobs,
+} from './support/upgrade-cases';
 
 const upgraded = await startUpgraded(RELEASE_0_2);
-const { world, users, recorded } = upgraded;
+const { world, users } = upgraded;
 
 testKeptWhole(upgraded);
-
-test('the jobs that 0.2 left waiting are done', async () => {
-  await world.jobsDone();
-  assert.deepEqual(await world.rows('select id from deletion_requests where completed_at is null'), []);
-  const mailsTo = (email) =>
-    world.mailbox.mails.flatMap(({ to, raw }) => (to.includes(email) ? raw : [])).join();
-  assert.match(mailsTo('player4@example.com'), /No lights/);
-  assert.match(mailsTo('player5@example.com'), /Booked/);
-});
-
-test('a write that 0.2 carried out is not done again, and gives the reply that it gave then', async () => {
-  const before = await world.dump();
-  for (const { email, key, request, reply } of recorded.keyed) {
-    const repeat = await clientOf(world.url, users[email].token, { 'idempotency-key': key }).call(...request);
-    assert.deepEqual([repeat.status, repeat.body], [200, reply], key);
-  }
-  assert.equal(await world.dump(), before);
-});
+testWaitingJobs(upgraded);
+testKeyedWrites(upgraded);
 
 test('the invites of 0.2 show as answered or not, and can still be accepted', async () => {
   const [{ id, match }] = (await users['player4@example.com'].get('/me/invites')).items;

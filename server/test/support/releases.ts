@@ -20,9 +20,10 @@ const releaseOf = (version, migrations) => ({
   ...JSON.parse(readFileSync(`server/test/fixtures/release-${version}.json`, 'utf8')),
 });
 
-// Every row that a release's server wrote in a scene, and what it then answered each user. Both scenes begin alike.
+// Every row that a release's server wrote in a scene, and what it then answered each user. The first two scenes begin alike.
 export const RELEASE_0_1 = releaseOf('0.1', 3);
 export const RELEASE_0_2 = releaseOf('0.2', 10);
+export const RELEASE_0_3 = releaseOf('0.3', 12);
 
 const insert = (client, table, rows) =>
   client.query(
