@@ -8,17 +8,18 @@ import type { Write } from '../writes/write';
 /** Comes before a change of a centre's hours, zone or active pitches, so that earlier days stay as they were. */
 export async function keepEarlierOpening({ tx, now }: Write, centreId: string) {
   const centre = only(await tx.select().from(centres).where(eq(centres.id, centreId)));
-  const today = openingDayAt(centre, now());
+  const lastDate = addDays(openingDayAt(centre, now()).date, -1);
+  // Only a day's first change still sees what held yesterday, and later hours may have turned the day back since.
+  if ((await readEarlierOpenings(tx, centreId, lastDate)).length > 0) return;
   const active = await tx
     .select({ id: pitches.id })
     .from(pitches)
     .where(and(eq(pitches.centreId, centreId), pitches.active));
-  // Only a day's first change still sees what held yesterday.
   await tx
     .insert(earlierOpenings)
     .values({
       centreId,
-      lastDate: addDays(today.date, -1),
+      lastDate,
       days: WEEKDAYS.map((weekday) => hoursOn(centre, weekday)),
       pitchIds: active.map(({ id }) => id),
     })
