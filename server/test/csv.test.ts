@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
+import { BOOKINGS } from '../reports/bookings-csv';
 import { csvOf, ROWS_PER_PAGE } from '../reports/csv';
 import { asText } from '../reports/spreadsheet';
 import { HOUR_MS } from '../time';
@@ -126,6 +127,7 @@ test('a long file has each booking once, and is read only as fast as it is taken
 
   const unread = csvOf(
     world.services.database.db,
+    BOOKINGS,
     [centre],
     { from: '2027-03-01', to: '2027-04-30' },
     'comma',

@@ -10,7 +10,9 @@ for (const now of ['2027-01-13T22:30Z', '2027-03-28T00:30Z']) {
   test(`samples made at ${now} have a cashed-up week, regulars and free slots`, async () => {
     world.setNow(now);
     await world.jobsDone();
-    await world.rows('truncate centres, users, customer_terms cascade');
+    // The ledger refuses to be emptied, unless its triggers are off.
+    await world.rows(`do $$ begin set local session_replication_role = replica;
+      truncate centres, users, customer_terms cascade; end $$`);
     await addSampleData(world.services);
 
     const staff = await world.signInAgain('staff2@example.com');

@@ -127,7 +127,7 @@ test('a series that two desks extend at once grows once', async () => {
   assert.deepEqual([tally(outcomes), (await confirmedAt(centre)).length], [{ ok: 6 }, 10]);
 });
 
-test('a desk booking that races its account’s deletion is cancelled with it, or belongs to no account', async () => {
+test('a desk booking that races its account’s deletion stands, and belongs to no account', async () => {
   const { desk, localDate } = await openDesk();
   for (let round = 0; round < 12; round++) {
     const leaver = await addUser();
@@ -142,8 +142,8 @@ test('a desk booking that races its account’s deletion is cancelled with it, o
     });
     const { status, customer } = await desk.reread(booking);
     assert.deepEqual(
-      [status, customer.name],
-      booking.customer.userId ? ['cancelled_by_user', 'Deleted player'] : ['confirmed', 'Caller 1'],
+      [status, customer.name, customer.userId, customer.email],
+      ['confirmed', 'Caller 1', null, booking.customer.userId ? null : leaver.email],
     );
   }
 });

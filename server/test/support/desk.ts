@@ -32,6 +32,15 @@ export function deskOf(staff, centre) {
     ending: async () => (await read('ending-series', {})).items,
     clashes: async () => (await read('clashes', {})).items,
     settle: ({ id }, state) => staff.put(`/bookings/${id}/settlement`, { state }),
+    pay: ({ id }, amountCents, method = 'cash', payerId?) =>
+      staff.post(`/bookings/${id}/payments`, { amountCents, method, payerId }),
+    refund: ({ id }, amountCents, method = 'cash', payerId?) =>
+      staff.post(`/bookings/${id}/refunds`, { amountCents, method, payerId }),
+    cancel: ({ id }, more = {}) => staff.post(`/bookings/${id}/cancel`, { reason: 'Called off', ...more }),
+    ledger: ({ id }) => staff.get(`/bookings/${id}/ledger`),
+    takings: (date?) => read('takings', date ? { date } : {}),
+    toRefund: (query = {}) => read('refunds', query),
+    customerOf: ({ customer }) => staff.get(`${base}/customers/${customer.id}`),
     reread: ({ id }) => staff.get(`/bookings/${id}/reservation`),
   };
 }

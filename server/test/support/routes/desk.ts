@@ -27,7 +27,7 @@ export const ROUTES = {
   },
   'GET /centres/{id}/quote': {
     allowed: STAFF,
-    query: ['pitchIds', 'localDate', 'localStart', 'minutes', 'everyWeeks', 'until'],
+    query: ['pitchIds', 'localDate', 'localStart', 'minutes', 'everyWeeks', 'until', 'movingId'],
     search: ({ centre }) => `?pitchIds=${centre.pitchId}&localDate=2027-01-12&localStart=19:00&minutes=60`,
   },
   'GET /centres/{id}/customers': { allowed: STAFF, query: ['q'], search: () => '?q=player' },
@@ -45,7 +45,7 @@ export const ROUTES = {
     allowed: STAFF,
     arrange: regularAt('04:00'),
     params: ({ regular }) => ({ id: regular.id }),
-    body: ({ regular }) => moveBody(regular, { localStart: '05:00' }),
+    body: ({ regular }) => moveBody(regular, { localStart: '05:00', priceCents: 9000 }),
   },
   'PUT /bookings/{id}/settlement': { allowed: STAFF, body: () => ({ state: 'cash' }) },
   'POST /series/{id}/extend': {

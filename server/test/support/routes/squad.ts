@@ -2,6 +2,7 @@ import { SIGNED_IN, STAFF } from '../roles';
 
 export const ROUTES = {
   'GET /me/waiting': { allowed: SIGNED_IN },
+  'GET /me/owed-back': { allowed: SIGNED_IN },
   'POST /matches/{id}/waitlist': {
     allowed: ['invitee', ...STAFF],
     // A scene that other rows have used may be too full for this already.
@@ -19,7 +20,10 @@ export const ROUTES = {
     body: () => ({}),
     refusal: '403 not_member',
   },
-  'PUT /matches/{id}/players/{userId}/paid': { allowed: ['organiser'], body: () => ({ isPaid: true }) },
+  'PUT /matches/{id}/players/{userId}/paid': {
+    allowed: ['organiser'],
+    body: () => ({ isPaid: true, tickedCents: 4000 }),
+  },
   'PUT /matches/{id}/organiser': {
     allowed: ['organiser'],
     body: (s) => ({ userId: s.member.id }),
