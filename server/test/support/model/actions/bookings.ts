@@ -1,0 +1,175 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { addDays, clockAt, openingDayAt } from '../clock';
+import { pick, priceIn, priceUnits, rarely, sometimes, when, which } from '../inputs';
+import { admit } from '../squad';
+
+// Whether a time is free and allowed is for other tests. Here the invariants judge what was let through.
+const OR_NOT_FREE = ['ok', 'slot_taken', 'slot_unavailable', 'invalid_input'];
+
+function placeOf(scene, { pitchId, startAt, endAt }) {
+  const start = Date.parse(startAt);
+  const pitch = scene.pitches.find(({ id }) => id === pitchId);
+  return { pitch, start, end: Date.parse(endAt), date: openingDayAt(scene.week, start) };
+}
+
+function addBooking(scene, reply, fields) {
+  const booking = {
+    id: reply.id,
+    ...placeOf(scene, reply),
+    priceCents: reply.priceCents,
+    currency: scene.currency,
+    isStanding: true,
+    isNoShow: false,
+    isWaived: false,
+    keptCents: 0,
+    entries: [],
+    isDesk: true,
+    seriesId: reply.series?.id,
+    ...fields,
+  };
+  scene.bookings.push(booking);
+  return booking;
+}
+
+export function addMatch(scene, id, booking) {
+  const match = { id, booking, organiser: booking.holder, isCancelled: false, parties: [] };
+  admit(match, booking.holder, 1);
+  scene.matches.push(match);
+  return match;
+}
+
+const timeOf = (scene, { daysAhead, localStart, minutes }) => ({
+  localDate: addDays(clockAt(scene.now).date, daysAhead),
+  localStart,
+  minutes,
+});
+
+const deskInput = { ...when, customer: which, hasAccount: fc.boolean(), price: sometimes(priceUnits) };
+
+async function bookAtDesk(scene, input, more = {}) {
+  const holder = input.hasAccount ? pick(scene.players, input.customer) : undefined;
+  const name = holder ? holder.displayName : `Caller ${input.customer % 3}`;
+  const priceCents = priceIn(scene.currency, input.price);
+  const body = {
+    pitchIds: [pick(scene.pitches, input.pitch).id],
+    ...timeOf(scene, input),
+    customer: { name, email: holder?.email },
+    priceCents,
+    ...more,
+  };
+  const reply = await scene.send(scene.staff, 'POST', `${scene.at}/reservations`, body, OR_NOT_FREE);
+  for (const item of reply?.items ?? [])
+    addBooking(scene, item, { holder, name, priceCents: priceCents ?? item.priceCents });
+  return reply;
+}
+
+async function move(scene, input) {
+  const movable = scene.bookings.filter(({ isStanding, end }) => isStanding && end > scene.now);
+  const booking = pick(movable, input.booking);
+  if (!booking) return false;
+  const priceCents = priceIn(booking.currency, input.price);
+  const body = { pitchId: pick(scene.pitches, input.pitch).id, ...timeOf(scene, input), priceCents };
+  const reply = await scene.send(scene.staff, 'POST', `/bookings/${booking.id}/move`, body, OR_NOT_FREE);
+  if (!reply) return false;
+  const place = placeOf(scene, reply);
+  const hasMoved = ['pitch', 'start', 'end'].some((field) => place[field] !== booking[field]);
+  return Object.assign(booking, hasMoved && place, { priceCents: priceCents ?? booking.priceCents });
+}
+
+/** The standing bookings of its series, from this one on. */
+export const followingOf = (scene, { seriesId, start }) =>
+  scene.bookings.filter((one) => one.seriesId === seriesId && one.isStanding && one.start >= start);
+
+export const bookingActions = {
+  bookInApp: {
+    weight: 8,
+    input: { player: which, pitch: which, slot: which, daysAhead: when.daysAhead, isAlone: rarely },
+    async run(scene, input) {
+      const holder = pick(scene.players, input.player);
+      const day = await holder.get(`${scene.at}/schedule?date=${addDays(scene.today(), input.daysAhead)}`);
+      const pitch = pick(day.pitches, input.pitch);
+      const slot =
+        pitch &&
+        pick(
+          pitch.slots.filter(({ startAt, mine }) => Date.parse(startAt) > scene.now && !mine),
+          input.slot,
+        );
+      if (!slot) return false;
+      const body = {
+        pitchId: pitch.id,
+        startAt: slot.startAt,
+        match: input.isAlone ? undefined : { isPublic: true },
+      };
+      const outcomes = [slot.state === 'free' ? 'ok' : 'slot_taken', 'booking_limit'];
+      const reply = await scene.send(holder, 'POST', '/bookings', body, outcomes);
+      if (!reply) return false;
+      const booking = addBooking(scene, reply, { holder, isDesk: false, priceCents: slot.priceCents });
+      return input.isAlone || addMatch(scene, reply.matchId, booking);
+    },
+  },
+
+  bookAtDesk: { weight: 6, input: deskInput, run: bookAtDesk },
+
+  bookSeries: {
+    weight: 3,
+    input: {
+      ...deskInput,
+      everyWeeks: fc.constantFrom(1, 1, 2),
+      weeks: fc.integer({ min: 2, max: 4 }),
+      isLeague: rarely,
+    },
+    run: (scene, input) =>
+      bookAtDesk(scene, input, {
+        repeat: {
+          everyWeeks: input.everyWeeks,
+          until: addDays(timeOf(scene, input).localDate, 7 * input.weeks),
+        },
+        skipClashes: true,
+        ...(input.isLeague && { pitchIds: scene.pitches.slice(0, 2).map(({ id }) => id) }),
+      }),
+  },
+
+  extendSeries: {
+    weight: 3,
+    input: { booking: which },
+    async run(scene, input) {
+      const booking = pick(
+        scene.bookings.filter(({ seriesId, isStanding }) => seriesId && isStanding),
+        input.booking,
+      );
+      if (!booking) return false;
+      const { series } = await scene.staff.get(`/bookings/${booking.id}/reservation`);
+      const body = { until: addDays(series.until, 14), skipClashes: true };
+      const outcomes = [...OR_NOT_FREE, 'too_late'];
+      const reply = await scene.send(scene.staff, 'POST', `/series/${series.id}/extend`, body, outcomes);
+      for (const item of reply?.items ?? [])
+        addBooking(scene, item, { holder: booking.holder, name: booking.name });
+      return reply?.items.length;
+    },
+  },
+
+  move: { weight: 3, input: { booking: which, ...when }, run: move },
+  moveAndReprice: { weight: 3, input: { booking: which, ...when, price: priceUnits }, run: move },
+
+  reprice: {
+    weight: 4,
+    input: { booking: which, price: priceUnits, following: fc.boolean() },
+    async run(scene, { following, ...input }) {
+      const booking = pick(
+        scene.bookings.filter(({ isStanding }) => isStanding),
+        input.booking,
+      );
+      if (!booking) return false;
+      const repriced = following && booking.seriesId ? followingOf(scene, booking) : [booking];
+      const priceCents = priceIn(booking.currency, input.price);
+      const reply = await scene.send(scene.staff, 'PATCH', `/bookings/${booking.id}`, {
+        priceCents,
+        following,
+      });
+      assert.equal(reply.priceCents, priceCents);
+      for (const one of repriced) if (one.currency === booking.currency) one.priceCents = priceCents;
+      return true;
+    },
+  },
+};

@@ -1,0 +1,35 @@
+// Who is in a match, and what the rules make each of them owe.
+import { chargeOf, paidOn, sumOf, unitOf } from './money';
+
+/** Longest-standing first. */
+export const membersOf = (match) => match.parties.filter(({ isIn }) => isIn);
+export const partyOf = (match, player) => match.parties.find((party) => party.player === player);
+export const occupiedIn = (match) => sumOf(membersOf(match), 'places');
+export const isAhead = (scene, match) => !match.isCancelled && match.booking.start > scene.now;
+
+export function admit(match, player, places) {
+  const before = partyOf(match, player);
+  match.parties = match.parties.filter((party) => party !== before);
+  match.parties.push({ player, places, isIn: true, tickedCents: before?.tickedCents ?? 0 });
+}
+
+/** Undefined where rounding up leaves the booker less than nothing, since the rules then give only the sum. */
+export function shareOf(match, party, cents = match.booking.priceCents) {
+  if (!party.isIn) return 0;
+  const { currency, holder } = match.booking;
+  const head = Math.ceil(cents / unitOf(currency) / occupiedIn(match)) * unitOf(currency);
+  const balancer = partyOf(match, holder)?.isIn ? partyOf(match, holder) : partyOf(match, match.organiser);
+  const restCents = cents - head * (occupiedIn(match) - balancer.places);
+  if (restCents < 0) return undefined;
+  return party === balancer ? restCents : head * party.places;
+}
+
+/** Nobody owes their part of what the centre has waived, or anything for a cancelled match. */
+export const owedBy = (match, party) =>
+  match.isCancelled ? 0 : shareOf(match, party, chargeOf(match.booking));
+
+export function paidByParty(match, { player, tickedCents }) {
+  const named = match.booking.entries.filter((entry) => entry.payerId === player.id && entry.match === match);
+  // A refund that named nobody may have given theirs back.
+  return tickedCents + Math.max(0, Math.min(sumOf(named), paidOn(match.booking)));
+}
