@@ -1,6 +1,7 @@
 // The desk's writes, over a network that loses first the request and then the reply.
 import { addDays } from '../src/types/dates';
 import { entry, openDiary, reserve, tapFreeTime } from './support/desk';
+import { expect } from './support/fixtures';
 import { count, losingBoth, test } from './support/lost-replies';
 
 /** Opens the diary on a caller's booking, and gives a count of the day's bookings that pass a test. */
@@ -46,7 +47,20 @@ const WRITES = {
     const where = await withCaller(scene);
     await entry(app, 'Pitch A', '18:00').click();
     const times = where(({ settlement }) => settlement.state === 'cash');
-    return { button: 'Paid cash', shows: entry(app, 'Pitch A', '18:00', 'Caller 1, Paid cash'), times };
+    return { button: 'Paid cash', shows: entry(app, 'Pitch A', '18:00', 'Caller 1, Paid$'), times };
+  },
+
+  async 'refund a booking that was made cheaper'(scene) {
+    const { app, product, deskDay } = scene;
+    const where = await withCaller(scene);
+    const [{ id }] = (await deskDay()).items;
+    await product.admin.put(`/bookings/${id}/settlement`, { state: 'cash' });
+    await product.admin.patch(`/bookings/${id}`, { priceCents: 6000 });
+    await entry(app, 'Pitch A', '18:00').click();
+    await app.tap('Refund');
+    await expect(app.role('radio', 'Cash')).toBeChecked();
+    const times = where(({ paidCents }) => paidCents === 6000);
+    return { button: 'Refund €20.00', shows: entry(app, 'Pitch A', '18:00', 'Caller 1, Paid$'), times };
   },
 
   async 'erase a customer'(scene) {

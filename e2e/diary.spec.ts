@@ -97,7 +97,7 @@ for (const [name, size] of Object.entries({ 'at a desk': DESK_SIZE, 'on a phone'
       await app.tap(/^Caller 1/);
       await app.tap('Paid card');
       await app.tap(/^Caller 2/);
-      await app.tap('Waived');
+      await app.tap('Waive');
       await app.tap(/^Caller 4/);
       await app.tap('Paid cash');
       await expect(app.heading('Not paid · 2')).toBeVisible();
@@ -305,4 +305,14 @@ test('a closure is drawn, and New booking books several pitches that are out of 
   await entry(app, 'Pitch E', '08:00', 'Tournament').waitFor();
   await expect(app.role('group', 'Pitch E')).toBeInViewport();
   expect(await read()).toMatchObject([{ clash: null }, { clash: null }]);
+});
+
+test('Activity says that a desk booking stands after its account was deleted', async ({ desk, product }) => {
+  const { app, book } = desk;
+  const player = await product.signIn();
+  await book('Captain', { customer: { email: player.email } });
+  await player.delete('/me');
+  await app.tap('Activity');
+  await expect(app.text('Still booked, but the account was deleted or suspended')).toBeVisible();
+  await expect(app.button(/^Captain .*Unpaid/)).toHaveCount(2);
 });

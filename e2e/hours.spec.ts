@@ -35,7 +35,8 @@ async function fillClosure(app, first, last) {
 async function addBookings(product, centre) {
   const { dates } = await centre.schedule();
   const player = await product.signIn({ displayName: 'Sample Player' });
-  await player.post('/bookings', await centre.slot());
+  const { id } = await player.post('/bookings', await centre.slot());
+  await product.admin.post(`/bookings/${id}/payments`, { amountCents: 3000, method: 'card' });
   await product.admin.post(`/centres/${centre.id}/reservations`, {
     pitchIds: [centre.pitchId],
     localDate: dates[4],
@@ -55,6 +56,8 @@ for (const [size, options] of Object.entries({ desk: DESK, phone: {} })) {
     await fillClosure(app, dates[3], dates[5]);
     await expect(app.text('Sample Player')).toBeVisible();
     await expect(app.text('Call 01 99 00 12 34')).toBeVisible();
+    await expect(app.text('€30.00 was paid. It goes under To refund')).toBeVisible();
+    await expect(app.text('Pitch A · €30.00 paid')).toBeVisible();
     await tick(app, 'Cancel 2 bookings');
 
     // One that comes meanwhile has to be agreed to as well.

@@ -73,7 +73,10 @@ test('staff block, unblock, cancel before blocking, and review a clash', async (
   await expect(desk.button('Pitch B, 09:00–23:00, free')).toBeVisible();
 
   await entry(desk, 'Pitch A', '18:00').click();
+  await desk.tap('Paid card');
+  await entry(desk, 'Pitch A', '18:00', '.*Paid$').click();
   await desk.tap('Block');
+  await expect(desk.text('€80.00 was paid. It goes under To refund')).toBeVisible();
   await desk.field('Reason').fill('Roof leak');
   await desk.tap('Cancel booking and block');
   await expect(entry(desk, 'Pitch A', '18:00', 'Blocked')).toBeVisible();

@@ -1,5 +1,7 @@
+import { deskOf } from '../server/test/support/desk';
 import { formatDate } from '../src/types/phrases';
 import { admin, launchAs, newRegular, newUser } from './support/app';
+import { device } from './support/device';
 
 test('a press books the slot under the finger, and the booking is then settled', async () => {
   const [{ centre }, staff] = await Promise.all([newRegular(), newUser()]);
@@ -18,5 +20,38 @@ test('a press books the slot under the finger, and the booking is then settled',
   await app.tap('Book · €80');
   await app.tap('Pitch A, 19:00–20:00, Caller 1, Unpaid');
   await app.tap('Paid card');
-  await app.find('button', 'Pitch A, 19:00–20:00, Caller 1, Paid card');
+  await app.find('button', 'Pitch A, 19:00–20:00, Caller 1, Paid');
+});
+
+test('a deposit is taken, and its receipt goes to the phone’s printing', async () => {
+  const [{ centre }, staff] = await Promise.all([newRegular(), newUser()]);
+  await admin.post(`/centres/${centre.id}/staff`, { email: staff.email });
+  await deskOf(admin, centre).book({ localDate: (await centre.schedule()).dates[3] });
+  const app = await launchAs(staff);
+  await app.tab('Centre');
+  await app.chooseDay(7 + 3);
+  await app.tap('Pitch A, 19:00–20:00, Caller 1, Unpaid');
+  await app.tap('Payments');
+  await app.type('Amount, in EUR', '€29,90');
+  await app.tap('Take €29.90');
+  await app.screen.findByLabelText('Due: €50.10');
+
+  const { printAsync } = jest.requireMock('expo-print');
+  const tapReceipt = async () => {
+    await app.screen.findByRole('button', { name: 'Receipt', disabled: false });
+    await app.tap('Receipt');
+  };
+  device.unreachable = /\/receipt/;
+  await tapReceipt();
+  await app.see('The receipt could not be fetched. Try again.');
+  expect(printAsync).not.toHaveBeenCalled();
+
+  device.unreachable = undefined;
+  // As iOS does when its print sheet is closed, which is no failure.
+  printAsync.mockRejectedValueOnce(Object.assign(new Error('Closed'), { code: 'ERR_PRINT_INCOMPLETE' }));
+  await tapReceipt();
+  await app.waitFor(() => expect(printAsync).toHaveBeenCalledTimes(1));
+  expect(printAsync.mock.calls[0][0].html).toMatch(/Caller 1[^]*29\.90/);
+  await app.screen.findByRole('button', { name: 'Receipt', disabled: false });
+  expect(app.screen.UNSAFE_queryAllByProps({ tone: 'danger' })).toEqual([]);
 });
