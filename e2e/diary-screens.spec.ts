@@ -1,9 +1,7 @@
 import { addDays } from '../src/types/dates';
-import { DESK_SIZE, entry, reserve, tapFreeTime } from './support/desk';
+import { entry, reserve, tapFreeTime } from './support/desk';
 import { test } from './support/fixtures';
-import { inspector, LOOKS } from './support/looks';
-
-const DESK_LOOKS = { desk: { ...DESK_SIZE, ...LOOKS.light }, 'desk-dark': { ...DESK_SIZE, ...LOOKS.dark } };
+import { DESK_LOOKS, inspector, LOOKS } from './support/looks';
 
 for (const [look, options] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
   test(`the diary’s screens pass the scan: ${look}`, async ({ openPhone, product }) => {

@@ -101,22 +101,22 @@ for (const [name, size] of Object.entries({ 'at a desk': DESK_SIZE, 'on a phone'
       await app.tap(/^Caller 4/);
       await app.tap('Paid cash');
       await expect(app.heading('Not paid · 2')).toBeVisible();
-      const totals = [
-        'Booked: €474.90',
-        'Collected: €224.90',
-        'Cash: €145.00',
-        'Card: €79.90',
-        'Waived: €120.00',
-        'Not paid: €130.00',
-      ];
-      for (const total of totals) await expect(app.role('group', total)).toBeVisible();
+      const expectAll = async (totals) => {
+        for (const total of totals) await expect(app.role('group', total)).toBeVisible();
+      };
+      const booked = ['Booked: €474.90', 'Paid: €224.90', 'Waived: €120.00', 'Not paid: €130.00'];
+      const collected = ['Collected: €224.90', 'Cash: €145.00', 'Card: €79.90'];
+      // The money counts on the day that it was taken, and the bookings on their own.
+      await expectAll([...booked, 'Collected: €0.00']);
+      await app.day(7).click();
+      await expectAll([...collected, 'Booked: €0.00']);
       expect((await read())[0].settlement).toMatchObject({ state: 'cash', byName: staff.displayName });
 
       await app.tap('Report');
       await app.page.getByLabel('To', { exact: true }).fill(date);
-      await app.page.getByLabel('From', { exact: true }).fill(date);
+      await app.page.getByLabel('From', { exact: true }).fill(addDays(date, -3));
       await expect(app.role('group', 'Bookings: 6')).toBeVisible();
-      for (const total of totals) await expect(app.role('group', total)).toBeVisible();
+      await expectAll([...booked, ...collected]);
 
       const download = app.page.waitForEvent('download');
       await app.tap('Export bookings as CSV');

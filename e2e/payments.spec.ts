@@ -1,9 +1,9 @@
 // Money on one booking, as the desk takes, corrects and refunds it.
 import { addMatch } from '../server/test/support/client';
 import { addDays } from '../src/types/dates';
-import { DESK_SIZE, entry, reserve } from './support/desk';
+import { entry, reserve } from './support/desk';
 import { test as base, expect } from './support/fixtures';
-import { inspector, LOOKS } from './support/looks';
+import { DESK_LOOKS, inspector, LOOKS } from './support/looks';
 import { lossyNetwork } from './support/lossy';
 import { FINDING_OUT, NOT_DONE } from './support/lost-replies';
 import { holdRequests, rewriteReplies } from './support/scenes';
@@ -61,7 +61,7 @@ test('a deposit is typed as people write it, and one tap takes the rest', async 
     0: 'Enter an amount above 0.',
     '-5': 'An amount cannot be negative.',
     thirty: 'Enter an amount like 80 or 79.90.',
-    81: '€80',
+    81: 'Only €80.00 is due.',
   };
   for (const [typed, refusal] of Object.entries(refusals)) {
     await amountOf(app).fill(typed);
@@ -155,7 +155,7 @@ test('a tap that a colleague’s payment overtakes is refused, and changes nothi
   await open('Paid cash');
   await pay(booking, 8000, 'card');
   release();
-  await expect(app.page.getByRole('alert')).toBeVisible();
+  await expect(app.text('Nothing is due.')).toBeVisible();
   await expectFigure(app, 'Due: €0.00');
   expect(await entriesOf(booking)).toEqual([[8000, 'card']]);
 });
@@ -295,8 +295,6 @@ test('the sheet leads to the customer’s page, unless they were erased', async 
   await expect(app.button('Customer')).toHaveCount(0);
 });
 
-const DESK_LOOKS = { desk: { ...DESK_SIZE, ...LOOKS.light }, 'desk-dark': { ...DESK_SIZE, ...LOOKS.dark } };
-
 for (const [name, look] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
   test.describe(name, () => {
     test.use({ look });
@@ -313,6 +311,7 @@ for (const [name, look] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
       const paid = await book({ localStart: '20:00', customer: { phone: '06 12 34 56 78' } });
       await pay(paid, 8000);
 
+      await tile('', '20:00').scrollIntoViewIfNeeded();
       await see('money-diary', tile('Paid.*', '20:00'));
       await tile().click();
       await see('money-booking', app.button('Paid cash'));

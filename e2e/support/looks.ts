@@ -1,10 +1,16 @@
 import axe from 'axe-core';
+import { DESK_SIZE } from './desk';
 import { expect } from './fixtures';
 
 export const LOOKS = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },
   narrow: { colorScheme: 'light', viewport: { width: 320, height: 568 } },
+};
+
+export const DESK_LOOKS = {
+  desk: { ...DESK_SIZE, ...LOOKS.light },
+  'desk-dark': { ...DESK_SIZE, ...LOOKS.dark },
 };
 
 /** Gives a function that waits for a screen, takes its picture, scans it with axe and checks that it fits. */

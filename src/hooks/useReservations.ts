@@ -16,7 +16,6 @@ import type {
   ReservationDay,
 } from '../types/api/desk';
 import type { NewBlockJson } from '../types/api/schedule';
-import type { SettlementState } from '../types/desk-rules';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
 import { momentIf, nextPossibleDayStart } from './moments';
@@ -139,13 +138,6 @@ export function useDeskWrites() {
       writeBookings<Reservation>('Moving the booking', 'POST', path`/bookings/${id}/move`, to),
     change: (id: string, changes: ReservationChangesJson) =>
       writeBookings('Your change to the booking', 'PATCH', path`/bookings/${id}`, changes),
-    settle: (id: string, state: SettlementState) =>
-      write({
-        what: 'Marking the booking',
-        request: ['PUT', path`/bookings/${id}/settlement`, { state }],
-        hints: DESK,
-        store: storeReservation,
-      }),
     extendSeries: (id: string, extension: Extension) =>
       writeBookings<List<Reservation>>('Extending the series', 'POST', path`/series/${id}/extend`, extension),
     letSeriesEnd: (id: string) =>

@@ -1,7 +1,7 @@
 import { lookUp } from '../../components/format';
 import type { Customer, Reservation } from '../../types/api/desk';
 import type { Amount } from '../../types/api/till';
-import { formatMoney } from '../../types/money';
+import { currenciesAmong, formatMoney, sumOf } from '../../types/money';
 import { formatDate, plural } from '../../types/phrases';
 import { METHOD_NAMES, type PaymentMethod } from '../../types/till-rules';
 
@@ -14,10 +14,14 @@ export const methodName = (method: PaymentMethod) => lookUp(METHOD_NAMES, method
 
 /** What becomes of the money on bookings that are about to be cancelled. Nothing, if none was paid. */
 export function refundWarningOf(paid: Amount[]) {
-  const sums = new Map<string, number>();
-  for (const { currency, cents } of paid)
-    if (cents > 0) sums.set(currency, (sums.get(currency) ?? 0) + cents);
-  const amounts = [...sums].map(([currency, cents]) => formatMoney(cents, currency)).join(' and ');
+  const amounts = currenciesAmong(paid.filter(({ cents }) => cents > 0))
+    .map((currency) =>
+      formatMoney(
+        sumOf(paid, (one) => (one.currency === currency ? one.cents : 0)),
+        currency,
+      ),
+    )
+    .join(' and ');
   return amounts && `${amounts} was paid. It goes under To refund, until you refund it or keep it.`;
 }
 

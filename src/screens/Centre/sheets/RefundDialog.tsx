@@ -12,7 +12,7 @@ import { describeMethods, lastPaymentOf, nameBooking } from './money/ledger';
 /** It follows the booking, so that what a colleague has just refunded is not proposed again. */
 export function RefundDialog({ reservation: tapped }: { reservation: Reservation }) {
   const reservation = useReservation(tapped);
-  const { id, currency, paidCents, dueCents, status } = reservation;
+  const { id, currency, paidCents, dueCents, status, isWaived } = reservation;
   const { entries = [], payers = [] } = useLedger(tapped).data ?? {};
   const { refund } = usePaymentWrites();
   const money = (cents: number) => formatMoney(cents, currency);
@@ -27,7 +27,9 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
     }),
     save: (entry) => finish(refund(id, entry).then(() => entry)),
   });
-  const isDueAgain = status === 'confirmed' && (form.amountCents ?? 0) > toRefundCents && !form.isBusy;
+  const methods = describeMethods(entries, currency);
+  const isDueAgain =
+    status === 'confirmed' && !isWaived && (form.amountCents ?? 0) > toRefundCents && !form.isBusy;
   return (
     <Dialog
       title="Refund"
@@ -42,9 +44,9 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
         payerLabel="Refund to"
         describePayer={({ paidAtCentreCents }) => `Paid ${money(paidAtCentreCents)}`}
         hint={[
-          `${money(paidCents)} was paid${entries.length > 0 ? ` (${describeMethods(entries)})` : ''}.`,
+          `${money(paidCents)} was paid${methods && ` (${methods})`}.`,
           toRefundCents > 0 && toRefundCents < paidCents && `${money(toRefundCents)} of it is to refund.`,
-          isDueAgain && 'The booking stands, so lower its price or waive it if this is not to be due again.',
+          isDueAgain && 'The booking stands, so some of its price will be due again.',
         ]
           .filter(Boolean)
           .join(' ')}

@@ -56,7 +56,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
     <Button preset="secondary" isCompact writes icon={icon} label={label} onPress={() => setStep(dialog)} />
   );
   const link = (label: string, icon: IconName, go: () => void) => (
-    <Button preset="secondary" isCompact icon={icon} label={label} onPress={() => void leave(go)} />
+    <Button preset="quiet" isCompact icon={icon} label={label} onPress={() => void leave(go)} />
   );
   const offerLoss = (label: string, dialog: ReactElement) => (
     <Button preset="quietDanger" isCompact writes label={label} onPress={() => setStep(dialog)} />
@@ -97,36 +97,42 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
       )}
       <Settling reservation={reservation} onStep={setStep} />
       <Divider />
-      <Row gap="s" wraps>
-        {isChangeable && offer('Move', 'move', <MoveDialog reservation={reservation} />)}
-        {isConfirmed && offer('Edit', 'edit', <EditDialog reservation={reservation} />)}
-        {series &&
-          offer(
-            'Extend',
-            'repeat',
-            <ExtendDialog centreId={centreId} series={series} name={customer.name} />,
-          )}
-        {phone && link('Call', 'call', () => void callCentre(phone))}
-        {!isErased &&
-          link('Customer', 'desk', () =>
-            navigation.navigate('Customer', { centreId, customerId: customer.id }),
-          )}
-        {userId &&
-          customer.email &&
-          link('Profile', 'person', () => navigation.navigate('Player', { userId }))}
-        {leadsToDiary && link('Show in diary', 'calendar', showInDiary)}
-      </Row>
-      <Row gap="xs" wraps style={styles.losses}>
-        {isChangeable && offerLoss('Cancel booking', <CancelDialog reservation={reservation} />)}
-        {isChangeable &&
-          !reservation.hasEnded &&
-          offerLoss('Block', <CancelAndBlockDialog reservation={reservation} />)}
-        {customer.isErasable && offerLoss('Erase customer', <EraseDialog customer={customer} />)}
-      </Row>
+      {(isConfirmed || series) && (
+        <Row gap="s" wraps>
+          {isChangeable && offer('Move', 'move', <MoveDialog reservation={reservation} />)}
+          {isConfirmed && offer('Edit', 'edit', <EditDialog reservation={reservation} />)}
+          {series &&
+            offer(
+              'Extend',
+              'repeat',
+              <ExtendDialog centreId={centreId} series={series} name={customer.name} />,
+            )}
+        </Row>
+      )}
+      <Stack style={styles.quiet}>
+        <Row gap="xs" wraps>
+          {phone && link('Call', 'call', () => void callCentre(phone))}
+          {!isErased &&
+            link('Customer', 'desk', () =>
+              navigation.navigate('Customer', { centreId, customerId: customer.id }),
+            )}
+          {userId &&
+            customer.email &&
+            link('Profile', 'person', () => navigation.navigate('Player', { userId }))}
+          {leadsToDiary && link('Show in diary', 'calendar', showInDiary)}
+        </Row>
+        <Row gap="xs" wraps>
+          {isChangeable && offerLoss('Cancel booking', <CancelDialog reservation={reservation} />)}
+          {isChangeable &&
+            !reservation.hasEnded &&
+            offerLoss('Block', <CancelAndBlockDialog reservation={reservation} />)}
+          {customer.isErasable && offerLoss('Erase customer', <EraseDialog customer={customer} />)}
+        </Row>
+      </Stack>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  losses: { marginHorizontal: -space.l },
+  quiet: { marginHorizontal: -space.l },
 });

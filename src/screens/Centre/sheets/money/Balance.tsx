@@ -1,32 +1,25 @@
 import { StyleSheet } from 'react-native';
-import { Row, Stack } from '../../../../components/primitives/layout';
-import { Hint, Text } from '../../../../components/primitives/Text';
-import type { ColorName } from '../../../../components/theme';
+import { Figure } from '../../../../components/primitives/Figures';
+import { Row } from '../../../../components/primitives/layout';
 import type { Reservation } from '../../../../types/api/desk';
 import { formatMoney } from '../../../../types/money';
 
 /** Price, paid and due. A cancelled booking charges only the fee that was kept. */
 export function Balance({ reservation }: { reservation: Reservation }) {
   const { status, priceCents, paidCents, dueCents, currency } = reservation;
-  const figure = (label: string, cents: number, color?: ColorName) => {
-    const amount = formatMoney(cents, currency);
-    return (
-      <Stack accessible role="group" aria-label={`${label}: ${amount}`} style={styles.figure}>
-        <Hint>{label}</Hint>
-        <Text preset="heading" color={color}>
-          {amount}
-        </Text>
-      </Stack>
-    );
-  };
+  const money = (cents: number) => formatMoney(cents, currency);
   const feeCents = status === 'confirmed' ? 0 : paidCents + dueCents;
   return (
-    <Row wraps>
-      {feeCents > 0 ? figure('Fee', feeCents) : figure('Price', priceCents)}
-      {figure('Paid', paidCents)}
-      {figure(dueCents < 0 ? 'To refund' : 'Due', Math.abs(dueCents), dueCents === 0 ? 'muted' : 'warning')}
+    <Row wraps style={styles.figures}>
+      <Figure isSmall label={feeCents > 0 ? 'Fee' : 'Price'} value={money(feeCents || priceCents)} />
+      <Figure isSmall label="Paid" value={money(paidCents)} />
+      <Figure
+        isSmall={dueCents === 0}
+        label={dueCents < 0 ? 'To refund' : 'Due'}
+        value={money(Math.abs(dueCents))}
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });

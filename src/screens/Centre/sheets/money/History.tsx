@@ -10,9 +10,8 @@ import { usePaymentWrites } from '../../../../hooks/usePayments';
 import type { Reservation } from '../../../../types/api/desk';
 import type { Adjustment, BookingLedger, Entry } from '../../../../types/api/till';
 import { formatMoney } from '../../../../types/money';
-import { formatDate } from '../../../../types/phrases';
 import type { AdjustmentKind } from '../../../../types/till-rules';
-import { dotted, methodName } from '../../wording';
+import { dotted, formatFullDate, methodName } from '../../wording';
 import { canUndo, lastPaymentOf } from './ledger';
 import type { useTaps } from './useTaps';
 
@@ -35,7 +34,7 @@ const ADJUSTMENTS: Record<AdjustmentKind, (amount: string, before: string) => st
 };
 
 const whenAndWho = ({ localDate, localTime, byName }: Entry | Adjustment) =>
-  dotted(`${formatDate(localDate)}, ${localTime}`, byName && `by ${byName}`);
+  dotted(`${formatFullDate(localDate)}, ${localTime}`, byName && `by ${byName}`);
 
 function AdjustmentLine({ adjustment, currency }: { adjustment: Adjustment; currency: string }) {
   const money = (cents: number | null) => formatMoney(cents ?? 0, currency);
@@ -81,7 +80,7 @@ function EntryLine({ entry, tapFor, children }: { entry: Entry; tapFor: TapFor; 
         <>
           <Notice
             tone="warning"
-            message={`Was this ${kind} entered by mistake? It stays in the list, and its opposite goes into the open day’s takings.`}
+            message={`Was this ${kind} entered by mistake? It stays in the list, and an opposite entry cancels it.`}
           />
           <Row gap="s" wraps>
             <Button

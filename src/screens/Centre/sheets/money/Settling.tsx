@@ -40,6 +40,8 @@ export function Settling({ reservation, onStep }: Props) {
   const { id, dueCents, isNoShow, isWaived, settlement } = reservation;
   const { byName, at } = settlement;
   const isConfirmed = reservation.status === 'confirmed';
+  // The figures already say what is due or to refund.
+  const pills = isConfirmed ? statesOf(reservation).filter(({ tone }) => tone !== 'warning') : [];
 
   // It sends the amount that was shown, so a tap after a colleague's payment is refused.
   const payAll = (method: 'cash' | 'card') => (
@@ -58,9 +60,11 @@ export function Settling({ reservation, onStep }: Props) {
   return (
     <Stack gap="s">
       <Balance reservation={reservation} />
-      {(isConfirmed || at) && (
+      {(pills.length > 0 || at) && (
         <Row gap="s" wraps>
-          {isConfirmed && statesOf(reservation).map((state) => <Pill key={state.label} {...state} />)}
+          {pills.map((state) => (
+            <Pill key={state.label} {...state} />
+          ))}
           {at && <Hint>{dotted(byName && `Marked by ${byName}`, formatAge(at, now))}</Hint>}
         </Row>
       )}

@@ -1,7 +1,7 @@
 // Reads a booking's entries for the sheets that show them.
 import type { Reservation } from '../../../../types/api/desk';
 import type { Entry } from '../../../../types/api/till';
-import { formatMoney } from '../../../../types/money';
+import { formatMoney, sumOf } from '../../../../types/money';
 import { formatKickOff } from '../../../../types/phrases';
 import { dotted, methodName } from '../../wording';
 
@@ -14,18 +14,14 @@ export const lastPaymentOf = (entries: Entry[]) =>
   entries.filter((entry) => entry.kind === 'payment' && canUndo(entry)).at(-1);
 
 /** As in "cash", or "€30.00 cash, €50.00 card" where there were several. */
-export function describeMethods(entries: Entry[]) {
-  const sums = new Map<Entry['method'], Entry>();
-  for (const entry of entries)
-    sums.set(entry.method, {
-      ...entry,
-      amountCents: entry.amountCents + (sums.get(entry.method)?.amountCents ?? 0),
-    });
-  const used = [...sums.values()].filter(({ amountCents }) => amountCents !== 0);
+export function describeMethods(entries: Entry[], currency: string) {
+  const used = [...new Set(entries.map(({ method }) => method))]
+    .map((method) => ({
+      name: methodName(method).toLowerCase(),
+      cents: sumOf(entries, (entry) => (entry.method === method ? entry.amountCents : 0)),
+    }))
+    .filter(({ cents }) => cents !== 0);
   return used
-    .map(({ method, amountCents, currency }) => {
-      const name = methodName(method).toLowerCase();
-      return used.length > 1 ? `${formatMoney(amountCents, currency)} ${name}` : name;
-    })
+    .map(({ name, cents }) => (used.length > 1 ? `${formatMoney(cents, currency)} ${name}` : name))
     .join(', ');
 }
