@@ -23,6 +23,8 @@ test('a booking reaches its player and the centre’s staff, who see the email',
     localEnd: '19:00',
     priceCents: 8000,
     currency: 'EUR',
+    paidCents: 0,
+    dueCents: 8000,
     status: 'confirmed',
     hasStarted: false,
     cancelReason: null,
@@ -149,8 +151,9 @@ test('staff cancel with a reason until the end, and the booker is told', async (
 test('the database itself refuses overlapping confirmed bookings', async () => {
   const [centre, player] = await setUp();
   const { id } = await player.post('/bookings', await centre.slot());
-  const copyLater = `insert into bookings select 'copy', pitch_id, centre_id, user_id, start_at + interval '30 minutes',
-    end_at + interval '30 minutes', status, price_cents, currency, null, created_at from bookings where id = '${id}'`;
+  const copyLater = `insert into bookings (id, pitch_id, centre_id, user_id, start_at, end_at, opening_day, status, price_cents, currency, created_at)
+    select 'copy', pitch_id, centre_id, user_id, start_at + interval '30 minutes',
+    end_at + interval '30 minutes', opening_day, status, price_cents, currency, created_at from bookings where id = '${id}'`;
   await assert.rejects(rows(copyLater), (error) => error.cause.code === '23P01');
 });
 
