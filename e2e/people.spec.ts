@@ -191,6 +191,7 @@ test('a report reaches an admin, whose suspension shows its reason and ends when
 
   await expect(admin.text('<b>Shouts</b> at everyone')).toBeVisible();
   await admin.tap(`Suspend: ${reported.displayName}`);
+  await expect(admin.text('Desk bookings stand without the account')).toBeVisible();
   await admin.field('Reason').fill('Abuse of other players');
   await admin.tap('Suspend account');
   await expect(theirs.text('Reason: Abuse of other players')).toBeVisible();
@@ -213,6 +214,8 @@ test('a suspended account that signs in is told why, and can be deleted', async 
   await app.signIn(user.email);
   await expect(app.text('Reason: Abuse')).toBeVisible();
   await app.tap('Delete my account and data');
+  await expect(app.text('that the suspension cancelled, the centre is to refund it')).toBeVisible();
+  await expect(app.text('The name and phone that the desk typed stay')).toBeVisible();
   await app.tap('Delete for good');
   await expect(app.button('Send code')).toBeVisible();
   expect(await user.outcome('GET', '/me')).toBe('401 unauthenticated');

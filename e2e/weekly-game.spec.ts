@@ -54,11 +54,11 @@ test('an organiser runs two weeks: a refill untouched, who paid, and same again 
 
   await travelTo(Date.parse(match.endAt) + HOUR_MS, host, app);
   await host.tap(/^Past matches/);
-  await host.tap(/0 of 8 paid · €80.00 to come/);
+  await host.tap(/0 of 7 paid · €72.00 to come/);
   await expect(host.text(/^Played$/)).toBeVisible();
   await host.role('checkbox', `${regulars[0].displayName} has paid €24.00`).click();
   await host.role('checkbox', `${reserve.displayName} has paid €8.00`).click();
-  await expect(host.text('2 of 8 paid · €48.00 to come')).toBeVisible();
+  await expect(host.text('2 of 7 paid · €40.00 to come')).toBeVisible();
   await app.page.goto(match.shareUrl);
   await expect(app.text(/^Paid$/)).toBeVisible();
   await expect(app.text('€24.00')).toHaveCount(0);
@@ -236,12 +236,13 @@ test('a match is handed over, and its booking stays behind', async ({ openPhone,
 
 test('a lost request and a lost reply: tick who has paid', async ({ scene, travelTo }) => {
   await scene.socket.cut();
-  await loseAndRecover(scene, async ({ app, product, user: { email, displayName }, openOwnMatch }) => {
+  await loseAndRecover(scene, async ({ app, product, user: { email, displayName }, other, openOwnMatch }) => {
     const { match } = await openOwnMatch();
+    await join(other, match);
     await travelTo(match.endAt, app);
     await app.page.goto(`/matches/${match.id}`);
     const later = await product.signIn({ email, displayName });
-    const times = async () => Number((await later.get(`/matches/${match.id}`)).players[0].isPaid);
+    const times = async () => Number((await later.get(`/matches/${match.id}`)).players[1].isPaid);
     return { role: 'checkbox', button: /has paid/, shows: app.text('Everyone has paid'), times };
   });
 });

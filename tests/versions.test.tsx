@@ -1,7 +1,7 @@
 // The app meets what an older app stored, and what a newer server sends.
 import manifest from '../package.json';
 import { addMatch } from '../server/test/support/client';
-import { launch, launchAs, newRegular, newUser } from './support/app';
+import { admin, launch, launchAs, newRegular, newUser } from './support/app';
 import { device, setNetwork, storedText } from './support/device';
 
 /** Changes the real server's reply to one path. */
@@ -49,8 +49,34 @@ const NEW_IN_03 = [
   'waitingPosition',
   'fillsFromWaitingList',
 ];
-const before03 = (value) =>
-  JSON.stringify(value, (key, part) => (NEW_IN_03.includes(key) ? undefined : part));
+const NEW_IN_04 = [
+  'paidCents',
+  'dueCents',
+  'tickedCents',
+  'fromCentreCents',
+  'bookingPaidCents',
+  'bookingDueCents',
+  'toComeCents',
+  'toGiveBackCents',
+  'leavers',
+  'businessDetails',
+  'vatPercent',
+];
+const lacking = (names) => (value) =>
+  JSON.stringify(value, (key, part) => (names.includes(key) ? undefined : part));
+const before03 = lacking([...NEW_IN_03, ...NEW_IN_04]);
+const before04 = lacking(NEW_IN_04);
+
+/** Puts the stored cache in an earlier format, in which nothing was owed back. */
+function rewindCache(buster, encode, addedQueries = []) {
+  const key = [...device.storage.keys()].find((name) => name.startsWith('cache:'));
+  const cache = JSON.parse(device.storage.get(key));
+  const kept = cache.clientState.queries.filter(({ queryKey }) => queryKey[0] !== 'owed-back');
+  const clientState = { mutations: [], queries: [...kept, ...addedQueries] };
+  device.storage.set(key, encode({ ...cache, buster, clientState }));
+}
+
+const CLAIMS_ABOUT_MONEY = /NaN|undefined|^Paid$|· Paid|Everyone has paid|to come|to pay|Pay at|owe/;
 
 /** Signs in, then puts the session and the cache in 0.1's shapes. Firebase's own record has not changed. */
 async function storeAs01({ centre, player }, session = {}) {
@@ -108,8 +134,7 @@ test('a phone updated from 0.2 opens its stored match and centres offline', asyn
   const { waitFor } = await launchAs(player);
   await waitFor(() => expect(storedText()).toContain(match.id));
   await waitFor(() => expect(storedText()).toContain('slotMinutes'));
-  const key = [...device.storage.keys()].find((name) => name.startsWith('cache:'));
-  device.storage.set(key, before03({ ...JSON.parse(device.storage.get(key)), buster: '2' }));
+  rewindCache('2', before03);
   setNetwork(false);
   const app = launch();
   await app.tap(/Your match/);
@@ -117,6 +142,69 @@ test('a phone updated from 0.2 opens its stored match and centres offline', asyn
   await app.tap('Back');
   await app.tab('Centres');
   await app.screen.findAllByText(/09:00–23:00/);
+});
+
+test('a phone updated from 0.3 opens offline, and says what was paid only once it knows', async () => {
+  const [{ centre, player }, other] = await Promise.all([newRegular(), newUser()]);
+  const match = await addMatch(player, await centre.slot('18:00'));
+  await other.post(`/matches/${match.id}/join`, {});
+  await player.put(`/matches/${match.id}/players/${other.id}/paid`, { isPaid: true });
+  const booking = await player.post('/bookings', await centre.slot('20:00'));
+  await admin.post(`/bookings/${booking.id}/payments`, { amountCents: 8000, method: 'card' });
+  const { waitFor } = await launchAs(player);
+  for (const text of [match.shareCode, booking.id, 'slotMinutes'])
+    await waitFor(() => expect(storedText()).toContain(text));
+  const storedAs = (stored, ...query) => ({ ...storedBy01(...query), meta: { follows: [], stored } });
+  const unsent = { draft: '', written: [{ clientId: 'a', text: 'Bring the bibs', afterId: '0' }] };
+  rewindCache('3', before04, [
+    storedAs('always', ['chat', 'outbox', match.id], unsent),
+    ...['reservations', 'clashes', 'desk-feed', 'report'].map((kind) =>
+      storedAs('recent', [kind, centre.id], { items: ['reshaped'] }),
+    ),
+  ]);
+
+  setNetwork(false);
+  const app = launch();
+  const expectNoClaim = () => expect(app.screen.queryAllByText(CLAIMS_ABOUT_MONEY)).toEqual([]);
+  await app.tap(/Your match/);
+  await app.see('The pitch costs €80.00.');
+  await app.tap('More');
+  await app.tap('Who has paid');
+  await app.see('Payments show once this match has been refreshed.');
+  expect(app.screen.queryAllByRole('checkbox', { name: /has paid/ })).toEqual([]);
+  expectNoClaim();
+  await app.tap('Done');
+  await app.tap('Back');
+  await app.tap(/Booked/);
+  await app.see('Price');
+  expectNoClaim();
+  await app.waitFor(() => expect(storedText()).toContain('"buster":"4"'));
+  expect(storedText()).toMatch(/"vatPercent":null/);
+  expect(storedText()).toContain('Bring the bibs');
+  expect(storedText()).not.toMatch(/reshaped|isPaid/);
+
+  setNetwork(true);
+  await app.see('Paid');
+});
+
+test('a write that is answered in 0.3’s shape breaks no screen', async () => {
+  const [{ centre, player }, organiser] = await Promise.all([newRegular(), newUser()]);
+  const match = await addMatch(organiser, await centre.slot('18:00'));
+  await player.post(`/matches/${match.id}/join`, {});
+  await organiser.put(`/matches/${match.id}/players/${player.id}/paid`, { isPaid: true });
+  const app = await launchAs(player);
+  await app.tap(/Joined/);
+  await app.see('Paid');
+  // The read that follows would hide what the reply alone shows.
+  device.intercept = async (request, send) => {
+    if (request.method === 'GET')
+      return Response.json({ code: 'internal', message: 'Down.' }, { status: 500 });
+    return Response.json(JSON.parse(before04(await (await send(request)).json())));
+  };
+  await app.tap('One guest more');
+  await app.see('The pitch costs €80.00.');
+  await app.see('€53.34');
+  expect(app.screen.queryAllByText(CLAIMS_ABOUT_MONEY)).toEqual([]);
 });
 
 test('a share link that 0.1 had not opened yet opens after the update', async () => {
