@@ -186,6 +186,20 @@ test('a booking says what the centre waived, and what it kept as a fee', async (
   await expect(app.text(/^€30.00$/)).toBeVisible();
 });
 
+test('nobody is said to have paid for a match that the centre waived', async ({ openPhone, product }) => {
+  const { organiser, player, match } = await fullMatch(product);
+  await product.admin.put(`/bookings/${match.bookingId}/settlement`, { state: 'waived' });
+  const [host, app] = await Promise.all([openPhone(organiser), openPhone(player)]);
+  await app.tap(/Joined/);
+  await expect(app.text('the centre has waived €80.00')).toBeVisible();
+  await expect(app.text('You owe nothing.')).toBeVisible();
+  await expect(app.text(/^Paid$/)).toHaveCount(0);
+  await host.tap(/Your match/);
+  await host.tap('More');
+  await host.tap('Who has paid');
+  await expect(host.text('Nothing to collect')).toBeVisible();
+});
+
 test('the delete dialog says first what is to refund, and that desk bookings stand', async ({
   openPhone,
   product,

@@ -1,4 +1,5 @@
 // Who owes whom in a match. A copy from release 0.3 has no amounts, and then nothing is said.
+import type { Payer } from '../../hooks/useMatches';
 import type { Match, MatchPlayer, PlayerMoney } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 
@@ -12,14 +13,21 @@ export const othersIn = ({ players, organiserId }: Match) =>
 const organiserNameOf = ({ players, organiserId }: Match) =>
   players.find(({ userId }) => userId === organiserId)?.displayName ?? 'The organiser';
 
-/** For the organiser: one amount, added up over the other players and those who left. */
-export const totalOf = (match: Match, amount: keyof PlayerMoney) =>
-  [...othersIn(match), ...(match.leavers ?? [])].reduce((sum, player) => sum + (player[amount] ?? 0), 0);
+/** For the organiser: an amount, added up over those of the other players and the leavers who have one. */
+export const totalOf = (match: Match, amountOf: (payer: Payer) => number) =>
+  [...othersIn(match).filter(hasMoney), ...(match.leavers ?? [])].reduce(
+    (sum, payer) => sum + Math.max(0, amountOf(payer)),
+    0,
+  );
+
+/** Someone can owe nothing without having paid, if the centre waived the price. */
+export const hasPaidShare = ({ paidCents = 0, shareCents = 0 }: MatchPlayer) =>
+  paidCents > 0 && paidCents >= shareCents;
 
 function describeToCome(match: Match, toComeCents: number) {
   const others = othersIn(match);
   if (others.length === 0) return 'Nobody to collect from';
-  if (toComeCents === 0) return 'Everyone has paid';
+  if (toComeCents === 0) return others.every(hasPaidShare) ? 'Everyone has paid' : 'Nothing to collect';
   const paidUp = others.filter(({ isPaid }) => isPaid);
   return `${paidUp.length} of ${others.length} paid · ${formatMoney(toComeCents, match.currency)} to come`;
 }
@@ -29,7 +37,7 @@ export function describePayments(match: Match) {
   const { toComeCents, toGiveBackCents = 0, currency, status } = match;
   if (toComeCents === undefined) return undefined;
   return [
-    status !== 'cancelled' && describeToCome(match, toComeCents),
+    (status !== 'cancelled' || toComeCents > 0) && describeToCome(match, toComeCents),
     toGiveBackCents > 0 && `${formatMoney(toGiveBackCents, currency)} to give back`,
   ]
     .filter(Boolean)
@@ -53,6 +61,6 @@ export const describeOwnReturn = (match: Match, own: MatchPlayer | undefined) =>
 
 /** What the organiser has taken from the others. */
 export function describeCollected(match: Match) {
-  const cents = totalOf(match, 'tickedCents');
+  const cents = totalOf(match, ({ tickedCents }) => tickedCents);
   return cents > 0 && `You have collected ${formatMoney(cents, match.currency)}.`;
 }

@@ -7,12 +7,9 @@ import { formatMoney } from '../../types/money';
 import { Creditors } from './Creditors';
 
 function describeCentresDebt({ bookingDueCents = 0, currency, isOwnBooking }: Match, ownCents = 0) {
-  if (ownCents > 0) return `The centre owes you ${formatMoney(ownCents, currency)}.`;
-  return (
-    isOwnBooking &&
-    bookingDueCents < 0 &&
-    `The centre is to refund ${formatMoney(-bookingDueCents, currency)} on your booking.`
-  );
+  if (isOwnBooking && bookingDueCents < 0)
+    return `The centre is to refund ${formatMoney(-bookingDueCents, currency)} on your booking.`;
+  return ownCents > 0 && `The centre owes you ${formatMoney(ownCents, currency)}.`;
 }
 
 /** Nothing is owed for a cancelled match, so all that is left is what goes back. */
@@ -22,7 +19,7 @@ export function CancelledMoney({ match }: { match: Match }) {
     own && describeOwnDue(match, own),
     describeCentresDebt(match, own?.fromCentreCents),
     describePayments(match),
-  ].filter((debt) => typeof debt === 'string' && debt !== '');
+  ].filter(Boolean);
   if (debts.length === 0) return null;
   return (
     <Card>

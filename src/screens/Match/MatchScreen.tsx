@@ -50,7 +50,7 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
   const nextWeek = nextWeekActionOf(match);
   const isOrganiser = match.viewer === 'organiser';
   const hasPlace = isMember(match) && isAhead(match);
-  const hasTakenMoneyAhead = hasPlace && isOrganiser && totalOf(match, 'paidCents') > 0;
+  const hasTakenMoneyAhead = hasPlace && isOrganiser && totalOf(match, ({ paidCents }) => paidCents) > 0;
   return (
     <>
       <Content>

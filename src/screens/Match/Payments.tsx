@@ -34,7 +34,8 @@ function Payment({ match, player }: { match: Match; player: MatchPlayer & Player
   const isOffline = useIsOffline();
   const isPaidUp = player.dueCents <= 0;
   const paid = useSavedValue(isPaidUp, (isPaid) => setPaid(match.id, player, isPaid));
-  const share = formatMoney(player.shareCents ?? 0, match.currency);
+  // Less than `shareCents` if the centre waived part of the price.
+  const share = formatMoney(player.paidCents + player.dueCents, match.currency);
   const hasNoTickToUndo = isPaidUp && player.tickedCents <= 0;
   return (
     <>

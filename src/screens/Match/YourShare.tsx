@@ -1,4 +1,4 @@
-import { describeOwnDue, hasMoney } from '../../components/match/shares';
+import { describeOwnDue, hasPaidShare } from '../../components/match/shares';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Text } from '../../components/primitives/Text';
@@ -9,8 +9,7 @@ import { plural } from '../../types/phrases';
 
 export const PaidMark = ({ player }: { player: MatchPlayer | undefined }) =>
   player &&
-  hasMoney(player) &&
-  player.isPaid && (
+  hasPaidShare(player) && (
     <Row>
       <Pill tone="good" label="Paid" />
     </Row>
@@ -20,7 +19,7 @@ export function YourShare({ match }: { match: Match }) {
   const own = useOwnPlace(match);
   if (own?.shareCents === undefined) return null;
   const { shareCents, guestCount } = own;
-  const due = describeOwnDue(match, own);
+  const due = own.dueCents === 0 && !hasPaidShare(own) ? 'You owe nothing.' : describeOwnDue(match, own);
   return (
     <Stack>
       <Row gap="s">

@@ -128,8 +128,10 @@ export function CancelMatchDialog({ match }: { match: Match }) {
   const keeping = match.isOwnBooking
     ? 'You keep the booking of the pitch.'
     : 'Whoever booked the pitch keeps it.';
-  // What players paid at the centre comes back from there only if the booking goes too.
-  const toGiveBackCents = totalOf(match, releasesPitch ? 'tickedCents' : 'paidCents');
+  // The organiser answers for what was paid at the centre only while the pitch is kept, and not to its booker.
+  const toGiveBackCents = totalOf(match, ({ userId, tickedCents, paidCents }) =>
+    releasesPitch || userId === match.bookerId ? tickedCents : paidCents,
+  );
   return (
     <ConfirmDialog
       title="Cancel this match?"
