@@ -39,7 +39,7 @@ async function withPaidPlayer(product, openPhone) {
 async function giveBack(host, amount, player) {
   await host.tap(`Give back ${amount} to ${player.displayName}`);
   await host.tap('Yes, I gave it back');
-  await expect(host.button(/^Give back/)).toHaveCount(0);
+  await expect(host.button(/^(Give back|Yes, I gave)/)).toHaveCount(0);
 }
 
 test('six are ticked at 8.00 and a party of four leaves, so nobody is paid up', async ({
@@ -267,6 +267,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('booking-to-refund', host.text('The centre owes you'));
     await host.page.goto(`/matches/${calledOff.id}`);
     await see('match-cancelled-money', host.button(/^Give back/));
+    await host.tap(/^Give back/);
+    await see('match-giving-back', host.button('Not yet'));
     await host.page.goto(`/matches/${match.id}`);
     await see('match-money-ahead', host.button(/^Who has paid/));
     await host.tap(/^Who has paid/);

@@ -17,9 +17,8 @@ const HEADLINES: Record<Standing['kind'], string> = {
 
 /** The sum behind the headline, where that is not simply the price. */
 function workingsOf({ priceCents, paidCents = 0, currency, isCancelled }: Balance, { kind }: Standing) {
-  if (paidCents === 0 || kind === 'paid' || kind === 'fee') return undefined;
-  const paid = `${formatMoney(paidCents, currency)} paid`;
-  return isCancelled ? paid : `${paid} of ${formatMoney(priceCents, currency)}`;
+  if (isCancelled || paidCents === 0 || kind === 'paid') return undefined;
+  return `${formatMoney(paidCents, currency)} paid of ${formatMoney(priceCents, currency)}`;
 }
 
 export function TicketMoney(balance: Balance) {

@@ -1,7 +1,10 @@
+import { useState } from 'react';
 import { hasMoney, othersIn } from '../../components/match/shares';
 import { PersonRow } from '../../components/people/PersonRow';
-import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { DialogButton } from '../../components/primitives/DialogButton';
+import { ActionButton } from '../../components/primitives/ActionButton';
+import { Button } from '../../components/primitives/Button';
+import { Row, Stack } from '../../components/primitives/layout';
+import { Text } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
 import { useMatchWrites, type Payer } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
@@ -13,30 +16,44 @@ interface Props {
   reason: string;
 }
 
+/** It asks in place, since the list can be in a sheet and a dialog would replace that. */
 function Creditor({ match, payer, reason }: Props) {
   const { setPaid } = useMatchWrites();
+  // The question is about one amount, and goes if that changes.
+  const [askedCents, setAskedCents] = useState<number>();
   const { userId, displayName, photoUrl = null, dueCents } = payer;
   const amount = formatMoney(-dueCents, match.currency);
+  const isAsking = askedCents === dueCents;
+  async function giveBack() {
+    await setPaid(match.id, payer, true);
+    showToast(`${displayName} has had ${amount} back.`);
+  }
   return (
-    <PersonRow player={{ id: userId, displayName, photoUrl, level: null }} detail={reason}>
-      <DialogButton
-        preset="secondary"
-        isSmall
-        label={`Give back ${amount}`}
-        fullLabel={`Give back ${amount} to ${displayName}`}
-        dialog={
-          <ConfirmDialog
-            title={`Has ${displayName} had ${amount} back?`}
-            message="The app moves no money. It notes that you have given it, and this cannot be undone."
-            confirmLabel="Yes, I gave it back"
-            closeLabel="Not yet"
-            onConfirm={() =>
-              setPaid(match.id, payer, true).then(() => showToast(`${displayName} has had ${amount} back.`))
-            }
+    <Stack gap="s">
+      <PersonRow player={{ id: userId, displayName, photoUrl, level: null }} detail={reason}>
+        {!isAsking && (
+          <Button
+            preset="secondary"
+            isSmall
+            writes
+            label={`Give back ${amount}`}
+            fullLabel={`Give back ${amount} to ${displayName}`}
+            onPress={() => setAskedCents(dueCents)}
           />
-        }
-      />
-    </PersonRow>
+        )}
+      </PersonRow>
+      {isAsking && (
+        <>
+          <Text preset="caption" role="alert">
+            Have you given {displayName} {amount}? The app only notes it, and that cannot be undone.
+          </Text>
+          <Row wraps gap="s">
+            <ActionButton isCompact label="Yes, I gave it back" action={giveBack} />
+            <Button preset="quiet" isCompact label="Not yet" onPress={() => setAskedCents(undefined)} />
+          </Row>
+        </>
+      )}
+    </Stack>
   );
 }
 

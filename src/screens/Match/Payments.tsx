@@ -21,12 +21,9 @@ const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean
 function describePaid({ paidCents, tickedCents, dueCents }: PlayerMoney, currency: string) {
   const money = (cents: number) => formatMoney(cents, currency);
   const atCentreCents = paidCents - tickedCents;
-  return lines(
-    paidCents > 0 &&
-      dueCents !== 0 &&
-      `Paid ${money(paidCents)}${dueCents > 0 ? `, owes ${money(dueCents)}` : ''}`,
-    atCentreCents > 0 && `${money(atCentreCents)} paid at the centre`,
-  );
+  if (paidCents <= 0 || (dueCents === 0 && atCentreCents === 0)) return undefined;
+  const where = atCentreCents >= paidCents ? ' at the centre' : ` (${money(atCentreCents)} at the centre)`;
+  return `Paid ${money(paidCents)}${atCentreCents > 0 ? where : ''}${dueCents > 0 ? `, owes ${money(dueCents)}` : ''}`;
 }
 
 function Payment({ match, player }: { match: Match; player: MatchPlayer & PlayerMoney }) {

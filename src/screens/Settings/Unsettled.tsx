@@ -5,14 +5,14 @@ import { describeCollected, describeOwnReturn } from '../../components/match/sha
 import { Text } from '../../components/primitives/Text';
 import { useMyBookings } from '../../hooks/useBookings';
 import { useMyMatches } from '../../hooks/useMatches';
-import { useMe } from '../../hooks/useMe';
+import { useMeQuery } from '../../hooks/useMe';
 import { useOwedBack } from '../../hooks/useOwedBack';
 import type { Match } from '../../types/api/matches';
 import type { OwedBack } from '../../types/api/owed';
 import { plural } from '../../types/phrases';
 import { nameGame, Warnings } from './Warnings';
 
-function describeStake(match: Match, userId: string) {
+function describeStake(match: Match, userId: string | undefined) {
   const own = match.players.find((player) => player.userId === userId);
   if (match.viewer !== 'organiser') return describeOwnReturn(match, own);
   const collected = describeCollected(match);
@@ -20,13 +20,14 @@ function describeStake(match: Match, userId: string) {
 }
 
 export function Unsettled() {
-  const me = useMe();
+  // The dialog outlasts the account by a moment.
+  const userId = useMeQuery().data?.id;
   const refunds = (useMyBookings().data ?? [])
     .filter(({ countsTowardLimit, hasStarted }) => countsTowardLimit && !hasStarted)
     .map((booking) => ({ game: booking, sentence: describeRefund(booking) }));
   const stakes = (useMyMatches().data ?? [])
     .filter(({ hasStarted }) => !hasStarted)
-    .map((match) => ({ game: match, sentence: describeStake(match, me.id) }));
+    .map((match) => ({ game: match, sentence: describeStake(match, userId) }));
   const caused = [...refunds, ...stakes].filter(({ sentence }) => sentence);
   // What was overpaid on one of those games is part of the amount that is named for it.
   const isNamed = ({ kind, bookingId, matchId }: OwedBack) =>
@@ -39,12 +40,12 @@ export function Unsettled() {
   if (messages.length === 0) return null;
   return (
     <>
+      <Text preset="strong">Settle this first. Afterwards, the app cannot show whose money it is.</Text>
       <Warnings
         icon="cash"
         messages={messages}
         describeRest={(count) => `There is money to settle on ${plural(count, 'more game')}.`}
       />
-      <Text preset="strong">Settle this first: afterwards, the app cannot show that it is yours.</Text>
     </>
   );
 }
