@@ -1,42 +1,62 @@
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/primitives/Icon';
-import { Card, Divider, Row, Stack } from '../../components/primitives/layout';
+import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
+import { useDialog } from '../../hooks/useDialog';
 import type { CustomerLine } from '../../types/api/till';
 import { formatMoney } from '../../types/money';
-import { plural } from '../../types/phrases';
-import { ReservationRow } from '../Centre/ReservationRow';
+import { formatHours, plural } from '../../types/phrases';
+import { ReservationSheet } from '../Centre/sheets/ReservationSheet';
+import { statesOf } from '../Centre/states';
 import { dotted, formatFullDate, rhythmOf } from '../Centre/wording';
 
-/** One booking, or a series with its next or latest booking under it. */
-export function BookingLine({ line, isPast }: { line: CustomerLine; isPast: boolean }) {
-  const { reservation, count, noShows } = line;
-  const { series, currency } = reservation;
-  const amount = (cents: number, meaning: string) =>
-    cents > 0 && `${formatMoney(cents, currency)} ${meaning}`;
+function wordingOf({ reservation, count, noShows, firstDate, lastDate, ...sums }: CustomerLine) {
+  const { series, currency, pitchName } = reservation;
+  const money = (cents: number) => formatMoney(cents, currency);
+  const when = dotted(formatFullDate(reservation.localDate), formatHours(reservation));
+  if (!series || count === 1)
+    return {
+      title: when,
+      detail: dotted(pitchName, money(reservation.priceCents)),
+      state: dotted(...statesOf(reservation).map(({ label }) => label)),
+    };
+  const amount = (cents: number, meaning: string) => cents > 0 && `${money(cents)} ${meaning}`;
+  return {
+    title: dotted(rhythmOf(series.everyWeeks), plural(count, 'booking')),
+    detail: [
+      `${formatFullDate(firstDate)} to ${formatFullDate(lastDate)}`,
+      `${reservation.hasEnded ? 'Latest' : 'Next'}: ${dotted(when, pitchName)}`,
+    ].join('\n'),
+    state: dotted(
+      amount(sums.paidCents, 'paid'),
+      amount(sums.dueCents, 'to pay'),
+      amount(sums.toRefundCents, 'to refund'),
+      noShows > 0 && plural(noShows, 'no-show'),
+    ),
+  };
+}
+
+/** One booking, or a whole series, which opens on its next or latest booking. */
+export function BookingLine({ line }: { line: CustomerLine }) {
+  const openDialog = useDialog();
+  const { title, detail, state } = wordingOf(line);
+  const needsStaff = line.toRefundCents > 0 || (line.dueCents > 0 && line.reservation.hasStarted);
   return (
-    <Card>
-      {series && count > 1 && (
-        <>
-          <Row>
-            <Icon name="repeat" color="muted" />
-            <Stack grows>
-              <Text preset="strong">{dotted(rhythmOf(series.everyWeeks), plural(count, 'booking'))}</Text>
-              <Hint>{`${formatFullDate(line.firstDate)} to ${formatFullDate(line.lastDate)}`}</Hint>
-              <Text preset="label">
-                {dotted(
-                  amount(line.paidCents, 'paid'),
-                  amount(line.dueCents, 'to pay'),
-                  amount(line.toRefundCents, 'to refund'),
-                  noShows > 0 && plural(noShows, 'no-show'),
-                )}
-              </Text>
-            </Stack>
-          </Row>
-          <Divider />
-          <Hint>{isPast ? 'The latest' : 'The next'}</Hint>
-        </>
-      )}
-      <ReservationRow reservation={reservation} hasDate />
+    <Card onPress={() => openDialog(<ReservationSheet reservation={line.reservation} leadsToDiary />)}>
+      <Row>
+        <Stack grows>
+          <Text preset="strong" style={styles.words}>
+            {title}
+          </Text>
+          <Hint style={styles.words}>{detail}</Hint>
+          <Text preset="label" color={needsStaff ? 'warning' : 'text'} style={styles.words}>
+            {state}
+          </Text>
+        </Stack>
+        <Icon name="next" color="muted" />
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ words: { textAlign: 'left' } });

@@ -7,19 +7,18 @@ import { Hint, Text } from '../../components/primitives/Text';
 import { callCentre } from '../../hooks/contactCentre';
 import type { CustomerPage } from '../../types/api/till';
 import { formatMoney } from '../../types/money';
-import { noShowsOf } from '../Centre/wording';
+import { plural } from '../../types/phrases';
 
 export function CustomerCard({ customer, balances }: Pick<CustomerPage, 'customer' | 'balances'>) {
-  const { phone, email, userId } = customer;
+  const { phone, email, userId, noShows } = customer;
   const contact = [phone, email].filter(Boolean).join('\n');
-  const noShows = noShowsOf(customer);
   return (
     <Card>
       <Row>
         <Stack grows gap="xs">
           {contact !== '' && <Text selectable>{contact}</Text>}
-          <Hint>{userId ? 'Sees their bookings in the app.' : 'Cannot be reached through the app.'}</Hint>
-          <Pill tone={noShows ? 'danger' : 'good'} label={noShows || 'No no-shows'} />
+          <Hint>{userId ? 'Has an account in the app.' : 'Not reached by the app.'}</Hint>
+          <Pill tone={noShows > 0 ? 'danger' : 'info'} label={plural(noShows, 'no-show')} />
         </Stack>
         {phone && (
           <Button

@@ -11,8 +11,8 @@ import { BookingLine } from './BookingLine';
 import { CustomerCard } from './CustomerCard';
 import { TakePaymentDialog } from './TakePaymentDialog';
 
-const rowsOf = (lines: CustomerLine[], isPast: boolean) =>
-  lines.map((line) => <BookingLine key={line.reservation.id} line={line} isPast={isPast} />);
+const rowsOf = (lines: CustomerLine[]) =>
+  lines.map((line) => <BookingLine key={line.reservation.id} line={line} />);
 
 function CustomerBody({ centreId, page }: { centreId: string; page: CustomerPage }) {
   const { customer, balances, coming, past, hasEarlier } = page;
@@ -23,10 +23,10 @@ function CustomerBody({ centreId, page }: { centreId: string; page: CustomerPage
         <CustomerCard customer={customer} balances={balances} />
         <Heading>Coming</Heading>
         {coming.length === 0 && <Hint>Nothing is booked.</Hint>}
-        {rowsOf(coming, false)}
+        {rowsOf(coming)}
         <Heading>Past and cancelled</Heading>
         {past.length === 0 && <Hint>Nothing yet.</Hint>}
-        {rowsOf(past, true)}
+        {rowsOf(past)}
         {hasEarlier && <Hint>Search bookings finds the earlier ones.</Hint>}
       </LongContent>
       {payable.length > 0 && (

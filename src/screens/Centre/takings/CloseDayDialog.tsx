@@ -35,7 +35,7 @@ export function CloseDayDialog({ centre, takings: opened }: { centre: Centre; ta
     <Dialog
       title={`Close ${formatFullDate(date)}`}
       message="This freezes the day’s takings, and cannot be undone. Money taken afterwards goes to a later day."
-      confirmLabel="Close the day"
+      confirmLabel="Close and freeze"
       closeLabel="Not now"
       hasUnsavedText={form.isDirty}
       submission={form}

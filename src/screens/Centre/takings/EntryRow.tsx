@@ -11,7 +11,7 @@ import { useDialog } from '../../../hooks/useDialog';
 import { readReservation } from '../../../hooks/useTakings';
 import type { Entry } from '../../../types/api/till';
 import { formatMoney } from '../../../types/money';
-import { formatKickOff } from '../../../types/phrases';
+import { formatDate, formatKickOff } from '../../../types/phrases';
 import { ReservationSheet } from '../sheets/ReservationSheet';
 import { dotted, methodName } from '../wording';
 
@@ -24,7 +24,9 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
   const navigation = useAppNavigation();
   const openDialog = useDialog();
   const { run } = useAction();
-  const { booking, amountCents, byName, payerName } = entry;
+  const { booking, amountCents, byName, payerName, localDate } = entry;
+  // Taken after midnight, or after the day before was closed.
+  const when = localDate === entry.date ? 'At' : `On ${formatDate(localDate)},`;
 
   async function openBooking() {
     const reservation = await readReservation(entry.bookingId);
@@ -41,7 +43,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
           <Hint style={styles.words}>
             {dotted(booking.pitchName, formatKickOff(booking))}
             {'\n'}
-            {dotted(entry.localTime, byName && `by ${byName}`, payerName && `for ${payerName}`)}
+            {dotted(`${when} ${entry.localTime}`, byName && `by ${byName}`, payerName && `for ${payerName}`)}
           </Hint>
         </Stack>
         <Stack style={styles.amount}>

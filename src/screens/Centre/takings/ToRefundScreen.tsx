@@ -1,13 +1,12 @@
+import { StyleSheet } from 'react-native';
 import { List } from '../../../components/primitives/Content';
 import { DialogButton } from '../../../components/primitives/DialogButton';
-import { Figure } from '../../../components/primitives/Figures';
 import { Card, Row } from '../../../components/primitives/layout';
 import { Screen } from '../../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../../components/primitives/states';
 import { itemsOf } from '../../../hooks/useServer';
 import { useToRefund } from '../../../hooks/useTakings';
 import type { Reservation } from '../../../types/api/desk';
-import { formatMoney } from '../../../types/money';
 import { formatKickOff } from '../../../types/phrases';
 import type { ScreenProps } from '../../../types/routes';
 import { ReservationRow } from '../ReservationRow';
@@ -15,13 +14,12 @@ import { KeepDialog } from '../sheets/KeepDialog';
 import { RefundDialog } from '../sheets/RefundDialog';
 
 function RefundCard({ reservation }: { reservation: Reservation }) {
-  const { customer, dueCents, currency, status } = reservation;
+  const { customer, status } = reservation;
   const whose = `${customer.name}, ${formatKickOff(reservation)}`;
   return (
     <Card>
       <ReservationRow reservation={reservation} hasDate />
-      <Row gap="s" wraps>
-        <Figure isSmall label="To refund" value={formatMoney(-dueCents, currency)} />
+      <Row gap="s" wraps style={styles.actions}>
         {status !== 'confirmed' && (
           <DialogButton
             preset="quiet"
@@ -61,3 +59,5 @@ export function ToRefundScreen({ route }: ScreenProps<'ToRefund'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' } });
