@@ -1,23 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
 import { newEmail } from '../server/test/support/client';
 import { deskOf } from '../server/test/support/desk';
 import { addDays } from '../server/time';
+import { exportCsv, figure } from './support/books';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
 
 const DESK = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
-const figure = (app, label) => app.role('group', label);
-
-async function exportCsv(app, delimiter) {
-  const saved = app.page.waitForEvent('download');
-  await app.tap('Export bookings as CSV');
-  const file = await saved;
-  return {
-    name: file.suggestedFilename(),
-    rows: parse(readFileSync(await file.path()), { bom: true, columns: true, delimiter }),
-  };
-}
 
 for (const [size, options, delimiter, amount] of [
   ['a phone', {}, ',', '120.00'],
@@ -47,10 +35,18 @@ for (const [size, options, delimiter, amount] of [
     await expect(app.role('cell', /14:00, 25% sold$/)).toBeVisible();
 
     await deskOf(staff, centre).settle(party, 'cash');
-    await expect(figure(app, 'Collected: €120.00')).toBeVisible();
-    const { name, rows } = await exportCsv(app, delimiter);
+    await expect(figure(app, 'Paid: €120.00')).toBeVisible();
+    await expect(figure(app, 'Collected: €0.00')).toBeVisible();
+    const { name, rows } = await exportCsv(app, 'bookings', delimiter);
     expect(name).toBe(`bookings-${day}-to-${day}.csv`);
     expect(rows).toMatchObject([{ Customer: 'Zoë; "Z"', Collected: amount }, { Payment: 'Not paid' }]);
+
+    // The money was taken the day before its booking.
+    await app.page.getByLabel('From', { exact: true }).fill(addDays(day, -1));
+    await expect(figure(app, 'Collected: €120.00')).toBeVisible();
+    expect((await exportCsv(app, 'payments', delimiter)).rows).toMatchObject([
+      { Customer: 'Zoë; "Z"', Gross: amount },
+    ]);
 
     await app.page.route('**/reservations.csv*', (route) => route.abort());
     await app.tap('Export bookings as CSV');
@@ -66,7 +62,9 @@ test('a date can be typed digit by digit, and an admin goes from the chain to a 
   await app.page.goto('/desk/takings');
   await app.role('radio', '30 days').click();
   await expect(app.heading('By centre')).toBeVisible();
-  expect(new Set((await exportCsv(app, ',')).rows.map((row) => row.Centre))).toContain('Sample Warehouse');
+  expect(new Set((await exportCsv(app, 'bookings', ',')).rows.map((row) => row.Centre))).toContain(
+    'Sample Warehouse',
+  );
   await app.tap(/^Sample Dome/);
   await expect(app.button('Centre: Sample Dome')).toBeVisible();
   await expect(app.role('radio', '30 days')).toBeChecked();

@@ -1,5 +1,6 @@
-import { addMatch, newEmail } from '../server/test/support/client';
-import { launch, launchAs, newRegular, newUser } from './support/app';
+import { addCentre, addMatch, newEmail } from '../server/test/support/client';
+import { deskOf } from '../server/test/support/desk';
+import { admin, launch, launchAs, newRegular, newUser } from './support/app';
 import { device } from './support/device';
 
 test('a link to a booking outlasts a wrong account, its sign-out and a restart', async () => {
@@ -28,3 +29,13 @@ test.each(['_', '_%', '/?from=chat#top'])(
     expect(await app.find('button', 'Join match')).toBeTruthy();
   },
 );
+
+test('a push about a customer opens their page for staff', async () => {
+  const [centre, staff] = await Promise.all([addCentre(admin), newUser()]);
+  await admin.post(`/centres/${centre.id}/staff`, { email: staff.email });
+  const { customer } = await deskOf(admin, centre).book({ localDate: (await centre.schedule()).dates[3] });
+  const app = await launchAs(staff);
+  const { openPush } = jest.requireActual('../src/navigation/pushTaps');
+  openPush({ type: 'customer_left', opens: { customerId: customer.id, centreId: centre.id } });
+  expect(await app.screen.findByLabelText('Due on coming bookings: €80.00')).toBeTruthy();
+});

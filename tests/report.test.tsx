@@ -53,8 +53,34 @@ test('the diary and the report show a booking, and its CSV is shared and leaves 
   expect([uri.endsWith(`-to-${tomorrow}.csv`), mimeType]).toEqual([true, 'text/csv']);
   expect(device.files.get(uri)).toMatch(/Lunch team.*Cash[^]*\u200b=1\+1/);
 
+  await app.tap('Export payments as CSV');
+  await app.waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  const [paymentsUri] = shareAsync.mock.calls[1];
+  expect(paymentsUri).toMatch(new RegExp(`/payments-.*-to-${tomorrow}\\.csv$`));
+  expect(device.files.get(paymentsUri)).toMatch(/Lunch team.*80\.00/);
+
   await app.tap('Back');
   await app.tab('Settings');
   await app.tap('Sign out');
   await app.waitFor(() => expect(device.files.size).toBe(0));
+});
+
+test('a payment is taken in one tap, and the day is closed a little short', async () => {
+  const [centre, staff] = await Promise.all([addCentre(admin), newUser()]);
+  await admin.post(`/centres/${centre.id}/staff`, { email: staff.email });
+  const [today] = (await centre.schedule()).dates;
+  await deskOf(admin, centre).book({ localDate: today, localStart: '12:00' });
+
+  const app = await launchAs(staff);
+  await app.tab('Centre');
+  await app.tap('Takings', 'radio');
+  await app.tap(/^Paid cash: Caller 1/);
+  await app.screen.findByLabelText('Cash: €80.00');
+  await app.tap('Close the day');
+  await app.type('Float', '50');
+  await app.type('Counted cash', '125,50');
+  await app.see('€4.50 short');
+  await app.tap('Close and freeze');
+  await app.see(new RegExp(`^Closed by ${staff.displayName}`));
+  expect((await admin.get(`/centres/${centre.id}/takings`)).close.differenceCents).toBe(-450);
 });
