@@ -57,7 +57,7 @@ test('the diary and the report show a booking, and its CSV is shared and leaves 
   await app.waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
   const [paymentsUri] = shareAsync.mock.calls[1];
   expect(paymentsUri).toMatch(new RegExp(`/payments-.*-to-${tomorrow}\\.csv$`));
-  expect(device.files.get(paymentsUri)).toMatch(/Lunch team.*80\.00/);
+  expect(device.files.get(paymentsUri)).toMatch(/Payment,Cash,.*80\.00,EUR,.*Lunch team/);
 
   await app.tap('Back');
   await app.tab('Settings');
