@@ -43,8 +43,11 @@ export async function changeBooking(w: Write, staff: Me, id: string, changes: Re
   const held = await lockHeldBookings(tx, ids);
   if (holder) requireNoMatchLost(held, userId);
   if (priceCents !== undefined) {
-    await repriceMatches(w, await repriceBookings(w, staff, held, priceCents));
-    if (seriesId) await tx.update(series).set({ priceCents }).where(eq(series.id, seriesId));
+    // A series that was extended after the centre changed its currency has weeks in both.
+    const { currency } = booking;
+    const inCurrency = held.filter((one) => one.currency === currency);
+    await repriceMatches(w, await repriceBookings(w, staff, inCurrency, priceCents));
+    if (seriesId) await tx.update(series).set({ priceCents, currency }).where(eq(series.id, seriesId));
   }
 
   if (holder || note !== undefined)
