@@ -1,12 +1,4 @@
-import {
-  Centre,
-  NewCentreBody,
-  NewPitchBody,
-  Pitch,
-  PitchChangesBody,
-  Prices,
-  PricesBody,
-} from '../../src/types/api/centres';
+import { Centre, NewCentreBody, NewPitchBody, Pitch, Prices, PricesBody } from '../../src/types/api/centres';
 import { listOf } from '../../src/types/api/common';
 import { IdParams } from '../../src/types/api/inputs';
 import { requireStaffOf } from '../auth/roles';
@@ -15,7 +7,7 @@ import type { Services } from '../services';
 import { setBands } from './bands';
 import { listCentres, readVenue } from './catalogue';
 import { createCentre } from './centres';
-import { createPitch, updatePitch } from './pitches';
+import { createPitch } from './pitches';
 
 export function centreRoutes(api: Api, services: Services) {
   api.get(
@@ -87,19 +79,5 @@ export function centreRoutes(api: Api, services: Services) {
       },
     },
     ({ write, user, params, body }) => write((w) => setBands(w, user, params.id, body.bands)),
-  );
-
-  api.patch(
-    '/pitches/:id',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Change a pitch',
-        params: IdParams,
-        body: PitchChangesBody,
-        response: replyWith(Pitch),
-      },
-    },
-    ({ write, user, params, body }) => write((w) => updatePitch(w, user, params.id, body)),
   );
 }

@@ -1,9 +1,10 @@
-import { Centre, CentreChangesBody, HoursBody } from '../../src/types/api/centres';
+import { Centre, CentreChangesBody, HoursBody, Pitch, PitchChangesBody } from '../../src/types/api/centres';
 import { listOf } from '../../src/types/api/common';
 import { IdParams } from '../../src/types/api/inputs';
 import { AffectedBooking, Closure, ClosureBody, ClosureQuery } from '../../src/types/api/schedule';
 import { replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
+import { changePitch } from './change-pitch';
 import { closeDays, previewClosure } from './close-days';
 import { setHours, updateCentre } from './update-centre';
 
@@ -34,6 +35,20 @@ export function centreFlowRoutes(api: Api, services: Services) {
       },
     },
     ({ write, user, params, body }) => write((w) => setHours(w, user, params.id, body.days)),
+  );
+
+  api.patch(
+    '/pitches/:id',
+    {
+      config: STAFF,
+      schema: {
+        summary: 'Change a pitch',
+        params: IdParams,
+        body: PitchChangesBody,
+        response: replyWith(Pitch),
+      },
+    },
+    ({ write, user, params, body }) => write((w) => changePitch(w, user, params.id, body)),
   );
 
   api.get(

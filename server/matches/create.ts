@@ -66,6 +66,7 @@ export async function insertMatch(
     guestCount: 0,
     guestNames: [],
     status: 'joined',
+    capacity,
     occupied: 1,
     now,
   });

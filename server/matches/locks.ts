@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { together, statement, type Db } from '../db/database';
-import { matches, matchPlayers, matchWaiters } from '../db/schema';
+import { bookings, matches, matchPlayers, matchWaiters } from '../db/schema';
 import { isThisMatch, joinedAndEndingAfter, readMatch } from './view';
 
 const lockMatchRow = statement('lock_match', (db) =>
@@ -22,6 +22,23 @@ export async function lockMatchOfBooking(tx: Db, bookingId: string) {
     .for('no key update');
   return live && readMatch(tx, live.id);
 }
+
+/** Locks the matches on a locked pitch that have not started. */
+export const lockFutureMatchesOn = (tx: Db, pitchId: string, now: Date) =>
+  tx
+    .select({ id: matches.id })
+    .from(matches)
+    .innerJoin(bookings, eq(bookings.id, matches.bookingId))
+    .where(
+      and(
+        eq(bookings.pitchId, pitchId),
+        isNull(matches.cancelledAt),
+        gt(matches.endAt, now),
+        gt(matches.startAt, now),
+      ),
+    )
+    .orderBy(matches.id)
+    .for('no key update', { of: matches });
 
 /** Locks the matches that a user is in or waits for and that have not started. An organiser is a player too. */
 export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {

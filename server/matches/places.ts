@@ -1,6 +1,7 @@
 // The one place where a locked match's players change, so that `occupied` always agrees with them,
 // and no place stays free for a waiting party that fits. Each function returns the match as it is afterwards.
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { PLACES_BY_FORMAT } from '../../src/types/limits';
 import { announcePlace } from '../availability/announce';
 import { only, statement, together } from '../db/database';
 import { matches, matchPlayers, matchWaiters, users } from '../db/schema';
@@ -30,7 +31,7 @@ export const writePlace = statement('write_place', (db) =>
       db.$with('counted').as(
         db
           .update(matches)
-          .set({ occupied: sql`${placeholder('occupied')}` })
+          .set({ capacity: sql`${placeholder('capacity')}`, occupied: sql`${placeholder('occupied')}` })
           .where(eq(matches.id, placeholder('matchId'))),
       ),
     )
@@ -84,11 +85,23 @@ export async function dropWaiters(w: Write, match: MatchRow, userIds: string[]):
   return { ...match, waiters: match.waiters.filter(({ userId }) => !dropped.includes(userId)) };
 }
 
+/** A smaller pitch puts nobody out, but a place beyond its own goes with whoever leaves it. */
+const capacityFor = ({ pitchFormat }: MatchRow, occupied: number) =>
+  Math.max(PLACES_BY_FORMAT[pitchFormat], occupied);
+
 async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<MatchRow> {
   const before = entryOf(match, entry.userId);
   const occupied = match.occupied - placesHeldBy(before) + placesHeldBy(entry);
   if (occupied > match.capacity) throw matchFull(freePlacesOf(match));
-  await writePlace(w.tx, { ...entry, matchId: match.id, matchEndAt: match.endAt, occupied, now: w.now() });
+  const capacity = capacityFor(match, occupied);
+  await writePlace(w.tx, {
+    ...entry,
+    matchId: match.id,
+    matchEndAt: match.endAt,
+    capacity,
+    occupied,
+    now: w.now(),
+  });
   hintMatch(w, match, entry.userId);
   if (entry.status !== 'joined') await retract(w, entry.userId, { type: 'chat_message', matchId: match.id });
   const roster =
@@ -96,7 +109,7 @@ async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<
       ? match.roster.map((other) => (other === before ? entry : other))
       : [...match.roster.filter((other) => other !== before), entry];
   const invites = await settleInvites(w, match, entry);
-  return dropWaiters(w, { ...match, occupied, roster, invites }, [entry.userId]);
+  return dropWaiters(w, { ...match, capacity, occupied, roster, invites }, [entry.userId]);
 }
 
 /** Puts a party in, and tells the organiser. */
@@ -137,6 +150,15 @@ export async function offerPlaces(w: Write, match: MatchRow, freeBefore: number)
     await notify(w, waiterIdsOf({ waiters }), { type: 'place_free', ...aboutMatch(match) });
   if (after.listed) announcePlace(w, after.id);
   return after;
+}
+
+/** After its pitch has changed its format. */
+export async function fitToPitch(w: Write, match: MatchRow) {
+  const capacity = capacityFor(match, match.occupied);
+  if (capacity === match.capacity) return;
+  await w.tx.update(matches).set({ capacity }).where(eq(matches.id, match.id));
+  hintMatch(w, match);
+  if (capacity > match.capacity) await offerPlaces(w, { ...match, capacity }, freePlacesOf(match));
 }
 
 /** Changes a player's guests or status, and offers whatever that frees. */

@@ -19,6 +19,7 @@ export const selectMatches = (db: Db, searchedInvites?: SQL) =>
       level: matches.level,
       listed: matches.listed,
       capacity: matches.capacity,
+      pitchFormat: pitches.format,
       occupied: matches.occupied,
       shareCode: matches.shareCode,
       cancelledBy: matches.cancelledBy,
