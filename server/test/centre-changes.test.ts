@@ -1,0 +1,67 @@
+// What a change of a centre's pitches, hours or currency does to what it already has.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { deskOf, moveBody } from './support/desk';
+import { addSquad } from './support/squad';
+import { startWorld } from './support/world';
+
+const world = await startWorld();
+const { admin } = world;
+
+async function placesOf(organiser, path) {
+  const { occupied, capacity } = await organiser.get(path);
+  return [occupied, capacity];
+}
+
+test('coming matches follow their pitch’s format, and new places go to the waiting list', async () => {
+  const { organiser, members, others, centre, path, wait } = await addSquad(world, [4, 2, 0, 0]);
+  const setFormat = (format) => admin.patch(`/pitches/${centre.pitchId}`, { format });
+  await wait(others[0]);
+  await setFormat('6v6');
+  assert.deepEqual(await placesOf(organiser, path), [11, 12]);
+
+  await setFormat('5v5');
+  assert.deepEqual(await placesOf(organiser, path), [11, 11]);
+  await members[1].post(`${path}/leave`);
+  assert.deepEqual(await placesOf(organiser, path), [8, 10]);
+});
+
+test('a match that is moved to a smaller pitch takes nobody until it has fewer than that pitch’s places', async () => {
+  const { organiser, members, others, centre, match, path, wait } = await addSquad(world, [4, 2, 0, 0]);
+  await admin.patch(`/pitches/${centre.pitchId}`, { format: '6v6' });
+  await others[0].post(`${path}/join`, {});
+  await admin.post(`/bookings/${match.bookingId}/move`, moveBody(match, { pitchId: centre.pitches[1].id }));
+  await wait(others[1]);
+
+  await members[2].post(`${path}/leave`);
+  assert.equal((await others[1].get(path)).waitingPosition, 1);
+  assert.deepEqual(await placesOf(organiser, path), [10, 10]);
+  await members[3].post(`${path}/leave`);
+  assert.equal((await others[1].get(path)).viewer, 'player');
+});
+
+test('past days keep their hours through a change that turns the day back, and one after it', async () => {
+  const at = `/centres/${(await world.addCentre()).id}`;
+  const openMinutes = async () => (await admin.get(`${at}/report?from=2027-01-11&to=2027-01-13`)).openMinutes;
+  // 00:30 on Thursday, which a closing time of 02:00 makes Wednesday night.
+  world.setNow('2027-01-13T23:30Z');
+  await admin.patch(at, { closeTime: '02:00' });
+  await admin.patch(at, { openTime: '10:00' });
+  assert.equal(await openMinutes(), 3 * 2 * 14 * 60);
+});
+
+test('a price for “this and following” leaves the weeks in another currency alone', async () => {
+  const centre = await world.addCentre();
+  const desk = deskOf(admin, centre);
+  const weeks = await desk.bookAll({ repeat: { everyWeeks: 1, until: '2027-01-19' } });
+  await admin.patch(`/centres/${centre.id}`, { currency: 'JPY' });
+  weeks.push(...(await admin.post(`/series/${weeks[0].series.id}/extend`, { until: '2027-01-26' })).items);
+
+  await admin.patch(`/bookings/${weeks[0].id}`, { priceCents: 7000, following: true });
+  assert.deepEqual(
+    (await Promise.all(weeks.map(desk.reread))).map(
+      ({ priceCents, currency }) => `${priceCents} ${currency}`,
+    ),
+    ['7000 EUR', '7000 EUR', '8000 JPY'],
+  );
+});
