@@ -6,12 +6,12 @@ import { only, statement } from '../db/database';
 import { newId } from '../db/ids';
 import { insertOfRows } from '../db/rows';
 import { bookings } from '../db/schema';
+import { toUser } from '../live/hints';
 import { Refusal } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
 import { openingDayAt, type Hours, type Span } from '../time';
 import { termValues, withTerms, type TermOwner } from '../users/search-terms';
 import type { Write } from '../writes/write';
-import { hintBookings } from './hints';
 
 export interface Position {
   /** Locked by this transaction. */
@@ -94,6 +94,7 @@ export async function placeBookings(
     await insertBookings(w.tx, { rows: JSON.stringify(drafts), ...termValues(bookers) }),
   );
   if (count < drafts.length) throw slotTaken();
-  hintOccupancy(w, only(drafts).centreId);
-  hintBookings(w, drafts);
+  const { id, centreId, userId } = only(drafts);
+  hintOccupancy(w, centreId);
+  if (userId) w.hint([toUser(userId)], { topic: 'booking', id: count === 1 ? id : undefined });
 }

@@ -91,6 +91,7 @@ async function placeSlot(
     seriesId: null,
     paidCents: 0,
     dueCents: slot.priceCents,
+    toPlayersCents: null,
     isWaived: false,
     isNoShow: false,
   };

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Booking } from '../../src/types/api/bookings';
 import type { Me } from '../../src/types/api/users';
 import { statement, type Db } from '../db/database';
@@ -25,6 +25,13 @@ export const sessionColumns = {
 
 export const isItsLiveMatch = and(eq(matches.bookingId, bookings.id), isNull(matches.cancelledAt));
 
+const toPlayersCents =
+  sql`case when bookings.status <> 'confirmed' and bookings.due_cents < 0 then nullif(least(
+  -bookings.due_cents, (select coalesce(sum(amount_cents), 0) from ledger_entries
+    where booking_id = bookings.id and payer_id <> bookings.user_id)), 0) end`.mapWith(Number) as SQL<
+    number | null
+  >;
+
 export const selectBookings = (db: Db) =>
   db
     .select({
@@ -38,6 +45,7 @@ export const selectBookings = (db: Db) =>
       userId: bookings.userId,
       paidCents: bookings.paidCents,
       dueCents: bookings.dueCents,
+      toPlayersCents,
       isWaived: bookings.isWaived,
       isNoShow: bookings.isNoShow,
     })
@@ -65,7 +73,8 @@ export const isChangeable = (
       !row.isNoShow));
 
 export function toBooking(
-  row: Omit<BookingRow, 'userId' | 'seriesId' | 'isWaived' | 'isNoShow'>,
+  row: Omit<BookingRow, 'userId' | 'seriesId' | 'isWaived' | 'isNoShow' | 'toPlayersCents'> &
+    Partial<BookingRow>,
   now: Date,
 ): Booking {
   const times = timesOf(row.timezone, row.startAt, row.endAt);
@@ -82,6 +91,7 @@ export function toBooking(
     currency: row.currency,
     paidCents: row.paidCents,
     dueCents: row.dueCents,
+    toPlayersCents: row.toPlayersCents ?? undefined,
     cancelReason: row.cancelReason,
     matchId: row.matchId,
     countsTowardLimit: row.customerId === null,

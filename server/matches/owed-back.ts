@@ -65,7 +65,10 @@ export async function listOwedBack({ database: { db }, now }: Services, user: Me
     selectWithMoney(db, { userId: user.id, since }),
   ]);
   return [
-    ...toRefund.map((row) => ({ ...itemOf(row, 'from_centre', -row.dueCents), bookingId: row.id })),
+    ...toRefund.map((row) => ({
+      ...itemOf(row, 'from_centre', -row.dueCents - (row.toPlayersCents ?? 0)),
+      bookingId: row.id,
+    })),
     ...withMoney.flatMap((match) => itemsOfMatch(match, user)),
   ]
     .filter(({ amountCents }) => amountCents > 0)

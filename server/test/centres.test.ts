@@ -60,6 +60,8 @@ test('a centre is cleaned up as typed, and a change leaves its other fields alon
     slotMinutes: 90,
     phone: null,
     info: null,
+    businessDetails: null,
+    vatPercent: null,
     hidden: false,
     isListed: false,
     days: Array(7).fill({ openTime: '09:00', closeTime: '23:00' }),

@@ -153,6 +153,7 @@ test('on a cancelled booking the organiser gives back the ticks, and the centre 
   } = await addGame([1, 0, 0]);
   await tick(ticked);
   await desk.pay(booking, 2000, 'card', payer.id);
+  await desk.pay(booking, 500, 'card');
   await desk.cancel(booking);
   const { toComeCents, toGiveBackCents } = await organiser.get(path);
   assert.deepEqual([toComeCents, toGiveBackCents], [0, 2000]);
@@ -161,8 +162,14 @@ test('on a cancelled booking the organiser gives back the ticks, and the centre 
     [['from_centre', 2000]],
   ]);
 
+  assert.deepEqual(await owedBackTo(organiser), [
+    ['from_centre', 500],
+    ['to_players', 2000],
+  ]);
+  assert.equal((await organiser.get(`/bookings/${booking.id}`)).toPlayersCents, 2000);
+
   await tick(ticked, { tickedCents: 0 });
-  await desk.refund(booking, 2000, 'card');
+  await desk.refund(booking, 2500, 'card');
   assert.deepEqual(await Promise.all([organiser, ticked, payer].map(owedBackTo)), [[], [], []]);
 });
 

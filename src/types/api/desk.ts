@@ -38,7 +38,7 @@ const Series = z.object({
   pitchCount: count.describe('A series is one, on however many pitches'),
 });
 
-export const Reservation = Booking.extend({
+export const Reservation = Booking.omit({ toPlayersCents: true }).extend({
   bookedBy: Contact.describe('For a caller without an account, `userId` is the customer’s id'),
   date: clockText.describe('The opening day that it belongs to, whatever the hours have become'),
   hasEnded: z.boolean(),
