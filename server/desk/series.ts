@@ -3,7 +3,7 @@ import type { EndingSeries, Extension, Reservation } from '../../src/types/api/d
 import type { FollowingBookings } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
 import { SERIES_WARNING_WEEKS } from '../../src/types/desk-rules';
-import { currenciesAmong, sumOf } from '../../src/types/money';
+import { sumsByCurrency } from '../../src/types/money';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
 import { isChangeable, isConfirmed, selectBookings, type BookingRow } from '../bookings/view';
@@ -78,14 +78,7 @@ export async function previewFollowing(
   const first = await readBookingAsStaff(db, staff, id);
   const following = first.seriesId ? await selectFollowing(db, first.seriesId, first) : [first];
   const going = following.filter((one) => one.status === 'confirmed' && goesWith(first, one, services.now()));
-  const paid = going.filter(({ paidCents }) => paidCents > 0);
-  return {
-    count: going.length,
-    paid: currenciesAmong(paid).map((currency) => ({
-      currency,
-      cents: sumOf(paid, (one) => (one.currency === currency ? one.paidCents : 0)),
-    })),
-  };
+  return { count: going.length, paid: sumsByCurrency(going, ({ paidCents }) => paidCents) };
 }
 
 /** Makes a locked series end before this booking of it. */

@@ -1,6 +1,7 @@
 // The one way that money is recorded.
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
+import { sumOf } from '../../src/types/money';
 import { vatIn, type PaymentMethod } from '../../src/types/till-rules';
 import { ONE_ROW, statement, type Db } from '../db/database';
 import { insertOfRows } from '../db/rows';
@@ -86,4 +87,4 @@ export const oppositeOf = (entry: EntryRow): NewLine => ({
 
 /** What someone has paid under their own name, less what went back to them. */
 export const paidBy = (entries: Pick<EntryRow, 'payerId' | 'amountCents'>[], payerId: string) =>
-  entries.reduce((sum, entry) => (entry.payerId === payerId ? sum + entry.amountCents : sum), 0);
+  sumOf(entries, (entry) => (entry.payerId === payerId ? entry.amountCents : 0));

@@ -1,6 +1,6 @@
 // Who owes what between the players of a match.
 import type { PlayerMoney } from '../../src/types/api/matches';
-import { roundUpToUnit } from '../../src/types/money';
+import { roundUpToUnit, sumOf } from '../../src/types/money';
 import type { RosterEntry } from './people';
 import type { MatchRow } from './row';
 
@@ -52,7 +52,7 @@ export function accountsOf(match: MatchRow): Account[] {
 /** What the organiser is to collect and to give back, their own share aside. */
 export function organisersBalanceOf({ organiserId }: MatchRow, accounts: Account[]) {
   const others = accounts.filter(({ userId }) => userId !== organiserId);
-  const total = (sign: number) => others.reduce((sum, { dueCents }) => sum + Math.max(0, sign * dueCents), 0);
+  const total = (sign: number) => sumOf(others, ({ dueCents }) => Math.max(0, sign * dueCents));
   return {
     toComeCents: total(1),
     toGiveBackCents: total(-1),

@@ -207,6 +207,28 @@ test('a mistaken entry is undone once, by its opposite, and never below nothing'
   assert.equal(await tryTo(`entries/${payment.id}/undo`, await till.bookOn(2)), '404 not_found');
 });
 
+test('a correction of method names its entry, so it takes no money after a colleague has undone that', async () => {
+  const till = await openTill(world);
+  const booking = await till.pay(await till.bookOn(1), 8000);
+  const correct = ({ id }, method) => admin.put(`/bookings/${booking.id}/entries/${id}/method`, { method });
+  const [inCash] = (await till.ledger(booking)).entries;
+  for (let time = 0; time < 2; time++) assert.deepEqual(moneyOf(await correct(inCash, 'card')), [8000, 0]);
+  const { entries } = await till.ledger(await till.settle(booking, 'unpaid'));
+  assert.deepEqual(moneyOf(await correct(entries[2], 'cash')), [0, 8000]);
+  assert.deepEqual(
+    entries.map(({ method }) => method),
+    ['cash', 'cash', 'card', 'card'],
+  );
+});
+
+test('an overpayment that two desks both see is given back once', async () => {
+  const till = await openTill(world);
+  const booking = await till.pay(await till.bookOn(1), 8000);
+  await admin.patch(`/bookings/${booking.id}`, { priceCents: 6000 });
+  const giveBack = () => tryTo('refunds', booking, { amountCents: 2000, method: 'cash', paidCents: 8000 });
+  assert.deepEqual([await giveBack(), await giveBack()], ['ok', '409 money_changed']);
+});
+
 test('cancelling a series or closing days says what was paid, and leaves it to refund, page by page', async () => {
   const till = await openTill(world);
   const pitchIds = till.centre.pitches.map(({ id }) => id);

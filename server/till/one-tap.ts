@@ -3,20 +3,18 @@ import type { SettlementState } from '../../src/types/desk-rules';
 import { BOOKING_MARKS, type BookingMark } from '../../src/types/till-rules';
 import { adjustBooking, hasMark } from '../bookings/change';
 import { readAdjustmentsOf } from '../ledger/adjustments';
-import { appendEntries, lastPaymentOf, oppositeOf, readEntriesOf } from '../ledger/entries';
+import { lastPaymentOf, readEntriesOf } from '../ledger/entries';
 import { Refusal } from '../refusal';
 import type { AtTill } from './at-till';
-import { takePayment, undo } from './payments';
+import { remake, takePayment, undo } from './payments';
 
 export async function takeMarkOff({ w, staff, booking }: AtTill, mark: BookingMark) {
   if (hasMark(booking, mark)) await adjustBooking(w, staff, booking, `${mark}_undone`);
 }
 
-/** The last payment is undone and made again by the other method, with its payer and its VAT. */
-async function correctMethod({ w, staff, till, booking }: AtTill, method: 'cash' | 'card') {
-  const payment = lastPaymentOf(await readEntriesOf(w.tx, booking.id));
-  if (payment && payment.method !== method && payment.method !== 'transfer')
-    await appendEntries(w, till, staff, [oppositeOf(payment), { ...payment, method }]);
+async function correctMethod(at: AtTill, method: 'cash' | 'card') {
+  const payment = lastPaymentOf(await readEntriesOf(at.w.tx, at.booking.id));
+  if (payment && payment.method !== 'transfer') await remake(at, payment, method);
 }
 
 /** Whoever pays for what was waived is charged after all. */

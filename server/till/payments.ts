@@ -1,6 +1,7 @@
 // Money that changes hands for one booking.
-import type { NewEntry } from '../../src/types/api/till';
+import type { NewEntry, NewRefund } from '../../src/types/api/till';
 import { formatMoney, sumOf } from '../../src/types/money';
+import type { PaymentMethod } from '../../src/types/till-rules';
 import { adjustBooking } from '../bookings/change';
 import { requirePayable } from '../centres/pitches';
 import { appendEntries, oppositeOf, paidBy, readEntriesOf, type EntryRow } from '../ledger/entries';
@@ -42,9 +43,15 @@ export function refundableOf(entries: Pick<EntryRow, 'payerId' | 'amountCents'>[
 
 export async function giveRefund(
   { w, staff, till, booking }: AtTill,
-  { amountCents, method, payerId }: NewEntry,
+  { amountCents, method, payerId, paidCents = booking.paidCents }: NewRefund,
 ) {
   const { id: bookingId, currency } = booking;
+  // Two desks that give back the same overpayment are both within what was paid.
+  if (paidCents !== booking.paidCents)
+    throw new Refusal(
+      'money_changed',
+      'A colleague has just changed what is paid. Check it before you refund.',
+    );
   requirePayable(amountCents, currency, 'amountCents');
   const entries = await readEntriesOf(w.tx, bookingId);
   const most = refundableOf(entries, payerId);
@@ -70,8 +77,14 @@ export async function undo({ w, staff, till }: AtTill, entries: EntryRow[], mist
   await appendEntries(w, till, staff, [oppositeOf(mistake)]);
 }
 
-/** Undoing it again changes nothing. */
-export async function undoEntry(at: AtTill, entryId: number) {
+/** The entry is undone and made again by the other method, with its payer and its VAT. */
+export async function remake({ w, staff, till }: AtTill, mistake: EntryRow, method: PaymentMethod) {
+  if (mistake.method !== method)
+    await appendEntries(w, till, staff, [oppositeOf(mistake), { ...mistake, method }]);
+}
+
+/** Undoes an entry, or with a method corrects that alone. Once it is undone, asking again changes nothing. */
+export async function mendEntry(at: AtTill, entryId: number, method?: PaymentMethod) {
   const entries = await readEntriesOf(at.w.tx, at.booking.id);
   const mistake = found(
     entries.find(({ id }) => id === entryId),
@@ -79,7 +92,7 @@ export async function undoEntry(at: AtTill, entryId: number) {
   );
   if (mistake.undoesId !== null)
     throw invalidField('entryId', 'This entry undoes another. Enter the payment or refund again instead.');
-  if (!mistake.isUndone) await undo(at, entries, mistake);
+  if (!mistake.isUndone) await (method ? remake(at, mistake, method) : undo(at, entries, mistake));
 }
 
 /** What is paid on a cancelled booking becomes its fee. */

@@ -11,6 +11,8 @@ import {
   EntryBody,
   EntryParams,
   MarkParams,
+  MethodBody,
+  RefundBody,
   Takings,
   ToRefund,
   ToRefundQuery,
@@ -21,7 +23,7 @@ import { atTill } from './at-till';
 import { readBookingLedger } from './booking-ledger';
 import { takeCustomerPayment } from './customer-payment';
 import { markBooking, takeMarkOff } from './one-tap';
-import { giveRefund, keepAsFee, takePayment, undoEntry } from './payments';
+import { giveRefund, keepAsFee, mendEntry, takePayment } from './payments';
 import { receiptOf } from './receipt';
 import { closeDay, readTakings } from './takings';
 import { listToRefund } from './to-refund';
@@ -38,7 +40,7 @@ function bookingMoneyRoutes(api: Api, { database: { db }, now }: Services) {
 
   api.post(
     '/bookings/:id/refunds',
-    forStaff('Refund at most what was paid', { body: EntryBody, response }),
+    forStaff('Refund at most what was paid', { body: RefundBody, response }),
     ({ write, user, params, body }) => write((w) => atTill(w, user, params.id, (at) => giveRefund(at, body))),
   );
 
@@ -52,7 +54,18 @@ function bookingMoneyRoutes(api: Api, { database: { db }, now }: Services) {
     '/bookings/:id/entries/:entryId/undo',
     forStaff('Undo a mistaken entry by its opposite', { params: EntryParams, response }),
     ({ write, user, params }) =>
-      write((w) => atTill(w, user, params.id, (at) => undoEntry(at, params.entryId))),
+      write((w) => atTill(w, user, params.id, (at) => mendEntry(at, params.entryId))),
+  );
+
+  api.put(
+    '/bookings/:id/entries/:entryId/method',
+    forStaff('Undo an entry, and make it again by another method', {
+      params: EntryParams,
+      body: MethodBody,
+      response,
+    }),
+    ({ write, user, params, body }) =>
+      write((w) => atTill(w, user, params.id, (at) => mendEntry(at, params.entryId, body.method))),
   );
 
   api.put(

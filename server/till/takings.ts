@@ -65,7 +65,7 @@ export async function closeDay(w: Write, staff: Me, centreId: string, request: N
   const { cashCents } = takingsIn(currency, await readEntriesOn(w.tx, centreId, date));
   if ((request.cashCents ?? cashCents) !== cashCents) {
     throw new Refusal(
-      'takings_changed',
+      'money_changed',
       `The day’s cash has just changed to ${formatMoney(cashCents, currency)}. Count again, then close.`,
     );
   }

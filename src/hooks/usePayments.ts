@@ -1,6 +1,6 @@
 import type { Reservation } from '../types/api/desk';
-import type { BookingLedger, FollowingBookings, NewEntry } from '../types/api/till';
-import type { BookingMark } from '../types/till-rules';
+import type { BookingLedger, FollowingBookings, NewEntry, NewRefund } from '../types/api/till';
+import type { BookingMark, PaymentMethod } from '../types/till-rules';
 import { api, path, type Change } from './api';
 import { BOOKING_HINTS } from './useBookings';
 import { deskRules, storeReservation } from './useReservations';
@@ -30,14 +30,15 @@ export function usePaymentWrites() {
   return {
     pay: (bookingId: string, payment: NewEntry) =>
       writeMoney('The payment', 'POST', path`/bookings/${bookingId}/payments`, payment),
-    refund: (bookingId: string, refund: NewEntry) =>
+    refund: (bookingId: string, refund: NewRefund) =>
       writeMoney('The refund', 'POST', path`/bookings/${bookingId}/refunds`, refund),
     keep: (bookingId: string) => writeMoney('Keeping the fee', 'POST', path`/bookings/${bookingId}/keep`),
     undo: (bookingId: string, entryId: string) =>
       writeMoney('Undoing the entry', 'POST', path`/bookings/${bookingId}/entries/${entryId}/undo`),
-    /** For a booking that is paid in full, whose last payment was entered by the wrong method. */
-    correctMethod: (bookingId: string, state: 'cash' | 'card') =>
-      writeMoney('Correcting the payment', 'PUT', path`/bookings/${bookingId}/settlement`, { state }),
+    correctMethod: (bookingId: string, entryId: string, method: PaymentMethod) =>
+      writeMoney('Correcting the payment', 'PUT', path`/bookings/${bookingId}/entries/${entryId}/method`, {
+        method,
+      }),
     mark: (bookingId: string, state: BookingMark) =>
       writeMoney('Marking the booking', 'PUT', path`/bookings/${bookingId}/settlement`, { state }),
     unmark: (bookingId: string, mark: BookingMark) =>

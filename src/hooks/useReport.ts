@@ -30,9 +30,12 @@ const EXPORTS = {
   bookings: { file: 'reservations.csv', nameOf: csvNameOf },
   payments: { file: 'payments.csv', nameOf: paymentsCsvNameOf },
 };
-export type Exported = keyof typeof EXPORTS;
 
-export async function exportCsv(what: Exported, centreId: string | undefined, { from, to }: DateRange) {
+export async function exportCsv(
+  what: keyof typeof EXPORTS,
+  centreId: string | undefined,
+  { from, to }: DateRange,
+) {
   const { file, nameOf } = EXPORTS[what];
   // Where decimals have a comma, a spreadsheet splits its columns at semicolons.
   const separator: Separator = (0.5).toLocaleString().includes(',') ? 'semicolon' : 'comma';

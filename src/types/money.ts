@@ -34,3 +34,15 @@ export function currenciesAmong(amounts: { currency: string }[], ownCurrency?: s
   const used = amounts.map(({ currency }) => currency).sort();
   return [...new Set(ownCurrency ? [ownCurrency, ...used] : used)];
 }
+
+/** The sum for each currency that has one. */
+export const sumsByCurrency = <Item extends { currency: string }>(
+  items: Item[],
+  amountOf: (item: Item) => number,
+) =>
+  currenciesAmong(items)
+    .map((currency) => ({
+      currency,
+      cents: sumOf(items, (item) => (item.currency === currency ? amountOf(item) : 0)),
+    }))
+    .filter(({ cents }) => cents !== 0);

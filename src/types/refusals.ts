@@ -13,7 +13,7 @@ export const REFUSAL_STATUS = {
   already_member: 409,
   withdrawn: 409,
   day_closed: 409,
-  takings_changed: 409,
+  money_changed: 409,
   too_large: 413,
   booking_limit: 422,
   slot_unavailable: 422,

@@ -11,12 +11,16 @@ const HEADLINES: Record<Standing['kind'], string> = {
   paid: 'Paid',
   waived: 'Waived by the centre',
   toRefund: 'The centre owes you',
+  toPlayers: 'The centre owes your players',
   fee: 'Kept by the centre as a fee',
   nothingDue: 'Nothing to pay or to refund',
 };
 
 /** The sum behind the headline, where that is not simply the price. */
-function workingsOf({ priceCents, paidCents = 0, currency, isCancelled }: Balance, { kind }: Standing) {
+function workingsOf(balance: Balance, { kind }: Standing) {
+  const { priceCents, paidCents = 0, toPlayersCents, currency, isCancelled } = balance;
+  if (kind === 'toRefund' && toPlayersCents)
+    return `and your players ${formatMoney(toPlayersCents, currency)}`;
   if (isCancelled || paidCents === 0 || kind === 'paid') return undefined;
   return `${formatMoney(paidCents, currency)} paid of ${formatMoney(priceCents, currency)}`;
 }

@@ -4,21 +4,24 @@ import { formatMoney } from '../../types/money';
 
 /** A copy from release 0.3 does not say what was paid, and neither does a match to a visitor. */
 export type Balance = Pick<Booking, 'priceCents' | 'currency'> &
-  Partial<Pick<Booking, 'paidCents' | 'dueCents'>> & { isCancelled?: boolean };
+  Partial<Pick<Booking, 'paidCents' | 'dueCents' | 'toPlayersCents'>> & { isCancelled?: boolean };
 
 export interface Standing {
-  kind: 'unknown' | 'unpaid' | 'partPaid' | 'paid' | 'waived' | 'toRefund' | 'fee' | 'nothingDue';
+  kind:
+    'unknown' | 'unpaid' | 'partPaid' | 'paid' | 'waived' | 'toRefund' | 'toPlayers' | 'fee' | 'nothingDue';
   /** The one amount that matters in that state. */
   amount: string;
 }
 
-export function standingOf({ priceCents, currency, paidCents, dueCents, isCancelled }: Balance): Standing {
+export function standingOf(balance: Balance): Standing {
+  const { priceCents, currency, paidCents, dueCents, toPlayersCents = 0, isCancelled } = balance;
   const standing = (kind: Standing['kind'], cents: number) => ({
     kind,
     amount: formatMoney(cents, currency),
   });
   if (paidCents === undefined || dueCents === undefined) return standing('unknown', priceCents);
-  if (dueCents < 0) return standing('toRefund', -dueCents);
+  if (dueCents < 0 && toPlayersCents === -dueCents) return standing('toPlayers', toPlayersCents);
+  if (dueCents < 0) return standing('toRefund', -dueCents - toPlayersCents);
   if (dueCents > 0) return standing(dueCents < priceCents ? 'partPaid' : 'unpaid', dueCents);
   if (!isCancelled && paidCents < priceCents) return standing('waived', priceCents - paidCents);
   if (paidCents === 0) return standing('nothingDue', 0);

@@ -1,7 +1,7 @@
 // Who owes whom in a match. A copy from release 0.3 has no amounts, and then nothing is said.
 import type { Payer } from '../../hooks/useMatches';
 import type { Match, MatchPlayer, PlayerMoney } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
+import { formatMoney, sumOf } from '../../types/money';
 
 export const hasMoney = (player: MatchPlayer): player is MatchPlayer & PlayerMoney =>
   player.dueCents !== undefined;
@@ -15,9 +15,8 @@ const organiserNameOf = ({ players, organiserId }: Match) =>
 
 /** For the organiser: an amount, added up over those of the other players and the leavers who have one. */
 export const totalOf = (match: Match, amountOf: (payer: Payer) => number) =>
-  [...othersIn(match).filter(hasMoney), ...(match.leavers ?? [])].reduce(
-    (sum, payer) => sum + Math.max(0, amountOf(payer)),
-    0,
+  sumOf([...othersIn(match).filter(hasMoney), ...(match.leavers ?? [])], (payer) =>
+    Math.max(0, amountOf(payer)),
   );
 
 /** Someone can owe nothing without having paid, if the centre waived the price. */

@@ -74,6 +74,8 @@ export interface DialogProps extends SheetProps {
   isDestructive?: boolean;
   /** Confirming needs no server. */
   isLocal?: boolean;
+  /** What it would confirm is not known yet. */
+  isDisabled?: boolean;
 }
 
 interface Submission {
@@ -99,6 +101,7 @@ export function Dialog({ submission, ...props }: DialogProps & { submission: Sub
             label={props.confirmLabel}
             writes={!props.isLocal}
             isBusy={isBusy}
+            isDisabled={props.isDisabled}
             onPress={submission.submit}
           />
           {!props.isLocal && !isBusy && <OfflineReason />}

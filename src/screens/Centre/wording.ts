@@ -12,16 +12,12 @@ export const clashOf = ({ clash }: Reservation) =>
 
 export const methodName = (method: PaymentMethod) => lookUp(METHOD_NAMES, method) ?? 'Other';
 
+export const formatAmounts = (amounts: Amount[]) =>
+  amounts.map(({ cents, currency }) => formatMoney(cents, currency)).join(' and ');
+
 /** What becomes of the money on bookings that are about to be cancelled. Nothing, if none was paid. */
 export function refundWarningOf(paid: Amount[]) {
-  const amounts = currenciesAmong(paid.filter(({ cents }) => cents > 0))
-    .map((currency) =>
-      formatMoney(
-        sumOf(paid, (one) => (one.currency === currency ? one.cents : 0)),
-        currency,
-      ),
-    )
-    .join(' and ');
+  const amounts = formatAmounts(sumsByCurrency(paid, ({ cents }) => cents));
   return amounts && `${amounts} was paid. It goes under To refund, until you refund it or keep it.`;
 }
 

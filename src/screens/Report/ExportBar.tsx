@@ -1,20 +1,13 @@
-import { useState } from 'react';
 import { Button } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { FailureNotice, OfflineReason } from '../../components/primitives/Notice';
 import { Footer } from '../../components/primitives/Screen';
-import { useAction } from '../../hooks/useAction';
-import { exportCsv, type Exported } from '../../hooks/useReport';
+import { exportCsv } from '../../hooks/useReport';
+import { useTaps } from '../../hooks/useTaps';
 import { problemOfRange, type DateRange } from '../../types/report-rules';
 
 export function ExportBar({ centreId, range }: { centreId: string | undefined; range: DateRange }) {
-  const { run, isBusy, failure } = useAction([centreId ?? '', range.from, range.to]);
-  const [pressed, setPressed] = useState<Exported>();
-  const save = (what: Exported) =>
-    run(() => {
-      setPressed(what);
-      return exportCsv(what, centreId, range);
-    });
+  const { tapFor, failure } = useTaps([centreId ?? '', range.from, range.to]);
   return (
     <Footer>
       <FailureNotice failure={failure} />
@@ -23,10 +16,8 @@ export function ExportBar({ centreId, range }: { centreId: string | undefined; r
           <Stack key={what} grows>
             <Button
               label={`Export ${what} as CSV`}
-              writes
-              isBusy={isBusy && pressed === what}
               isDisabled={problemOfRange(range) !== undefined}
-              onPress={() => save(what)}
+              {...tapFor(what, () => exportCsv(what, centreId, range))}
             />
           </Stack>
         ))}

@@ -75,6 +75,17 @@ export const EntryBody = z.object({
 });
 export type NewEntry = z.output<typeof EntryBody>;
 
+export const RefundBody = EntryBody.extend({
+  paidCents: priceCents
+    .optional()
+    .describe(
+      'The booking’s, as it was shown. If that has changed, the refund is refused as `money_changed`',
+    ),
+});
+export type NewRefund = z.output<typeof RefundBody>;
+
+export const MethodBody = z.object({ method });
+
 export const EntryParams = z.object({ id, entryId: serial });
 export const MarkParams = z.object({
   id,
@@ -126,9 +137,7 @@ export const CloseBody = z.object({
   cashCents: z
     .int('Enter a whole number.')
     .optional()
-    .describe(
-      'The day’s cash as it was shown. If that has changed, the close is refused as `takings_changed`',
-    ),
+    .describe('The day’s cash as it was shown. If that has changed, the close is refused as `money_changed`'),
 });
 export type NewClose = z.output<typeof CloseBody>;
 

@@ -27,6 +27,7 @@ export const ROUTES = {
   'POST /bookings/{id}/refunds': { ...onPaid, body: entry },
   'POST /bookings/{id}/keep': { ...onPaid, arrange: partPaid({ isCancelled: true }) },
   'POST /bookings/{id}/entries/{entryId}/undo': onPaid,
+  'PUT /bookings/{id}/entries/{entryId}/method': { ...onPaid, body: () => ({ method: 'card' }) },
   'DELETE /bookings/{id}/marks/{mark}': onPaid,
   'GET /bookings/{id}/ledger': onPaid,
   'GET /bookings/{id}/receipt': onPaid,

@@ -76,6 +76,7 @@ export function MoveDialog({ reservation }: { reservation: Reservation }) {
       message={`It keeps its payments${reservation.matchId ? ' and its match' : ''}. A new length proposes a new price. ${told}`}
       confirmLabel="Move booking"
       closeLabel="Close"
+      isDisabled={proposal === undefined}
       submission={form}
     >
       <FieldRow minWidth={150}>

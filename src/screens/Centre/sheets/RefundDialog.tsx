@@ -25,7 +25,7 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
       amountCents: Math.min(toRefundCents, payer?.paidAtCentreCents ?? toRefundCents),
       method: lastPaymentOf(entries.filter(({ payerId }) => !payer || payerId === payer.userId))?.method,
     }),
-    save: (entry) => finish(refund(id, entry).then(() => entry)),
+    save: (entry) => finish(refund(id, { ...entry, paidCents }).then(() => entry)),
   });
   const methods = describeMethods(entries, currency);
   const isDueAgain =

@@ -7,13 +7,13 @@ import { Notice } from '../../../../components/primitives/Notice';
 import { Hint, Text } from '../../../../components/primitives/Text';
 import { useDialogWork } from '../../../../hooks/useDialog';
 import { usePaymentWrites } from '../../../../hooks/usePayments';
+import type { useTaps } from '../../../../hooks/useTaps';
 import type { Reservation } from '../../../../types/api/desk';
 import type { Adjustment, BookingLedger, Entry } from '../../../../types/api/till';
 import { formatMoney } from '../../../../types/money';
 import type { AdjustmentKind } from '../../../../types/till-rules';
 import { dotted, formatFullDate, methodName } from '../../wording';
 import { canUndo, lastPaymentOf } from './ledger';
-import type { useTaps } from './useTaps';
 
 type TapFor = ReturnType<typeof useTaps>['tapFor'];
 
@@ -130,7 +130,7 @@ export function History({ reservation, ledger: { entries, adjustments }, tapFor 
                     isCompact
                     icon={other}
                     label={`Change to ${other}`}
-                    {...tapFor('method', () => watch(correctMethod(id, other)))}
+                    {...tapFor('method', () => watch(correctMethod(id, line.id, other)))}
                   />
                 </Stack>
               )}

@@ -10,6 +10,7 @@ import { printReceipt } from '../../../../hooks/printReceipt';
 import { useDialogWork } from '../../../../hooks/useDialog';
 import { useLedger, usePaymentWrites } from '../../../../hooks/usePayments';
 import { useReservation } from '../../../../hooks/useReservations';
+import { useTaps } from '../../../../hooks/useTaps';
 import type { Reservation } from '../../../../types/api/desk';
 import type { Payer } from '../../../../types/api/till';
 import { formatMoney } from '../../../../types/money';
@@ -18,7 +19,6 @@ import { Balance } from './Balance';
 import { EntryFields, useEntryForm } from './entryForm';
 import { History } from './History';
 import { nameBooking } from './ledger';
-import { useTaps } from './useTaps';
 
 /** Takes a part, a transfer or one player's share, and stays open for the next. */
 export function PaymentsSheet({ reservation: tapped }: { reservation: Reservation }) {

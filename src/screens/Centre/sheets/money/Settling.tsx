@@ -9,6 +9,7 @@ import { Hint } from '../../../../components/primitives/Text';
 import { useFinishDialog } from '../../../../hooks/useDialog';
 import { useNow } from '../../../../hooks/useNow';
 import { usePaymentWrites } from '../../../../hooks/usePayments';
+import { useTaps } from '../../../../hooks/useTaps';
 import type { Reservation } from '../../../../types/api/desk';
 import type { BookingMark } from '../../../../types/till-rules';
 import { statesOf } from '../../states';
@@ -17,7 +18,6 @@ import { KeepDialog } from '../KeepDialog';
 import { RefundDialog } from '../RefundDialog';
 import { Balance } from './Balance';
 import { PaymentsSheet } from './PaymentsSheet';
-import { useTaps } from './useTaps';
 
 const Choice = (button: ComponentProps<typeof Button>) => (
   <Stack style={styles.choice}>

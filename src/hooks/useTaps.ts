@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useAction } from '../../../../hooks/useAction';
+import { useAction } from './useAction';
 
 /** For buttons that write at one tap. Only one runs at a time, and only that one looks busy. */
-export function useTaps() {
-  const { run, isBusy, failure } = useAction();
+export function useTaps(...subject: Parameters<typeof useAction>) {
+  const { run, isBusy, failure } = useAction(...subject);
   const [pressed, setPressed] = useState<string>();
   const tapFor = (key: string, work: () => Promise<unknown>) => ({
     writes: true,
