@@ -1,7 +1,7 @@
 import { lookUp } from '../../components/format';
 import type { Customer, Reservation } from '../../types/api/desk';
 import type { Amount } from '../../types/api/till';
-import { currenciesAmong, formatMoney, sumOf } from '../../types/money';
+import { formatMoney, sumsByCurrency } from '../../types/money';
 import { formatDate, plural } from '../../types/phrases';
 import { METHOD_NAMES, type PaymentMethod } from '../../types/till-rules';
 
