@@ -4,7 +4,8 @@ import { Temporal } from 'temporal-polyfill';
 export const ZONE = 'Europe/Paris';
 export const HOUR_MS = 3_600_000;
 
-export const addDays = (date, days) => Temporal.PlainDate.from(date).add({ days }).toString();
+export const addDays = (date, days) =>
+  new Date(Date.parse(date) + days * 24 * HOUR_MS).toISOString().slice(0, 10);
 export const latestOf = (...dates) => dates.toSorted().at(-1);
 
 export function datesBetween(from, to) {
