@@ -23,6 +23,25 @@ function split(cents: number, { roster, bookerId, organiserId, occupied, currenc
   return shares.set(lastId, left);
 }
 
+/** A refund that names nobody comes out of the booker's money first, and then out of the others' in proportion. */
+function heldByCentre(cents: number, { roster, bookerId, currency }: MatchRow) {
+  const held = new Map<string, number>();
+  const others = roster.filter(({ userId }) => userId !== bookerId);
+  let claimed = sumOf(others, ({ paidAtCentreCents }) => paidAtCentreCents);
+  let left = cents;
+  for (const { userId, paidAtCentreCents } of [
+    ...others,
+    ...roster.filter(({ userId }) => userId === bookerId),
+  ]) {
+    const part = claimed > left ? roundUpToUnit((paidAtCentreCents * left) / claimed, currency) : left;
+    const own = Math.min(paidAtCentreCents, part);
+    held.set(userId, own);
+    claimed -= paidAtCentreCents;
+    left -= own;
+  }
+  return held;
+}
+
 export type Account = RosterEntry & PlayerMoney & { shareCents: number; isPaid: boolean };
 
 /** Of everyone who has ever been in the match. Nothing is owed for what was waived, or once it is cancelled. */
@@ -30,12 +49,12 @@ export function accountsOf(match: MatchRow): Account[] {
   const { priceCents, bookingPaidCents, bookingDueCents, cancelledBy, isBookingCancelled } = match;
   const shares = split(priceCents, match);
   const charged = cancelledBy ? undefined : split(bookingPaidCents + bookingDueCents, match);
+  const atCentre = heldByCentre(bookingPaidCents, match);
+  const fromCentre = isBookingCancelled ? heldByCentre(-bookingDueCents, match) : undefined;
   return match.roster.map((entry) => {
     const { userId, tickedCents } = entry;
     const shareCents = shares.get(userId) ?? 0;
-    // A refund that named nobody may have given theirs back.
-    const atCentreCents = Math.min(entry.paidAtCentreCents, bookingPaidCents);
-    const paidCents = tickedCents + atCentreCents;
+    const paidCents = tickedCents + (atCentre.get(userId) ?? 0);
     // The centre gives that back if the booking is off, and a booker whose match is off still has the pitch.
     const isBetweenThem = !isBookingCancelled && !(cancelledBy && userId === match.bookerId);
     return {
@@ -44,7 +63,7 @@ export function accountsOf(match: MatchRow): Account[] {
       paidCents,
       isPaid: paidCents >= (charged?.get(userId) ?? shareCents),
       dueCents: (charged?.get(userId) ?? 0) - (isBetweenThem ? paidCents : tickedCents),
-      fromCentreCents: isBookingCancelled ? Math.min(atCentreCents, -bookingDueCents) : 0,
+      fromCentreCents: fromCentre?.get(userId) ?? 0,
     };
   });
 }

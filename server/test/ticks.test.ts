@@ -173,6 +173,24 @@ test('on a cancelled booking the organiser gives back the ticks, and the centre 
   assert.deepEqual(await Promise.all([organiser, ticked, payer].map(owedBackTo)), [[], [], []]);
 });
 
+test('a refund that names nobody leaves the players no more between them than the centre still has', async () => {
+  const { members, desk, booking, ownOf } = await addGame([0, 0, 0]);
+  for (const [index, cents] of [1000, 4000, 2000].entries())
+    await desk.pay(booking, cents, 'card', members[index].id);
+  await desk.refund(booking, 3000, 'card');
+  const owns = await Promise.all(members.map(ownOf));
+  assert.deepEqual(
+    owns.map(({ paidCents }) => paidCents),
+    [0, 2667, 1333],
+  );
+  await desk.cancel(booking);
+  assert.deepEqual(await Promise.all(members.map(owedBackTo)), [
+    [],
+    [['from_centre', 2667]],
+    [['from_centre', 1333]],
+  ]);
+});
+
 test('money stays with the match that it was paid for, when its booking gets another', async () => {
   const {
     organiser,

@@ -131,11 +131,12 @@ function expectedPlayer(match, party) {
   if (!match.booking.isStanding) return { ...own, dueCents: 0 - tickedCents };
   if (match.isCancelled) return own;
   const [shareCents, owedCents, paidCents] = [shareOf, owedBy, paidByParty].map((of) => of(match, party));
+  const dueCents = owedCents - paidCents;
   return {
     ...own,
-    paidCents,
+    ...(paidCents !== undefined && { paidCents }),
     ...(shareCents !== undefined && { shareCents }),
-    ...(owedCents !== undefined && { dueCents: owedCents - paidCents, isPaid: paidCents >= owedCents }),
+    ...(!Number.isNaN(dueCents) && { dueCents, isPaid: dueCents <= 0 }),
   };
 }
 

@@ -28,8 +28,14 @@ export function shareOf(match, party, cents = match.booking.priceCents) {
 export const owedBy = (match, party) =>
   match.isCancelled ? 0 : shareOf(match, party, chargeOf(match.booking));
 
-export function paidByParty(match, { player, tickedCents }) {
+function namedOf(match, { player }) {
   const named = match.booking.entries.filter((entry) => entry.payerId === player.id && entry.match === match);
-  // A refund that named nobody may have given theirs back.
-  return tickedCents + Math.max(0, Math.min(sumOf(named), paidOn(match.booking)));
+  return Math.max(0, sumOf(named));
+}
+
+/** Undefined where a refund that named nobody gave some of it back, since the rules then give only a limit. */
+export function paidByParty(match, party) {
+  const namedCents = match.parties.reduce((sum, one) => sum + namedOf(match, one), 0);
+  const ownCents = namedOf(match, party);
+  return ownCents && namedCents > paidOn(match.booking) ? undefined : party.tickedCents + ownCents;
 }
