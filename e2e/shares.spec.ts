@@ -239,6 +239,24 @@ test('the delete dialog says first what is to refund, and that desk bookings sta
   expect(await heir.get(`/matches/${match.id}`)).toMatchObject({ viewer: 'organiser' });
 });
 
+test('the delete dialog names once what a booker who handed over has paid', async ({
+  openPhone,
+  product,
+}) => {
+  const { centre, organiser: booker, player: heir } = await setUp(product);
+  const match = await addMatch(booker, await centre.slot());
+  await heir.post(`/matches/${match.id}/join`, {});
+  await booker.put(`/matches/${match.id}/organiser`, { userId: heir.id });
+  await pay(product, match.bookingId, 3000, booker.id);
+  await tick(heir, match, booker);
+
+  const app = await openPhone(booker);
+  await app.tab('Settings');
+  await app.tap('Delete my account and data');
+  await expect(app.text('€30.00 has been paid, and the centre is to refund it')).toBeVisible();
+  await expect(app.text(`You have paid €10.00, which ${heir.displayName} is to give back`)).toBeVisible();
+});
+
 for (const [look, options] of Object.entries(LOOKS)) {
   test(`a player’s money passes axe and fits: ${look}`, async ({ openPhone, product, travelTo }) => {
     test.setTimeout(300_000);

@@ -12,9 +12,11 @@ import type { OwedBack } from '../../types/api/owed';
 import { plural } from '../../types/phrases';
 import { nameGame, Warnings } from './Warnings';
 
-function describeStake(match: Match, userId: string | undefined) {
+function describeStake(match: Match, userId: string | undefined, isBookingCancelled: boolean) {
   const own = match.players.find((player) => player.userId === userId);
-  if (match.viewer !== 'organiser') return describeOwnReturn(match, own);
+  // What they paid the centre comes back with the booking.
+  const stake = own && isBookingCancelled ? { ...own, paidCents: own.tickedCents } : own;
+  if (match.viewer !== 'organiser') return describeOwnReturn(match, stake);
   const collected = describeCollected(match);
   return collected && `${collected} Give it back, or pass it on if the match goes ahead.`;
 }
@@ -25,9 +27,10 @@ export function Unsettled() {
   const refunds = (useMyBookings().data ?? [])
     .filter(({ countsTowardLimit, hasStarted }) => countsTowardLimit && !hasStarted)
     .map((booking) => ({ game: booking, sentence: describeRefund(booking) }));
+  const isCancelled = ({ bookingId }: Match) => refunds.some(({ game }) => game.id === bookingId);
   const stakes = (useMyMatches().data ?? [])
     .filter(({ hasStarted }) => !hasStarted)
-    .map((match) => ({ game: match, sentence: describeStake(match, userId) }));
+    .map((match) => ({ game: match, sentence: describeStake(match, userId, isCancelled(match)) }));
   const caused = [...refunds, ...stakes].filter(({ sentence }) => sentence);
   // What was overpaid on one of those games is part of the amount that is named for it.
   const isNamed = ({ kind, bookingId, matchId }: OwedBack) =>
