@@ -1,11 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { matches } from '../db/schema';
+import { matches, matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import { lockWithOther } from '../users/accounts';
 import { areApart } from '../users/blocking';
 import type { Write } from '../writes/write';
+import { organisersOutlayOf } from './at-centre';
 import { hintMatch } from './hints';
 import { endInvites } from './invitees';
 import { abandonMatch, asOrganiser } from './organise';
@@ -30,6 +31,16 @@ async function changeOrganiser(w: Write, match: MatchRow, organiserId: string) {
   return readMatch(w.tx, match.id);
 }
 
+/** The players' money goes to the new organiser, who in turn owes the old one what they paid the centre. */
+async function creditOutlay(w: Write, match: MatchRow) {
+  const cents = organisersOutlayOf(match);
+  if (cents === 0) return;
+  await w.tx
+    .update(matchPlayers)
+    .set({ frontedCents: sql`${matchPlayers.frontedCents} + ${cents}` })
+    .where(and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.userId, match.organiserId)));
+}
+
 export async function handOver(w: Write, user: Me, id: string, toUserId: string) {
   const heir = await lockWithOther(w.tx, user, toUserId);
   return asOrganiser(w, user, id, async (match) => {
@@ -39,6 +50,7 @@ export async function handOver(w: Write, user: Me, id: string, toUserId: string)
       throw new Refusal('not_member', 'This player is not in the match. Choose one who is.');
     if (await areApart(w.tx, user.id, toUserId))
       throw new Refusal('forbidden', `${heir.displayName} cannot take over this match.`);
+    await creditOutlay(w, match);
     return changeOrganiser(w, match, toUserId);
   });
 }

@@ -12,8 +12,8 @@ export function hintMatch({ hint }: Write, match: Readable, ...others: string[])
   const { id, centreId } = match;
   hint([...concernedIdsOf(match), ...others].map(toUser), { topic: 'match', id }, { topic: 'my-matches' });
   const owedBack = match.roster.filter(
-    ({ status, tickedCents, paidAtCentreCents }) =>
-      status !== 'joined' && tickedCents + paidAtCentreCents > 0,
+    ({ status, tickedCents, frontedCents, paidAtCentreCents }) =>
+      status !== 'joined' && (tickedCents !== 0 || frontedCents + paidAtCentreCents > 0),
   );
   hint(
     owedBack.map(({ userId }) => toUser(userId)),

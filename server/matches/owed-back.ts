@@ -2,6 +2,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { OwedBack } from '../../src/types/api/owed';
 import type { Me } from '../../src/types/api/users';
+import { sumOf } from '../../src/types/money';
 import { OWED_BACK_DAYS } from '../../src/types/till-rules';
 import { selectBookings, type BookingRow } from '../bookings/view';
 import { statement } from '../db/database';
@@ -9,7 +10,7 @@ import { bookings, matches, matchPlayers } from '../db/schema';
 import type { Services } from '../services';
 import { DAY_MS, timesOf } from '../time';
 import { selectMatches, type MatchRow } from './row';
-import { accountsOf, organisersBalanceOf } from './shares';
+import { accountsOf, organisersBalanceOf, type Account } from './shares';
 import { entryOf } from './view';
 
 const { placeholder } = sql;
@@ -25,7 +26,7 @@ const selectWithMoney = statement('select_matches_with_money', (db) =>
       and(
         eq(matchPlayers.userId, placeholder('userId')),
         gt(matchPlayers.matchEndAt, placeholder('since')),
-        sql`(exists (select from match_players other where other.match_id = matches.id and other.ticked_cents <> 0)
+        sql`(exists (select from match_players other where other.match_id = matches.id and (other.ticked_cents <> 0 or other.fronted_cents > 0))
           or exists (select from ledger_entries where booking_id = matches.booking_id and payer_id is not null))`,
       ),
     ),
@@ -49,12 +50,22 @@ function itemsOfMatch(match: MatchRow, user: Me): OwedBack[] {
   const own = accounts.find(({ userId }) => userId === user.id);
   if (!own) return [];
   const organiserName = entryOf(match, match.organiserId)?.displayName ?? null;
+  // Someone who has no share owes only what they got back twice: from the organiser, and then from the centre.
+  const debtOf = ({ status, dueCents }: Account) =>
+    match.cancelledBy || status !== 'joined' ? Math.max(0, dueCents) : 0;
+  const betweenPlayers =
+    match.organiserId === user.id
+      ? [
+          itemOf(match, 'to_players', organisersBalanceOf(match, accounts).toGiveBackCents),
+          itemOf(match, 'from_players', sumOf(accounts, debtOf) - debtOf(own)),
+        ]
+      : [itemOf(match, 'from_organiser', -own.dueCents), itemOf(match, 'to_organiser', debtOf(own))].map(
+          (item) => ({ ...item, organiserName }),
+        );
   return [
     // The booker has it with their booking.
     itemOf(match, 'from_centre', match.bookerId === user.id ? 0 : own.fromCentreCents),
-    match.organiserId === user.id
-      ? itemOf(match, 'to_players', organisersBalanceOf(match, accounts).toGiveBackCents)
-      : { ...itemOf(match, 'from_organiser', -own.dueCents), organiserName },
+    ...betweenPlayers,
   ].map((item) => ({ ...item, matchId: own.status === 'joined' ? match.id : null }));
 }
 

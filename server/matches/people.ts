@@ -13,7 +13,9 @@ export type Appearance = Pick<MatchPlayer, 'displayName' | 'level' | 'photoUrl'>
 
 export type RosterEntry = Party &
   Appearance &
-  Pick<typeof matchPlayers.$inferSelect, 'status' | 'tickedCents'> & { paidAtCentreCents: number };
+  Pick<typeof matchPlayers.$inferSelect, 'status' | 'tickedCents' | 'frontedCents'> & {
+    paidAtCentreCents: number;
+  };
 
 /** One that is unanswered, or else one of "same again", which keeps the match open to its receiver. */
 export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId' | 'status'> & { isSquad: boolean };
@@ -33,6 +35,7 @@ export const roster = listOfRows<RosterEntry>(
     photoUrl: smallPhotoUrl,
     status: sql`player.status`,
     tickedCents: sql`ticked_cents`,
+    frontedCents: sql`fronted_cents`,
     paidAtCentreCents,
   },
   sql`from match_players player join users on users.id = player.user_id where player.match_id = matches.id`,

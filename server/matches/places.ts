@@ -115,9 +115,9 @@ async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<
 /** Puts a party in, and tells the organiser. */
 export async function admit(w: Write, match: MatchRow, party: Party & Appearance) {
   const { userId: playerId, guestCount } = party;
-  const { tickedCents = 0, paidAtCentreCents = 0 } = entryOf(match, playerId) ?? {};
+  const { tickedCents = 0, frontedCents = 0, paidAtCentreCents = 0 } = entryOf(match, playerId) ?? {};
   const [after] = await together(
-    setPlace(w, match, { ...party, status: 'joined', tickedCents, paidAtCentreCents }),
+    setPlace(w, match, { ...party, status: 'joined', tickedCents, frontedCents, paidAtCentreCents }),
     notify(w, [match.organiserId], { type: 'player_joined', ...aboutMatch(match), playerId, guestCount }),
   );
   return after;

@@ -1,6 +1,7 @@
 // Who owes what between the players of a match.
 import type { PlayerMoney } from '../../src/types/api/matches';
 import { roundUpToUnit, sumOf } from '../../src/types/money';
+import { owedByCentre, paidToCentre } from './at-centre';
 import type { RosterEntry } from './people';
 import type { MatchRow } from './row';
 
@@ -23,25 +24,6 @@ function split(cents: number, { roster, bookerId, organiserId, occupied, currenc
   return shares.set(lastId, left);
 }
 
-/** A refund that names nobody comes out of the booker's money first, and then out of the others' in proportion. */
-function heldByCentre(cents: number, { roster, bookerId, currency }: MatchRow) {
-  const held = new Map<string, number>();
-  const others = roster.filter(({ userId }) => userId !== bookerId);
-  let claimed = sumOf(others, ({ paidAtCentreCents }) => paidAtCentreCents);
-  let left = cents;
-  for (const { userId, paidAtCentreCents } of [
-    ...others,
-    ...roster.filter(({ userId }) => userId === bookerId),
-  ]) {
-    const part = claimed > left ? roundUpToUnit((paidAtCentreCents * left) / claimed, currency) : left;
-    const own = Math.min(paidAtCentreCents, part);
-    held.set(userId, own);
-    claimed -= paidAtCentreCents;
-    left -= own;
-  }
-  return held;
-}
-
 export type Account = RosterEntry & PlayerMoney & { shareCents: number; isPaid: boolean };
 
 /** Of everyone who has ever been in the match. Nothing is owed for what was waived, or once it is cancelled. */
@@ -49,8 +31,8 @@ export function accountsOf(match: MatchRow): Account[] {
   const { priceCents, bookingPaidCents, bookingDueCents, cancelledBy, isBookingCancelled } = match;
   const shares = split(priceCents, match);
   const charged = cancelledBy ? undefined : split(bookingPaidCents + bookingDueCents, match);
-  const atCentre = heldByCentre(bookingPaidCents, match);
-  const fromCentre = isBookingCancelled ? heldByCentre(-bookingDueCents, match) : undefined;
+  const atCentre = paidToCentre(match);
+  const fromCentre = isBookingCancelled ? owedByCentre(match) : undefined;
   return match.roster.map((entry) => {
     const { userId, tickedCents } = entry;
     const shareCents = shares.get(userId) ?? 0;
@@ -75,6 +57,6 @@ export function organisersBalanceOf({ organiserId }: MatchRow, accounts: Account
   return {
     toComeCents: total(1),
     toGiveBackCents: total(-1),
-    leavers: others.filter(({ status, dueCents }) => status !== 'joined' && dueCents < 0),
+    leavers: others.filter(({ status, dueCents }) => status !== 'joined' && dueCents !== 0),
   };
 }

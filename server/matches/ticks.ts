@@ -14,7 +14,7 @@ function tickedAfter(account: Account, { isPaid, tickedCents }: Tick, currency: 
   if (!isPaid) return 0;
   if (tickedCents === undefined) return account.tickedCents + Math.max(0, account.dueCents);
   requirePayable(tickedCents, currency, 'tickedCents');
-  if (tickedCents < -account.paidAtCentreCents)
+  if (tickedCents < -account.paidAtCentreCents - account.frontedCents)
     throw invalidField('tickedCents', `That gives ${account.displayName} back more than they paid.`);
   return tickedCents;
 }

@@ -175,20 +175,82 @@ test('on a cancelled booking the organiser gives back the ticks, and the centre 
 
 test('a refund that names nobody leaves the players no more between them than the centre still has', async () => {
   const { members, desk, booking, ownOf } = await addGame([0, 0, 0]);
-  for (const [index, cents] of [1000, 4000, 2000].entries())
+  for (const [index, cents] of [1000, 4000, 1000].entries())
     await desk.pay(booking, cents, 'card', members[index].id);
-  await desk.refund(booking, 3000, 'card');
+  await desk.refund(booking, 2000, 'card');
   const owns = await Promise.all(members.map(ownOf));
   assert.deepEqual(
     owns.map(({ paidCents }) => paidCents),
-    [0, 2667, 1333],
+    [0, 3200, 800],
   );
   await desk.cancel(booking);
   assert.deepEqual(await Promise.all(members.map(owedBackTo)), [
     [],
-    [['from_centre', 2667]],
-    [['from_centre', 1333]],
+    [['from_centre', 3200]],
+    [['from_centre', 800]],
   ]);
+});
+
+test('an overpayment that goes back to the booker takes nothing from a player who paid by name', async () => {
+  const { members, desk, booking, ownOf } = await addGame([0, 0, 0, 0]);
+  await desk.pay(booking, 8000, 'card', members[1].id);
+  await admin.patch(`/bookings/${booking.id}`, { priceCents: 6000 });
+  const payer = (await desk.ledger(booking)).payers.find(({ userId }) => userId === members[1].id);
+  assert.deepEqual([payer.overpaidCents, payer.isBooker], [6500, false]);
+  await desk.refund(booking, 2000, 'card');
+  assert.equal((await ownOf(members[1])).dueCents, -6500);
+});
+
+test('a booker who has paid the centre and hands over is owed it, and gives it back if the centre refunds them', async () => {
+  const {
+    organiser: booker,
+    members: [, heir],
+    path,
+    desk,
+    booking,
+    ownOf,
+  } = await addGame([0, 0, 0, 0]);
+  const handOver = (from, to) => from.put(`${path}/organiser`, { userId: to.id });
+  await desk.pay(booking, 5000, 'card');
+  await handOver(booker, heir);
+  await desk.pay(booking, 3000, 'card');
+  assert.deepEqual([(await ownOf(booker)).dueCents, (await ownOf(heir)).paidCents], [-3000, 0]);
+  await handOver(heir, booker);
+  assert.equal((await ownOf(heir)).dueCents, -1000);
+  await handOver(booker, heir);
+  assert.deepEqual(await owedBackTo(booker), [['from_organiser', 3000]]);
+
+  await heir.put(`${path}/players/${booker.id}/paid`, { isPaid: true, tickedCents: -3000 });
+  await desk.cancel(booking);
+  assert.deepEqual(await Promise.all([booker, heir].map(owedBackTo)), [
+    [
+      ['from_centre', 8000],
+      ['to_organiser', 3000],
+    ],
+    [['from_players', 3000]],
+  ]);
+});
+
+test('a leaver who had their money from the organiser, and then from the centre, is named until it is back', async () => {
+  const {
+    organiser,
+    members: [, leaver],
+    path,
+    tick,
+    desk,
+    booking,
+  } = await addGame([0, 0]);
+  await desk.pay(booking, 2000, 'cash', leaver.id);
+  await leaver.post(`${path}/leave`);
+  await tick(leaver, { tickedCents: -2000 });
+  await desk.refund(booking, 2000, 'cash', leaver.id);
+  const { leavers } = await organiser.get(path);
+  assert.deepEqual(
+    leavers.map(({ userId, dueCents }) => [userId, dueCents]),
+    [[leaver.id, 2000]],
+  );
+  assert.deepEqual(await owedBackTo(leaver), [['to_organiser', 2000]]);
+  assert.deepEqual([(await tick(leaver)).leavers, await owedBackTo(leaver)], [[], []]);
 });
 
 test('money stays with the match that it was paid for, when its booking gets another', async () => {

@@ -5,7 +5,7 @@ import { readBookingAsStaff } from '../bookings/access';
 import { statement, type Db } from '../db/database';
 import { ledgerEntries } from '../db/schema';
 import { readAdjustmentsOf } from '../ledger/adjustments';
-import { accountsOf } from '../matches/shares';
+import { accountsOf, type Account } from '../matches/shares';
 import { readMatchesOf, type MatchRow } from '../matches/view';
 import { momentOf } from '../time';
 import { selectEntries, toEntry, type NamedEntry } from './entry-view';
@@ -19,18 +19,27 @@ const selectOfBooking = statement('select_named_entries_of_booking', (db) =>
 
 export const readNamedEntries = (db: Db, bookingId: string) => selectOfBooking(db, { id: bookingId });
 
-function payersOf(match: MatchRow | undefined, entries: NamedEntry[]): Payer[] {
-  const payers = new Map<string, Omit<Payer, 'paidAtCentreCents'>>();
-  for (const { userId, displayName: name, status, shareCents, dueCents } of match ? accountsOf(match) : [])
-    if (status === 'joined')
-      payers.set(userId, { userId, name, shareCents, dueCents: Math.max(0, dueCents) });
-  for (const { payerId: userId, payerName: name } of entries)
-    if (userId && name && !payers.has(userId))
-      payers.set(userId, { userId, name, shareCents: 0, dueCents: 0 });
-  return [...payers.values()].map((payer) => ({
-    ...payer,
-    paidAtCentreCents: refundableOf(entries, payer.userId),
-  }));
+function payersOf(bookerId: string | null, match: MatchRow | undefined, entries: NamedEntry[]) {
+  const payers = new Map<string, Payer>();
+  function add(userId: string, name: string, account?: Account) {
+    const paidAtCentreCents = refundableOf(entries, userId);
+    const dueCents = account?.dueCents ?? -paidAtCentreCents;
+    payers.set(userId, {
+      userId,
+      name,
+      shareCents: account?.shareCents ?? 0,
+      dueCents: Math.max(0, dueCents),
+      paidAtCentreCents,
+      overpaidCents: Math.min(paidAtCentreCents, Math.max(0, -dueCents)),
+      isBooker: userId === bookerId,
+    });
+  }
+  for (const account of match ? accountsOf(match) : [])
+    if (account.status === 'joined' || account.paidAtCentreCents > 0)
+      add(account.userId, account.displayName, account);
+  for (const { payerId, payerName } of entries)
+    if (payerId && payerName && !payers.has(payerId)) add(payerId, payerName);
+  return [...payers.values()];
 }
 
 export async function readBookingLedger(db: Db, staff: Me, id: string): Promise<BookingLedger> {
@@ -47,6 +56,6 @@ export async function readBookingLedger(db: Db, staff: Me, id: string): Promise<
       ...momentOf(booking.timezone, row.madeAt),
       id: String(row.id),
     })),
-    payers: payersOf(match, entries),
+    payers: payersOf(booking.userId, match, entries),
   };
 }

@@ -49,6 +49,7 @@ ALTER TABLE "centres" ADD COLUMN "business_details" text;--> statement-breakpoin
 ALTER TABLE "centres" ADD COLUMN "vat_percent" numeric(5, 2);--> statement-breakpoint
 ALTER TABLE "customers" ADD COLUMN "is_to_erase" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "match_players" ADD COLUMN "ticked_cents" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "match_players" ADD COLUMN "fronted_cents" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 -- The opening day of an instant: the day before, while a late night under the hours of that day still runs.
 CREATE FUNCTION "opening_day_at"(centre text, instant timestamptz) RETURNS date LANGUAGE sql STABLE AS $$
 	SELECT CASE WHEN hours ->> 'closeTime' <= hours ->> 'openTime' AND clock::time < (hours ->> 'closeTime')::time

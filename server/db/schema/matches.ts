@@ -65,6 +65,8 @@ export const matchPlayers = pgTable(
     guestNames: guestNames(),
     // What they have handed the organiser, less what they got back.
     tickedCents: money('ticked_cents').notNull().default(0),
+    // What the centre had taken under no name when they handed the match over.
+    frontedCents: money('fronted_cents').notNull().default(0),
     status: text('status', { enum: ['joined', 'left', 'removed'] }).notNull(),
     joinedAt: instant('joined_at').notNull(),
     // The joins before the latest that still count toward the hourly limit.

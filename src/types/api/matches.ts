@@ -7,7 +7,9 @@ import { cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './
 
 /** For the organiser, and each player's own. */
 const PlayerMoney = z.object({
-  paidCents: count.describe('What the organiser has ticked, and what they paid the centre by name'),
+  paidCents: count.describe(
+    'What the organiser has ticked, and what they paid the centre by name or before handing over',
+  ),
   tickedCents: count.describe('What they have handed the organiser, less what they got back'),
   dueCents: count.describe('What they owe the organiser. Below zero, the organiser is to give it back'),
   fromCentreCents: count.describe('What the centre is to refund them, once the booking is cancelled'),
@@ -46,7 +48,9 @@ export const Match = z.object({
   leavers: z
     .array(PlayerMoney.extend({ userId: text, displayName: text }))
     .optional()
-    .describe('For the organiser: those who left or were removed, and are to get money back'),
+    .describe(
+      'For the organiser: those who left or were removed, and have money to get back or to give back',
+    ),
   level,
   isPublic: z.boolean(),
   searchPublished: z.boolean(),

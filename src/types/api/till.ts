@@ -58,6 +58,8 @@ const Payer = z.object({
   shareCents: count.describe('With their guests. 0 for someone who is no longer in the match'),
   dueCents: count.describe('What is left of their share, after the organiser’s tick too'),
   paidAtCentreCents: count.describe('The most that can be refunded under their name'),
+  overpaidCents: count.describe('The part of that which is over their share. All of it, if they have none'),
+  isBooker: z.boolean(),
 });
 export type Payer = z.infer<typeof Payer>;
 

@@ -10,7 +10,7 @@ export const isAhead = (scene, match) => !match.isCancelled && match.booking.sta
 export function admit(match, player, places) {
   const before = partyOf(match, player);
   match.parties = match.parties.filter((party) => party !== before);
-  match.parties.push({ player, places, isIn: true, tickedCents: before?.tickedCents ?? 0 });
+  match.parties.push({ tickedCents: 0, frontedCents: 0, ...before, player, places, isIn: true });
 }
 
 /** Undefined where rounding up leaves the booker less than nothing, since the rules then give only the sum. */
@@ -33,9 +33,19 @@ function namedOf(match, { player }) {
   return Math.max(0, sumOf(named));
 }
 
-/** Undefined where a refund that named nobody gave some of it back, since the rules then give only a limit. */
+const namedIn = (match) => match.parties.reduce((sum, party) => sum + namedOf(match, party), 0);
+
+/** What was paid toward the charge under no name, and is no earlier organiser's. Below zero after some refunds. */
+export const outlayIn = (match) =>
+  Math.min(paidOn(match.booking), chargeOf(match.booking)) -
+  namedIn(match) -
+  sumOf(match.parties, 'frontedCents');
+
+/** Undefined where a refund that named nobody may have given some of it back, since the rules then give only a limit. */
 export function paidByParty(match, party) {
-  const namedCents = match.parties.reduce((sum, one) => sum + namedOf(match, one), 0);
-  const ownCents = namedOf(match, party);
-  return ownCents && namedCents > paidOn(match.booking) ? undefined : party.tickedCents + ownCents;
+  const { tickedCents, frontedCents } = party;
+  const namedCents = namedOf(match, party);
+  const isUnsure =
+    (namedCents > 0 && namedIn(match) > paidOn(match.booking)) || (frontedCents > 0 && outlayIn(match) < 0);
+  return isUnsure ? undefined : tickedCents + namedCents + frontedCents;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { guestCount, pick, priceIn, which } from '../inputs';
-import { admit, isAhead, membersOf, occupiedIn, owedBy, paidByParty, partyOf } from '../squad';
+import { admit, isAhead, membersOf, occupiedIn, owedBy, outlayIn, paidByParty, partyOf } from '../squad';
 import { addMatch } from './bookings';
 
 const aheadOf = (scene) => scene.matches.filter((match) => isAhead(scene, match));
@@ -21,7 +21,8 @@ async function tick(scene, input, change) {
   const members = scene.matches
     .filter(({ organiser }) => !organiser.isGone)
     .flatMap((match) => membersOf(match).map((party) => ({ match, party })))
-    .filter(({ match, party }) => party.player !== match.organiser && owedBy(match, party) !== undefined);
+    .filter(({ match, party }) => party.player !== match.organiser)
+    .filter(({ match, party }) => [owedBy, paidByParty].every((of) => of(match, party) !== undefined));
   const { match, party } = pick(members, input.member) ?? {};
   if (!match) return false;
   const { body, tickedCents } = change(match, party);
@@ -118,6 +119,8 @@ export const matchActions = {
       const { match, party } = pickMember(scene, input.member);
       if (!match) return false;
       await scene.send(match.organiser, 'PUT', `/matches/${match.id}/organiser`, { userId: party.player.id });
+      if (party.player !== match.organiser)
+        partyOf(match, match.organiser).frontedCents += Math.max(0, outlayIn(match));
       return Object.assign(match, { organiser: party.player });
     },
   },
