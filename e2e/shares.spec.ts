@@ -71,7 +71,7 @@ test('six are ticked at 8.00 and a party of four leaves, so nobody is paid up', 
     await host.role('checkbox', `${displayName} has paid €13.34`).click();
   await expect(summary).toHaveText('Everyone has paid');
   await host.role('checkbox', `${player.displayName} has paid €13.34`).click();
-  await expect(summary).toHaveText('4 of 5 paid · €13.34 to come');
+  await expect(summary).toHaveText('4 of 5 paid · €5.34 to come');
 });
 
 test('a share that falls after it was paid leaves the rest to give back', async ({ openPhone, product }) => {
@@ -134,7 +134,9 @@ test('a cancelled match says what goes back, from the organiser and from the cen
   await host.tap('Yes, cancel match');
 
   await expect(app.text(`${organiser.displayName} owes you €8.00.`)).toBeVisible();
+  await expect(app.button(/^Give back/)).toHaveCount(0);
   await expect(host.text(/^€8.00 to give back$/)).toBeVisible();
+  await expect(host.text('The centre owes you')).toHaveCount(0);
   await expect(host.text(/Everyone has paid|to come/)).toHaveCount(0);
   await giveBack(host, '€8.00', player);
   await expect(app.heading('Money back')).toHaveCount(0);
@@ -198,6 +200,46 @@ test('nobody is said to have paid for a match that the centre waived', async ({ 
   await host.tap('More');
   await host.tap('Who has paid');
   await expect(host.text('Nothing to collect')).toBeVisible();
+});
+
+test('a share is shown as it is charged after part of the price is waived', async ({
+  openPhone,
+  product,
+}) => {
+  const { organiser, player, match } = await fullMatch(product);
+  await pay(product, match.bookingId, 4000);
+  await product.admin.put(`/bookings/${match.bookingId}/settlement`, { state: 'waived' });
+  await tick(organiser, match, player);
+  const app = await openPhone(player);
+  await app.tap(/Joined/);
+  for (const text of [/^€4.00$/, /^Paid$/]) await expect(app.text(text)).toBeVisible();
+});
+
+test('a booker who paid and handed over is owed it, and owes it back once the centre is to refund them', async ({
+  openPhone,
+  product,
+}) => {
+  const { organiser: booker, player: heir, players, match } = await fullMatch(product);
+  await pay(product, match.bookingId, 8000);
+  await tick(booker, match, players[1]);
+  const [app, host] = await Promise.all([openPhone(booker), openPhone(heir)]);
+  await app.page.goto(`/bookings/${match.bookingId}`);
+  await app.tap('Cancel booking');
+  await expect(app.text('You are to give them back €8.00.')).toBeVisible();
+  await app.page.goto(`/matches/${match.id}`);
+  await booker.put(`/matches/${match.id}/organiser`, { userId: heir.id });
+  await expect(app.text(`You have paid €80.00. ${heir.displayName} owes you €72.00.`)).toBeVisible();
+
+  await host.tap(/^You owe players €72.00/);
+  await host.tap(/^Who has paid/);
+  await giveBack(host, '€72.00', booker);
+  await host.tap('Done');
+  await booker.post(`/bookings/${match.bookingId}/cancel`, {});
+  await expect(app.text(`You owe ${heir.displayName} €72.00.`)).toBeVisible();
+  await expect(app.text('The centre owes you €80.00.')).toBeVisible();
+  await host.tap(`Get back €72.00 from ${booker.displayName}`);
+  await host.tap('Yes, I have it');
+  await expect(app.text(`You owe ${heir.displayName}`)).toHaveCount(0);
 });
 
 test('the delete dialog says first what is to refund, and that desk bookings stand', async ({

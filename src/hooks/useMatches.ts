@@ -149,10 +149,6 @@ export const matchHints = (id?: string): Hint[] => [
   { topic: 'listings' },
 ];
 
-/** A tick settles the amount that was on screen, whichever way it was owed, even if the shares have just changed. */
-const tickOf = ({ tickedCents, dueCents }: Payer, isPaid: boolean): Tick =>
-  isPaid ? { isPaid, tickedCents: tickedCents + dueCents } : { isPaid };
-
 export function useMatchWrites() {
   const write = useWrite();
   const change = (what: string, id: string, ...request: Change) =>
@@ -160,6 +156,11 @@ export function useMatchWrites() {
   /** A booking names its match. */
   const startOrEnd = (what: string, ...request: Change) =>
     write({ what, request, hints: [...matchHints(), { topic: 'booking' }], store: storeMatch });
+  const setTicked = (id: string, { userId, displayName }: Payer, tickedCents: number) =>
+    change(`Your note of ${displayName}’s money`, id, 'PUT', path`/matches/${id}/players/${userId}/paid`, {
+      isPaid: tickedCents !== 0,
+      tickedCents: tickedCents || undefined,
+    } satisfies Tick);
   return {
     createMatch: (bookingId: string, match: NewMatch) =>
       startOrEnd('Creating the match', 'POST', path`/bookings/${bookingId}/match`, match),
@@ -193,14 +194,9 @@ export function useMatchWrites() {
     changeMatch: (id: string, changes: MatchChanges) =>
       change('Your change to the match', id, 'PATCH', path`/matches/${id}`, changes),
     replaceLink: (id: string) => change('Replacing the link', id, 'POST', path`/matches/${id}/link`),
-    setPaid: (id: string, payer: Payer, isPaid: boolean) =>
-      change(
-        `The tick for ${payer.displayName}`,
-        id,
-        'PUT',
-        path`/matches/${id}/players/${payer.userId}/paid`,
-        tickOf(payer, isPaid),
-      ),
+    setTicked,
+    /** It is for the amount that was on screen, whichever way it was owed, even if the shares have just changed. */
+    settle: (id: string, payer: Payer) => setTicked(id, payer, payer.tickedCents + payer.dueCents),
     handOver: (id: string, userId: string) =>
       change('Handing over the match', id, 'PUT', path`/matches/${id}/organiser`, { userId }),
     removePlayer: (id: string, userId: string) =>

@@ -20,8 +20,11 @@ export const totalOf = (match: Match, amountOf: (payer: Payer) => number) =>
   );
 
 /** Someone can owe nothing without having paid, if the centre waived the price. */
-export const hasPaidShare = ({ paidCents = 0, shareCents = 0 }: MatchPlayer) =>
-  paidCents > 0 && paidCents >= shareCents;
+export const hasPaidShare = ({ paidCents = 0, isPaid = false }: MatchPlayer) => paidCents > 0 && isPaid;
+
+/** In a match that is on. Less than `shareCents` if the centre waived part of the price. */
+export const chargedShareOf = (player: MatchPlayer) =>
+  hasMoney(player) ? player.paidCents + player.dueCents : player.shareCents;
 
 function describeToCome(match: Match, toComeCents: number) {
   const others = othersIn(match);
@@ -36,7 +39,9 @@ export function describePayments(match: Match) {
   const { toComeCents, toGiveBackCents = 0, currency, status } = match;
   if (toComeCents === undefined) return undefined;
   return [
-    (status !== 'cancelled' || toComeCents > 0) && describeToCome(match, toComeCents),
+    status === 'cancelled'
+      ? toComeCents > 0 && `${formatMoney(toComeCents, currency)} to come back`
+      : describeToCome(match, toComeCents),
     toGiveBackCents > 0 && `${formatMoney(toGiveBackCents, currency)} to give back`,
   ]
     .filter(Boolean)
@@ -49,7 +54,9 @@ export function describeOwnDue(match: Match, { paidCents = 0, dueCents = 0 }: Ma
   const name = organiserNameOf(match);
   const amount = formatMoney(Math.abs(dueCents), match.currency);
   const debt = dueCents > 0 ? `You owe ${name} ${amount}.` : `${name} owes you ${amount}.`;
-  return paidCents > 0 ? `You have paid ${formatMoney(paidCents, match.currency)}. ${debt}` : debt;
+  return paidCents > 0 && match.status !== 'cancelled'
+    ? `You have paid ${formatMoney(paidCents, match.currency)}. ${debt}`
+    : debt;
 }
 
 /** What giving up a place means for a player's money. */
@@ -57,6 +64,14 @@ export const describeOwnReturn = (match: Match, own: MatchPlayer | undefined) =>
   own?.paidCents !== undefined &&
   own.paidCents > 0 &&
   `You have paid ${formatMoney(own.paidCents, match.currency)}, which ${organiserNameOf(match)} is to give back.`;
+
+/** For the organiser. They answer for what was paid at the centre only while the pitch is kept, and not to its booker. */
+export function describeCancelling(match: Match, releasesPitch: boolean) {
+  const cents = totalOf(match, ({ userId, tickedCents, paidCents }) =>
+    releasesPitch || userId === match.bookerId ? tickedCents : paidCents,
+  );
+  return cents > 0 && `You are to give them back ${formatMoney(cents, match.currency)}.`;
+}
 
 /** What the organiser has taken from the others. */
 export function describeCollected(match: Match) {

@@ -1,22 +1,20 @@
-import { describeRefund } from '../../components/booking/balance';
 import { DeadlineNotice, Ticket } from '../../components/booking/Ticket';
 import { AddToCalendar } from '../../components/calendar/AddToCalendar';
 import { CentreContact } from '../../components/centre/CentreContact';
-import { lookUp, sentences } from '../../components/format';
+import { lookUp } from '../../components/format';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
-import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
 import { Notice, OfflineReason } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
 import { canCancelAt } from '../../hooks/moments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useBooking, useBookingWrites } from '../../hooks/useBookings';
+import { useBooking } from '../../hooks/useBookings';
 import { useNow } from '../../hooks/useNow';
 import type { Booking } from '../../types/api/bookings';
-import { formatKickOff } from '../../types/phrases';
 import type { ScreenProps } from '../../types/routes';
+import { CancelBookingDialog } from './CancelBookingDialog';
 import { CreateMatchDialog } from './CreateMatchDialog';
 
 function StatusNotice({ booking: { status, cancelReason } }: { booking: Booking }) {
@@ -34,7 +32,6 @@ function StatusNotice({ booking: { status, cancelReason } }: { booking: Booking 
 
 function BookingDetail({ booking }: { booking: Booking }) {
   const navigation = useAppNavigation();
-  const { cancelBooking } = useBookingWrites();
   const { id, matchId } = booking;
   const openMatch = (matchId: string) => navigation.popTo('Match', { matchId });
   const now = useNow();
@@ -52,20 +49,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
           <DialogButton
             preset="quietDanger"
             label="Cancel booking"
-            dialog={
-              <ConfirmDialog
-                title="Cancel this booking?"
-                message={sentences(
-                  describeRefund(booking),
-                  `${booking.pitchName} on ${formatKickOff(booking)} becomes free for others.`,
-                  matchId && 'Its match is cancelled too, and the players are told.',
-                )}
-                confirmLabel="Yes, cancel booking"
-                closeLabel="Keep booking"
-                isDestructive
-                onConfirm={() => cancelBooking(id)}
-              />
-            }
+            dialog={<CancelBookingDialog booking={booking} />}
           />
         )}
       </Content>

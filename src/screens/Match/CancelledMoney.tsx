@@ -6,18 +6,12 @@ import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { Creditors } from './Creditors';
 
-function describeCentresDebt({ bookingDueCents = 0, currency, isOwnBooking }: Match, ownCents = 0) {
-  if (isOwnBooking && bookingDueCents < 0)
-    return `The centre is to refund ${formatMoney(-bookingDueCents, currency)} on your booking.`;
-  return ownCents > 0 && `The centre owes you ${formatMoney(ownCents, currency)}.`;
-}
-
 /** Nothing is owed for a cancelled match, so all that is left is what goes back. */
 export function CancelledMoney({ match }: { match: Match }) {
   const own = useOwnPlace(match);
   const debts = [
     own && describeOwnDue(match, own),
-    describeCentresDebt(match, own?.fromCentreCents),
+    own?.fromCentreCents && `The centre owes you ${formatMoney(own.fromCentreCents, match.currency)}.`,
     describePayments(match),
   ].filter(Boolean);
   if (debts.length === 0) return null;
@@ -27,7 +21,7 @@ export function CancelledMoney({ match }: { match: Match }) {
       {debts.map((debt, index) => (
         <Text key={index}>{debt}</Text>
       ))}
-      <Creditors match={match} />
+      {match.viewer === 'organiser' && <Creditors match={match} />}
     </Card>
   );
 }

@@ -16,17 +16,34 @@ interface Props {
   reason: string;
 }
 
+const givingBack = (name: string, amount: string) => ({
+  label: `Give back ${amount}`,
+  fullLabel: `Give back ${amount} to ${name}`,
+  question: `Have you given ${name} ${amount}?`,
+  answer: 'Yes, I gave it back',
+  done: `${name} has had ${amount} back.`,
+});
+
+const gettingBack = (name: string, amount: string) => ({
+  label: `Get back ${amount}`,
+  fullLabel: `Get back ${amount} from ${name}`,
+  question: `You gave ${name} ${amount} that is now theirs from the centre. Have you had it back?`,
+  answer: 'Yes, I have it',
+  done: `You have had ${amount} back from ${name}.`,
+});
+
 /** It asks in place, since the list can be in a sheet and a dialog would replace that. */
 function Creditor({ match, payer, reason }: Props) {
-  const { setPaid } = useMatchWrites();
+  const { settle } = useMatchWrites();
   // The question is about one amount, and goes if that changes.
   const [askedCents, setAskedCents] = useState<number>();
   const { userId, displayName, photoUrl = null, dueCents } = payer;
-  const amount = formatMoney(-dueCents, match.currency);
+  const amount = formatMoney(Math.abs(dueCents), match.currency);
+  const words = (dueCents < 0 ? givingBack : gettingBack)(displayName, amount);
   const isAsking = askedCents === dueCents;
-  async function giveBack() {
-    await setPaid(match.id, payer, true);
-    showToast(`${displayName} has had ${amount} back.`);
+  async function note() {
+    await settle(match.id, payer);
+    showToast(words.done);
   }
   return (
     <Stack gap="s">
@@ -36,8 +53,8 @@ function Creditor({ match, payer, reason }: Props) {
             preset="secondary"
             isSmall
             writes
-            label={`Give back ${amount}`}
-            fullLabel={`Give back ${amount} to ${displayName}`}
+            label={words.label}
+            fullLabel={words.fullLabel}
             onPress={() => setAskedCents(dueCents)}
           />
         )}
@@ -45,10 +62,10 @@ function Creditor({ match, payer, reason }: Props) {
       {isAsking && (
         <>
           <Text preset="caption" role="alert">
-            Have you given {displayName} {amount}? The app only notes it, and that cannot be undone.
+            {words.question} The app only notes it, and that cannot be undone.
           </Text>
           <Row wraps gap="s">
-            <ActionButton isCompact label="Yes, I gave it back" action={giveBack} />
+            <ActionButton isCompact label={words.answer} action={note} />
             <Button preset="quiet" isCompact label="Not yet" onPress={() => setAskedCents(undefined)} />
           </Row>
         </>
@@ -57,14 +74,16 @@ function Creditor({ match, payer, reason }: Props) {
   );
 }
 
-/** Those who have paid more than they owe, each with a way to note that they have had it back. */
+/** Money that is to go back, either way, each with a way to note that it has. A share has its tick instead. */
 export function Creditors({ match }: { match: Match }) {
-  const reason = match.status === 'cancelled' ? '' : 'Paid more than their share';
+  const isCancelled = match.status === 'cancelled';
+  const reason = isCancelled ? '' : 'Paid more than their share';
   const creditors = [
     ...othersIn(match)
       .filter(hasMoney)
+      .filter(({ dueCents }) => (isCancelled ? dueCents !== 0 : dueCents < 0))
       .map((payer) => ({ payer, reason })),
     ...(match.leavers ?? []).map((payer) => ({ payer, reason: 'No longer in the match' })),
-  ].filter(({ payer }) => payer.dueCents < 0);
+  ];
   return creditors.map((creditor) => <Creditor key={creditor.payer.userId} match={match} {...creditor} />);
 }

@@ -1,6 +1,6 @@
 import { sentences } from '../../components/format';
 import { PlacesBar } from '../../components/match/Places';
-import { describeOwnDue, describePayments } from '../../components/match/shares';
+import { chargedShareOf, describeOwnDue, describePayments } from '../../components/match/shares';
 import { List } from '../../components/primitives/Content';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
@@ -19,7 +19,10 @@ const monthOf = ({ localDate }: Match) => `${dateParts(localDate).month} ${local
 
 const describeShare = (match: Match, own: MatchPlayer | undefined) =>
   own?.shareCents !== undefined &&
-  sentences(`Your share: ${formatMoney(own.shareCents, match.currency)}.`, describeOwnDue(match, own));
+  sentences(
+    `Your share: ${formatMoney(chargedShareOf(own) ?? 0, match.currency)}.`,
+    describeOwnDue(match, own),
+  );
 
 function PastMatch({ match }: { match: Match }) {
   const navigation = useAppNavigation();

@@ -1,4 +1,5 @@
-import { describePayments, hasMoney } from '../../components/match/shares';
+import { useRef } from 'react';
+import { chargedShareOf, describePayments, hasMoney } from '../../components/match/shares';
 import { PersonRow } from '../../components/people/PersonRow';
 import { useDrawnCount } from '../../components/primitives/firstFrame';
 import { Divider } from '../../components/primitives/layout';
@@ -27,12 +28,16 @@ function describePaid({ paidCents, tickedCents, dueCents }: PlayerMoney, currenc
 }
 
 function Payment({ match, player }: { match: Match; player: MatchPlayer & PlayerMoney }) {
-  const { setPaid } = useMatchWrites();
+  const { settle, setTicked } = useMatchWrites();
   const isOffline = useIsOffline();
   const isPaidUp = player.dueCents <= 0;
-  const paid = useSavedValue(isPaidUp, (isPaid) => setPaid(match.id, player, isPaid));
-  // Less than `shareCents` if the centre waived part of the price.
-  const share = formatMoney(player.paidCents + player.dueCents, match.currency);
+  // Unticking a top-up leaves what was paid before it.
+  const beforeTick = useRef(0);
+  const paid = useSavedValue(isPaidUp, async (isPaid) => {
+    await (isPaid ? settle(match.id, player) : setTicked(match.id, player, beforeTick.current));
+    beforeTick.current = isPaid && !isPaidUp ? player.tickedCents : 0;
+  });
+  const share = formatMoney(chargedShareOf(player) ?? 0, match.currency);
   const hasNoTickToUndo = isPaidUp && player.tickedCents <= 0;
   return (
     <>
@@ -61,7 +66,7 @@ const Share = ({ match, player }: { match: Match; player: MatchPlayer }) => (
     detail={lines(describeGuests(player), player.userId === match.organiserId && 'Your own share')}
   >
     <Text preset="figure" color="muted">
-      {formatMoney(player.shareCents ?? 0, match.currency)}
+      {formatMoney(chargedShareOf(player) ?? 0, match.currency)}
     </Text>
   </PersonRow>
 );
@@ -74,7 +79,7 @@ export function Payments({ match }: { match: Match }) {
       <Text preset="label" role="status">
         {describePayments(match) ?? 'Payments show once this match has been refreshed.'}
       </Text>
-      {Boolean(match.toGiveBackCents) && (
+      {Boolean(match.toGiveBackCents || match.leavers?.length) && (
         <>
           <Creditors match={match} />
           <Divider />

@@ -1,4 +1,4 @@
-import { describeOwnDue, hasPaidShare } from '../../components/match/shares';
+import { chargedShareOf, describeOwnDue, hasPaidShare } from '../../components/match/shares';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Text } from '../../components/primitives/Text';
@@ -17,8 +17,9 @@ export const PaidMark = ({ player }: { player: MatchPlayer | undefined }) =>
 
 export function YourShare({ match }: { match: Match }) {
   const own = useOwnPlace(match);
-  if (own?.shareCents === undefined) return null;
-  const { shareCents, guestCount } = own;
+  const shareCents = own && chargedShareOf(own);
+  if (!own || shareCents === undefined) return null;
+  const { guestCount } = own;
   const due = own.dueCents === 0 && !hasPaidShare(own) ? 'You owe nothing.' : describeOwnDue(match, own);
   return (
     <Stack>

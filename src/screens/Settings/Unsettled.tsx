@@ -18,7 +18,9 @@ function describeStake(match: Match, userId: string | undefined, isBookingCancel
   const stake = own && isBookingCancelled ? { ...own, paidCents: own.tickedCents } : own;
   if (match.viewer !== 'organiser') return describeOwnReturn(match, stake);
   const collected = describeCollected(match);
-  return collected && `${collected} Give it back, or pass it on if the match goes ahead.`;
+  return (
+    collected && `${collected} ${isBookingCancelled ? 'Give it back' : 'Pass it on to the next organiser'}.`
+  );
 }
 
 export function Unsettled() {

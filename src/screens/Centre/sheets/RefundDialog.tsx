@@ -5,7 +5,7 @@ import { useLedger, usePaymentWrites } from '../../../hooks/usePayments';
 import { useReservation } from '../../../hooks/useReservations';
 import type { Reservation } from '../../../types/api/desk';
 import type { NewEntry } from '../../../types/api/till';
-import { formatMoney } from '../../../types/money';
+import { formatMoney, sumOf } from '../../../types/money';
 import { EntryFields, useEntryForm } from './money/entryForm';
 import { describeMethods, lastPaymentOf, nameBooking } from './money/ledger';
 
@@ -18,12 +18,23 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
   const money = (cents: number) => formatMoney(cents, currency);
   const finish = useFinishDialog(({ amountCents }: NewEntry) => showToast(`Refunded ${money(amountCents)}.`));
   const toRefundCents = Math.max(0, -dueCents);
+  // While the booking stands, its booker settles with the players.
+  const claimants =
+    status === 'confirmed'
+      ? []
+      : payers.filter(({ isBooker, overpaidCents }) => !isBooker && overpaidCents > 0);
+  const bookersCents = Math.max(0, toRefundCents - sumOf(claimants, ({ overpaidCents }) => overpaidCents));
   const form = useEntryForm({
     currency,
     payers: payers.filter(({ paidAtCentreCents }) => paidAtCentreCents > 0),
+    proposedPayer: bookersCents === 0 ? claimants[0] : undefined,
     propose: (payer) => ({
-      amountCents: Math.min(toRefundCents, payer?.paidAtCentreCents ?? toRefundCents),
-      method: lastPaymentOf(entries.filter(({ payerId }) => !payer || payerId === payer.userId))?.method,
+      amountCents: payer ? Math.min(toRefundCents, payer.overpaidCents) : bookersCents,
+      method: lastPaymentOf(
+        entries.filter(({ payerId }) =>
+          payer ? payerId === payer.userId : !claimants.some(({ userId }) => userId === payerId),
+        ),
+      )?.method,
     }),
     save: (entry) => finish(refund(id, { ...entry, paidCents }).then(() => entry)),
   });
@@ -46,6 +57,9 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
         hint={[
           `${money(paidCents)} was paid${methods && ` (${methods})`}.`,
           toRefundCents > 0 && toRefundCents < paidCents && `${money(toRefundCents)} of it is to refund.`,
+          ...claimants.map(
+            ({ name, paidAtCentreCents }) => `${name} paid ${money(paidAtCentreCents)} of it by name.`,
+          ),
           isDueAgain && 'The booking stands, so some of its price will be due again.',
         ]
           .filter(Boolean)

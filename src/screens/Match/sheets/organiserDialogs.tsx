@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { describeRefund } from '../../../components/booking/balance';
 import { sentences } from '../../../components/format';
 import { LevelChoice } from '../../../components/match/LevelChoice';
-import { describeCollected, othersIn, totalOf } from '../../../components/match/shares';
+import { describeCancelling, describeCollected, othersIn } from '../../../components/match/shares';
 import { Avatar } from '../../../components/people/Avatar';
 import { ConfirmDialog, Sheet } from '../../../components/primitives/Dialog';
 import { FindingOutNotice } from '../../../components/primitives/FindingOutNotice';
@@ -16,7 +16,6 @@ import { useBooking, useBookingWrites } from '../../../hooks/useBookings';
 import { useMatch, useMatchWrites } from '../../../hooks/useMatches';
 import { useNow } from '../../../hooks/useNow';
 import type { Match } from '../../../types/api/matches';
-import { formatMoney } from '../../../types/money';
 import { formatDeadline } from '../../../types/phrases';
 import { Payments } from '../Payments';
 
@@ -74,8 +73,9 @@ export function HandOverDialog({ match }: { match: Match }) {
       title="Hand over the match"
       message={sentences(
         `You stay in as a player, and only they can hand it back. The booking stays ${match.isOwnBooking ? 'yours' : 'with whoever made it'}.`,
-        collected &&
-          `${collected} The ticks stay with the match, so pass it on${match.bookingPaidCents ? ', less what you have paid the centre' : ''}.`,
+        collected && `${collected} The ticks stay with the match, so pass it on.`,
+        Boolean(match.bookingPaidCents) &&
+          'What you have paid the centre counts toward your share, and they owe you the rest.',
       )}
       confirmLabel="Yes, hand over"
       closeLabel="Keep organising"
@@ -128,16 +128,12 @@ export function CancelMatchDialog({ match }: { match: Match }) {
   const keeping = match.isOwnBooking
     ? 'You keep the booking of the pitch.'
     : 'Whoever booked the pitch keeps it.';
-  // The organiser answers for what was paid at the centre only while the pitch is kept, and not to its booker.
-  const toGiveBackCents = totalOf(match, ({ userId, tickedCents, paidCents }) =>
-    releasesPitch || userId === match.bookerId ? tickedCents : paidCents,
-  );
   return (
     <ConfirmDialog
       title="Cancel this match?"
       message={sentences(
         'The players are told.',
-        toGiveBackCents > 0 && `You are to give them back ${formatMoney(toGiveBackCents, match.currency)}.`,
+        describeCancelling(match, releasesPitch),
         releasesPitch ? 'The pitch becomes free for others.' : keeping,
         releasesPitch && describeRefund({ paidCents: match.bookingPaidCents, currency: match.currency }),
       )}

@@ -16,14 +16,16 @@ const METHODS = PAYMENT_METHODS.map((value) => ({ value, label: METHOD_NAMES[val
 interface EntryRules {
   currency: string;
   payers: Payer[];
+  /** Who is named until someone else is chosen. */
+  proposedPayer?: Payer;
   /** What the fields hold until they are edited. */
   propose(payer: Payer | undefined): { amountCents: number; method: PaymentMethod | undefined };
   save(entry: NewEntry): Promise<unknown>;
 }
 
-export function useEntryForm({ currency, payers, propose, save }: EntryRules) {
-  const [payerId, choosePayer] = useState(NOBODY.value);
-  const payer = payers.find(({ userId }) => userId === payerId);
+export function useEntryForm({ currency, payers, proposedPayer, propose, save }: EntryRules) {
+  const [payerId, choosePayer] = useState<string>();
+  const payer = payerId ? payers.find(({ userId }) => userId === payerId) : proposedPayer;
   const proposal = propose(payer);
   const proposedAmount = proposal.amountCents > 0 ? priceAsTyped(proposal.amountCents, currency) : '';
   const readAmount = amountReader(currency);
@@ -32,7 +34,7 @@ export function useEntryForm({ currency, payers, propose, save }: EntryRules) {
     { amountCents: proposedAmount, method: proposal.method ?? '' },
     async (entry) => {
       await save({ ...entry, payerId: payer?.userId });
-      choosePayer(NOBODY.value);
+      choosePayer(undefined);
     },
   );
   const { saved, reset } = form;

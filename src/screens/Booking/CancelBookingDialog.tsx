@@ -1,0 +1,28 @@
+import { describeRefund } from '../../components/booking/balance';
+import { sentences } from '../../components/format';
+import { describeCancelling } from '../../components/match/shares';
+import { ConfirmDialog } from '../../components/primitives/Dialog';
+import { useBookingWrites } from '../../hooks/useBookings';
+import { useMyMatches } from '../../hooks/useMatches';
+import type { Booking } from '../../types/api/bookings';
+import { formatKickOff } from '../../types/phrases';
+
+export function CancelBookingDialog({ booking }: { booking: Booking }) {
+  const { cancelBooking } = useBookingWrites();
+  const match = useMyMatches().data?.find(({ id }) => id === booking.matchId);
+  return (
+    <ConfirmDialog
+      title="Cancel this booking?"
+      message={sentences(
+        describeRefund(booking),
+        `${booking.pitchName} on ${formatKickOff(booking)} becomes free for others.`,
+        booking.matchId && 'Its match is cancelled too, and the players are told.',
+        match?.viewer === 'organiser' && describeCancelling(match, true),
+      )}
+      confirmLabel="Yes, cancel booking"
+      closeLabel="Keep booking"
+      isDestructive
+      onConfirm={() => cancelBooking(booking.id)}
+    />
+  );
+}
