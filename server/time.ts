@@ -220,6 +220,10 @@ export function openingDayAt(hours: Hours, at: Date): OpeningDay {
   return day;
 }
 
+/** A day without hours never opens. */
+export const hasOpenedBy = ({ open }: OpeningDay, at: Date) =>
+  open.start < open.end && open.start <= at.getTime();
+
 /** The opening hours that anything overlapping `span` could lie in. */
 export function openSpansWithin(hours: Hours, { start, end }: Span): Span[] {
   const longest = MAX_BOOKING_MINUTES * MINUTE_MS;

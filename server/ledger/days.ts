@@ -1,9 +1,10 @@
 // Which day's takings money goes to.
 import { eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
+import { CLOSING_UP_MINUTES } from '../../src/types/till-rules';
 import { statement, together, type Db } from '../db/database';
 import { centres } from '../db/schema';
 import { found } from '../refusal';
-import { addDays, openingDayAt } from '../time';
+import { addDays, hasOpenedBy, MINUTE_MS, openingDay, openingDayAt, type Hours } from '../time';
 import type { Write } from '../writes/write';
 
 const { placeholder } = sql;
@@ -30,11 +31,20 @@ const selectTillOfBooking = selectTillOf('select_till_of_booking', ofBooking);
 
 const atLeastAfter = (date: string, last: string | null) => (last && last >= date ? addDays(last, 1) : date);
 
+/** The opening day, or the one before it while that is being closed up. */
+function moneyDateAt(hours: Hours, now: Date) {
+  const day = openingDayAt(hours, now);
+  const eve = openingDay(hours, addDays(day.date, -1));
+  const isClosingUp = hasOpenedBy(eve, now) && now.getTime() < eve.open.end + CLOSING_UP_MINUTES * MINUTE_MS;
+  return isClosingUp && !hasOpenedBy(day, now) ? eve.date : day.date;
+}
+
 /** Later hours or another zone can turn the clock's day back, but a day that has ended stays ended. */
 function toTill([row]: Awaited<ReturnType<typeof selectTillOfCentre>>, now: Date, what: string) {
   const { centre, lastEnded, lastClosed } = found(row, what);
   const today = atLeastAfter(openingDayAt(centre, now).date, lastEnded);
-  return { centre, today, tillDate: atLeastAfter(today, lastClosed) };
+  const tillDate = atLeastAfter(atLeastAfter(moneyDateAt(centre, now), lastEnded), lastClosed);
+  return { centre, today, tillDate };
 }
 export type Till = ReturnType<typeof toTill>;
 

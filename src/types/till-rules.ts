@@ -23,6 +23,9 @@ export const ADJUSTMENT_KINDS = [
 ] as const;
 export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 
+/** The last game pays after it has ended, so a day takes money for this long past its closing time. */
+export const CLOSING_UP_MINUTES = 30;
+
 export const MAX_PAST_LINES = 50;
 export const MAX_UNPAID_LISTED = 200;
 /** For how long after a match a player's list of money to get back or give back holds it. */

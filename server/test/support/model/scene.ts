@@ -1,7 +1,7 @@
 // One run's centre and people at the real server, and what the model believes of them.
 import assert from 'node:assert/strict';
 import { times } from '../client';
-import { clockAt, latestOf, openingDayAt } from './clock';
+import { clockAt, latestOf, moneyDayAt, openingDayAt } from './clock';
 
 /** A Monday, six days before the clocks go forward. */
 const START = Date.parse('2027-03-22T09:00:00Z');
@@ -38,6 +38,11 @@ export async function startScene(world) {
     setNow(instant) {
       scene.now = instant;
       world.setNow(instant);
+      scene.tillDate = latestOf(scene.tillDate, moneyDayAt(scene.week, instant));
+    },
+
+    /** A change of hours or of open pitches ends the half hour after a late closing. */
+    endLastNight() {
       scene.tillDate = latestOf(scene.tillDate, scene.today());
     },
 

@@ -12,7 +12,13 @@ const pricePerSlotCents = fc.integer({ min: 30, max: 120 }).map((whole) => whole
 const changeSetting = (scene, method, path, body) =>
   keepingPastReports(scene, () => scene.send(scene.staff, method, path, body));
 
+function changePitches(scene, ...request) {
+  scene.endLastNight();
+  return changeSetting(scene, ...request);
+}
+
 async function changeWeek(scene, week, ...request) {
+  if (JSON.stringify(week) !== JSON.stringify(scene.week)) scene.endLastNight();
   await changeSetting(scene, ...request);
   scene.week = week;
   scene.setNow(scene.now);
@@ -52,7 +58,7 @@ export const centreActions = {
       const pitch = pick(scene.pitches, input.pitch);
       // Players no longer see a centre without an open pitch.
       const active = !isClosed || pitch === scene.pitches[0];
-      await changeSetting(scene, 'PATCH', `/pitches/${pitch.id}`, { format, active, pricePerSlotCents });
+      await changePitches(scene, 'PATCH', `/pitches/${pitch.id}`, { format, active, pricePerSlotCents });
       return Object.assign(pitch, { places: format === '5v5' ? 10 : 12 });
     },
   },
@@ -62,7 +68,7 @@ export const centreActions = {
     input: { pricePerSlotCents },
     async run(scene, input) {
       const body = { name: `Pitch ${scene.pitches.length + 1}`, format: '6v6', ...input };
-      const { id } = await changeSetting(scene, 'POST', `${scene.at}/pitches`, body);
+      const { id } = await changePitches(scene, 'POST', `${scene.at}/pitches`, body);
       return scene.pitches.push({ id, places: 12 });
     },
   },
