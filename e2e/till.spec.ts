@@ -1,3 +1,4 @@
+import { formatFullDate } from '../src/screens/Centre/wording';
 import { addDays } from '../src/types/dates';
 import { formatDate } from '../src/types/phrases';
 import { exportCsv, figure } from './support/books';
@@ -11,7 +12,10 @@ async function expectFigures(app, ...labels) {
   for (const label of labels) await expect(figure(app, label)).toBeVisible();
 }
 
-async function openTakings({ app, openAsStaff }) {
+/** With a card payment, so that the day can be closed at any hour. */
+async function openTakings({ app, openAsStaff, product: { admin }, centre }) {
+  const { id } = await reserve(admin, centre, 'Early payer', { localStart: '12:00' });
+  await admin.post(`/bookings/${id}/payments`, { amountCents: 8000, method: 'card' });
   await openAsStaff('/desk');
   await view(app, 'Takings');
 }
@@ -96,6 +100,41 @@ for (const [name, size] of Object.entries({ 'at a desk': DESK_SIZE, 'on a phone'
     await expect(app.button('Close the day')).toHaveCount(0);
   });
 }
+
+test('after a late night, the last game’s cash and the close both go to the day that opened', async ({
+  openPhone,
+  product,
+  travelTo,
+}) => {
+  const centre = await product.addCentre({ closeTime: '02:00' });
+  const staff = await product.staffOf(centre);
+  const night = (await centre.schedule()).dates[1];
+  const morning = addDays(night, 1);
+  const last = await reserve(staff, centre, 'Last team', { localDate: morning, localStart: '01:00' });
+  const app = await openPhone(staff);
+  await travelTo(new Date(Date.parse(last.endAt) + 5 * 60_000).toISOString(), app);
+
+  await app.tab('Centre');
+  await view(app, 'Takings');
+  await expect(app.text(`${formatFullDate(night)} is not closed yet.`)).toBeVisible();
+  await expect(app.button('Close the day')).toHaveCount(0);
+  await app.tap(`Review ${formatDate(night)}`);
+  await app.tap(/^Paid cash: Last team/);
+  await expectFigures(app, 'Cash: €80.00');
+  await app.tap('Close the day');
+  await expect(app.text(`This freezes the takings of ${formatFullDate(night)}`)).toBeVisible();
+  await app.field('Counted cash').fill('80');
+  await app.tap('Close and freeze');
+  await expect(app.text('Closed by')).toBeVisible();
+  await expect(app.text('No difference')).toBeVisible();
+
+  await app.day(7).click();
+  await expect(app.heading('Entries · 0')).toBeVisible();
+  await expect(app.text('is not closed yet')).toHaveCount(0);
+  await expect(app.button('Close the day')).toHaveCount(0);
+  const takings = await staff.get(`/centres/${centre.id}/takings`);
+  expect(takings).toMatchObject({ date: morning, tillDate: morning, close: null });
+});
 
 test('cash that a colleague takes during the count refuses the close, which then shows it', async ({
   scene,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { WEEKDAYS } from '../../src/types/hours-rules';
 import { sumOf } from '../../src/types/money';
 import { readVatPercent, vatIn } from '../../src/types/till-rules';
 import { inMarch, MONDAY_MORNING, openTill } from './support/till';
@@ -87,6 +88,103 @@ test('a day that has ended stays ended when later hours reach back over the pres
   const [monday, tuesday] = [await till.day(inMarch(1)), await till.day(inMarch(2))];
   assert.deepEqual([monday.items, monday.carriedOver[0].id, tuesday.items[0].id], [[], night.id, night.id]);
   assert.equal(tuesday.marks[0].startAt, night.startAt);
+});
+
+/** In Paris, on a day of March. */
+const setClock = (day, time) => setNow(`${inMarch(day)}T${time}:00+01:00`);
+const closeOn = ({ at }, day, countedCashCents = 0) =>
+  admin.post(`${at}/takings/close`, { date: inMarch(day), floatCents: 0, countedCashCents });
+const lateNightsBut = (dayOff) => ({
+  days: WEEKDAYS.map((day) => (day === dayOff ? null : { openTime: '09:00', closeTime: '02:00' })),
+});
+
+/** The day of March whose takings get a payment that is made at each of these times on Wednesday the 3rd. */
+async function daysPaidAt(till, ...times) {
+  const days = [];
+  for (const time of times) {
+    setClock(3, time);
+    const booking = await till.bookOn(9, { localStart: `${10 + (await till.file(1, 9)).length}:00` });
+    await till.settle(booking, 'cash');
+    days.push(Number((await till.ledger(booking)).entries[0].date.slice(8)));
+  }
+  return days;
+}
+
+test('the last game’s cash, taken at 02:05, is in its own night’s count', async () => {
+  const till = await openTill(world, { closeTime: '02:00' });
+  const last = await till.bookOn(3, { localStart: '01:00' });
+  setClock(3, '02:05');
+  await till.settle(last, 'cash');
+  const { today, tillDate } = await till.takings();
+  assert.deepEqual([today, tillDate], [inMarch(3), inMarch(2)]);
+  assert.deepEqual([(await till.report(2)).collectedCents, (await till.totalsOn(3)).netCents], [8000, 0]);
+
+  const afterHours = await till.bookOn(3, { localStart: '02:15', pitchIds: [till.centre.pitches[1].id] });
+  assert.equal(afterHours.date, inMarch(3), 'bookings turn over at closing time');
+  assert.equal((await closeOn(till, 2, 8000)).differenceCents, 0);
+  assert.deepEqual(await daysPaidAt(till, '02:10'), [3], 'a close ends the night');
+});
+
+for (const [closeTime, times, days] of [
+  ['02:00', ['02:00', '02:29', '02:30'], [2, 2, 3]],
+  ['00:00', ['00:05', '00:29', '00:30'], [2, 2, 3]],
+  ['23:45', ['00:14', '00:15'], [2, 3]],
+  ['23:00', ['00:00'], [3]],
+  ['08:45', ['08:59', '09:00'], [2, 3]],
+]) {
+  test(`open from 09:00 to ${closeTime}, a day takes money until ${times.at(-1)}`, async () => {
+    assert.deepEqual(await daysPaidAt(await openTill(world, { closeTime }), ...times), days);
+  });
+}
+
+test('a day without hours ends at midnight, and does not cut short the night before it', async () => {
+  const [offTuesday, offWednesday] = [await openTill(world), await openTill(world)];
+  await admin.put(`${offTuesday.at}/hours`, lateNightsBut(2));
+  await admin.put(`${offWednesday.at}/hours`, lateNightsBut(3));
+  assert.deepEqual(await daysPaidAt(offTuesday, '00:05'), [3]);
+  assert.deepEqual(await daysPaidAt(offWednesday, '02:05'), [2]);
+});
+
+for (const [closeTime, time, change] of [
+  ['23:00', '00:10', { closeTime: '00:00' }],
+  ['02:00', '02:40', { closeTime: '02:30' }],
+  ['02:00', '03:10', { timezone: 'Europe/London' }],
+]) {
+  test(`a night that has ended by ${time} takes no money after a change of ${Object.keys(change)}`, async () => {
+    const till = await openTill(world, { closeTime });
+    setClock(3, time);
+    await admin.patch(till.at, change);
+    assert.deepEqual(await daysPaidAt(till, time), [3]);
+  });
+}
+
+test('until a day opens, its takings name the day before if that is left to close', async () => {
+  const [till, early, offTuesday] = [
+    await openTill(world, { closeTime: '02:00' }),
+    await openTill(world),
+    await openTill(world),
+  ];
+  await admin.put(`${offTuesday.at}/hours`, lateNightsBut(2));
+  async function shown(of, time, day = 3) {
+    setClock(3, time);
+    const { hasOpened, unclosedDayBefore } = await of.takings(inMarch(day));
+    return [hasOpened, unclosedDayBefore];
+  }
+  assert.deepEqual(await shown(early, '00:35'), [false, inMarch(2)]);
+  for (const time of ['02:05', '02:45', '08:59'])
+    assert.deepEqual(await shown(till, time), [false, inMarch(2)]);
+  assert.deepEqual(await shown(till, '09:00'), [true, null]);
+  assert.deepEqual(await shown(till, '02:45', 2), [true, null]);
+  assert.deepEqual(await shown(till, '02:45', 4), [false, null]);
+  await closeOn(till, 2);
+  assert.deepEqual(await shown(till, '02:45'), [false, null]);
+  assert.equal((await closeOn(till, 3)).date, inMarch(3), 'a program can close today before it opens');
+
+  assert.deepEqual(await shown(offTuesday, '08:00', 2), [false, null]);
+  assert.deepEqual(await shown(offTuesday, '08:00'), [false, null]);
+  setClock(2, '12:00');
+  await offTuesday.settle(await offTuesday.bookOn(4), 'cash');
+  assert.deepEqual(await shown(offTuesday, '08:00'), [false, inMarch(2)]);
 });
 
 test('a day on which nothing was sold keeps its hours too', async () => {

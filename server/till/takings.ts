@@ -6,11 +6,12 @@ import { requirePayable } from '../centres/pitches';
 import { statement, type Db } from '../db/database';
 import { ledgerEntries } from '../db/schema';
 import { appendClose, readClose, readLastClose } from '../ledger/closes';
-import { lockTill, readTill } from '../ledger/days';
+import { lockTill, readTill, type Till } from '../ledger/days';
 import { dayValues, takenOnTheDays, takingsIn } from '../ledger/totals';
 import { found, invalidField, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Services } from '../services';
+import { addDays, hasOpenedBy, openingDay } from '../time';
 import type { Write } from '../writes/write';
 import { selectEntries, toEntry } from './entry-view';
 
@@ -21,6 +22,11 @@ const selectOfDays = statement('select_entries_of_days', (db) =>
 const readEntriesOn = (db: Db, centreId: string, date: string) =>
   selectOfDays(db, dayValues(centreId, { from: date, to: date }));
 
+async function isLeftToClose(db: Db, centre: Till['centre'], date: string, now: Date) {
+  if (await readClose(db, centre, date)) return false;
+  return hasOpenedBy(openingDay(centre, date), now) || (await readEntriesOn(db, centre.id, date)).length > 0;
+}
+
 export async function readTakings(
   { database: { db }, now }: Services,
   staff: Me,
@@ -28,19 +34,25 @@ export async function readTakings(
   asked?: string,
 ): Promise<Takings> {
   requireStaffOf(staff, centreId);
+  const at = now();
   const [{ centre, today, tillDate }, last] = await Promise.all([
-    readTill(db, centreId, now()),
+    readTill(db, centreId, at),
     readLastClose(db, centreId),
   ]);
   const date = asked ?? today;
-  const [entries, close] = await Promise.all([
+  const hasOpened = hasOpenedBy(openingDay(centre, date), at);
+  const eve = addDays(today, -1);
+  const [entries, close, isEveLeft] = await Promise.all([
     readEntriesOn(db, centreId, date),
     last && last.openingDay >= date ? readClose(db, centre, date) : undefined,
+    date === today && !hasOpened && isLeftToClose(db, centre, eve, at),
   ]);
   return {
     date,
     today,
     tillDate,
+    hasOpened,
+    unclosedDayBefore: isEveLeft ? eve : null,
     items: entries.map((row) => toEntry(row, centre.timezone)),
     totals: currenciesAmong(entries, centre.currency).map((currency) => takingsIn(currency, entries)),
     close: close ?? null,

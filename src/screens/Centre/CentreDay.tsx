@@ -43,9 +43,16 @@ const summaryOf = ({ date, hours, items, totals }: ReservationDay) =>
     ),
   );
 
-function DayView({ view, centre, day }: { view: string; centre: Centre; day: ReservationDay }) {
+interface DayViewProps {
+  view: string;
+  centre: Centre;
+  day: ReservationDay;
+  onChooseDay: (date: string) => void;
+}
+
+function DayView({ view, centre, day, onChooseDay }: DayViewProps) {
   const navigation = useAppNavigation();
-  if (view === 'takings') return <Takings centre={centre} day={day} />;
+  if (view === 'takings') return <Takings centre={centre} day={day} onChooseDay={onChooseDay} />;
   if (view === 'list') return <Arrivals day={day} />;
   if (day.items.length === 0 && !day.pitches.some(({ active }) => active))
     return (
@@ -157,7 +164,7 @@ export function CentreDay({ centre, params }: { centre: Centre; params: TabParam
                 {summaryOf(shown)}
               </Text>
             </ScrollView>
-            <DayView key={shown.date} view={view} centre={centre} day={shown} />
+            <DayView key={shown.date} view={view} centre={centre} day={shown} onChooseDay={choose} />
           </>
         )}
       </Loaded>

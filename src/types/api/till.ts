@@ -125,7 +125,13 @@ export type DayClose = z.infer<typeof DayClose>;
 export const Takings = listOf(Entry).extend({
   date: clockText,
   today: clockText.describe('The latest day that can be closed'),
-  tillDate: clockText.describe('The day to which money taken now goes: tomorrow, once today is closed'),
+  tillDate: clockText.describe(
+    'The day to which money taken now goes: yesterday just after a late closing, and tomorrow once today is closed',
+  ),
+  hasOpened: z.boolean().describe('Whether this day’s opening time has come. Never, on a day without hours'),
+  unclosedDayBefore: clockText
+    .nullable()
+    .describe('Until today opens: the day before it, if that opened or took money and is not closed'),
   totals: z.array(TakingsTotals).describe('For each currency; the centre’s own comes first'),
   close: DayClose.nullable(),
   lastFloatCents: count.nullable().describe('The float of the latest close, to start the form with'),

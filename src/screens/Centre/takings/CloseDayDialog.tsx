@@ -16,7 +16,7 @@ import { Difference } from './Difference';
 /** It follows the day's cash, which a colleague may add to while the till is being counted. */
 export function CloseDayDialog({ centre, takings: opened }: { centre: Centre; takings: Takings }) {
   const { currency } = centre;
-  const { date, lastFloatCents } = opened;
+  const { date, hasOpened, lastFloatCents } = opened;
   const { totals } = useTakings(centre.id, date).data ?? opened;
   const cashCents = totals.find((total) => total.currency === currency)?.cashCents ?? 0;
   const closeDay = useCloseDay(centre.id);
@@ -31,10 +31,12 @@ export function CloseDayDialog({ centre, takings: opened }: { centre: Centre; ta
   const floatCents = valueOf(readAmount, float.value);
   const countedCents = valueOf(readAmount, counted.value);
   const expectedCents = floatCents === undefined ? undefined : floatCents + cashCents;
+  const day = formatFullDate(date);
+  const warning = hasOpened ? '' : 'The centre has not opened on this day. ';
   return (
     <Dialog
-      title={`Close ${formatFullDate(date)}`}
-      message="This freezes the day’s takings, and cannot be undone. Money taken afterwards goes to a later day."
+      title={`Close ${day}`}
+      message={`${warning}This freezes the takings of ${day}, and cannot be undone. Money taken afterwards goes to a later day.`}
       confirmLabel="Close and freeze"
       closeLabel="Not now"
       hasUnsavedText={form.isDirty}

@@ -1,11 +1,14 @@
+import { ReviewButton } from '../../../components/centre/ClashNotice';
 import { DialogButton } from '../../../components/primitives/DialogButton';
 import { Stack } from '../../../components/primitives/layout';
+import { Notice } from '../../../components/primitives/Notice';
 import { Hint } from '../../../components/primitives/Text';
 import type { Centre } from '../../../types/api/centres';
 import type { Totals } from '../../../types/api/desk';
 import type { Takings } from '../../../types/api/till';
 import { formatDate } from '../../../types/phrases';
 import { BookedCard, CollectedCard } from '../../Report/Summary';
+import { formatFullDate } from '../wording';
 import { CloseDayDialog } from './CloseDayDialog';
 import { ClosedDay } from './ClosedDay';
 
@@ -14,10 +17,16 @@ interface Props {
   totals: Totals[];
   /** The totals come with the diary, and so do not wait for this. */
   takings: Takings | undefined;
+  onChooseDay: (date: string) => void;
 }
 
-export function DayTotals({ centre, totals, takings }: Props) {
-  const closeButton = takings && !takings.close && takings.date <= takings.today && (
+/** After midnight the screen is on a day that has yet to open, and a close of that one could not be undone. */
+const offersClose = ({ close, date, today, hasOpened, items }: Takings) =>
+  !close && date <= today && (hasOpened || items.length > 0);
+
+export function DayTotals({ centre, totals, takings, onChooseDay }: Props) {
+  const unclosed = takings?.unclosedDayBefore;
+  const closeButton = takings && offersClose(takings) && (
     <DialogButton
       preset="secondary"
       isCompact
@@ -27,6 +36,11 @@ export function DayTotals({ centre, totals, takings }: Props) {
   );
   return (
     <Stack gap="m">
+      {unclosed && (
+        <Notice tone="warning" message={`${formatFullDate(unclosed)} is not closed yet.`}>
+          <ReviewButton what={formatDate(unclosed)} onPress={() => onChooseDay(unclosed)} />
+        </Notice>
+      )}
       {totals.map((money, index) => (
         <CollectedCard key={money.currency} totals={money} action={index === 0 && closeButton}>
           {index === 0 && takings?.close && <ClosedDay close={takings.close} />}

@@ -13,15 +13,23 @@ import { DayTotals } from './DayTotals';
 import { EntryRow } from './EntryRow';
 import { UnpaidRow } from './UnpaidRow';
 
+interface Props {
+  centre: Centre;
+  day: ReservationDay;
+  onChooseDay: (date: string) => void;
+}
+
 /** The day's money, who has not paid, and its entries. A desk has room for the three side by side. */
-export function Takings({ centre, day }: { centre: Centre; day: ReservationDay }) {
+export function Takings({ centre, day, onChooseDay }: Props) {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const query = useTakings(centre.id, day.date);
   const takings = query.error?.isFinal ? undefined : query.data;
   const unpaid = day.items.filter(({ dueCents }) => dueCents > 0);
 
-  const totals = <DayTotals centre={centre} totals={day.totals} takings={takings} />;
+  const totals = (
+    <DayTotals centre={centre} totals={day.totals} takings={takings} onChooseDay={onChooseDay} />
+  );
   const unpaidRows = [
     <Row key="unpaid">
       <Stack grows>
