@@ -20,6 +20,17 @@ test('prices are read as people type them', () =>
     ['0', 0],
     ['80 €', 8000],
     ['£7.05', 705],
+    ['80 EUR', 8000],
+    ['eur 80', 8000],
+    ['EUR79,90', 7990],
+    ['80€50', 8050],
+    ['80 € 05', 8005],
+    ['1.234€50', 123450],
+    ['80€5', /amount like/],
+    ['79.90€50', /amount like/],
+    ['80 GBP', /amount like/],
+    ['EUR -5', /negative/],
+    ['EUR', /Enter a price/],
     ['1.234,50', 123450],
     ['1,234.50', 123450],
     ['1\u202f234', 123400],
@@ -131,6 +142,8 @@ test('a price in a currency with no decimals may have a thousands mark, and no f
     ['12,345', 1_234_500],
     ['¥12345', 1_234_500],
     ['12.50', /no decimals/],
+    ['12,345 jpy', 1_234_500],
+    ['12¥50', /no decimals/],
   ]);
   assertReads(readers.priceReader('VND'), [['1.200.000 ₫', 120_000_000]]);
 });

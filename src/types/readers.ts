@@ -122,11 +122,19 @@ const GROUPED_AMOUNT =
 
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** Drops a sign or the currency's own code from either end. A sign before the cents, as in `80€50`, is the decimal mark. */
+const withoutCurrency = (typed: string, currency: string) =>
+  onOneLine(typed)
+    .replace(/^[a-z]{3}|[a-z]{3}$/gi, (code) => (code.toUpperCase() === currency ? '' : code))
+    .replace(/^ ?\p{Sc}|\p{Sc} ?$/gu, '')
+    .trim()
+    .replace(/(\d) ?\p{Sc} ?(\d\d)$/u, typed.includes('.') ? '$1,$2' : '$1.$2');
+
 /** Reads an amount of a currency, with a decimal point or comma, as hundredths. */
 export const priceReader =
   (currency: string, what = 'a price'): Reader<number> =>
   (typed) => {
-    const text = onOneLine(typed.replace(/^\s*\p{Sc}|\p{Sc}\s*$/gu, ''));
+    const text = withoutCurrency(typed, currency);
     if (text === '') return { problem: `Enter ${what}.` };
     if (/^[-−–]/.test(text)) return { problem: `${capitalised(what)} cannot be negative.` };
     if (smallestUnitOf(currency) === 1 && /^\d+[.,]\d{3}$/.test(text)) {
