@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import {
   closeDialog,
   isShown,
+  ScreenDialogContext,
   showDialog,
   useEnclosingDialog,
   type OpenDialog,
@@ -31,6 +32,13 @@ export function useDialog() {
     },
     [navigation],
   );
+}
+
+/** For a row, which its own sheet may take out of the list. The dialog stays until the screen is left. */
+export function useScreenDialog() {
+  const openDialog = use(ScreenDialogContext);
+  if (!openDialog) throw new Error('A screen is drawn in screenLayout');
+  return openDialog;
 }
 
 /** For a dialog's own work. A failure that comes after the user closed the dialog is shown as a toast. */

@@ -37,3 +37,6 @@ export function useEnclosingDialog() {
   if (!dialog) throw new Error('A dialog is opened with useDialog');
   return dialog;
 }
+
+/** Opens a dialog on behalf of the whole screen. */
+export const ScreenDialogContext = createContext<((content: ReactNode) => void) | null>(null);

@@ -4,7 +4,7 @@ import { Row, Stack, Tap } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { space, TARGET } from '../../components/theme';
-import { useDialog } from '../../hooks/useDialog';
+import { useScreenDialog } from '../../hooks/useDialog';
 import type { Reservation } from '../../types/api/desk';
 import { formatMoney } from '../../types/money';
 import { formatHours } from '../../types/phrases';
@@ -25,7 +25,7 @@ export const ReservationRow = memo(function ReservationRow({
   hasDate = false,
   children,
 }: Props) {
-  const openDialog = useDialog();
+  const openDialog = useScreenDialog();
   const { customer, note } = reservation;
   const hours = formatHours(reservation);
   const states = statesOf(reservation);

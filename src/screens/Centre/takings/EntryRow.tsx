@@ -7,7 +7,7 @@ import { space } from '../../../components/theme';
 import { toastFailure } from '../../../contexts/display/toast';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDialog } from '../../../hooks/useDialog';
+import { useScreenDialog } from '../../../hooks/useDialog';
 import { readReservation } from '../../../hooks/useTakings';
 import type { Entry } from '../../../types/api/till';
 import { formatMoney } from '../../../types/money';
@@ -22,7 +22,7 @@ const describeEntry = ({ method, kind, isUndone }: Entry) =>
 
 export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
   const navigation = useAppNavigation();
-  const openDialog = useDialog();
+  const openDialog = useScreenDialog();
   const { run } = useAction();
   const { booking, amountCents, byName, payerName, localDate } = entry;
   // Taken after midnight, or after the day before was closed.
