@@ -8,13 +8,25 @@ import { deskRules } from './useReservations';
 import { useRead } from './useServer';
 import { useWrite } from './useWrite';
 
+const readCustomer = (centreId: string, customerId: string) =>
+  api.get<CustomerPage>(path`/centres/${centreId}/customers/${customerId}`);
+
 export const useCustomer = (centreId: string, customerId: string) =>
   useRead({
     queryKey: ['customer', centreId, customerId],
-    queryFn: () => api.get<CustomerPage>(path`/centres/${centreId}/customers/${customerId}`),
+    queryFn: () => readCustomer(centreId, customerId),
     meta: { ...deskRules(centreId), stored: 'recent' },
     changesAt: ({ coming }, readAt) =>
       coming.flatMap(({ reservation }) => bookingMoments(reservation, readAt)),
+  });
+
+/** Always read afresh and never stored, since it is asked for just before a customer is erased. */
+export const useBalances = (centreId: string, customerId: string) =>
+  useRead({
+    queryKey: ['customer-balances', centreId, customerId],
+    queryFn: async () => (await readCustomer(centreId, customerId)).balances,
+    meta: deskRules(centreId),
+    gcTime: 0,
   });
 
 export function useTakePayment(centreId: string, customerId: string) {

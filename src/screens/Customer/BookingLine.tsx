@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/primitives/Icon';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
-import { useDialog } from '../../hooks/useDialog';
+import { useScreenDialog } from '../../hooks/useDialog';
 import type { CustomerLine } from '../../types/api/till';
 import { formatMoney } from '../../types/money';
 import { formatHours, plural } from '../../types/phrases';
@@ -21,12 +21,17 @@ function wordingOf({ reservation, count, noShows, firstDate, lastDate, ...sums }
       state: dotted(...statesOf(reservation).map(({ label }) => label)),
     };
   const amount = (cents: number, meaning: string) => cents > 0 && `${money(cents)} ${meaning}`;
+  const rhythm = rhythmOf(series.everyWeeks);
+  const dates = `${formatFullDate(firstDate)} to ${formatFullDate(lastDate)}`;
+  if (reservation.status !== 'confirmed')
+    return {
+      title: dotted(rhythm, plural(count, 'cancelled booking')),
+      detail: `${dates}\n${dotted(formatHours(reservation), pitchName)}`,
+      state: dotted('Cancelled', amount(sums.paidCents, 'kept in fees')),
+    };
   return {
-    title: dotted(rhythmOf(series.everyWeeks), plural(count, 'booking')),
-    detail: [
-      `${formatFullDate(firstDate)} to ${formatFullDate(lastDate)}`,
-      `${reservation.hasEnded ? 'Latest' : 'Next'}: ${dotted(when, pitchName)}`,
-    ].join('\n'),
+    title: dotted(rhythm, plural(count, 'booking')),
+    detail: `${dates}\n${reservation.hasEnded ? 'Latest' : 'Next'}: ${dotted(when, pitchName)}`,
     state: dotted(
       amount(sums.paidCents, 'paid'),
       amount(sums.dueCents, 'to pay'),
@@ -38,7 +43,7 @@ function wordingOf({ reservation, count, noShows, firstDate, lastDate, ...sums }
 
 /** One booking, or a whole series, which opens on its next or latest booking. */
 export function BookingLine({ line }: { line: CustomerLine }) {
-  const openDialog = useDialog();
+  const openDialog = useScreenDialog();
   const { title, detail, state } = wordingOf(line);
   const needsStaff = line.toRefundCents > 0 || (line.dueCents > 0 && line.reservation.hasStarted);
   return (

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/primitives/Button';
-import { ConfirmDialog, Sheet } from '../../../components/primitives/Dialog';
+import { Sheet } from '../../../components/primitives/Dialog';
 import type { IconName } from '../../../components/primitives/Icon';
 import { Divider, Row, Stack } from '../../../components/primitives/layout';
 import { Notice, Pill } from '../../../components/primitives/Notice';
@@ -10,28 +10,28 @@ import { space } from '../../../components/theme';
 import { callCentre } from '../../../hooks/contactCentre';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFinishDialog } from '../../../hooks/useDialog';
-import { useDeskWrites, useReservation } from '../../../hooks/useReservations';
-import type { Customer, Reservation } from '../../../types/api/desk';
+import { useReservation } from '../../../hooks/useReservations';
+import type { Reservation } from '../../../types/api/desk';
+import { addDays } from '../../../types/dates';
 import { formatHours, plural } from '../../../types/phrases';
 import { clashOf, dotted, formatFullDate, rhythmOf } from '../wording';
 import { CancelAndBlockDialog, CancelDialog } from './CancelDialog';
 import { EditDialog } from './EditDialog';
+import { EraseDialog } from './EraseDialog';
 import { ExtendDialog } from './ExtendDialog';
 import { Settling } from './money/Settling';
 import { MoveDialog } from './MoveDialog';
 
-function EraseDialog({ customer }: { customer: Customer }) {
-  const { eraseCustomer } = useDeskWrites();
-  return (
-    <ConfirmDialog
-      title="Erase this customer?"
-      message={`The name, phone, email and notes of ${customer.name} leave all their bookings at this centre, for good. The bookings and their prices stay.`}
-      confirmLabel="Erase details"
-      closeLabel="Keep details"
-      isDestructive
-      onConfirm={() => eraseCustomer(customer.id)}
-    />
-  );
+/** "This and following" ends a series on the day before, which may be before it ever began. */
+const isCutOff = ({ series, status, localDate }: Reservation) =>
+  series !== null && status !== 'confirmed' && series.until < localDate;
+
+function describeSeries(reservation: Reservation) {
+  if (!reservation.series) return undefined;
+  const { everyWeeks, until } = reservation.series;
+  return isCutOff(reservation)
+    ? `${rhythmOf(everyWeeks)}, cancelled from ${formatFullDate(addDays(until, 1))}`
+    : `${rhythmOf(everyWeeks)} until ${formatFullDate(until)}`;
 }
 
 interface Props {
@@ -51,6 +51,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
   const { centreId, customer, series, note, status, isChangeable } = reservation;
   const { userId, phone } = customer;
   const isConfirmed = status === 'confirmed';
+  const isExtendable = series !== null && !isCutOff(reservation);
   const clash = clashOf(reservation);
   const offer = (label: string, icon: IconName, dialog: ReactElement) => (
     <Button preset="secondary" isCompact writes icon={icon} label={label} onPress={() => setStep(dialog)} />
@@ -78,7 +79,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
         <Hint>
           {dotted(
             reservation.isDesk ? 'Booked at the desk' : 'Booked in the app',
-            series && `${rhythmOf(series.everyWeeks)} until ${formatFullDate(series.until)}`,
+            describeSeries(reservation),
           )}
         </Hint>
         {Boolean(phone ?? customer.email) && <Text selectable>{dotted(phone, customer.email)}</Text>}
@@ -97,11 +98,11 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
       )}
       <Settling reservation={reservation} onStep={setStep} />
       <Divider />
-      {(isConfirmed || series) && (
+      {(isConfirmed || isExtendable) && (
         <Row gap="s" wraps>
           {isChangeable && offer('Move', 'move', <MoveDialog reservation={reservation} />)}
           {isConfirmed && offer('Edit', 'edit', <EditDialog reservation={reservation} />)}
-          {series &&
+          {isExtendable &&
             offer(
               'Extend',
               'repeat',
@@ -126,7 +127,8 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
           {isChangeable &&
             !reservation.hasEnded &&
             offerLoss('Block', <CancelAndBlockDialog reservation={reservation} />)}
-          {customer.isErasable && offerLoss('Erase customer', <EraseDialog customer={customer} />)}
+          {customer.isErasable &&
+            offerLoss('Erase customer', <EraseDialog centreId={centreId} customer={customer} />)}
         </Row>
       </Stack>
     </Sheet>
