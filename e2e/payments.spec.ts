@@ -239,14 +239,14 @@ test('a new length proposes a price, which never replaces a typed one', async ({
   await pay(await book({ priceCents: 7000 }), 7000);
   await open('Move', 'Paid');
   await app.pick('Length', '1 h 30 min');
-  await expect(price).toHaveValue('120.00');
+  await expect(price).toHaveValue('105.00');
   await app.pick('Length', '1 h');
   await expect(price).toHaveValue('70.00');
   await app.pick('Length', '2 h');
-  await expect(app.text('€90.00 will be due.')).toBeVisible();
+  await expect(app.text('€70.00 will be due.')).toBeVisible();
   await app.tap('Move booking');
 
-  await open('Move', '€90 still due');
+  await open('Move', '€70 still due');
   await price.fill('100');
   const quoted = app.page.waitForResponse(/\/quote\?/);
   await app.pick('Length', '1 h 30 min');
@@ -259,8 +259,9 @@ test('a new length proposes a price, which never replaces a typed one', async ({
   const quotedInPounds = app.page.waitForResponse(/\/quote\?/);
   await app.pick('Length', '1 h');
   await quotedInPounds;
+  await expect(price).toHaveValue('66.67');
   await app.tap('Move booking');
-  await expect(tile('€30 still due')).toHaveAccessibleName(/18:00–19:00/);
+  await expect(tile('€3.33 to refund')).toHaveAccessibleName(/18:00–19:00/);
   await app.page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 

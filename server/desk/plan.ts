@@ -1,4 +1,5 @@
 // What a desk booking or a series comes to. The quote and the booking itself share it.
+import { eq } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import type { Quote, QuoteRequest } from '../../src/types/api/desk';
 import { MAX_BOOKINGS_AT_ONCE } from '../../src/types/desk-rules';
@@ -7,6 +8,7 @@ import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import type { CentreRow } from '../centres/centres';
 import { together, type Db } from '../db/database';
+import { bookings } from '../db/schema';
 import { found, invalidField, notFound, Refusal } from '../refusal';
 import { readOccupations } from '../schedule/occupancy';
 import { priceOfSpan } from '../schedule/prices';
@@ -85,6 +87,17 @@ export function notFree(clashes: { pitchId: string; localDate: string }[]) {
   );
 }
 
+/** Undefined unless the booking is on one of these pitches. */
+async function listPriceOfBooking(db: Db, centre: DeskCentre, pitches: Pitch[], bookingId: string) {
+  const [booking] = await db
+    .select({ pitchId: bookings.pitchId, startAt: bookings.startAt, endAt: bookings.endAt })
+    .from(bookings)
+    .where(eq(bookings.id, bookingId));
+  const pitch = pitches.find(({ id }) => id === booking?.pitchId);
+  if (!booking || !pitch) return undefined;
+  return priceOfSpan(centre, pitch, { start: booking.startAt.getTime(), end: booking.endAt.getTime() });
+}
+
 export async function quote(
   services: Services,
   caller: Caller,
@@ -104,7 +117,8 @@ export async function quote(
   const dates = until
     ? datesOfSeries(centre, now, when.localDate, { everyWeeks, until }, 'until')
     : [when.localDate];
-  const { free, clashes } = await planBookings(services.database.db, centre, chosen, dates, when);
+  const { db } = services.database;
+  const { free, clashes } = await planBookings(db, centre, chosen, dates, when);
   return {
     currency: centre.currency,
     items: free.map(({ pitch, span, priceCents }) => ({
@@ -114,5 +128,6 @@ export async function quote(
     })),
     clashes,
     isOutsideHours: free.some(({ isOutsideHours }) => isOutsideHours),
+    movingListCents: when.movingId ? await listPriceOfBooking(db, centre, pitches, when.movingId) : undefined,
   };
 }

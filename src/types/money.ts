@@ -21,6 +21,12 @@ export function roundUpToUnit(cents: number, currency: string) {
   return Math.ceil(cents / unit) * unit;
 }
 
+/** An amount times `to / from`, to the nearest that can be paid. */
+export function scaleMoney(cents: number, currency: string, from: number, to: number) {
+  const unit = smallestUnitOf(currency);
+  return Math.round((cents * to) / (from * unit)) * unit;
+}
+
 export const formatMoney = (cents: number, currency: string) => describe(currency).format.format(cents / 100);
 
 export const formatShortMoney = (cents: number, currency: string) =>

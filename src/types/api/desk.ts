@@ -144,6 +144,7 @@ export const Quote = z.object({
   items: z.array(Times.extend({ pitchId: text, priceCents: count })).describe('What is free, by date'),
   clashes: z.array(Clash.extend({ cause: z.enum(['booking', 'block', 'closure', 'clock_change']) })),
   isOutsideHours: z.boolean().describe('Some of it lies outside the opening hours, which is allowed'),
+  movingListCents: count.optional().describe('With `movingId`, the list price of where that booking is now'),
 });
 export type Quote = z.infer<typeof Quote>;
 

@@ -9,6 +9,7 @@ import { useDeskWrites, useQuote, useReservations } from '../../../hooks/useRese
 import type { Reservation } from '../../../types/api/desk';
 import { readDate } from '../../../types/dates';
 import { aYearAfter } from '../../../types/desk-rules';
+import { scaleMoney } from '../../../types/money';
 import { formatKickOff } from '../../../types/phrases';
 import { priceReader, readClockTime } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
@@ -22,7 +23,10 @@ const READERS = {
   minutes: readNumber,
 };
 
-/** The booking's own price, unless its length changes. Undefined while the server is being asked. */
+/**
+ * The booking's own price. A new length scales it as it does the list price, so an agreed rate is kept.
+ * Undefined while the server is being asked.
+ */
 function useProposedPrice(reservation: Reservation, typed: (name: keyof typeof READERS) => string) {
   const minutes = Number(typed('minutes'));
   const localDate = valueOf(readDate, typed('localDate'));
@@ -34,9 +38,13 @@ function useProposedPrice(reservation: Reservation, typed: (name: keyof typeof R
       ? { pitchIds: [typed('pitchId')], localDate, localStart, minutes, movingId: reservation.id }
       : undefined,
   );
-  if (isResized && !quote && !error) return undefined;
-  const quoted = quote?.currency === reservation.currency ? quote.items[0] : undefined;
-  return (quoted ?? reservation).priceCents;
+  const { priceCents, currency } = reservation;
+  if (!isResized) return priceCents;
+  if (!quote && !error) return undefined;
+  const quoted = quote?.currency === currency ? quote.items[0] : undefined;
+  return quoted && quote?.movingListCents
+    ? scaleMoney(priceCents, currency, quote.movingListCents, quoted.priceCents)
+    : scaleMoney(priceCents, currency, reservation.minutes, minutes);
 }
 
 export function MoveDialog({ reservation }: { reservation: Reservation }) {
