@@ -108,7 +108,7 @@ function readingRoutes(api: Api, services: Services) {
 
   api.get(
     '/bookings/:id/following',
-    forStaff('What cancelling this and the following bookings of its series would cancel', {
+    forStaff('What cancelling or repricing this and the following bookings of its series would reach', {
       response: replyWith(FollowingBookings),
     }),
     ({ user, params }) => previewFollowing(services, user, params.id),

@@ -78,7 +78,13 @@ export async function previewFollowing(
   const first = await readBookingAsStaff(db, staff, id);
   const following = first.seriesId ? await selectFollowing(db, first.seriesId, first) : [first];
   const going = following.filter((one) => one.status === 'confirmed' && goesWith(first, one, services.now()));
-  return { count: going.length, paid: sumsByCurrency(going, ({ paidCents }) => paidCents) };
+  return {
+    count: going.length,
+    paid: sumsByCurrency(going, ({ paidCents }) => paidCents),
+    repriced: following
+      .filter(({ currency }) => currency === first.currency)
+      .map(({ paidCents, isWaived }) => ({ paidCents, isWaived })),
+  };
 }
 
 /** Makes a locked series end before this booking of it. */

@@ -249,10 +249,8 @@ test('cancelling a series or closing days says what was paid, and leaves it to r
     [8000, 8000],
   );
   await admin.post(`${till.at}/closures`, { ...days, reason: 'Flood', cancelBookings: true });
-  assert.deepEqual(await admin.get(`/bookings/${league[2].id}/following`), {
-    count: 60,
-    paid: [{ currency: 'EUR', cents: 58 * 8000 }],
-  });
+  const { count, paid } = await admin.get(`/bookings/${league[2].id}/following`);
+  assert.deepEqual([count, paid], [60, [{ currency: 'EUR', cents: 58 * 8000 }]]);
   await till.cancel(league[2], { following: true });
 
   const first = await till.toRefund();

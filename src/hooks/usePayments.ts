@@ -15,11 +15,12 @@ export const useLedger = ({ id, centreId }: Reservation) =>
     gcTime: 0,
   });
 
-export const useFollowingBookings = ({ id, centreId }: Reservation) =>
+export const useFollowingBookings = ({ id, centreId }: Reservation, enabled = true) =>
   useRead({
     queryKey: ['following-bookings', id],
     queryFn: () => api.get<FollowingBookings>(path`/bookings/${id}/following`),
     meta: deskRules(centreId),
+    enabled,
     gcTime: 0,
   });
 

@@ -97,6 +97,9 @@ export const MarkParams = z.object({
 export const FollowingBookings = z.object({
   count: count.describe('How many bookings “this and following” would cancel'),
   paid: z.array(Amount).describe('What has been paid on them, for each currency'),
+  repriced: z
+    .array(Reservation.pick({ paidCents: true, isWaived: true }))
+    .describe('Those that a new price would reach: played weeks too, and only in this booking’s currency'),
 });
 export type FollowingBookings = z.infer<typeof FollowingBookings>;
 

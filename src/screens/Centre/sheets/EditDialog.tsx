@@ -32,6 +32,7 @@ export function EditDialog({ reservation }: { reservation: Reservation }) {
       return finish(change(id, { customer: changed, priceCents, note, following }));
     },
   );
+  const following = asTick(form.field('following'));
   return (
     <Dialog
       title="Edit this booking"
@@ -47,14 +48,10 @@ export function EditDialog({ reservation }: { reservation: Reservation }) {
           <ContactFields phone={form.field('phone')} email={form.field('email')} />
         </>
       )}
-      <PriceField reservation={reservation} {...form.field('priceCents')} />
+      <PriceField reservation={reservation} withFollowing={following.isOn} {...form.field('priceCents')} />
       <NoteField {...form.field('note')} />
       {series && (
-        <Toggle
-          label="This and following"
-          hint="Change the rest of the series too."
-          {...asTick(form.field('following'))}
-        />
+        <Toggle label="This and following" hint="Change the rest of the series too." {...following} />
       )}
     </Dialog>
   );

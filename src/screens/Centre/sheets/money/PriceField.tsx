@@ -1,8 +1,11 @@
 import { Field } from '../../../../components/primitives/Field';
 import type { FieldState } from '../../../../hooks/useForm';
+import { useFollowingBookings } from '../../../../hooks/usePayments';
 import { useReservation } from '../../../../hooks/useReservations';
 import type { Reservation } from '../../../../types/api/desk';
-import { formatMoney } from '../../../../types/money';
+import type { FollowingBookings } from '../../../../types/api/till';
+import { formatMoney, sumOf } from '../../../../types/money';
+import { plural } from '../../../../types/phrases';
 import { priceReader } from '../../../../types/readers';
 import { valueOf } from '../fields';
 
@@ -14,15 +17,46 @@ function describeRepricing({ priceCents, paidCents, isWaived, currency }: Reserv
   return `${was} ${newCents > paidCents ? money(newCents - paidCents) : 'Nothing'} will be due.`;
 }
 
+function describeSeriesRepricing(
+  repriced: FollowingBookings['repriced'],
+  currency: string,
+  newCents: number,
+) {
+  const money = (cents: number) => formatMoney(cents, currency);
+  const toRefund = sumOf(repriced, ({ paidCents }) => Math.max(0, paidCents - newCents));
+  const due = sumOf(repriced, ({ paidCents, isWaived }) =>
+    isWaived ? 0 : Math.max(0, newCents - paidCents),
+  );
+  return [
+    `${plural(repriced.length, 'booking')} at ${money(newCents)}.`,
+    toRefund > 0 && `${money(toRefund)} will be to refund.`,
+    due > 0 && `${money(due)} will be due.`,
+    toRefund + due === 0 && 'Nothing will be due.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+interface Props extends FieldState {
+  reservation: Reservation;
+  /** The price is for the rest of its series too. */
+  withFollowing?: boolean;
+}
+
 /** A booking's price, which says what a change of it leaves to pay or to refund. */
-export function PriceField({ reservation: tapped, ...field }: FieldState & { reservation: Reservation }) {
+export function PriceField({ reservation: tapped, withFollowing = false, ...field }: Props) {
   const reservation = useReservation(tapped);
   const cents = valueOf(priceReader(tapped.currency), field.value);
+  const repriced = useFollowingBookings(tapped, withFollowing).data?.repriced;
   const isChanged = cents !== undefined && cents !== tapped.priceCents;
+  const describe = (newCents: number) =>
+    withFollowing
+      ? repriced && describeSeriesRepricing(repriced, tapped.currency, newCents)
+      : describeRepricing(reservation, newCents);
   return (
     <Field
       label={`Price, in ${tapped.currency}`}
-      hint={isChanged ? describeRepricing(reservation, cents) : undefined}
+      hint={isChanged ? describe(cents) : undefined}
       inputMode="decimal"
       selectTextOnFocus
       {...field}
