@@ -4,12 +4,13 @@ import { LinkRow } from '../../components/primitives/LinkRow';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
 import type { CentreReport, ChainReport, Figures } from '../../types/api/report';
 import { formatMoney } from '../../types/money';
+import { withoutEmptyCurrencies } from './currencies';
 import { HeatMap } from './HeatMap';
 import { BookedCard, CollectedCard, UsageCard } from './Summary';
 import { percentSold } from './usage';
 
 const describeTakings = ({ currencies }: Figures) =>
-  currencies
+  withoutEmptyCurrencies(currencies)
     .map(
       ({ currency, collectedCents, bookedCents }) =>
         `${formatMoney(collectedCents, currency)} collected · ${formatMoney(bookedCents, currency)} booked`,
@@ -24,7 +25,7 @@ interface Props {
 export const ReportBody = ({ report, onOpenCentre }: Props) => (
   <>
     <UsageCard figures={report} />
-    {report.currencies.map((totals) => (
+    {withoutEmptyCurrencies(report.currencies).map((totals) => (
       <Fragment key={totals.currency}>
         <CollectedCard totals={totals}>
           <Hint>Payments less refunds made on these days, whenever their bookings are.</Hint>

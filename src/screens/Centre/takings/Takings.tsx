@@ -1,3 +1,4 @@
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/primitives/Button';
 import { Row, Stack } from '../../../components/primitives/layout';
@@ -9,6 +10,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { useTakings } from '../../../hooks/useTakings';
 import type { Centre } from '../../../types/api/centres';
 import type { ReservationDay } from '../../../types/api/desk';
+import { withoutEmptyCurrencies } from '../../Report/currencies';
 import { DayTotals } from './DayTotals';
 import { EntryRow } from './EntryRow';
 import { UnpaidRow } from './UnpaidRow';
@@ -26,9 +28,18 @@ export function Takings({ centre, day, onChooseDay }: Props) {
   const query = useTakings(centre.id, day.date);
   const takings = query.error?.isFinal ? undefined : query.data;
   const unpaid = day.items.filter(({ dueCents }) => dueCents > 0);
+  // A row that was paid here keeps its place, or the next would slide under a second click.
+  const [paidHere, setPaidHere] = useState<string[]>([]);
+  const keepPlace = useCallback((id: string) => setPaidHere((ids) => [...ids, id]), []);
+  const listed = day.items.filter(({ id, dueCents }) => dueCents > 0 || paidHere.includes(id));
 
   const totals = (
-    <DayTotals centre={centre} totals={day.totals} takings={takings} onChooseDay={onChooseDay} />
+    <DayTotals
+      centre={centre}
+      totals={withoutEmptyCurrencies(day.totals)}
+      takings={takings}
+      onChooseDay={onChooseDay}
+    />
   );
   const unpaidRows = [
     <Row key="unpaid">
@@ -46,12 +57,14 @@ export function Takings({ centre, day, onChooseDay }: Props) {
         />
       )}
     </Row>,
+    listed.map((reservation) => (
+      <UnpaidRow key={reservation.id} reservation={reservation} onPay={keepPlace} />
+    )),
     unpaid.length === 0 && (
       <Hint key="none">
         {day.items.length > 0 ? 'Every booking is settled.' : 'Nothing is booked on this day.'}
       </Hint>
     ),
-    unpaid.map((reservation) => <UnpaidRow key={reservation.id} reservation={reservation} />),
   ];
   const entryRows = [
     <Heading key="entries">{takings ? `Entries · ${takings.items.length}` : 'Entries'}</Heading>,
