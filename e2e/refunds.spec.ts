@@ -54,4 +54,8 @@ test('after a price is lowered, a player is proposed what they paid over their s
   await expect(app.button('Refund €20.00')).toBeVisible();
   await app.pick('Refund to', 'Player Two');
   await expect(app.button('Refund €5.00')).toBeVisible();
+
+  await staff.patch(path, { priceCents: 3000 });
+  await app.pick('Refund to', 'Nobody by name');
+  await expect(app.button('Refund €40.00')).toBeVisible();
 });

@@ -102,7 +102,7 @@ test('a paid player leaves, and is owed until the organiser gives it back', asyn
   await host.tap('Keep player');
   await host.tap('More');
   await host.tap('Hand over');
-  await expect(host.text(/You have collected €8.00.*pass it on\./)).toBeVisible();
+  await expect(host.text(/You hold €8.00.*pass it on\./)).toBeVisible();
   await host.tap('Keep organising');
 
   await app.tap('More');
@@ -234,7 +234,12 @@ test('a booker who paid and handed over is owed it, and owes it back once the ce
   await host.tap(/^Who has paid/);
   await giveBack(host, '€72.00', booker);
   await host.tap('Done');
-  await booker.post(`/bookings/${match.bookingId}/cancel`, {});
+  await app.page.goto(`/bookings/${match.bookingId}`);
+  await app.tap('Cancel booking');
+  await expect(app.text(`You will owe ${heir.displayName} the €72.00`)).toBeVisible();
+  await app.tap('Yes, cancel booking');
+  await expect(host.text(/^This match was cancelled\.$/)).toBeVisible();
+  await app.page.goto(`/matches/${match.id}`);
   await expect(app.text(`You owe ${heir.displayName} €72.00.`)).toBeVisible();
   await expect(app.text('The centre owes you €80.00.')).toBeVisible();
   await host.tap(`Get back €72.00 from ${booker.displayName}`);

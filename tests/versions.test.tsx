@@ -58,6 +58,8 @@ const NEW_IN_04 = [
   'bookingDueCents',
   'toComeCents',
   'toGiveBackCents',
+  'heldCents',
+  'outlayCents',
   'leavers',
   'businessDetails',
   'vatPercent',

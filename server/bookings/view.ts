@@ -25,12 +25,12 @@ export const sessionColumns = {
 
 export const isItsLiveMatch = and(eq(matches.bookingId, bookings.id), isNull(matches.cancelledAt));
 
-const toPlayersCents =
-  sql`case when bookings.status <> 'confirmed' and bookings.due_cents < 0 then nullif(least(
-  -bookings.due_cents, (select coalesce(sum(amount_cents), 0) from ledger_entries
+// What other players paid by name, so far as the charge does not use it up.
+const toPlayersCents = sql`case when bookings.due_cents < 0 then nullif(least(-bookings.due_cents,
+  (select greatest(sum(amount_cents) - bookings.paid_cents - bookings.due_cents, 0) from ledger_entries
     where booking_id = bookings.id and payer_id <> bookings.user_id)), 0) end`.mapWith(Number) as SQL<
-    number | null
-  >;
+  number | null
+>;
 
 export const selectBookings = (db: Db) =>
   db

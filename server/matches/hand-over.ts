@@ -11,6 +11,7 @@ import { hintMatch } from './hints';
 import { endInvites } from './invitees';
 import { abandonMatch, asOrganiser } from './organise';
 import { aboutMatch, dropWaiters, requireNotStarted } from './places';
+import { heldOf } from './shares';
 import { memberIdsOf, readMatch, waiterIdsOf, type MatchRow } from './view';
 
 /** Whoever a block keeps apart from the new organiser loses their invite and their place on the waiting list. */
@@ -31,13 +32,14 @@ async function changeOrganiser(w: Write, match: MatchRow, organiserId: string) {
   return readMatch(w.tx, match.id);
 }
 
-/** The players' money goes to the new organiser, who in turn owes the old one what they paid the centre. */
+/** The players' money goes to the new organiser, who in turn owes the old one what came out of their own pocket. */
 async function creditOutlay(w: Write, match: MatchRow) {
-  const cents = organisersOutlayOf(match);
-  if (cents === 0) return;
   await w.tx
     .update(matchPlayers)
-    .set({ frontedCents: sql`${matchPlayers.frontedCents} + ${cents}` })
+    .set({
+      frontedCents: sql`${matchPlayers.frontedCents} + ${organisersOutlayOf(match)}`,
+      tickedCents: sql`${matchPlayers.tickedCents} + ${Math.max(0, -heldOf(match))}`,
+    })
     .where(and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.userId, match.organiserId)));
 }
 

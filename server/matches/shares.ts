@@ -1,7 +1,7 @@
 // Who owes what between the players of a match.
 import type { PlayerMoney } from '../../src/types/api/matches';
 import { roundUpToUnit, sumOf } from '../../src/types/money';
-import { owedByCentre, paidToCentre } from './at-centre';
+import { organisersOutlayOf, owedByCentre, paidToCentre } from './at-centre';
 import type { RosterEntry } from './people';
 import type { MatchRow } from './row';
 
@@ -50,13 +50,18 @@ export function accountsOf(match: MatchRow): Account[] {
   });
 }
 
+/** The players' money in the organiser's pocket. Below zero, they have given back out of their own. */
+export const heldOf = ({ roster }: MatchRow) => sumOf(roster, ({ tickedCents }) => tickedCents);
+
 /** What the organiser is to collect and to give back, their own share aside. */
-export function organisersBalanceOf({ organiserId }: MatchRow, accounts: Account[]) {
-  const others = accounts.filter(({ userId }) => userId !== organiserId);
+export function organisersBalanceOf(match: MatchRow, accounts: Account[]) {
+  const others = accounts.filter(({ userId }) => userId !== match.organiserId);
   const total = (sign: number) => sumOf(others, ({ dueCents }) => Math.max(0, sign * dueCents));
   return {
     toComeCents: total(1),
     toGiveBackCents: total(-1),
+    heldCents: heldOf(match),
+    outlayCents: organisersOutlayOf(match),
     leavers: others.filter(({ status, dueCents }) => status !== 'joined' && dueCents !== 0),
   };
 }

@@ -119,6 +119,8 @@ export function toMatch(
     bookingDueCents: isMember ? row.bookingDueCents : undefined,
     toComeCents: balance?.toComeCents,
     toGiveBackCents: balance?.toGiveBackCents,
+    heldCents: balance?.heldCents,
+    outlayCents: balance?.outlayCents,
     leavers: balance?.leavers,
     level: row.level,
     isPublic: row.listed,

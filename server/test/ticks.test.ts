@@ -197,6 +197,7 @@ test('an overpayment that goes back to the booker takes nothing from a player wh
   await admin.patch(`/bookings/${booking.id}`, { priceCents: 6000 });
   const payer = (await desk.ledger(booking)).payers.find(({ userId }) => userId === members[1].id);
   assert.deepEqual([payer.overpaidCents, payer.isBooker], [6500, false]);
+  assert.equal((await members[0].get(`/bookings/${booking.id}`)).toPlayersCents, 2000);
   await desk.refund(booking, 2000, 'card');
   assert.equal((await ownOf(members[1])).dueCents, -6500);
 });
@@ -229,6 +230,43 @@ test('a booker who has paid the centre and hands over is owed it, and gives it b
     ],
     [['from_players', 3000]],
   ]);
+});
+
+test('an organiser who gave back out of their own pocket is owed it after handing on', async () => {
+  const {
+    organiser: booker,
+    members: [, heir, next],
+    path,
+    desk,
+    booking,
+    ownOf,
+  } = await addGame([0, 0, 0, 0]);
+  await desk.pay(booking, 8000, 'card');
+  await booker.put(`${path}/organiser`, { userId: heir.id });
+  const given = await heir.put(`${path}/players/${booker.id}/paid`, { isPaid: true, tickedCents: -6000 });
+  assert.deepEqual([given.heldCents, given.outlayCents], [-6000, 0]);
+  await heir.put(`${path}/organiser`, { userId: next.id });
+  assert.deepEqual([(await ownOf(heir)).dueCents, (await next.get(path)).heldCents], [-4000, 0]);
+  await desk.cancel(booking);
+  assert.deepEqual(await Promise.all([heir, next].map(owedBackTo)), [
+    [['from_organiser', 6000]],
+    [
+      ['from_players', 6000],
+      ['to_players', 6000],
+    ],
+  ]);
+});
+
+test('what an organiser holds includes the tick that they had before taking over', async () => {
+  const {
+    organiser,
+    members: [, heir, other],
+    path,
+    tick,
+  } = await addGame([0, 0, 0, 0]);
+  for (const player of [heir, other]) await tick(player);
+  await organiser.put(`${path}/organiser`, { userId: heir.id });
+  assert.equal((await heir.get(path)).heldCents, 4000);
 });
 
 test('a leaver who had their money from the organiser, and then from the centre, is named until it is back', async () => {

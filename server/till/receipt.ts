@@ -70,7 +70,8 @@ export async function receiptOf(db: Db, now: Date, staff: Me, id: string) {
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Receipt</title><style>${STYLE}</style></head><body><main>
 <h1>${escape(centre.name)}</h1>
-${paragraph(centre.addressText, centre.phone, centre.businessDetails)}
+${paragraph(centre.addressText, centre.phone)}
+${paragraph(centre.businessDetails)}
 <h2>Receipt</h2>
 ${paragraph(booking.customer.name, `${booking.pitchName}, ${withYear(booking.localDate)}, ${formatHours(booking)}`)}
 ${table(chargeLines(booking), currency)}

@@ -59,11 +59,14 @@ export function describeOwnDue(match: Match, { paidCents = 0, dueCents = 0 }: Ma
     : debt;
 }
 
-/** What giving up a place means for a player's money. */
-export const describeOwnReturn = (match: Match, own: MatchPlayer | undefined) =>
-  own?.paidCents !== undefined &&
-  own.paidCents > 0 &&
-  `You have paid ${formatMoney(own.paidCents, match.currency)}, which ${organiserNameOf(match)} is to give back.`;
+/** What giving up a place means for a player's money. A cancelled booking leaves only the tick between them. */
+export function describeOwnReturn(match: Match, own: MatchPlayer | undefined, isBookingCancelled = false) {
+  const cents = (isBookingCancelled ? own?.tickedCents : own?.paidCents) ?? 0;
+  const amount = formatMoney(Math.abs(cents), match.currency);
+  const name = organiserNameOf(match);
+  if (cents < 0) return `You will owe ${name} the ${amount} that they gave you back.`;
+  return cents > 0 && `You have paid ${amount}, which ${name} is to give back.`;
+}
 
 /** For the organiser. They answer for what was paid at the centre only while the pitch is kept, and not to its booker. */
 export function describeCancelling(match: Match, releasesPitch: boolean) {
@@ -73,8 +76,14 @@ export function describeCancelling(match: Match, releasesPitch: boolean) {
   return cents > 0 && `You are to give them back ${formatMoney(cents, match.currency)}.`;
 }
 
-/** What the organiser has taken from the others. */
-export function describeCollected(match: Match) {
-  const cents = totalOf(match, ({ tickedCents }) => tickedCents);
-  return cents > 0 && `You have collected ${formatMoney(cents, match.currency)}.`;
+export const describeCollected = ({ heldCents = 0, currency }: Match) =>
+  heldCents > 0 && `You hold ${formatMoney(heldCents, currency)} in ticked payments.`;
+
+/** What the organiser has paid out of their own pocket, to the centre or to a player. */
+export function describeOutlay({ heldCents = 0, outlayCents = 0, currency }: Match) {
+  const cents = outlayCents + Math.max(0, -heldCents);
+  return (
+    cents > 0 &&
+    `The ${formatMoney(cents, currency)} that you have paid out counts toward your share. They owe you whatever is over.`
+  );
 }

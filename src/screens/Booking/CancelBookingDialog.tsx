@@ -1,6 +1,6 @@
 import { describeRefund } from '../../components/booking/balance';
 import { sentences } from '../../components/format';
-import { describeCancelling } from '../../components/match/shares';
+import { describeCancelling, describeOwnReturn } from '../../components/match/shares';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { useBookingWrites } from '../../hooks/useBookings';
 import { useMyMatches } from '../../hooks/useMatches';
@@ -10,6 +10,7 @@ import { formatKickOff } from '../../types/phrases';
 export function CancelBookingDialog({ booking }: { booking: Booking }) {
   const { cancelBooking } = useBookingWrites();
   const match = useMyMatches().data?.find(({ id }) => id === booking.matchId);
+  const own = match?.players.find(({ userId }) => userId === match.bookerId);
   return (
     <ConfirmDialog
       title="Cancel this booking?"
@@ -17,7 +18,10 @@ export function CancelBookingDialog({ booking }: { booking: Booking }) {
         describeRefund(booking),
         `${booking.pitchName} on ${formatKickOff(booking)} becomes free for others.`,
         booking.matchId && 'Its match is cancelled too, and the players are told.',
-        match?.viewer === 'organiser' && describeCancelling(match, true),
+        match &&
+          (match.viewer === 'organiser'
+            ? describeCancelling(match, true)
+            : describeOwnReturn(match, own, true)),
       )}
       confirmLabel="Yes, cancel booking"
       closeLabel="Keep booking"

@@ -11,9 +11,11 @@ import { mainActionOf } from './mainAction';
 import { shareMatch } from './shareMatch';
 import { MoreSheet } from './sheetsOnDemand';
 
-function cancellation({ cancelledBy, cancelReason, viewer }: Match) {
+function cancellation({ cancelledBy, cancelReason, viewer, organiserId, bookerId }: Match) {
   if (cancelledBy === 'centre') return `The centre cancelled it${cancelReason ? `: ${cancelReason}` : '.'}`;
-  if (cancelledBy !== 'organiser') return '';
+  // After a hand-over it may have been the booker, by cancelling the pitch.
+  const hasOtherBooker = (viewer === 'organiser' || viewer === 'player') && bookerId !== organiserId;
+  if (cancelledBy !== 'organiser' || hasOtherBooker) return '';
   return viewer === 'organiser' ? 'You called it off.' : 'The organiser called it off.';
 }
 

@@ -72,6 +72,9 @@ export function MatchSummary({ match }: { match: Match }) {
           <Stack>
             <PlacesSummary match={match} />
             <Hint>{describePitchCost(match)}</Hint>
+            {match.viewer === 'organiser' && !match.isOwnBooking && (match.bookingDueCents ?? 0) > 0 && (
+              <Hint>Pay the centre under your own name, or a refund would go to the booker.</Hint>
+            )}
           </Stack>
           <YourShare match={match} />
         </Card>

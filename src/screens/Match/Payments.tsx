@@ -22,6 +22,8 @@ const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean
 function describePaid({ paidCents, tickedCents, dueCents }: PlayerMoney, currency: string) {
   const money = (cents: number) => formatMoney(cents, currency);
   const atCentreCents = paidCents - tickedCents;
+  if (tickedCents < 0 && atCentreCents > 0)
+    return `Paid ${money(atCentreCents)} at the centre, and has had ${money(-tickedCents)} back`;
   if (paidCents <= 0 || (dueCents === 0 && atCentreCents === 0)) return undefined;
   const where = atCentreCents >= paidCents ? ' at the centre' : ` (${money(atCentreCents)} at the centre)`;
   return `Paid ${money(paidCents)}${atCentreCents > 0 ? where : ''}${dueCents > 0 ? `, owes ${money(dueCents)}` : ''}`;

@@ -14,9 +14,7 @@ import { nameGame, Warnings } from './Warnings';
 
 function describeStake(match: Match, userId: string | undefined, isBookingCancelled: boolean) {
   const own = match.players.find((player) => player.userId === userId);
-  // What they paid the centre comes back with the booking.
-  const stake = own && isBookingCancelled ? { ...own, paidCents: own.tickedCents } : own;
-  if (match.viewer !== 'organiser') return describeOwnReturn(match, stake);
+  if (match.viewer !== 'organiser') return describeOwnReturn(match, own, isBookingCancelled);
   const collected = describeCollected(match);
   return (
     collected && `${collected} ${isBookingCancelled ? 'Give it back' : 'Pass it on to the next organiser'}.`

@@ -14,7 +14,7 @@ export const Booking = z.object({
   dueCents: count.describe('What is left to pay. Below zero, the centre is to refund it'),
   toPlayersCents: count
     .optional()
-    .describe('On a cancelled booking, the part of the refund that goes to other players, who paid by name'),
+    .describe('The part of what is to refund that goes to other players, who paid by name'),
   ...Deadline.shape,
   status: z.enum(BOOKING_STATUSES),
   hasStarted: z.boolean(),

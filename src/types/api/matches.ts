@@ -45,6 +45,12 @@ export const Match = z.object({
     .describe('For members: what is left to pay there, or below zero to refund'),
   toComeCents: count.optional().describe('For the organiser: what the others still owe'),
   toGiveBackCents: count.optional().describe('For the organiser: what the others are to get back'),
+  heldCents: count
+    .optional()
+    .describe('For the organiser: the sum of all ticks, which a hand-over passes on'),
+  outlayCents: count
+    .optional()
+    .describe('For the organiser: what the centre has taken under no name since the last hand-over'),
   leavers: z
     .array(PlayerMoney.extend({ userId: text, displayName: text }))
     .optional()

@@ -18,12 +18,11 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
   const money = (cents: number) => formatMoney(cents, currency);
   const finish = useFinishDialog(({ amountCents }: NewEntry) => showToast(`Refunded ${money(amountCents)}.`));
   const toRefundCents = Math.max(0, -dueCents);
-  // While the booking stands, its booker settles with the players.
-  const claimants =
-    status === 'confirmed'
-      ? []
-      : payers.filter(({ isBooker, overpaidCents }) => !isBooker && overpaidCents > 0);
-  const bookersCents = Math.max(0, toRefundCents - sumOf(claimants, ({ overpaidCents }) => overpaidCents));
+  const players = payers.filter(({ isBooker }) => !isBooker);
+  const claimants = toRefundCents > 0 ? players.filter(({ overpaidCents }) => overpaidCents > 0) : [];
+  // The booker is never proposed what a player paid by name.
+  const playersCents = sumOf(players, ({ paidAtCentreCents }) => paidAtCentreCents);
+  const bookersCents = Math.min(toRefundCents, Math.max(0, paidCents - playersCents));
   const form = useEntryForm({
     currency,
     payers: payers.filter(({ paidAtCentreCents }) => paidAtCentreCents > 0),
@@ -32,7 +31,7 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
       amountCents: payer ? Math.min(toRefundCents, payer.overpaidCents) : bookersCents,
       method: lastPaymentOf(
         entries.filter(({ payerId }) =>
-          payer ? payerId === payer.userId : !claimants.some(({ userId }) => userId === payerId),
+          payer ? payerId === payer.userId : !players.some(({ userId }) => userId === payerId),
         ),
       )?.method,
     }),
@@ -57,7 +56,7 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
         hint={[
           `${money(paidCents)} was paid${methods && ` (${methods})`}.`,
           toRefundCents > 0 && toRefundCents < paidCents && `${money(toRefundCents)} of it is to refund.`,
-          ...claimants.map(
+          ...(bookersCents < toRefundCents ? claimants : []).map(
             ({ name, paidAtCentreCents }) => `${name} paid ${money(paidAtCentreCents)} of it by name.`,
           ),
           isDueAgain && 'The booking stands, so some of its price will be due again.',

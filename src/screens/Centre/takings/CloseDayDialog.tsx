@@ -16,7 +16,7 @@ import { Difference } from './Difference';
 /** It follows the day's cash, which a colleague may add to while the till is being counted. */
 export function CloseDayDialog({ centre, takings: opened }: { centre: Centre; takings: Takings }) {
   const { currency } = centre;
-  const { date, hasOpened, lastFloatCents } = opened;
+  const { date, tillDate, hasOpened, lastFloatCents } = opened;
   const { totals } = useTakings(centre.id, date).data ?? opened;
   const cashCents = totals.find((total) => total.currency === currency)?.cashCents ?? 0;
   const closeDay = useCloseDay(centre.id);
@@ -33,10 +33,14 @@ export function CloseDayDialog({ centre, takings: opened }: { centre: Centre; ta
   const expectedCents = floatCents === undefined ? undefined : floatCents + cashCents;
   const day = formatFullDate(date);
   const warning = hasOpened ? '' : 'The centre has not opened on this day. ';
+  const later =
+    date < tillDate
+      ? 'This day has ended, so leave any cash that was taken since out of the count.'
+      : 'Money taken afterwards goes to a later day.';
   return (
     <Dialog
       title={`Close ${day}`}
-      message={`${warning}This freezes the takings of ${day}, and cannot be undone. Money taken afterwards goes to a later day.`}
+      message={`${warning}This freezes the takings of ${day}, and cannot be undone. ${later}`}
       confirmLabel="Close and freeze"
       closeLabel="Not now"
       hasUnsavedText={form.isDirty}

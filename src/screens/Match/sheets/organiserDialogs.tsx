@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { describeRefund } from '../../../components/booking/balance';
 import { sentences } from '../../../components/format';
 import { LevelChoice } from '../../../components/match/LevelChoice';
-import { describeCancelling, describeCollected, othersIn } from '../../../components/match/shares';
+import {
+  describeCancelling,
+  describeCollected,
+  describeOutlay,
+  othersIn,
+} from '../../../components/match/shares';
 import { Avatar } from '../../../components/people/Avatar';
 import { ConfirmDialog, Sheet } from '../../../components/primitives/Dialog';
 import { FindingOutNotice } from '../../../components/primitives/FindingOutNotice';
@@ -74,8 +79,7 @@ export function HandOverDialog({ match }: { match: Match }) {
       message={sentences(
         `You stay in as a player, and only they can hand it back. The booking stays ${match.isOwnBooking ? 'yours' : 'with whoever made it'}.`,
         collected && `${collected} The ticks stay with the match, so pass it on.`,
-        Boolean(match.bookingPaidCents) &&
-          'What you have paid the centre counts toward your share, and they owe you the rest.',
+        describeOutlay(match),
       )}
       confirmLabel="Yes, hand over"
       closeLabel="Keep organising"

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { guestCount, pick, priceIn, which } from '../inputs';
+import { sumOf } from '../money';
 import { admit, isAhead, membersOf, occupiedIn, owedBy, outlayIn, paidByParty, partyOf } from '../squad';
 import { addMatch } from './bookings';
 
@@ -119,8 +120,9 @@ export const matchActions = {
       const { match, party } = pickMember(scene, input.member);
       if (!match) return false;
       await scene.send(match.organiser, 'PUT', `/matches/${match.id}/organiser`, { userId: party.player.id });
-      if (party.player !== match.organiser)
-        partyOf(match, match.organiser).frontedCents += Math.max(0, outlayIn(match));
+      const outgoing = partyOf(match, match.organiser);
+      outgoing.frontedCents += Math.max(0, outlayIn(match));
+      outgoing.tickedCents += Math.max(0, -sumOf(match.parties, 'tickedCents'));
       return Object.assign(match, { organiser: party.player });
     },
   },
