@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addCentre, addMatch, befriend, tally, times } from '../support/client';
+import { addCentre, addMatch, befriend, times } from '../support/client';
 import { startProduction } from '../support/production';
 import { raceCases } from '../support/race-cases';
 
@@ -46,6 +46,13 @@ const kinds = {
   staffCancel: 1,
   deleteAccount: 2,
 };
+const STORMS = 15;
+const OUTCOMES = [
+  ...Object.keys(kinds).map((kind) => `${kind} ok`),
+  'join 422 match_full',
+  'answer 422 match_full',
+  'join 422 match_closed',
+];
 const move = fc.record({
   kind: fc.oneof(
     ...Object.entries(kinds).map(([kind, weight]) => ({ arbitrary: fc.constant(kind), weight })),
@@ -88,10 +95,13 @@ test('a seeded storm of joins, waits, invites, leaves, hand-overs, blocks, cance
   const seen = [];
   const storms = fc.sample(fc.array(move, { minLength: 120, maxLength: 120 }), {
     seed: 7,
-    numRuns: 15,
+    numRuns: 4 * STORMS,
     unbiased: true,
   });
-  for (const moves of storms) {
+  const missing = () => OUTCOMES.filter((outcome) => !seen.includes(outcome));
+  for (const [played, moves] of storms.entries()) {
+    // Which request wins is up to the clock, so a rare outcome can take a few storms more.
+    if (played >= STORMS && missing().length === 0) break;
     const [centre, players] = await Promise.all([
       addCentre(admin, { pitchCount: MATCHES }),
       times(PLAYERS, () => addUser()),
@@ -152,13 +162,5 @@ test('a seeded storm of joins, waits, invites, leaves, hand-overs, blocks, cance
     `select count(*)::int as admitted from notifications where type = 'waitlist_joined'`,
   );
   assert.ok(admitted > 0, 'the storm let waiters in');
-  const counts = tally(seen);
-  for (const outcome of [
-    ...Object.keys(kinds).map((kind) => `${kind} ok`),
-    'join 422 match_full',
-    'answer 422 match_full',
-    'join 422 match_closed',
-  ]) {
-    assert.ok(counts[outcome] > 0, `the storm included ${outcome}`);
-  }
+  assert.deepEqual(missing(), [], 'outcomes that no storm included');
 });
