@@ -15,7 +15,7 @@ import { bookingsInSpan, spanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
 import { timesOf, type Hours } from '../time';
 import type { Write } from '../writes/write';
-import { cancelTogether } from './cancel-booking';
+import { cancelTogether } from './cancel-together';
 
 const { placeholder } = sql;
 

@@ -7,7 +7,7 @@ import { giveUpPlace } from '../matches/places';
 import { entryOf, readMatch } from '../matches/view';
 import { endWaitsOf } from '../matches/waiting';
 import type { Write } from '../writes/write';
-import { cancelTogether } from './cancel-booking';
+import { cancelTogether } from './cancel-together';
 
 /**
  * Cancels what a locked account has booked in the app, inside the deadline too, and takes it out of every match.

@@ -3,7 +3,8 @@ import { boolean, check, date, index, integer, pgTable, text } from 'drizzle-orm
 import { BOOKING_STATUSES } from '../../../src/types/limits';
 import { centreKey, pitchKey } from './centres';
 import { instant, key, money, span } from './columns';
-import { customers, series } from './customers';
+import { customers } from './customers';
+import { series } from './series';
 import { userKey } from './users';
 
 // A custom migration adds the constraint that confirmed bookings of a pitch never overlap.

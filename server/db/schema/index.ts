@@ -9,6 +9,7 @@ export * from './matches';
 export * from './notifications';
 export * from './openings';
 export * from './people';
+export * from './series';
 export * from './sign-in';
 export * from './staff';
 export * from './users';

@@ -1,0 +1,24 @@
+import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { centreKey } from './centres';
+import { key, money } from './columns';
+
+// What extending a regular's bookings repeats.
+export const series = pgTable(
+  'series',
+  {
+    id: key('id').primaryKey(),
+    centreId: centreKey().notNull(),
+    pitchIds: jsonb('pitch_ids').$type<string[]>().notNull(),
+    localStart: text('local_start').notNull(),
+    minutes: integer('minutes').notNull(),
+    everyWeeks: integer('every_weeks').notNull(),
+    until: key('until').notNull(),
+    lastDate: key('last_date').notNull(),
+    // Null if each booking gets its own proposal.
+    priceCents: money('price_cents'),
+    currency: text('currency').notNull(),
+    // Staff have cut it short, or have said that it may end.
+    isLetGo: boolean('is_let_go').notNull().default(false),
+  },
+  (one) => [index('series_ending').on(one.centreId, one.lastDate)],
+);
