@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq, sql } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
+import { COUNTRY_PROBLEM } from '../../src/types/centre-rules';
 import { problemInWeek, problemOfDay, WEEKDAYS, type Week } from '../../src/types/hours-rules';
 import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
@@ -12,6 +13,7 @@ import { EVERYONE } from '../live/hints';
 import { found, invalidField } from '../refusal';
 import { hoursOn, knownTimeZone } from '../time';
 import type { Write } from '../writes/write';
+import { countryOf, knownCountry } from './country';
 import { keepEarlierOpening } from './earlier-openings';
 
 export type CentreRow = typeof centres.$inferSelect;
@@ -25,6 +27,7 @@ export type PricedCentre = Centre & Pick<CentreRow, 'priceBands'>;
 
 export const toCentre = (row: CentreRow, ownPitches: { active: boolean }[]): PricedCentre => ({
   ...row,
+  country: countryOf(row),
   days: weekOf(row),
   isListed: !row.hidden && ownPitches.some(({ active }) => active),
 });
@@ -51,12 +54,14 @@ function requireSoundWeek(week: Week, slotMinutes: number, field: string) {
 function checked(centre: CentreRow, { openTime, closeTime, slotMinutes }: CentreChanges): CentreRow {
   const timezone = knownTimeZone(centre.timezone);
   if (!timezone) throw invalidField('timezone', TIME_ZONE_PROBLEM);
+  const country = centre.country && knownCountry(centre.country);
+  if (country === undefined) throw invalidField('country', COUNTRY_PROBLEM);
   if (!CURRENCIES.has(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
   const days = (openTime ?? closeTime) ? null : centre.days;
   if (days && slotMinutes) requireSoundWeek(days, slotMinutes, 'slotMinutes');
   const problem = !days && (openTime ?? closeTime ?? slotMinutes) && problemOfDay(centre, centre.slotMinutes);
   if (problem) throw invalidField('closeTime', problem);
-  return { ...centre, timezone, days };
+  return { ...centre, timezone, country, days };
 }
 
 export async function createCentre(w: Write, fields: NewCentre) {

@@ -31,6 +31,7 @@ const PARIS = {
   info: null,
   businessDetails: null,
   vatPercent: 20,
+  country: null,
   hidden: false,
 };
 const SAMPLE_CENTRES = [

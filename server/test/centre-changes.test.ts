@@ -65,3 +65,21 @@ test('a price for “this and following” leaves the weeks in another currency 
     ['7000 EUR', '7000 EUR', '8000 JPY'],
   );
 });
+
+test('a centre’s country is that of its time zone, until staff choose one', async () => {
+  const at = `/centres/${(await world.addCentre()).id}`;
+  const countryAfter = async (changes) => (await admin.patch(at, changes)).country;
+  const byZone = { 'Indian/Reunion': 'RE', 'asia/saigon': 'VN', UTC: null, 'Antarctica/Troll': null };
+  for (const [timezone, country] of Object.entries(byZone))
+    assert.equal(await countryAfter({ timezone }), country, timezone);
+
+  const byName = { be: 'BE', ' France ': 'FR', 'U.K.': 'GB', espana: 'ES', Deutschland: 'DE' };
+  for (const [typed, country] of Object.entries(byName))
+    assert.equal(await countryAfter({ country: typed }), country, typed);
+  for (const country of ['XX', 'AQ', 'Atlantis', '33', 'constructor'])
+    assert.ok((await admin.call('PATCH', at, { country })).body.fields.country, country);
+
+  assert.equal(await countryAfter({ timezone: 'Europe/Paris' }), 'DE');
+  assert.equal((await admin.get(at)).country, 'DE');
+  assert.equal(await countryAfter({ country: null }), 'FR');
+});

@@ -62,6 +62,7 @@ test('a centre is cleaned up as typed, and a change leaves its other fields alon
     info: null,
     businessDetails: null,
     vatPercent: null,
+    country: 'FR',
     hidden: false,
     isListed: false,
     days: Array(7).fill({ openTime: '09:00', closeTime: '23:00' }),

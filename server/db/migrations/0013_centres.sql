@@ -1,1 +1,1 @@
-SELECT 1;
+ALTER TABLE "centres" ADD COLUMN "country" text;

@@ -14,6 +14,8 @@ export const centres = pgTable('centres', {
   lat: doublePrecision('lat').notNull(),
   lng: doublePrecision('lng').notNull(),
   timezone: text('timezone').notNull(),
+  // Null follows the time zone: read it through `countryOf`.
+  country: text('country'),
   currency: text('currency').notNull(),
   openTime: text('open_time').notNull(),
   closeTime: text('close_time').notNull(),

@@ -8,6 +8,7 @@ import { Toggle } from '../../components/primitives/Toggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { asTick, readTick, useForm } from '../../hooks/useForm';
 import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
+import { readCountry } from '../../types/centre-rules';
 import { SLOT_MINUTES } from '../../types/limits';
 import {
   readAddress,
@@ -32,6 +33,7 @@ const READERS = {
   businessDetails: readBusinessDetails,
   vatPercent: readVatPercent,
   timezone: readTimeZone,
+  country: readCountry,
   currency: readCurrency,
   openTime: readClockTime,
   closeTime: readClockTime,
@@ -57,6 +59,7 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
     businessDetails: centre?.businessDetails ?? '',
     vatPercent: String(centre?.vatPercent ?? ''),
     timezone: centre?.timezone ?? '',
+    country: centre?.country ?? '',
     currency: centre?.currency ?? '',
     openTime: centre?.openTime ?? '',
     closeTime: centre?.closeTime ?? '',
@@ -102,6 +105,12 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         {...form.field('timezone')}
+      />
+      <Field
+        label="Country"
+        hint="For callers’ phone numbers, like France or FR. Left empty, it is that of the time zone."
+        autoCorrect={false}
+        {...form.field('country')}
       />
       <Field
         label="Currency"

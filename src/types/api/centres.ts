@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readCountry } from '../centre-rules';
 import { MAX_OFFERS, MAX_PRICE_BANDS } from '../hours-rules';
 import { PITCH_FORMATS, SLOT_MINUTES } from '../limits';
 import {
@@ -30,6 +31,7 @@ export const Centre = z.object({
   lat: z.number(),
   lng: z.number(),
   timezone: text,
+  country: text.nullable().describe('The ISO 3166 code of the country in which it reads phone numbers'),
   currency: text,
   openTime: text.describe('Of the week’s first open day'),
   closeTime: text.describe('Of the week’s first open day'),
@@ -63,6 +65,7 @@ const centreFields = z.object({
   lat: degrees(MAX_LATITUDE),
   lng: degrees(MAX_LONGITUDE),
   timezone: typed(readTimeZone),
+  country: typed(readCountry).nullable().describe('An ISO 3166 code. Null follows the time zone'),
   currency: typed(readCurrency),
   openTime: clockTime.describe('Sets every day of the week'),
   closeTime: clockTime.describe('Sets every day of the week'),
@@ -74,6 +77,7 @@ export const NewCentreBody = centreFields.extend({
   info: centreFields.shape.info.default(null),
   businessDetails: centreFields.shape.businessDetails.default(null),
   vatPercent: centreFields.shape.vatPercent.default(null),
+  country: centreFields.shape.country.default(null),
   slotMinutes: centreFields.shape.slotMinutes.default(SLOT_MINUTES.usual),
   hidden: z.boolean().default(false),
 });
