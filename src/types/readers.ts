@@ -22,15 +22,23 @@ export type Reading<T> = { value: T } | { problem: string };
 /** Turns what a person typed into a clean value. The forms and the server's schemas both use these. */
 export type Reader<T> = (typed: string) => Reading<T>;
 
-// Control characters, broken surrogates, and the overrides that reverse the text around them.
-const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
+// Control characters, broken surrogates, and the override that reverses the text after it.
+const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202E]/u;
+// Phones and browsers put these around what is copied. One left open would reorder the text beside it.
+const ENCLOSING_MARKS = /[\u202A-\u202D\u2066-\u2069]/g;
+// Direction marks and hints of where a line may break. The joiners stay, since they shape words and emoji.
+const LAYOUT_MARKS = /[\u200E\u200F\u061C\u200B\u2060\uFEFF\u00AD]/g;
 const INVISIBLE = /[\s\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\u{1D159}]/gu;
 // A mark is drawn on the letter before it, and is nothing alone.
 const MARKS = /\p{M}/gu;
 
 const asSeen = (text: string) => text.replace(INVISIBLE, '').replace(MARKS, '');
 
-const onOneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+/** For numbers, addresses and codes, in which nothing unseen has a meaning. */
+export const withoutInvisibles = (text: string) =>
+  text.replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu, '');
+
+const onOneLine = (text: string) => text.replace(LAYOUT_MARKS, '').replace(/\s+/g, ' ').trim();
 const onItsLines = (text: string) =>
   text
     .split(/[\r\n]/)
@@ -44,7 +52,7 @@ export function textReader(
   tidy = onOneLine,
 ): Reader<string> {
   return (typed) => {
-    const value = tidy(typed.normalize('NFC'));
+    const value = tidy(typed.replace(ENCLOSING_MARKS, '')).normalize('NFC');
     if (asSeen(value) === '') return { problem: `Enter ${what}.` };
     if (UNPRINTABLE.test(onOneLine(value)))
       return { problem: 'Remove the hidden characters from this text.' };
@@ -84,10 +92,29 @@ export const readReason = textReader('a reason', REASON_LENGTH);
 // No quotes, commas or brackets: a mail header would read them as further addresses.
 const EMAIL = /^[\p{L}\p{N}#$%&'*+/=?^_`{|}~.-]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
 
+const MAX_DOMAIN_LABEL_LENGTH = 63;
+const CURLY_APOSTROPHES = /[‘’‛′´＇]/g;
+
+const bytesIn = (text: string) => encodeURIComponent(text).replace(/%../g, '.').length;
+
+/** Mail's limits count bytes, and hold for the form in which an address is sent. */
+const isSendable = (email: string) =>
+  EMAIL.test(email) &&
+  bytesIn(email) <= MAX_EMAIL_LENGTH &&
+  email
+    .replace(/.*@/, '')
+    .split('.')
+    .every(({ length }) => length <= MAX_DOMAIN_LABEL_LENGTH);
+
 export const readEmail: Reader<string> = (typed) => {
-  const value = typed.trim().toLowerCase().normalize('NFC');
+  const value = withoutInvisibles(typed)
+    .replace(CURLY_APOSTROPHES, "'")
+    .trim()
+    .toLowerCase()
+    .normalize('NFC');
   if (value === '') return { problem: 'Enter your email address.' };
-  if (value.length > MAX_EMAIL_LENGTH || !EMAIL.test(value)) {
+  // A domain is looked up in its NFKC form, in which one letter can become several words.
+  if (value.length > MAX_EMAIL_LENGTH || ![value, value.normalize('NFKC')].every(isSendable)) {
     return { problem: 'Enter an address like name@example.com.' };
   }
   return { value };
@@ -104,7 +131,7 @@ export const readCode: Reader<string> = (typed) => {
 /** Reads `9`, `9:00`, `9.30`, `9h30`, `0930` and `9pm` as `HH:mm`. */
 export const readClockTime: Reader<string> = (typed) => {
   const problem = { problem: 'Enter a time like 09:00 or 22:30.' };
-  const parts = /^(\d{1,2})(?:[:.,h]?([0-5]\d)|h)?(am|pm)?$/.exec(typed.replace(/\s/g, '').toLowerCase());
+  const parts = /^(\d{1,2})(?:[:.,h]?([0-5]\d)|h)?(am|pm)?$/.exec(typed.replace(INVISIBLE, '').toLowerCase());
   if (!parts) return problem;
   const [, hourText, minutes = '00', half] = parts;
   let hour = Number(hourText);
@@ -134,7 +161,7 @@ const withoutCurrency = (typed: string, currency: string) =>
 export const priceReader =
   (currency: string, what = 'a price'): Reader<number> =>
   (typed) => {
-    const text = withoutCurrency(typed, currency);
+    const text = withoutCurrency(withoutInvisibles(typed), currency);
     if (text === '') return { problem: `Enter ${what}.` };
     if (/^[-−–]/.test(text)) return { problem: `${capitalised(what)} cannot be negative.` };
     if (smallestUnitOf(currency) === 1 && /^\d+[.,]\d{3}$/.test(text)) {
@@ -166,9 +193,8 @@ export function checkPrice(value: number, currency: string, what = 'a price'): R
 /** Keeps a number as it was written, since people read it in their own groups of digits. */
 export const readPhone = optional<string>((typed) => {
   const value = onOneLine(
-    typed
+    withoutInvisibles(typed)
       .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
       .replace(/\p{Pd}/gu, '-'),
   );
   const { length } = value.replace(/\D/g, '');
@@ -179,36 +205,69 @@ export const readPhone = optional<string>((typed) => {
 
 /** Drops whatever a chat app has stuck to either end of the code. */
 export const readShareCode: Reader<string> = (typed) => {
-  const value = /[a-z\d]+/.exec(typed.toLowerCase())?.[0].slice(0, SHARE_CODE_LENGTH);
+  const value = /[a-z\d]+/.exec(withoutInvisibles(typed).toLowerCase())?.[0].slice(0, SHARE_CODE_LENGTH);
   return value ? { value } : { problem: 'This is not a match link.' };
 };
 
 export const readSlotMinutes: Reader<number> = (typed) => {
   const { min, max } = SLOT_MINUTES;
-  const value = Number(/^\s*(\d+)\s*(min\w*)?\s*$/i.exec(typed)?.[1]);
+  const value = Number(/^\s*(\d+)\s*(min\w*)?\s*$/i.exec(withoutInvisibles(typed))?.[1]);
   return value >= min && value <= max ? { value } : { problem: `Enter whole minutes from ${min} to ${max}.` };
 };
 
 export const MAX_LATITUDE = 90;
 export const MAX_LONGITUDE = 180;
 
-function degreesReader(max: number, example: string): Reader<number> {
+const ANGLE =
+  /^(?<sign>[+-])?(?<degrees>\d+(?:\.\d+)?)(?: ?°(?: ?(?<minutes>\d+(?:\.\d+)?) ?'(?: ?(?<seconds>\d+(?:\.\d+)?) ?")?)?)?$/;
+// A millionth of a degree is about 10 cm.
+const ANGLE_DECIMALS = 6;
+
+const withPlainSigns = (typed: string) =>
+  onOneLine(withoutInvisibles(typed))
+    .toUpperCase()
+    .replace(/[−–]/g, '-')
+    .replace(/[º˚]/g, '°')
+    .replace(CURLY_APOSTROPHES, "'")
+    .replace(/[“”″]|''/g, '"');
+
+function degreesIn(text: string) {
+  const { sign, degrees, minutes, seconds = '0' } = ANGLE.exec(text.replace(/,/g, '.'))?.groups ?? {};
+  const side = sign === '-' ? -1 : 1;
+  if (minutes === undefined) return side * Number(degrees);
+  if (degrees?.includes('.') || Number(minutes) >= 60 || Number(seconds) >= 60) return NaN;
+  const size = Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
+  return side * Number(size.toFixed(ANGLE_DECIMALS));
+}
+
+/** A compass point, before or after the number, stands for its sign. */
+function degreesReader(max: number, example: string, signs: Record<string, string>): Reader<number> {
   return (typed) => {
-    const text = typed.trim().replace(',', '.').replace('−', '-').replace(/°$/, '');
-    if (!/^[+-]?\d+(\.\d+)?$/.test(text)) return { problem: `Enter decimal degrees, like ${example}.` };
-    const value = Number(text);
+    const text = withPlainSigns(typed);
+    const [point = ''] = /^[A-Z]|[A-Z]$/.exec(text) ?? [];
+    const sign = signs[point];
+    const value = degreesIn(sign ? sign + text.replace(point, '').trim() : text);
+    if (Number.isNaN(value)) return { problem: `Enter decimal degrees, like ${example}.` };
     return Math.abs(value) > max ? { problem: `Enter a number from -${max} to ${max}.` } : { value };
   };
 }
 
-export const readLatitude = degreesReader(MAX_LATITUDE, '48.8566');
-export const readLongitude = degreesReader(MAX_LONGITUDE, '2.3522');
+export const readLatitude = degreesReader(MAX_LATITUDE, '48.8566', { N: '+', S: '-' });
+export const readLongitude = degreesReader(MAX_LONGITUDE, '2.3522', { E: '+', W: '-' });
 
-/** Reads both at once, as a map gives them: `45.7640, 4.8357`, or `45,7640 4,8357` with decimal commas. */
+/** The angles of a pair, the latitude first. */
+function anglesIn(text: string) {
+  const named = (
+    /^([NSEW].*?)[ ,;]*([NSEW].*)$/.exec(text) ?? /^(.*?[NSEW])[ ,;]*(.*[NSEW])$/.exec(text)
+  )?.slice(1);
+  if (named) return /[EW]/.test(named[0] ?? '') ? named.reverse() : named;
+  const parts = text.replace(/([°']) (?=[\d.,]+['"])/g, '$1').split(/ ?; ?| ?, | ,?/);
+  return parts.length === 1 && text.includes('.') ? text.split(',') : parts;
+}
+
+/** Reads both at once, as a map gives them: `45.7640, 4.8357`, `45,7640° N 4,8357° E` or `45°45'50"N 4°50'8"E`. */
 export const readCoordinates: Reader<{ lat: number; lng: number }> = (typed) => {
-  const text = typed.replace(/[()]/g, '').trim();
-  const parts = text.split(/\s*;\s*|\s*,\s+|\s+,?/);
-  const [first, second, extra] = parts.length === 1 && text.includes('.') ? text.split(',') : parts;
+  const [first, second, extra] = anglesIn(withPlainSigns(typed.replace(/[()]/g, '')));
   if (!first || !second || extra !== undefined)
     return { problem: 'Enter the latitude, then the longitude, like 48.8566, 2.3522.' };
   const [lat, lng] = [readLatitude(first), readLongitude(second)];
@@ -220,7 +279,7 @@ export const readCoordinates: Reader<{ lat: number; lng: number }> = (typed) => 
 export const CURRENCY_PROBLEM = 'Enter a currency code like EUR or GBP.';
 
 export const readCurrency: Reader<string> = (typed) => {
-  const value = typed.trim().toUpperCase();
+  const value = withoutInvisibles(typed).trim().toUpperCase();
   return /^[A-Z]{3}$/.test(value) ? { value } : { problem: CURRENCY_PROBLEM };
 };
 
@@ -228,9 +287,7 @@ export const TIME_ZONE_PROBLEM = 'Enter a time zone like Europe/Paris.';
 
 /** Checks the form alone: only the server knows which zones exist. */
 export const readTimeZone: Reader<string> = (typed) => {
-  const value = typed
-    .trim()
-    .replace(/\s+/g, ' ')
+  const value = onOneLine(withoutInvisibles(typed))
     .replace(/ ?\/ ?/g, '/')
     .replace(/ /g, '_');
   return /^[a-z][\w+/-]{1,63}$/i.test(value) ? { value } : { problem: TIME_ZONE_PROBLEM };

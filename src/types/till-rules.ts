@@ -1,5 +1,5 @@
 import { smallestUnitOf } from './money';
-import type { Reader } from './readers';
+import { withoutInvisibles, type Reader } from './readers';
 import type { DateRange } from './report-rules';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer'] as const;
@@ -37,7 +37,7 @@ export const isVatPercent = (percent: number) =>
 
 /** Reads `20`, `5,5` and `5.5 %`. Left empty, the centre shows no VAT. */
 export const readVatPercent: Reader<number | null> = (typed) => {
-  const text = typed.replace(/%\s*$/, '').trim().replace(',', '.');
+  const text = withoutInvisibles(typed).replace(/%\s*$/, '').trim().replace(',', '.');
   if (text === '') return { value: null };
   const value = Number(text);
   return /^\d+(\.\d+)?$/.test(text) && isVatPercent(value) ? { value } : { problem: VAT_PROBLEM };
