@@ -87,7 +87,7 @@ test('near kick-off a waiter is not put in, and takes the free place with a tap'
   await player.post(`/matches/${match.id}/waitlist`, { shareCode: match.shareCode, guestCount: 1 });
   const [app, leaving] = await Promise.all([openPhone(player), openPhone(member)]);
   await travelTo(Date.parse(match.startAt) - 2 * HOUR_MS, app, leaving);
-  await app.tap(/18:00/);
+  await app.tap(/18:00.*Waiting/);
   await expect(app.text('you are only told when 2 places are free')).toBeVisible();
 
   await leaving.tap(/18:00/);
