@@ -31,7 +31,7 @@ function countsOf(groups: Changed[][]) {
 export async function relocateBooking(w: Write, centre: CentreRow, booking: Changed, to: Position) {
   await w.tx
     .update(bookings)
-    .set({ ...columnsOfPosition(centre, to), moveCount: sql`${bookings.moveCount} + 1` })
+    .set({ ...columnsOfPosition(centre, to), moveCount: sql`${bookings.moveCount} + 1`, movedAt: w.now() })
     .where(eq(bookings.id, booking.id));
   hintOccupancy(w, centre.id);
   hintBookings(w, [booking]);

@@ -94,6 +94,7 @@ async function placeSlot(
     toPlayersCents: null,
     isWaived: false,
     isNoShow: false,
+    movedAt: null,
   };
 }
 

@@ -48,6 +48,7 @@ export const selectBookings = (db: Db) =>
       toPlayersCents,
       isWaived: bookings.isWaived,
       isNoShow: bookings.isNoShow,
+      movedAt: bookings.movedAt,
     })
     .from(bookings)
     .innerJoin(centres, eq(centres.id, bookings.centreId))
@@ -73,7 +74,7 @@ export const isChangeable = (
       !row.isNoShow));
 
 export function toBooking(
-  row: Omit<BookingRow, 'userId' | 'seriesId' | 'isWaived' | 'isNoShow' | 'toPlayersCents'> &
+  row: Omit<BookingRow, 'userId' | 'seriesId' | 'isWaived' | 'isNoShow' | 'toPlayersCents' | 'movedAt'> &
     Partial<BookingRow>,
   now: Date,
 ): Booking {

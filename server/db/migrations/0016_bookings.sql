@@ -1,1 +1,1 @@
-SELECT 1;
+ALTER TABLE "bookings" ADD COLUMN "moved_at" timestamp with time zone;

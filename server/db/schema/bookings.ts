@@ -32,6 +32,8 @@ export const bookings = pgTable(
     isOutsideHours: boolean('is_outside_hours').notNull().default(false),
     // Calendars take an event with a higher count as the newer.
     moveCount: integer('move_count').notNull().default(0),
+    // Its player can cancel for a while after the last move.
+    movedAt: instant('moved_at'),
     // The sum of its entries, which a trigger keeps.
     paidCents: money('paid_cents').notNull().default(0),
     // The most that the centre keeps of what was paid, once it is waived or cancelled.
