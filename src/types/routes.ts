@@ -5,7 +5,8 @@ export type TabParams = {
   Home: undefined;
   Centres: undefined;
   Find: undefined;
-  Centre: { centreId?: string; date?: string } | undefined;
+  /** `date` is left out for today, and `view` for the diary. */
+  Centre: { centreId?: string; date?: string; view?: string } | undefined;
   Settings: undefined;
 };
 
@@ -25,7 +26,8 @@ export type RootParams = {
   Notifications: undefined;
   InviteFriends: { matchId: string };
   PastMatches: undefined;
-  CanPlay: undefined;
+  /** The day and centre of the search that led here. */
+  CanPlay: { date?: string; centreId?: string } | undefined;
   Calendar: undefined;
   Player: { userId: string };
   Friends: undefined;
@@ -46,7 +48,7 @@ export type RootParams = {
   ToRefund: { centreId: string };
   Customer: { centreId: string; customerId: string };
   /** Without a centre it is the chain's. */
-  Report: { centreId?: string } | undefined;
+  Report: { centreId?: string; from?: string; to?: string } | undefined;
   Moderation: undefined;
 };
 
