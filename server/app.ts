@@ -17,6 +17,7 @@ import { deskRoutes } from './flows/routes';
 import { friendRoutes } from './friends/routes';
 import type { Api } from './http/api';
 import { refuseOldApps } from './http/app-version';
+import { endAtBrokenEscape } from './http/broken-escapes';
 import { closeConnectionsInTime } from './http/closing';
 import { errorHandler, MAX_BODY_KB, refuseUnknownAddress } from './http/errors';
 import { loggerOptions, logRequests } from './http/logging';
@@ -122,6 +123,7 @@ export async function buildApp(
     bodyLimit: MAX_BODY_KB * 1024,
     requestTimeout: 30_000,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    rewriteUrl: endAtBrokenEscape,
     frameworkErrors: handleError,
     return503OnClosing: false,
   });

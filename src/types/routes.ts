@@ -14,6 +14,7 @@ export type RootParams = {
   SignIn: undefined;
   Starting: undefined;
   Suspended: undefined;
+  Terms: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Schedule: { centreId: string; date?: string };

@@ -1,5 +1,6 @@
 export * from './alerts';
 export * from './bookings';
+export * from './calendar-revisions';
 export * from './centres';
 export * from './chat';
 export * from './closures';
