@@ -7,3 +7,7 @@ export const readCountry = optional<string>((typed) => {
   const value = typed.trim();
   return value.length <= 60 && /\p{L}/u.test(value) ? { value } : { problem: COUNTRY_PROBLEM };
 });
+
+/** For a player who can no longer cancel. A centre need not have a phone, but it always has a desk. */
+export const howToCallOff = ({ phone, addressText }: { phone: string | null; addressText: string }) =>
+  `If you cannot come, ${phone ? `call the centre on ${phone}` : `tell the centre at its desk: ${addressText}`}.`;

@@ -1,1 +1,2 @@
-ALTER TABLE "centres" ADD COLUMN "country" text;
+ALTER TABLE "centres" ADD COLUMN "country" text;--> statement-breakpoint
+ALTER TABLE "bookings" ADD COLUMN "outside_minutes" integer DEFAULT 0 NOT NULL;

@@ -5,7 +5,11 @@ import { formatMoney, sumsByCurrency } from '../../types/money';
 import { formatDate, plural } from '../../types/phrases';
 import { METHOD_NAMES, type PaymentMethod } from '../../types/till-rules';
 
-const CLASHES = { outside_hours: 'Outside opening hours', pitch_inactive: 'Pitch is closed' };
+const CLASHES = {
+  outside_hours: 'Outside opening hours',
+  pitch_inactive: 'Pitch is closed',
+  closure: 'Within a closure',
+};
 
 export const clashOf = ({ clash }: Reservation) =>
   clash && (lookUp(CLASHES, clash) ?? 'Clashes with the schedule');

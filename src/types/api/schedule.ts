@@ -5,6 +5,7 @@ import { readReason } from '../readers';
 import { Centre, Pitch } from './centres';
 import { count, Deadline, listOf, text, Times } from './common';
 import { date, id, idsInQuery, instant, pitchIds, typed } from './inputs';
+import { ShownBooking } from './shown';
 
 export const Slot = Times.extend({
   state: z.enum(['free', 'taken', 'blocked', 'past']),
@@ -41,6 +42,10 @@ export const BlockBody = z.object({
     .max(MAX_CANCELLED_BY_BLOCK)
     .default([])
     .describe('Bookings in the way to cancel in the same step. Any other refuses the block'),
+  shown: z
+    .record(id, ShownBooking, 'Give each booking under its id.')
+    .optional()
+    .describe('Those bookings as staff saw them, by id'),
 });
 export type NewBlock = z.output<typeof BlockBody>;
 export type NewBlockJson = z.input<typeof BlockBody>;
