@@ -45,9 +45,11 @@ const selectHeld = statement('select_held_bookings', (db) =>
     .where(isOneOfThese),
 );
 
+export const readHeldBookings = (db: Db, ids: string[]) => selectHeld(db, { ids });
+
 /** For whoever has checked the right to change them. */
 export async function lockHeldBookings(tx: Db, ids: string[]) {
-  const [, rows] = await together(lockBookingRows(tx, { ids }), selectHeld(tx, { ids }));
+  const [, rows] = await together(lockBookingRows(tx, { ids }), readHeldBookings(tx, ids));
   return rows;
 }
 

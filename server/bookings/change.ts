@@ -5,6 +5,7 @@ import type { BookingMark } from '../../src/types/till-rules';
 import type { CentreRow } from '../centres/centres';
 import { requirePayable } from '../centres/pitches';
 import { only } from '../db/database';
+import { updateOfRows } from '../db/rows';
 import { bookings } from '../db/schema';
 import { recordAdjustments } from '../ledger/adjustments';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
@@ -28,13 +29,24 @@ function countsOf(groups: Changed[][]) {
   return sql`coalesce((${JSON.stringify(counts)}::jsonb ->> ${bookings.id})::int, 0)`;
 }
 
-export async function relocateBooking(w: Write, centre: CentreRow, booking: Changed, to: Position) {
-  await w.tx
-    .update(bookings)
-    .set({ ...columnsOfPosition(centre, to), moveCount: sql`${bookings.moveCount} + 1`, movedAt: w.now() })
-    .where(eq(bookings.id, booking.id));
+const relocation = updateOfRows(
+  bookings,
+  ['pitchId', 'startAt', 'endAt', 'openingDay', 'isOutsideHours', 'movedAt'],
+  sql`move_count = move_count + 1`,
+);
+
+export async function relocateBookings(
+  w: Write,
+  centre: CentreRow,
+  moves: (Position & { booking: Changed })[],
+) {
+  const rows = moves.map((to) => ({ id: to.booking.id, ...columnsOfPosition(centre, to), movedAt: w.now() }));
+  await w.tx.execute(relocation(rows));
   hintOccupancy(w, centre.id);
-  hintBookings(w, [booking]);
+  hintBookings(
+    w,
+    moves.map(({ booking }) => booking),
+  );
 }
 
 /** Returns those whose price was another. What was paid stays, so the difference is due or to refund. */
@@ -68,7 +80,9 @@ export const hasMark = (booking: Pick<BookingRow, 'isNoShow' | 'isWaived'>, mark
 
 type Adjusting = Exclude<Parameters<typeof recordAdjustments>[2][number]['kind'], 'price'>;
 
-function effectOf(kind: Adjusting, { paidCents, dueCents }: BookingRow) {
+type Adjusted = Pick<BookingRow, 'id' | 'paidCents' | 'dueCents'>;
+
+function effectOf(kind: Adjusting, { paidCents, dueCents }: Adjusted) {
   switch (kind) {
     case 'no_show':
     case 'no_show_undone':
@@ -83,7 +97,7 @@ function effectOf(kind: Adjusting, { paidCents, dueCents }: BookingRow) {
 }
 
 /** Changes its attendance or its charge, and no entry. */
-export async function adjustBooking(w: Write, staff: Me, booking: BookingRow, kind: Adjusting) {
+export async function adjustBooking(w: Write, staff: Me, booking: Adjusted, kind: Adjusting) {
   const { changes, cents } = effectOf(kind, booking);
   await recordAdjustments(w, staff, [{ bookingId: booking.id, kind, cents }]);
   await w.tx

@@ -42,7 +42,7 @@ export const draftBookings = (
   now: Date,
   centre: CentreRow,
   holder: Holder,
-  wanted: (Position & { priceCents: number })[],
+  wanted: (Position & { priceCents: number; seriesWeek?: number; seriesLane?: number })[],
 ) =>
   wanted.map((one, index) => ({
     ...holder,
@@ -51,6 +51,8 @@ export const draftBookings = (
     centreId: centre.id,
     status: 'confirmed' as const,
     priceCents: one.priceCents,
+    seriesWeek: one.seriesWeek,
+    seriesLane: one.seriesLane,
     currency: centre.currency,
     createdAt: now,
     createdCount: index === 0 ? wanted.length : 0,
@@ -63,6 +65,8 @@ const insertion = insertOfRows(bookings, [
   'userId',
   'customerId',
   'seriesId',
+  'seriesWeek',
+  'seriesLane',
   'note',
   'startAt',
   'endAt',

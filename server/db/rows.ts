@@ -2,16 +2,29 @@
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
+type KeyOf<Table extends PgTable> = keyof Table['_']['columns'] & string;
+
+const columnsOf = (table: PgTable, keys: readonly string[]) =>
+  Object.entries(getTableColumns(table)).filter(([key]) => keys.includes(key));
+
+/** A JSON list of rows as the table `given`, whose columns are named by their keys. */
+function givenRows(table: PgTable, keys: readonly string[], json: unknown) {
+  const fields = columnsOf(table, keys).map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  return sql`json_to_recordset(${json}::json) given (${sql.raw(fields.join())})`;
+}
+
 /** Inserts the rows of the placeholder `rows`, a JSON list, in their order. However many there are, it is one statement. */
-export function insertOfRows<Table extends PgTable>(
-  table: Table,
-  keys: readonly (keyof Table['_']['columns'] & string)[],
-) {
-  const columns = Object.entries(getTableColumns(table)).filter(([key]) => keys.includes(key));
-  const names = columns.map(([, { name }]) => `"${name}"`);
-  const fields = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+export function insertOfRows<Table extends PgTable>(table: Table, keys: readonly KeyOf<Table>[]) {
+  const names = columnsOf(table, keys).map(([, { name }]) => `"${name}"`);
   return sql`insert into ${sql.identifier(getTableName(table))} (${sql.raw(names.join())})
-    select * from json_to_recordset(${sql.placeholder('rows')}::json) given (${sql.raw(fields.join())})`;
+    select * from ${givenRows(table, keys, sql.placeholder('rows'))}`;
+}
+
+/** Gives each row, found by its `id`, its own values for these keys in one statement. `more` is set on all. */
+export function updateOfRows<Table extends PgTable>(table: Table, keys: readonly KeyOf<Table>[], more: SQL) {
+  const changes = columnsOf(table, keys).map(([key, { name }]) => `"${name}" = given."${key}"`);
+  return (rows: { id: string }[]) => sql`update ${table} set ${sql.raw(changes.join())}, ${more}
+    from ${givenRows(table, ['id', ...keys], JSON.stringify(rows))} where ${table}.id = given.id`;
 }
 
 /** A subquery's rows as one column. `source` is the rest of it, from its `from` on. */

@@ -1,17 +1,19 @@
 import type { NewReservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
-import { draftBookings, placeBookings, type Holder } from '../bookings/place';
+import { draftBookings, placeBookings } from '../bookings/place';
 import { readCentre, type CentreRow } from '../centres/centres';
 import { lockPitches, requirePayable } from '../centres/pitches';
 import { together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { series } from '../db/schema';
+import { notify } from '../notifications/notify';
 import type { Write } from '../writes/write';
 import { findOrAddCustomer, lockAddressee } from './customers';
 import { deskSpan } from './hours';
 import { datesOfSeries, notFree, planBookings, type Plan } from './plan';
 import { readReservations } from './reservations';
+import { weekOfDate, type SeriesRow } from './series-terms';
 
 /** Reads the centre after locking, to see the hours and prices that hold. */
 export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {
@@ -25,22 +27,48 @@ export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
   return free;
 }
 
+type Terms = Pick<SeriesRow, 'customerId' | 'note' | 'priceCents'> & { userId: string | null };
+
+/** The account that the desk has booked for hears once, of the first that is ahead and of how many follow it. */
+export async function tellOfBooked(
+  w: Write,
+  staff: Me,
+  userId: string | null,
+  booked: { id: string; startAt: Date; endAt: Date }[],
+) {
+  const [first, ...later] = booked
+    .filter(({ endAt }) => endAt > w.now())
+    .sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
+  if (first && userId && userId !== staff.id)
+    await notify(w, [userId], { type: 'booking_made', bookingId: first.id, followingCount: later.length });
+}
+
 /** Books what was planned while its pitches were locked. Without a price, each gets its own proposal. */
 export async function placePlanned(
   w: Write,
   staff: Me,
   centre: CentreRow,
   free: Plan['free'],
-  { priceCents, ...holder }: Holder & { priceCents: number | null },
+  { userId, customerId, note, priceCents }: Terms,
+  regular?: SeriesRow | null,
 ) {
   const now = w.now();
-  const priced = free.map((one) => ({ ...one, priceCents: priceCents ?? one.priceCents }));
-  const drafts = draftBookings(now, centre, { ...holder, createdById: staff.id }, priced);
+  const wanted = free.map((one) => ({
+    ...one,
+    priceCents: priceCents ?? one.priceCents,
+    ...(regular && {
+      seriesWeek: weekOfDate(regular, one.localDate),
+      seriesLane: regular.pitchIds.indexOf(one.pitch.id),
+    }),
+  }));
+  const holder = { userId, customerId, note, seriesId: regular?.id, createdById: staff.id };
+  const drafts = draftBookings(now, centre, holder, wanted);
   const ids = drafts.map(({ id }) => id);
   const [, reservations] = await together(
     placeBookings(w, drafts),
     readReservations(w.tx, { centre, now }, ids),
   );
+  await tellOfBooked(w, staff, userId, drafts);
   return reservations;
 }
 
@@ -60,23 +88,20 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
     findOrAddCustomer(w, centreId, { ...request.customer, email }),
   );
   const free = freePartOf(plan, request.skipClashes);
+  const terms = { customerId, note, priceCents };
   const regular = repeat && {
     ...repeat,
+    ...terms,
     id: newId(now),
     centreId,
     pitchIds: pitches.map(({ id }) => id),
     localStart,
     minutes,
     lastDate: dates.at(-1) ?? localDate,
-    priceCents,
+    lastWeek: dates.length - 1,
     currency: centre.currency,
+    isLetGo: false,
   };
   if (regular) await tx.insert(series).values(regular);
-  return placePlanned(w, staff, centre, free, {
-    userId,
-    customerId,
-    seriesId: regular?.id ?? null,
-    note,
-    priceCents,
-  });
+  return placePlanned(w, staff, centre, free, { ...terms, userId }, regular);
 }

@@ -1,18 +1,21 @@
 // What staff change on a booking, besides its time.
-import { eq, inArray } from 'drizzle-orm';
-import type { ReservationChanges } from '../../src/types/api/desk';
+import { inArray } from 'drizzle-orm';
+import type { ChangedReservation, ReservationChanges } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
-import { lockHeldBookings, readBookingAsStaff, type HeldBooking } from '../bookings/access';
+import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
 import { repriceBookings } from '../bookings/change';
 import { hintBookings } from '../bookings/hints';
-import { bookings, series } from '../db/schema';
+import { requireAsShown } from '../bookings/shown';
+import { bookings } from '../db/schema';
 import { repriceMatches } from '../matches/follow-booking';
 import { invalidField } from '../refusal';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
 import type { Write } from '../writes/write';
+import { tellOfBooked } from './book';
 import { findOrAddCustomer, forgetUnusedCustomers, lockAddressee } from './customers';
+import { EDITED_TERMS, lockFollowing, nameKept, sortOut, takingPriceOf } from './following';
 import { readReservation } from './reservations';
-import { lockFollowing } from './series';
+import { lockSeries, noteEdit, withOwnTerms } from './series-terms';
 
 /** A match stays with the account that holds its booking. */
 function requireNoMatchLost(held: HeldBooking[], userId: string | null) {
@@ -23,50 +26,57 @@ function requireNoMatchLost(held: HeldBooking[], userId: string | null) {
     );
 }
 
-export async function changeBooking(w: Write, staff: Me, id: string, changes: ReservationChanges) {
+export async function changeBooking(
+  w: Write,
+  staff: Me,
+  id: string,
+  changes: ReservationChanges,
+): Promise<ChangedReservation> {
   const { tx } = w;
-  const { customer, note, priceCents } = changes;
-  const booking = await readBookingAsStaff(tx, staff, id);
-  const { centreId } = booking;
-  if (!booking.customerId && customer)
-    throw invalidField('customer', 'A booking made in the app keeps its player.');
-  if (!customer && note === undefined && priceCents === undefined)
-    return readReservation(tx, w.now(), staff, id);
+  const { customer } = changes;
+  const { centreId, customerId, seriesId, timezone } = await readBookingAsStaff(tx, staff, id);
+  if (!customerId && customer) throw invalidField('customer', 'A booking made in the app keeps its player.');
 
   const { email, userId } = await lockAddressee(tx, customer?.email ?? null);
-  const seriesId = changes.following ? booking.seriesId : null;
-  const ids = [id, ...(seriesId ? await lockFollowing(tx, seriesId, booking) : [])];
-  const holder = customer && {
-    userId,
-    customerId: await findOrAddCustomer(w, centreId, { ...customer, email }),
+  const regular = seriesId === null ? undefined : await lockSeries(tx, seriesId);
+  const isWithRest = regular !== undefined && changes.following === true;
+  const typed = {
+    holder: customer && { userId, customerId: await findOrAddCustomer(w, centreId, { ...customer, email }) },
+    note: changes.note,
+    priceCents: changes.priceCents,
   };
-  const held = await lockHeldBookings(tx, ids);
-  if (holder) requireNoMatchLost(held, userId);
-  if (priceCents !== undefined) {
-    // A series that was extended after the centre changed its currency has weeks in both.
-    const { currency } = booking;
-    const inCurrency = held.filter((one) => one.currency === currency);
-    await repriceMatches(w, await repriceBookings(w, staff, inCurrency, priceCents));
-    if (seriesId) await tx.update(series).set({ priceCents, currency }).where(eq(series.id, seriesId));
-  }
+  const { first, rest } = await lockFollowing(tx, id, isWithRest);
+  if (changes.shown) requireAsShown(await readBookingAsStaff(tx, staff, id), changes.shown);
+  const { following, kept } = sortOut(rest, EDITED_TERMS);
+  const held = [first, ...following];
+  const edit = isWithRest ? withOwnTerms(typed, regular, first) : typed;
+  const { holder, note, priceCents } = edit;
 
-  if (holder || note !== undefined)
+  if (holder) requireNoMatchLost(held, holder.userId);
+  if (priceCents !== undefined)
+    await repriceMatches(w, await repriceBookings(w, staff, takingPriceOf(first, following), priceCents));
+  if (holder || note !== undefined) {
+    const ids = held.map((one) => one.id);
     await tx
       .update(bookings)
       .set({ ...holder, note })
       .where(inArray(bookings.id, ids));
+  }
+  if (regular) await noteEdit(tx, regular, first, edit, isWithRest);
   if (holder) {
     await forgetUnusedCustomers(
       tx,
-      held.flatMap(({ customerId }) => (customerId === holder.customerId ? [] : (customerId ?? []))),
+      held.flatMap((one) => (one.customerId === holder.customerId ? [] : (one.customerId ?? []))),
     );
+    const given = held.filter((one) => one.userId !== holder.userId && one.status === 'confirmed');
+    await tellOfBooked(w, staff, holder.userId, given);
     hintOccupancy(w, centreId);
     hintBookings(
       w,
-      held.map((one) => ({ ...one, userId })),
+      held.map((one) => ({ ...one, ...holder })),
     );
   }
   hintDesk(w, centreId);
   hintBookings(w, held);
-  return readReservation(tx, w.now(), staff, id);
+  return { ...(await readReservation(tx, w.now(), staff, id)), kept: nameKept(timezone, kept) };
 }

@@ -2,7 +2,7 @@ import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { CustomerDetails } from '../../src/types/api/desk';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { bookings, customers, users } from '../db/schema';
+import { bookings, customers, series, users } from '../db/schema';
 import { storedAddress } from '../users/addresses';
 import { keyOf, phoneKeyOf } from '../users/folding';
 import { lockMailbox } from '../users/mailboxes';
@@ -97,9 +97,10 @@ export async function forgetUnusedCustomers(tx: Db, ids: string[]) {
     .orderBy(customers.id)
     .for('update');
   const theirBookings = tx.select().from(bookings).where(eq(bookings.customerId, customers.id));
+  const theirSeries = tx.select().from(series).where(eq(series.customerId, customers.id));
   const unused = await tx
     .delete(customers)
-    .where(and(isOneOfThem, notExists(theirBookings)))
+    .where(and(isOneOfThem, notExists(theirBookings), notExists(theirSeries)))
     .returning();
   await removeTerms(
     tx,

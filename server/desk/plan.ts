@@ -19,7 +19,7 @@ import { deskSpan, isWithinHours, requireWithinAYear, spanAt, type When } from '
 export type DeskCentre = Hours & Pick<CentreRow, 'id' | 'currency' | 'priceBands'>;
 
 export interface Plan {
-  free: { pitch: Pitch; span: Span; priceCents: number; isOutsideHours: boolean }[];
+  free: { pitch: Pitch; localDate: string; span: Span; priceCents: number; isOutsideHours: boolean }[];
   clashes: Quote['clashes'];
 }
 
@@ -68,7 +68,13 @@ export async function planBookings(
     for (const pitch of pitches) {
       const inTheWay = taken.find(({ id, pitchId }) => pitchId === pitch.id && id !== movingId);
       if (span && !inTheWay)
-        plan.free.push({ pitch, span, priceCents: priceOfSpan(centre, pitch, span), isOutsideHours });
+        plan.free.push({
+          pitch,
+          localDate,
+          span,
+          priceCents: priceOfSpan(centre, pitch, span),
+          isOutsideHours,
+        });
       else plan.clashes.push({ pitchId: pitch.id, localDate, cause: inTheWay?.kind ?? 'clock_change' });
     }
   }

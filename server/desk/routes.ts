@@ -1,5 +1,6 @@
 import { listOf, pageOf } from '../../src/types/api/common';
 import {
+  ChangedReservation,
   Customer,
   CustomerQuery,
   EndingSeries,
@@ -26,13 +27,15 @@ import { readCustomerPage } from './customer-page';
 import { readClashes, readDay } from './day';
 import { eraseCustomer } from './erase';
 import { readFeed } from './feed';
+import { previewFollowing } from './following';
 import { moveBooking } from './move';
 import { quote } from './plan';
 import { readReservation } from './reservations';
 import { searchBookings, suggestCustomers } from './search';
-import { dismissSeries, extendSeries, listEndingSeries, previewFollowing } from './series';
+import { dismissSeries, extendSeries, listEndingSeries } from './series';
 
 const [ONE, SEVERAL] = [replyWith(Reservation), replyWith(listOf(Reservation))];
+const CHANGED = replyWith(ChangedReservation);
 
 function readingRoutes(api: Api, services: Services) {
   api.get(
@@ -108,9 +111,12 @@ function readingRoutes(api: Api, services: Services) {
 
   api.get(
     '/bookings/:id/following',
-    forStaff('What cancelling or repricing this and the following bookings of its series would reach', {
-      response: replyWith(FollowingBookings),
-    }),
+    forStaff(
+      'What cancelling, moving or changing this and the following bookings of its series would reach',
+      {
+        response: replyWith(FollowingBookings),
+      },
+    ),
     ({ user, params }) => previewFollowing(services, user, params.id),
   );
 }
@@ -125,13 +131,19 @@ function writingRoutes(api: Api) {
 
   api.patch(
     '/bookings/:id',
-    forStaff('Change a booking’s customer, price or note', { body: ReservationChangesBody, response: ONE }),
+    forStaff('Change a booking’s customer, price or note', {
+      body: ReservationChangesBody,
+      response: CHANGED,
+    }),
     ({ write, user, params, body }) => write((w) => changeBooking(w, user, params.id, body)),
   );
 
   api.post(
     '/bookings/:id/move',
-    forStaff('Move a booking and its match', { body: MoveBody, response: ONE }),
+    forStaff('Move a booking and its match, or the rest of its series too', {
+      body: MoveBody,
+      response: CHANGED,
+    }),
     ({ write, user, params, body }) => write((w) => moveBooking(w, user, params.id, body)),
   );
 

@@ -1,104 +1,43 @@
-import { and, between, desc, eq, gte, not, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, desc, eq, exists, isNotNull, not, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { EndingSeries, Extension, Reservation } from '../../src/types/api/desk';
-import type { FollowingBookings } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
 import { SERIES_WARNING_WEEKS } from '../../src/types/desk-rules';
-import { sumsByCurrency } from '../../src/types/money';
 import { requireStaffOf, type Caller } from '../auth/roles';
-import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
-import { isChangeable, isConfirmed, selectBookings, type BookingRow } from '../bookings/view';
+import { isConfirmed } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
-import type { Db } from '../db/database';
+import { only, type Db } from '../db/database';
 import { bookings, customers, series } from '../db/schema';
 import { found, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Services } from '../services';
-import { addDays, timesOf } from '../time';
+import { addDays } from '../time';
 import type { Write } from '../writes/write';
 import { freePartOf, lockForBooking, placePlanned } from './book';
 import { lockAddressee } from './customers';
 import { todayAt } from './hours';
 import { datesOfSeries, planBookings } from './plan';
 import { readReservations } from './reservations';
-
-type SeriesRow = typeof series.$inferSelect;
+import { changeSeries, lockSeries, readSeries, weekOfDate, type SeriesRow } from './series-terms';
 
 // So that a warning outlasts a holiday of whoever would act on it.
 const WARNED_DAYS_AFTER_END = 14;
 
-const selectSeries = (db: Db, id: string) => db.select().from(series).where(eq(series.id, id));
-const readSeries = async (db: Db, id: string) => found((await selectSeries(db, id))[0], 'series');
-
-/** Its lock comes after those of pitches, and before those of bookings. */
-const lockSeries = async (tx: Db, id: string) =>
-  found((await selectSeries(tx, id).for('no key update'))[0], 'series');
-
-/** The booking whose customer and note an extension repeats. */
-const selectLatest = (db: Db, seriesId: string | SQLWrapper) =>
+const selectStanding = (db: Db, seriesId: string | SQLWrapper) =>
   db
-    .select({
-      id: bookings.id,
-      customerId: bookings.customerId,
-      note: bookings.note,
-      name: customers.name,
-      email: customers.email,
-    })
+    .select({ id: bookings.id })
     .from(bookings)
-    .innerJoin(customers, eq(customers.id, bookings.customerId))
     .where(and(eq(bookings.seriesId, seriesId), isConfirmed))
-    .orderBy(desc(bookings.startAt), bookings.id)
     .limit(1);
+
+const selectCustomer = (db: Db, { customerId }: SeriesRow) =>
+  db.select().from(customers).where(eq(customers.id, customerId));
 
 function nextDateOf({ lastDate, everyWeeks }: SeriesRow, today: string) {
   let date = lastDate;
   do date = addDays(date, 7 * everyWeeks);
   while (date < today);
   return date;
-}
-
-const selectFollowing = (db: Db, seriesId: string, { startAt }: Pick<BookingRow, 'startAt'>) =>
-  selectBookings(db).where(and(eq(bookings.seriesId, seriesId), isConfirmed, gte(bookings.startAt, startAt)));
-
-/** Locks a booking's series, and returns the ids of its confirmed bookings from that one on. */
-export async function lockFollowing(tx: Db, seriesId: string, booking: Pick<BookingRow, 'startAt'>) {
-  await lockSeries(tx, seriesId);
-  return (await selectFollowing(tx, seriesId, booking)).map(({ id }) => id);
-}
-
-/** Whether "this and following" cancels a later booking with the first. Weeks that have been played since stay. */
-export const goesWith = (first: BookingRow, later: BookingRow | HeldBooking, now: Date) =>
-  later.endAt > now || (later.startAt <= first.startAt && isChangeable(later, now));
-
-export async function previewFollowing(
-  services: Services,
-  staff: Me,
-  id: string,
-): Promise<FollowingBookings> {
-  const { db } = services.database;
-  const first = await readBookingAsStaff(db, staff, id);
-  const following = first.seriesId ? await selectFollowing(db, first.seriesId, first) : [first];
-  const going = following.filter((one) => one.status === 'confirmed' && goesWith(first, one, services.now()));
-  return {
-    count: going.length,
-    paid: sumsByCurrency(going, ({ paidCents }) => paidCents),
-    repriced: following
-      .filter(({ currency }) => currency === first.currency)
-      .map(({ paidCents, isWaived }) => ({ paidCents, isWaived })),
-  };
-}
-
-/** Makes a locked series end before this booking of it. */
-export async function cutShort(
-  tx: Db,
-  id: string,
-  { timezone, startAt }: Pick<BookingRow, 'timezone' | 'startAt'>,
-) {
-  const row = await readSeries(tx, id);
-  const dayBefore = addDays(timesOf(timezone, startAt, startAt).localDate, -1);
-  const until = dayBefore < row.until ? dayBefore : row.until;
-  let { lastDate } = row;
-  while (lastDate > until) lastDate = addDays(lastDate, -7 * row.everyWeeks);
-  await tx.update(series).set({ until, lastDate, isLetGo: true }).where(eq(series.id, id));
 }
 
 export async function listEndingSeries(
@@ -111,15 +50,24 @@ export async function listEndingSeries(
   const now = services.now();
   const { centre } = await readVenue(services, caller, centreId);
   const today = todayAt(centre, now);
-  const latest = selectLatest(db, series.id).as('latest');
+  const own = alias(bookings, 'own');
+  const latest = db
+    .select({ id: own.id })
+    .from(own)
+    .where(and(eq(own.seriesId, series.id), eq(own.customerId, series.customerId)))
+    .orderBy(desc(own.startAt), own.id)
+    .limit(1)
+    .as('latest');
   const ending = await db
     .select({ row: series, latestId: latest.id })
     .from(series)
-    .innerJoinLateral(latest, sql`${latest.name} is not null`)
+    .innerJoin(customers, and(eq(customers.id, series.customerId), isNotNull(customers.name)))
+    .crossJoinLateral(latest)
     .where(
       and(
         eq(series.centreId, centreId),
         not(series.isLetGo),
+        exists(selectStanding(db, series.id)),
         between(
           series.lastDate,
           addDays(today, -WARNED_DAYS_AFTER_END),
@@ -149,38 +97,32 @@ export async function extendSeries(
   { until, skipClashes }: Extension,
 ): Promise<Reservation[]> {
   const { tx } = w;
-  const { centreId, pitchIds } = await readSeries(tx, id);
-  requireStaffOf(staff, centreId);
-  const [seen] = await selectLatest(tx, id);
-  const { userId } = await lockAddressee(tx, seen?.email ?? null);
-  const { centre, pitches } = await lockForBooking(tx, centreId, pitchIds);
+  const seen = await readSeries(tx, id);
+  requireStaffOf(staff, seen.centreId);
+  const { email } = only(await selectCustomer(tx, seen));
+  const { userId } = await lockAddressee(tx, email);
+  const { centre, pitches } = await lockForBooking(tx, seen.centreId, seen.pitchIds);
   const row = await lockSeries(tx, id);
-  const [latest] = await selectLatest(tx, id).for('key share', { of: customers });
-  if (!latest?.name || !latest.customerId)
+  const customer = only(await selectCustomer(tx, row).for('key share'));
+  if (!customer.name || (await selectStanding(tx, id)).length === 0)
     throw new Refusal('too_late', 'This series was cancelled or its customer erased. Book a new one.');
-  if (latest.email !== seen?.email) return extendSeries(w, staff, id, { until, skipClashes });
+  if (customer.email !== email || row.pitchIds.join() !== seen.pitchIds.join())
+    return extendSeries(w, staff, id, { until, skipClashes });
   if (until === row.until) return [];
 
   const now = w.now();
   const first = nextDateOf(row, todayAt(centre, now));
   const dates = datesOfSeries(centre, now, first, { ...row, until }, 'until');
   const free = freePartOf(await planBookings(tx, centre, pitches, dates, row), skipClashes);
-  await tx
-    .update(series)
-    .set({ until, lastDate: dates.at(-1), isLetGo: false })
-    .where(eq(series.id, id));
-  return placePlanned(w, staff, centre, free, {
-    userId,
-    customerId: latest.customerId,
-    seriesId: id,
-    note: latest.note,
-    priceCents: row.currency === centre.currency ? row.priceCents : null,
-  });
+  const lastDate = dates.at(-1) ?? first;
+  await changeSeries(tx, id, { until, lastDate, lastWeek: weekOfDate(row, lastDate), isLetGo: false });
+  const priceCents = row.currency === centre.currency ? row.priceCents : null;
+  return placePlanned(w, staff, centre, free, { ...row, userId, priceCents }, row);
 }
 
 export async function dismissSeries(w: Write, staff: Me, id: string) {
   const { centreId } = await lockSeries(w.tx, id);
   requireStaffOf(staff, centreId);
-  await w.tx.update(series).set({ isLetGo: true }).where(eq(series.id, id));
+  await changeSeries(w.tx, id, { isLetGo: true });
   hintDesk(w, centreId);
 }

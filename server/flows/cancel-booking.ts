@@ -2,9 +2,10 @@ import type { Booking } from '../../src/types/api/bookings';
 import type { Me } from '../../src/types/api/users';
 import { CANCEL_NOTICE_HOURS } from '../../src/types/limits';
 import { isStaffOf } from '../auth/roles';
-import { lockBookingAs, lockHeldBookings, readBookingAs, readBookingAsStaff } from '../bookings/access';
+import { lockBookingAs, readBookingAs, readBookingAsStaff } from '../bookings/access';
 import { isChangeable, toBooking } from '../bookings/view';
-import { cutShort, goesWith, lockFollowing } from '../desk/series';
+import { goesWith, lockFollowing } from '../desk/following';
+import { cutShort, lockSeries } from '../desk/series-terms';
 import { invalidField, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Write } from '../writes/write';
@@ -42,15 +43,16 @@ export async function cancelFollowing(w: Write, staff: Me, id: string, reason?: 
   if (!reason) throw noReason();
   if (row.status === 'confirmed' && !isChangeable(row, w.now())) throw isOver();
 
-  const held = await lockHeldBookings(tx, await lockFollowing(tx, row.seriesId, row));
-  const rest = held.filter((one) => goesWith(row, one, w.now()));
+  const regular = await lockSeries(tx, row.seriesId);
+  const { first, rest } = await lockFollowing(tx, id, true);
+  const going = [first, ...rest].filter((one) => goesWith(first, one, w.now()));
   await cancelTogether(
     w,
-    rest.map((one) => one.id),
+    going.map((one) => one.id),
     staff.id,
     reason,
   );
-  await cutShort(tx, row.seriesId, row);
+  await cutShort(tx, regular, first, row.timezone);
   hintDesk(w, row.centreId);
   return toBooking(await readBookingAs(tx, staff, id), w.now());
 }

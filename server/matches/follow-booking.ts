@@ -1,43 +1,45 @@
 // What the centre changes about a locked booking, its match follows.
-import { eq } from 'drizzle-orm';
-import { together } from '../db/database';
-import { invites, matches, matchPlayers, matchWaiters, tencentGroups } from '../db/schema';
+import { inArray, sql } from 'drizzle-orm';
+import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
+import { matches } from '../db/schema';
 import type { Write } from '../writes/write';
 import { hintMatch } from './hints';
-import { lockMatchOfBooking } from './locks';
-import { offerPlaces } from './places';
-import { closingOf, freePlacesOf, memberIdsOf, readMatchesOf, waiterIdsOf } from './view';
+import { capacityFor, offerPlaces } from './places';
+import { freePlacesOf, memberIdsOf, readMatchesOf, waiterIdsOf } from './view';
 
-/** `capacity` is the new pitch's. A smaller pitch puts nobody out. */
-export async function moveMatch(
-  w: Write,
-  bookingId: string,
-  to: { startAt: Date; endAt: Date; capacity: number },
-) {
-  const { tx } = w;
-  const match = await lockMatchOfBooking(tx, bookingId);
-  if (!match) return undefined;
-  const { id } = match;
-  const { startAt, endAt } = to;
-  const changes = {
-    startAt,
-    endAt,
-    capacity: Math.max(to.capacity, match.occupied),
-  };
-  await together(
-    tx.update(matches).set(changes).where(eq(matches.id, id)).execute(),
-    tx.update(matchPlayers).set({ matchEndAt: endAt }).where(eq(matchPlayers.matchId, id)).execute(),
-    tx.update(matchWaiters).set({ matchStartAt: startAt }).where(eq(matchWaiters.matchId, id)).execute(),
-    tx.update(invites).set({ matchStartAt: startAt }).where(eq(invites.matchId, id)).execute(),
-    tx
-      .update(tencentGroups)
-      .set({ closesAt: closingOf(to) })
-      .where(eq(tencentGroups.matchId, id))
-      .execute(),
-  );
-  hintMatch(w, match);
-  const after = await offerPlaces(w, { ...match, ...changes }, freePlacesOf(match));
-  return { matchId: id, memberIds: memberIdsOf(after), waiterIds: waiterIdsOf(after) };
+/** Every copy of a match's times follows its booking's. */
+const copyTimes = (capacities: Record<string, number>) => sql`with moved as (
+    update matches set start_at = bookings.start_at, end_at = bookings.end_at, capacity = given.value::int
+    from json_each_text(${JSON.stringify(capacities)}::json) given, bookings
+    where matches.id = given.key collate "C" and bookings.id = matches.booking_id
+    returning matches.id, matches.start_at, matches.end_at),
+  players as (update match_players set match_end_at = moved.end_at from moved where match_id = moved.id),
+  waiters as (update match_waiters set match_start_at = moved.start_at from moved where match_id = moved.id),
+  invited as (update invites set match_start_at = moved.start_at from moved where match_id = moved.id)
+  update tencent_groups set closes_at = moved.end_at + ${THREAD_DAYS_AFTER_MATCH} * interval '24 hours'
+  from moved where match_id = moved.id`;
+
+/** For bookings that have just been moved. A smaller pitch puts nobody out. Returns each one's players and waiters. */
+export async function moveMatches(w: Write, moved: { id: string; matchId: string | null }[]) {
+  const peopleOf = new Map<string, string[]>();
+  const ids = moved.flatMap(({ matchId }) => matchId ?? []);
+  if (ids.length === 0) return peopleOf;
+  await w.tx
+    .select({ id: matches.id })
+    .from(matches)
+    .where(inArray(matches.id, ids))
+    .orderBy(matches.id)
+    .for('no key update');
+  const live = (await readMatchesOf(w.tx, moved)).filter(({ cancelledBy }) => !cancelledBy);
+  const capacities = Object.fromEntries(live.map((match) => [match.id, capacityFor(match, match.occupied)]));
+  await w.tx.execute(copyTimes(capacities));
+  for (const match of live) {
+    hintMatch(w, match);
+    const fitted = { ...match, capacity: capacityFor(match, match.occupied) };
+    const after = await offerPlaces(w, fitted, freePlacesOf(match));
+    peopleOf.set(match.bookingId, [...memberIdsOf(after), ...waiterIdsOf(after)]);
+  }
+  return peopleOf;
 }
 
 /** Their shares follow their bookings' new price. */

@@ -86,7 +86,7 @@ export async function dropWaiters(w: Write, match: MatchRow, userIds: string[]):
 }
 
 /** A smaller pitch puts nobody out, but a place beyond its own goes with whoever leaves it. */
-const capacityFor = ({ pitchFormat }: MatchRow, occupied: number) =>
+export const capacityFor = ({ pitchFormat }: MatchRow, occupied: number) =>
   Math.max(PLACES_BY_FORMAT[pitchFormat], occupied);
 
 async function setPlace(w: Write, match: MatchRow, entry: RosterEntry): Promise<MatchRow> {

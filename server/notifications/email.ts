@@ -9,6 +9,7 @@ import { readDelivery } from './recipient';
 import { isStillNews } from './relevance';
 
 export const EMAILED: NotificationType[] = [
+  'booking_made',
   'booking_cancelled',
   'match_cancelled',
   'player_removed',

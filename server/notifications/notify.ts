@@ -17,8 +17,14 @@ type Event =
   | ({ type: 'invite' | 'chat_message' | 'organiser_changed'; playerId: string } & AboutMatch)
   | { type: 'friend_request' | 'friend_accepted'; playerId: string }
   | { type: 'booking_cancelled'; bookingId: string; matchId: string | null; followingCount?: number }
-  | { type: 'customer_left'; bookingId: string; followingCount: number }
-  | { type: 'booking_moved'; bookingId: string; matchId: string | null; wasStartAt?: Date };
+  | { type: 'customer_left' | 'booking_made'; bookingId: string; followingCount: number }
+  | {
+      type: 'booking_moved';
+      bookingId: string;
+      matchId: string | null;
+      wasStartAt?: Date;
+      followingCount?: number;
+    };
 
 const NOTHING = {
   bookingId: null,

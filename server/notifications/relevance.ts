@@ -80,6 +80,7 @@ const RULES: Record<NotificationType, Rule> = {
     holdsWhile: (it, now) => it.isOn && it.isOrganiser && it.hasPlace && isDue('short_of_players', it, now),
   },
   waitlist_joined: { until: 'endAt', holdsWhile: isIn },
+  booking_made: { until: 'endAt', holdsWhile: (it) => it.isBooked },
   booking_moved: { until: 'endAt', holdsWhile: (it) => it.isBooked },
   player_removed: { until: 'endAt' },
   match_cancelled: { until: 'endAt' },

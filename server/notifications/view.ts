@@ -42,9 +42,10 @@ type Row = Awaited<ReturnType<typeof selectNotifications>>[number];
 /** What only one type says. */
 function particularsOf(row: Row, timezone: string, startAt: Date) {
   const { type, wasStartAt, followingCount } = row;
+  const following = followingCount ? { followingCount } : undefined;
   if (type === 'booking_moved') {
     const was = wasStartAt && timesOf(timezone, wasStartAt, wasStartAt);
-    return { was: was && { localDate: was.localDate, localStart: was.localStart } };
+    return { was: was && { localDate: was.localDate, localStart: was.localStart }, ...following };
   }
   if (type === 'customer_left')
     return { centreId: row.centreId, customerId: row.customerId, followingCount: followingCount ?? 0 };
@@ -53,7 +54,7 @@ function particularsOf(row: Row, timezone: string, startAt: Date) {
     const { canCancel: _then, ...deadline } = deadlineOf(timezone, startAt.getTime(), row.createdAt);
     return deadline;
   }
-  return followingCount ? { followingCount } : undefined;
+  return following;
 }
 
 function payloadOf(row: Row) {

@@ -3,6 +3,9 @@ import { optional, readEmail, textReader } from './readers';
 export const SETTLEMENT_STATES = ['unpaid', 'cash', 'card', 'waived', 'no_show'] as const;
 export type SettlementState = (typeof SETTLEMENT_STATES)[number];
 
+/** What staff can set for one booking of a series alone. `time` covers its pitch and length. */
+export type SeriesTerm = 'time' | 'customer' | 'price' | 'note';
+
 /** Starts and lengths at the desk go in these steps, or else follow the centre's own slots. */
 export const DESK_STEP_MINUTES = 15;
 export const MAX_EVERY_WEEKS = 2;

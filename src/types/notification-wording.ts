@@ -23,7 +23,11 @@ export interface PushData {
   opens?: Opens;
 }
 
-type PayloadOf<Type> = Extract<Notification, { type: Type }>['payload'];
+type PayloadOf<Type, Of = Notification> = Of extends { type: infer Types; payload: infer Payload }
+  ? Type extends Types
+    ? Payload
+    : never
+  : never;
 type AboutBooking = PayloadOf<'booking_cancelled'>;
 
 const whenAndWhere = (payload: AboutBooking) => `${formatKickOff(payload)} · ${payload.centreName}`;
@@ -44,6 +48,19 @@ const aboutPlayer = ({ playerId }: { playerId: string }, headline: string): Word
   headline,
   details: [],
   opens: { userId: playerId },
+});
+
+const andFollowing = (done: string, { followingCount }: AboutBooking) =>
+  followingCount ? [`Also ${done}: ${plural(followingCount, 'more booking')}`] : [];
+
+const bookingMade = (payload: AboutBooking): Wording => ({
+  headline: 'The centre booked a pitch for you',
+  details: [
+    `${formatDate(payload.localDate)}, ${formatHours(payload)}`,
+    `${payload.pitchName} · ${payload.centreName}`,
+    ...andFollowing('booked', payload),
+  ],
+  opens: { bookingId: payload.bookingId },
 });
 
 function bookingCancelled(payload: AboutBooking): Wording {
@@ -71,6 +88,7 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
       `Now ${formatDate(localDate)}, ${formatHours(payload)}`,
       `${payload.pitchName} · ${payload.centreName}`,
       ...(hasNewStart ? [`Was ${formatKickOff(was)}`] : []),
+      ...andFollowing('moved', payload),
     ],
     opens: matchId ? { matchId } : { bookingId },
   };
@@ -102,6 +120,8 @@ export function wordingOf({ type, payload }: Notification): Wording {
       return aboutMatch(payload, 'The organiser removed you from a match');
     case 'match_cancelled':
       return aboutMatch(payload, 'The organiser cancelled your match');
+    case 'booking_made':
+      return bookingMade(payload);
     case 'booking_cancelled':
       return bookingCancelled(payload);
     case 'booking_moved':

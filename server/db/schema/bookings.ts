@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import type { SeriesTerm } from '../../../src/types/desk-rules';
 import { BOOKING_STATUSES } from '../../../src/types/limits';
 import { centreKey, pitchKey } from './centres';
 import { instant, key, money, span } from './columns';
@@ -27,6 +28,10 @@ export const bookings = pgTable(
     // A booking with a customer was made at the desk.
     customerId: key('customer_id').references(() => customers.id),
     seriesId: key('series_id').references(() => series.id),
+    // Its week of the series, and the index of its pitch in the series' list. Neither changes when it is moved.
+    seriesWeek: integer('series_week'),
+    seriesLane: integer('series_lane'),
+    ownTerms: text('own_terms').array().$type<SeriesTerm[]>().notNull().default([]),
     note: text('note'),
     // Staff put it outside the hours themselves, so that is no clash.
     isOutsideHours: boolean('is_outside_hours').notNull().default(false),

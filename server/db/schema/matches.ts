@@ -16,7 +16,7 @@ import { centreKey } from './centres';
 import { instant, key, money, span } from './columns';
 import { userKey } from './users';
 
-// A match repeats its booking's centre and times, so that one index serves a search. `moveMatch` keeps every copy right.
+// A match repeats its booking's centre and times, so that one index serves a search. `moveMatches` keeps every copy right.
 export const matches = pgTable(
   'matches',
   {

@@ -15,6 +15,7 @@ import { Pitch } from './centres';
 import { Clash, clockText, count, listOf, pageOf, text, Times } from './common';
 import { clockTime, cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './inputs';
 import { Block, Closure } from './schedule';
+import { ShownBooking } from './shown';
 import { Contact } from './users';
 
 const settlementState = z.enum(SETTLEMENT_STATES, `Choose ${SETTLEMENT_STATES.join(', ')}.`);
@@ -60,6 +61,14 @@ export const Reservation = Booking.omit({ toPlayersCents: true }).extend({
   isChangeable: z.boolean().describe('Whether staff can still move or cancel it'),
 });
 export type Reservation = z.infer<typeof Reservation>;
+
+export const KeptBooking = Times.extend({ id: text, pitchId: text });
+export type KeptBooking = z.infer<typeof KeptBooking>;
+
+export const ChangedReservation = Reservation.extend({
+  kept: z.array(KeptBooking).describe('With `following`, the later bookings that stay as they were'),
+});
+export type ChangedReservation = z.infer<typeof ChangedReservation>;
 
 /** Of some opening days. The last four amounts add up to `bookedCents`. */
 export const Totals = z.object({
@@ -152,8 +161,12 @@ export const MoveBody = z.object({
   pitchId: id,
   ...when,
   priceCents: priceCents.optional().describe('Without it, the booking keeps its price'),
+  following: yesOrNo.optional().describe('Also move the rest of its series, and what extends it'),
+  skipClashes: yesOrNo.optional().describe('Leave the following that are not free where they are'),
+  shown: ShownBooking.optional(),
 });
 export type Move = z.output<typeof MoveBody>;
+export type MoveJson = z.input<typeof MoveBody>;
 
 export const SettlementBody = z.object({ state: settlementState });
 
@@ -161,7 +174,8 @@ export const ReservationChangesBody = z.object({
   customer: CustomerBody.optional().describe('Of a desk booking'),
   priceCents: priceCents.optional().describe('What was paid stays, so the rest is due or to refund'),
   note,
-  following: yesOrNo.optional().describe('Also change the rest of its series'),
+  following: yesOrNo.optional().describe('The rest of its series follows it, but for weeks changed alone'),
+  shown: ShownBooking.optional(),
 });
 export type ReservationChanges = z.output<typeof ReservationChangesBody>;
 export type ReservationChangesJson = z.input<typeof ReservationChangesBody>;

@@ -14,6 +14,10 @@ const AboutBooking = z.object({
   reason: text.nullable().describe('Set when the centre cancelled'),
 });
 
+const AboutSeries = AboutBooking.extend({
+  followingCount: count.optional().describe('How many more of the reader’s bookings the same step was about'),
+});
+
 const AboutMatch = AboutBooking.extend({ matchId: text });
 
 const AboutPlayer = z.object({ playerId: text, playerName: text, playerPhotoUrl: text.nullable() });
@@ -39,15 +43,10 @@ export const Notification = z.discriminatedUnion('type', [
     }),
   ),
   ofTypes(['short_of_players'], AboutMatch.extend(Deadline.omit({ canCancel: true }).shape)),
-  ofTypes(
-    ['booking_cancelled'],
-    AboutBooking.extend({
-      followingCount: count.optional().describe('Later bookings of its series that were cancelled with it'),
-    }),
-  ),
+  ofTypes(['booking_cancelled', 'booking_made'], AboutSeries),
   ofTypes(
     ['booking_moved'],
-    AboutBooking.extend({
+    AboutSeries.extend({
       was: Times.pick({ localDate: true, localStart: true })
         .nullable()
         .describe('The start before this move'),

@@ -9,7 +9,7 @@ import {
   PAYMENT_METHODS,
 } from '../till-rules';
 import { clockText, count, listOf, pageOf, text, Times } from './common';
-import { Customer, Reservation } from './desk';
+import { Customer, KeptBooking, Reservation } from './desk';
 import { cursor, date, id, priceCents, serial, typed, wholeNumber } from './inputs';
 
 const method = z.enum(PAYMENT_METHODS, `Choose ${PAYMENT_METHODS.join(', ')}.`);
@@ -94,12 +94,17 @@ export const MarkParams = z.object({
   mark: z.enum(BOOKING_MARKS, `Choose ${BOOKING_MARKS.join(' or ')}.`),
 });
 
+const Repriced = z.array(Reservation.pick({ paidCents: true, isWaived: true }));
+
 export const FollowingBookings = z.object({
   count: count.describe('How many bookings “this and following” would cancel'),
   paid: z.array(Amount).describe('What has been paid on them, for each currency'),
-  repriced: z
-    .array(Reservation.pick({ paidCents: true, isWaived: true }))
-    .describe('Those that a new price would reach: played weeks too, and only in this booking’s currency'),
+  repriced: Repriced.describe(
+    'Those that a new price would reach: played weeks too, and only in this booking’s currency',
+  ),
+  repricedInMove: Repriced.describe('The same for the price of a move'),
+  keptInEdit: z.array(KeptBooking).describe('Given a customer, price or note alone, so a change leaves them'),
+  keptInMove: z.array(KeptBooking).describe('Given a time or a customer alone, so a move leaves them'),
 });
 export type FollowingBookings = z.infer<typeof FollowingBookings>;
 

@@ -1,0 +1,91 @@
+import { addDays } from '../src/types/dates';
+import { formatDate } from '../src/types/phrases';
+import { DESK_SIZE, entry, reserve, tapFreeTime } from './support/desk';
+import { expect, test } from './support/fixtures';
+
+async function openDesk({ product, openPhone }, fields = {}) {
+  const centre = await product.addCentre(fields);
+  const staff = await product.staffOf(centre);
+  const date = (await centre.schedule()).dates[3];
+  const app = await openPhone(staff, DESK_SIZE);
+  await app.openDiary();
+  const bookingsOf = async (q) => (await staff.get(`/centres/${centre.id}/bookings?q=${q}`)).items;
+  const bookRegular = () =>
+    reserve(staff, centre, 'Regular', { repeat: { everyWeeks: 1, until: addDays(date, 21) } });
+  return { centre, staff, app, date, bookingsOf, bookRegular };
+}
+
+test('a regular moves for good, past a week that is not free', async ({ product, openPhone }) => {
+  const { centre, staff, app, date, bookingsOf, bookRegular } = await openDesk({ product, openPhone });
+  await bookRegular();
+  await reserve(staff, centre, 'Party', { daysAhead: 10, localStart: '20:00' });
+
+  await entry(app, 'Pitch A', '18:00').click();
+  await app.tap('Move');
+  await app.field('Start').fill('20:00');
+  await app.role('checkbox', 'This and following').click();
+  await app.tap('Move this and following');
+  await expect(app.text(`${formatDate(addDays(date, 7))}: Pitch A`)).toBeVisible();
+  await app.role('checkbox', 'Skip these').click();
+  await app.tap('Move this and following');
+  await expect(entry(app, 'Pitch A', '20:00', 'Regular')).toBeVisible();
+  expect((await bookingsOf('regular')).map(({ localStart }) => localStart)).toEqual([
+    '20:00',
+    '18:00',
+    '20:00',
+    '20:00',
+  ]);
+});
+
+test('Edit names the week that was changed alone, and keeps it', async ({ product, openPhone }) => {
+  const { staff, app, date, bookingsOf, bookRegular } = await openDesk({ product, openPhone });
+  const first = await bookRegular();
+  await staff.patch(`/bookings/${first.id}`, { priceCents: 7000 });
+  await staff.patch(`/bookings/${(await bookingsOf('regular'))[2].id}`, { priceCents: 1000 });
+
+  await entry(app, 'Pitch A', '18:00').click();
+  await app.tap('Edit');
+  await app.role('checkbox', 'This and following').click();
+  await expect(app.text(new RegExp(`stays as it is:\\s+${formatDate(addDays(date, 14))}`))).toBeVisible();
+  await expect(app.text('3 bookings at €70.00.')).toBeVisible();
+  await app.tap('Save');
+  await expect
+    .poll(async () => (await bookingsOf('regular')).map(({ priceCents }) => priceCents))
+    .toEqual([7000, 7000, 1000, 7000]);
+});
+
+test('a time after midnight is in the night of the page that it is typed on', async ({
+  product,
+  openPhone,
+}) => {
+  const { app, date, bookingsOf } = await openDesk({ product, openPhone }, { closeTime: '02:00' });
+  const startsOf = async (q) => (await bookingsOf(q)).map((one) => `${one.localDate} ${one.localStart}`);
+  await tapFreeTime(app, 'Pitch A', '10:00');
+  await app.field('Name').fill('Owl');
+  await app.field('Start').fill('00:30');
+  await app.tap(/^Book · /);
+  await expect(entry(app, 'Pitch A', '00:30', 'Owl')).toBeVisible();
+  expect(await startsOf('owl')).toEqual([`${addDays(date, 1)} 00:30`]);
+
+  await entry(app, 'Pitch A', '00:30').click();
+  await app.tap('Move');
+  await app.field('Start').fill('22:00');
+  await app.tap('Move booking');
+  await expect.poll(() => startsOf('owl')).toEqual([`${date} 22:00`]);
+});
+
+test('a typed price stays, though it was once the proposal', async ({ product, openPhone }) => {
+  const { app, bookingsOf } = await openDesk({ product, openPhone });
+  await tapFreeTime(app, 'Pitch A', '10:00');
+  await app.field('Name').fill('Agreed');
+  const price = app.field('Price, in EUR');
+  await expect(price).toHaveValue(/^80/);
+  const proposal = await price.inputValue();
+  await price.clear();
+  await price.fill(proposal);
+  await app.pick('Length', '2 h');
+  await app.tap('Book · €80');
+  await expect
+    .poll(async () => (await bookingsOf('agreed'))[0])
+    .toMatchObject({ minutes: 120, priceCents: 8000 });
+});
