@@ -8,6 +8,7 @@ import { closeDueGroups, resumeTencent, syncGroup } from './chat/tencent-groups'
 import { mirrorGroup, mirrorOverdue } from './chat/tencent-mirror';
 import { forgetOldOriginals } from './chat/tencent-originals';
 import { eraseDepartedCustomers } from './desk/departed';
+import { logErasure } from './desk/erasure-log';
 import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
 import { emailNotification } from './notifications/email';
@@ -31,6 +32,7 @@ export const JOBS: Job[] = [
   mirrorGroup,
   importAtTencent,
   removeAtTencent,
+  logErasure,
 ];
 
 const CHORES = [
