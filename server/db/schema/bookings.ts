@@ -35,6 +35,8 @@ export const bookings = pgTable(
     note: text('note'),
     // Staff put it outside the hours themselves, so that is no clash.
     isOutsideHours: boolean('is_outside_hours').notNull().default(false),
+    // How much of it staff put outside the hours themselves, which is no clash.
+    outsideMinutes: integer('outside_minutes').notNull().default(0),
     // Calendars take an event with a higher count as the newer.
     moveCount: integer('move_count').notNull().default(0),
     // Its player can cancel for a while after the last move.
