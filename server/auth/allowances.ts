@@ -51,20 +51,23 @@ export const forgetUses = (db: Db, subject: string) =>
 export const lockSubject = (tx: Db, subjectHash: string) =>
   tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${subjectHash}, 0))`);
 
-export async function checkAllowances(db: Db, allowances: Allowance[], now: Date) {
+export async function checkAllowances(db: Db, allowances: Allowance[], now: Date, times = 1) {
   for (const { subject, limit, message } of allowances) {
-    if ((await countUses(db, subject, now)) >= limit) throw new Refusal('rate_limited', message);
+    if ((await countUses(db, subject, now)) + times > limit) throw new Refusal('rate_limited', message);
   }
 }
 
-async function spend(tx: Db, allowances: Allowance[], now: Date) {
+async function spend(tx: Db, allowances: Allowance[], now: Date, times = 1) {
   const uses = allowances.map(({ subject, withinMs = HOUR_MS }) => ({
     subjectHash: fingerprintOf(subject),
     expiresAt: new Date(now.getTime() + withinMs),
   }));
   for (const subjectHash of uses.map((use) => use.subjectHash).sort()) await lockSubject(tx, subjectHash);
-  await checkAllowances(tx, allowances, now);
-  return tx.insert(attempts).values(uses).returning({ id: attempts.id });
+  await checkAllowances(tx, allowances, now, times);
+  return tx
+    .insert(attempts)
+    .values(Array.from({ length: times }, () => uses).flat())
+    .returning({ id: attempts.id });
 }
 
 /** Counts one attempt against every allowance or none. Returns a way to take it back. */
@@ -79,9 +82,11 @@ export async function spendDaily(
   subject: string,
   limit: number,
   things: string,
+  times = 1,
 ) {
+  if (times === 0) return;
   const message = `You can send ${limit} ${things} a day. Try again tomorrow.`;
-  await spend(tx, [{ subject, limit, message, withinMs: DAY_MS }], now());
+  await spend(tx, [{ subject, limit, message, withinMs: DAY_MS }], now(), times);
 }
 
 export async function forgetOldAttempts({ database, now }: Services) {
