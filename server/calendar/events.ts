@@ -1,11 +1,11 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql, type Column } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import { CALENDAR_PAST_DAYS } from '../../src/types/alert-rules';
 import { eventWordingOf } from '../../src/types/calendar-event';
 import { isConfirmed, isItsLiveMatch, sessionColumns } from '../bookings/view';
 import { statement } from '../db/database';
-import { bookings, centres, matches, matchPlayers, pitches } from '../db/schema';
+import { bookings, calendarRevisions, centres, matches, matchPlayers, pitches } from '../db/schema';
 import { joinedAndEndingAfter } from '../matches/view';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
@@ -13,6 +13,25 @@ import { DAY_MS } from '../time';
 
 const { placeholder } = sql;
 const REFRESH_SECONDS = 3600;
+
+// A calendar must hold a component (RFC 5545, 3.6), and this one shows nothing.
+const UTC_ZONE = {
+  name: 'Etc/UTC',
+  generator: (name: string) =>
+    [
+      'BEGIN:VTIMEZONE',
+      `TZID:${name}`,
+      'BEGIN:STANDARD',
+      'DTSTART:19700101T000000',
+      'TZOFFSETFROM:+0000',
+      'TZOFFSETTO:+0000',
+      'END:STANDARD',
+      'END:VTIMEZONE',
+    ].join('\n'),
+};
+
+const revisionsOf = (id: Column) =>
+  sql`coalesce((select ${calendarRevisions.count} from ${calendarRevisions} where ${calendarRevisions.id} = ${id}), 0)`;
 
 const selectGames = statement('select_calendar_games', (db) => {
   const booked = db
@@ -30,7 +49,7 @@ const selectGames = statement('select_calendar_games', (db) => {
     .select({
       id: bookings.id,
       ...sessionColumns,
-      moveCount: bookings.moveCount,
+      sequence: sql<number>`${bookings.moveCount} + ${revisionsOf(bookings.id)} + ${revisionsOf(centres.id)}`,
       matchId: matches.id,
       bookerId: bookings.userId,
     })
@@ -58,6 +77,7 @@ export async function writeCalendar(
     prodId: { company: 'Indoor Football Booking', product: 'Calendar' },
     // A file with a name would be imported as a calendar of its own.
     ...(!bookingId && { name: 'Indoor Football', ttl: REFRESH_SECONDS }),
+    ...(games.length === 0 && { timezone: UTC_ZONE }),
   });
   for (const game of games) {
     const { title, location } = eventWordingOf(game);
@@ -66,7 +86,7 @@ export async function writeCalendar(
     calendar.createEvent({
       // The booking's, which outlasts a move and the making or cancelling of its match.
       id: `${game.id}@indoor-football-booking`,
-      sequence: game.moveCount,
+      sequence: game.sequence,
       stamp,
       start: game.startAt,
       end: game.endAt,
@@ -77,5 +97,6 @@ export async function writeCalendar(
       url,
     });
   }
-  return calendar.toString();
+  // The library leaves the last line unended.
+  return `${calendar.toString()}\r\n`;
 }

@@ -97,3 +97,51 @@ test('a suspended player’s feed is closed', async () => {
   await admin.post(`/users/${player.id}/suspend`, { reason: 'Rude' });
   assert.equal(await nobody.outcome('GET', feed), '404 not_found');
 });
+
+test('every line ends in CRLF, and a feed with no games still has a component', async () => {
+  const [centre, player] = await Promise.all([addCentre(), signIn()]);
+  const feed = await feedOf(player);
+  const componentsOf = async () => {
+    const { text } = await nobody.call('GET', feed);
+    assert.match(text, /^([^\r\n]+\r\n)+$/);
+    return [...text.matchAll(/^BEGIN:(\w+)/gm)].map(([, name]) => name);
+  };
+  assert.deepEqual(await componentsOf(), ['VCALENDAR', 'VTIMEZONE', 'STANDARD']);
+  await player.post('/bookings', await centre.slot());
+  assert.deepEqual(await componentsOf(), ['VCALENDAR', 'VEVENT']);
+});
+
+test('SEQUENCE rises whenever the event changes, and only then', async () => {
+  const [centre, organiser, player] = await Promise.all([addCentre(), signIn(), signIn()]);
+  const match = await addMatch(organiser, await centre.slot());
+  await player.post(`/matches/${match.id}/join`, {});
+  const feed = await feedOf(player);
+  const [first, second] = centre.pitches;
+  const changes = {
+    address: () => admin.patch(`/centres/${centre.id}`, { addressText: '2 New Street' }),
+    name: () => admin.patch(`/centres/${centre.id}`, { name: `${centre.name} North` }),
+    pitchName: () => admin.patch(`/pitches/${first.id}`, { name: 'Court 9' }),
+    move: () =>
+      admin.post(`/bookings/${match.bookingId}/move`, {
+        pitchId: second.id,
+        localDate: match.localDate,
+        localStart: match.localStart,
+        minutes: 60,
+      }),
+    async newMatch() {
+      await organiser.post(`/matches/${match.id}/cancel`);
+      const { id } = await organiser.post(`/bookings/${match.bookingId}/match`, { isPublic: true });
+      await player.post(`/matches/${id}/join`, {});
+    },
+  };
+  const sequence = async () => Number((await eventsAt(feed))[0].SEQUENCE);
+  for (const [name, change] of Object.entries(changes)) {
+    const before = await sequence();
+    await change();
+    assert.ok((await sequence()) > before, name);
+  }
+  const last = await sequence();
+  await admin.patch(`/centres/${centre.id}`, { info: 'Bring trainers' });
+  await admin.patch(`/pitches/${second.id}`, { pricePerSlotCents: 9000 });
+  assert.equal(await sequence(), last);
+});

@@ -3,7 +3,7 @@ import { key } from './columns';
 
 /**
  * How often something that calendars show has changed, other than by a move. Triggers count it: for a centre,
- * its name, its address and its pitches' names; for a booking, its holder and its match.
+ * its name, its address and its pitches' names; for a booking, the match that its event links to.
  */
 export const calendarRevisions = pgTable('calendar_revisions', {
   /** A centre's or a booking's. */
