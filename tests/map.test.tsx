@@ -103,3 +103,38 @@ test('without tiles, the pins stand on a plain ground that fetches nothing', asy
   expect([...map.all('MapView'), ...map.all('Image')]).toEqual([]);
   await expectBothToOpen(map);
 });
+
+test('each marker holds one native view, by which the map measures it', async () => {
+  process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = 'example-key';
+  serveConfig({ mapTiles });
+  const map = await openMap();
+  for (const marker of map.all('Marker')) {
+    const { props } = marker.find((node) => node.type === 'View');
+    const { backgroundColor } = jest.requireActual('react-native').StyleSheet.flatten(props.style);
+    // A view that only lays out is left out of the native tree.
+    expect(props.collapsable === false || backgroundColor !== undefined).toBe(true);
+  }
+});
+
+// Android's map overwrites the child at whose index another is inserted, which then stays on it for good.
+test('no marker outlives a change to the set of markers', async () => {
+  process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = 'example-key';
+  serveConfig({ mapTiles });
+  const map = await openMap();
+  const before = map.all('Marker');
+  map.fireEvent(map.all('MapView')[0], 'regionChangeComplete', { longitudeDelta: 20 });
+  await map.app.screen.findByText('3 centres');
+  expect(map.all('Marker').map((marker) => before.includes(marker))).toEqual([false, false]);
+});
+
+test('with a screen reader on, the pins are buttons that it can read', async () => {
+  process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY = 'example-key';
+  serveConfig({ mapTiles });
+  const map = await openMap();
+  const { AccessibilityInfo } = jest.requireActual('react-native');
+  for (const [event, listener] of AccessibilityInfo.addEventListener.mock.calls)
+    if (event === 'screenReaderChanged') listener(true);
+  await map.app.waitFor(() => expect(map.all('MapView').length).toBe(0), { timeout: 5000 });
+  await map.app.find('button', map.centres[2].name);
+  await expectBothToOpen(map);
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Fragment, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { useIsDark } from '../../contexts/display/ColorSchemeProvider';
@@ -31,6 +31,10 @@ export function PlatformMap({
   useEffect(() => {
     if (opening !== first.current) goToOpening();
   }, [opening]);
+  const pins = pinsAt(zoom);
+  // Android's map overwrites the child at whose index another is inserted, and can then never remove it.
+  // So whenever any child comes or goes, all the markers are removed first.
+  const childrenKey = [tileUrl, Boolean(here), ...pins.map(({ id }) => id)].join();
 
   return (
     <MapView
@@ -54,28 +58,30 @@ export function PlatformMap({
         maximumNativeZ={MAX_ZOOM}
         shouldReplaceMapContent
       />
-      {here && (
-        <Marker coordinate={coordinateOf(here)} anchor={{ x: 0.5, y: 0.5 }} accessibilityLabel={HERE_LABEL}>
-          <HereMark />
-        </Marker>
-      )}
-      {pinsAt(zoom).map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={coordinateOf(pin)}
-          // Google's map stands a marker on its lower edge, and Apple's centres it.
-          centerOffset={{ x: 0, y: -PIN.height / 2 }}
-          accessibilityRole="button"
-          accessibilityLabel={pin.fullLabel}
-          stopPropagation
-          onPress={() => {
-            onChoose(pin);
-            map.current?.animateCamera({ center: coordinateOf(pin) });
-          }}
-        >
-          <PinMark pin={pin} />
-        </Marker>
-      ))}
+      <Fragment key={childrenKey}>
+        {here && (
+          <Marker coordinate={coordinateOf(here)} anchor={{ x: 0.5, y: 0.5 }} accessibilityLabel={HERE_LABEL}>
+            <HereMark />
+          </Marker>
+        )}
+        {pins.map((pin) => (
+          <Marker
+            key={pin.id}
+            coordinate={coordinateOf(pin)}
+            // Google's map stands a marker on its lower edge, and Apple's centres it.
+            centerOffset={{ x: 0, y: -PIN.height / 2 }}
+            accessibilityRole="button"
+            accessibilityLabel={pin.fullLabel}
+            stopPropagation
+            onPress={() => {
+              onChoose(pin);
+              map.current?.animateCamera({ center: coordinateOf(pin) });
+            }}
+          >
+            <PinMark pin={pin} />
+          </Marker>
+        ))}
+      </Fragment>
     </MapView>
   );
 }

@@ -13,7 +13,8 @@ export function PinMark({ pin: { label, isChosen } }: { pin: Pin }) {
   const colors = useColors();
   const fill = isChosen ? colors.accent : colors.surface;
   return (
-    <View style={styles.pin}>
+    // A map measures a marker by its first native child, so this one must not be flattened away.
+    <View collapsable={false} style={styles.pin}>
       <View style={[styles.plate, { backgroundColor: fill, borderColor: colors.accent }]}>
         <Text
           preset="label"
