@@ -6,7 +6,7 @@ import { device } from './support/device';
 test('a link to a booking outlasts a wrong account, its sign-out and a restart', async () => {
   const { centre, player } = await newRegular();
   const booking = await player.post('/bookings', await centre.slot('18:00'));
-  device.launchUrl = `https://play.example.com/bookings/${booking.id}`;
+  device.launchUrl = `https://play.example.com/bookings/${booking.id}_%`;
   const first = launch();
   await first.see('Sign in to open your link.');
   await first.signIn({ email: newEmail() });
@@ -19,7 +19,7 @@ test('a link to a booking outlasts a wrong account, its sign-out and a restart',
   expect(await app.see('18:00–19:00')).toBeTruthy();
 });
 
-test.each(['_', '_%', '/?from=chat#top'])(
+test.each(['%', '_%', '%E2%80).', '/?from=chat#top'])(
   'a share link with %s stuck to it opens its match',
   async (stuck) => {
     const { centre, player } = await newRegular();

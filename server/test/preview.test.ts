@@ -102,3 +102,14 @@ test('wrong codes on the page and the preview share one limit, which leaves sign
   world.setNow(Date.parse(START) + 3_600_000);
   assert.deepEqual(await statuses(match.shareCode), [200, 200]);
 });
+
+test('a link opens its match whatever a chat app has stuck to it, broken escapes included', async () => {
+  const { path } = await setUp();
+  const title = tagOf(await open(path), 'title');
+  for (const stuck of ['%', '%2', '%zz', '%E2%80', '%C3%A9%', '%25', ').', '_%20see', '/%', '?from=%']) {
+    const page = await open(path + stuck);
+    assert.deepEqual([stuck, page.statusCode, tagOf(page, 'title')], [stuck, 200, title]);
+  }
+  assert.match((await open('/u/abc%')).headers['content-type'], /^text\/html/);
+  assert.equal((await open('/api/centres/abc%')).json().code, 'invalid_input');
+});

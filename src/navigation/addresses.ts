@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { readShareCode } from '../types/readers';
 import type { RootParams } from '../types/routes';
 
@@ -8,9 +8,6 @@ function cleanShareCode(text: string) {
   return 'value' in reading ? reading.value : text;
 }
 
-/** Ids are letters and digits, so anything else is a chat app's markup or punctuation. */
-const cleanId = (text: string) => /[a-z\d]+/i.exec(text)?.[0] ?? text;
-
 /** The address of each screen, in a browser and in a link. */
 export const addresses: LinkingOptions<RootParams>['config'] = {
   initialRouteName: 'Tabs',
@@ -18,6 +15,7 @@ export const addresses: LinkingOptions<RootParams>['config'] = {
     SignIn: 'sign-in',
     Starting: 'starting',
     Suspended: 'suspended',
+    Terms: 'terms',
     ProfileSetup: 'welcome',
     Tabs: { screens: { Home: '', Centres: 'centres', Find: 'find', Centre: 'desk', Settings: 'settings' } },
     Schedule: 'centres/:centreId',
@@ -28,7 +26,7 @@ export const addresses: LinkingOptions<RootParams>['config'] = {
     MatchLink: { path: 'm/:shareCode', parse: { shareCode: cleanShareCode } },
     Notifications: 'notifications',
     InviteFriends: 'matches/:matchId/invite',
-    Player: { path: 'u/:userId', parse: { userId: cleanId } },
+    Player: 'u/:userId',
     PastMatches: 'past-matches',
     CanPlay: 'can-play',
     Friends: 'friends',
@@ -53,3 +51,11 @@ export const addresses: LinkingOptions<RootParams>['config'] = {
     Customer: 'desk/:centreId/customers/:customerId',
   },
 };
+
+// No address holds anything else before its query.
+const PATH = /^[a-z\d/-]*[a-z\d]/i;
+const QUERY = /\?[^#]*/;
+
+/** Drops what a chat app has stuck to a path, which may not even decode. */
+export const stateOfAddress = (address: string) =>
+  getStateFromPath((PATH.exec(address)?.[0] ?? '') + (QUERY.exec(address)?.[0] ?? ''), addresses);

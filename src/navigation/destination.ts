@@ -1,22 +1,19 @@
 // The one screen that the app owes its user: it waits through sign-in, setup, a sign-out and a restart.
-import { CommonActions, getStateFromPath, type NavigationContainerRef } from '@react-navigation/native';
+import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { useSession } from '../contexts/session/session';
 import { DESTINATIONS, type Destination, type RootParams } from '../types/routes';
-import { addresses } from './addresses';
+import { stateOfAddress } from './addresses';
 
 export const openWhenPossible = (pendingDestination: Destination) =>
   useSession.setState({ pendingDestination });
 
 // https://host/path and indoorfootball://path.
 const ORIGIN = /^(https?:\/\/[^/]*|[a-z]+:\/\/)/i;
-// Whatever a chat app has added after a link may not even decode.
-const PATH = /^[\w/-]*(\?[\w=&-]*)?/;
 
 function destinationOfLink(url: string) {
-  const path = PATH.exec(url.replace(ORIGIN, ''))?.[0] ?? '';
-  const route = getStateFromPath(path, addresses)?.routes.at(-1);
+  const route = stateOfAddress(url.replace(ORIGIN, ''))?.routes.at(-1);
   const name = DESTINATIONS.find((screen) => screen === route?.name);
   return name && ({ name, params: route?.params } as Destination);
 }

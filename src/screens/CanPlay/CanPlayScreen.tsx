@@ -19,6 +19,7 @@ import { useMe } from '../../hooks/useMe';
 import { useNearbyCentres } from '../../hooks/useNearbyCentres';
 import type { Availabilities } from '../../types/api/availability';
 import type { Centre } from '../../types/api/centres';
+import type { ScreenProps } from '../../types/routes';
 import { CentreChoice } from './CentreChoice';
 import { formatAvailability, SavedTimes } from './SavedTimes';
 
@@ -34,10 +35,17 @@ const hourOptions = (first: number, last: number): Option[] =>
     label: clockOf(first + step),
   }));
 
-function CanPlay({ saved: { items, dates }, centres }: { saved: Availabilities; centres: Centre[] }) {
+interface Props {
+  saved: Availabilities;
+  /** The first is ticked to begin with. */
+  centres: Centre[];
+  searchedDate: string | undefined;
+}
+
+function CanPlay({ saved: { items, dates }, centres, searchedDate }: Props) {
   const { level } = useMe();
   const { add } = useAvailabilityWrites();
-  const [pickedDate, setDate] = useState<string>();
+  const [pickedDate, setDate] = useState(searchedDate);
   const [{ from, until }, setHours] = useState(EVENING);
   const [centreIds, setCentreIds] = useState(centres.slice(0, 1).map(({ id }) => id));
   const localDate = dates.find((date) => date === pickedDate) ?? dates[0] ?? '';
@@ -101,20 +109,20 @@ function CanPlay({ saved: { items, dates }, centres }: { saved: Availabilities; 
   );
 }
 
-export function CanPlayScreen() {
+export function CanPlayScreen({ route: { params } }: ScreenProps<'CanPlay'>) {
   const { favouriteCentreId } = useMe();
   const availabilities = useAvailabilities();
   const { centres: nearby } = useNearbyCentres();
-  const isFavourite = ({ id }: Centre) => Number(id === favouriteCentreId);
+  const rankOf = ({ id }: Centre) => [favouriteCentreId, params?.centreId].lastIndexOf(id);
   return (
     <Screen title="I can play">
       <Loaded query={nearby}>
         {(byDistance) => {
-          const centres = byDistance
-            .map(({ centre }) => centre)
-            .sort((a, b) => isFavourite(b) - isFavourite(a));
+          const centres = byDistance.map(({ centre }) => centre).sort((a, b) => rankOf(b) - rankOf(a));
           return centres.length > 0 ? (
-            <Loaded query={availabilities}>{(saved) => <CanPlay saved={saved} centres={centres} />}</Loaded>
+            <Loaded query={availabilities}>
+              {(saved) => <CanPlay saved={saved} centres={centres} searchedDate={params?.date} />}
+            </Loaded>
           ) : (
             <EmptyState title="No centres yet" message="Come back once the first centre opens." />
           );

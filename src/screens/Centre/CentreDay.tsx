@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ClashNotice } from '../../components/centre/ClashNotice';
 import { UnlistedNotice } from '../../components/centre/UnlistedNotice';
@@ -72,23 +72,19 @@ export function CentreDay({ centre, params }: { centre: Centre; params: TabParam
   const navigation = useAppNavigation();
   const openDialog = useDialog();
   const isWide = useIsWide();
-  const [view, setView] = useState('diary');
-  const [chosen, choose] = useState<string>();
-  // Each navigation to a date brings new params, also to the same date.
-  const [followed, setFollowed] = useState<typeof params>();
-  if (params !== followed) {
-    setFollowed(params);
-    if (params?.date && isDate(params.date)) {
-      choose(params.date);
-      setView('diary');
-    }
-  }
+  // Both are in the address, which a reload keeps and anyone can edit.
+  const { setParams } = useNavigation<NavigationProp<TabParams, 'Centre'>>();
+  const view = VIEWS.find(({ value }) => value === params?.view)?.value ?? 'diary';
+  const chosen = params?.date && isDate(params.date) ? params.date : undefined;
+  const choose = (date: string | undefined) => setParams({ date });
   const today = useReservations(centreId).data?.date;
   // With no date chosen, a screen left open at the desk moves on to each new day by itself.
   const reservations = useReservations(centreId, chosen === today ? undefined : chosen);
   const { data: day } = reservations;
 
-  const views = <Segments label="View" options={VIEWS} value={view} onValueChange={setView} />;
+  const views = (
+    <Segments label="View" options={VIEWS} value={view} onValueChange={(next) => setParams({ view: next })} />
+  );
   const days = today && (
     <DayChooser
       today={today}

@@ -28,7 +28,7 @@ export function NothingFound({ centres, centre, filter, clearFilters }: Props) {
         preset={clearFilters ? 'secondary' : 'primary'}
         icon="bell"
         label="Tell me of a place"
-        onPress={() => navigation.navigate('CanPlay')}
+        onPress={() => navigation.navigate('CanPlay', { date: filter.date, centreId: centre?.id })}
       />
       <Button preset="quiet" label="Book a pitch" writes onPress={() => openSchedule(centre?.id)} />
     </>
