@@ -40,7 +40,7 @@ test('when the signal drops just before Confirm, the app says so at once and not
   await app.openSlot();
   await app.page.route('**/api/{bookings,health}', (route) => route.abort());
   await app.tap(/^Confirm booking/);
-  await expect(app.text('Your booking may have gone through')).toBeVisible();
+  await expect(app.text(/Your booking \(.+\) may have gone through/)).toBeVisible();
   await expect(app.button(/^Confirm booking/)).toBeDisabled();
   await expect(app.text('Not available while you are offline.')).toBeVisible();
 

@@ -87,7 +87,11 @@ const WRITES = {
     await app.tap('Review regulars');
     const times = async () =>
       1 - count((await product.admin.get(`/centres/${centre.id}/ending-series`)).items);
-    return { button: 'Let it end: Caller 1', shows: app.text('Letting the series end went through'), times };
+    return {
+      button: 'Let it end: Caller 1',
+      shows: app.text(/Letting the series end \(Caller 1.*\) went through/),
+      times,
+    };
   },
 };
 

@@ -491,7 +491,7 @@ test('whoever leaves the screen while offline is told later, and stays where the
   await app.tab('Settings');
 
   await app.page.context().setOffline(false);
-  await expect(app.text('Your booking went through.')).toBeVisible();
+  await expect(app.text(/Your booking \(.+\) went through/)).toBeVisible();
   await expect(app.heading('Settings')).toBeVisible();
   await app.tap('Dismiss');
   await app.tab('Home');
@@ -533,7 +533,9 @@ test('a write that must wait names the earlier one, whose outcome is unknown', a
   await app.tap('Invite friends');
   await app.role('checkbox', second.displayName).click();
   await app.tap(button);
-  await expect(app.text(`Your invite to ${other.displayName} may already have gone through.`)).toBeVisible();
+  await expect(
+    app.text(new RegExp(`Your invite to ${other.displayName} .*may already have gone through`)),
+  ).toBeVisible();
 });
 
 test('a star whose screen was left tells its outcome once', async ({ scene }) => {

@@ -45,8 +45,8 @@ test('opened offline three days later, Home lists nothing that has ended, and sa
 });
 
 test.each([
-  ['reached the server', true, 'Your booking went through.'],
-  ['never arrived', false, 'Your booking did not go through.'],
+  ['reached the server', true, /^Your booking \(Pitch A, .+, 18:00\) went through\.$/],
+  ['never arrived', false, /^Your booking \(Pitch A, .+, 18:00\) did not go through\.$/],
 ])('the app is killed with a booking that %s, and says so at its next start', async (_, arrives, news) => {
   const { player } = await newRegular();
   const app = await launchAs(player);

@@ -2,6 +2,7 @@ import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { APP_VERSION, useIsTooOld } from '../contexts/network/appVersion';
 import { probeServer } from '../contexts/network/connectivity';
 import { serverUrl } from '../contexts/network/serverUrl';
+import { strayReply } from '../contexts/network/strayReply';
 import { dropRefusedSession, getIdToken } from '../contexts/session/firebase';
 import { noteSuspension, useSession } from '../contexts/session/session';
 import { Failure, noConnection } from '../types/failure';
@@ -32,14 +33,14 @@ const isJson = ({ headers }: AxiosResponse) => String(headers['content-type']).s
 
 async function send<Reply>(request: AxiosRequestConfig): Promise<AxiosResponse<Reply>> {
   const response = await client.request({ ...request, validateStatus: null }).catch(() => undefined);
-  // A proxy or a hotspot may answer with a page of its own, which is neither a reply nor a refusal.
   const body: unknown = response && isJson(response) && typeof response.data === 'object' && response.data;
   if (response && response.status < 300 && (body || response.status === 204)) return response;
 
   const refusal = (body || {}) as Partial<RefusalBody>;
   const { code, message } = refusal;
   if (!code || code === 'unavailable') void probeServer();
-  if (!response || !code || !message) throw noConnection(true);
+  if (!response) throw noConnection(true);
+  if (!code || !message) throw strayReply(response.status);
   if (code === 'app_too_old') useIsTooOld.setState(true);
   throw new Failure({ ...refusal, code, message, isOutcomeUnknown: response.status >= 500 });
 }

@@ -3,9 +3,9 @@ import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refreshAll } from '../contexts/cache/refresh';
 import { reportError } from '../contexts/errors/reportError';
-import { tell, type News } from '../contexts/session/news';
 import { useSession, type PendingWrite } from '../contexts/session/session';
-import { forgetPending, notePending } from '../contexts/writes/pendingWrites';
+import { overtakeEarlierTries, tellOutcome } from '../contexts/writes/outcomes';
+import { forgetPending, noteUnknown } from '../contexts/writes/pendingWrites';
 import type { Settlement } from '../types/api/writes';
 import { Failure } from '../types/failure';
 import { api } from './api';
@@ -28,7 +28,7 @@ function pause(tries: number) {
 /** Asks until the server answers. Asking also keeps a request that is still on its way from being done. */
 export async function findOut(write: PendingWrite, authId: string | null): Promise<Settlement> {
   const isSameUser = () => useSession.getState().authId === authId;
-  if (isSameUser()) notePending({ ...write, isUnknown: true });
+  noteUnknown(write);
   for (let tries = 0; isSameUser(); tries++) {
     const settlement =
       onlineManager.isOnline() &&
@@ -40,11 +40,6 @@ export async function findOut(write: PendingWrite, authId: string | null): Promi
   throw new Failure({ code: 'abandoned', message: 'Sign in again to see whether it went through.' });
 }
 
-export const newsOf = ({ what, target }: PendingWrite, isDone: boolean): News =>
-  isDone
-    ? { subject: target, tone: 'good', message: `${what} went through.` }
-    : { subject: target, tone: 'warning', message: `${what} did not go through.` };
-
 /** Follows up the writes that were unanswered when the app was last closed. */
 export function useUnfinishedWrites() {
   const client = useQueryClient();
@@ -52,8 +47,9 @@ export function useUnfinishedWrites() {
     const { authId, pendingWrites } = useSession.getState();
     async function finish(write: PendingWrite) {
       const { isDone } = await findOut(write, authId);
+      if (isDone) overtakeEarlierTries(write);
+      tellOutcome(write, isDone);
       forgetPending(write);
-      tell(newsOf(write, isDone));
       refreshAll(client);
     }
     for (const write of pendingWrites) finish(write).catch(reportError);

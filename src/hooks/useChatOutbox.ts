@@ -5,8 +5,9 @@ import { create } from 'zustand';
 import { refresh } from '../contexts/cache/refresh';
 import { chatKey } from '../contexts/chat/storedThreads';
 import { reportError } from '../contexts/errors/reportError';
+import { whyOffline } from '../contexts/network/connectivity';
 import { useSession } from '../contexts/session/session';
-import { noConnection, toFailure } from '../types/failure';
+import { toFailure } from '../types/failure';
 import { newIdempotencyKey } from './api';
 import { endsAfter, type Messages } from './useChat';
 import type { Transport } from './useChatTransport';
@@ -78,7 +79,7 @@ export function useChatOutbox(matchId: string, shown: Messages, transport: Trans
     note({ isOutcomeUnknown: true, problem: undefined });
     lastSend = lastSend.then(async () => {
       try {
-        if (!onlineManager.isOnline() || useSession.getState().authId !== authId) throw noConnection();
+        if (!onlineManager.isOnline() || useSession.getState().authId !== authId) throw whyOffline();
         await transport.send({ text, clientId });
         note({ isSent: true });
       } catch (error) {

@@ -1,6 +1,7 @@
 import { useFormik, validateYupSchema, yupToFormErrors } from 'formik';
 import { useState } from 'react';
 import { object, string } from 'yup';
+import { repeatRefusals } from '../contexts/display/refusals';
 import { Failure } from '../types/failure';
 import type { Reader } from '../types/readers';
 import { useAction } from './useAction';
@@ -99,14 +100,18 @@ export function useForm<Values extends object, Reply>(
   }
 
   const isShownAtField = entries.some(([name]) => action.failure?.fields[name]);
+  const hasProblems = entries.some(([name]) => field(name as keyof Values & string).problem);
   return {
     field,
-    submit: () => void formik.submitForm(),
+    submit() {
+      if (hasProblems) repeatRefusals();
+      void formik.submitForm();
+    },
     reset: formik.resetForm,
     saved,
     isBusy: action.isBusy,
     isDirty: entries.some(([name]) => isEdited(formik.values, name)),
-    hasProblems: entries.some(([name]) => field(name as keyof Values & string).problem),
+    hasProblems,
     failure: isShownAtField ? undefined : action.failure,
   };
 }

@@ -1,8 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
+import { whyOffline } from '../contexts/network/connectivity';
 import { signIn } from '../contexts/session/firebase';
 import { useSession, type CodeRequest } from '../contexts/session/session';
 import type { SignInConfig } from '../types/api/sign-in';
-import { Failure, noConnection } from '../types/failure';
+import { Failure } from '../types/failure';
 import { CODE_DIGITS_HEADER } from '../types/limits';
 import { newIdempotencyKey, publicApi, withTimeout } from './api';
 
@@ -17,7 +18,7 @@ function doubtFrom(error: unknown): CodeRequest['doubt'] {
 
 /** Leads to the code step whenever a code may be in the mailbox. Returns whether one surely is. */
 export async function requestCode(email: string) {
-  if (!onlineManager.isOnline()) throw noConnection();
+  if (!onlineManager.isOnline()) throw whyOffline();
   const outcome: Pick<CodeRequest, 'digits' | 'doubt'> = await publicApi
     .exchange(['POST', '/auth/code', { email }])
     .then(

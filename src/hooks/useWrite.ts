@@ -4,13 +4,21 @@ import { onlineManager, useQueryClient, type QueryClient } from '@tanstack/react
 import { use, type ContextType } from 'react';
 import { isHintedBy, refresh } from '../contexts/cache/refresh';
 import { showToast } from '../contexts/display/toast';
-import { tell } from '../contexts/session/news';
+import { whyOffline } from '../contexts/network/connectivity';
 import { useSession, type PendingWrite } from '../contexts/session/session';
+import {
+  dismissSuccesses,
+  nameOf,
+  newsOf,
+  overtakeEarlierTries,
+  tellOutcome,
+} from '../contexts/writes/outcomes';
 import { forgetPending, notePending } from '../contexts/writes/pendingWrites';
-import { Failure, noConnection } from '../types/failure';
+import { Failure } from '../types/failure';
 import type { Hint } from '../types/live';
 import { api, newIdempotencyKey, type Change } from './api';
-import { findOut, newsOf } from './findOut';
+import { describeWrite } from './describeWrite';
+import { findOut } from './findOut';
 
 export interface Write<Reply> extends Pick<PendingWrite, 'what' | 'endsAccount'> {
   request: Change;
@@ -31,12 +39,12 @@ function trackScreen(navigation: ContextType<typeof NavigationContext>) {
 }
 
 function refuseIfUnsafe({ target }: PendingWrite) {
-  if (!onlineManager.isOnline()) throw noConnection();
+  if (!onlineManager.isOnline()) throw whyOffline();
   const earlier = useSession.getState().pendingWrites.find((it) => it.isUnknown && it.target === target);
   if (earlier)
     throw new Failure({
       code: 'undecided',
-      message: `${earlier.what} may already have gone through. Wait a moment.`,
+      message: `${nameOf(earlier)} may already have gone through. Wait a moment.`,
     });
 }
 
@@ -48,13 +56,14 @@ export function useWrite() {
   const client = useQueryClient();
   const navigation = use(NavigationContext);
 
-  return async <Reply = void>({ request, hints, store, ...about }: Write<Reply>) => {
+  return async <Reply = void>({ request, hints, store, ...wording }: Write<Reply>) => {
     const { authId } = useSession.getState();
     const isSameUser = () => useSession.getState().authId === authId;
     const whereabouts = trackScreen(navigation);
-    const pending = { ...about, key: newIdempotencyKey(), target: `${request[0]} ${request[1]}` };
+    const pending = { ...wording, key: newIdempotencyKey(), ...describeWrite(client, wording.what, request) };
 
     async function accept(reply: Reply) {
+      if (isSameUser()) overtakeEarlierTries(pending);
       // A read that began before the write would put the old data back.
       await client.cancelQueries({ predicate: isHintedBy(hints) });
       store?.(client, reply);
@@ -66,30 +75,35 @@ export function useWrite() {
       return accept(reply);
     }
 
-    async function recover() {
+    async function recover(cause: Failure) {
       const { isDone, reply } = await findOut(pending, authId);
       const news = newsOf(pending, isDone);
+      // The connection is back by now, so that cause no longer holds.
+      const why = isDone || cause.code === 'unreachable' ? undefined : cause.message;
       if (isDone) await accept(reply as Reply);
       const place = whereabouts();
-      if (place !== 'inView') tell(news);
+      if (place !== 'inView') tellOutcome(pending, isDone, why);
       else if (isDone) showToast(news.message);
       // What a closed screen would do next, such as opening another, must not happen.
       if (place === 'closed' && !pending.endsAccount)
         throw new Failure({ code: 'abandoned', message: news.message });
-      if (!isDone) throw new Failure({ code: 'not_done', message: `${news.message} Nothing was changed.` });
+      if (!isDone)
+        throw new Failure({
+          code: 'not_done',
+          message: `${news.message} Nothing was changed. ${why ?? ''}`.trim(),
+        });
       return reply as Reply;
     }
 
     function fail(error: unknown) {
       if (!(error instanceof Failure)) throw error;
-      if (error.isOutcomeUnknown) return recover();
-      const news = newsOf(pending, false);
-      if (whereabouts() !== 'inView' && isSameUser())
-        tell({ ...news, message: `${news.message} ${error.message}` });
+      if (error.isOutcomeUnknown) return recover(error);
+      if (whereabouts() !== 'inView' && isSameUser()) tellOutcome(pending, false, error.message);
       throw error;
     }
 
     refuseIfUnsafe(pending);
+    dismissSuccesses();
     notePending(pending);
     try {
       return await api.send<Reply>(request, pending.key).then(succeed, fail);

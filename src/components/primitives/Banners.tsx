@@ -14,6 +14,7 @@ import { Button } from './Button';
 import { findingOutMessage } from './FindingOutNotice';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
+import { useOfflineWords } from './offlineWords';
 import { Text } from './Text';
 
 const TONES = {
@@ -56,13 +57,11 @@ const Age = ({ readAt }: { readAt: number }) => (
 
 function StaleBanner() {
   const isOffline = useIsOffline();
+  const words = useOfflineWords();
   const readAt = useStaleSince();
   const isIncomplete = useIsIncomplete();
   const age = readAt !== undefined && <Age readAt={readAt} />;
-  if (isOffline) {
-    const message = 'You are offline. Booking, joining and changes are off until you reconnect.';
-    return <Banner icon="offline" message={message} detail={age} />;
-  }
+  if (isOffline) return <Banner icon="offline" message={words.banner} detail={age} />;
   if (age) return <Banner message="This could not be refreshed, and may be out of date." detail={age} />;
   return isIncomplete && <Banner message="Part of this could not be loaded. The app keeps trying." />;
 }

@@ -3,9 +3,8 @@ import { useIsOffline } from '../../contexts/network/connectivity';
 import { RADIUS, space, TARGET, useColors, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './layout';
+import { useOfflineWords } from './offlineWords';
 import { Text } from './Text';
-
-export const OFFLINE_REASON = 'Not available while you are offline.';
 
 const PRESETS = {
   primary: { fill: 'accent', ink: 'onAccent' },
@@ -28,13 +27,14 @@ interface Pressing {
 
 function usePressing({ onPress, writes = false, isBusy = false, isDisabled = false, repeats }: Pressing) {
   const isCutOff = useIsOffline() && writes;
+  const words = useOfflineWords();
   const isOff = isDisabled || isCutOff;
   const tap = {
     onPress,
     repeats,
     disabled: isOff || isBusy,
     'aria-busy': isBusy,
-    accessibilityHint: isCutOff ? OFFLINE_REASON : undefined,
+    accessibilityHint: isCutOff ? words.disabled : undefined,
   };
   return { isOff, tap };
 }

@@ -1,17 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  FlatList,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  type ScrollViewProps,
-} from 'react-native';
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import { useRefresh } from '../../hooks/useServer';
 import { column, space, useColors } from '../theme';
 import { Button } from './Button';
 import { useBottomInset } from './Screen';
+import { Scroller } from './Scroller';
 
 export function usePullToRefresh() {
   const colors = useColors();
@@ -46,9 +40,9 @@ function useScrolling(): ScrollViewProps {
 export function Content({ isForm = false, children }: { isForm?: boolean; children: ReactNode }) {
   const refreshControl = usePullToRefresh();
   return (
-    <ScrollView {...useScrolling()} refreshControl={isForm ? undefined : refreshControl}>
+    <Scroller {...useScrolling()} refreshControl={isForm ? undefined : refreshControl}>
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeDialog, useEnclosingDialog } from '../../contexts/display/dialog';
 import { useAction } from '../../hooks/useAction';
@@ -12,6 +12,7 @@ import { DialogLayer } from './DialogLayer';
 import { FindingOutNotice } from './FindingOutNotice';
 import { Stack } from './layout';
 import { FailureNotice, Notice, OfflineReason } from './Notice';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -45,12 +46,12 @@ export function Sheet({ title, closeLabel, footer, hasUnsavedText = false, child
         ]}
       >
         <Stack style={[column, styles.sheet, isWide && styles.floating, { backgroundColor: colors.surface }]}>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Scroller tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text preset="title" role="heading" aria-level={2}>
               {title}
             </Text>
             {children}
-          </ScrollView>
+          </Scroller>
           <Stack gap="xs" style={[styles.footer, { paddingBottom: space.s + insets.bottom }]}>
             {isAsking ? (
               <>

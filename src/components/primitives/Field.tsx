@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '../../contexts/display/announcer';
+import { useRefusal } from '../../contexts/display/refusals';
 import type { FieldState } from '../../hooks/useForm';
 import { RADIUS, space, useColors } from '../theme';
 import { Stack } from './layout';
@@ -13,12 +13,14 @@ export interface Labelling {
 }
 
 export function Problem({ label, problem }: Labelling) {
-  useAnnouncement(problem && `${label}: ${problem}`);
+  const ref = useRefusal(problem && `${label}: ${problem}`);
   if (!problem) return null;
   return (
-    <Text preset="caption" color="danger" role="alert">
-      {problem}
-    </Text>
+    <Stack ref={ref} collapsable={false}>
+      <Text preset="caption" color="danger" role="alert">
+        {problem}
+      </Text>
+    </Stack>
   );
 }
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '../../contexts/display/announcer';
+import { useRefusal } from '../../contexts/display/refusals';
 import { useIsOffline } from '../../contexts/network/connectivity';
 import type { Failure } from '../../types/failure';
 import { RADIUS, space, useColors } from '../theme';
-import { OFFLINE_REASON } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
+import { useOfflineWords } from './offlineWords';
 import { Hint, Text } from './Text';
 
 const TONES = {
@@ -22,15 +22,24 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   message: string;
+  /** It stands in the way of what the user is doing, so it is spoken and brought into view. */
+  isRefusal?: boolean;
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'info', icon, message, children }: NoticeProps) {
+export function Notice({
+  tone = 'info',
+  icon,
+  message,
+  isRefusal = tone === 'danger',
+  children,
+}: NoticeProps) {
   const { fill, ink, icon: usualIcon } = TONES[tone];
-  useAnnouncement(tone === 'danger' ? message : undefined);
+  const ref = useRefusal(isRefusal ? message : undefined);
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
+      ref={ref}
+      role={isRefusal ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: useColors()[fill] }]}
     >
       <Icon name={icon ?? usualIcon} color={ink} size={20} />
@@ -48,7 +57,10 @@ export const FailureNotice = ({ failure }: { failure: Failure | undefined }) =>
   failure && <Notice tone="danger" message={failure.message} />;
 
 /** Stands beside a disabled button to say why. */
-export const OfflineReason = () => useIsOffline() && <Hint style={styles.centred}>{OFFLINE_REASON}</Hint>;
+export function OfflineReason() {
+  const words = useOfflineWords();
+  return useIsOffline() && <Hint style={styles.centred}>{words.disabled}</Hint>;
+}
 
 export function Pill({ tone = 'info', label }: { tone?: Tone; label: string }) {
   const { fill, ink } = TONES[tone];

@@ -1,8 +1,12 @@
 import { createElement, Fragment, type ComponentType, type ReactNode } from 'react';
 import { useAmbientRead } from '../../hooks/useServer';
-import { noConnection } from '../../types/failure';
+import { Failure } from '../../types/failure';
 import { Screen } from './Screen';
 import { Pending } from './states';
+
+// A browser does not say why an import failed.
+const notFetched = () =>
+  new Failure({ code: 'unreachable', message: 'This part of the app could not be fetched. Try again.' });
 
 let lastId = 0;
 
@@ -15,7 +19,7 @@ export function onDemand<Props extends object>(
   Frame: ComponentType<{ children: ReactNode }> = Fragment,
 ) {
   const queryKey = ['code', ++lastId];
-  const queryFn = () => load().catch(() => Promise.reject(noConnection()));
+  const queryFn = () => load().catch(() => Promise.reject(notFetched()));
   let loaded: ComponentType<Props> | undefined;
   /** For when it is about to be shown. A failure is left for then. */
   const preload = () =>

@@ -7,6 +7,7 @@ import type { Failure } from '../../types/failure';
 import { space, useColors } from '../theme';
 import { Button } from './Button';
 import { Stack } from './layout';
+import { useOfflineWords } from './offlineWords';
 import { PitchLines } from './PitchLines';
 import { Text } from './Text';
 
@@ -47,16 +48,11 @@ export interface Readable<Data> {
 export function Pending({ query: { error, refetch } }: { query: Omit<Readable<unknown>, 'data'> }) {
   const colors = useColors();
   const isOffline = useIsOffline();
+  const words = useOfflineWords();
   const retry = useAction();
   useShowsFailure(error);
   if (error?.isFinal) return <EmptyState title="Not available" message={error.message} />;
-  if (isOffline)
-    return (
-      <EmptyState
-        title="Nothing saved here yet"
-        message="This will load by itself once you are back online."
-      />
-    );
+  if (isOffline) return <EmptyState title="Nothing saved here yet" message={words.unread} />;
   if (!error)
     return <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} style={styles.state} />;
   return (

@@ -3,7 +3,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { Failure, noConnection } from '../../types/failure';
 import { serverUrl } from './serverUrl';
+import { SERVER_PROBLEM } from './strayReply';
 
 const PROBE_TIMEOUT_MS = 5000;
 const PROBE_AGAIN_MS = 3000;
@@ -12,6 +14,15 @@ const PROBE_AGAIN_MS = 3000;
 // NetInfo's own check, which polls Google, and TanStack's browser events are both turned off.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 onlineManager.setEventListener(() => undefined);
+
+/** While offline: the probe is answered, but with an error, so the user's signal is not at fault. */
+export const useIsServerFailing = create(() => false);
+
+/** For what is not even tried while offline. */
+export const whyOffline = () =>
+  useIsServerFailing.getState()
+    ? new Failure({ code: 'unreachable', message: SERVER_PROBLEM })
+    : noConnection();
 
 let isWatching = false;
 let isProbing = false;
@@ -24,12 +35,14 @@ export async function probeServer() {
   clearTimeout(nextProbe);
   const controller = new AbortController();
   const timeout = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
-  const isUp = await fetch(`${serverUrl}/api/health`, { method: 'HEAD', signal: controller.signal }).then(
-    (response) => response.ok,
-    () => false,
-  );
+  const response = await fetch(`${serverUrl}/api/health`, {
+    method: 'HEAD',
+    signal: controller.signal,
+  }).catch(() => undefined);
   clearTimeout(timeout);
   isProbing = false;
+  const isUp = response?.ok ?? false;
+  useIsServerFailing.setState(response?.ok === false);
   onlineManager.setOnline(isUp);
   if (!isUp && isWatching) nextProbe = setTimeout(probeServer, PROBE_AGAIN_MS);
 }

@@ -24,10 +24,16 @@ export interface PendingWrite {
   target: string;
   /** Opens a sentence that ends "went through", as in "Your booking". */
   what: string;
+  /** Names what it acts on, as in "Pitch A, Thu 14 Jan, 18:00". */
+  about?: string;
+  /** The same for each try at one thing. Where an earlier release stored none, the target stands in. */
+  subject?: string;
   /** If it was done, the server no longer knows the user who asks. */
   endsAccount?: boolean;
   /** Its reply was lost. */
   isUnknown?: boolean;
+  /** A later try has worked. */
+  isOvertaken?: boolean;
 }
 
 interface Session {
