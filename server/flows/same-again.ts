@@ -3,13 +3,16 @@ import type { AgainOffer, AgainPitch, AgainRequest } from '../../src/types/api/m
 import type { Me } from '../../src/types/api/users';
 import { BOOKABLE_DAYS } from '../../src/types/limits';
 import type { Caller } from '../auth/roles';
+import { readRefusalAtLimit } from '../bookings/limit';
 import { bookSlot } from '../bookings/policy';
+import { differs, refuseChanges } from '../bookings/shown';
 import { listUpcomingBookings } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
 import { lockPitch } from '../centres/pitches';
 import type { Db } from '../db/database';
 import { matches, users } from '../db/schema';
-import { inviteSquad, readInvitable } from '../invites/invites';
+import { countInvitable } from '../invites/invitable';
+import { inviteSquad } from '../invites/invites';
 import { insertMatch } from '../matches/create';
 import { hintRun } from '../matches/hints';
 import { lockMatch } from '../matches/locks';
@@ -61,6 +64,8 @@ async function readFreePitches(services: Services, caller: Caller, centreId: str
   );
   if (!dates.includes(date))
     return { free: [], problem: `You can book up to ${BOOKABLE_DAYS} days ahead. Come back nearer the day.` };
+  const atLimit = await readRefusalAtLimit(services.database.db, caller.user, services.now());
+  if (atLimit) return { free: [], problem: atLimit.message };
   const free = (centre.hidden ? [] : pitches).flatMap(({ id: pitchId, name: pitchName, slots }) =>
     slots
       .filter((slot) => slot.state === 'free' && slot.startAt === startAt.toISOString())
@@ -94,7 +99,7 @@ export async function offerAgain(services: Services, caller: Caller, id: string)
     localDate,
     localStart,
     deadline: deadlineOf(match.timezone, startAt.getTime(), now),
-    inviteCount: (await readInvitable(db, caller.user, memberIdsOf(match))).length,
+    inviteCount: await countInvitable(db, caller.user, memberIdsOf(match)),
     ...(await readPitches(services, caller, match, startAt)),
   };
 }
@@ -122,11 +127,9 @@ export async function playAgain(w: Write, user: Me, id: string, request: AgainRe
 
   const pitch = await lockPitch(tx, request.pitchId ?? seen.pitchId);
   if (pitch.centreId !== seen.centreId) throw invalidField('pitchId', 'Choose a pitch of the same centre.');
-  const booking = await bookSlot(w, user, pitch, {
-    ...request,
-    pitchId: pitch.id,
-    startAt: nextStartOf(seen, w.now()),
-  });
+  const startAt = nextStartOf(seen, w.now());
+  refuseChanges([differs(request.startAt, startAt) && 'The next match would now be at another time.']);
+  const booking = await bookSlot(w, user, pitch, { ...request, pitchId: pitch.id, startAt });
   const match = await lockMatch(tx, id);
   requireMayRepeat(match, user);
   const next = await lockMatch(

@@ -1,5 +1,5 @@
 // Every change here holds both accounts' locks, so two people who act at once take turns.
-import { eq, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { DAILY_LIMITS } from '../../src/types/limits';
 import { spendDaily } from '../auth/allowances';
@@ -97,26 +97,46 @@ export async function declineFriendship(w: Write, user: Me, id: string) {
   if (row.status === 'pending') await decline(w, row);
 }
 
-/** Ends a friendship or request of a locked pair, and with it their invites. A decline is remembered. */
-export async function endFriendship(w: Write, row: FriendshipRow) {
-  if (row.status === 'declined') await save(w, { ...row, status: 'dropped' }, [row.requesterId]);
-  if (row.status === 'declined' || row.status === 'dropped') return;
-  await w.tx.delete(friendships).where(eq(friendships.id, row.id));
-  await retract(w, row.addresseeId, { type: 'friend_request', playerId: row.requesterId });
-  for (const userId of [row.requesterId, row.addresseeId])
-    await retract(w, userId, { type: 'invite', playerId: otherOf(row, userId) });
+/** Ends the friendships and requests of locked pairs, and with them their invites. A decline is remembered. */
+async function endFriendships(w: Write, which: SQL | undefined) {
+  const dropped = await w.tx
+    .update(friendships)
+    .set({ status: 'dropped' })
+    .where(and(which, eq(friendships.status, 'declined')))
+    .returning();
   w.hint(
-    [row.requesterId, row.addresseeId].map(toUser),
+    dropped.map(({ requesterId }) => toUser(requesterId)),
+    { topic: 'friends' },
+  );
+  const ended = await w.tx
+    .delete(friendships)
+    .where(and(which, ne(friendships.status, 'dropped')))
+    .returning();
+  const unread = ended.flatMap(({ requesterId, addresseeId }) => [
+    { userId: addresseeId, type: 'friend_request', playerId: requesterId } as const,
+    { userId: addresseeId, type: 'invite', playerId: requesterId } as const,
+    { userId: requesterId, type: 'invite', playerId: addresseeId } as const,
+  ]);
+  for (const like of unread) await retract(w, like.userId, like);
+  w.hint(
+    ended.flatMap(({ requesterId, addresseeId }) => [requesterId, addresseeId]).map(toUser),
     { topic: 'friends' },
     { topic: 'invites' },
     { topic: 'match' },
   );
 }
 
+const fromTo = (fromIds: string[], toIds: string[]) =>
+  and(inArray(friendships.requesterId, fromIds), inArray(friendships.addresseeId, toIds));
+
+export const endFriendshipsBetween = (w: Write, userIds: string[], otherIds: string[]) =>
+  endFriendships(w, or(fromTo(userIds, otherIds), fromTo(otherIds, userIds)));
+
 export async function removeFriendship(w: Write, user: Me, id: string) {
   const { row } = (await lockFriendship(w.tx, user, id)) ?? {};
   if (!row) return;
-  if (row.status === 'accepted' || row.requesterId === user.id) await endFriendship(w, row);
+  if (row.status === 'accepted' || row.requesterId === user.id)
+    await endFriendships(w, eq(friendships.id, id));
   else if (row.status === 'pending') await decline(w, row);
 }
 

@@ -1,12 +1,12 @@
-import { and, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
 import type { Guests } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { DAILY_LIMITS } from '../../src/types/limits';
 import { spendDaily } from '../auth/allowances';
-import type { Db } from '../db/database';
+import { together, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { invites, matches, users } from '../db/schema';
+import { invites, matches, pastInvites } from '../db/schema';
 import { readFriendshipOf } from '../friends/friendships';
 import { requireMember } from '../matches/access';
 import { endInvites, hintInvites } from '../matches/invitees';
@@ -19,8 +19,9 @@ import { entryOf, type MatchRow } from '../matches/view';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import { lockAccount, lockWithOther } from '../users/accounts';
-import { apartFrom, areApart } from '../users/blocking';
+import { lockMailbox } from '../users/mailboxes';
 import type { Write } from '../writes/write';
+import { readInvitable } from './invitable';
 
 const notFriends = () =>
   new Refusal('not_friends', 'You can invite only your friends. Share the link instead.');
@@ -35,6 +36,7 @@ async function writeInvite(w: Write, match: MatchRow, { id = newId(w.now()), ...
     .insert(invites)
     .values({ ...invite, matchStartAt: match.startAt })
     .onConflictDoUpdate({ target: invites.id, set: { status: 'sent' } });
+  await w.tx.insert(pastInvites).values(invite).onConflictDoNothing();
   await notify(w, [toUserId], { type: 'invite', ...aboutMatch(match), playerId: fromUserId });
   hintInvites(w, [{ ...invite, organiserId: match.organiserId }]);
   return invite;
@@ -51,10 +53,9 @@ export async function sendInvite(w: Write, user: Me, matchId: string, toUserId: 
   const friendship = await readFriendshipOf(tx, user.id, toUserId);
   if (friendship?.status !== 'accepted') throw notFriends();
 
-  const status = entryOf(match, toUserId)?.status;
-  if (status === 'joined')
+  if (entryOf(match, toUserId)?.status === 'joined')
     throw new Refusal('already_member', `${friend.displayName} is already in this match.`);
-  if (status === 'removed' || (await areApart(tx, toUserId, match.organiserId)))
+  if ((await readInvitable(tx, match.id, [toUserId])).length === 0)
     throw new Refusal('forbidden', `${friend.displayName} cannot be invited to this match.`);
 
   const [earlier] = await tx
@@ -73,27 +74,10 @@ export async function sendInvite(w: Write, user: Me, matchId: string, toUserId: 
   });
 }
 
-/** Those of `userIds` who can still be asked by this player. */
-export async function readInvitable(db: Db, user: Me, userIds: string[]) {
-  const rows = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(
-        inArray(users.id, userIds),
-        ne(users.id, user.id),
-        isNull(users.deletedAt),
-        isNull(users.suspendedFor),
-        sql`users.id not in ${apartFrom(sql`${user.id}`)}`,
-      ),
-    );
-  return rows.map(({ id }) => id);
-}
-
 /** Asks last time's players, friends or not, to a locked match. Nobody is asked who has had to do with it already. */
 export async function inviteSquad(w: Write, user: Me, match: MatchRow, squadIds: string[]) {
   const asked = await w.tx.select().from(invites).where(eq(invites.matchId, match.id));
-  for (const toUserId of await readInvitable(w.tx, user, squadIds)) {
+  for (const toUserId of await readInvitable(w.tx, match.id, squadIds)) {
     if (entryOf(match, toUserId) || asked.some((invite) => invite.toUserId === toUserId)) continue;
     await writeInvite(w, match, { fromUserId: user.id, toUserId, friendshipId: null });
   }
@@ -110,7 +94,8 @@ async function lockReceived(tx: Db, user: Me, id: string) {
     if (!invite) throw ended();
     return invite;
   }
-  await lockAccount(tx, user);
+  // Accepting is a join, whose first lock is the mailbox.
+  await together(lockMailbox(tx, user.email), lockAccount(tx, user));
   const match = await lockMatch(tx, (await read()).matchId);
   return { match, invite: await read() };
 }
@@ -140,17 +125,17 @@ export async function declineInvite(w: Write, user: Me, id: string) {
   if (declined.length > 0) await dropWaiters(w, match, [user.id]);
 }
 
-/** Ends the invites that `userId` holds from another player, or from anyone to that player's matches. */
-export async function endInvitesOf(w: Write, userId: string, otherId: string) {
+/** Ends the invites that `userIds` hold from other players, or from anyone to those players' matches. */
+export async function endInvitesOf(w: Write, userIds: string[], otherIds: string[]) {
   const held = await w.tx
     .select({ id: invites.id })
     .from(invites)
     .innerJoin(matches, eq(matches.id, invites.matchId))
     .where(
       and(
-        eq(invites.toUserId, userId),
+        inArray(invites.toUserId, userIds),
         isOpenInvite,
-        or(eq(matches.organiserId, otherId), eq(invites.fromUserId, otherId)),
+        or(inArray(matches.organiserId, otherIds), inArray(invites.fromUserId, otherIds)),
       ),
     );
   await endInvites(
@@ -161,4 +146,5 @@ export async function endInvitesOf(w: Write, userId: string, otherId: string) {
 
 export async function eraseInvites({ tx }: Write, { id }: { id: string }) {
   await tx.delete(invites).where(or(eq(invites.fromUserId, id), eq(invites.toUserId, id)));
+  await tx.delete(pastInvites).where(eq(pastInvites.toUserId, id));
 }

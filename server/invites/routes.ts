@@ -1,10 +1,17 @@
 import { listOf } from '../../src/types/api/common';
 import { PlayerBody } from '../../src/types/api/friends';
 import { IdParams } from '../../src/types/api/inputs';
-import { AcceptInviteBody, Invite, ReceivedInvite, SentInvite } from '../../src/types/api/invites';
+import {
+  AcceptInviteBody,
+  Invite,
+  ReceivedInvite,
+  SentInvite,
+  Uninvitable,
+} from '../../src/types/api/invites';
 import { Match } from '../../src/types/api/matches';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
+import { listUninvitable } from './invitable';
 import { acceptInvite, declineInvite, sendInvite } from './invites';
 import { listReceivedInvites, listSentInvites } from './view';
 
@@ -18,6 +25,17 @@ export function inviteRoutes(api: Api, services: Services) {
       },
     },
     async ({ user }) => ({ items: await listReceivedInvites(services, user) }),
+  );
+
+  api.get(
+    '/me/uninvitable',
+    {
+      schema: {
+        summary: 'For each of the user’s coming matches, the friends who cannot be invited to it',
+        response: replyWith(listOf(Uninvitable)),
+      },
+    },
+    async ({ user }) => ({ items: await listUninvitable(services, user) }),
   );
 
   api.get(

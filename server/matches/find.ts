@@ -19,6 +19,7 @@ import {
   type Span,
 } from '../time';
 import { apartFrom } from '../users/blocking';
+import { mailboxHashOf } from '../users/mailboxes';
 import { selectMatches } from './row';
 import { toMatch } from './view';
 
@@ -31,8 +32,7 @@ const isOffered = sql`matches.listed and matches.cancelled_at is null and matche
   and (matches.start_at, matches.id) > (${placeholder('afterStart')}, ${placeholder('afterId')})
   and matches.start_at < ${placeholder('before')}
   and matches.organiser_id not in ${apartFrom(placeholder('userId'))}
-  and matches.id not in (select match_id from match_players
-    where user_id = ${placeholder('userId')} and match_end_at > ${placeholder('afterStart')} and status = 'removed')`;
+  and ${placeholder('mailboxHash')} <> all(matches.removed_mailboxes)`;
 
 const search = (name: string, where: SQL | undefined) =>
   statement(name, (db) =>
@@ -122,6 +122,7 @@ export async function findMatches(
   const now = services.now();
   const within = ({ start, end }: Span) => ({
     userId: caller.user.id,
+    mailboxHash: mailboxHashOf(caller.user.email),
     levels: level?.length ? level : LEVELS,
     before: new Date(end),
     ...startOfPage(cursor, Math.max(start, now.getTime() + 1)),

@@ -13,7 +13,7 @@ import { toMatch } from './view';
 const WRONG_LINKS_AN_HOUR = { bystander: 3, user: 20, network: 200, signedOut: 20 };
 const message = 'Too many match links that do not exist were tried. Try again in an hour.';
 
-const NOBODY = { id: '', role: 'player' } as Me;
+const NOBODY = { id: '', email: '', role: 'player' } as Me;
 
 const noSuchLink = () =>
   new Refusal('not_found', 'No match has this link. Check that you have all of it, or ask for the newest.');

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Guests, JoinRequest } from '../../src/types/api/matches';
+import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
 import { JOINS_PER_MATCH_HOUR } from '../../src/types/limits';
 import { together, only } from '../db/database';
@@ -8,14 +9,18 @@ import { notify } from '../notifications/notify';
 import { invalidField, Refusal } from '../refusal';
 import { HOUR_MS } from '../time';
 import { lockAccount } from '../users/accounts';
+import { lockMailbox } from '../users/mailboxes';
 import { NAMELESS_PLAYER } from '../users/names';
 import type { Write } from '../writes/write';
 import { requireAccess, requireMember, requireNotApart, wasRemoved } from './access';
 import { lockMatch } from './locks';
 import type { Appearance, Party } from './people';
+import { readHeld, requireUnderPlaceLimit } from './place-limit';
 import { aboutMatch, admit, changePlace, giveUpPlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
-import { entryOf, waiterOf, type MatchRow } from './view';
+import { isRemovedFrom } from './removed';
+import { requireMatchAsShown } from './shown';
+import { entryOf, waiterOf } from './view';
 
 /** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
 async function countReturn({ tx, now }: Write, matchId: string, userId: string) {
@@ -47,24 +52,42 @@ export function partyOf(user: Me, { guestCount, guestNames }: Guests, before?: P
   };
 }
 
-export function requireMayJoin(match: MatchRow, user: Me, now: Date) {
-  const status = entryOf(match, user.id)?.status;
-  if (status === 'removed') throw wasRemoved();
-  requireNotStarted(match, now);
-  if (status === 'joined') throw new Refusal('already_member', 'You are already in this match.');
+/** Locks a match that the user may open and wants a place in. */
+export async function lockToJoin(w: Write, user: Me, id: string, shareCode?: string) {
+  const [, , held, match] = await together(
+    lockMailbox(w.tx, user.email),
+    lockAccount(w.tx, user),
+    readHeld(w, user),
+    lockMatch(w.tx, id),
+  );
+  await requireAccess(w.tx, match, user, w.now(), shareCode);
+  return { match, held };
 }
 
-export async function takePlace(w: Write, user: Me, match: MatchRow, guests: Guests) {
-  requireMayJoin(match, user, w.now());
+export type Joinable = Awaited<ReturnType<typeof lockToJoin>>;
+
+export function requireMayJoin({ match, held }: Joinable, user: Me, now: Date) {
+  if (isRemovedFrom(match, user)) throw wasRemoved();
+  requireNotStarted(match, now);
+  if (entryOf(match, user.id)?.status === 'joined')
+    throw new Refusal('already_member', 'You are already in this match.');
+  requireUnderPlaceLimit(held, match, user);
+}
+
+export async function takePlace(w: Write, user: Me, joinable: Joinable, guests: Guests) {
+  const { match } = joinable;
+  requireMayJoin(joinable, user, w.now());
   if (entryOf(match, user.id)?.status === 'left') await countReturn(w, match.id, user.id);
   return admit(w, match, partyOf(user, guests, waiterOf(match, user.id)));
 }
 
 export async function joinMatch(w: Write, user: Me, id: string, request: JoinRequest) {
-  const [, match] = await together(lockAccount(w.tx, user), lockMatch(w.tx, id));
-  requireAccess(match, user, w.now(), request.shareCode);
+  const joinable = await lockToJoin(w, user, id, request.shareCode);
   // A block's refusal comes before any other, and undoes the place.
-  const [, after] = await together(requireNotApart(w.tx, match, user), takePlace(w, user, match, request));
+  const [, after] = await together(
+    requireNotApart(w.tx, joinable.match, user, w.now()),
+    takePlace(w, user, joinable, request),
+  );
   return presentMatch(w.tx, w, user, after);
 }
 
@@ -83,13 +106,14 @@ export async function changeGuests(w: Write, user: Me, id: string, guests: Guest
   return presentMatch(w.tx, w, user, await changePlace(w, match, { ...entry, guestCount, guestNames }));
 }
 
-export async function leaveMatch(w: Write, user: Me, id: string) {
+export async function leaveMatch(w: Write, user: Me, id: string, shown?: ShownMatch) {
   const match = await lockMatch(w.tx, id);
   if (entryOf(match, user.id)?.status === 'left') return;
   const entry = requireMember(match, user);
   if (match.organiserId === user.id)
     throw new Refusal('forbidden', 'An organiser cannot leave. Hand the match over, or cancel it.');
   requireNotStarted(match, w.now());
+  requireMatchAsShown(match, shown, user.id);
   await giveUpPlace(w, match, entry);
 }
 

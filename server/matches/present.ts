@@ -7,6 +7,7 @@ import { only, statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import type { Services } from '../services';
 import { areApart } from '../users/blocking';
+import { isRemovedFrom } from './removed';
 import { selectMatches } from './row';
 import { entryOf, isAhead, memberIdsOf, toMatch, waiterIdsOf, type MatchRow } from './view';
 
@@ -39,7 +40,7 @@ export function hasAccess(match: MatchRow, user: Me, now: Date, shareCode?: stri
   const status = entryOf(match, user.id)?.status;
   if (match.listed || status === 'joined' || match.bookerId === user.id || isStaffOf(user, match.centreId))
     return true;
-  if (status === 'removed') return false;
+  if (isRemovedFrom(match, user)) return false;
   if (shareCode === match.shareCode || waiterIdsOf(match).includes(user.id)) return true;
   return isAhead(match, now.getTime()) && match.invites.some(({ toUserId }) => toUserId === user.id);
 }

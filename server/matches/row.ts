@@ -29,6 +29,7 @@ export const selectMatches = (db: Db, searchedInvites?: SQL) =>
       bookingDueCents: bookings.dueCents,
       isBookingCancelled: sql<boolean>`${bookings.status} <> 'confirmed'`,
       runId: matches.runId,
+      removedMailboxes: matches.removedMailboxes,
       isRepeated: searchedInvites ? sql<boolean>`false` : isRepeated,
       ...sessionColumns,
       roster,

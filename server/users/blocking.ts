@@ -1,16 +1,21 @@
-import { and, eq, or, sql, type SQLWrapper } from 'drizzle-orm';
+// A block names one account, and holds between all the accounts of both mailboxes.
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Me } from '../../src/types/api/users';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { blockedPlayers, users } from '../db/schema';
+import { keptApart } from '../db/schema/mailboxes';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
+import { mailboxHashesOf } from './mailboxes';
 import { playerColumns } from './names';
 
 const { placeholder } = sql;
 
-/** The ids of those whom the user has blocked or is blocked by, as SQL. A block always works both ways. */
+/** The ids of those whom a block keeps apart from the user, as SQL. A block always works both ways. */
 export const apartFrom = (userId: SQLWrapper) => sql`(
-  select blocked_id from blocked_players where blocked_players.user_id = ${userId}
-  union all select blocked_players.user_id from blocked_players where blocked_id = ${userId})`;
+  select apart.id from kept_apart join users apart on apart.mailbox_hash = kept_apart.other_hash
+  where kept_apart.mailbox_hash = (select mailbox_hash from users account where account.id = ${userId})
+    and apart.id <> ${userId})`;
 
 const selectAreApart = statement('select_are_apart', (db) =>
   db
@@ -21,6 +26,7 @@ const selectAreApart = statement('select_are_apart', (db) =>
 export const areApart = async (db: Db, userId: string, otherId: string) =>
   only(await selectAreApart(db, { userId, otherId })).areApart;
 
+/** Only the accounts that the user named, so that it never shows which others share their mailboxes. */
 export const listBlocked = (db: Db, userId: string) =>
   db
     .select(playerColumns)
@@ -29,35 +35,53 @@ export const listBlocked = (db: Db, userId: string) =>
     .where(eq(blockedPlayers.userId, userId))
     .orderBy(users.displayName, users.id);
 
-function hintBoth({ hint }: Write, userId: string, blockedId: string) {
-  const topics = ['friends', 'player', 'invites', 'listings', 'match', 'chat', 'notifications'] as const;
-  hint([toUser(userId), toUser(blockedId)], ...topics.map((topic) => ({ topic })));
+const TOPICS = ['friends', 'player', 'invites', 'listings', 'match', 'chat', 'notifications'] as const;
+
+async function hintKeptApart({ tx, hint }: Write, ofBlocks: SQL | undefined) {
+  const accounts = await tx
+    .selectDistinct({ id: users.id })
+    .from(keptApart)
+    .innerJoin(users, eq(sql`users.mailbox_hash`, keptApart.mailboxHash))
+    .where(ofBlocks);
+  hint(
+    accounts.map(({ id }) => toUser(id)),
+    ...TOPICS.map((topic) => ({ topic })),
+  );
 }
 
-export async function addBlock(w: Write, userId: string, blockedId: string) {
-  const added = await w.tx
-    .insert(blockedPlayers)
-    .values({ userId, blockedId })
-    .onConflictDoNothing()
-    .returning();
-  if (added.length > 0) hintBoth(w, userId, blockedId);
+const ofBlock = (userId: string, blockedId: string) =>
+  and(eq(keptApart.userId, userId), eq(keptApart.blockedId, blockedId));
+
+type Account = Pick<Me, 'id' | 'email'>;
+
+export async function addBlock(w: Write, user: Account, blocked: Account) {
+  const block = { userId: user.id, blockedId: blocked.id };
+  const added = await w.tx.insert(blockedPlayers).values(block).onConflictDoNothing().returning();
+  if (added.length === 0) return;
+  const pairs = mailboxHashesOf(user.email).flatMap((own) =>
+    mailboxHashesOf(blocked.email).flatMap((other) => [
+      { ...block, mailboxHash: own, otherHash: other },
+      { ...block, mailboxHash: other, otherHash: own },
+    ]),
+  );
+  await w.tx.insert(keptApart).values(pairs);
+  await hintKeptApart(w, ofBlock(user.id, blocked.id));
 }
 
 export async function removeBlock(w: Write, userId: string, blockedId: string) {
-  const removed = await w.tx
+  await hintKeptApart(w, ofBlock(userId, blockedId));
+  await w.tx
     .delete(blockedPlayers)
-    .where(and(eq(blockedPlayers.userId, userId), eq(blockedPlayers.blockedId, blockedId)))
-    .returning();
-  if (removed.length > 0) hintBoth(w, userId, blockedId);
+    .where(and(eq(blockedPlayers.userId, userId), eq(blockedPlayers.blockedId, blockedId)));
 }
 
-export async function eraseBlocks({ tx, hint }: Write, { id }: { id: string }) {
-  const erased = await tx
-    .delete(blockedPlayers)
-    .where(or(eq(blockedPlayers.userId, id), eq(blockedPlayers.blockedId, id)))
-    .returning();
-  hint(
-    erased.map(({ userId }) => toUser(userId)),
+/** The user's own blocks go. Those of others against the user stay, or deleting the account would lift them. */
+export async function eraseBlocks(w: Write, { id }: { id: string }) {
+  await hintKeptApart(w, eq(keptApart.userId, id));
+  await w.tx.delete(blockedPlayers).where(eq(blockedPlayers.userId, id));
+  const standing = await w.tx.select().from(blockedPlayers).where(eq(blockedPlayers.blockedId, id));
+  w.hint(
+    standing.map(({ userId }) => toUser(userId)),
     { topic: 'friends' },
   );
 }

@@ -1,5 +1,6 @@
 // Addresses that differ only by a `+tag` or by the spelling of their domain reach one person.
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import { canonicalAddress, spellingsOf } from '../auth/address';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { mailboxOf, users } from '../db/schema';
@@ -9,6 +10,26 @@ export const isOfMailbox = (spellings: SQLWrapper) =>
   sql`${mailboxOf(users.email)} = any(array(select ${mailboxOf(sql`spelling`)} from json_array_elements_text(${spellings}::json) spelling))`;
 
 export const spellingsFor = (email: string) => JSON.stringify([...new Set(spellingsOf(email))]);
+
+/** What `users.mailbox_hash` holds for an account of this address. */
+export const mailboxHashOf = (email: string) => hash('sha256', email.replace(/[+][^@]*@/, '@'));
+
+/** One for each spelling of the address. */
+export const mailboxHashesOf = (email: string) => [...new Set(spellingsOf(email))].map(mailboxHashOf);
+
+/** Locks every account of these addresses' mailboxes, and returns the ids of each mailbox. */
+export async function lockAccountsOf(tx: Db, ...emails: string[]) {
+  const mailboxes = emails.map(mailboxHashesOf);
+  const accounts = await tx
+    .select({ id: users.id, mailboxHash: sql<string>`mailbox_hash` })
+    .from(users)
+    .where(inArray(sql`mailbox_hash`, mailboxes.flat()))
+    .orderBy(users.id)
+    .for('no key update');
+  return mailboxes.map((hashes) =>
+    accounts.filter(({ mailboxHash }) => hashes.includes(mailboxHash)).map(({ id }) => id),
+  );
+}
 
 const mailbox = mailboxOf(sql`${sql.placeholder('email')}::text`);
 const lockMailboxRow = statement('lock_mailbox', (db) =>

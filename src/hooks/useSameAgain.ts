@@ -11,16 +11,27 @@ export const useAgainOffer = ({ id, centreId }: Match) =>
   useRead<AgainOffer>({
     queryKey: ['again', id],
     queryFn: () => api.get(path`/matches/${id}/again`),
-    meta: { follows: [{ topic: 'match', id }, { topic: 'schedule', id: centreId }, { topic: 'centres' }] },
+    meta: {
+      follows: [
+        { topic: 'match', id },
+        { topic: 'schedule', id: centreId },
+        { topic: 'centres' },
+        { topic: 'booking' },
+      ],
+    },
     gcTime: 0,
   });
 
 export function usePlayAgain() {
   const write = useWrite();
-  return (id: string, { pitchId, priceCents }: AgainPitch) =>
+  return (id: string, { pitchId, startAt, endAt, priceCents, currency, isHeld }: AgainPitch) =>
     write({
       what: 'Booking the next match',
-      request: ['POST', path`/matches/${id}/again`, { pitchId, priceCents }],
+      request: [
+        'POST',
+        path`/matches/${id}/again`,
+        { pitchId, startAt, endAt, priceCents, currency, isHeld },
+      ],
       hints: [...BOOKING_HINTS, INVITES],
       store: storeMatch,
     });

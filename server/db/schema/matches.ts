@@ -34,6 +34,8 @@ export const matches = pgTable(
     cancelledBy: text('cancelled_by', { enum: ['organiser', 'centre'] }),
     // Shared by the matches that "same again" has made of one another: the id of the first.
     runId: key('run_id'),
+    // The hashes of the mailboxes whose players were removed, until the match is over.
+    removedMailboxes: text('removed_mailboxes').array().notNull().default([]),
   },
   (match) => [
     uniqueIndex('matches_live')
@@ -49,6 +51,9 @@ export const matches = pgTable(
     index('matches_run')
       .on(match.runId, match.endAt)
       .where(sql`run_id is not null and cancelled_at is null`),
+    index('matches_with_removals')
+      .on(match.endAt)
+      .where(sql`removed_mailboxes <> '{}'`),
     check('matches_capacity', sql`occupied between 1 and capacity`),
   ],
 );
@@ -78,4 +83,15 @@ export const matchPlayers = pgTable(
     primaryKey({ columns: [player.matchId, player.userId] }),
     index('match_players_user').on(player.userId, player.matchEndAt),
   ],
+);
+
+// Every invite that was ever sent, since its notification can be tapped after the invite has gone.
+export const pastInvites = pgTable(
+  'past_invites',
+  {
+    toUserId: userKey('to_user_id').notNull(),
+    matchId: matchKey().notNull(),
+    fromUserId: userKey('from_user_id').notNull(),
+  },
+  (invite) => [primaryKey({ columns: [invite.toUserId, invite.matchId, invite.fromUserId] })],
 );

@@ -23,4 +23,7 @@ export const SentInvite = Invite.extend({
 });
 export type SentInvite = z.infer<typeof SentInvite>;
 
+export const Uninvitable = z.object({ matchId: text, userId: text });
+export type Uninvitable = z.infer<typeof Uninvitable>;
+
 export const AcceptInviteBody = z.object({ guestCount: guestCount.default(0), guestNames }).nullish();

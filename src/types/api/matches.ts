@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { MAX_GUESTS, MAX_PRICE_CENTS } from '../limits';
 import { readGuestName, WAITING_CUTOFF_HOURS } from '../match-rules';
-import { readShareCode } from '../readers';
+import { readCurrency, readShareCode } from '../readers';
 import { count, Deadline, level, listOf, pageOf, place, price, text, Times } from './common';
-import { cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './inputs';
+import { cursor, date, id, idsInQuery, instant, priceCents, typed, wholeNumber } from './inputs';
 
 /** For the organiser, and each player's own. */
 const PlayerMoney = z.object({
@@ -65,6 +65,9 @@ export const Match = z.object({
   cancelReason: text.optional().describe('The centre’s reason, for members and staff'),
   hasStarted: z.boolean(),
   capacity: count,
+  pitchCapacity: count
+    .optional()
+    .describe('Only while the match has more players than its pitch is for. Nobody joins until it has fewer'),
   occupied: count,
   freePlaces: count,
   players: z.array(MatchPlayer),
@@ -160,6 +163,10 @@ export const AgainBody = z
   .object({
     pitchId: id.optional().describe('By default the match’s own'),
     priceCents: priceCents.optional().describe('As shown. Any other price is refused as `price_changed`'),
+    startAt: instant.optional().describe('As shown'),
+    endAt: instant.optional().describe('As shown'),
+    currency: typed(readCurrency).optional().describe('As shown'),
+    isHeld: z.boolean('Use true or false.').optional().describe('As shown'),
   })
   .nullish();
 export type AgainRequest = NonNullable<z.output<typeof AgainBody>>;

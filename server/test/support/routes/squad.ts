@@ -2,6 +2,7 @@ import { SIGNED_IN, STAFF } from '../roles';
 
 export const ROUTES = {
   'GET /me/waiting': { allowed: SIGNED_IN },
+  'GET /me/uninvitable': { allowed: SIGNED_IN },
   'GET /me/owed-back': { allowed: SIGNED_IN },
   'POST /matches/{id}/waitlist': {
     allowed: ['invitee', ...STAFF],

@@ -1,0 +1,38 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Me } from '../../src/types/api/users';
+import { MAX_FUTURE_BOOKINGS } from '../../src/types/limits';
+import { only, statement, type Db } from '../db/database';
+import { bookings, users } from '../db/schema';
+import { Refusal } from '../refusal';
+import { isOfMailbox, spellingsFor } from '../users/mailboxes';
+import { isConfirmed } from './view';
+
+const now = sql.placeholder('now');
+
+/** Over `users` and their `bookings`, for the placeholders `spellings` and `now`. */
+export const isHeldByMailbox = and(
+  isOfMailbox(sql.placeholder('spellings')),
+  isConfirmed,
+  gt(bookings.endAt, now),
+);
+export const countTowardLimit = sql<number>`count(*) filter (where start_at > ${now} and customer_id is null)::int`;
+
+/** Why a mailbox with that many can book no more, if so. */
+export const refusalAtLimit = (count: number) =>
+  count >= MAX_FUTURE_BOOKINGS
+    ? new Refusal(
+        'booking_limit',
+        `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`,
+      )
+    : undefined;
+
+const selectCount = statement('count_toward_booking_limit', (db) =>
+  db
+    .select({ count: countTowardLimit })
+    .from(users)
+    .innerJoin(bookings, eq(bookings.userId, users.id))
+    .where(isHeldByMailbox),
+);
+
+export const readRefusalAtLimit = async (db: Db, user: Me, now: Date) =>
+  refusalAtLimit(only(await selectCount(db, { spellings: spellingsFor(user.email), now })).count);
