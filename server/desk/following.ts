@@ -84,6 +84,7 @@ export async function previewFollowing(
     paid: sumsByCurrency(going, ({ paidCents }) => paidCents),
     repriced: takingPriceOf(first, inEdit.following),
     repricedInMove: takingPriceOf(first, inMove.following),
+    hasOwnPrice: first.ownTerms.includes('price'),
     keptInEdit: nameKept(timezone, inEdit.kept),
     keptInMove: nameKept(timezone, inMove.kept),
   };

@@ -60,11 +60,12 @@ export function refuseFields(problems: Record<string, string | undefined>) {
 /**
  * Holds the text that the user has edited, checks it with the server's own readers, and submits the clean
  * values. Every other field follows `current`, and is left out of `changes`, so others' edits to it stand.
+ * `typed` also has what was typed though it equals `current`, which may be only a proposal.
  */
 export function useForm<Values extends object, Reply>(
   readers: Readers<Values>,
   current: NoInfer<Record<keyof Values, string>>,
-  onSubmit: (values: Values, changes: Partial<Values>) => Promise<Reply>,
+  onSubmit: (values: Values, changes: Partial<Values>, typed: Partial<Values>) => Promise<Reply>,
 ) {
   const stored: Texts = current;
   const [saved, setSaved] = useState<{ reply: Reply }>();
@@ -86,7 +87,8 @@ export function useForm<Values extends object, Reply>(
       });
       const values = Object.fromEntries(clean) as Values;
       const changes = Object.fromEntries(clean.filter(([name]) => isEdited(edits, name))) as Partial<Values>;
-      return action.run(async () => setSaved({ reply: await onSubmit(values, changes) }));
+      const typed = Object.fromEntries(clean.filter(([name]) => name in edits)) as Partial<Values>;
+      return action.run(async () => setSaved({ reply: await onSubmit(values, changes, typed) }));
     },
   });
   const action = useAction([JSON.stringify(formik.values)]);
@@ -95,7 +97,7 @@ export function useForm<Values extends object, Reply>(
     return {
       value: formik.values[name] ?? current[name],
       problem: (formik.submitCount > 0 ? formik.errors[name] : undefined) ?? action.failure?.fields[name],
-      onValueChange: (text) => formik.setFieldValue(name, text === current[name] ? undefined : text),
+      onValueChange: (text) => formik.setFieldValue(name, text),
     };
   }
 

@@ -7,7 +7,7 @@ import type {
   Extension,
   FeedItem,
   FoundReservations,
-  Move,
+  MoveJson,
   NewReservationJson,
   Quote,
   QuoteRequest,
@@ -134,7 +134,7 @@ export function useDeskWrites() {
         path`/centres/${centreId}/reservations`,
         reservation,
       ),
-    move: (id: string, to: Move) =>
+    move: (id: string, to: MoveJson) =>
       writeBookings<Reservation>('Moving the booking', 'POST', path`/bookings/${id}/move`, to),
     change: (id: string, changes: ReservationChangesJson) =>
       writeBookings('Your change to the booking', 'PATCH', path`/bookings/${id}`, changes),

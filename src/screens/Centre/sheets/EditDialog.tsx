@@ -3,6 +3,7 @@ import { Toggle } from '../../../components/primitives/Toggle';
 import { useFinishDialog } from '../../../hooks/useDialog';
 import { asTick, readTick, useForm } from '../../../hooks/useForm';
 import { useDeskWrites } from '../../../hooks/useReservations';
+import { shownOf, useShownReservation } from '../../../hooks/useShown';
 import type { Reservation } from '../../../types/api/desk';
 import { readNote } from '../../../types/desk-rules';
 import { formatKickOff } from '../../../types/phrases';
@@ -10,10 +11,12 @@ import { priceReader } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { dotted } from '../wording';
 import { ContactFields, CUSTOMER_READERS, NameField, NoteField } from './fields';
+import { KeptWeeks } from './KeptWeeks';
 import { PriceField } from './money/PriceField';
 
 /** A player's own booking keeps their name, and takes only a price and a note. */
-export function EditDialog({ reservation }: { reservation: Reservation }) {
+export function EditDialog({ reservation: opened }: { reservation: Reservation }) {
+  const [reservation, askAgain] = useShownReservation(opened);
   const { id, customer, currency, isDesk, series } = reservation;
   const { change } = useDeskWrites();
   const finish = useFinishDialog();
@@ -29,7 +32,9 @@ export function EditDialog({ reservation }: { reservation: Reservation }) {
     },
     ({ name, phone, email }, { priceCents, note, following, ...details }) => {
       const changed = Object.keys(details).length > 0 ? { name, phone, email } : undefined;
-      return finish(change(id, { customer: changed, priceCents, note, following }));
+      // What is paid is shown live.
+      const shown = { ...shownOf(reservation), paidCents: undefined };
+      return finish(askAgain(change(id, { customer: changed, priceCents, note, following, shown })));
     },
   );
   const following = asTick(form.field('following'));
@@ -48,11 +53,16 @@ export function EditDialog({ reservation }: { reservation: Reservation }) {
           <ContactFields phone={form.field('phone')} email={form.field('email')} />
         </>
       )}
-      <PriceField reservation={reservation} withFollowing={following.isOn} {...form.field('priceCents')} />
+      <PriceField
+        reservation={reservation}
+        following={following.isOn ? 'repriced' : undefined}
+        {...form.field('priceCents')}
+      />
       <NoteField {...form.field('note')} />
       {series && (
-        <Toggle label="This and following" hint="Change the rest of the series too." {...following} />
+        <Toggle label="This and following" hint="The rest of the series follows this one." {...following} />
       )}
+      {following.isOn && <KeptWeeks reservation={reservation} of="keptInEdit" />}
     </Dialog>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { DatePicker } from '../../../components/primitives/DatePicker';
 import { Dialog } from '../../../components/primitives/Dialog';
 import { useFinishDialog } from '../../../hooks/useDialog';
@@ -8,7 +7,7 @@ import type { Reservation } from '../../../types/api/desk';
 import { addDays, readDate } from '../../../types/dates';
 import { aYearAfter } from '../../../types/desk-rules';
 import { formatFullDate } from '../wording';
-import { ClashingDates, type Clash } from './ClashingDates';
+import { ClashingDates, useRefusedClashes } from './ClashingDates';
 import { announceBooked, USUAL_WEEKS } from './useNewBooking';
 
 interface Props {
@@ -23,17 +22,14 @@ export function ExtendDialog({ centreId, series, name }: Props) {
   const usual = addDays(series.until, 7 * USUAL_WEEKS);
   const { extendSeries } = useDeskWrites();
   const finish = useFinishDialog(announceBooked);
-  // A refusal books nothing and names the clashes. They are skipped only up to the date that it was for.
-  const [refused, setRefused] = useState<{ until: string; clashes: Clash[] }>();
   const form = useForm(
     { until: readDate, skipClashes: readTick },
     { until: usual < lastDate ? usual : lastDate, skipClashes: 'false' },
-    ({ until, skipClashes }) =>
-      finish(extendSeries(series.id, { until, skipClashes: skipClashes && refused?.until === until })),
+    ({ until, skipClashes }): Promise<void> =>
+      finish(extendSeries(series.id, { until, skipClashes: skipClashes && clashes.length > 0 })),
   );
   const until = form.field('until');
-  const named = form.failure?.clashes ?? [];
-  if (named.length > 0 && named !== refused?.clashes) setRefused({ until: until.value, clashes: named });
+  const clashes = useRefusedClashes(form.failure, until.value);
 
   return (
     <Dialog
@@ -44,11 +40,7 @@ export function ExtendDialog({ centreId, series, name }: Props) {
       submission={form}
     >
       <DatePicker label="Until" min={addDays(series.until, 1)} max={lastDate} {...until} />
-      <ClashingDates
-        clashes={refused?.until === until.value ? refused.clashes : []}
-        pitches={pitches}
-        skip={asTick(form.field('skipClashes'))}
-      />
+      <ClashingDates clashes={clashes} pitches={pitches} skip={asTick(form.field('skipClashes'))} />
     </Dialog>
   );
 }

@@ -11,14 +11,14 @@ import { asChoices, asTick } from '../../../hooks/useForm';
 import type { Centre } from '../../../types/api/centres';
 import type { Customer, ReservationDay } from '../../../types/api/desk';
 import { formatShortMoney } from '../../../types/money';
-import { formatDate, formatKickOff } from '../../../types/phrases';
+import { formatKickOff } from '../../../types/phrases';
 import { namePitches } from '../../ManageCentre/wording';
-import { openingDayOf } from '../days';
 import type { Space } from '../diary/lanes';
 import { dotted } from '../wording';
 import { BlockDialog } from './BlockDialogs';
 import { ClashingDates } from './ClashingDates';
 import { ContactFields, FieldRow, LengthPicker, NameField, NoteField, StartField } from './fields';
+import { NightNotice } from './NightNotice';
 import { Suggestions } from './Suggestions';
 import { useNewBooking } from './useNewBooking';
 
@@ -62,7 +62,6 @@ export function NewBookingSheet({ centre, day, space }: Props) {
   const count = quote?.items.length ?? 0;
   // While the booking is on its way, a fresh quote would name it as its own clash.
   const clashes = form.isBusy ? [] : (quote?.clashes ?? []);
-  const night = request && openingDayOf(centre, request);
   // A refusal may name a field that is folded away.
   if (!showsAll && (form.field('localDate').problem ?? form.field('pitchIds').problem)) setShowsAll(true);
 
@@ -123,9 +122,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
           <Button preset="muted" isCompact label="Block instead" onPress={() => setBlocking(true)} />
         </Row>
       )}
-      {night && night !== request.localDate && (
-        <Notice message={`This is after midnight, in the night of ${formatDate(night)}.`} />
-      )}
+      <NightNotice centre={centre} start={request} />
       {quote?.isOutsideHours && (
         <Notice message="This is outside the opening hours. You can still book it." />
       )}

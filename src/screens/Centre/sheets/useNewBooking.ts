@@ -11,6 +11,7 @@ import { aYearAfter, readNote } from '../../../types/desk-rules';
 import { formatKickOff, plural } from '../../../types/phrases';
 import { optional, priceReader, readClockTime, type Reader } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
+import { calendarDateOf, openingDayOf } from '../days';
 import type { Space } from '../diary/lanes';
 import { CUSTOMER_READERS, readNumber, valueOf } from './fields';
 
@@ -32,6 +33,14 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
   const finish = useFinishDialog(announceBooked);
   // The form proposes an end from its date, and a price from its quote, so both come back round to it.
   const [proposed, propose] = useState({ until: '', priceCents: '' });
+  const lastDate = aYearAfter(today);
+  // The form's dates are the diary's pages, and the server's are the calendar's.
+  const page = start.localStart ? openingDayOf(centre, start) : start.localDate;
+  function onCalendar(firstPage: string, localStart: string, lastPage: string) {
+    const localDate = calendarDateOf(centre, firstPage, localStart);
+    const isNextDay = localDate !== firstPage && lastPage !== '' && lastPage < lastDate;
+    return { localDate, until: isNextDay ? addDays(lastPage, 1) : lastPage };
+  }
   const form = useForm(
     {
       ...CUSTOMER_READERS,
@@ -50,7 +59,7 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
       phone: '',
       email: '',
       pitchIds: start.pitchId,
-      localDate: start.localDate,
+      localDate: page,
       localStart: start.localStart,
       minutes: String(start.minutes),
       note: '',
@@ -58,15 +67,18 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
       skipClashes: 'false',
       ...proposed,
     },
-    ({ name, phone, email, everyWeeks, until, priceCents: _shown, ...booking }, { priceCents }) =>
-      finish(
+    ({ name, phone, email, everyWeeks, until: lastPage, ...booking }, _changes, { priceCents }) => {
+      const { localDate, until } = onCalendar(booking.localDate, booking.localStart, lastPage);
+      return finish(
         reserve(centre.id, {
           ...booking,
+          localDate,
           customer: { name, phone, email },
           priceCents: priceCents ?? undefined,
           repeat: everyWeeks > 0 ? { everyWeeks, until } : undefined,
         }),
-      ),
+      );
+    },
   );
 
   const typed = (name: Parameters<typeof form.field>[0]) => form.field(name).value;
@@ -76,22 +88,22 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
   const localDate = valueOf(readDate, typed('localDate'));
   const localStart = valueOf(readClockTime, typed('localStart'));
   const until = valueOf(readDate, typed('until'));
+  const dates = localDate && localStart && onCalendar(localDate, localStart, until ?? '');
   const request: QuoteRequest | undefined =
-    pitchIds && localDate && localStart && (until || !isSeries)
+    pitchIds && dates && (until || !isSeries)
       ? {
           pitchIds,
-          localDate,
+          localDate: dates.localDate,
           localStart,
           minutes: Number(typed('minutes')),
-          ...(isSeries && { everyWeeks, until }),
+          ...(isSeries && { everyWeeks, until: dates.until }),
         }
       : undefined;
   const { data: quote, error } = useQuote(centre.id, request);
 
-  const lastDate = aYearAfter(today);
   const [price, ...otherPrices] = new Set(quote?.items.map(({ priceCents }) => priceCents));
   const proposal = {
-    until: [addDays(localDate ?? start.localDate, 7 * (USUAL_WEEKS - 1)), lastDate].sort()[0] ?? '',
+    until: [addDays(localDate ?? page, 7 * (USUAL_WEEKS - 1)), lastDate].sort()[0] ?? '',
     priceCents: price === undefined || otherPrices.length > 0 ? '' : priceAsTyped(price, centre.currency),
   };
   if (proposal.until !== proposed.until || proposal.priceCents !== proposed.priceCents) propose(proposal);

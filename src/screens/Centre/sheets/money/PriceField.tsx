@@ -39,24 +39,26 @@ function describeSeriesRepricing(
 
 interface Props extends FieldState {
   reservation: Reservation;
-  /** The price is for the rest of its series too. */
-  withFollowing?: boolean;
+  /** Which of the rest of its series the price is for too. */
+  following?: 'repriced' | 'repricedInMove';
 }
 
 /** A booking's price, which says what a change of it leaves to pay or to refund. */
-export function PriceField({ reservation: tapped, withFollowing = false, ...field }: Props) {
+export function PriceField({ reservation: tapped, following, ...field }: Props) {
   const reservation = useReservation(tapped);
   const cents = valueOf(priceReader(tapped.currency), field.value);
-  const repriced = useFollowingBookings(tapped, withFollowing).data?.repriced;
-  const isChanged = cents !== undefined && cents !== tapped.priceCents;
+  const preview = useFollowingBookings(tapped, following !== undefined).data;
+  const repriced = following && preview?.[following];
+  const passesOnPrice = following === 'repriced' && preview?.hasOwnPrice;
+  const isChanged = cents !== tapped.priceCents;
   const describe = (newCents: number) =>
-    withFollowing
+    following
       ? repriced && describeSeriesRepricing(repriced, tapped.currency, newCents)
       : describeRepricing(reservation, newCents);
   return (
     <Field
       label={`Price, in ${tapped.currency}`}
-      hint={isChanged ? describe(cents) : undefined}
+      hint={cents !== undefined && (isChanged || passesOnPrice) ? describe(cents) : undefined}
       inputMode="decimal"
       selectTextOnFocus
       {...field}
