@@ -42,7 +42,7 @@ export function ClashingDates({ clashes, pitches, skip }: Props) {
   });
   return (
     <>
-      <Notice tone="warning" message={['Not free:', ...lines].join('\n')} />
+      <Notice isRefusal tone="warning" message={['Not free:', ...lines].join('\n')} />
       {skip && <Toggle label="Skip these" hint="Book the rest." {...skip} />}
     </>
   );
