@@ -1,7 +1,7 @@
 // Tells those who can play. A match and an availability each look for the other after their own commit,
 // so two that are saved at the same moment cannot miss each other.
 import { and, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
-import { statement } from '../db/database';
+import { only, statement } from '../db/database';
 import { availabilities, matches, users } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { notify } from '../notifications/notify';
@@ -40,6 +40,8 @@ const selectUntold = (name: string, which: SQL) =>
             and not exists (select from match_players where match_id = matches.id and user_id = users.id)
             and not exists (select from match_waiters where match_id = matches.id and user_id = users.id)
             and not exists (select from notifications
+              where match_id = matches.id and user_id = users.id and type = 'match_available')
+            and not exists (select from held_notifications
               where match_id = matches.id and user_id = users.id and type = 'match_available')`,
         ),
       )
@@ -53,14 +55,24 @@ const selectUntoldToPlayer = selectUntold(
   eq(availabilities.userId, placeholder('userId')),
 );
 
-/** Looks again under the match's lock, so that two jobs never tell the same player. */
+/** Looks again under the match's lock, so that two jobs never tell the same player. It is the organiser's doing. */
 const announce = (services: Services, matchId: string) =>
   runWrite(services, async (w) => {
-    await w.tx.select({ id: matches.id }).from(matches).where(eq(matches.id, matchId)).for('no key update');
+    const organiser = only(
+      await w.tx
+        .select({
+          id: matches.organiserId,
+          email: sql<string>`(select coalesce(email, '') from users where users.id = matches.organiser_id)`,
+        })
+        .from(matches)
+        .where(eq(matches.id, matchId))
+        .for('no key update'),
+    );
     const untold = await selectUntoldOfMatch(w.tx, { matchId, now: w.now() });
     if (!untold[0]) return;
     const userIds = untold.map(({ userId }) => userId);
-    await notify(w, userIds, { type: 'match_available', bookingId: untold[0].bookingId, matchId });
+    const { bookingId } = untold[0];
+    await notify({ ...w, actor: organiser }, userIds, { type: 'match_available', bookingId, matchId });
   });
 
 export const announceMatch: Job<{ matchId: string }> = {

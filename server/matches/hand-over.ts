@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
 import { matches, matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
@@ -12,6 +13,7 @@ import { endInvites } from './invitees';
 import { abandonMatch, asOrganiser } from './organise';
 import { aboutMatch, dropWaiters, requireNotStarted } from './places';
 import { heldOf } from './shares';
+import { requireMatchAsShown } from './shown';
 import { memberIdsOf, readMatch, waiterIdsOf, type MatchRow } from './view';
 
 /** Whoever a block keeps apart from the new organiser loses their invite and their place on the waiting list. */
@@ -43,9 +45,10 @@ async function creditOutlay(w: Write, match: MatchRow) {
     .where(and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.userId, match.organiserId)));
 }
 
-export async function handOver(w: Write, user: Me, id: string, toUserId: string) {
+export async function handOver(w: Write, user: Me, id: string, toUserId: string, shown?: ShownMatch) {
   const heir = await lockWithOther(w.tx, user, toUserId);
   return asOrganiser(w, user, id, async (match) => {
+    requireMatchAsShown(match, shown);
     requireNotStarted(match, w.now());
     if (toUserId === user.id) return match;
     if (!memberIdsOf(match).includes(toUserId))

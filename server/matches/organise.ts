@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { MatchChanges } from '../../src/types/api/matches';
+import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
 import { announcePlace } from '../availability/announce';
 import { hintBooking } from '../bookings/hints';
@@ -12,6 +13,7 @@ import { hintMatch, hintRun } from './hints';
 import { lockMatch } from './locks';
 import { aboutMatch, changePlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
+import { requireMatchAsShown } from './shown';
 import { concernedIdsOf, entryOf, readMatch, type MatchRow } from './view';
 
 export async function asOrganiser(
@@ -53,8 +55,9 @@ export const replaceLink = (w: Write, user: Me, id: string) =>
   asOrganiser(w, user, id, (match) => update(w, match, { shareCode: newShareCode() }));
 
 /** Someone who has just left is removed all the same, so that they cannot come back. */
-export const removePlayer = (w: Write, user: Me, id: string, playerId: string) =>
+export const removePlayer = (w: Write, user: Me, id: string, playerId: string, shown?: ShownMatch) =>
   asOrganiser(w, user, id, async (match) => {
+    requireMatchAsShown(match, shown, playerId);
     if (playerId === user.id)
       throw new Refusal('forbidden', 'You cannot remove yourself. Cancel the match instead.');
     if (playerId === match.bookerId)
@@ -89,8 +92,9 @@ export async function abandonMatch(w: Write, match: MatchRow) {
   return cancelled;
 }
 
-export const cancelMatch = (w: Write, user: Me, id: string) =>
+export const cancelMatch = (w: Write, user: Me, id: string, shown?: ShownMatch) =>
   asOrganiser(w, user, id, async (match) => {
+    requireMatchAsShown(match, shown);
     if (match.cancelledBy) return match;
     requireNotStarted(match, w.now());
     return abandonMatch(w, match);

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { notifications } from '../db/schema';
+import { and, eq, or } from 'drizzle-orm';
+import { heldNotifications as held, notifications } from '../db/schema';
 import type { Write } from '../writes/write';
 import { removeAtOneSignal } from './push';
 
@@ -10,4 +10,6 @@ export async function eraseNotifications(
 ) {
   if (settings.oneSignal) enqueue(removeAtOneSignal, { pushId: user.pushId });
   await tx.delete(notifications).where(eq(notifications.userId, user.id));
+  const isOwnRequest = and(eq(held.playerId, user.id), eq(held.type, 'friend_request'));
+  await tx.delete(held).where(or(eq(held.userId, user.id), isOwnRequest));
 }

@@ -1,10 +1,8 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { only, statement, together } from '../db/database';
-import { notifications } from '../db/schema';
-import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { EMAILED, emailNotification } from './email';
-import { pushNotification } from './push';
+import { rationOf } from './rations';
+import { retractAll, sendOrHold, type Like } from './store';
+
+export { retractAll, type Like };
 
 type AboutMatch = { bookingId: string; matchId: string };
 type AboutPlace = AboutMatch & { playerId: string; guestCount: number };
@@ -17,6 +15,7 @@ type Event =
   | ({ type: 'invite' | 'chat_message' | 'organiser_changed'; playerId: string } & AboutMatch)
   | { type: 'friend_request' | 'friend_accepted'; playerId: string }
   | { type: 'booking_cancelled'; bookingId: string; matchId: string | null; followingCount?: number }
+  | ({ type: 'invite_cancelled'; followingCount?: number } & AboutMatch)
   | { type: 'customer_left' | 'booking_made'; bookingId: string; followingCount: number }
   | {
       type: 'booking_moved';
@@ -26,73 +25,20 @@ type Event =
       followingCount?: number;
     };
 
-const NOTHING = {
-  bookingId: null,
-  matchId: null,
-  playerId: null,
-  guestCount: 0,
-  followingCount: null,
-  wasStartAt: null,
-};
-const { placeholder } = sql;
+/** An event, and who is to hear of it. */
+export type Notice = Event & { userId: string };
 
-const insertNotification = statement('insert_notification', (db) =>
-  db
-    .insert(notifications)
-    .values({
-      userId: placeholder('userId'),
-      type: placeholder('type'),
-      bookingId: placeholder('bookingId'),
-      matchId: placeholder('matchId'),
-      playerId: placeholder('playerId'),
-      guestCount: placeholder('guestCount'),
-      followingCount: placeholder('followingCount'),
-      wasStartAt: sql`${placeholder('wasStartAt')}`,
-      createdAt: placeholder('now'),
-    })
-    .returning({ id: notifications.id }),
-);
-
-const deleteUnreadLike = statement('delete_unread_like', (db) =>
-  db
-    .delete(notifications)
-    .where(
-      and(
-        eq(notifications.userId, placeholder('userId')),
-        isNull(notifications.readAt),
-        eq(notifications.type, placeholder('type')),
-        sql`(${placeholder('matchId')}::text is null or ${notifications.matchId} = ${placeholder('matchId')})`,
-        sql`(${placeholder('playerId')}::text is null or ${notifications.playerId} = ${placeholder('playerId')})`,
-      ),
-    )
-    .returning({ id: notifications.id }),
-);
-
-/** Takes back a user's unread notifications of a type, about a match, a player or both. No push follows. */
-export async function retract(
-  { tx, hint }: Write,
-  userId: string,
-  like: { type: Event['type']; matchId?: string; playerId?: string },
-) {
-  const retracted = await deleteUnreadLike(tx, { ...NOTHING, ...like, userId });
-  if (retracted.length > 0) hint([toUser(userId)], { topic: 'notifications' });
-}
-
-/** Only the latest of these is news. */
-const REPLACING: Event['type'][] = ['guests_changed', 'place_free', 'reminder', 'short_of_players'];
-const isReplacing = (event: Event): event is Event & AboutMatch => REPLACING.includes(event.type);
-
-async function notifyOne(w: Write, userId: string, event: Event) {
-  if (isReplacing(event)) await retract(w, userId, event);
-  const { id: notificationId } = only(
-    await insertNotification(w.tx, { ...NOTHING, ...event, userId, now: w.now() }),
+/** Written with their cause, so that there is never one without the other. So are the jobs that deliver them. */
+export const notifyAll = (w: Write, notices: Notice[]) =>
+  sendOrHold(
+    w,
+    notices.map((notice) => ({ ...notice, ration: rationOf(w, notice) })),
   );
-  if (w.settings.oneSignal) w.enqueue(pushNotification, { notificationId });
-  if (EMAILED.includes(event.type)) w.enqueue(emailNotification, { notificationId });
-}
 
-/** Written with its cause, so that there is never one without the other. So are the jobs that deliver it. */
-export async function notify(w: Write, userIds: string[], event: Event) {
-  await together(...userIds.map((userId) => notifyOne(w, userId, event)));
-  w.hint(userIds.map(toUser), { topic: 'notifications' });
-}
+export const noticesTo = (userIds: string[], event: Event): Notice[] =>
+  userIds.map((userId) => ({ ...event, userId }));
+
+export const notify = (w: Write, userIds: string[], event: Event) => notifyAll(w, noticesTo(userIds, event));
+
+export const retract = (w: Write, userId: string, like: Omit<Like, 'userId'>) =>
+  retractAll(w, [{ ...like, userId }]);

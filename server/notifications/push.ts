@@ -12,6 +12,7 @@ import { changesPlans, isStillNews, staleFrom } from './relevance';
 /** Which switch in Settings governs a type, if not Matches. */
 const SWITCHES: Partial<Record<NotificationType, keyof NotifySwitches>> = {
   invite: 'friends',
+  invite_cancelled: 'friends',
   friend_request: 'friends',
   friend_accepted: 'friends',
   chat_message: 'chat',

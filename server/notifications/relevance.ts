@@ -4,7 +4,14 @@ import { REMINDER_HOURS, SHORT_NOTICE_HOURS } from '../../src/types/alert-rules'
 import type { Notification, NotificationType } from '../../src/types/api/notifications';
 import { CANCEL_NOTICE_HOURS } from '../../src/types/limits';
 import { only, type Db } from '../db/database';
-import { bookings, invites, matches, matchPlayers } from '../db/schema';
+import {
+  bookings,
+  invites,
+  matches,
+  matchPlayers,
+  notifications,
+  type heldNotifications,
+} from '../db/schema';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS } from '../time';
 import { apartFrom } from '../users/blocking';
@@ -72,6 +79,7 @@ const RULES: Record<NotificationType, Rule> = {
   guests_changed: { until: 'startAt', holdsWhile: isOn },
   organiser_changed: { until: 'startAt', holdsWhile: isIn },
   invite: { until: 'startAt', holdsWhile: (it) => it.isOn && it.isInvited },
+  invite_cancelled: { until: 'startAt' },
   place_free: { until: 'startAt', holdsWhile: canJoin },
   match_available: { until: 'startAt', holdsWhile: (it) => canJoin(it) && it.isListed },
   reminder: { until: 'startAt', holdsWhile: (it, now) => isIn(it) && isDue('reminder', it, now) },
@@ -107,4 +115,24 @@ export async function isStillNews({ database, now }: Services, notification: Not
   if (staleFrom(notification) <= now().getTime()) return false;
   if (!holdsWhile || !('bookingId' in payload)) return true;
   return holdsWhile(await readSituation(database.db, userId, payload.bookingId, payload.matchId), now());
+}
+
+const hasHeardOfInvite = async (db: Db, userId: string, bookingId: string) =>
+  (await db.$count(
+    notifications,
+    and(
+      eq(notifications.userId, userId),
+      eq(notifications.bookingId, bookingId),
+      eq(notifications.type, 'invite'),
+    ),
+  )) > 0;
+
+/** For one that was held back. The end of an invite is no news to someone who never heard of the invite. */
+export async function isStillTrue(db: Db, held: typeof heldNotifications.$inferSelect, now: Date) {
+  const { type, userId, bookingId, matchId } = held;
+  if (!bookingId) return true;
+  if (type === 'invite_cancelled' && !(await hasHeardOfInvite(db, userId, bookingId))) return false;
+  const { until, holdsWhile } = RULES[type];
+  const situation = await readSituation(db, userId, bookingId, matchId);
+  return !(until && situation.startAt <= now) && (holdsWhile?.(situation, now) ?? true);
 }

@@ -31,8 +31,9 @@ function hashOf({ method, url, body }: FastifyRequest) {
 async function writeOnce<Result>(services: Services, reply: FastifyReply, work: Work<Result>) {
   const { request } = reply;
   const deadline = performance.now() - reply.elapsedTime + COMMIT_WITHIN_MS;
+  const options = { actor: request.user, deadline };
   const header = request.headers['idempotency-key'];
-  if (header === undefined) return runWrite(services, work, { deadline });
+  if (header === undefined) return runWrite(services, work, options);
 
   const key = idempotencyKey.safeParse(header);
   if (!key.success)
@@ -47,7 +48,7 @@ async function writeOnce<Result>(services: Services, reply: FastifyReply, work: 
   }
 
   try {
-    return await runWrite(services, work, { deadline, record });
+    return await runWrite(services, work, { ...options, record });
   } catch (error) {
     const first = error instanceof Refusal && (await receipt.read(services.database.db));
     if (!first) throw error;

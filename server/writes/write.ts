@@ -1,3 +1,4 @@
+import type { Me } from '../../src/types/api/users';
 import type { Hint } from '../../src/types/live';
 import { together, type Db } from '../db/database';
 import type { Job, Order } from '../jobs/queue';
@@ -7,12 +8,14 @@ import type { Services } from '../services';
 /** One transaction, with what happens only if it commits. */
 export interface Write extends Pick<Services, 'settings' | 'now'> {
   tx: Db;
+  /** Whose doing it is. Its notifications count against their mailbox. */
+  actor?: Pick<Me, 'id' | 'email'>;
   /** Tells these people's open apps what to fetch again. */
   hint(to: Audience[], ...hints: Hint[]): void;
   enqueue<Data extends object>(job: Job<Data>, data: Data): void;
 }
 
-interface Options<Result> {
+interface Options<Result> extends Pick<Write, 'actor'> {
   deadline?: number;
   /** A last statement, which travels with the jobs and hints. */
   record?(tx: Db, result: Result): Promise<void>;
@@ -22,16 +25,17 @@ interface Options<Result> {
 export async function runWrite<Result>(
   { database, jobs, settings, now }: Services,
   work: (w: Write) => Promise<Result>,
-  { deadline, record }: Options<Result> = {},
+  { actor, deadline, record }: Options<Result> = {},
 ) {
   const done = await database.transaction(async (tx) => {
     const announcements: Announcement[] = [];
     const orders: Order[] = [];
     const result = await work({
       tx,
+      actor,
       settings,
       now,
-      hint: (to, ...hints) => void announcements.push({ to, hints }),
+      hint: (to, ...hints) => void (to.length > 0 && announcements.push({ to, hints })),
       enqueue: ({ name }, data) => void orders.push({ name, data }),
     });
     const hinted = announcements.flatMap(({ hints }) => hints);

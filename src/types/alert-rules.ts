@@ -7,3 +7,8 @@ export const MAX_AVAILABILITY_CENTRES = 10;
 
 /** How long a game stays in the calendar feed after its end. */
 export const CALENDAR_PAST_DAYS = 90;
+
+/** How many notifications, each with its push and email, one mailbox can cause to another player. */
+export const NOTICES_PER_HOUR = 6;
+/** After so many of its own cancellations, a mailbox cannot book. */
+export const CANCELS_PER_HOUR = 10;

@@ -63,6 +63,9 @@ const bookingMade = (payload: AboutBooking): Wording => ({
   opens: { bookingId: payload.bookingId },
 });
 
+const alsoCancelled = (count?: number) =>
+  count ? [`Also cancelled: ${plural(count, 'later booking')} of the series`] : [];
+
 function bookingCancelled(payload: AboutBooking): Wording {
   const { isOwnBooking, reason, matchId, bookingId, followingCount } = payload;
   return {
@@ -72,7 +75,7 @@ function bookingCancelled(payload: AboutBooking): Wording {
     details: [
       ...(reason ? [`Reason: ${reason}`] : []),
       whenAndWhere(payload),
-      ...(followingCount ? [`Also cancelled: ${plural(followingCount, 'later booking')} of the series`] : []),
+      ...alsoCancelled(followingCount),
     ],
     opens: matchId && !isOwnBooking ? { matchId } : { bookingId },
   };
@@ -89,6 +92,7 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
       `${payload.pitchName} · ${payload.centreName}`,
       ...(hasNewStart ? [`Was ${formatKickOff(was)}`] : []),
       ...andFollowing('moved', payload),
+      ...(payload.deadline ? [`Free cancellation ends ${formatDeadline(payload.deadline)}`] : []),
     ],
     opens: matchId ? { matchId } : { bookingId },
   };
@@ -153,6 +157,12 @@ export function wordingOf({ type, payload }: Notification): Wording {
       );
     case 'invite':
       return aboutMatch(payload, `${payload.playerName} invited you to a match`);
+    case 'invite_cancelled':
+      // It opens nothing, as a private match is closed to them from now on.
+      return {
+        headline: 'A match that you were invited to is off',
+        details: [whenAndWhere(payload), ...alsoCancelled(payload.followingCount)],
+      };
     case 'chat_message':
       return {
         ...aboutMatch(payload, `${payload.playerName} wrote in the match chat`),

@@ -45,11 +45,20 @@ export const Notification = z.discriminatedUnion('type', [
   ofTypes(['short_of_players'], AboutMatch.extend(Deadline.omit({ canCancel: true }).shape)),
   ofTypes(['booking_cancelled', 'booking_made'], AboutSeries),
   ofTypes(
+    ['invite_cancelled'],
+    AboutMatch.extend({
+      followingCount: count.optional().describe('Later matches of its series that the reader was invited to'),
+    }),
+  ),
+  ofTypes(
     ['booking_moved'],
     AboutSeries.extend({
       was: Times.pick({ localDate: true, localStart: true })
         .nullable()
         .describe('The start before this move'),
+      deadline: Deadline.omit({ canCancel: true })
+        .optional()
+        .describe('For its booker: when free cancellation ends'),
     }),
   ),
   ofTypes(
