@@ -21,6 +21,7 @@ export interface MessageRow extends Pick<Message, 'userId' | 'displayName' | 'ph
   id: number;
   text: string | null;
   clientId: string | null;
+  isRemoved?: boolean;
   /** In epoch milliseconds. */
   sentAt: number;
 }
@@ -28,7 +29,7 @@ export interface MessageRow extends Pick<Message, 'userId' | 'displayName' | 'ph
 /** Selects each `MessageRow` of the row of `matches` around it, for the placeholder `userId`. */
 export const messageRows = sql`
   select messages.id, user_id as "userId", ${shownName} as "displayName", ${smallPhotoUrl} as "photoUrl", text,
-    case when user_id = ${placeholder('userId')} then client_id end as "clientId",
+    case when user_id = ${placeholder('userId')} then client_id end as "clientId", is_removed as "isRemoved",
     round(date_part('epoch', messages.created_at) * 1000) as "sentAt"
   from messages join users on users.id = user_id
   where match_id = matches.id`;
@@ -47,6 +48,7 @@ export function toMessage(row: MessageRow, timezone: string): Message {
     localDate,
     localTime: localStart,
     clientId: row.clientId ?? undefined,
+    isRemoved: row.isRemoved || undefined,
   };
 }
 
@@ -81,5 +83,5 @@ export async function reportMessage(w: Write, user: Me, matchId: string, message
     .from(messages)
     .where(and(eq(messages.matchId, matchId), eq(messages.id, messageId)));
   const { userId, text } = found(row, 'message');
-  await fileReport(w, user, { userId, reason, quote: found(text ?? undefined, 'message') });
+  await fileReport(w, user, { userId, reason, messageId, quote: found(text ?? undefined, 'message') });
 }

@@ -1,6 +1,7 @@
 import {
   Message,
   MessageBody,
+  MessageIdParams,
   MessageParams,
   MessagesQuery,
   OwnThreads,
@@ -11,10 +12,11 @@ import { pageOf } from '../../src/types/api/common';
 import { IdParams } from '../../src/types/api/inputs';
 import { ReasonBody } from '../../src/types/api/moderation';
 import { MESSAGES_PER_MINUTE } from '../../src/types/limits';
-import { NO_REPLY, replyWith, type Api } from '../http/api';
+import { ADMIN, NO_REPLY, replyWith, type Api } from '../http/api';
 import { closingOf } from '../matches/view';
 import type { Services } from '../services';
 import { listMessages, reportMessage } from './messages';
+import { removeMessage } from './remove';
 import { sendMessage } from './send';
 import { reserveGroup } from './tencent-groups';
 import { readThread } from './threads';
@@ -83,6 +85,15 @@ export function chatRoutes(api: Api, services: Services) {
     },
     ({ write, user, params, body }) =>
       write((w) => reportMessage(w, user, params.id, params.messageId, body.reason)),
+  );
+
+  api.delete(
+    '/messages/:messageId',
+    {
+      config: ADMIN,
+      schema: { summary: 'Remove a message from its thread', params: MessageIdParams, response: NO_REPLY },
+    },
+    ({ write, params }) => write((w) => removeMessage(w, params.messageId)),
   );
 
   api.post(

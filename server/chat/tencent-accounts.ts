@@ -27,7 +27,14 @@ export const removeAtTencent: Job<{ userId: string }> = {
     if (!tencent) return;
     if (await signOutAccount(tencent, userId)) {
       const groups = await listGroupsOf(db, userId);
-      await Promise.all(groups.map(({ channelId }) => groupAt(tencent, channelId).recallMessagesOf(userId)));
+      await Promise.all(
+        groups.map(async ({ channelId }) => {
+          const group = groupAt(tencent, channelId);
+          // A group's own job removes only the accounts that are noted as imported, which this one soon is not.
+          await group.remove([userId]);
+          await group.recallMessagesOf(userId);
+        }),
+      );
       if (!(await deleteAccount(tencent, userId)))
         log.warn('Tencent keeps the id of a deleted player. Allow account deletion in its console');
     }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { only, type Db } from '../db/database';
 import { newSecret } from '../db/ids';
-import { matches, tencentGroups } from '../db/schema';
+import { matches, messages, tencentGroups } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { closingOf } from '../matches/view';
 import { groupAt, type TencentSettings } from '../providers/tencent';
@@ -10,7 +10,8 @@ import { found } from '../refusal';
 import type { Services } from '../services';
 import { runWrite } from '../writes/write';
 import { findUnimported, importAccounts, resumeAccountRemovals } from './tencent-accounts';
-import { mirrorMessages, readGroup } from './tencent-mirror';
+import { mirrorGroup, mirrorMessages, readGroup } from './tencent-mirror';
+import { listAwaitingRecall } from './tencent-recall';
 import { membersOf, oldestOpenEnd } from './threads';
 
 type GroupRow = typeof tencentGroups.$inferSelect;
@@ -38,8 +39,9 @@ async function readRoster({ database: { db }, now }: Services, matchId: string) 
       .select({
         endAt: matches.endAt,
         members: sql<string[]>`to_json(${sortedMembers})`,
+        // Tencent may refuse an id that it was never given.
         former: sql<string[]>`to_json(array(
-          select user_id from match_players
+          select user_id from match_players join tencent_accounts using (user_id)
           where match_id = matches.id and user_id not in ${members} order by user_id))`,
       })
       .from(matches)
@@ -64,7 +66,10 @@ async function applyRoster(services: Services, tencent: TencentSettings, matchId
     let outcome = await group.add(roster.members);
     if (outcome === 'no-group') {
       // A group that is made anew numbers its messages from 1 again.
-      if (mirroredSeq > 0) await changeGroup(db, matchId, { mirroredSeq: 0 });
+      if (mirroredSeq > 0) {
+        await db.update(messages).set({ tencentSeqs: [] }).where(eq(messages.matchId, matchId));
+        await changeGroup(db, matchId, { mirroredSeq: 0 });
+      }
       await group.create();
       outcome = await group.add(roster.members);
     }
@@ -137,5 +142,6 @@ export async function resumeTencent(services: Services) {
       );
     for (const group of behind) w.enqueue(syncGroup, group);
     await resumeAccountRemovals(w);
+    for (const group of await listAwaitingRecall(w.tx)) w.enqueue(mirrorGroup, group);
   });
 }

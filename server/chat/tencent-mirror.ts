@@ -10,6 +10,7 @@ import { HOUR_MS } from '../time';
 import { runWrite, type Write } from '../writes/write';
 import { sendMessage, storeAdmitted } from './send';
 import { readContent, takeOriginal } from './tencent-originals';
+import { noteCopy, recallRemoved } from './tencent-recall';
 
 const isThisGroup = eq(tencentGroups.matchId, sql.placeholder('matchId'));
 
@@ -31,14 +32,16 @@ async function mirrorOne(w: Write, matchId: string, message: GroupMessage) {
   const userId = message.From_Account;
   const original = await takeOriginal(w, { matchId, userId, random: message.MsgRandom });
   try {
-    if (original) await storeAdmitted(w, { ...original, matchId, userId });
-    else
-      await sendMessage(w, {
-        ...readContent(message),
-        sentAt: new Date(message.MsgTimeStamp * 1000),
-        matchId,
-        userId,
-      });
+    const stored = original
+      ? await storeAdmitted(w, { ...original, matchId, userId })
+      : await sendMessage(w, {
+          ...readContent(message),
+          sentAt: new Date(message.MsgTimeStamp * 1000),
+          matchId,
+          userId,
+        });
+    await noteCopy(w.tx, Number(stored.id), message.MsgSeq);
+    if (stored.isRemoved) w.enqueue(mirrorGroup, { matchId });
   } catch (error) {
     // A client can skip the webhook that would have refused it. It then stays out of the thread.
     if (!(error instanceof Refusal)) throw error;
@@ -70,11 +73,16 @@ export async function mirrorMessages(services: Services, matchId: string) {
     for (const message of await readDownTo(group, seq, page))
       await runWrite(services, (w) => mirrorOne(w, matchId, message));
   }
+  return group;
 }
 
+/** Also recalls what has been removed from the thread. */
 export const mirrorGroup: Job<{ matchId: string }> = {
   name: 'mirror-tencent-group',
-  run: (services, { matchId }) => mirrorMessages(services, matchId),
+  async run(services, { matchId }) {
+    const group = await mirrorMessages(services, matchId);
+    if (group) await recallRemoved(services.database.db, group, matchId);
+  },
 };
 
 /** For the messages whose second webhook was lost, with no app open to ask. One that is older was never delivered. */

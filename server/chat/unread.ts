@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OwnThreads } from '../../src/types/api/chat';
 import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/limits';
@@ -10,7 +10,7 @@ import { retract } from '../notifications/notify';
 import type { Services } from '../services';
 import { timesOf } from '../time';
 import type { Write } from '../writes/write';
-import { asMember, isShownTo, oldestOpenEnd, threadColumns } from './threads';
+import { asMember, isShownTo, membersOf, oldestOpenEnd, threadColumns } from './threads';
 
 const { placeholder } = sql;
 
@@ -21,7 +21,7 @@ export const joinedAtOf = (matchId: SQLWrapper, userId: SQLWrapper) =>
 /** Selects the messages that the row of `unread_threads` around it stands for. */
 export const unreadMessages = sql`
   select messages.user_id from messages
-  where messages.match_id = unread_threads.match_id and messages.id >= unread_threads.first_id
+  where messages.match_id = unread_threads.match_id and messages.id >= unread_threads.first_id and not messages.is_removed
     and messages.created_at >= ${joinedAtOf(sql`unread_threads.match_id`, sql`unread_threads.user_id`)}
     and messages.user_id <> unread_threads.user_id and ${isShownTo(sql`unread_threads.user_id`)}`;
 
@@ -38,6 +38,8 @@ const selectUnread = statement('select_unread_threads', (db) =>
       unreadCount: sql<number>`(
         select count(*)::int from unread_threads, lateral (${unreadMessages} limit ${sql.raw(String(MAX_UNREAD_COUNT))}) unread
         where unread_threads.user_id = match_players.user_id and unread_threads.match_id = matches.id)`,
+      removedIds: sql<string[]>`to_json(array(
+        select messages.id::text from messages where messages.match_id = matches.id and messages.is_removed))`,
       centreName: centres.name,
       timezone: centres.timezone,
       startAt: matches.startAt,
@@ -55,7 +57,11 @@ export async function listOwnThreads({ database, now }: Services, user: Me): Pro
   const items = rows
     .filter(({ unreadCount }) => unreadCount > 0)
     .map((row) => ({ ...row, ...timesOf(row.timezone, row.startAt, row.endAt) }));
-  return { items, openMatchIds: rows.map(({ matchId }) => matchId) };
+  return {
+    items,
+    openMatchIds: rows.map(({ matchId }) => matchId),
+    removedMessageIds: rows.flatMap(({ removedIds }) => removedIds),
+  };
 }
 
 const lockThread = statement('lock_thread', (db) =>
@@ -84,13 +90,21 @@ export async function markThreadRead(w: Write, user: Me, id: string, upToId = Nu
   await retract(w, user.id, { type: 'chat_message', matchId: id });
 }
 
-/** After a block, a notification that names the other player names the next unread sender, or goes. */
-export async function renotifyWithout(w: Write, userId: string, hiddenId: string) {
-  const nextSender = sql`(
-    select unread.user_id from unread_threads, lateral (${unreadMessages} order by messages.id limit 1) unread
-    where unread_threads.user_id = notifications.user_id and unread_threads.match_id = notifications.match_id)`;
-  await w.tx.execute(sql`
-    update notifications set player_id = coalesce(${nextSender}, player_id)
-    where user_id = ${userId} and read_at is null and type = 'chat_message' and player_id = ${hiddenId}`);
-  await retract(w, userId, { type: 'chat_message', playerId: hiddenId });
+const firstUnreadSender = sql`(
+  select unread.user_id from unread_threads, lateral (${unreadMessages} order by messages.id limit 1) unread
+  where unread_threads.user_id = notifications.user_id and unread_threads.match_id = notifications.match_id)`;
+
+/** Each of these chat notifications then names who wrote its thread's first unread message, or goes. */
+async function renotify({ tx }: Write, which: SQL) {
+  const isAffected = sql`read_at is null and type = 'chat_message' and ${which}`;
+  await tx.execute(sql`delete from notifications where ${isAffected} and ${firstUnreadSender} is null`);
+  await tx.execute(sql`
+    update notifications set player_id = coalesce(${firstUnreadSender}, player_id) where ${isAffected}`);
 }
+
+/** After a block, which sends its own hints. */
+export const renotifyWithout = (w: Write, userId: string, hiddenId: string) =>
+  renotify(w, sql`user_id = ${userId} and player_id = ${hiddenId}`);
+
+export const renotifyInThread = (w: Write, matchId: string) =>
+  renotify(w, sql`match_id = ${matchId} and user_id in ${membersOf(sql`${matchId}`)}`);

@@ -3,12 +3,17 @@ import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto
 const CIPHER = 'aes-256-ctr';
 const IV_BYTES = 16;
 
+export const digestOf = (secret: string) => hash('sha512', secret);
+
 /**
  * For text that may name someone and has to be kept where a deletion cannot find it.
  * It is stored encrypted under `secret`, in a row whose `key` is a hash of that secret.
  */
-export function sealedBy(secret: string) {
-  const digest = hash('sha512', secret, 'buffer');
+export const sealedBy = (secret: string) => sealedByDigest(digestOf(secret));
+
+/** For when the secret is gone and only its digest was kept. */
+export function sealedByDigest(hex: string) {
+  const digest = Buffer.from(hex, 'hex');
   const cipherKey = digest.subarray(32);
   return {
     key: digest.toString('base64url', 0, 32),

@@ -75,7 +75,8 @@ export function peopleFlowRoutes(api: Api, services: Services) {
     {
       config: ADMIN,
       schema: {
-        summary: 'Suspend an account, and close the reports about it',
+        summary:
+          'Suspend an account’s mailbox, a deleted one’s too while it is reported, and close the reports',
         params: IdParams,
         body: ReasonBody,
         response: NO_REPLY,

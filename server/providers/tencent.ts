@@ -32,6 +32,7 @@ const NO_GROUP = [10_010, 10_015];
 // Nobody else can know a group's id before it is made, so a group that has it is ours under either code.
 const GROUP_EXISTS = [10_021, 10_025];
 const NOT_IMPORTED = 10_019;
+const NO_MESSAGE = 10_030;
 const NO_ACCOUNT = 70_107;
 const DELETION_IS_OFF = 71_000;
 
@@ -97,6 +98,8 @@ export async function deleteAccount(settings: TencentSettings, userId: string) {
 
 const Additions = z.object({ MemberList: z.array(z.object({ Result: z.int() })) });
 
+const Recalls = z.object({ RecallRetList: z.array(z.object({ RetCode: z.int() })).default([]) });
+
 const History = z.object({
   RspMsgList: z
     .array(
@@ -139,8 +142,22 @@ export function groupAt(settings: TencentSettings, groupId: string) {
       return 'added';
     },
 
-    remove: (userIds: string[]) =>
-      callGroup('delete_group_member', { Silence: 1, MemberToDel_Account: userIds }),
+    /** One account that Tencent has lost may fail the whole call, so each is then tried alone. */
+    async remove(userIds: string[]) {
+      const removeAll = (ids: string[]) =>
+        callGroup('delete_group_member', { Silence: 1, MemberToDel_Account: ids }, [
+          ...NO_GROUP,
+          NOT_IMPORTED,
+        ]);
+      if ((await removeAll(userIds)).ErrorCode === NOT_IMPORTED)
+        await Promise.all(userIds.map((id) => removeAll([id])));
+    },
+
+    async recall(seq: number) {
+      const reply = await callGroup('group_msg_recall', { MsgSeqList: [{ MsgSeq: seq }] });
+      const code = Recalls.parse(reply).RecallRetList[0]?.RetCode;
+      if (code && code !== NO_MESSAGE) throw new Error(`Tencent did not recall a message: ${code}`);
+    },
 
     recallMessagesOf: (userId: string) => callGroup('delete_group_msg_by_sender', { Sender_Account: userId }),
 

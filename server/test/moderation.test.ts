@@ -144,7 +144,7 @@ test('an admin cannot be suspended', async () => {
   assert.equal(await admin.outcome('GET', '/me'), 'ok');
 });
 
-test('deletion removes the photo, friendships, invites, blocks and reports, and the profile opens from nowhere', async () => {
+test('deletion removes the photo, friendships, invites, blocks and own reports, and the profile opens from nowhere', async () => {
   const [centre, leaver, [friend, asker, blocked, blocker]] = await Promise.all([
     addCentre(),
     signIn({ displayName: 'Singular Name' }),
@@ -162,7 +162,6 @@ test('deletion removes the photo, friendships, invites, blocks and reports, and 
     });
   await leaver.put(`/me/blocked/${blocked.id}`);
   await blocker.put(`/me/blocked/${leaver.id}`);
-  await blocker.post('/reports', { userId: leaver.id, reason: 'Singular Name was rude' });
   await leaver.post('/reports', { userId: blocked.id, reason: 'Rude to me, Singular Name' });
 
   await leaver.delete('/me');

@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { after, test } from 'node:test';
 import Fastify from 'fastify';
 import { doChores } from '../background';
+import { removeAtTencent } from '../chat/tencent-accounts';
 import { resumeTencent } from '../chat/tencent-groups';
 import { serveSite } from '../http/web';
 import { readSettings } from '../settings';
@@ -101,6 +102,31 @@ test('a group and accounts that Tencent has lost are made again', async () => {
   await (await sdkOf(ann)).send(channelId, 'New');
   await world.jobsDone();
   assert.deepEqual(await textsFor(organiser), ['New', 'Old']);
+});
+
+test('a former member whom Tencent never knew, or has lost, does not hold up the group', async () => {
+  const { path, channelId, organiser, ann, ben, outsider } = await setGroup(world, tencent);
+  await whileOff(async () => {
+    await outsider.post(`${path}/join`, {});
+    for (const player of [outsider, ann, ben]) await player.post(`${path}/leave`);
+  });
+  tencent.accounts.delete(ann.id);
+  tencent.groups.get(channelId).members.delete(ann.id);
+  await resumeTencent(services);
+  await world.jobsDone();
+  assert.deepEqual(tencent.membersOf(channelId), idsOf(organiser));
+  assert.ok(!JSON.stringify(tencent.calls).includes(outsider.id));
+});
+
+test('a deleted player whose id Tencent keeps leaves their groups, whichever job runs first', async (t) => {
+  const { channelId, organiser, ann, ben } = await setGroup(world, tencent);
+  tencent.allowsDeletion = false;
+  t.after(() => (tencent.allowsDeletion = true));
+  await whileOff(() => ann.delete('/me'));
+  await removeAtTencent.run(services, { userId: ann.id }, world.app.log);
+  await resumeTencent(services);
+  await world.jobsDone();
+  assert.deepEqual(tencent.membersOf(channelId), idsOf(organiser, ben));
 });
 
 test('a group is destroyed 7 days after its match, and its last messages are kept', async () => {

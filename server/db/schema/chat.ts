@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, index, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { instant, key, serialId } from './columns';
 import { matchKey } from './matches';
 import { userKey } from './users';
@@ -13,14 +13,20 @@ export const messages = pgTable(
     id: serialId(),
     matchId: matchKey().notNull(),
     userId: userKey().notNull(),
-    // Null once its sender's account has been deleted.
+    // Null once its sender's account has been deleted, or an admin has removed it.
     text: text('text'),
+    isRemoved: boolean('is_removed').notNull().default(false),
+    // The MsgSeq of each copy at Tencent. Null for a message from before 0.4, which did not note them.
+    tencentSeqs: integer('tencent_seqs').array().default([]),
     clientId: key('client_id'),
     createdAt: instant('created_at').notNull(),
   },
   (message) => [
     index('messages_thread').on(message.matchId, message.id),
     index('messages_user').on(message.userId, message.createdAt),
+    index('messages_removed')
+      .on(message.matchId)
+      .where(sql`is_removed`),
     uniqueIndex('messages_client')
       .on(message.matchId, message.userId, message.clientId)
       .where(sql`client_id is not null`),

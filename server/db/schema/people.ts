@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { check, customType, index, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  check,
+  customType,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+import { messages } from './chat';
 import { instant, key } from './columns';
 import { matchKey } from './matches';
 import { userKey } from './users';
@@ -73,6 +83,10 @@ export const reports = pgTable(
     userId: userKey().notNull(),
     reason: text('reason').notNull(),
     quote: text('quote'),
+    messageId: bigint('message_id', { mode: 'number' }).references(() => messages.id),
+    // These two are set when the reported account is deleted. The digest is all that a suspension needs of its mailbox.
+    mailboxDigest: key('mailbox_digest'),
+    keptUntil: instant('kept_until'),
     createdAt: instant('created_at').notNull(),
   },
   (report) => [index('reports_user').on(report.userId), index('reports_reporter').on(report.reporterId)],

@@ -17,6 +17,7 @@ const [stayer, leaver, nameless, unfinished] = [
 ];
 await admin.post(`/centres/${centre.id}/staff`, { email: leaver.email });
 const booking = await leaver.post('/bookings', await centre.slot());
+await stayer.post('/reports', { userId: leaver.id, reason: 'Threats' });
 await nameless.post('/bookings', await centre.slot('19:00'));
 await rows('update users set display_name = null, level = null where id = any($1)', [
   [nameless.id, unfinished.id],
@@ -79,6 +80,9 @@ test('once confirmed, they are erased as a deletion erases them', async () => {
     ),
     [{ email: null, staff_centre_id: null, status: 'cancelled_by_user' }],
   );
+  assert.deepEqual(await rows('select reason from reports where kept_until > now()'), [
+    { reason: 'Threats' },
+  ]);
 
   await run(['--include-unused', ...confirmationIn(await run(['--include-unused']))]);
   assert.deepEqual(await erasedIds(), [leaver.id, nameless.id, unfinished.id].sort());

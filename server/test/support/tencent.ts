@@ -46,6 +46,8 @@ function checkSig(userId, userSig) {
 
 export const textBody = (Text) => [{ MsgType: 'TIMTextElem', MsgContent: { Text } }];
 
+const recall = (message) => Object.assign(message, { IsPlaceMsg: 2, MsgBody: [] });
+
 const bytes = (max) => z.string().refine((text) => text !== '' && Buffer.byteLength(text) <= max);
 const [UserID, GroupId, Silence] = [bytes(32), bytes(48), z.literal(1)];
 
@@ -112,7 +114,12 @@ function restApi(state) {
     ],
     'group_open_http_svc/delete_group_member': [
       { GroupId, Silence, MemberToDel_Account: z.array(UserID).min(1).max(100) },
-      (body) => body.MemberToDel_Account.forEach((id) => groupOf(body.GroupId).members.delete(id)),
+      ({ GroupId: groupId, MemberToDel_Account: ids }) => {
+        const { members } = groupOf(groupId);
+        // The documentation does not say, so this is the stricter reading.
+        if (ids.some((id) => !accounts.has(id))) fail(10_019);
+        for (const id of ids) members.delete(id);
+      },
     ],
     'group_open_http_svc/destroy_group': [
       { GroupId },
@@ -122,9 +129,24 @@ function restApi(state) {
       { GroupId, Sender_Account: UserID },
       (body) => {
         for (const message of groupOf(body.GroupId).messages.slice(-1000))
-          if (message.From_Account === body.Sender_Account)
-            Object.assign(message, { IsPlaceMsg: 2, MsgBody: [] });
+          if (message.From_Account === body.Sender_Account) recall(message);
       },
+    ],
+    'group_open_http_svc/group_msg_recall': [
+      {
+        GroupId,
+        MsgSeqList: z
+          .array(z.strictObject({ MsgSeq: z.int() }))
+          .min(1)
+          .max(10),
+      },
+      (body) => ({
+        RecallRetList: body.MsgSeqList.map(({ MsgSeq }) => {
+          const message = groupOf(body.GroupId).messages[MsgSeq - 1];
+          if (message) recall(message);
+          return { MsgSeq, RetCode: message ? 0 : 10_030 };
+        }),
+      }),
     ],
     'group_open_http_svc/group_msg_get_simple': [
       { GroupId, ReqMsgNumber: z.int().min(1).max(20), ReqMsgSeq: z.int().min(1).optional() },

@@ -21,6 +21,7 @@ export const Message = z.object({
   localDate: clockText,
   localTime: clockText,
   clientId: text.optional().describe('On the caller’s own messages, as it was sent'),
+  isRemoved: z.literal(true).optional().describe('An admin has removed its text'),
 });
 export type Message = z.infer<typeof Message>;
 
@@ -29,6 +30,9 @@ export type UnreadThread = z.infer<typeof UnreadThread>;
 
 export const OwnThreads = listOf(UnreadThread).extend({
   openMatchIds: z.array(text).describe('Every match whose open thread the caller belongs to, read or not'),
+  removedMessageIds: z
+    .array(text)
+    .describe('What admins have removed from those threads, to erase from stored copies'),
 });
 export type OwnThreads = z.infer<typeof OwnThreads>;
 
@@ -43,4 +47,5 @@ export type NewMessage = z.output<typeof MessageBody>;
 
 export const MessagesQuery = z.object({ cursor: serial.optional() });
 export const ReadThreadBody = z.object({ upToId: serial.optional() }).nullish();
-export const MessageParams = z.object({ id, messageId: serial });
+export const MessageIdParams = z.object({ messageId: serial });
+export const MessageParams = MessageIdParams.extend({ id });

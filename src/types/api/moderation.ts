@@ -15,7 +15,9 @@ export const Report = z.object({
   reporterName: text,
   reason: text,
   quote: text.nullable().describe('The chat message that was reported'),
+  messageId: text.nullable().describe('That message, while its thread still shows it'),
   createdAt: text,
+  keptUntil: text.nullable().describe('When it is erased, once the account has been deleted'),
 });
 export type Report = z.infer<typeof Report>;
 

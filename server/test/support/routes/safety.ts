@@ -1,0 +1,5 @@
+import { ADMIN } from '../roles';
+
+export const ROUTES = {
+  'DELETE /messages/{messageId}': { allowed: ADMIN, usesUpScene: true },
+};
