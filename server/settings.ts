@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readEmail } from '../src/types/readers';
 import { canonicalAddress } from './auth/address';
 import { isLoopback } from './loopback';
+import { readReviewerCodes } from './reviewer-codes';
 import { StartupError } from './startup-error';
 
 const port = z.coerce.number('must be a port number').int().min(1).max(65535);
@@ -53,6 +54,7 @@ const Environment = z.object({
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@host').optional(),
   MAIL_FROM: z.string().optional(),
   ADMIN_EMAILS: listOf(email).optional(),
+  REVIEWER_CODES: listOf(z.string()).default([]),
   PUBLIC_URL: url(/^https?$/, 'https://play.example.com')
     .refine((text) => !URL.canParse(text) || new URL(text).pathname === '/', 'must have no path')
     .optional(),
@@ -151,6 +153,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
       'Local mode trusts unsigned tokens, so PUBLIC_URL must be on this machine. Set FIREBASE_PROJECT_ID.',
     );
   }
+  const adminEmails = env.ADMIN_EMAILS ?? (isLocal ? ['admin@example.com'] : []);
   return {
     isLocal,
     port: env.PORT,
@@ -160,7 +163,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     smtpUrl: env.SMTP_URL,
     mailFrom:
       env.MAIL_FROM ?? `Indoor Football <no-reply@${env.PUBLIC_URL ? publicUrl.hostname : 'localhost'}>`,
-    adminEmails: env.ADMIN_EMAILS ?? (isLocal ? ['admin@example.com'] : []),
+    adminEmails,
+    reviewerCodes: readReviewerCodes(env.REVIEWER_CODES, adminEmails),
     publicUrl: publicUrl.origin,
     firebaseProjectId: env.FIREBASE_PROJECT_ID,
     firebaseApiKey: env.FIREBASE_API_KEY,

@@ -20,6 +20,10 @@ export const hashCode = async (code: string, salt: string) =>
 
 export const emailHashOf = (email: string) => fingerprintOf(canonicalAddress(email));
 
+/** The fixed code that the operator has given this address, if any. */
+export const fixedCodeOf = ({ settings }: Services, email: string) =>
+  settings.reviewerCodes.get(canonicalAddress(email));
+
 // With the address in it, the hash does not show that two addresses share a network.
 export const networkHashOf = (email: string, ip: string) =>
   fingerprintOf(`${canonicalAddress(email)} ${networkOf(ip)}`);

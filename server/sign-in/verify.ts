@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { findOrCreateAccount } from '../users/accounts';
 import { storedAddress } from '../users/addresses';
-import { emailHashOf, hashCode, lockCodes, networkHashOf } from './codes';
+import { emailHashOf, fixedCodeOf, hashCode, lockCodes, networkHashOf } from './codes';
 import { hasTriesLeft, rememberShortTry, withWrongTry, type StoredCode } from './guessing';
 
 interface Try {
@@ -74,11 +74,14 @@ async function spendCode(tx: Db, attempt: Try, codeId: number) {
     .where(eq(signInCodes.id, codeId));
 }
 
-export async function exchangeCode({ database, firebase, now }: Services, attempt: Try) {
+export async function exchangeCode(services: Services, attempt: Try) {
+  const { database, firebase, now } = services;
+  const isFixed = fixedCodeOf(services, attempt.email) !== undefined;
   const checked = await database.transaction((tx) => checkCode(tx, attempt, now()));
-  if (typeof checked === 'string') throw codeInvalid(checked);
+  // A fixed code works again, so to say that it has ended would confirm a guess that no limit counted.
+  if (typeof checked === 'string') throw codeInvalid(isFixed && checked !== 'exhausted' ? 'wrong' : checked);
   // Minting may call Google, so it holds no lock, and the code is spent only once it has worked.
   const customToken = await firebase.createCustomToken(checked.authId);
-  await database.transaction((tx) => spendCode(tx, attempt, checked.codeId));
+  if (!isFixed) await database.transaction((tx) => spendCode(tx, attempt, checked.codeId));
   return { customToken };
 }
