@@ -3,7 +3,11 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { setFlagsFromString } from 'node:v8';
 import { version } from '../package.json';
+import { JOBS } from './background';
 import { eraseDeleted } from './commands/erase-deleted';
+import { listFailedJobs, retryFailedJobs } from './commands/failed-jobs';
+import type { Db } from './db/database';
+import { openQueue } from './jobs/queue';
 import { readSettings, type Settings } from './settings';
 import { openDatabase, openServices, start } from './start';
 import { StartupError } from './startup-error';
@@ -19,7 +23,13 @@ docs/deploying.md lists them. With none it runs in local mode.
 
 indoor-football-booking erase-deleted [--include-unused] [--confirm VALUE]
 After a backup is restored, lists the accounts that were deleted since it was
-made. With the value that the list prints, erases them again.`;
+made. With the value that the list prints, erases them again.
+
+indoor-football-booking failed-jobs
+Lists the emails, pushes and other jobs that have had their last try.
+
+indoor-football-booking retry-jobs ID... | --all
+Queues failed jobs again.`;
 
 function welcome({ port, adminEmails, smtpUrl }: Settings) {
   return `
@@ -74,6 +84,13 @@ async function runEraseDeleted(args: string[]) {
   await eraseDeleted(await openServices(settings, database), options, console.log).finally(database.close);
 }
 
+async function runOnJobs(command: (db: Db) => Promise<void>) {
+  const database = await openDatabase(readSettings(process.env));
+  await openQueue(database, JOBS)
+    .then(() => command(database.db))
+    .finally(database.close);
+}
+
 function fail(error: unknown) {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);
@@ -82,5 +99,11 @@ function fail(error: unknown) {
 const [argument, ...rest] = process.argv.slice(2);
 if (argument === undefined) await serve().catch(fail);
 else if (argument === 'erase-deleted') await runEraseDeleted(rest).catch(fail);
+else if (argument === 'failed-jobs' && rest.length === 0)
+  await runOnJobs((db) => listFailedJobs(db, console.log)).catch(fail);
+else if (argument === 'retry-jobs' && rest.length > 0)
+  await runOnJobs((db) => retryFailedJobs(db, rest.join() === '--all' ? 'all' : rest, console.log)).catch(
+    fail,
+  );
 else if (['--help', '-h', '--version'].includes(argument)) console.log(USAGE);
 else fail(new StartupError(USAGE));

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 /** Logs the root cause alone: the errors around a failed query quote its values. */
-function describeError(error: Error) {
+export function describeError(error: Error) {
   let cause: NodeJS.ErrnoException = error;
   while (cause.cause instanceof Error) cause = cause.cause;
   const { name, code, message, stack = '' } = cause;
