@@ -21,15 +21,27 @@ export const accountColumns = {
   thumbnailUrl: smallPhotoUrl,
   pushId: sql<string>`${users.pushId}`,
   notify: users.notify,
+  termsUrl: users.termsUrl,
+  termsAcceptedAt: users.termsAcceptedAt,
   suspendedFor: users.suspendedFor,
 };
 
-type AccountRow = Omit<Me, 'role' | 'profileUrl' | 'notify'> & { notify: Partial<Me['notify']> | null };
+type AccountRow = Omit<Me, 'role' | 'profileUrl' | 'notify' | 'terms'> & {
+  notify: Partial<Me['notify']> | null;
+  termsUrl: string | null;
+  termsAcceptedAt: Date | null;
+};
 
 const ALL_ON = { matches: true, friends: true, chat: true, email: true };
 
 export const isAdminAddress = (email: string, { adminEmails }: Settings) =>
   adminEmails.includes(canonicalAddress(email));
+
+/** Terms at another address are other terms. */
+const termsOf = ({ termsUrl, termsAcceptedAt }: AccountRow, url: string) => ({
+  url,
+  acceptedAt: termsAcceptedAt && termsUrl === url ? termsAcceptedAt.toISOString() : null,
+});
 
 export function toMe(account: AccountRow, settings: Settings): Me {
   return {
@@ -37,6 +49,7 @@ export function toMe(account: AccountRow, settings: Settings): Me {
     role: isAdminAddress(account.email, settings) ? 'admin' : account.staffCentreId ? 'staff' : 'player',
     profileUrl: `${settings.publicUrl}/u/${account.id}`,
     notify: account.notify ? { ...ALL_ON, ...account.notify } : ALL_ON,
+    terms: settings.termsUrl ? termsOf(account, settings.termsUrl) : undefined,
   };
 }
 

@@ -8,8 +8,11 @@ import {
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { countUnread, listNotifications, markRead } from './inbox';
+import { unsubscribeRoutes } from './unsubscribe-routes';
 
 export function notificationRoutes(api: Api, services: Services) {
+  void api.register(async (pages) => unsubscribeRoutes(pages, services));
+
   api.get(
     '/notifications',
     {

@@ -9,6 +9,8 @@ export interface Mail {
   text: string;
   /** The same for every try, so that a mailbox can drop a repeat after a lost reply. */
   id: string;
+  /** A POST to it turns these emails off (RFC 8058). */
+  unsubscribeUrl: string;
 }
 
 export interface Mailer {
@@ -36,14 +38,21 @@ const enhancedStatusOf = ({ response = '' }: SmtpError) => /^\d{3}[ -](\d\.\d+\.
 export class MailOutage extends Refusal {
   /** The connection broke or fell silent, so the server may have taken the email. */
   readonly mayStillArrive: boolean;
+  /** The server's answer was a permanent one. A refused password is not about the email, and passes once mended. */
+  readonly isFinal: boolean;
 
-  constructor(error: SmtpError) {
+  constructor(
+    error: SmtpError,
+    /** The whole email went out, and no answer came. */
+    readonly isUnacknowledged = false,
+  ) {
     const { code, command, responseCode, syscall } = error;
     // The server's own words may quote the address, so they stay out of the log.
     const facts = ['SMTP', code, command, responseCode, enhancedStatusOf(error)].filter(Boolean);
     super('unavailable', 'We could not send the email. Try again.', {}, new Error(facts.join(' ')));
     const hasConnected = code !== 'EDNS' && syscall !== 'connect';
     this.mayStillArrive = command === 'DATA' || (command === 'CONN' && hasConnected && !responseCode);
+    this.isFinal = (responseCode ?? 0) >= 500 && code !== 'EAUTH';
   }
 }
 
@@ -65,24 +74,36 @@ export function withRequiredTls(smtpUrl: string) {
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({
-    url: withRequiredTls(url),
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const newTransport = () =>
+    createTransport({
+      url: withRequiredTls(url),
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    });
   return {
-    async send({ to, subject, text, id }) {
-      const headers = { 'Auto-Submitted': 'auto-generated' };
-      await transport
+    async send({ to, subject, text, id, unsubscribeUrl }) {
+      const headers = {
+        'Auto-Submitted': 'auto-generated',
+        // Prepared, so that it stays on one line.
+        'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      };
+      // A time-out looks the same before the text and after it, so the text's own end is watched.
+      let hasGoneOut = false;
+      await newTransport()
+        .use('stream', ({ message }, done) => {
+          message.processFunc((stream) => stream.once('end', () => (hasGoneOut = true)));
+          done();
+        })
         .sendMail({ from, to: { name: '', address: to }, subject, text, headers, messageId: `<${id}>` })
         .catch((error: SmtpError) => {
-          if (!isAboutRecipient(error)) throw new MailOutage(error);
+          if (!isAboutRecipient(error)) throw new MailOutage(error, hasGoneOut && !error.responseCode);
         });
     },
 
     async sendCode(email, code) {
-      await transport
+      await newTransport()
         .sendMail({
           from,
           to: { name: '', address: email },

@@ -1,17 +1,30 @@
 import { z } from 'zod';
 import { listOf, RefusalReply } from '../../src/types/api/common';
 import { PlayerParams } from '../../src/types/api/friends';
-import { Me, Player } from '../../src/types/api/users';
+import { Me, Player, TermsBody } from '../../src/types/api/users';
 import { NO_REPLY, PUBLIC, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { listBlocked, removeBlock } from './blocking';
 import { readPhoto } from './photos';
+import { acceptTerms } from './terms';
 
 export function userRoutes(api: Api, { database: { db } }: Services) {
   api.get(
     '/me',
     { schema: { summary: 'The signed-in user', response: replyWith(Me) } },
     async ({ user }) => user,
+  );
+
+  api.put(
+    '/me/terms',
+    {
+      schema: {
+        summary: 'Record that the user accepts the terms of GET /me',
+        body: TermsBody,
+        response: replyWith(Me),
+      },
+    },
+    ({ write, user, body }) => write((w) => acceptTerms(w, user, body.url)),
   );
 
   api.get(

@@ -22,6 +22,11 @@ export const users = pgTable(
     pushId: uuid('push_id').defaultRandom(),
     // Only the switches that the user has touched. The rest are on.
     notify: jsonb('notify').$type<Partial<NotifySwitches>>(),
+    // The secret in the address that turns emails off.
+    unsubscribeId: uuid('unsubscribe_id').defaultRandom(),
+    // The terms that the user last accepted, and when.
+    termsUrl: text('terms_url'),
+    termsAcceptedAt: instant('terms_accepted_at'),
     suspensionId: key('suspension_id'),
     suspendedFor: text('suspended_for'),
     createdAt: instant('created_at').notNull(),
@@ -35,6 +40,9 @@ export const users = pgTable(
     uniqueIndex('users_email')
       .on(user.email)
       .where(sql`email is not null`),
+    uniqueIndex('users_unsubscribe_id')
+      .on(user.unsubscribeId)
+      .where(sql`unsubscribe_id is not null`),
     index('users_mailbox').on(mailboxOf(sql`email`)),
     index('users_suspension')
       .on(user.suspensionId)

@@ -5,7 +5,12 @@ import { listen } from './ports';
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox() {
   const mails: { to: string[]; raw: string }[] = [];
-  const state: { refusal?: number; reason?: string; beforeAccepting?(): Promise<unknown> } = {};
+  const state: {
+    refusal?: number;
+    reason?: string;
+    refusalOfText?: number;
+    beforeAccepting?(): Promise<unknown>;
+  } = {};
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -25,7 +30,11 @@ export async function startMailbox() {
       if (raw === undefined) return;
       mails.push({ to: envelope.rcptTo.map(({ address }) => address), raw });
       await state.beforeAccepting?.();
-      done();
+      done(
+        state.refusalOfText
+          ? Object.assign(new Error('Refused'), { responseCode: state.refusalOfText })
+          : null,
+      );
     },
   });
   smtp.on('error', () => undefined);

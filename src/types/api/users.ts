@@ -24,6 +24,10 @@ export const Me = z.object({
   profileUrl: text,
   pushId: text.describe('The secret id to log in with at OneSignal'),
   notify: NotifySwitches.describe('Which pushes are sent, and whether emails are'),
+  terms: z
+    .object({ url: text, acceptedAt: text.nullable() })
+    .optional()
+    .describe('Present when the operator has terms. Ask for consent while acceptedAt is null'),
 });
 export type Me = z.infer<typeof Me>;
 
@@ -55,3 +59,5 @@ export const ProfileBody = z
   })
   .partial();
 export type ProfileChanges = z.output<typeof ProfileBody>;
+
+export const TermsBody = z.object({ url: z.string('Send the address of the terms that were shown.') });

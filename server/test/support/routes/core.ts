@@ -23,6 +23,11 @@ export const ROUTES = {
       notify: { chat: false },
     }),
   },
+  'PUT /me/terms': {
+    allowed: SIGNED_IN,
+    body: () => ({ url: 'https://example.com/terms' }),
+    gives: '404 not_found',
+  },
   'GET /me/bookings': { allowed: SIGNED_IN },
   'GET /me/matches': { allowed: SIGNED_IN, query: ['past', 'cursor'] },
   'GET /centres': { allowed: SIGNED_IN },
