@@ -14,6 +14,10 @@ export const users = pgTable(
     id: key('id').primaryKey(),
     authId: key('auth_id'),
     email: key('email'),
+    // Blocks and removals go by it. `mailboxHashOf` in users/mailboxes.ts gives the same.
+    mailboxHash: key('mailbox_hash').generatedAlwaysAs(
+      sql`encode(sha256(decode(replace(${mailboxOf(sql`email`)}, chr(92), repeat(chr(92), 2)), 'escape')), 'hex')`,
+    ),
     displayName: text('display_name'),
     level: text('level', { enum: LEVELS }),
     favouriteCentreId: centreKey('favourite_centre_id'),
@@ -44,6 +48,7 @@ export const users = pgTable(
       .on(user.unsubscribeId)
       .where(sql`unsubscribe_id is not null`),
     index('users_mailbox').on(mailboxOf(sql`email`)),
+    index('users_mailbox_hash').on(user.mailboxHash),
     index('users_suspension')
       .on(user.suspensionId)
       .where(sql`suspension_id is not null`),
