@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { addDays, clockAt, openingDayAt } from '../clock';
 import { pick, priceIn, priceUnits, rarely, sometimes, when, which } from '../inputs';
+import { noteMovedAlone, repriceAlone } from '../series';
 import { admit } from '../squad';
 
 // Whether a time is free and allowed is for other tests. Here the invariants judge what was let through.
-const OR_NOT_FREE = ['ok', 'slot_taken', 'slot_unavailable', 'invalid_input'];
+export const OR_NOT_FREE = ['ok', 'slot_taken', 'slot_unavailable', 'invalid_input'];
 
 function placeOf(scene, { pitchId, startAt, endAt }) {
   const start = Date.parse(startAt);
@@ -13,7 +14,7 @@ function placeOf(scene, { pitchId, startAt, endAt }) {
   return { pitch, start, end: Date.parse(endAt), date: openingDayAt(scene.week, start) };
 }
 
-function addBooking(scene, reply, fields) {
+export function addBooking(scene, reply, fields) {
   const booking = {
     id: reply.id,
     ...placeOf(scene, reply),
@@ -25,7 +26,6 @@ function addBooking(scene, reply, fields) {
     keptCents: 0,
     entries: [],
     isDesk: true,
-    seriesId: reply.series?.id,
     ...fields,
   };
   scene.bookings.push(booking);
@@ -39,15 +39,15 @@ export function addMatch(scene, id, booking) {
   return match;
 }
 
-const timeOf = (scene, { daysAhead, localStart, minutes }) => ({
+export const timeOf = (scene, { daysAhead, localStart, minutes }) => ({
   localDate: addDays(clockAt(scene.now).date, daysAhead),
   localStart,
   minutes,
 });
 
-const deskInput = { ...when, customer: which, hasAccount: fc.boolean(), price: sometimes(priceUnits) };
+export const deskInput = { ...when, customer: which, hasAccount: fc.boolean(), price: sometimes(priceUnits) };
 
-async function bookAtDesk(scene, input, more = {}) {
+export async function bookAtDesk(scene, input, more = {}) {
   const holder = input.hasAccount ? pick(scene.players, input.customer) : undefined;
   const name = holder ? holder.displayName : `Caller ${input.customer % 3}`;
   const priceCents = priceIn(scene.currency, input.price);
@@ -64,6 +64,15 @@ async function bookAtDesk(scene, input, more = {}) {
   return reply;
 }
 
+export function relocate(scene, booking, reply) {
+  const place = placeOf(scene, reply);
+  if (['pitch', 'start', 'end'].every((field) => place[field] === booking[field])) return;
+  Object.assign(booking, place, {
+    movedAt: scene.now,
+    isNoShow: booking.isNoShow && place.start <= scene.now,
+  });
+}
+
 async function move(scene, input) {
   const movable = scene.bookings.filter(({ isStanding, end }) => isStanding && end > scene.now);
   const booking = pick(movable, input.booking);
@@ -72,14 +81,11 @@ async function move(scene, input) {
   const body = { pitchId: pick(scene.pitches, input.pitch).id, ...timeOf(scene, input), priceCents };
   const reply = await scene.send(scene.staff, 'POST', `/bookings/${booking.id}/move`, body, OR_NOT_FREE);
   if (!reply) return false;
-  const place = placeOf(scene, reply);
-  const hasMoved = ['pitch', 'start', 'end'].some((field) => place[field] !== booking[field]);
-  return Object.assign(booking, hasMoved && place, { priceCents: priceCents ?? booking.priceCents });
+  relocate(scene, booking, reply);
+  noteMovedAlone(booking, reply);
+  repriceAlone(booking, priceCents);
+  return true;
 }
-
-/** The standing bookings of its series, from this one on. */
-export const followingOf = (scene, { seriesId, start }) =>
-  scene.bookings.filter((one) => one.seriesId === seriesId && one.isStanding && one.start >= start);
 
 export const bookingActions = {
   bookInApp: {
@@ -111,64 +117,24 @@ export const bookingActions = {
 
   bookAtDesk: { weight: 6, input: deskInput, run: bookAtDesk },
 
-  bookSeries: {
-    weight: 3,
-    input: {
-      ...deskInput,
-      everyWeeks: fc.constantFrom(1, 1, 2),
-      weeks: fc.integer({ min: 2, max: 4 }),
-      isLeague: rarely,
-    },
-    run: (scene, input) =>
-      bookAtDesk(scene, input, {
-        repeat: {
-          everyWeeks: input.everyWeeks,
-          until: addDays(timeOf(scene, input).localDate, 7 * input.weeks),
-        },
-        skipClashes: true,
-        ...(input.isLeague && { pitchIds: scene.pitches.slice(0, 2).map(({ id }) => id) }),
-      }),
-  },
-
-  extendSeries: {
-    weight: 3,
-    input: { booking: which },
-    async run(scene, input) {
-      const booking = pick(
-        scene.bookings.filter(({ seriesId, isStanding }) => seriesId && isStanding),
-        input.booking,
-      );
-      if (!booking) return false;
-      const { series } = await scene.staff.get(`/bookings/${booking.id}/reservation`);
-      const body = { until: addDays(series.until, 14), skipClashes: true };
-      const outcomes = [...OR_NOT_FREE, 'too_late'];
-      const reply = await scene.send(scene.staff, 'POST', `/series/${series.id}/extend`, body, outcomes);
-      for (const item of reply?.items ?? [])
-        addBooking(scene, item, { holder: booking.holder, name: booking.name });
-      return reply?.items.length;
-    },
-  },
-
   move: { weight: 3, input: { booking: which, ...when }, run: move },
   moveAndReprice: { weight: 3, input: { booking: which, ...when, price: priceUnits }, run: move },
 
   reprice: {
-    weight: 4,
-    input: { booking: which, price: priceUnits, following: fc.boolean() },
-    async run(scene, { following, ...input }) {
+    weight: 3,
+    input: { booking: which, price: priceUnits },
+    async run(scene, input) {
       const booking = pick(
         scene.bookings.filter(({ isStanding }) => isStanding),
         input.booking,
       );
       if (!booking) return false;
-      const repriced = following && booking.seriesId ? followingOf(scene, booking) : [booking];
       const priceCents = priceIn(booking.currency, input.price);
       const reply = await scene.send(scene.staff, 'PATCH', `/bookings/${booking.id}`, {
         priceCents,
-        following,
       });
       assert.equal(reply.priceCents, priceCents);
-      for (const one of repriced) if (one.currency === booking.currency) one.priceCents = priceCents;
+      repriceAlone(booking, priceCents);
       return true;
     },
   },

@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import { addDays, HOUR_MS } from '../clock';
 import { pick, pickMostly, when, which } from '../inputs';
 import { cancel, paidOn } from '../money';
+import { followingOf } from '../series';
 import { isAhead, membersOf, partyOf } from '../squad';
-import { followingOf } from './bookings';
 
 const reason = 'Roof leak';
 
@@ -78,7 +78,7 @@ export const cancellingActions = {
     input: { booking: which },
     async run(scene, input) {
       const booking = pickOftenPaid(
-        comingOf(scene).filter(({ seriesId }) => seriesId),
+        comingOf(scene).filter(({ series }) => series),
         input.booking,
       );
       if (!booking) return false;

@@ -5,6 +5,7 @@ import { centreActions } from './centre';
 import { markActions } from './marks';
 import { matchActions } from './matches';
 import { paymentActions } from './payments';
+import { seriesActions } from './series';
 import { timeActions } from './time';
 
 /**
@@ -13,6 +14,7 @@ import { timeActions } from './time';
  */
 export const ACTIONS = {
   ...bookingActions,
+  ...seriesActions,
   ...cancellingActions,
   ...paymentActions,
   ...markActions,
