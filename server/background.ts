@@ -11,7 +11,10 @@ import { eraseDepartedCustomers } from './desk/departed';
 import { logErasure } from './desk/erasure-log';
 import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
+import { forgetOldRemovals } from './matches/removals';
+import { forgetOldReports } from './moderation/reports';
 import { emailNotification } from './notifications/email';
+import { releaseHeldNotifications } from './notifications/held';
 import { pushNotification, removeAtOneSignal } from './notifications/push';
 import { forgetOldReminders, sendReminders } from './reminders/reminders';
 import type { Services } from './services';
@@ -37,12 +40,15 @@ export const JOBS: Job[] = [
 
 const CHORES = [
   sendReminders,
+  releaseHeldNotifications,
   forgetOldReminders,
   forgetOldAvailabilities,
   forgetOldCodes,
   forgetOldAttempts,
   forgetOldReceipts,
   forgetOldOriginals,
+  forgetOldRemovals,
+  forgetOldReports,
   eraseDepartedCustomers,
   mirrorOverdue,
   closeDueGroups,

@@ -6,6 +6,7 @@ export * from './chat';
 export * from './closures';
 export * from './customers';
 export * from './ledger';
+export * from './mailboxes';
 export * from './matches';
 export * from './notifications';
 export * from './openings';
