@@ -2,6 +2,7 @@ import { buildApp } from './app';
 import { JOBS, startBackground } from './background';
 import type { Database } from './db/database';
 import { openPostgres } from './db/postgres';
+import { sortOutEarlierCustomers } from './desk/earlier-customers';
 import { openQueue } from './jobs/queue';
 import { connectFirebase } from './providers/firebase';
 import { smtpMailer, terminalMailer } from './providers/mail';
@@ -41,6 +42,7 @@ export async function start(settings: Settings, webRoot: string, report: (step: 
   try {
     await respellStoredAddresses(database);
     await indexEarlierBookers(database);
+    await sortOutEarlierCustomers(database);
     report('Starting sign-in…');
     const services = await openServices(settings, database);
     // A database that was named may be a real one.

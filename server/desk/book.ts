@@ -7,13 +7,14 @@ import { lockPitches, requirePayable } from '../centres/pitches';
 import { together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { series } from '../db/schema';
-import { notify } from '../notifications/notify';
 import type { Write } from '../writes/write';
+import type { Holder } from './customer-rows';
 import { findOrAddCustomer, lockAddressee } from './customers';
 import { deskSpan } from './hours';
 import { datesOfSeries, notFree, planBookings, type Plan } from './plan';
 import { readReservations } from './reservations';
 import { weekOfDate, type SeriesRow } from './series-terms';
+import { tellOfBooked } from './tell';
 
 /** Reads the centre after locking, to see the hours and prices that hold. */
 export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {
@@ -27,21 +28,7 @@ export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
   return free;
 }
 
-type Terms = Pick<SeriesRow, 'customerId' | 'note' | 'priceCents'> & { userId: string | null };
-
-/** The account that the desk has booked for hears once, of the first that is ahead and of how many follow it. */
-export async function tellOfBooked(
-  w: Write,
-  staff: Me,
-  userId: string | null,
-  booked: { id: string; startAt: Date; endAt: Date }[],
-) {
-  const [first, ...later] = booked
-    .filter(({ endAt }) => endAt > w.now())
-    .sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
-  if (first && userId && userId !== staff.id)
-    await notify(w, [userId], { type: 'booking_made', bookingId: first.id, followingCount: later.length });
-}
+type Terms = Pick<SeriesRow, 'note' | 'priceCents'> & Holder;
 
 /** Books what was planned while its pitches were locked. Without a price, each gets its own proposal. */
 export async function placePlanned(
@@ -49,7 +36,7 @@ export async function placePlanned(
   staff: Me,
   centre: CentreRow,
   free: Plan['free'],
-  { userId, customerId, note, priceCents }: Terms,
+  { userId, customerId, gained = [], note, priceCents }: Terms,
   regular?: SeriesRow | null,
 ) {
   const now = w.now();
@@ -68,7 +55,7 @@ export async function placePlanned(
     placeBookings(w, drafts),
     readReservations(w.tx, { centre, now }, ids),
   );
-  await tellOfBooked(w, staff, userId, drafts);
+  await tellOfBooked(w, staff, userId, [...drafts, ...gained]);
   return reservations;
 }
 
@@ -76,19 +63,19 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
   requireStaffOf(staff, centreId);
   const { tx } = w;
   const { localDate, localStart, minutes, repeat, note = null, priceCents = null } = request;
-  const { email, userId } = await lockAddressee(tx, request.customer.email);
+  const addressee = await lockAddressee(tx, request.customer.email);
   const { centre, pitches } = await lockForBooking(tx, centreId, request.pitchIds);
   const now = w.now();
   deskSpan(centre, now, request);
   if (priceCents !== null) requirePayable(priceCents, centre.currency, 'priceCents');
 
   const dates = repeat ? datesOfSeries(centre, now, localDate, repeat, 'repeat') : [localDate];
-  const [plan, customerId] = await together(
+  const [plan, holder] = await together(
     planBookings(tx, centre, pitches, dates, request),
-    findOrAddCustomer(w, centreId, { ...request.customer, email }),
+    findOrAddCustomer(w, centre, { ...request.customer, ...addressee }, request.customerId),
   );
   const free = freePartOf(plan, request.skipClashes);
-  const terms = { customerId, note, priceCents };
+  const terms = { customerId: holder.customerId, note, priceCents };
   const regular = repeat && {
     ...repeat,
     ...terms,
@@ -103,5 +90,5 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
     isLetGo: false,
   };
   if (regular) await tx.insert(series).values(regular);
-  return placePlanned(w, staff, centre, free, { ...terms, userId }, regular);
+  return placePlanned(w, staff, centre, free, { ...terms, ...holder }, regular);
 }

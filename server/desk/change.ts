@@ -2,7 +2,7 @@
 import { inArray } from 'drizzle-orm';
 import type { ChangedReservation, ReservationChanges } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
-import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
+import { readBookingAsStaff } from '../bookings/access';
 import { repriceBookings } from '../bookings/change';
 import { hintBookings } from '../bookings/hints';
 import { requireAsShown } from '../bookings/shown';
@@ -11,20 +11,13 @@ import { repriceMatches } from '../matches/follow-booking';
 import { invalidField } from '../refusal';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
 import type { Write } from '../writes/write';
-import { tellOfBooked } from './book';
-import { findOrAddCustomer, forgetUnusedCustomers, lockAddressee } from './customers';
+import { editCustomer, lockCustomerOf } from './customer-edits';
+import { accountOf, forgetUnusedCustomers, idsOf, requireNoMatchLost } from './customer-rows';
+import { lockAddressee } from './customers';
 import { EDITED_TERMS, lockFollowing, nameKept, sortOut, takingPriceOf } from './following';
 import { readReservation } from './reservations';
 import { lockSeries, noteEdit, withOwnTerms } from './series-terms';
-
-/** A match stays with the account that holds its booking. */
-function requireNoMatchLost(held: HeldBooking[], userId: string | null) {
-  if (held.some((booking) => booking.matchId && booking.userId && booking.userId !== userId))
-    throw invalidField(
-      'customer',
-      'Its player has made a match on this booking, so the email cannot change.',
-    );
-}
+import { tellOfBooked } from './tell';
 
 export async function changeBooking(
   w: Write,
@@ -33,15 +26,21 @@ export async function changeBooking(
   changes: ReservationChanges,
 ): Promise<ChangedReservation> {
   const { tx } = w;
-  const { customer } = changes;
+  const { customer, customerId: pickedId } = changes;
   const { centreId, customerId, seriesId, timezone } = await readBookingAsStaff(tx, staff, id);
   if (!customerId && customer) throw invalidField('customer', 'A booking made in the app keeps its player.');
+  if (!customer && pickedId !== undefined) throw invalidField('customer', 'Enter a name.');
 
-  const { email, userId } = await lockAddressee(tx, customer?.email ?? null);
+  const addressee = await lockAddressee(tx, customer?.email ?? null);
   const regular = seriesId === null ? undefined : await lockSeries(tx, seriesId);
   const isWithRest = regular !== undefined && changes.following === true;
+  const own = await lockCustomerOf(tx, id);
+  const named =
+    own &&
+    customer &&
+    (await editCustomer(w, own, { ...customer, ...addressee }, { id, isWithRest, pickedId }));
   const typed = {
-    holder: customer && { userId, customerId: await findOrAddCustomer(w, centreId, { ...customer, email }) },
+    holder: named,
     note: changes.note,
     priceCents: changes.priceCents,
   };
@@ -49,31 +48,39 @@ export async function changeBooking(
   if (changes.shown) requireAsShown(await readBookingAsStaff(tx, staff, id), changes.shown);
   const { following, kept } = sortOut(rest, EDITED_TERMS);
   const held = [first, ...following];
-  const edit = isWithRest ? withOwnTerms(typed, regular, first) : typed;
+  // A booking whose match has been played may have stayed in an earlier account.
+  const edit =
+    isWithRest && own ? withOwnTerms(typed, regular, { ...first, userId: await accountOf(tx, own) }) : typed;
   const { holder, note, priceCents } = edit;
 
-  if (holder) requireNoMatchLost(held, holder.userId);
+  const given = held.filter((one) => holder && one.customerId !== holder.customerId);
+  if (holder) requireNoMatchLost(given, holder.userId);
   if (priceCents !== undefined)
     await repriceMatches(w, await repriceBookings(w, staff, takingPriceOf(first, following), priceCents));
-  if (holder || note !== undefined) {
-    const ids = held.map((one) => one.id);
+  if (note !== undefined)
     await tx
       .update(bookings)
-      .set({ ...holder, note })
-      .where(inArray(bookings.id, ids));
+      .set({ note })
+      .where(inArray(bookings.id, idsOf(held)));
+  if (holder) {
+    const { customerId, userId } = holder;
+    await tx
+      .update(bookings)
+      .set({ customerId, userId })
+      .where(inArray(bookings.id, idsOf(given)));
   }
   if (regular) await noteEdit(tx, regular, first, edit, isWithRest);
   if (holder) {
     await forgetUnusedCustomers(
       tx,
-      held.flatMap((one) => (one.customerId === holder.customerId ? [] : (one.customerId ?? []))),
+      given.flatMap((one) => one.customerId ?? []),
     );
-    const given = held.filter((one) => one.userId !== holder.userId && one.status === 'confirmed');
-    await tellOfBooked(w, staff, holder.userId, given);
+    const gained = given.filter((one) => one.userId !== holder.userId && one.status === 'confirmed');
+    await tellOfBooked(w, staff, holder.userId, [...gained, ...(named?.gained ?? [])]);
     hintOccupancy(w, centreId);
     hintBookings(
       w,
-      held.map((one) => ({ ...one, ...holder })),
+      given.map((one) => ({ ...one, ...holder })),
     );
   }
   hintDesk(w, centreId);

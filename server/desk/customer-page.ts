@@ -15,9 +15,9 @@ const { placeholder } = sql;
 const [centre, holder] = [placeholder('centreId'), placeholder('customerId')];
 
 // The id is that of a customer, or of an account that has booked in the app. An email ties the two together.
-const typedForThem = sql`from customers where person_id = any(array(
-  select person_id from customers where id = ${holder} and centre_id = ${centre}
-  union select person_id from customers where email = (select email from users where id = ${holder}) and centre_id = ${centre}))`;
+const typedForThem = sql`from customers where centre_id = ${centre} and id = any(array(
+  select coalesce(merged_into_id, id) from customers where id = ${holder}
+  union select id from customers where email = (select email from users where id = ${holder})))`;
 const theirAccounts = sql`array(select id from users where email = any(array(select email ${typedForThem}))) || ${holder}::text`;
 
 const selectTheirs = statement('select_bookings_of_customer', (db) =>
@@ -25,6 +25,7 @@ const selectTheirs = statement('select_bookings_of_customer', (db) =>
     .select({
       id: bookings.id,
       holderId: sql<string>`coalesce(bookings.customer_id, bookings.user_id)`,
+      isDesk: sql<boolean>`bookings.customer_id is not null`,
       seriesId: bookings.seriesId,
       pitchName: pitches.name,
       startAt: bookings.startAt,
@@ -99,7 +100,10 @@ export async function readCustomerPage(
   const coming = linesOf(rows.filter(isComing));
   const allPast = linesOf(rows.filter((row) => !isComing(row)).reverse());
   const past = allPast.filter((line, index) => index < MAX_PAST_LINES || only(line).dueCents < 0);
-  const named = rows.findLast(({ holderId }) => holderId === customerId) ?? only(rows);
+  const named =
+    rows.findLast(({ holderId }) => holderId === customerId) ??
+    rows.findLast(({ isDesk }) => isDesk) ??
+    only(rows);
 
   const ids = [named, ...[...coming, ...past].map(only)].map(({ id }) => id);
   const reservations = new Map(

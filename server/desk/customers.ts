@@ -1,13 +1,28 @@
-import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+// Whom a desk booking is for.
+import { eq, sql } from 'drizzle-orm';
 import type { CustomerDetails } from '../../src/types/api/desk';
-import { statement, type Db } from '../db/database';
+import type { CentreRow } from '../centres/centres';
+import { countryOf } from '../centres/country';
+import { ONE_ROW, statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { bookings, customers, series, users } from '../db/schema';
+import { customers, users } from '../db/schema';
+import { invalidField } from '../refusal';
 import { storedAddress } from '../users/addresses';
-import { keyOf, phoneKeyOf } from '../users/folding';
+import { keyOf } from '../users/folding';
 import { lockMailbox } from '../users/mailboxes';
-import { removeTerms, termValues, withTerms } from '../users/search-terms';
+import { termValues, withTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
+import {
+  combine,
+  hasName,
+  hasPhone,
+  haveTwoEmails,
+  NO_DETAILS,
+  phonesOf,
+  type CustomerRow,
+} from './customer-details';
+import { changeCustomer, lockReached, type Holder } from './customer-rows';
+import { endingOf, phoneKeyOf, type Country } from './phones';
 
 const { placeholder } = sql;
 
@@ -28,7 +43,16 @@ export async function lockAddressee(tx: Db, typedEmail: string | null) {
   return { email, userId: account?.id ?? null };
 }
 
-/** Those who may be the same person. They are locked against being erased meanwhile. */
+/** What the desk typed, with its email as `lockAddressee` gave it. */
+export type Typed = CustomerDetails & { userId: string | null };
+
+/** So that two desks which take one new number at once make one customer. */
+const lockNumber = statement('lock_phone_number', (db) =>
+  db
+    .select({ lock: sql`pg_advisory_xact_lock(hashtextextended(${placeholder('number')}, 14))::text` })
+    .from(ONE_ROW),
+);
+
 const lockAlike = statement('lock_alike_customers', (db) =>
   db
     .select()
@@ -38,8 +62,47 @@ const lockAlike = statement('lock_alike_customers', (db) =>
         where centre_id = ${placeholder('centreId')} and term = any(${placeholder('terms')}::text[])))`,
     )
     .orderBy(customers.id)
-    .for('key share'),
+    .for('update'),
 );
+
+/** One person is one email, or else one whole number unless their emails differ. A name alone is nobody known. */
+export async function lockSamePerson(tx: Db, centre: CentreRow, typed: CustomerDetails) {
+  const { name, phone, email } = typed;
+  if (!phone && !email) return undefined;
+  const country = countryOf(centre);
+  const [, alike] = await together(
+    phone && lockNumber(tx, { number: `${centre.id} ${phoneKeyOf(phone, country)}` }),
+    lockAlike(tx, {
+      centreId: centre.id,
+      terms: [email && keyOf(email), phone && endingOf(phone)].filter(Boolean),
+    }),
+  );
+  const ofPhone = alike.filter((one) => phone && hasPhone(one, phone, country) && !haveTwoEmails(one, typed));
+  return (
+    alike.find((one) => email && one.email === email) ??
+    ofPhone.find((one) => hasName(one, name)) ??
+    ofPhone[0]
+  );
+}
+
+async function lockPicked(tx: Db, centreId: string, id: string, typed: CustomerDetails) {
+  const [picked] = await lockReached(tx, [id]);
+  if (picked?.centreId !== centreId || !picked.name)
+    throw invalidField('customerId', 'That customer is no longer known here. Book them as a new one.');
+  if (haveTwoEmails(picked, typed))
+    throw invalidField('email', `${picked.name} has another email. Change it on their page first.`);
+  if (!picked.email) await requireOwnEmail(tx, picked, typed.email);
+  return picked;
+}
+
+/** An email that `lockAddressee` has locked can belong to one customer of a centre. */
+export async function requireOwnEmail(tx: Db, { id, centreId }: CustomerRow, email: string | null) {
+  if (!email) return;
+  const holders = await tx.select().from(customers).where(eq(customers.email, email));
+  const other = holders.find((one) => one.centreId === centreId && one.id !== id);
+  if (other)
+    throw invalidField('email', `${other.name} has this email. If they are one person, merge the two.`);
+}
 
 const insertCustomer = statement('insert_customer', (db) =>
   withTerms(db)
@@ -47,63 +110,35 @@ const insertCustomer = statement('insert_customer', (db) =>
     .values({
       id: placeholder('id'),
       centreId: placeholder('centreId'),
-      personId: placeholder('personId'),
       name: placeholder('name'),
       phone: placeholder('phone'),
       email: placeholder('email'),
     }),
 );
 
-/** One person is one email; else one phone, unless its emails differ; else a name with nothing beside it. */
-function personAmong(alike: Awaited<ReturnType<typeof lockAlike>>, { name, phone, email }: CustomerDetails) {
-  const ofEmail = email && alike.find((other) => other.email === email);
-  if (ofEmail) return ofEmail;
-  if (!phone)
-    return email
-      ? undefined
-      : alike.find((other) => keyOf(other.name ?? '') === keyOf(name) && !other.phone && !other.email);
-  const ofPhone = alike.filter((other) => other.phone && phoneKeyOf(other.phone) === phoneKeyOf(phone));
-  const hasAnotherEmail = (personId: string) =>
-    email && alike.some((other) => other.personId === personId && other.email);
-  return ofPhone.find(({ personId }) => !hasAnotherEmail(personId));
-}
-
-/** Returns the id of the customer with exactly these details. */
-export async function findOrAddCustomer({ tx, now }: Write, centreId: string, details: CustomerDetails) {
-  const { name, phone, email } = details;
-  const terms = [keyOf(name), email && keyOf(email), phone && phoneKeyOf(phone)].filter(Boolean);
-  const alike = await lockAlike(tx, { centreId, terms });
-  const known = alike.find((other) => other.name === name && other.phone === phone && other.email === email);
-  if (known) return known.id;
-  const id = newId(now());
-  const personId = personAmong(alike, details)?.personId ?? id;
-  await insertCustomer(tx, {
-    id,
-    centreId,
-    personId,
-    ...details,
-    ...termValues([{ centreId, ownerId: id, ...details }]),
-  });
-  return id;
-}
-
-/** So that a misspelling which has been corrected is not suggested again. */
-export async function forgetUnusedCustomers(tx: Db, ids: string[]) {
-  const isOneOfThem = inArray(customers.id, ids);
-  await tx
-    .select({ id: customers.id })
-    .from(customers)
-    .where(isOneOfThem)
-    .orderBy(customers.id)
-    .for('update');
-  const theirBookings = tx.select().from(bookings).where(eq(bookings.customerId, customers.id));
-  const theirSeries = tx.select().from(series).where(eq(series.customerId, customers.id));
-  const unused = await tx
-    .delete(customers)
-    .where(and(isOneOfThem, notExists(theirBookings), notExists(theirSeries)))
-    .returning();
-  await removeTerms(
-    tx,
-    unused.map(({ id }) => id),
+/** A known customer keeps their name. The number that they gave last is the one to ring. */
+function withTyped(known: CustomerRow, { name, phone, email }: CustomerDetails, country: Country) {
+  const all = combine([known, { ...NO_DETAILS, name, phone, email }], country);
+  const latest = phonesOf(all).find(
+    (one) => phone && phoneKeyOf(one, country) === phoneKeyOf(phone, country),
   );
+  return latest ? { ...all, phone: latest, otherPhones: phonesOf(all).filter((one) => one !== latest) } : all;
+}
+
+/** The customer that staff picked, or that the details mean, or else a new one. */
+export async function findOrAddCustomer(
+  w: Write,
+  centre: CentreRow,
+  typed: Typed,
+  pickedId?: string | null,
+): Promise<Holder> {
+  // A suggestion may be a player who has only booked in the app, whom the email then finds.
+  const known =
+    pickedId && pickedId !== typed.userId
+      ? await lockPicked(w.tx, centre.id, pickedId, typed)
+      : await lockSamePerson(w.tx, centre, typed);
+  if (known) return changeCustomer(w, known, withTyped(known, typed, countryOf(centre)));
+  const row = { ...typed, id: newId(w.now()), centreId: centre.id };
+  await insertCustomer(w.tx, { ...row, ...termValues([{ ...row, ownerId: row.id }]) });
+  return { customerId: row.id, userId: typed.userId };
 }

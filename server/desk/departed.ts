@@ -1,74 +1,76 @@
 // What becomes of the desk's bookings and details when their account is deleted or suspended.
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { takeOutOfAccount } from '../bookings/change';
 import { eraseStaffText } from '../bookings/erase';
 import { only, type Db } from '../db/database';
 import { bookings, customers, users } from '../db/schema';
-import { notify } from '../notifications/notify';
+import { noticesTo, notifyAll } from '../notifications/notify';
 import { hintDesk } from '../schedule/hints';
 import type { Services } from '../services';
-import { removeTerms, replaceTerms } from '../users/search-terms';
+import { removeTerms } from '../users/search-terms';
 import { runWrite, type Write } from '../writes/write';
-import { eraseCustomers, lockCustomers } from './erase';
+import type { CustomerRow } from './customer-details';
+import { idsOf, isAnyOf, lockCustomers, saveCustomers } from './customer-rows';
+import { eraseCustomers, eraseNotesOf } from './erase';
 
-type CustomerRow = typeof customers.$inferSelect;
+type BookingRow = typeof bookings.$inferSelect;
 
-const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
-
-export const lockCustomersOf = (tx: Db, email: string) => lockCustomers(tx, eq(customers.email, email));
+export const lockCustomersOf = (tx: Db, ...emails: string[]) =>
+  lockCustomers(tx, inArray(customers.email, emails));
 
 /** The email goes at once, or the next sign-in would take the bookings back. The name and phone go later. */
 export async function dropEmailOf(w: Write, locked: CustomerRow[]) {
   if (locked.length === 0) return;
-  await w.tx
-    .update(customers)
-    .set({ email: null, isToErase: true })
-    .where(inArray(customers.id, idsOf(locked)));
-  await replaceTerms(
+  await saveCustomers(
     w.tx,
-    locked.map((row) => ({ ...row, ownerId: row.id, email: null })),
+    locked.map((row) => ({ ...row, email: null, isToErase: true })),
   );
   for (const centreId of new Set(locked.map(({ centreId }) => centreId))) hintDesk(w, centreId);
 }
 
-/** Takes an account's locked desk bookings out of it, and tells each centre's staff. */
-export async function keepDeskBookings(w: Write, userId: string, standing: (typeof bookings.$inferSelect)[]) {
+/** Takes the locked desk bookings of these accounts out of them, and tells each centre's staff. */
+export async function keepDeskBookings(w: Write, userIds: string | string[], standing: BookingRow[]) {
   if (standing.length === 0) return;
   const centreIds = [...new Set(standing.map(({ centreId }) => centreId))];
-  const soonestFirst = standing.toSorted((a, b) => a.startAt.getTime() - b.startAt.getTime());
-  const groups = centreIds.map((id) => soonestFirst.filter(({ centreId }) => centreId === id));
+  const byAccountAndCentre = new Map<string, BookingRow[]>();
+  for (const one of standing.toSorted((a, b) => a.startAt.getTime() - b.startAt.getTime())) {
+    const key = `${one.userId} ${one.centreId}`;
+    byAccountAndCentre.set(key, [...(byAccountAndCentre.get(key) ?? []), one]);
+  }
+  const groups = [...byAccountAndCentre.values()];
   await takeOutOfAccount(w, groups);
 
   const staff = await w.tx
     .select({ id: users.id, centreId: users.staffCentreId })
     .from(users)
-    .where(and(inArray(users.staffCentreId, centreIds), ne(users.id, userId)));
-  for (const group of groups) {
+    .where(and(inArray(users.staffCentreId, centreIds), notInArray(users.id, [userIds].flat())));
+  const notices = groups.flatMap((group) => {
     const first = only(group);
-    await notify(w, idsOf(staff.filter(({ centreId }) => centreId === first.centreId)), {
+    return noticesTo(idsOf(staff.filter(({ centreId }) => centreId === first.centreId)), {
       type: 'customer_left',
       bookingId: first.id,
       followingCount: group.length - 1,
     });
-  }
+  });
+  await notifyAll(w, notices);
 }
 
 /** The centre has no booking ahead for this person, and nothing to refund them. */
 const isNoLongerNeeded = (now: Date) => sql`${customers.isToErase} and not exists (
-  select from customers same join bookings on bookings.customer_id = same.id
-  where same.person_id = customers.person_id and same.is_to_erase
+  select from bookings where bookings.customer_id = customers.id
     and (bookings.status = 'confirmed' and bookings.end_at > ${now} or bookings.due_cents < 0))`;
 
 async function eraseUnneeded(w: Write, lockedIds: string[]) {
-  await eraseCustomers(w, sql`${inArray(customers.id, lockedIds)} and ${isNoLongerNeeded(w.now())}`);
+  const isDue = sql`${isAnyOf(sql`customers.id`, lockedIds)} and ${isNoLongerNeeded(w.now())}`;
+  await eraseCustomers(w, await lockCustomers(w.tx, isDue));
 }
 
 /** For a deletion: what any desk typed on the account's bookings, and what it found the account by. */
 export async function eraseDeskDetails(w: Write, { id, email }: Pick<Me, 'id' | 'email'>) {
   const own = await lockCustomersOf(w.tx, email);
   await dropEmailOf(w, own);
-  await eraseStaffText(w, inArray(bookings.customerId, idsOf(own)));
+  await eraseNotesOf(w, idsOf(own));
   await eraseStaffText(w, eq(bookings.userId, id));
   await eraseUnneeded(w, idsOf(own));
   await removeTerms(w.tx, [id]);

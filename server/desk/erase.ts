@@ -1,38 +1,69 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import type { Erasure } from '../../src/types/api/customers';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
 import { eraseStaffText } from '../bookings/erase';
 import type { Db } from '../db/database';
-import { bookings, customers } from '../db/schema';
-import { found } from '../refusal';
+import { newId } from '../db/ids';
+import { customers, erasures, series } from '../db/schema';
+import { toStaffOf } from '../live/hints';
+import { found, notFound } from '../refusal';
 import { hintDesk } from '../schedule/hints';
-import { removeTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
+import { NO_DETAILS, type CustomerRow } from './customer-details';
+import { idsOf, isAnyOf, lockReached, readReached, saveCustomers } from './customer-rows';
+import { logErasure } from './erasure-log';
 
-/** The strongest lock, so that it waits for whoever is booking for one of them. */
-export const lockCustomers = (tx: Db, which: SQL) =>
-  tx.select().from(customers).where(which).orderBy(customers.id).for('update');
-
-/** Their bookings and entries stay, for the diary and the takings. */
-export async function eraseCustomers(w: Write, which: SQL) {
-  const erased = await lockCustomers(w.tx, which);
-  if (erased.length === 0) return;
-  const ids = erased.map(({ id }) => id);
+export async function eraseNotesOf(w: Write, customerIds: string[]) {
   await w.tx
-    .update(customers)
-    .set({ name: null, phone: null, email: null, isToErase: false })
-    .where(inArray(customers.id, ids));
-  await removeTerms(w.tx, ids);
-  await eraseStaffText(w, inArray(bookings.customerId, ids));
-  for (const centreId of new Set(erased.map(({ centreId }) => centreId))) hintDesk(w, centreId);
+    .update(series)
+    .set({ note: null })
+    .where(isAnyOf(sql`customer_id`, customerIds));
+  await eraseStaffText(w, isAnyOf(sql`bookings.customer_id`, customerIds));
 }
 
-/** Erases every way that this centre's desk has typed the person. */
-export async function eraseCustomer(w: Write, staff: Me, id: string) {
-  const { centreId, personId } = found(
-    (await w.tx.select().from(customers).where(eq(customers.id, id)))[0],
-    'customer',
+/** Erases locked customers. Their bookings and entries stay, for the diary and the takings. */
+export async function eraseCustomers(w: Write, locked: CustomerRow[]) {
+  const { tx } = w;
+  const erased = locked.filter(({ name }) => name !== null);
+  if (erased.length === 0) return;
+  const ids = idsOf(erased);
+  await saveCustomers(
+    tx,
+    erased.map((row) => ({ ...row, ...NO_DETAILS, isToErase: false })),
   );
-  requireStaffOf(staff, centreId);
-  await eraseCustomers(w, eq(customers.personId, personId));
+  await eraseNotesOf(w, ids);
+
+  // A backup from before a merge holds the person under each of their ids.
+  const mergedIn = await tx
+    .select({ id: customers.id })
+    .from(customers)
+    .where(isAnyOf(sql`merged_into_id`, ids));
+  w.enqueue(logErasure, { erasedCustomerIds: [...ids, ...idsOf(mergedIn)] });
+
+  const centreIds = [...new Set(erased.map(({ centreId }) => centreId))].sort();
+  const revision = newId(w.now());
+  await tx
+    .insert(erasures)
+    .values(centreIds.map((centreId) => ({ centreId, revision })))
+    .onConflictDoUpdate({ target: erasures.centreId, set: { revision } });
+  for (const centreId of centreIds) {
+    hintDesk(w, centreId);
+    w.hint(toStaffOf(centreId), { topic: 'erasures' });
+  }
 }
+
+export async function eraseCustomer(w: Write, staff: Me, id: string, namesakeIds: string[] = []) {
+  const { centreId } = found(await readReached(w.tx, id), 'customer');
+  requireStaffOf(staff, centreId);
+  const locked = await lockReached(w.tx, [id, ...namesakeIds]);
+  if (locked.some((one) => one.centreId !== centreId)) throw notFound('customer');
+  await eraseCustomers(w, locked);
+}
+
+export const listErasures = (db: Db, { role, staffCentreId }: Me): Promise<Erasure[]> =>
+  db
+    .select()
+    .from(erasures)
+    .where(role === 'admin' ? undefined : eq(erasures.centreId, staffCentreId ?? ''))
+    .orderBy(erasures.centreId);

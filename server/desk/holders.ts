@@ -14,12 +14,14 @@ export const holderEmail = sql<
   string | null
 >`case when customers.id is null then users.email else customers.email end`;
 
-/** The no-shows at a centre of an account, and of everything that the desk has typed for one person. */
-export function noShowsOf(who: { centreId: SQL; userId: SQL; personId: SQL }, before = sql`'infinity'`) {
+export const lastDateOfCustomer = sql<string | null>`(select opening_day::text from bookings latest
+  where latest.customer_id = customers.id order by latest.end_at desc limit 1)`;
+
+/** The no-shows at a centre of an account and of a customer, who are one person. */
+export function noShowsOf(who: { centreId: SQL; userId: SQL; customerId: SQL }, before = sql`'infinity'`) {
   const isMissed = sql`missed.is_no_show and missed.start_at < ${before}`;
   return sql<number>`((select count(*) from bookings missed
       where missed.user_id = ${who.userId} and missed.centre_id = ${who.centreId} and ${isMissed})
-    + case when ${who.personId} is null then 0 else (select count(*) from customers same
-      join bookings missed on missed.customer_id = same.id
-      where same.person_id = ${who.personId} and ${isMissed} and (missed.user_id = ${who.userId}) is not true) end)::int`;
+    + case when ${who.customerId} is null then 0 else (select count(*) from bookings missed
+      where missed.customer_id = ${who.customerId} and ${isMissed} and (missed.user_id = ${who.userId}) is not true) end)::int`;
 }

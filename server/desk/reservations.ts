@@ -11,13 +11,13 @@ import { bookings, customers, matches, pitches, users } from '../db/schema';
 import { lastMethod } from '../ledger/entries';
 import { MINUTE_MS, type Hours, type Span } from '../time';
 import { nameOfUser } from '../users/names';
+import { clashColumns, clashOf } from './clash';
 import { holderEmail, holderName, noShowsOf } from './holders';
-import { isWithinHours } from './hours';
 
 const whose = {
   centreId: sql`bookings.centre_id`,
   userId: sql`bookings.user_id`,
-  personId: sql`customers.person_id`,
+  customerId: sql`bookings.customer_id`,
 };
 
 const selectReservations = (db: Db) =>
@@ -26,11 +26,10 @@ const selectReservations = (db: Db) =>
       id: bookings.id,
       pitchId: bookings.pitchId,
       pitchName: pitches.name,
-      isPitchActive: pitches.active,
       startAt: bookings.startAt,
       endAt: bookings.endAt,
       date: bookings.openingDay,
-      isOutsideHours: bookings.isOutsideHours,
+      ...clashColumns,
       priceCents: bookings.priceCents,
       currency: bookings.currency,
       paidCents: bookings.paidCents,
@@ -42,6 +41,7 @@ const selectReservations = (db: Db) =>
       settledBy: nameOfUser(sql`bookings.settled_by_id`),
       status: bookings.status,
       cancelReason: bookings.cancelReason,
+      movedAt: bookings.movedAt,
       note: bookings.note,
       matchId: matches.id,
       userId: bookings.userId,
@@ -72,14 +72,6 @@ interface Setting {
   open?: Span;
 }
 
-/** Why a booking that has not ended no longer fits, since its pitch was closed or the hours changed. */
-function clashOf(row: Row, span: Span, { centre, now, open }: Setting): Reservation['clash'] {
-  if (row.status !== 'confirmed' || span.end <= now.getTime()) return null;
-  if (!row.isPitchActive) return 'pitch_inactive';
-  if (row.isOutsideHours || (open && span.start >= open.start && span.end <= open.end)) return null;
-  return isWithinHours(centre, span) ? null : 'outside_hours';
-}
-
 function toCustomer(row: Row): Reservation['customer'] {
   const isErased = row.customerId !== null && !row.isErasable;
   return {
@@ -108,12 +100,13 @@ function toReservation(row: Row, setting: Setting): Reservation {
   const { centre, now } = setting;
   const span = { start: row.startAt.getTime(), end: row.endAt.getTime() };
   const customer = toCustomer(row);
+  const clash: Reservation['clash'] = clashOf(row, span, setting);
   const { id: centreId, name: centreName, addressText, timezone } = centre;
   return Object.assign(toBooking(Object.assign(row, { centreId, centreName, addressText, timezone }), now), {
     bookedBy: { userId: customer.userId ?? customer.id, displayName: customer.name, email: customer.email },
     date: row.date,
     hasEnded: row.endAt <= now,
-    clash: clashOf(row, span, setting),
+    clash,
     isDesk: row.customerId !== null,
     minutes: (span.end - span.start) / MINUTE_MS,
     customer,
@@ -122,6 +115,7 @@ function toReservation(row: Row, setting: Setting): Reservation {
     settlement: { state: stateOf(row), byName: row.settledBy, at: row.settledAt?.toISOString() ?? null },
     isNoShow: row.isNoShow,
     isWaived: row.isWaived,
+    isToldByApp: row.userId !== null,
     isChangeable: isChangeable(row, now),
   });
 }

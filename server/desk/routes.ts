@@ -1,7 +1,7 @@
 import { listOf, pageOf } from '../../src/types/api/common';
+import { Suggestion } from '../../src/types/api/customers';
 import {
   ChangedReservation,
-  Customer,
   CustomerQuery,
   EndingSeries,
   ExtendBody,
@@ -24,8 +24,8 @@ import type { Services } from '../services';
 import { bookAtDesk } from './book';
 import { changeBooking } from './change';
 import { readCustomerPage } from './customer-page';
+import { customerRoutes } from './customer-routes';
 import { readClashes, readDay } from './day';
-import { eraseCustomer } from './erase';
 import { readFeed } from './feed';
 import { previewFollowing } from './following';
 import { moveBooking } from './move';
@@ -63,7 +63,7 @@ function readingRoutes(api: Api, services: Services) {
     '/centres/:id/customers',
     forStaff('Known customers, by name, phone or email', {
       querystring: CustomerQuery,
-      response: replyWith(listOf(Customer)),
+      response: replyWith(listOf(Suggestion)),
     }),
     async (request) => ({
       items: await suggestCustomers(services, request, request.params.id, request.query.q),
@@ -159,15 +159,10 @@ function writingRoutes(api: Api) {
     forStaff('Let a series end without more warning', { response: NO_REPLY }),
     ({ write, user, params }) => write((w) => dismissSeries(w, user, params.id)),
   );
-
-  api.delete(
-    '/customers/:id',
-    forStaff('Erase what the desk typed about a caller', { response: NO_REPLY }),
-    ({ write, user, params }) => write((w) => eraseCustomer(w, user, params.id)),
-  );
 }
 
 export function diaryRoutes(api: Api, services: Services) {
   readingRoutes(api, services);
   writingRoutes(api);
+  customerRoutes(api, services);
 }

@@ -1,16 +1,20 @@
 // Both searches start from `customer_terms`, and read a bounded number of rows whatever the history.
 import { sql, type SQL } from 'drizzle-orm';
-import type { Customer, FoundReservations } from '../../src/types/api/desk';
+import type { Suggestion } from '../../src/types/api/customers';
+import type { FoundReservations } from '../../src/types/api/desk';
 import { MAX_CUSTOMERS_SEARCHED, MAX_SUGGESTIONS } from '../../src/types/desk-rules';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
+import type { CentreRow } from '../centres/centres';
+import { countryOf } from '../centres/country';
 import { statement, type Db } from '../db/database';
 import { epochMs } from '../db/packed';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
-import { keyOf, phoneKeyOf, startsOf } from '../users/folding';
+import { rotationsOf } from '../users/folding';
 import { shownName } from '../users/names';
-import { noShowsOf } from './holders';
+import { lastDateOfCustomer, noShowsOf } from './holders';
+import { nationalStartsOf } from './phones';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
 
 const { placeholder } = sql;
@@ -27,9 +31,9 @@ const ownersMatching = (most: number) => sql`(select owner_id as id, min(term) a
       order by term limit ${sql.raw(String(most * TERMS_PER_OWNER))}) terms
   group by owner_id order by 2, 1 desc limit ${sql.raw(String(most))}) owners`;
 
-const searchValues = (centre: string, q: string) => ({
-  centreId: centre,
-  starts: startsOf(q),
+const searchValues = (centre: Pick<CentreRow, 'id' | 'country' | 'timezone'>, q: string) => ({
+  centreId: centre.id,
+  starts: [...new Set([...rotationsOf(q), ...nationalStartsOf(q, countryOf(centre))])],
   lastCharacter: '\u{10FFFF}',
 });
 
@@ -41,9 +45,9 @@ const selectSuggestions = statement('select_suggestions', (db) =>
       name: sql<string>`coalesce(customers.name, ${shownName})`,
       phone: sql<string | null>`customers.phone`,
       email: sql<string | null>`coalesce(customers.email, users.email)`,
-      noShows: noShowsOf({ centreId, userId: sql`users.id`, personId: sql`customers.person_id` }),
+      noShows: noShowsOf({ centreId, userId: sql`users.id`, customerId: sql`customers.id` }),
       isErasable: sql<boolean>`customers.id is not null`,
-      personId: sql<string | null>`customers.person_id`,
+      lastDate: lastDateOfCustomer,
     })
     .from(
       sql`${ownersMatching(2 * MAX_SUGGESTIONS)}
@@ -53,29 +57,18 @@ const selectSuggestions = statement('select_suggestions', (db) =>
     .orderBy(sql`owners.term, owners.id desc`),
 );
 
-type Suggestion = Awaited<ReturnType<typeof selectSuggestions>>[number];
-
-const detailsOf = ({ phone, email, isErasable }: Suggestion) =>
-  [phone, email, isErasable].filter(Boolean).length;
-
-const saysAllOf = (one: Suggestion, other: Suggestion) =>
-  (other.personId ? one.personId === other.personId : one.userId === other.userId) &&
-  keyOf(one.name) === keyOf(other.name) &&
-  (!other.phone || phoneKeyOf(other.phone) === phoneKeyOf(one.phone ?? '')) &&
-  (!other.email || other.email === one.email);
-
 export async function suggestCustomers(
   services: Services,
-  { user }: Caller,
-  centre: string,
+  caller: Caller,
+  id: string,
   q: string,
-): Promise<Customer[]> {
-  requireStaffOf(user, centre);
+): Promise<Suggestion[]> {
+  requireStaffOf(caller.user, id);
+  const { centre } = await readVenue(services, caller, id);
   const all = await selectSuggestions(services.database.db, searchValues(centre, q));
-  const fullestFirst = [...all].sort((a, b) => detailsOf(b) - detailsOf(a));
-  return all
-    .filter((one) => fullestFirst.find((other) => saysAllOf(other, one)) === one)
-    .slice(0, MAX_SUGGESTIONS);
+  // A player whom the desk has booked for too is offered once, as its customer.
+  const atDesk = new Set(all.filter(({ isErasable }) => isErasable).map(({ userId }) => userId));
+  return all.filter((one) => !atDesk.has(one.id)).slice(0, MAX_SUGGESTIONS);
 }
 
 const selectOwners = statement('select_owners', (db) =>
@@ -120,7 +113,7 @@ export async function searchBookings(
   const { db } = services.database;
   const now = services.now();
   const { centre } = await readVenue(services, caller, id);
-  const owners = await selectOwners(db, searchValues(id, q));
+  const owners = await selectOwners(db, searchValues(centre, q));
   const ownerIds = owners.slice(0, MAX_CUSTOMERS_SEARCHED).map((owner) => owner.id);
 
   const fromNow = { centreId: id, ownerIds, endAt: now, id: AFTER_EVERY_ID };

@@ -5,6 +5,14 @@ import { sendOnCommit, toStaffOf } from '../live/hints';
 
 /** Gives an account the bookings that a desk made for its address before it existed. Lock its mailbox first. */
 export async function claimDeskBookings(tx: Db, userId: string, email: string) {
+  // Waits for a desk that is booking for one of them by their phone alone, and so has not locked the mailbox.
+  const own = await tx
+    .select({ id: customers.id })
+    .from(customers)
+    .where(eq(customers.email, email))
+    .orderBy(customers.id)
+    .for('update');
+  if (own.length === 0) return;
   const claimed = await tx
     .update(bookings)
     .set({ userId })

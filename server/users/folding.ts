@@ -30,30 +30,27 @@ const toTerm = (words: string[]) => [...words.join('')].slice(0, MAX_TERM_LENGTH
 
 export const keyOf = (text: string) => toTerm(wordsOf(text));
 
-/** The end of a number is the same with or without its country's code. */
-export const phoneKeyOf = (phone: string) => phone.replace(/\D/g, '').replace(/^0+/, '').slice(-8);
-
 /** The text from each of its words on, and round again, so that the order of two names does not matter. */
-const rotationsOf = (text: string) =>
+export const rotationsOf = (text: string) =>
   wordsOf(text).map((_, index, words) => toTerm([...words.slice(index), ...words.slice(0, index)]));
 
 export interface Searchable {
   name: string | null;
   phone?: string | null;
   email: string | null;
+  otherNames?: string[];
+  otherPhones?: string[];
+}
+
+function endingsOf(phone: string) {
+  const digits = phone.replace(/\D/g, '');
+  return [...digits]
+    .map((_, index) => digits.slice(index))
+    .filter(({ length }) => length >= PHONE_DIGITS.min);
 }
 
 /** A search looks for the start of a term, so one starts at each word, and at each digit of a phone. */
-export function termsOf({ name, phone, email }: Searchable) {
-  const digits = phone?.replace(/\D/g, '') ?? '';
-  const endings = [...digits]
-    .map((_, index) => digits.slice(index))
-    .filter(({ length }) => length >= PHONE_DIGITS.min);
-  return [...new Set([...rotationsOf(name ?? ''), ...rotationsOf(email ?? ''), ...endings])];
-}
-
-/** What a term may start with, to match a search. */
-export function startsOf(typed: string) {
-  const phoneKey = /^[\d\s()+./\p{Pd}]+$/u.test(typed) && phoneKeyOf(typed);
-  return [...new Set([...rotationsOf(typed), ...(phoneKey ? [phoneKey] : [])])];
+export function termsOf({ name, phone, email, otherNames = [], otherPhones = [] }: Searchable) {
+  const texts = [name ?? '', email ?? '', ...otherNames].flatMap(rotationsOf);
+  return [...new Set([...texts, ...[phone ?? '', ...otherPhones].flatMap(endingsOf)])];
 }

@@ -33,7 +33,10 @@ const addTerms = statement('insert_terms', (db) =>
 );
 
 export const removeTerms = (tx: Db, ownerIds: string[]) =>
-  tx.delete(customerTerms).where(inArray(customerTerms.ownerId, ownerIds)).returning();
+  tx
+    .delete(customerTerms)
+    .where(sql`owner_id = any(${sql.param(ownerIds)}::text[])`)
+    .returning();
 
 /** Replaces the terms of locked customers. */
 export async function replaceTerms(tx: Db, owners: TermOwner[]) {

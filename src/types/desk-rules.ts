@@ -14,6 +14,7 @@ export const SERIES_WARNING_WEEKS = 4;
 /** How far ahead staff are given a list of the bookings that a change of hours has left outside. */
 export const CLASH_WEEKS = 8;
 export const MAX_SUGGESTIONS = 8;
+export const MAX_NAMESAKES = 20;
 export const MAX_CUSTOMERS_SEARCHED = 50;
 
 export const ERASED_CUSTOMER = 'Erased customer';

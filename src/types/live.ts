@@ -9,6 +9,8 @@ export type Topic =
   | 'schedule'
   /** The reservations, blocks and clashes of the centre `id`. */
   | 'desk'
+  /** A caller was erased, so stored copies must go. */
+  | 'erasures'
   /** Who works at the centre `id`. */
   | 'staff'
   /** The booking `id`, and the user's list of bookings. */

@@ -1,32 +1,48 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { centreKey } from './centres';
 import { key } from './columns';
 
-// A row for each way that the desk has typed someone, so that a booking keeps its own name. Erasing blanks it.
+// One person whom a centre's desk has booked for. Erasing or merging blanks the row.
 export const customers = pgTable(
   'customers',
   {
     id: key('id').primaryKey(),
     centreId: centreKey().notNull(),
-    // Shared by the rows that mean one person.
-    personId: key('person_id').notNull(),
     name: text('name'),
     phone: text('phone'),
     email: key('email'),
+    // Whatever else the desk has typed for them.
+    otherNames: jsonb('other_names').$type<string[]>().notNull().default([]),
+    otherPhones: jsonb('other_phones').$type<string[]>().notNull().default([]),
     // Their account is gone or suspended, so the rest is erased once the centre no longer needs it.
     isToErase: boolean('is_to_erase').notNull().default(false),
+    // Where this id now leads. That row is never a merged one.
+    mergedIntoId: key('merged_into_id').references((): AnyPgColumn => customers.id, { onDelete: 'cascade' }),
+    // 0.3 kept a row for each spelling, and tied them by this. The first start sorts those out, and clears it.
+    earlierPersonId: key('earlier_person_id'),
   },
   (customer) => [
-    index('customers_person').on(customer.personId),
     index('customers_email')
       .on(customer.email)
       .where(sql`email is not null`),
     index('customers_to_erase')
-      .on(customer.personId)
+      .on(customer.id)
       .where(sql`is_to_erase`),
+    index('customers_merged')
+      .on(customer.mergedIntoId)
+      .where(sql`merged_into_id is not null`),
+    index('customers_unsorted')
+      .on(customer.centreId)
+      .where(sql`earlier_person_id is not null`),
   ],
 );
+
+// Each erasure at a centre renews its revision, by which a device knows that what it has stored must go.
+export const erasures = pgTable('erasures', {
+  centreId: centreKey().primaryKey(),
+  revision: text('revision').notNull(),
+});
 
 // The search's index, which users/search-terms.ts keeps.
 export const customerTerms = pgTable(

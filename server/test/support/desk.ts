@@ -53,3 +53,12 @@ export const moveBody = ({ pitchId, localDate, localStart }, changes = {}) => ({
   minutes: 60,
   ...changes,
 });
+
+/** Marks a no-show at its start, and puts the clock back. */
+export async function miss(world, { id, startAt }) {
+  const now = world.services.now();
+  world.setNow(startAt);
+  const marked = await world.admin.put(`/bookings/${id}/settlement`, { state: 'no_show' });
+  world.setNow(now);
+  return marked;
+}

@@ -20,7 +20,7 @@ import { Contact } from './users';
 
 const settlementState = z.enum(SETTLEMENT_STATES, `Choose ${SETTLEMENT_STATES.join(', ')}.`);
 
-/** A name, phone and email as the desk typed them, or else a player who has booked in the app. */
+/** A person whom the desk has booked for, or else a player who has booked in the app. */
 export const Customer = z.object({
   id: text,
   userId: text.nullable().describe('The account in whose app the bookings show'),
@@ -43,7 +43,7 @@ export const Reservation = Booking.omit({ toPlayersCents: true }).extend({
   bookedBy: Contact.describe('For a caller without an account, `userId` is the customer’s id'),
   date: clockText.describe('The opening day that it belongs to, whatever the hours have become'),
   hasEnded: z.boolean(),
-  clash: z.enum(['outside_hours', 'pitch_inactive']).nullable(),
+  clash: z.enum(['outside_hours', 'pitch_inactive', 'closure']).nullable(),
   isDesk: z.boolean(),
   minutes: count,
   customer: Customer,
@@ -58,6 +58,12 @@ export const Reservation = Booking.omit({ toPlayersCents: true }).extend({
   }),
   isNoShow: z.boolean(),
   isWaived: z.boolean(),
+  isToldByApp: z
+    .boolean()
+    .optional()
+    .describe(
+      'It is in an account, also after its customer was erased. Staff must tell anyone else themselves',
+    ),
   isChangeable: z.boolean().describe('Whether staff can still move or cancel it'),
 });
 export type Reservation = z.infer<typeof Reservation>;
@@ -115,7 +121,7 @@ const yesOrNo = z.boolean('Use true or false.');
 const skipClashes = yesOrNo.default(false).describe('Book whatever is free, if anything is');
 const note = typed(readNote).nullish();
 
-const CustomerBody = z.object(
+export const CustomerBody = z.object(
   {
     name: typed(readCustomerName),
     phone: typed(readPhone).nullable().default(null),
@@ -129,6 +135,11 @@ export const ReservationBody = z.object({
   pitchIds,
   ...when,
   customer: CustomerBody,
+  customerId: id
+    .nullish()
+    .describe(
+      'A known customer. Without it, their email or whole phone number finds them, and a name never does',
+    ),
   priceCents: priceCents.optional().describe('For each booking. Without it, each gets its own proposal'),
   note,
   repeat: z.object({ everyWeeks, until: date }, 'Say how often, and until when.').nullish(),
@@ -172,6 +183,11 @@ export const SettlementBody = z.object({ state: settlementState });
 
 export const ReservationChangesBody = z.object({
   customer: CustomerBody.optional().describe('Of a desk booking'),
+  customerId: id
+    .nullish()
+    .describe(
+      'With `customer`: the booking’s own customer, to correct them; another, to give it to them; or null for someone else',
+    ),
   priceCents: priceCents.optional().describe('What was paid stays, so the rest is due or to refund'),
   note,
   following: yesOrNo.optional().describe('The rest of its series follows it, but for weeks changed alone'),

@@ -59,8 +59,35 @@ export const ROUTES = {
     arrange: regularAt('07:00'),
     params: ({ regular }) => ({ id: regular.series.id }),
   },
+  'GET /customers/{id}': {
+    allowed: STAFF,
+    arrange: regularAt('09:00'),
+    params: ({ regular }) => ({ id: regular.customer.id }),
+  },
+  'PATCH /customers/{id}': {
+    allowed: STAFF,
+    arrange: regularAt('10:00'),
+    params: ({ regular }) => ({ id: regular.customer.id }),
+    body: () => ({
+      name: 'Caller 3',
+      phone: '06 39 98 12 34',
+      email: 'third@example.com',
+      forget: ['Party'],
+    }),
+  },
+  'POST /customers/{id}/merge': {
+    allowed: STAFF,
+    arrange: async (scene, world) => ({
+      ...(await regularAt('01:00')(scene, world)),
+      other: (await regularAt('02:00')(scene, world)).regular,
+    }),
+    params: ({ regular }) => ({ id: regular.customer.id }),
+    body: ({ other }) => ({ otherId: other.customer.id }),
+  },
+  'GET /erasures': { allowed: ['otherStaff', ...STAFF] },
   'DELETE /customers/{id}': {
     allowed: STAFF,
+    query: ['also'],
     arrange: regularAt('08:00'),
     params: ({ regular }) => ({ id: regular.customer.id }),
   },

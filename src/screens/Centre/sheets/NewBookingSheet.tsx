@@ -19,6 +19,7 @@ import { BlockDialog } from './BlockDialogs';
 import { ClashingDates } from './ClashingDates';
 import { ContactFields, FieldRow, LengthPicker, NameField, NoteField, StartField } from './fields';
 import { NightNotice } from './NightNotice';
+import { retimed } from './retimed';
 import { Suggestions } from './Suggestions';
 import { useNewBooking } from './useNewBooking';
 
@@ -52,7 +53,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
   );
   const chosen = asChoices(form.field('pitchIds'));
   const where = namePitches(chosen.values, pitches);
-  if (space && isBlocking) return <BlockDialog space={space} pitchName={where} />;
+  if (space && isBlocking) return <BlockDialog space={retimed(day, space, request)} pitchName={where} />;
 
   function fillIn({ name, phone, email }: Customer) {
     form.field('name').onValueChange(name);
@@ -126,7 +127,9 @@ export function NewBookingSheet({ centre, day, space }: Props) {
       {quote?.isOutsideHours && (
         <Notice message="This is outside the opening hours. You can still book it." />
       )}
-      {refusal && !form.hasProblems && !form.failure && <Notice tone="warning" message={refusal.message} />}
+      {refusal && !form.hasProblems && !form.failure && (
+        <Notice isRefusal tone="warning" message={refusal.message} />
+      )}
       <ClashingDates
         clashes={clashes}
         pitches={day.pitches}

@@ -1,0 +1,45 @@
+import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import type { CustomerRecord } from '../../src/types/api/customers';
+import type { Me } from '../../src/types/api/users';
+import { ERASED_CUSTOMER, MAX_NAMESAKES } from '../../src/types/desk-rules';
+import { requireStaffOf } from '../auth/roles';
+import type { Db } from '../db/database';
+import { customers } from '../db/schema';
+import { found } from '../refusal';
+import { keyOf } from '../users/folding';
+import { namesOf } from './customer-details';
+import { isAnyOf, isReachedBy } from './customer-rows';
+import { lastDateOfCustomer } from './holders';
+
+const countBookings = (condition: SQL) =>
+  sql<number>`(select count(*)::int from bookings where customer_id = customers.id and ${condition})`;
+
+const selectRecords = (db: Db) =>
+  db
+    .select({
+      id: customers.id,
+      centreId: customers.centreId,
+      name: sql<string>`coalesce(name, ${ERASED_CUSTOMER})`,
+      phone: customers.phone,
+      email: customers.email,
+      otherNames: customers.otherNames,
+      otherPhones: customers.otherPhones,
+      isErased: sql<boolean>`name is null`,
+      bookingCount: countBookings(sql`true`),
+      noteCount: countBookings(sql`(note is not null or cancel_reason is not null)`),
+      lastDate: lastDateOfCustomer,
+    })
+    .from(customers);
+
+/** All that the desk holds on a customer, and on those who share a name with them. */
+export async function readCustomerRecord(db: Db, staff: Me, id: string): Promise<CustomerRecord> {
+  const own = found((await selectRecords(db).where(isReachedBy([id])))[0], 'customer');
+  requireStaffOf(staff, own.centreId);
+  const sharingName = sql`array(select owner_id from customer_terms
+    where centre_id = ${own.centreId} and ${isAnyOf(sql`term`, own.isErased ? [] : namesOf(own).map(keyOf))})`;
+  const namesakes = await selectRecords(db)
+    .where(and(eq(customers.id, sql`any(${sharingName})`), ne(customers.id, own.id)))
+    .orderBy(desc(customers.id))
+    .limit(MAX_NAMESAKES);
+  return { ...own, namesakes };
+}

@@ -1,0 +1,17 @@
+import type { Me } from '../../src/types/api/users';
+import { notify } from '../notifications/notify';
+import type { Write } from '../writes/write';
+
+/** The account that the desk has booked for hears once, of the first that is ahead and of how many follow it. */
+export async function tellOfBooked(
+  w: Write,
+  staff: Me,
+  userId: string | null,
+  booked: { id: string; startAt: Date; endAt: Date }[],
+) {
+  const [first, ...later] = booked
+    .filter(({ endAt }) => endAt > w.now())
+    .sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
+  if (first && userId && userId !== staff.id)
+    await notify(w, [userId], { type: 'booking_made', bookingId: first.id, followingCount: later.length });
+}
