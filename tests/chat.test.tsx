@@ -1,3 +1,5 @@
+import { fireEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { addMatch } from '../server/test/support/client';
 import { launch, launchAs, newRegular, newUser } from './support/app';
 import { device, setAppState, setNetwork, storedText } from './support/device';
@@ -76,4 +78,13 @@ test('what arrives in the background stays unread until the app is back', async 
   setAppState('active');
   await app.see('Where are you?');
   await app.waitFor(async () => expect(await unread()).toEqual([]));
+});
+
+test('a link in a message opens in the phone’s browser', async () => {
+  const { app, say } = await openChat();
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await say('The way in: www.example.com/gate, or call tel:0639981234');
+  fireEvent.press(await app.screen.findByRole('link', { name: 'www.example.com/gate' }));
+  expect(openURL.mock.calls).toEqual([['https://www.example.com/gate']]);
+  expect(app.screen.getAllByRole('link')).toHaveLength(1);
 });

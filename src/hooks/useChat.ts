@@ -18,7 +18,7 @@ export type Messages = Page<Message>;
 const readPage = (matchId: string, cursor?: string) =>
   api.get<Messages>(path`/matches/${matchId}/messages`, { cursor });
 
-/** A block or a deletion is hinted for every thread at once. This id matches that hint, and no new message's. */
+/** A block, a deletion or a removal is hinted for every thread at once. This id matches that hint, and no new message's. */
 const EVERY_THREAD: Hint = { topic: 'chat', id: '*' };
 
 /** Whether there are older messages than these, and the one with `id` is among them. */
@@ -109,8 +109,8 @@ export function useChatHistory(matchId: string, newest: Messages) {
   return { shown, pages };
 }
 
-/** A thread is read by being in view. */
-export function useReadThread(matchId: string, upToId: string | undefined) {
+/** A thread is read up to the newest message that has been in view. */
+export function useReadThread(matchId: string, upToId: number) {
   const client = useQueryClient();
   const [isInView, isInForeground, isOffline] = [useIsInView(), useIsInForeground(), useIsOffline()];
   const canTell = isInView && isInForeground && !isOffline;
@@ -118,7 +118,7 @@ export function useReadThread(matchId: string, upToId: string | undefined) {
     if (!canTell || !upToId) return;
     // Nobody waits for this. If it was not done, the mark stays and the next visit tries again.
     api
-      .send(['POST', path`/matches/${matchId}/chat/read`, { upToId }])
+      .send(['POST', path`/matches/${matchId}/chat/read`, { upToId: String(upToId) }])
       .then(() => noteThreadRead(client, matchId))
       .catch(reportError);
   }, [client, matchId, upToId, canTell]);

@@ -34,3 +34,13 @@ export function useModerationWrites() {
       change('Lifting the suspension', 'DELETE', path`/suspensions/${suspensionId}`),
   };
 }
+
+export function useRemoveMessage() {
+  const write = useWrite();
+  return (messageId: string) =>
+    write({
+      what: 'Removing the message',
+      request: ['DELETE', path`/messages/${messageId}`],
+      hints: [...follows, { topic: 'chat' }],
+    });
+}

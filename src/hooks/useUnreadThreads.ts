@@ -1,14 +1,23 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { UnreadThread } from '../types/api/chat';
+import { eraseStoredMessages } from '../contexts/chat/storedThreads';
+import type { OwnThreads, UnreadThread } from '../types/api/chat';
 import type { List } from '../types/api/common';
-import { useList } from './useServer';
+import { api } from './api';
+import { itemsOf, useRead } from './useServer';
 
 const queryKey = ['unread-threads'];
 
+async function readOwnThreads(client: QueryClient): Promise<List<UnreadThread>> {
+  const { items, removedMessageIds } = await api.get<OwnThreads>('/me/chats');
+  eraseStoredMessages(client, removedMessageIds);
+  return { items };
+}
+
 export const useUnreadThreads = () =>
-  useList<UnreadThread>({
+  useRead({
     queryKey,
-    url: '/me/chats',
+    queryFn: ({ client }) => readOwnThreads(client),
+    select: itemsOf<UnreadThread>,
     meta: {
       follows: [{ topic: 'chat' }, { topic: 'my-matches' }],
       stored: 'always',

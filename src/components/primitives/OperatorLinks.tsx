@@ -1,14 +1,13 @@
-import { Linking, StyleSheet } from 'react-native';
-import { showToast } from '../../contexts/display/toast';
+import { StyleSheet } from 'react-native';
+import { openLink } from '../../hooks/openLink';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { space, TARGET } from '../theme';
 import { Row, Tap } from './layout';
 import { Text } from './Text';
 
 function Link({ label, url }: { label: string; url: string }) {
-  const open = () => Linking.openURL(url).catch(() => showToast(`This device could not open ${url}.`));
   return (
-    <Tap role="link" repeats={false} onPress={open} style={styles.link}>
+    <Tap role="link" repeats={false} onPress={() => openLink(url)} style={styles.link}>
       <Text preset="caption" color="muted" style={styles.label}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { RADIUS, space, TARGET, useColors } from '../../components/theme';
+import { withLinks } from './links';
 
 const LOOKS = {
   theirs: { fill: 'surface', edge: 'line', ink: 'text', faintInk: 'muted' },
@@ -30,7 +31,7 @@ export function Bubble({ look, author, text, note }: Props) {
       )}
       <Row wraps style={styles.words}>
         <Text color={ink} style={styles.text}>
-          {text}
+          {withLinks(text)}
         </Text>
         <Text preset="small" color={faintInk} style={styles.note}>
           {note}

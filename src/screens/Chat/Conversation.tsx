@@ -5,7 +5,7 @@ import { Footer } from '../../components/primitives/Screen';
 import { Hint } from '../../components/primitives/Text';
 import { useAnnouncement } from '../../contexts/display/announcer';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import { useChatHistory, useReadThread, type Messages } from '../../hooks/useChat';
+import { useChatHistory, type Messages } from '../../hooks/useChat';
 import { useChatOutbox } from '../../hooks/useChatOutbox';
 import { useChatTransport, type Transport } from '../../hooks/useChatTransport';
 import { useDialog } from '../../hooks/useDialog';
@@ -35,7 +35,7 @@ function TransportNotice({ transport: { state, reconnect } }: { transport: Trans
 function useSpokenArrivals(latest: Message | undefined) {
   const me = useMe();
   const [openedAtId] = useState(latest?.id);
-  const isNews = latest && latest.id !== openedAtId && latest.userId !== me.id;
+  const isNews = latest && latest.id !== openedAtId && latest.userId !== me.id && !latest.isRemoved;
   useAnnouncement(isNews ? `${latest.displayName}: ${latest.text}` : undefined);
 }
 
@@ -52,7 +52,6 @@ export function Conversation({ matchId, thread, newest }: Props) {
   const transport = useChatTransport(matchId, thread);
   const { shown, pages } = useChatHistory(matchId, newest);
   const { outgoing, draft, saveDraft, send, sendAgain, discard } = useChatOutbox(matchId, shown, transport);
-  useReadThread(matchId, shown.items[0]?.id);
   useSpokenArrivals(shown.items[0]);
   useAnnouncement(outgoing.some(({ hasFailed }) => hasFailed) ? 'A message was not sent.' : undefined);
 
@@ -66,6 +65,7 @@ export function Conversation({ matchId, thread, newest }: Props) {
     <>
       <MessageList
         ref={list}
+        matchId={matchId}
         messages={shown.items}
         outgoing={outgoing}
         pages={pages}

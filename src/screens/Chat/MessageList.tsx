@@ -5,10 +5,12 @@ import { usePaging, type Pages } from '../../components/primitives/Content';
 import { Divider } from '../../components/primitives/layout';
 import { EmptyState } from '../../components/primitives/states';
 import { column, space } from '../../components/theme';
+import { useReadThread } from '../../hooks/useChat';
 import type { Outgoing } from '../../hooks/useChatOutbox';
 import { useMe } from '../../hooks/useMe';
 import type { Message } from '../../types/api/chat';
 import { MessageRow, OutgoingRow, type OutgoingActions } from './MessageRow';
+import { useNewestSeen } from './useNewestSeen';
 
 const RUN_WITHIN_MS = 5 * 60_000;
 /** Further than this from the end, the user is reading older messages and must not be moved. */
@@ -23,6 +25,7 @@ export interface MessageListHandle {
 
 interface Props {
   ref: Ref<MessageListHandle>;
+  matchId: string;
   /** Newest first, as is `outgoing`. */
   messages: Message[];
   outgoing: Outgoing[];
@@ -36,7 +39,7 @@ const followsOn = (message: Message, before: Message | undefined) =>
   before.localDate === message.localDate &&
   Date.parse(message.createdAt) - Date.parse(before.createdAt) < RUN_WITHIN_MS;
 
-export function MessageList({ ref, messages, outgoing, pages, actions, onReport }: Props) {
+export function MessageList({ ref, matchId, messages, outgoing, pages, actions, onReport }: Props) {
   const me = useMe();
   const list = useRef<FlatList<Item>>(null);
   const paging = usePaging(pages);
@@ -44,6 +47,9 @@ export function MessageList({ ref, messages, outgoing, pages, actions, onReport 
   const latestId = messages[0]?.id;
   /** Set while the user is away from the end. */
   const [left, setLeft] = useState<{ latestId?: string }>();
+  const [isAtEnd, setAtEnd] = useState(true);
+  const { seenId, watching } = useNewestSeen(isAtEnd ? latestId : undefined);
+  useReadThread(matchId, seenId);
 
   const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ showLatest }));
@@ -60,6 +66,7 @@ export function MessageList({ ref, messages, outgoing, pages, actions, onReport 
         isOwn={item.userId === me.id}
         startsDay={before?.localDate !== item.localDate}
         startsRun={!followsOn(item, before)}
+        canRemove={me.role === 'admin'}
         isChosen={item.id === chosenId}
         onChoose={setChosenId}
         onReport={onReport}
@@ -86,9 +93,11 @@ export function MessageList({ ref, messages, outgoing, pages, actions, onReport 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[column, styles.content]}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent: { contentOffset } }) =>
-          setLeft((before) => (contentOffset.y > NEAR_END ? (before ?? { latestId }) : undefined))
-        }
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setAtEnd(contentOffset.y <= space.m);
+          setLeft((before) => (contentOffset.y > NEAR_END ? (before ?? { latestId }) : undefined));
+        }}
+        {...watching}
         {...paging}
       />
       {left && (

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RemoveMessageButton } from '../../components/chat/RemoveMessageButton';
 import { Avatar } from '../../components/people/Avatar';
-import { Button } from '../../components/primitives/Button';
+import { Button, IconButton } from '../../components/primitives/Button';
 import { Divider, Row, Stack, Tap } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { space, TARGET } from '../../components/theme';
@@ -11,6 +12,7 @@ import type { Message } from '../../types/api/chat';
 import { DELETED_PLAYER } from '../../types/limits';
 import { formatDate } from '../../types/phrases';
 import { Bubble } from './Bubble';
+import { hasLinks } from './links';
 
 const DayMark = ({ date }: { date: string }) => (
   <Row style={styles.day}>
@@ -43,46 +45,68 @@ interface Props {
   startsDay: boolean;
   /** The first of several in a row by one player, which alone carries the name and the face. */
   startsRun: boolean;
+  canRemove: boolean;
   isChosen: boolean;
   onChoose(id: string | undefined): void;
   onReport(message: Message): void;
 }
 
-function TheirMessage({ message, startsRun, isChosen, onChoose, onReport }: Props) {
+function TheirMessage({ message, startsRun, canRemove, isChosen, onChoose, onReport }: Props) {
   const { id, displayName, text, localTime } = message;
   const toggle = () => onChoose(isChosen ? undefined : id);
   const isDeleted = displayName === DELETED_PLAYER;
+  const isErased = isDeleted || message.isRemoved;
   const face = isDeleted ? <Avatar name={displayName} /> : <Sender message={message} />;
+  const bubble = (
+    <View role="group" aria-label={`${displayName}: ${text}, ${localTime}`} style={styles.within}>
+      <Bubble
+        look={isErased ? 'erased' : 'theirs'}
+        author={startsRun ? displayName : undefined}
+        text={text}
+        note={localTime}
+      />
+    </View>
+  );
   return (
     <Row gap="xs" style={styles.theirs}>
       <View style={styles.face}>{startsRun && face}</View>
       <Stack grows style={styles.start}>
-        <Tap
-          aria-expanded={isChosen}
-          disabled={isDeleted}
-          repeats
-          onPress={toggle}
-          onLongPress={toggle}
-          style={styles.within}
-        >
-          <View role="group" aria-label={`${displayName}: ${text}, ${localTime}`}>
-            <Bubble
-              look={isDeleted ? 'erased' : 'theirs'}
-              author={startsRun ? displayName : undefined}
-              text={text}
-              note={localTime}
+        {/* A tap on a link opens it, and a screen reader cannot reach one inside a button. */}
+        {hasLinks(text) ? (
+          <View style={styles.withOptions}>
+            {bubble}
+            <IconButton
+              icon="report"
+              color="muted"
+              label={`Options for the message of ${displayName}`}
+              repeats
+              onPress={toggle}
             />
           </View>
-        </Tap>
-        {isChosen && !isDeleted && (
-          <Button
-            preset="quietDanger"
-            isCompact
-            writes
-            icon="report"
-            label="Report message"
-            onPress={() => onReport(message)}
-          />
+        ) : (
+          <Tap
+            aria-expanded={isChosen}
+            disabled={isErased}
+            repeats
+            onPress={toggle}
+            onLongPress={toggle}
+            style={styles.within}
+          >
+            {bubble}
+          </Tap>
+        )}
+        {isChosen && !isErased && (
+          <>
+            <Button
+              preset="quietDanger"
+              isCompact
+              writes
+              icon="report"
+              label="Report message"
+              onPress={() => onReport(message)}
+            />
+            {canRemove && <RemoveMessageButton messageId={id} preset="quietDanger" isCompact icon="remove" />}
+          </>
         )}
       </Stack>
     </Row>
@@ -90,13 +114,18 @@ function TheirMessage({ message, startsRun, isChosen, onChoose, onReport }: Prop
 }
 
 export const MessageRow = memo(function MessageRow(props: Props) {
-  const { text, localDate, localTime } = props.message;
+  const { text, localDate, localTime, isRemoved } = props.message;
   return (
     <View style={props.startsRun ? styles.apart : styles.close}>
       {props.startsDay && <DayMark date={localDate} />}
       {props.isOwn ? (
-        <View accessible role="group" aria-label={`You: ${text}, ${localTime}`} style={styles.own}>
-          <Bubble look="own" text={text} note={localTime} />
+        <View
+          accessible={!hasLinks(text)}
+          role="group"
+          aria-label={`You: ${text}, ${localTime}`}
+          style={styles.own}
+        >
+          <Bubble look={isRemoved ? 'erased' : 'own'} text={text} note={localTime} />
         </View>
       ) : (
         <TheirMessage {...props} />
@@ -157,6 +186,7 @@ const styles = StyleSheet.create({
   faceTarget: { minHeight: TARGET },
   start: { alignItems: 'flex-start' },
   end: { justifyContent: 'flex-end' },
-  within: { maxWidth: '100%' },
+  within: { maxWidth: '100%', flexShrink: 1 },
+  withOptions: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   problem: { textAlign: 'right' },
 });

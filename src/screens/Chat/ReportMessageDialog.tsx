@@ -1,5 +1,5 @@
+import { showReportSent } from '../../components/people/ReportDialog';
 import { ReasonDialog } from '../../components/primitives/ReasonDialog';
-import { showToast } from '../../contexts/display/toast';
 import { useReportMessage } from '../../hooks/useChat';
 import type { Message } from '../../types/api/chat';
 
@@ -12,10 +12,7 @@ export function ReportMessageDialog({ matchId, message }: { matchId: string; mes
       hint="Say what is wrong with it."
       confirmLabel="Send report"
       closeLabel="Cancel"
-      onConfirm={async (reason) => {
-        await report(message.id, reason);
-        showToast('Your report was sent.');
-      }}
+      onConfirm={(reason) => report(message.id, reason).then(showReportSent)}
     />
   );
 }

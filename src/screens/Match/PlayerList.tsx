@@ -12,6 +12,7 @@ import { formatMoney } from '../../types/money';
 import { plural } from '../../types/phrases';
 import { describeGuests } from './describeGuests';
 import { InvitedMark, SentInvites } from './Invites';
+import { ReportFromRoster } from './ReportFromRoster';
 
 const PLAYERS_IN_VIEW = { organiser: 2, others: 4 };
 
@@ -75,6 +76,7 @@ export function PlayerList({ match }: { match: Match }) {
         );
       })}
       {canInvite && isAllDrawn && <SentInvites matchId={match.id} />}
+      {isAllDrawn && <ReportFromRoster players={match.players} />}
     </Card>
   );
 }

@@ -12,10 +12,25 @@ import type { Account } from '../../types/api/moderation';
 
 interface Props {
   account: Account;
-  /** A button that stands before the account's own. */
+  /** Buttons that stand before the account's own. */
   action?: ReactNode;
   children?: ReactNode;
 }
+
+const SUSPENDING = {
+  account: {
+    message:
+      'Their places and the future bookings that they made in the app are cancelled, and what was paid on those is to refund. Desk bookings stand without the account, and staff are told. The reports about them are closed. It holds for a new account at this address too, until you lift it.',
+    hint: 'They see this.',
+    confirmLabel: 'Suspend account',
+  },
+  address: {
+    message:
+      'Any account that it has now is suspended, and loses its places and the future bookings that it made in the app. So is any that it makes later, until you lift it. The reports about it are closed.',
+    hint: 'They see this when they sign in.',
+    confirmLabel: 'Suspend address',
+  },
+};
 
 /** An account, and what an admin can do to it. */
 export function AccountCard({ account, action, children }: Props) {
@@ -70,19 +85,21 @@ export function AccountCard({ account, action, children }: Props) {
             }
           />
         )}
-        {!suspensionId && email && (
+        {!suspensionId && (
           <DialogButton
             preset="danger"
             {...named('Suspend')}
             dialog={
               <ReasonDialog
-                title={`Suspend ${name}?`}
-                message="Their places and the future bookings that they made in the app are cancelled, and what was paid on those is to refund. Desk bookings stand without the account, and staff are told. The reports about them are closed. It holds for a new account at this address too, until you lift it."
-                hint="They see this."
-                confirmLabel="Suspend account"
+                title={email ? `Suspend ${name}?` : 'Suspend the address of this deleted account?'}
+                {...SUSPENDING[email ? 'account' : 'address']}
                 closeLabel="Do not suspend"
                 isDestructive
-                onConfirm={(reason) => suspend(userId, reason).then(() => showToast(`${name} is suspended.`))}
+                onConfirm={(reason) =>
+                  suspend(userId, reason).then(() =>
+                    showToast(`${email ? name : 'The address'} is suspended.`),
+                  )
+                }
               />
             }
           />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { RemoveMessageButton } from '../../components/chat/RemoveMessageButton';
 import { formatAge } from '../../components/format';
 import { ActionButton } from '../../components/primitives/ActionButton';
 import { List } from '../../components/primitives/Content';
@@ -13,8 +14,12 @@ import { column, space } from '../../components/theme';
 import { useModerationWrites, useReports, useSuspensions } from '../../hooks/useModeration';
 import { useNow } from '../../hooks/useNow';
 import { itemsOf } from '../../hooks/useServer';
+import { plural } from '../../types/phrases';
 import { AccountCard } from './AccountCard';
 import { FindAccount } from './FindAccount';
+
+const daysUntil = (instant: string, now: number) =>
+  Math.max(1, Math.round((Date.parse(instant) - now) / 86_400_000));
 
 function OpenReports() {
   const query = useReports();
@@ -27,17 +32,27 @@ function OpenReports() {
           items={pages.flatMap(itemsOf)}
           pages={query}
           firstItems={3}
-          renderItem={({ id, account, reason, quote, reporterName, createdAt }) => (
+          renderItem={({ id, account, reason, quote, messageId, reporterName, createdAt, keptUntil }) => (
             <AccountCard
               account={account}
               action={
-                <ActionButton
-                  preset="secondary"
-                  isSmall
-                  label="Dismiss"
-                  fullLabel={`Dismiss the report about ${account.displayName}`}
-                  action={() => dismiss(id)}
-                />
+                <>
+                  <ActionButton
+                    preset="secondary"
+                    isSmall
+                    label="Dismiss"
+                    fullLabel={`Dismiss the report about ${account.displayName}`}
+                    action={() => dismiss(id)}
+                  />
+                  {messageId && (
+                    <RemoveMessageButton
+                      messageId={messageId}
+                      preset="danger"
+                      isSmall
+                      fullLabel={`Remove message: ${account.displayName}`}
+                    />
+                  )}
+                </>
               }
             >
               <Stack>
@@ -47,6 +62,10 @@ function OpenReports() {
                 </Hint>
               </Stack>
               {quote && <Notice icon="chat" message={quote} />}
+              {quote && messageId === null && <Hint>The chat no longer shows this message.</Hint>}
+              {keptUntil && (
+                <Hint>{`The account was deleted. This report is erased in ${plural(daysUntil(keptUntil, now), 'day')}.`}</Hint>
+              )}
             </AccountCard>
           )}
           empty={

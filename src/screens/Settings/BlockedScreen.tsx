@@ -1,10 +1,13 @@
 import { PersonRow } from '../../components/people/PersonRow';
+import { ReportDialog } from '../../components/people/ReportDialog';
 import { ActionButton } from '../../components/primitives/ActionButton';
 import { List } from '../../components/primitives/Content';
-import { Card } from '../../components/primitives/layout';
+import { DialogButton } from '../../components/primitives/DialogButton';
+import { Card, Row } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { useBlocked, useSafetyWrites } from '../../hooks/useSafety';
+import { DELETED_PLAYER } from '../../types/limits';
 
 export function BlockedScreen() {
   const query = useBlocked();
@@ -18,13 +21,24 @@ export function BlockedScreen() {
             renderItem={(player) => (
               <Card>
                 <PersonRow player={player} hasProfile={false}>
-                  <ActionButton
-                    preset="secondary"
-                    isSmall
-                    label="Unblock"
-                    fullLabel={`Unblock ${player.displayName}`}
-                    action={() => unblock(player.id)}
-                  />
+                  <Row gap="xs">
+                    {player.displayName !== DELETED_PLAYER && (
+                      <DialogButton
+                        preset="muted"
+                        isSmall
+                        label="Report"
+                        fullLabel={`Report ${player.displayName}`}
+                        dialog={<ReportDialog player={player} />}
+                      />
+                    )}
+                    <ActionButton
+                      preset="secondary"
+                      isSmall
+                      label="Unblock"
+                      fullLabel={`Unblock ${player.displayName}`}
+                      action={() => unblock(player.id)}
+                    />
+                  </Row>
                 </PersonRow>
               </Card>
             )}
