@@ -1,5 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { addMatch } from '../server/test/support/client';
 import { launch, launchAs, newRegular, newUser } from './support/app';
 import { device, setAppState, setNetwork, storedText } from './support/device';
@@ -82,9 +80,9 @@ test('what arrives in the background stays unread until the app is back', async 
 
 test('a link in a message opens in the phone’s browser', async () => {
   const { app, say } = await openChat();
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const openURL = jest.spyOn(jest.requireActual('react-native').Linking, 'openURL').mockResolvedValue(true);
   await say('The way in: www.example.com/gate, or call tel:0639981234');
-  fireEvent.press(await app.screen.findByRole('link', { name: 'www.example.com/gate' }));
+  await app.tap('www.example.com/gate', 'link');
   expect(openURL.mock.calls).toEqual([['https://www.example.com/gate']]);
   expect(app.screen.getAllByRole('link')).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OwnThreads } from '../../src/types/api/chat';
 import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/limits';
@@ -103,8 +103,8 @@ async function renotify({ tx }: Write, which: SQL) {
 }
 
 /** After a block, which sends its own hints. */
-export const renotifyWithout = (w: Write, userId: string, hiddenId: string) =>
-  renotify(w, sql`user_id = ${userId} and player_id = ${hiddenId}`);
+export const renotifyWithout = (w: Write, userIds: string[], hiddenIds: string[]) =>
+  renotify(w, sql`${inArray(sql`user_id`, userIds)} and ${inArray(sql`player_id`, hiddenIds)}`);
 
 export const renotifyInThread = (w: Write, matchId: string) =>
   renotify(w, sql`match_id = ${matchId} and user_id in ${membersOf(sql`${matchId}`)}`);

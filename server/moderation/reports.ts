@@ -15,7 +15,7 @@ import type { Services } from '../services';
 import { DAY_MS } from '../time';
 import { lockWithOther } from '../users/accounts';
 import { shownName } from '../users/names';
-import { mailboxDigestOf } from '../users/suspensions';
+import { hashedMailboxOf } from '../users/suspensions';
 import { runWrite, type Write } from '../writes/write';
 import { accountForAdmins, PAGE_SIZE } from './accounts';
 
@@ -90,7 +90,7 @@ export async function eraseReports({ tx, now }: Write, { id, email }: Pick<Me, '
   await tx
     .update(reports)
     .set({
-      mailboxDigest: mailboxDigestOf(email),
+      mailbox: hashedMailboxOf(email),
       keptUntil: new Date(now().getTime() + REPORT_DAYS_AFTER_DELETION * DAY_MS),
     })
     .where(eq(reports.userId, id));

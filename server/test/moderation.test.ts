@@ -144,7 +144,7 @@ test('an admin cannot be suspended', async () => {
   assert.equal(await admin.outcome('GET', '/me'), 'ok');
 });
 
-test('deletion removes the photo, friendships, invites, blocks and own reports, and the profile opens from nowhere', async () => {
+test('deletion removes the photo, friendships, invites, own blocks and reports, and the profile opens from nowhere', async () => {
   const [centre, leaver, [friend, asker, blocked, blocker]] = await Promise.all([
     addCentre(),
     signIn({ displayName: 'Singular Name' }),
@@ -170,12 +170,16 @@ test('deletion removes the photo, friendships, invites, blocks and own reports, 
     await world.dump(),
     new RegExp(`Singular|${leaver.email}|${pushId}|${/(\w+)\.jpg/.exec(photoUrl)[1]}`),
   );
-  for (const table of ['friendships', 'invites', 'blocked_players', 'reports'])
+  for (const table of ['friendships', 'invites', 'reports'])
     assert.deepEqual(
       await world.rows(`select from ${table} t where t::text like '%${leaver.id}%'`),
       [],
       table,
     );
+  assert.deepEqual(
+    await world.rows(`select user_id from blocked_players t where t::text like '%${leaver.id}%'`),
+    [{ user_id: blocker.id }],
+  );
   assert.equal(await friend.outcome('GET', `/users/${leaver.id}`), '404 not_found');
   assert.equal(await friend.outcome('POST', '/friendships', { userId: leaver.id }), '404 not_found');
 });

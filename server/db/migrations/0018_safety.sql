@@ -4,7 +4,7 @@ ALTER TABLE "messages" ADD COLUMN "tencent_seqs" integer[];--> statement-breakpo
 ALTER TABLE "messages" ALTER COLUMN "tencent_seqs" SET DEFAULT '{}';--> statement-breakpoint
 CREATE INDEX "messages_removed" ON "messages" USING btree ("match_id") WHERE is_removed;--> statement-breakpoint
 ALTER TABLE "reports" ADD COLUMN "message_id" bigint;--> statement-breakpoint
-ALTER TABLE "reports" ADD COLUMN "mailbox_digest" text COLLATE "C";--> statement-breakpoint
+ALTER TABLE "reports" ADD COLUMN "mailbox" jsonb;--> statement-breakpoint
 ALTER TABLE "reports" ADD COLUMN "kept_until" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 -- An open report quotes the last such message that its reporter could have read.

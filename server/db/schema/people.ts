@@ -4,6 +4,7 @@ import {
   check,
   customType,
   index,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -74,6 +75,12 @@ export const invites = pgTable(
   ],
 );
 
+/** All that a suspension needs of a mailbox: the digest that seals it, and the hashes that find its accounts. */
+export interface HashedMailbox {
+  digest: string;
+  hashes: string[];
+}
+
 // A report is deleted once an admin has dealt with it.
 export const reports = pgTable(
   'reports',
@@ -84,8 +91,8 @@ export const reports = pgTable(
     reason: text('reason').notNull(),
     quote: text('quote'),
     messageId: bigint('message_id', { mode: 'number' }).references(() => messages.id),
-    // These two are set when the reported account is deleted. The digest is all that a suspension needs of its mailbox.
-    mailboxDigest: key('mailbox_digest'),
+    // These two are set when the reported account is deleted.
+    mailbox: jsonb('mailbox').$type<HashedMailbox>(),
     keptUntil: instant('kept_until'),
     createdAt: instant('created_at').notNull(),
   },

@@ -9,7 +9,7 @@ import { useDialog } from '../../hooks/useDialog';
 import { isAhead, isMember, useMatchWrites } from '../../hooks/useMatches';
 import type { Match, MatchPlayer } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
-import { plural } from '../../types/phrases';
+import { describeFreed } from './capacity';
 import { describeGuests } from './describeGuests';
 import { InvitedMark, SentInvites } from './Invites';
 import { ReportFromRoster } from './ReportFromRoster';
@@ -23,7 +23,8 @@ function RemoveDialog({ match, player }: { match: Match; player: MatchPlayer }) 
     <ConfirmDialog
       title={`Remove ${player.displayName}?`}
       message={sentences(
-        `This frees ${plural(1 + guestCount, 'place')}. They are told, and cannot join this match again.`,
+        describeFreed(match, 1 + guestCount),
+        'They are told, and cannot join this match again.',
         paidCents > 0 &&
           `They have paid ${formatMoney(paidCents, match.currency)}, which you are to give back.`,
       )}
