@@ -15,7 +15,7 @@ export interface Database {
   /**
    * Use only `tx` inside `work`, which runs again if it meets a lock that is held for long.
    * Statements that are started `together` run in that order, and cost one round trip.
-   * Nothing is committed after `deadline`, a time of `performance.now()`.
+   * At `deadline`, a time of `performance.now()`, it is undone: it holds no lock and can send nothing more.
    * Lock rows FOR NO KEY UPDATE and in this order, so that no two transactions deadlock:
    * mailbox, user, centre, pitch, series and customer, booking, till, match; several of one kind by id.
    */

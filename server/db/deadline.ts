@@ -12,3 +12,24 @@ export const tookTooLong = (cause?: unknown) =>
 export function requireTimeLeft(deadline: number) {
   if (performance.now() > deadline) throw tookTooLong();
 }
+
+/** Fails at the deadline if `work` is still going, once `stop` has ended its transaction. */
+export async function untilDeadline<Result>(
+  deadline: number,
+  work: Promise<Result>,
+  stop: () => Promise<void> | void,
+) {
+  let timer;
+  const isDue = await new Promise<boolean>((resolve) => {
+    if (deadline < Infinity) timer = setTimeout(resolve, deadline - performance.now(), true);
+    const settle = () => resolve(false);
+    work.then(settle, settle);
+  });
+  clearTimeout(timer);
+  if (isDue) {
+    await stop();
+    throw tookTooLong();
+  }
+  requireTimeLeft(deadline);
+  return work;
+}

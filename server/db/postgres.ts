@@ -5,7 +5,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { StartupError } from '../startup-error';
 import { together, migrationsFolder, type Database, type Db } from './database';
-import { deadlineFromNow, requireTimeLeft, tookTooLong } from './deadline';
+import { deadlineFromNow, requireTimeLeft, tookTooLong, untilDeadline } from './deadline';
 import { listenOn } from './postgres-listen';
 import { PipelinedClient } from './postgres-pipeline';
 
@@ -85,9 +85,17 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       clientByDb.set(tx, client);
     }
     let isBroken = false;
+    // A rollback would queue behind the statements that are under way, and `work` could send more after it.
+    async function cutOff() {
+      isBroken = true;
+      const { connection, processID } = client as pg.PoolClient & pg.Client & { processID: number };
+      connection.stream.destroy();
+      await reads.query('select pg_terminate_backend($1, 1000)', [processID]).catch(ignore);
+    }
     try {
-      const [, result] = await together(run('begin isolation level read committed'), work(tx));
       requireTimeLeft(deadline);
+      const running = together(run('begin isolation level read committed'), work(tx));
+      const [, result] = await untilDeadline(deadline, running, cutOff);
       await run('commit');
       return result;
     } catch (error) {
