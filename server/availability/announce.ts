@@ -37,6 +37,7 @@ const selectUntold = (name: string, which: SQL) =>
           isNull(users.suspendedFor),
           sql`matches.listed and matches.cancelled_at is null
             and users.id not in ${apartFrom(matches.organiserId)}
+            and users.mailbox_hash <> all(matches.removed_mailboxes)
             and not exists (select from match_players where match_id = matches.id and user_id = users.id)
             and not exists (select from match_waiters where match_id = matches.id and user_id = users.id)
             and not exists (select from notifications
@@ -96,7 +97,8 @@ export const announceToPlayer: Job<{ userId: string }> = {
 };
 
 /** For a listed match that gains a place, is listed, changes its level or moves. */
-export const announcePlace = (w: Write, matchId: string) => w.enqueue(announceMatch, { matchId });
+export const announcePlace = (w: Pick<Write, 'enqueue'>, matchId: string) =>
+  w.enqueue(announceMatch, { matchId });
 
 /** For a player whose availability or level has changed. */
 export const announceMatchesTo = (w: Write, userId: string) => w.enqueue(announceToPlayer, { userId });

@@ -1,5 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings } from '../db/schema';
 import { bookingsEndingAfter } from '../schedule/occupancy';
 import { isConfirmed } from './view';
@@ -14,10 +15,10 @@ export async function hasFutureBookings(db: Db, centreId: string, now: Date) {
 }
 
 /** Those that have not ended. */
-export const lockComingBookingsOf = (tx: Db, userId: string, now: Date) =>
+export const lockComingBookingsOf = (tx: Db, userIds: string[], now: Date) =>
   tx
     .select()
     .from(bookings)
-    .where(and(eq(bookings.userId, userId), isConfirmed, gt(bookings.endAt, now)))
+    .where(and(eq(bookings.userId, anyOf(userIds)), isConfirmed, gt(bookings.endAt, now)))
     .orderBy(bookings.id)
     .for('no key update');

@@ -35,3 +35,7 @@ export function listOfRows<Row>(fields: Record<keyof Row & string, SQLWrapper>, 
     Row[]
   >`(select coalesce(json_agg(json_build_object(${sql.join(pairs, sql`, `)})${order}), '[]') ${source})`;
 }
+
+/** The right side of an `eq` that any of a list of keys satisfies. However long, the list is one value. */
+export const anyOf = (keys: string[] | SQLWrapper) =>
+  sql`any(${Array.isArray(keys) ? sql.param(keys) : keys}::text[])`;

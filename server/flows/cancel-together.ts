@@ -1,8 +1,9 @@
 import { lockHeldBookings, type HeldBooking } from '../bookings/access';
 import { releaseBookings } from '../bookings/change';
-import { callOffMatch } from '../matches/organise';
-import { concernedIdsOf } from '../matches/view';
-import { notify } from '../notifications/notify';
+import { callOffMatches } from '../matches/organise';
+import { aboutMatch, concernedIdsOf, inviteeIdsOf, type MatchRow } from '../matches/view';
+import { noticesTo, notifyAll, type Notice } from '../notifications/notify';
+import { asCentre } from '../notifications/rations';
 import type { Write } from '../writes/write';
 
 /** Each booking alone, but those of a series together, soonest first. */
@@ -15,25 +16,40 @@ function bySeries(held: HeldBooking[]) {
   return [...groups.values()];
 }
 
-/** Everyone affected hears once, of the first that they lose and of how many follow it. */
-async function callOffAndTell(w: Write, group: HeldBooking[], actorId: string, by: 'centre' | 'organiser') {
-  const news = new Map<string, { bookingId: string; matchId: string | null; followingCount?: number }>();
-  for (const booking of group.filter(({ endAt }) => endAt > w.now())) {
-    const match = booking.matchId ? await callOffMatch(w, booking.id, by) : undefined;
-    for (const userId of match ? concernedIdsOf(match) : [booking.userId]) {
-      if (!userId || userId === actorId) continue;
-      const first = news.get(userId);
-      if (first) first.followingCount = (first.followingCount ?? 0) + 1;
-      else news.set(userId, { bookingId: booking.id, matchId: match?.id ?? null });
-    }
+function noticesOf(booking: HeldBooking, match: MatchRow | undefined, now: Date) {
+  const event = { type: 'booking_cancelled', bookingId: booking.id, matchId: match?.id ?? null } as const;
+  if (!match) return noticesTo(booking.userId ? [booking.userId] : [], event);
+  return [
+    ...noticesTo(concernedIdsOf(match), event),
+    ...noticesTo(inviteeIdsOf(match, now), { type: 'invite_cancelled', ...aboutMatch(match) }),
+  ];
+}
+
+/** Everyone hears once of a series: of the first that they lose, and of how many follow it. */
+function firstsOf(notices: Notice[]) {
+  const firsts = new Map<string, Notice & { followingCount?: number }>();
+  for (const notice of notices) {
+    const key = `${notice.type} ${notice.userId}`;
+    const first = firsts.get(key);
+    if (first) first.followingCount = (first.followingCount ?? 0) + 1;
+    else firsts.set(key, notice);
   }
-  for (const [userId, about] of news) await notify(w, [userId], { type: 'booking_cancelled', ...about });
+  return [...firsts.values()];
 }
 
 /** Cancels those that stand, with their matches, and tells everyone affected. A reason makes it the centre's doing. */
 export async function cancelTogether(w: Write, ids: string[], actorId: string, reason?: string) {
+  const now = w.now();
   const held = await lockHeldBookings(w.tx, ids);
   const groups = bySeries(held.filter(({ status }) => status === 'confirmed'));
   await releaseBookings(w, groups, actorId, reason);
-  for (const group of groups) await callOffAndTell(w, group, actorId, reason ? 'centre' : 'organiser');
+
+  const coming = groups.map((group) => group.filter(({ endAt }) => endAt > now));
+  const matchIds = coming.flat().flatMap(({ matchId }) => matchId ?? []);
+  const calledOff = await callOffMatches(w, matchIds, reason ? 'centre' : 'organiser');
+  const matchOf = new Map(calledOff.map((match) => [match.bookingId, match]));
+  const notices = coming
+    .flatMap((group) => firstsOf(group.flatMap((one) => noticesOf(one, matchOf.get(one.id), now))))
+    .filter(({ userId }) => userId !== actorId);
+  await notifyAll(reason ? asCentre(w) : w, notices);
 }

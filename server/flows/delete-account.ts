@@ -38,7 +38,7 @@ const ERASERS: ((w: Write, user: Pick<Me, 'id' | 'email' | 'pushId'>) => Promise
 export async function deleteAccount(w: Write, { id }: Pick<Me, 'id'>) {
   const account = await lockEvenSuspended(w.tx, id);
   if (!account) throw signInAgain();
-  await withdrawFromFuture(w, account);
+  await withdrawFromFuture(w, [account], { actorId: id });
   await hintAppearance(w, account);
   for (const erase of ERASERS) await erase(w, account);
   await eraseAccount(w, account, account.authId);

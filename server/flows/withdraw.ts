@@ -1,43 +1,37 @@
 import type { Me } from '../../src/types/api/users';
 import { lockComingBookingsOf } from '../bookings/future';
 import { keepDeskBookings, lockCustomersOf } from '../desk/departed';
-import { passOn } from '../matches/hand-over';
 import { lockFutureMatchesOf } from '../matches/locks';
-import { giveUpPlace } from '../matches/places';
-import { entryOf, readMatch } from '../matches/view';
-import { endWaitsOf } from '../matches/waiting';
+import { takeOutOfMatches } from '../matches/take-out';
 import type { Write } from '../writes/write';
 import { cancelTogether } from './cancel-together';
 
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
 /**
- * Cancels what a locked account has booked in the app, inside the deadline too, and takes it out of every match.
+ * Cancels what locked accounts have booked in the app, inside the deadline too, and takes them out of every match.
  * What the desk booked is the centre's own business, and stands. Returns the locked customers of those centres.
  */
 export async function withdrawFromFuture(
   w: Write,
-  { id: userId, email }: Pick<Me, 'id' | 'email'>,
-  byCentre?: { actorId: string; reason: string },
+  accounts: Pick<Me, 'id' | 'email'>[],
+  { actorId, reason }: { actorId: string; reason?: string },
 ) {
+  const userIds = accounts.map(({ id }) => id);
   // All at once and in one order, before any of them changes.
-  const ownCustomers = await lockCustomersOf(w.tx, email);
-  const coming = await lockComingBookingsOf(w.tx, userId, w.now());
-  const futureMatches = await lockFutureMatchesOf(w.tx, userId, w.now());
+  const ownCustomers = await lockCustomersOf(w.tx, ...accounts.map(({ email }) => email));
+  const coming = await lockComingBookingsOf(w.tx, userIds, w.now());
+  const futureMatches = await lockFutureMatchesOf(w.tx, userIds, w.now());
 
-  await endWaitsOf(w, userId);
-  await cancelTogether(
-    w,
-    coming.filter(({ customerId, startAt }) => !customerId && startAt > w.now()).map(({ id }) => id),
-    byCentre?.actorId ?? userId,
-    byCentre?.reason,
-  );
+  const booked = coming.filter(({ customerId, startAt }) => !customerId && startAt > w.now());
+  await cancelTogether(w, idsOf(booked), actorId, reason);
   const standing = coming.filter(({ customerId }) => customerId);
-  await keepDeskBookings(w, userId, standing);
-  for (const { id } of futureMatches) {
-    const match = await readMatch(w.tx, id);
-    const entry = entryOf(match, userId);
-    if (match.cancelledBy || entry?.status !== 'joined') continue;
-    const kept = match.organiserId === userId ? await passOn(w, match) : match;
-    if (!kept.cancelledBy) await giveUpPlace(w, kept, entry);
-  }
-  return ownCustomers.filter((customer) => standing.some(({ centreId }) => centreId === customer.centreId));
+  await keepDeskBookings(w, userIds, standing);
+  await takeOutOfMatches(w, userIds, idsOf(futureMatches));
+
+  const emailOf = new Map(accounts.map(({ id, email }) => [id, email]));
+  const stillBooked = new Set(
+    standing.map(({ userId, centreId }) => `${centreId} ${emailOf.get(userId ?? '')}`),
+  );
+  return ownCustomers.filter(({ centreId, email }) => stillBooked.has(`${centreId} ${email}`));
 }

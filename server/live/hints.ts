@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Hint, Watch } from '../../src/types/live';
+import type { Hint, Topic, Watch } from '../../src/types/live';
 import { statement, type Db } from '../db/database';
 
 export const CHANNEL = 'hints';
@@ -18,7 +18,10 @@ export interface Announcement {
 }
 
 // NOTIFY takes less than 8,000 bytes, and an audience or a hint at most about 90.
-const PARTS_PER_PAYLOAD = 80;
+const MAX_PAYLOAD_BYTES = 7900;
+const MOST_AT_ONCE = { audiences: 60, hints: 20 };
+// Beyond so many of one topic, a hint names none, which stands for all.
+const MOST_IDS = 8;
 
 const notifyAll = statement('send_hints', (db) =>
   db
@@ -26,24 +29,53 @@ const notifyAll = statement('send_hints', (db) =>
     .from(sql`json_array_elements_text(${sql.placeholder('payloads')}) payload`),
 );
 
-/** Packs announcements into as few payloads as fit. */
-function toPayloads(announcements: Announcement[]) {
-  let current: Announcement[] = [];
-  const payloads = [current];
-  let room = PARTS_PER_PAYLOAD;
+/** Each audience hears each hint once, and those who hear the same share an announcement. */
+function merge(announcements: Announcement[]) {
+  const heard = new Map<Audience, Map<Topic, Set<string | undefined>>>();
   for (const { to, hints } of announcements) {
-    for (let sent = 0; sent < to.length;) {
-      if (room <= hints.length) {
-        payloads.push((current = []));
-        room = PARTS_PER_PAYLOAD;
-      }
-      const some = to.slice(sent, sent + Math.max(1, room - hints.length));
-      current.push({ to: some, hints });
-      sent += some.length;
-      room -= some.length + hints.length;
+    for (const audience of to) {
+      const topics = entryOf(heard, audience, () => new Map<Topic, Set<string | undefined>>());
+      for (const { topic, id } of hints) entryOf(topics, topic, () => new Set()).add(id);
     }
   }
-  return payloads.map((payload) => JSON.stringify(payload));
+  const merged = new Map<string, Announcement>();
+  for (const [audience, topics] of heard) {
+    const hints = [...topics].flatMap(([topic, ids]): Hint[] =>
+      ids.size > MOST_IDS ? [{ topic }] : [...ids].map((id) => ({ topic, id })),
+    );
+    entryOf(merged, JSON.stringify(hints), () => ({ to: [], hints })).to.push(audience);
+  }
+  return [...merged.values()];
+}
+
+function entryOf<Key, Value>(map: Map<Key, Value>, key: Key, make: () => NoInfer<Value>) {
+  const value = map.get(key) ?? make();
+  map.set(key, value);
+  return value;
+}
+
+const piecesOf = <Item>(items: Item[], size: number) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, n) => items.slice(n * size, (n + 1) * size));
+
+/** Packs announcements into as few payloads as fit. */
+function toPayloads(announcements: Announcement[]) {
+  const parts = merge(announcements).flatMap((whole) =>
+    piecesOf(whole.to, MOST_AT_ONCE.audiences).flatMap((to) =>
+      piecesOf(whole.hints, MOST_AT_ONCE.hints).map((hints) => JSON.stringify({ to, hints })),
+    ),
+  );
+  const payloads: string[][] = [];
+  let room = 0;
+  for (const part of parts) {
+    const bytes = Buffer.byteLength(part) + 1;
+    if (bytes > room) {
+      payloads.push([]);
+      room = MAX_PAYLOAD_BYTES;
+    }
+    payloads.at(-1)?.push(part);
+    room -= bytes;
+  }
+  return payloads.map((payload) => `[${payload.join()}]`);
 }
 
 /** The database delivers them to every process if the transaction commits, even if this process then dies. */

@@ -1,17 +1,19 @@
 // What the centre changes about a locked booking, its match follows.
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
-import { matches } from '../db/schema';
+import { anyOf } from '../db/rows';
+import { asCentre } from '../notifications/rations';
 import type { Write } from '../writes/write';
+import { inDraft } from './draft';
 import { hintMatch } from './hints';
-import { capacityFor, offerPlaces } from './places';
-import { freePlacesOf, memberIdsOf, readMatchesOf, waiterIdsOf } from './view';
+import { lockFutureMatchesOn, lockMatches } from './locks';
+import { fitToPitch, offerPlaces } from './place-steps';
+import { freePlacesOf, memberIdsOf, readMatches, readMatchesOf, waiterIdsOf } from './view';
 
 /** Every copy of a match's times follows its booking's. */
-const copyTimes = (capacities: Record<string, number>) => sql`with moved as (
-    update matches set start_at = bookings.start_at, end_at = bookings.end_at, capacity = given.value::int
-    from json_each_text(${JSON.stringify(capacities)}::json) given, bookings
-    where matches.id = given.key collate "C" and bookings.id = matches.booking_id
+const copyTimes = (ids: string[]) => sql`with moved as (
+    update matches set start_at = bookings.start_at, end_at = bookings.end_at from bookings
+    where matches.id = ${anyOf(ids)} and bookings.id = matches.booking_id
     returning matches.id, matches.start_at, matches.end_at),
   players as (update match_players set match_end_at = moved.end_at from moved where match_id = moved.id),
   waiters as (update match_waiters set match_start_at = moved.start_at from moved where match_id = moved.id),
@@ -21,25 +23,30 @@ const copyTimes = (capacities: Record<string, number>) => sql`with moved as (
 
 /** For bookings that have just been moved. A smaller pitch puts nobody out. Returns each one's players and waiters. */
 export async function moveMatches(w: Write, moved: { id: string; matchId: string | null }[]) {
-  const peopleOf = new Map<string, string[]>();
   const ids = moved.flatMap(({ matchId }) => matchId ?? []);
-  if (ids.length === 0) return peopleOf;
-  await w.tx
-    .select({ id: matches.id })
-    .from(matches)
-    .where(inArray(matches.id, ids))
-    .orderBy(matches.id)
-    .for('no key update');
-  const live = (await readMatchesOf(w.tx, moved)).filter(({ cancelledBy }) => !cancelledBy);
-  const capacities = Object.fromEntries(live.map((match) => [match.id, capacityFor(match, match.occupied)]));
-  await w.tx.execute(copyTimes(capacities));
-  for (const match of live) {
-    hintMatch(w, match);
-    const fitted = { ...match, capacity: capacityFor(match, match.occupied) };
-    const after = await offerPlaces(w, fitted, freePlacesOf(match));
-    peopleOf.set(match.bookingId, [...memberIdsOf(after), ...waiterIdsOf(after)]);
-  }
+  const live = (await lockMatches(w.tx, ids)).filter(({ cancelledBy }) => !cancelledBy);
+  if (live.length > 0) await w.tx.execute(copyTimes(live.map(({ id }) => id)));
+  const peopleOf = new Map<string, string[]>();
+  await inDraft(asCentre(w), (draft) => {
+    for (const match of live) {
+      hintMatch(draft, match);
+      const after = offerPlaces(draft, fitToPitch(draft, match), freePlacesOf(match));
+      peopleOf.set(match.bookingId, [...memberIdsOf(after), ...waiterIdsOf(after)]);
+    }
+  });
   return peopleOf;
+}
+
+/** The coming matches on a locked pitch have as many places as its format. */
+export async function fitMatchesTo(w: Write, pitchId: string) {
+  const ids = (await lockFutureMatchesOn(w.tx, pitchId, w.now())).map(({ id }) => id);
+  const coming = await readMatches(w.tx, ids);
+  await inDraft(asCentre(w), (draft) => {
+    for (const match of coming) {
+      const after = fitToPitch(draft, match);
+      if (after.capacity > match.capacity) offerPlaces(draft, after, freePlacesOf(match));
+    }
+  });
 }
 
 /** Their shares follow their bookings' new price. */

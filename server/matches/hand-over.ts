@@ -1,37 +1,61 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
-import { matches, matchPlayers } from '../db/schema';
-import { notify } from '../notifications/notify';
+import type { Db } from '../db/database';
+import { matchPlayers } from '../db/schema';
+import { noticesTo } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import { lockWithOther } from '../users/accounts';
-import { areApart } from '../users/blocking';
+import { apartFrom, areApart } from '../users/blocking';
 import type { Write } from '../writes/write';
 import { organisersOutlayOf } from './at-centre';
+import { inDraft, keepHead, type Draft } from './draft';
 import { hintMatch } from './hints';
-import { endInvites } from './invitees';
-import { abandonMatch, asOrganiser } from './organise';
-import { aboutMatch, dropWaiters, requireNotStarted } from './places';
+import { asOrganiser } from './organise';
+import { dropWaiters } from './place-steps';
+import { aboutMatch, requireNotStarted } from './places';
 import { heldOf } from './shares';
 import { requireMatchAsShown } from './shown';
 import { memberIdsOf, readMatch, waiterIdsOf, type MatchRow } from './view';
 
-/** Whoever a block keeps apart from the new organiser loses their invite and their place on the waiting list. */
-async function changeOrganiser(w: Write, match: MatchRow, organiserId: string) {
-  await w.tx.update(matches).set({ organiserId }).where(eq(matches.id, match.id));
-  const apartIds: string[] = [];
-  for (const userId of new Set([...waiterIdsOf(match), ...match.invites.map(({ toUserId }) => toUserId)]))
-    if (await areApart(w.tx, userId, organiserId)) apartIds.push(userId);
-  await dropWaiters(w, match, apartIds);
-  await endInvites(
-    w,
-    match.invites.filter(({ toUserId }) => apartIds.includes(toUserId)).map(({ id }) => id),
-  );
+const askersOf = (match: MatchRow) => [
+  ...waiterIdsOf(match),
+  ...match.invites.map(({ toUserId }) => toUserId),
+];
 
+/** Says which of the waiters and invitees of these matches a block keeps apart from their next organisers. */
+export async function readShutOut(tx: Db, passing: { match: MatchRow; organiserId: string }[]) {
+  const pairs = passing.flatMap(({ match, organiserId }) =>
+    askersOf(match).map((asker) => ({ asker, heir: organiserId })),
+  );
+  const apart =
+    pairs.length === 0
+      ? []
+      : await tx
+          .select({ pair: sql<string>`asker || ' ' || heir` })
+          .from(sql`json_to_recordset(${JSON.stringify(pairs)}::json) pair (asker text, heir text)`)
+          .where(sql`asker in ${apartFrom(sql`heir`)}`);
+  const keys = new Set(apart.map(({ pair }) => pair));
+  return (askerId: string, heirId: string) => keys.has(`${askerId} ${heirId}`);
+}
+
+/** Whoever is shut out loses their invite and their place on the waiting list. */
+export function changeOrganiser(
+  draft: Draft,
+  match: MatchRow,
+  organiserId: string,
+  isShutOut: Awaited<ReturnType<typeof readShutOut>>,
+) {
+  const apartIds = askersOf(match).filter((userId) => isShutOut(userId, organiserId));
+  const ended = match.invites.filter(({ toUserId }) => apartIds.includes(toUserId));
+  draft.endedInviteIds.push(...ended.map(({ id }) => id));
   const others = memberIdsOf(match).filter((userId) => userId !== match.organiserId);
-  await notify(w, others, { type: 'organiser_changed', ...aboutMatch(match), playerId: organiserId });
-  hintMatch(w, match);
-  return readMatch(w.tx, match.id);
+  draft.notices.push(
+    ...noticesTo(others, { type: 'organiser_changed', ...aboutMatch(match), playerId: organiserId }),
+  );
+  hintMatch(draft, match);
+  const invites = match.invites.filter((invite) => !ended.includes(invite));
+  return keepHead(draft, { ...dropWaiters(draft, match, apartIds), organiserId, invites });
 }
 
 /** The players' money goes to the new organiser, who in turn owes the old one what came out of their own pocket. */
@@ -56,16 +80,8 @@ export async function handOver(w: Write, user: Me, id: string, toUserId: string,
     if (await areApart(w.tx, user.id, toUserId))
       throw new Refusal('forbidden', `${heir.displayName} cannot take over this match.`);
     await creditOutlay(w, match);
-    return changeOrganiser(w, match, toUserId);
+    const isShutOut = await readShutOut(w.tx, [{ match, organiserId: toUserId }]);
+    await inDraft(w, (draft) => changeOrganiser(draft, match, toUserId, isShutOut));
+    return readMatch(w.tx, id);
   });
-}
-
-/**
- * For an organiser who is going: the match returns to its booker, or if they have left, goes to whoever
- * has been in it longest. With nobody else in it, it is called off.
- */
-export function passOn(w: Write, match: MatchRow) {
-  const others = memberIdsOf(match).filter((userId) => userId !== match.organiserId);
-  const heirId = others.find((userId) => userId === match.bookerId) ?? others[0];
-  return heirId ? changeOrganiser(w, match, heirId) : abandonMatch(w, match);
 }

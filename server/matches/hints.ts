@@ -8,7 +8,7 @@ type Readable = Pick<
 >;
 
 /** Tells whoever could read the match as it is given, and `others` whose place in it has changed. */
-export function hintMatch({ hint }: Write, match: Readable, ...others: string[]) {
+export function hintMatch({ hint }: Pick<Write, 'hint'>, match: Readable, ...others: string[]) {
   const { id, centreId } = match;
   hint([...concernedIdsOf(match), ...others].map(toUser), { topic: 'match', id }, { topic: 'my-matches' });
   const owedBack = match.roster.filter(
@@ -33,9 +33,9 @@ export const hintRun = ({ hint }: Write, match: MatchRow) =>
     { topic: 'my-matches' },
   );
 
-/** For a change to how a player appears to the people in their matches. */
-export async function hintMatchesOf(w: Write, userId: string) {
-  for (const match of await readRecentMatches(w.tx, userId, w.now())) {
+/** For a change to how players appear to the people in their matches. */
+export async function hintMatchesOf(w: Write, ...userIds: string[]) {
+  for (const match of await readRecentMatches(w.tx, userIds, w.now())) {
     hintMatch(w, match);
     w.hint(
       memberIdsOf(match).map(toUser),

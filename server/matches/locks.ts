@@ -1,7 +1,8 @@
 import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { together, statement, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings, matches, matchPlayers, matchWaiters } from '../db/schema';
-import { isThisMatch, joinedAndEndingAfter, readMatch } from './view';
+import { isOneOfTheseMatches, isThisMatch, joinedAndEndingAfter, readMatch, readMatches } from './view';
 
 const lockMatchRow = statement('lock_match', (db) =>
   db.select({ id: matches.id }).from(matches).where(isThisMatch).for('no key update'),
@@ -13,14 +14,18 @@ export async function lockMatch(tx: Db, id: string) {
   return match;
 }
 
-/** The live match of a locked booking, if it has one. */
-export async function lockMatchOfBooking(tx: Db, bookingId: string) {
-  const [live] = await tx
+const lockMatchRows = statement('lock_matches', (db) =>
+  db
     .select({ id: matches.id })
     .from(matches)
-    .where(and(eq(matches.bookingId, bookingId), isNull(matches.cancelledAt)))
-    .for('no key update');
-  return live && readMatch(tx, live.id);
+    .where(isOneOfTheseMatches)
+    .orderBy(matches.id)
+    .for('no key update'),
+);
+
+export async function lockMatches(tx: Db, ids: string[]) {
+  const [, held] = await together(ids.length > 0 && lockMatchRows(tx, { ids }), readMatches(tx, ids));
+  return held;
 }
 
 /** Locks the matches on a locked pitch that have not started. */
@@ -40,8 +45,9 @@ export const lockFutureMatchesOn = (tx: Db, pitchId: string, now: Date) =>
     .orderBy(matches.id)
     .for('no key update', { of: matches });
 
-/** Locks the matches that a user is in or waits for and that have not started. An organiser is a player too. */
-export function lockFutureMatchesOf(tx: Db, userId: string, now: Date) {
+/** Locks the matches that users are in or wait for and that have not started. An organiser is a player too. */
+export function lockFutureMatchesOf(tx: Db, userIds: string | string[], now: Date) {
+  const userId = anyOf([userIds].flat());
   const own = tx
     .select({ id: matchPlayers.matchId })
     .from(matchPlayers)

@@ -1,20 +1,23 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { MatchChanges } from '../../src/types/api/matches';
 import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
 import { announcePlace } from '../availability/announce';
 import { hintBooking } from '../bookings/hints';
+import { only } from '../db/database';
 import { newShareCode } from '../db/ids';
+import { anyOf } from '../db/rows';
 import { matches } from '../db/schema';
-import { notify } from '../notifications/notify';
+import { noticesTo, notify, notifyAll } from '../notifications/notify';
 import { found, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintMatch, hintRun } from './hints';
-import { lockMatch } from './locks';
+import { lockMatch, lockMatches } from './locks';
 import { aboutMatch, changePlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
+import { barMailbox } from './removals';
 import { requireMatchAsShown } from './shown';
-import { concernedIdsOf, entryOf, readMatch, type MatchRow } from './view';
+import { concernedIdsOf, entryOf, inviteeIdsOf, type MatchRow } from './view';
 
 export async function asOrganiser(
   w: Write,
@@ -66,29 +69,36 @@ export const removePlayer = (w: Write, user: Me, id: string, playerId: string, s
     requireNotStarted(match, w.now());
     if (entry.status === 'removed') return match;
     await notify(w, [playerId], { type: 'player_removed', ...aboutMatch(match) });
-    return changePlace(w, match, { ...entry, status: 'removed' });
+    return changePlace(w, await barMailbox(w, match, playerId), { ...entry, status: 'removed' });
   });
 
-/** Cancels a booking's live match, if it has one, and returns it. */
-export async function callOffMatch(w: Write, bookingId: string, cancelledBy: 'organiser' | 'centre') {
-  const [cancelled] = await w.tx
+/** Cancels those of these matches that are live, and returns them. */
+export async function callOffMatches(w: Write, ids: string[], cancelledBy: 'organiser' | 'centre') {
+  const live = (await lockMatches(w.tx, ids)).filter((match) => !match.cancelledBy);
+  if (live.length === 0) return [];
+  await w.tx
     .update(matches)
     .set({ cancelledAt: w.now(), cancelledBy })
-    .where(and(eq(matches.bookingId, bookingId), isNull(matches.cancelledAt)))
-    .returning({ id: matches.id });
-  const match = cancelled && (await readMatch(w.tx, cancelled.id));
-  if (!match) return undefined;
-  hintMatch(w, match);
-  if (match.runId) hintRun(w, match);
-  return match;
+    .where(eq(matches.id, anyOf(live.map(({ id }) => id))));
+  for (const match of live) {
+    hintMatch(w, match);
+    if (match.runId) hintRun(w, match);
+  }
+  return live.map((match): MatchRow => ({ ...match, cancelledBy }));
 }
 
-/** Calls off a locked match and tells everyone but its organiser. The booking stays. */
-export async function abandonMatch(w: Write, match: MatchRow) {
-  const cancelled = found(await callOffMatch(w, match.bookingId, 'organiser'), 'match');
-  const others = concernedIdsOf(match).filter((userId) => userId !== match.organiserId);
-  await notify(w, others, { type: 'match_cancelled', ...aboutMatch(match) });
-  hintBooking(w, { id: match.bookingId, centreId: match.centreId }, match.bookerId);
+/** Calls off matches, and tells everyone but their organisers. The bookings stay. */
+export async function abandonMatches(w: Write, ids: string[]) {
+  const cancelled = await callOffMatches(w, ids, 'organiser');
+  const notices = cancelled.flatMap((match) => {
+    hintBooking(w, { id: match.bookingId, centreId: match.centreId }, match.bookerId);
+    const others = concernedIdsOf(match).filter((userId) => userId !== match.organiserId);
+    return [
+      ...noticesTo(others, { type: 'match_cancelled', ...aboutMatch(match) }),
+      ...noticesTo(inviteeIdsOf(match, w.now()), { type: 'invite_cancelled', ...aboutMatch(match) }),
+    ];
+  });
+  await notifyAll(w, notices);
   return cancelled;
 }
 
@@ -97,5 +107,5 @@ export const cancelMatch = (w: Write, user: Me, id: string, shown?: ShownMatch) 
     requireMatchAsShown(match, shown);
     if (match.cancelledBy) return match;
     requireNotStarted(match, w.now());
-    return abandonMatch(w, match);
+    return only(await abandonMatches(w, [id]));
   });

@@ -1,15 +1,17 @@
 import { and, eq, gt, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
+import { PLACES_BY_FORMAT, THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
 import { WAITING_CUTOFF_HOURS } from '../../src/types/match-rules';
 import { isStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings, matches, matchPlayers } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS, timesOf } from '../time';
 import type { Party } from './people';
+import { isRemovedFrom } from './removed';
 import { selectMatches, type MatchRow } from './row';
 import { accountsOf, headOf, organisersBalanceOf } from './shares';
 
@@ -18,6 +20,8 @@ export type { MatchRow };
 export const placesOf = ({ guestCount }: Pick<Party, 'guestCount'>) => 1 + guestCount;
 
 export const freePlacesOf = ({ capacity, occupied }: MatchRow) => capacity - occupied;
+
+export const aboutMatch = ({ id, bookingId }: MatchRow) => ({ bookingId, matchId: id });
 
 export const entryOf = (match: MatchRow, userId: string) =>
   match.roster.find((entry) => entry.userId === userId);
@@ -46,6 +50,14 @@ export const concernedIdsOf = (match: Pick<MatchRow, 'roster' | 'waiters' | 'boo
   ...new Set([...memberIdsOf(match), ...waiterIdsOf(match), ...(match.bookerId ? [match.bookerId] : [])]),
 ];
 
+/** Those with an unanswered invite who would not hear of the match otherwise. After kick-off there are none. */
+export function inviteeIdsOf(match: MatchRow, now: Date) {
+  if (match.startAt <= now) return [];
+  const concernedIds = concernedIdsOf(match);
+  const invited = match.invites.filter(({ status }) => status === 'sent').map(({ toUserId }) => toUserId);
+  return [...new Set(invited)].filter((userId) => !concernedIds.includes(userId));
+}
+
 export const fillsUnasked = (match: MatchRow, now: number) =>
   !match.cancelledBy && now <= match.startAt.getTime() - WAITING_CUTOFF_HOURS * HOUR_MS;
 
@@ -56,7 +68,7 @@ export const closingOf = ({ endAt }: { endAt: Date }) =>
 function viewerOf(match: MatchRow, user: Me): Match['viewer'] {
   if (match.organiserId === user.id) return 'organiser';
   const status = entryOf(match, user.id)?.status;
-  return status === 'joined' ? 'player' : status === 'removed' ? 'removed' : 'visitor';
+  return status === 'joined' ? 'player' : isRemovedFrom(match, user) ? 'removed' : 'visitor';
 }
 
 function statusOf(match: MatchRow, now: number): Match['status'] {
@@ -99,6 +111,7 @@ export function toMatch(
         fromCentreCents: account?.fromCentreCents,
       };
     });
+  const pitchCapacity = PLACES_BY_FORMAT[row.pitchFormat];
   const isListOpen = isAhead(row, now);
   const waiter = isListOpen ? waiterOf(row, user.id) : undefined;
   return {
@@ -130,6 +143,7 @@ export function toMatch(
     cancelReason: seesReason ? (row.cancelReason ?? undefined) : undefined,
     hasStarted: row.startAt.getTime() <= now,
     capacity: row.capacity,
+    pitchCapacity: row.occupied > pitchCapacity ? pitchCapacity : undefined,
     occupied: row.occupied,
     freePlaces: freePlacesOf(row),
     players,
@@ -162,17 +176,29 @@ export const joinedAndEndingAfter = (userId: string | SQLWrapper, instant: Date 
 
 export const isThisMatch = eq(matches.id, sql.placeholder('id'));
 const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
-const selectJoined = (name: string, more?: SQL) =>
+const selectJoined = (name: string, userId: SQLWrapper, more?: SQL) =>
   statement(name, (db) =>
     selectMatches(db)
       .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
-      .where(and(joinedAndEndingAfter(sql.placeholder('userId'), sql.placeholder('after')), more))
+      .where(and(joinedAndEndingAfter(userId, sql.placeholder('after')), more))
       .orderBy(bookings.startAt, matches.id),
   );
-const selectUpcoming = selectJoined('select_upcoming_matches', isNull(matches.cancelledAt));
-const selectRecent = selectJoined('select_recent_matches');
+const selectUpcoming = selectJoined(
+  'select_upcoming_matches',
+  sql.placeholder('userId'),
+  isNull(matches.cancelledAt),
+);
+const selectRecent = selectJoined('select_recent_matches', anyOf(sql.placeholder('userIds')));
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
+
+export const isOneOfTheseMatches = eq(matches.id, anyOf(sql.placeholder('ids')));
+const selectSome = statement('select_matches', (db) =>
+  selectMatches(db).where(isOneOfTheseMatches).orderBy(matches.startAt, matches.id),
+);
+
+/** Soonest first. */
+export const readMatches = async (db: Db, ids: string[]) => (ids.length > 0 ? selectSome(db, { ids }) : []);
 
 const selectOfBookings = statement('select_matches_of_bookings', (db) =>
   selectMatches(db).where(
@@ -190,5 +216,5 @@ export const readUpcomingMatches = (db: Db, userId: string, now: Date) =>
   selectUpcoming(db, { userId, after: now });
 
 /** Those that are still talked about: coming ones and those of the last week, cancelled or not. */
-export const readRecentMatches = (db: Db, userId: string, now: Date) =>
-  selectRecent(db, { userId, after: new Date(now.getTime() - THREAD_DAYS_AFTER_MATCH * DAY_MS) });
+export const readRecentMatches = (db: Db, userIds: string[], now: Date) =>
+  selectRecent(db, { userIds, after: new Date(now.getTime() - THREAD_DAYS_AFTER_MATCH * DAY_MS) });
