@@ -78,6 +78,7 @@ const announce = (services: Services, matchId: string) =>
 
 export const announceMatch: Job<{ matchId: string }> = {
   name: 'announce-match',
+  isNews: true,
   async run(services, { matchId }) {
     // Mostly there is nobody to tell, and then no join has to wait for a lock.
     const untold = await selectUntoldOfMatch(services.database.db, { matchId, now: services.now() });
@@ -87,6 +88,7 @@ export const announceMatch: Job<{ matchId: string }> = {
 
 export const announceToPlayer: Job<{ userId: string }> = {
   name: 'announce-to-player',
+  isNews: true,
   async run(services, { userId }) {
     for (const { matchId } of await selectUntoldToPlayer(services.database.db, {
       userId,

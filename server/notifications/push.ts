@@ -33,6 +33,7 @@ const MAX_TTL_SECONDS = 28 * 86_400;
 
 export const pushNotification: Job<{ notificationId: number }> = {
   name: 'push',
+  isNews: true,
   async run(services, { notificationId }, log) {
     const { oneSignal } = services.settings;
     const delivery = oneSignal && (await readDelivery(services, notificationId));
