@@ -7,7 +7,7 @@ import type { Db } from '../db/database';
 import { newId } from '../db/ids';
 import { friendships } from '../db/schema';
 import { toUser } from '../live/hints';
-import { notify, retract } from '../notifications/notify';
+import { notify, retract, retractAll } from '../notifications/notify';
 import { invalidField, notFound, Refusal } from '../refusal';
 import { lockWithOther } from '../users/accounts';
 import { areApart } from '../users/blocking';
@@ -117,7 +117,7 @@ async function endFriendships(w: Write, which: SQL | undefined) {
     { userId: addresseeId, type: 'invite', playerId: requesterId } as const,
     { userId: requesterId, type: 'invite', playerId: addresseeId } as const,
   ]);
-  for (const like of unread) await retract(w, like.userId, like);
+  await retractAll(w, unread);
   w.hint(
     ended.flatMap(({ requesterId, addresseeId }) => [requesterId, addresseeId]).map(toUser),
     { topic: 'friends' },

@@ -4,7 +4,7 @@ import type { Guests } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { DAILY_LIMITS } from '../../src/types/limits';
 import { spendDaily } from '../auth/allowances';
-import { together, type Db } from '../db/database';
+import { only, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { invites, matches, pastInvites } from '../db/schema';
 import { readFriendshipOf } from '../friends/friendships';
@@ -26,20 +26,40 @@ import { readInvitable } from './invitable';
 const notFriends = () =>
   new Refusal('not_friends', 'You can invite only your friends. Share the link instead.');
 
-type NewInvite = Pick<Invite, 'fromUserId' | 'toUserId'> & { id?: string; friendshipId: string | null };
+type NewInvite = Pick<Invite, 'toUserId'> & { id?: string; friendshipId: string | null };
 
-async function writeInvite(w: Write, match: MatchRow, { id = newId(w.now()), ...parties }: NewInvite) {
-  const { fromUserId, toUserId } = parties;
-  await spendDaily(w, `invites by ${fromUserId}`, DAILY_LIMITS.invites, 'invites');
-  const invite = { id, matchId: match.id, ...parties, status: 'sent' } as const;
-  await w.tx
-    .insert(invites)
-    .values({ ...invite, matchStartAt: match.startAt })
-    .onConflictDoUpdate({ target: invites.id, set: { status: 'sent' } });
-  await w.tx.insert(pastInvites).values(invite).onConflictDoNothing();
-  await notify(w, [toUserId], { type: 'invite', ...aboutMatch(match), playerId: fromUserId });
-  hintInvites(w, [{ ...invite, organiserId: match.organiserId }]);
-  return invite;
+async function writeInvites(w: Write, { id: fromUserId }: Me, match: MatchRow, wanted: NewInvite[]) {
+  const sent = wanted.map(
+    ({ id = newId(w.now()), ...invite }) =>
+      ({
+        id,
+        matchId: match.id,
+        fromUserId,
+        ...invite,
+        status: 'sent',
+        matchStartAt: match.startAt,
+      }) as const,
+  );
+  if (sent.length === 0) return sent;
+  await spendDaily(w, `invites by ${fromUserId}`, DAILY_LIMITS.invites, 'invites', sent.length);
+  await together(
+    w.tx
+      .insert(invites)
+      .values(sent)
+      .onConflictDoUpdate({ target: invites.id, set: { status: 'sent' } })
+      .execute(),
+    w.tx.insert(pastInvites).values(sent).onConflictDoNothing().execute(),
+    notify(
+      w,
+      sent.map(({ toUserId }) => toUserId),
+      { type: 'invite', ...aboutMatch(match), playerId: fromUserId },
+    ),
+  );
+  hintInvites(
+    w,
+    sent.map((invite) => ({ ...invite, organiserId: match.organiserId })),
+  );
+  return sent;
 }
 
 /** Inviting again returns the same invite, so someone who declined is not asked twice. */
@@ -66,21 +86,23 @@ export async function sendInvite(w: Write, user: Me, matchId: string, toUserId: 
     );
   if (earlier && earlier.status !== 'accepted') return earlier;
 
-  return writeInvite(w, match, {
-    id: earlier?.id,
-    fromUserId: user.id,
-    toUserId,
-    friendshipId: friendship.id,
-  });
+  return only(
+    await writeInvites(w, user, match, [{ id: earlier?.id, toUserId, friendshipId: friendship.id }]),
+  );
 }
 
 /** Asks last time's players, friends or not, to a locked match. Nobody is asked who has had to do with it already. */
 export async function inviteSquad(w: Write, user: Me, match: MatchRow, squadIds: string[]) {
   const asked = await w.tx.select().from(invites).where(eq(invites.matchId, match.id));
-  for (const toUserId of await readInvitable(w.tx, match.id, squadIds)) {
-    if (entryOf(match, toUserId) || asked.some((invite) => invite.toUserId === toUserId)) continue;
-    await writeInvite(w, match, { fromUserId: user.id, toUserId, friendshipId: null });
-  }
+  const newIds = (await readInvitable(w.tx, match.id, squadIds)).filter(
+    (userId) => !entryOf(match, userId) && !asked.some(({ toUserId }) => toUserId === userId),
+  );
+  await writeInvites(
+    w,
+    user,
+    match,
+    newIds.map((toUserId) => ({ toUserId, friendshipId: null })),
+  );
 }
 
 const ended = () => new Refusal('not_found', 'This invite has ended. Ask for a new one.');

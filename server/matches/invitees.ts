@@ -3,7 +3,7 @@ import { inArray, sql } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
 import { invites } from '../db/schema';
 import { toUser } from '../live/hints';
-import { retract } from '../notifications/notify';
+import { retractAll } from '../notifications/notify';
 import type { Write } from '../writes/write';
 import type { OpenInvite, RosterEntry } from './people';
 import type { MatchRow } from './view';
@@ -32,8 +32,15 @@ export async function endInvites(w: Write, ids: string[]) {
       toUserId: invites.toUserId,
       organiserId: sql<string>`(select organiser_id from matches where matches.id = invites.match_id)`,
     });
-  for (const { matchId, fromUserId, toUserId } of ended)
-    await retract(w, toUserId, { type: 'invite', matchId, playerId: fromUserId });
+  await retractAll(
+    w,
+    ended.map(({ matchId, fromUserId, toUserId }) => ({
+      userId: toUserId,
+      type: 'invite',
+      matchId,
+      playerId: fromUserId,
+    })),
+  );
   hintInvites(w, ended);
 }
 

@@ -18,10 +18,7 @@ export async function barMailbox(w: Write, match: MatchRow, playerId: string): P
   const removedMailboxes = [...new Set([...match.removedMailboxes, ...hashes])];
   await tx.update(matches).set({ removedMailboxes }).where(eq(matches.id, match.id));
 
-  const accounts = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(sql`mailbox_hash`, hashes));
+  const accounts = await tx.select({ id: users.id }).from(users).where(inArray(users.mailboxHash, hashes));
   const barredIds = accounts.map(({ id }) => id).filter((id) => id !== match.bookerId);
   w.hint(barredIds.map(toUser), { topic: 'match', id: match.id });
   const ended = match.invites.filter(({ toUserId }) => barredIds.includes(toUserId));

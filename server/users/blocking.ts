@@ -2,8 +2,7 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
-import { blockedPlayers, users } from '../db/schema';
-import { keptApart } from '../db/schema/mailboxes';
+import { blockedPlayers, keptApart, users } from '../db/schema';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
 import { mailboxHashesOf } from './mailboxes';
@@ -41,7 +40,7 @@ async function hintKeptApart({ tx, hint }: Write, ofBlocks: SQL | undefined) {
   const accounts = await tx
     .selectDistinct({ id: users.id })
     .from(keptApart)
-    .innerJoin(users, eq(sql`users.mailbox_hash`, keptApart.mailboxHash))
+    .innerJoin(users, eq(users.mailboxHash, keptApart.mailboxHash))
     .where(ofBlocks);
   hint(
     accounts.map(({ id }) => toUser(id)),

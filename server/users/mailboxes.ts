@@ -21,9 +21,9 @@ export const mailboxHashesOf = (email: string) => [...new Set(spellingsOf(email)
 export async function lockAccountsOf(tx: Db, ...emails: string[]) {
   const mailboxes = emails.map(mailboxHashesOf);
   const accounts = await tx
-    .select({ id: users.id, mailboxHash: sql<string>`mailbox_hash` })
+    .select({ id: users.id, mailboxHash: sql<string>`${users.mailboxHash}` })
     .from(users)
-    .where(inArray(sql`mailbox_hash`, mailboxes.flat()))
+    .where(inArray(users.mailboxHash, mailboxes.flat()))
     .orderBy(users.id)
     .for('no key update');
   return mailboxes.map((hashes) =>

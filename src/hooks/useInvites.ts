@@ -1,5 +1,5 @@
 import type { List } from '../types/api/common';
-import type { Invite, ReceivedInvite, SentInvite } from '../types/api/invites';
+import type { Invite, ReceivedInvite, SentInvite, Uninvitable } from '../types/api/invites';
 import type { Match } from '../types/api/matches';
 import type { Player } from '../types/api/users';
 import type { Hint } from '../types/live';
@@ -46,6 +46,20 @@ export const useSentInvites = (matchId: string) =>
     select: onePerPlayer,
     meta: { follows: [INVITES, { topic: 'match', id: matchId }], stored: 'recent' },
   });
+
+/** The friends who cannot be invited to each of the user's coming matches. An old answer is never used. */
+export function useUninvitable() {
+  const query = useRead({
+    queryKey: ['uninvitable'],
+    queryFn: () => api.get<List<Uninvitable>>('/me/uninvitable'),
+    select: itemsOf<Uninvitable>,
+    meta: { follows: [INVITES, { topic: 'my-matches' }, { topic: 'friends' }] },
+    gcTime: 0,
+  });
+  const isUninvitable = (match: Match, friend: Player) =>
+    query.data?.some(({ matchId, userId }) => matchId === match.id && userId === friend.id);
+  return { query, isUninvitable };
+}
 
 /** Inviting someone who has declined sends nothing: the server answers with their old invite. */
 export const wasDeclined = ({ status }: Invite) => status === 'declined';

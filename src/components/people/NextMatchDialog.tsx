@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { showToast } from '../../contexts/display/toast';
-import { useInviteWrites, wasDeclined } from '../../hooks/useInvites';
+import { useInviteWrites, useUninvitable, wasDeclined } from '../../hooks/useInvites';
 import { useMyMatches } from '../../hooks/useMatches';
 import type { Invite } from '../../types/api/invites';
 import type { Player } from '../../types/api/users';
@@ -14,26 +14,31 @@ import { Toggle } from '../primitives/Toggle';
 
 export function NextMatchDialog({ friend }: { friend: Player }) {
   const query = useMyMatches();
+  const { query: uninvitable, isUninvitable } = useUninvitable();
   const { invite } = useInviteWrites();
   const name = friend.displayName;
   const title = `Invite ${name}`;
-  const upcoming = query.data?.filter(({ hasStarted }) => !hasStarted);
-  const choices = upcoming?.filter(({ players }) => !players.some(({ userId }) => userId === friend.id));
+  const upcoming = uninvitable.data && query.data?.filter(({ hasStarted }) => !hasStarted);
+  const without = upcoming?.filter(({ players }) => !players.some(({ userId }) => userId === friend.id));
+  const choices = without?.filter((match) => !isUninvitable(match, friend));
   // Once chosen it stays so: another match never takes the place of one that has gone.
   const [chosenId, setChosenId] = useState<string>();
   if (!chosenId && choices?.[0]) setChosenId(choices[0].id);
+
+  function whyNone() {
+    if (without?.length) return `${name} cannot be invited to the matches that you have coming up.`;
+    return upcoming?.length
+      ? `${name} is already in every match that you have coming up.`
+      : 'You have no match coming up. Book a pitch or join a match, then invite your friends.';
+  }
 
   if (!chosenId)
     return (
       <Sheet title={title} closeLabel="Close">
         {upcoming ? (
-          <Text color="muted">
-            {upcoming.length > 0
-              ? `${name} is already in every match that you have coming up.`
-              : 'You have no match coming up. Book a pitch or join a match, then invite your friends.'}
-          </Text>
+          <Text color="muted">{whyNone()}</Text>
         ) : (
-          <Pending query={query} />
+          <Pending query={query.data ? uninvitable : query} />
         )}
       </Sheet>
     );

@@ -15,7 +15,7 @@ import { showToast } from '../../contexts/display/toast';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFriendships } from '../../hooks/useFriends';
-import { useInviteWrites, useSentInvites, wasDeclined } from '../../hooks/useInvites';
+import { useInviteWrites, useSentInvites, useUninvitable, wasDeclined } from '../../hooks/useInvites';
 import { useMatch } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import type { Player } from '../../types/api/users';
@@ -29,14 +29,17 @@ const ABOUT_THE_FRIEND: string[] = ['already_member', 'forbidden', 'not_friends'
 function FriendChoices({ match, friends }: { match: Match; friends: Player[] }) {
   const navigation = useAppNavigation();
   const sent = useSentInvites(match.id).data;
+  const { isUninvitable } = useUninvitable();
   const { invite } = useInviteWrites();
   const [tickedIds, setTickedIds] = useState<string[]>([]);
   const [refusals, setRefusals] = useState<Record<string, string>>({});
   const { run, isBusy, failure } = useAction();
 
-  /** Why this friend needs no invite, if so. */
-  function stateOf({ id }: Player) {
+  /** Why this friend gets no invite, if so. */
+  function stateOf(friend: Player) {
+    const { id } = friend;
     if (match.players.some(({ userId }) => userId === id)) return 'In the match';
+    if (isUninvitable(match, friend)) return 'Cannot be invited';
     const earlier = sent?.find(({ toUserId }) => toUserId === id);
     // Whoever accepted and then left can be asked again.
     return earlier && earlier.status !== 'accepted' ? lookUp(INVITE_ANSWERS, earlier.answer) : undefined;

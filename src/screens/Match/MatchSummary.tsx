@@ -11,6 +11,7 @@ import { isAhead, isMember } from '../../hooks/useMatches';
 import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { formatHours } from '../../types/phrases';
+import { describeExcess } from './capacity';
 import { CentreSheet } from './sheetsOnDemand';
 import { YourShare } from './YourShare';
 
@@ -54,6 +55,7 @@ function describePitchCost({ priceCents, currency, bookingPaidCents, bookingDueC
 
 /** Where it is, who is in, and what it costs. */
 export function MatchSummary({ match }: { match: Match }) {
+  const excess = isAhead(match) && describeExcess(match);
   return (
     <>
       <Stack gap="xs">
@@ -71,6 +73,7 @@ export function MatchSummary({ match }: { match: Match }) {
           <PlacesOnPitch match={match} />
           <Stack>
             <PlacesSummary match={match} />
+            {excess && <Hint>{excess}</Hint>}
             <Hint>{describePitchCost(match)}</Hint>
             {match.viewer === 'organiser' && !match.isOwnBooking && (match.bookingDueCents ?? 0) > 0 && (
               <Hint>Pay the centre under your own name, or a refund would go to the booker.</Hint>

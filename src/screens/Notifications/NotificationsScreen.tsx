@@ -23,6 +23,7 @@ import { matchWithGap, Refill } from './Refill';
 const ICONS: Partial<Record<Notification['type'], IconName>> = {
   player_removed: 'left',
   match_cancelled: 'cancelled',
+  invite_cancelled: 'cancelled',
   booking_cancelled: 'cancelled',
   booking_moved: 'move',
   customer_left: 'call',
