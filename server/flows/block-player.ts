@@ -1,5 +1,5 @@
 import type { Me } from '../../src/types/api/users';
-import { renotifyWithout } from '../chat/after-block';
+import { renotifyWithout } from '../chat/unread';
 import { endFriendshipsBetween } from '../friends/friendships';
 import { endInvitesOf } from '../invites/invites';
 import { lockFutureMatchesOf } from '../matches/locks';

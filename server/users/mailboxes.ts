@@ -11,8 +11,11 @@ export const isOfMailbox = (spellings: SQLWrapper) =>
 
 export const spellingsFor = (email: string) => JSON.stringify([...new Set(spellingsOf(email))]);
 
+/** `mailboxOf`, outside SQL. */
+export const withoutTag = (email: string) => email.replace(/[+][^@]*@/, '@');
+
 /** What `users.mailbox_hash` holds for an account of this address. */
-export const mailboxHashOf = (email: string) => hash('sha256', email.replace(/[+][^@]*@/, '@'));
+export const mailboxHashOf = (email: string) => hash('sha256', withoutTag(email));
 
 /** One for each spelling of the address. */
 export const mailboxHashesOf = (email: string) => [...new Set(spellingsOf(email))].map(mailboxHashOf);
