@@ -21,9 +21,10 @@ const USAGE = `indoor-football-booking ${version}
 Serves the API and the web app. Settings come from the environment, as
 docs/deploying.md lists them. With none it runs in local mode.
 
-indoor-football-booking erase-deleted [--include-unused] [--confirm VALUE]
+indoor-football-booking erase-deleted [--log FILE]... [--include-unused] [--confirm VALUE]
 After a backup is restored, lists the accounts that were deleted since it was
-made. With the value that the list prints, erases them again.
+made, and the callers that the server's logs say were erased. With the value
+that the list prints, erases them again.
 
 indoor-football-booking failed-jobs
 Lists the emails, pushes and other jobs that have had their last try.
@@ -65,9 +66,13 @@ async function serve() {
 
 function readEraseOptions(args: string[]) {
   try {
-    const options = { confirm: { type: 'string' }, 'include-unused': { type: 'boolean' } } as const;
+    const options = {
+      confirm: { type: 'string' },
+      'include-unused': { type: 'boolean' },
+      log: { type: 'string', multiple: true },
+    } as const;
     const { values } = parseArgs({ args, options });
-    return { confirm: values.confirm, includeUnused: values['include-unused'] };
+    return { confirm: values.confirm, includeUnused: values['include-unused'], logFiles: values.log };
   } catch {
     throw new StartupError(USAGE);
   }
