@@ -9,6 +9,7 @@ import { bookings } from '../db/schema';
 import { toUser } from '../live/hints';
 import { Refusal } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
+import { minutesOutsideHours } from '../schedule/outside-hours';
 import { openingDayAt, type Hours, type Span } from '../time';
 import { termValues, withTerms, type TermOwner } from '../users/search-terms';
 import type { Write } from '../writes/write';
@@ -17,16 +18,17 @@ export interface Position {
   /** Locked by this transaction. */
   pitch: Pitch;
   span: Span;
-  isOutsideHours: boolean;
+  isOutsideHours?: boolean;
 }
 
 /** Where and when a booking is, as it is stored. */
-export const columnsOfPosition = (centre: Hours, { pitch, span, isOutsideHours }: Position) => ({
+export const columnsOfPosition = (centre: Hours, { pitch, span }: Position) => ({
   pitchId: pitch.id,
   startAt: new Date(span.start),
   endAt: new Date(span.end),
   openingDay: openingDayAt(centre, new Date(span.start)).date,
-  isOutsideHours,
+  outsideMinutes: minutesOutsideHours(centre, span),
+  isOutsideHours: minutesOutsideHours(centre, span) > 0,
 });
 
 /** Whose the bookings are. One with a customer is made at the desk. */
@@ -71,7 +73,7 @@ const insertion = insertOfRows(bookings, [
   'startAt',
   'endAt',
   'openingDay',
-  'isOutsideHours',
+  'outsideMinutes',
   'status',
   'priceCents',
   'currency',

@@ -3,7 +3,13 @@ import { eq, sql } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { COUNTRY_PROBLEM } from '../../src/types/centre-rules';
-import { problemInWeek, problemOfDay, WEEKDAYS, type Week } from '../../src/types/hours-rules';
+import {
+  isSameEveryDay,
+  problemInWeek,
+  problemOfDay,
+  WEEKDAYS,
+  type Week,
+} from '../../src/types/hours-rules';
 import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
 import { requireStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
@@ -20,7 +26,7 @@ export type CentreRow = typeof centres.$inferSelect;
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
-const weekOf = (row: CentreRow) => WEEKDAYS.map((weekday) => hoursOn(row, weekday));
+export const weekOf = (row: CentreRow) => WEEKDAYS.map((weekday) => hoursOn(row, weekday));
 
 /** A centre as the server holds it. Replies leave its bands out. */
 export type PricedCentre = Centre & Pick<CentreRow, 'priceBands'>;
@@ -57,6 +63,12 @@ function checked(centre: CentreRow, { openTime, closeTime, slotMinutes }: Centre
   const country = centre.country && knownCountry(centre.country);
   if (country === undefined) throw invalidField('country', COUNTRY_PROBLEM);
   if (!CURRENCIES.has(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
+  if ((openTime ?? closeTime) && centre.days && !isSameEveryDay(centre.days)) {
+    throw invalidField(
+      openTime ? 'openTime' : 'closeTime',
+      'This centre’s hours differ by weekday, and one pair of times would replace them. Set its hours by weekday.',
+    );
+  }
   const days = (openTime ?? closeTime) ? null : centre.days;
   if (days && slotMinutes) requireSoundWeek(days, slotMinutes, 'slotMinutes');
   const problem = !days && (openTime ?? closeTime ?? slotMinutes) && problemOfDay(centre, centre.slotMinutes);
@@ -89,13 +101,15 @@ export function requireOwnPitches(ownPitches: { id: string }[], ids: string[] | 
     throw invalidField(field, 'Choose among the pitches of this centre.');
 }
 
+const openingOf = (centre: CentreRow) => [centre.timezone, centre.hidden, weekOf(centre)];
+
 type Change = (centre: CentreRow, ownPitches: { id: string }[]) => CentreRow;
 
 export async function rewriteCentre(w: Write, user: Me, id: string, change: Change) {
   const { centre: before, ownPitches } = await lockVenue(w.tx, user, id);
   const after = change(before, ownPitches);
-  if (before.timezone !== after.timezone || !isDeepStrictEqual(weekOf(before), weekOf(after)))
-    await keepEarlierOpening(w, id);
+  if (!isDeepStrictEqual(openingOf(before), openingOf(after)))
+    await keepEarlierOpening(w, id, after.hidden ? ownPitches.map((pitch) => pitch.id) : []);
   await w.tx.update(centres).set(after).where(eq(centres.id, id));
   hintCentres(w);
   return { before, after: toCentre(after, ownPitches) };

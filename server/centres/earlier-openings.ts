@@ -5,25 +5,35 @@ import { centres, earlierOpenings, pitches } from '../db/schema';
 import { addDays, hoursOn, openingDayAt } from '../time';
 import type { Write } from '../writes/write';
 
-/** Comes before a change of a centre's hours, zone or active pitches, so that earlier days stay as they were. */
-export async function keepEarlierOpening({ tx, now }: Write, centreId: string) {
+/**
+ * Comes before a change of a centre's hours, zone, visibility or active pitches, so that earlier days stay as they were.
+ * The pitches in `closingIds` also keep the part of today that has passed.
+ */
+export async function keepEarlierOpening({ tx, now }: Write, centreId: string, closingIds: string[] = []) {
   const centre = only(await tx.select().from(centres).where(eq(centres.id, centreId)));
   const lastDate = addDays(openingDayAt(centre, now()).date, -1);
-  // Only a day's first change still sees what held yesterday, and later hours may have turned the day back since.
-  if ((await readEarlierOpenings(tx, centreId, lastDate)).length > 0) return;
+  // Later hours may have turned the day back since it was kept.
+  if ((await readEarlierOpenings(tx, centreId, addDays(lastDate, 1))).length > 0) return;
   const active = await tx
     .select({ id: pitches.id })
     .from(pitches)
     .where(and(eq(pitches.centreId, centreId), pitches.active));
+  const pitchIds = centre.hidden ? [] : active.map(({ id }) => id);
+  const closing = pitchIds.filter((id) => closingIds.includes(id));
   await tx
     .insert(earlierOpenings)
     .values({
       centreId,
       lastDate,
       days: WEEKDAYS.map((weekday) => hoursOn(centre, weekday)),
-      pitchIds: active.map(({ id }) => id),
+      pitchIds,
+      closedAt: Object.fromEntries(closing.map((id) => [id, now().getTime()])),
     })
-    .onConflictDoNothing();
+    // Only a day's first change still sees what held yesterday.
+    .onConflictDoUpdate({
+      target: [earlierOpenings.centreId, earlierOpenings.lastDate],
+      set: { closedAt: sql`${earlierOpenings.closedAt} || excluded.closed_at` },
+    });
 }
 
 const selectSince = statement('select_earlier_openings', (db) =>

@@ -9,7 +9,7 @@ import { newId } from '../db/ids';
 import { pitches } from '../db/schema';
 import { found, invalidField, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
-import { hintCentres, lockCentre, readCentre } from './centres';
+import { hintCentres, lockCentre } from './centres';
 import { keepEarlierOpening } from './earlier-openings';
 
 type PitchRow = typeof pitches.$inferSelect;
@@ -37,6 +37,19 @@ export function requirePayable(priceCents: number, currency: string, field = 'pr
   if ('problem' in reading) throw invalidField(field, reading.problem);
 }
 
+const collator = new Intl.Collator('en', { sensitivity: 'base' });
+
+const isSameName = (a: string, b: string) =>
+  collator.compare(a.replace(/\s/g, ''), b.replace(/\s/g, '')) === 0;
+
+/** Needs the centre locked. A closed pitch keeps its name, since its bookings still show it. */
+async function requireFreeName(tx: Db, centreId: string, name: string) {
+  const others = await tx.select({ name: pitches.name }).from(pitches).where(eq(pitches.centreId, centreId));
+  const twin = others.find((other) => isSameName(other.name, name));
+  if (twin)
+    throw invalidField('name', `This centre already has a pitch called ${twin.name}. Choose another name.`);
+}
+
 export async function createPitch(w: Write, user: Me, centreId: string, fields: NewPitch) {
   requireStaffOf(user, centreId);
   const { currency } = await lockCentre(w.tx, centreId);
@@ -47,6 +60,7 @@ export async function createPitch(w: Write, user: Me, centreId: string, fields: 
       `A centre can have at most ${MAX_PITCHES} pitches. Rename and reopen a closed one instead.`,
     );
   }
+  await requireFreeName(w.tx, centreId, fields.name);
   const pitch = { id: newId(w.now()), centreId, ...fields };
   await keepEarlierOpening(w, centreId);
   await w.tx.insert(pitches).values(pitch);
@@ -55,12 +69,15 @@ export async function createPitch(w: Write, user: Me, centreId: string, fields: 
 }
 
 export async function updatePitch(w: Write, user: Me, id: string, changes: PitchChanges) {
+  const { centreId } = found((await w.tx.select().from(pitches).where(eq(pitches.id, id)))[0], 'pitch');
+  requireStaffOf(user, centreId);
+  const { currency } = await lockCentre(w.tx, centreId);
   const pitch = await lockPitch(w.tx, id);
-  requireStaffOf(user, pitch.centreId);
   if (Object.keys(changes).length === 0) return pitch;
-  if (changes.pricePerSlotCents !== undefined)
-    requirePayable(changes.pricePerSlotCents, (await readCentre(w.tx, pitch.centreId)).currency);
-  if (changes.active !== undefined) await keepEarlierOpening(w, pitch.centreId);
+  const { name = pitch.name, pricePerSlotCents, active = pitch.active } = changes;
+  if (!isSameName(name, pitch.name)) await requireFreeName(w.tx, centreId, name);
+  if (pricePerSlotCents !== undefined) requirePayable(pricePerSlotCents, currency);
+  if (active !== pitch.active) await keepEarlierOpening(w, centreId, active ? [] : [id]);
   await w.tx.update(pitches).set(changes).where(eq(pitches.id, id));
   hintCentres(w);
   return toPitch({ ...pitch, ...changes });

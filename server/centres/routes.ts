@@ -78,6 +78,6 @@ export function centreRoutes(api: Api, services: Services) {
         response: replyWith(Prices),
       },
     },
-    ({ write, user, params, body }) => write((w) => setBands(w, user, params.id, body.bands)),
+    ({ write, user, params, body }) => write((w) => setBands(w, user, params.id, body.bands, body.shown)),
   );
 }

@@ -15,7 +15,7 @@ const isCoveredByClosure = sql`closures.end_at > bookings.start_at and closures.
 /** What `clashOf` needs of a booking that is joined to its pitch. */
 export const clashColumns = {
   isPitchActive: pitches.active,
-  outsideMinutes: sql<number>`bookings.outside_minutes`,
+  outsideMinutes: bookings.outsideMinutes,
   isInClosure: sql<boolean>`exists (select from closures
     where closures.centre_id = bookings.centre_id and ${isCoveredByClosure})`,
 };

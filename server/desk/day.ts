@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import type { Mark, Reservation, ReservationDay } from '../../src/types/api/desk';
-import { CLASH_WEEKS } from '../../src/types/desk-rules';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { ONE_ROW, only, statement } from '../db/database';
@@ -11,23 +10,17 @@ import { blocksInSpan, bookingsInSpan, closuresInSpan, spanValues } from '../sch
 import type { Services } from '../services';
 import {
   calendarOf,
-  DAY_MS,
   HOUR_MS,
   localTimeOf,
   MINUTE_MS,
   openingDay,
-  openSpansWithin,
-  rangeOf,
   timesOf,
   type Hours,
   type OpeningDay,
   type Span,
 } from '../time';
+import { mayClash, mayClashValues } from './clash';
 import { reservationsWhere } from './reservations';
-
-const { placeholder } = sql;
-// No booking starts later than a year from now.
-const ALL_AHEAD_MS = 368 * DAY_MS;
 
 // Most days have no closure and many no block, and asking that here saves their queries.
 const selectDay = statement('select_day', (db) =>
@@ -45,12 +38,7 @@ const readOfDay = reservationsWhere(
   sql`(${soldOnTheDays}) or (${bookingsInSpan})`,
 );
 
-const readClashing = reservationsWhere(
-  'select_clashes',
-  sql`${bookingsInSpan} and (not pitches.active
-    or (not bookings.is_outside_hours and bookings.start_at < ${placeholder('hoursUntil')}
-      and not tstzrange(bookings.start_at, bookings.end_at) <@ ${placeholder('openHours')}::tstzmultirange))`,
-);
+const readMayClash = reservationsWhere('select_clashes', mayClash);
 
 const spanOf = ({ startAt, endAt }: { startAt: string; endAt: string }): Span => ({
   start: Date.parse(startAt),
@@ -124,15 +112,6 @@ export async function readClashes(
   requireStaffOf(caller.user, centreId);
   const now = services.now();
   const { centre, pitches } = await readVenue(services, caller, centreId);
-  const soon = { start: now.getTime(), end: now.getTime() + CLASH_WEEKS * 7 * DAY_MS };
-  const ahead = pitches.every(({ active }) => active) ? soon : { ...soon, end: soon.start + ALL_AHEAD_MS };
-  return readClashing(
-    services.database.db,
-    { centre, now },
-    {
-      ...spanValues(centreId, ahead),
-      hoursUntil: new Date(soon.end),
-      openHours: `{${openSpansWithin(centre, soon).map(rangeOf).join()}}`,
-    },
-  );
+  const values = mayClashValues(centre, pitches, now);
+  return (await readMayClash(services.database.db, { centre, now }, values)).filter(({ clash }) => clash);
 }

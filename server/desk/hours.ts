@@ -45,10 +45,3 @@ export function deskSpan(centre: Hours, now: Date, when: When, ownMinutes?: numb
     throw invalidField('minutes', `Pick a length in steps of ${DESK_STEP_MINUTES} minutes.`);
   return span;
 }
-
-/** A centre that never closes is open across the turn of its day. */
-export function isWithinHours(centre: Hours, { start, end }: Span): boolean {
-  const { open } = openingDayAt(centre, new Date(start));
-  if (start < open.start || start >= open.end) return false;
-  return end <= open.end || isWithinHours(centre, { start: open.end, end });
-}

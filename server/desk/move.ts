@@ -10,7 +10,7 @@ import { readCentre, type CentreRow } from '../centres/centres';
 import { lockPitches } from '../centres/pitches';
 import { only, type Db } from '../db/database';
 import { moveMatches, repriceMatches } from '../matches/follow-booking';
-import { notify } from '../notifications/notify';
+import { notifyAll, type Notice } from '../notifications/notify';
 import { invalidField, Refusal } from '../refusal';
 import { readOccupationsOfMany } from '../schedule/occupancy';
 import { addDays, MINUTE_MS, type Span } from '../time';
@@ -24,7 +24,7 @@ import {
   sortOut,
   takingPriceOf,
 } from './following';
-import { deskSpan, isWithinHours, spanAt, type When } from './hours';
+import { deskSpan, spanAt, type When } from './hours';
 import { notFree, requireBookable } from './plan';
 import { readReservations } from './reservations';
 import {
@@ -111,8 +111,7 @@ async function relocateAndTell(w: Write, staff: Me, centre: CentreRow, targets: 
   const now = w.now().getTime();
   if (targets.some(({ booking, span }) => booking.matchId && span.end <= now))
     throw invalidField('localStart', 'This booking has a match, so pick a time that is not over.');
-  const moves = targets.map((target) => ({ ...target, isOutsideHours: !isWithinHours(centre, target.span) }));
-  await relocateBookings(w, centre, moves);
+  await relocateBookings(w, centre, targets);
   for (const { booking, span } of targets)
     if (booking.isNoShow && span.start > now) await adjustBooking(w, staff, booking, 'no_show_undone');
   const peopleOf = await moveMatches(
@@ -126,11 +125,18 @@ async function relocateAndTell(w: Write, staff: Me, centre: CentreRow, targets: 
     for (const userId of new Set([booking.userId, ...(peopleOf.get(booking.id) ?? [])]))
       if (userId && userId !== staff.id) news.set(userId, [...(news.get(userId) ?? []), booking]);
   }
-  for (const [userId, theirs] of news) {
+  const notices = [...news].map(([userId, theirs]): Notice => {
     const { id: bookingId, matchId, startAt: wasStartAt } = only(theirs);
-    const followingCount = theirs.length - 1;
-    await notify(w, [userId], { type: 'booking_moved', bookingId, matchId, wasStartAt, followingCount });
-  }
+    return {
+      userId,
+      type: 'booking_moved',
+      bookingId,
+      matchId,
+      wasStartAt,
+      followingCount: theirs.length - 1,
+    };
+  });
+  await notifyAll(w, notices);
 }
 
 /** Keeps each booking's match and payments, and its price unless another is given. Moving it to where it is changes nothing. */

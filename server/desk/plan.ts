@@ -11,15 +11,16 @@ import { together, type Db } from '../db/database';
 import { bookings } from '../db/schema';
 import { found, invalidField, notFound, Refusal } from '../refusal';
 import { readOccupations } from '../schedule/occupancy';
+import { minutesOutsideHours } from '../schedule/outside-hours';
 import { priceOfSpan } from '../schedule/prices';
 import type { Services } from '../services';
 import { addDays, timesOf, type Hours, type Span } from '../time';
-import { deskSpan, isWithinHours, requireWithinAYear, spanAt, type When } from './hours';
+import { deskSpan, requireWithinAYear, spanAt, type When } from './hours';
 
 export type DeskCentre = Hours & Pick<CentreRow, 'id' | 'currency' | 'priceBands'>;
 
 export interface Plan {
-  free: { pitch: Pitch; localDate: string; span: Span; priceCents: number; isOutsideHours: boolean }[];
+  free: { pitch: Pitch; localDate: string; span: Span; priceCents: number }[];
   clashes: Quote['clashes'];
 }
 
@@ -64,17 +65,10 @@ export async function planBookings(
   );
   const plan: Plan = { free: [], clashes: [] };
   for (const { localDate, span, taken } of days) {
-    const isOutsideHours = span !== undefined && !isWithinHours(centre, span);
     for (const pitch of pitches) {
       const inTheWay = taken.find(({ id, pitchId }) => pitchId === pitch.id && id !== movingId);
       if (span && !inTheWay)
-        plan.free.push({
-          pitch,
-          localDate,
-          span,
-          priceCents: priceOfSpan(centre, pitch, span),
-          isOutsideHours,
-        });
+        plan.free.push({ pitch, localDate, span, priceCents: priceOfSpan(centre, pitch, span) });
       else plan.clashes.push({ pitchId: pitch.id, localDate, cause: inTheWay?.kind ?? 'clock_change' });
     }
   }
@@ -133,7 +127,7 @@ export async function quote(
       priceCents,
     })),
     clashes,
-    isOutsideHours: free.some(({ isOutsideHours }) => isOutsideHours),
+    isOutsideHours: free.some(({ span }) => minutesOutsideHours(centre, span) > 0),
     movingListCents: when.movingId ? await listPriceOfBooking(db, centre, pitches, when.movingId) : undefined,
   };
 }

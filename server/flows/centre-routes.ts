@@ -4,8 +4,9 @@ import { IdParams } from '../../src/types/api/inputs';
 import { AffectedBooking, Closure, ClosureBody, ClosureQuery } from '../../src/types/api/schedule';
 import { replyWith, STAFF, type Api } from '../http/api';
 import type { Services } from '../services';
+import { listCallersToRing, previewClosure } from './affected-bookings';
 import { changePitch } from './change-pitch';
-import { closeDays, previewClosure } from './close-days';
+import { closeDays } from './close-days';
 import { setHours, updateCentre } from './update-centre';
 
 export function centreFlowRoutes(api: Api, services: Services) {
@@ -63,6 +64,19 @@ export function centreFlowRoutes(api: Api, services: Services) {
       },
     },
     async (request) => ({ items: await previewClosure(services, request, request.params.id, request.query) }),
+  );
+
+  api.get(
+    '/centres/:id/closures/callers',
+    {
+      config: STAFF,
+      schema: {
+        summary: 'The coming bookings that closures cancelled, whose customers staff must tell themselves',
+        params: IdParams,
+        response: replyWith(listOf(AffectedBooking)),
+      },
+    },
+    async (request) => ({ items: await listCallersToRing(services, request, request.params.id) }),
   );
 
   api.post(

@@ -3,6 +3,8 @@ import type { Me } from '../../src/types/api/users';
 import type { Week } from '../../src/types/hours-rules';
 import { hasFutureBookings } from '../bookings/future';
 import { changeCentre, changeWeek } from '../centres/centres';
+import { countryOf } from '../centres/country';
+import { keepPhonesInCountry } from '../desk/earlier-country';
 import { invalidField } from '../refusal';
 import { keepBlocksOnTheClock } from '../schedule/blocks';
 import { keepClosuresOnTheirDays } from '../schedule/closures';
@@ -15,6 +17,7 @@ export async function updateCentre(w: Write, user: Me, id: string, changes: Cent
       throw invalidField('timezone', 'The time zone cannot change while the centre has future bookings.');
     await keepBlocksOnTheClock(w, id, before.timezone, after.timezone);
   }
+  if (after.country !== countryOf(before)) await keepPhonesInCountry(w, id, countryOf(before));
   if (changes.timezone ?? changes.openTime ?? changes.closeTime) await keepClosuresOnTheirDays(w, after);
   return after;
 }

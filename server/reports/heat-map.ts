@@ -1,6 +1,6 @@
 import type { HeatCell, Usage } from '../../src/types/api/report';
-import type { Closure } from '../../src/types/api/schedule';
 import { coversPitch, weekdayOf } from '../../src/types/hours-rules';
+import type { TimedClosure } from '../schedule/closures';
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, openingDay, type Span } from '../time';
 import type { Openings } from './openings';
 import type { Period } from './range';
@@ -36,24 +36,33 @@ function cellsOf({ onClock }: Period, kind: keyof Usage, { date, start, end, cou
   return cells;
 }
 
-/** The days that stand for all of a range, each counted once for each pitch that no closure covers. */
-function openDaysOf({ range }: Period, openings: Openings, closures: Closure[]) {
+/** The days that stand for all of a range, counted once for each open pitch, and the days that were cut short. */
+function openDaysOf({ range }: Period, openings: Openings, closures: TimedClosure[]) {
   const changesBefore = (instant: number) => openings.changes.filter((change) => change < instant).length;
   const days = new Map<string, Repeated>();
+  const cutShort: Repeated[] = [];
   for (let date = range.from; date <= range.to; date = addDays(date, 1)) {
-    const { hours, pitchIds } = openings.on(date);
-    const closed = closures.filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate);
-    const open = pitchIds.filter((id) => !closed.some((closure) => coversPitch(closure, id)));
+    const { hours, closingTimes } = openings.on(date);
+    for (const closure of closures.filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate)) {
+      const closedAt = date === closure.fromDate ? (closure.closedAt?.getTime() ?? 0) : 0;
+      for (const [id, at] of closingTimes)
+        if (coversPitch(closure, id)) closingTimes.set(id, Math.min(at, closedAt));
+    }
+    const times = [...closingTimes.values()];
+    for (const at of times.filter((at) => at > 0 && at < Infinity)) {
+      const { start, end } = openingDay(hours, date).open;
+      cutShort.push({ start, end: Math.min(end, at - (at % MINUTE_MS)), date, count: 1 });
+    }
     // In any zone an opening day lies between these two instants, so only days near a change differ.
     const around = [-1, 3].map((offset) => changesBefore(Date.parse(date) + offset * DAY_MS));
     const key = around[0] === around[1] ? `${weekdayOf(date)} ${around[0]}` : date;
     const day = days.get(key) ?? { ...openingDay(hours, date).open, date, count: 0 };
-    days.set(key, { ...day, count: day.count + open.length });
+    days.set(key, { ...day, count: day.count + times.filter((at) => at === Infinity).length });
   }
-  return [...days.values()].filter(({ count }) => count > 0);
+  return [...days.values(), ...cutShort].filter(({ count }) => count > 0);
 }
 
-export const heatMapOf = (period: Period, openings: Openings, closures: Closure[], booked: Repeated[]) =>
+export const heatMapOf = (period: Period, openings: Openings, closures: TimedClosure[], booked: Repeated[]) =>
   mergeCells([
     ...openDaysOf(period, openings, closures).flatMap((span) => cellsOf(period, 'openMinutes', span)),
     ...booked.flatMap((span) => cellsOf(period, 'bookedMinutes', span)),

@@ -43,10 +43,14 @@ export async function placeBlock(
   const inTheWay = await readOccupationsOfPitch(w.tx, pitch, span);
   if (inTheWay.some(({ kind }) => kind === 'booking'))
     throw new Refusal('slot_taken', 'This slot is booked. Cancel the booking first, then block it.');
-  const repeated = inTheWay.find(
-    ({ kind, start, end }) => kind === 'block' && start === span.start && end === span.end,
-  );
+  const others = inTheWay.filter(({ kind }) => kind === 'block');
+  const repeated = others.find(({ start, end }) => start === span.start && end === span.end);
   if (repeated) return { id: repeated.id };
+  if (others.length > 0)
+    throw new Refusal(
+      'slot_taken',
+      'Some of this time is already blocked. Free that block, or pick another time.',
+    );
 
   const id = newId(w.now());
   const { id: pitchId, centreId } = pitch;

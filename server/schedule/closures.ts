@@ -17,7 +17,10 @@ import { closuresInSpan, spanValues } from './occupancy';
 
 type ClosureRow = typeof closures.$inferSelect;
 
-const toClosure = (row: ClosureRow): Closure => ({
+/** A closure as the server holds it. Replies leave out when it was made. */
+export type TimedClosure = Closure & Pick<ClosureRow, 'closedAt'>;
+
+const toClosure = (row: ClosureRow): TimedClosure => ({
   ...row,
   startAt: row.startAt.toISOString(),
   endAt: row.endAt.toISOString(),
@@ -73,10 +76,12 @@ export async function placeClosure(
   if (upcoming.length >= MAX_UPCOMING_CLOSURES)
     throw invalidField('fromDate', `A centre can have at most ${MAX_UPCOMING_CLOSURES} closures ahead.`);
 
+  const days = daysOf(centre, fromDate, toDate);
   const row = {
     id: newId(w.now()),
     centreId: centre.id,
-    ...daysOf(centre, fromDate, toDate),
+    ...days,
+    closedAt: days.startAt < w.now() ? w.now() : null,
     pitchIds: pitchIds ?? null,
     reason,
   };

@@ -83,3 +83,22 @@ test('a centre’s country is that of its time zone, until staff choose one', as
   assert.equal((await admin.get(at)).country, 'DE');
   assert.equal(await countryAfter({ country: null }), 'FR');
 });
+
+test('a caller’s number keeps its meaning when the centre’s country changes', async () => {
+  for (const changes of [{ country: 'GB' }, { timezone: 'Europe/London' }]) {
+    world.setNow('2027-01-11T09:00Z');
+    const centre = await world.addCentre();
+    const desk = deskOf(admin, centre);
+    const book = (localDate, name, phone) => desk.book({ localDate, customer: { name, phone } });
+    const french = await book('2027-01-12', 'Caller 1', '06 39 98 12 34');
+    // No French number is this long, so it had no meaning to keep.
+    const british = await book('2027-01-13', 'Caller 2', '07700 900123');
+    world.setNow('2027-01-14T09:00Z');
+    await admin.patch(`/centres/${centre.id}`, changes);
+
+    assert.equal((await desk.reread(french)).customer.phone, '+33 6 39 98 12 34');
+    assert.equal((await book('2027-01-15', 'Caller 1', '+33639981234')).customer.id, french.customer.id);
+    assert.equal((await book('2027-01-16', 'Caller 2', '+44 7700 900123')).customer.id, british.customer.id);
+    assert.equal((await desk.search('+33 6 39 98')).items.length, 2);
+  }
+});

@@ -163,12 +163,14 @@ test('an offer has a centre’s lowest price and its next free slot', async () =
     signIn(),
   ]);
   await setHours(shut, Array(7).fill(null));
-  // No slot starts in the second band.
+  // No slot starts in the second band, once the hours are back.
+  await setHours(centre, Array(7).fill({ openTime: '00:00', closeTime: '00:00' }));
   await setBands(
     centre,
     { ...PEAK, pricePerSlotCents: 6000 },
     { ...PEAK, from: '02:00', to: '04:00', pricePerSlotCents: 100 },
   );
+  await setHours(centre, centre.days);
   const offers = async () =>
     (await player.get(`/centre-offers?ids=${[centre.id, plain.id, hidden.id, 'gone', shut.id]}`)).items.map(
       ({ fromPriceCents, nextFree }) => [

@@ -69,17 +69,27 @@ const anySeries = fc.record({
   everyWeeks: fc.constantFrom(1, 2),
 });
 
-/** Offers the bands one by one. Each is taken unless one of its minutes has a price already. */
-async function addBands(centre, candidates) {
+/** Offers the bands one by one. Each is taken unless one of its minutes has a price already, or none starts a slot. */
+async function addBands(centre, { days, slotMinutes }, candidates) {
   const priceByMinute = new Map();
   const bands = [];
   for (const candidate of candidates) {
     const band = { ...candidate, pitchIds: candidate.pitches?.map((index) => centre.pitches[index].id) };
     const minutes = minutesPricedBy(candidate);
     const overlaps = minutes.some((minute) => priceByMinute.has(minute));
+    const applies = minutes.some((minute) => {
+      const [weekday, , time] = minute.split(' ').map(Number);
+      const day = days[weekday - 1];
+      const sinceOpening = day && (time - minutesOf(day.openTime) + DAY_MINUTES) % DAY_MINUTES;
+      return (
+        day &&
+        sinceOpening % slotMinutes === 0 &&
+        sinceOpening + slotMinutes <= lengthOf(day.openTime, day.closeTime)
+      );
+    });
     const outcome = await admin.outcome('PUT', `/centres/${centre.id}/prices`, { bands: [...bands, band] });
-    assert.equal(outcome, overlaps ? '400 invalid_input' : 'ok');
-    if (overlaps) continue;
+    assert.equal(outcome, overlaps || !applies ? '400 invalid_input' : 'ok');
+    if (outcome !== 'ok') continue;
     bands.push(band);
     for (const minute of minutes) priceByMinute.set(minute, band.pricePerSlotCents);
   }
@@ -95,7 +105,7 @@ test('the price shown is the price booked, whatever the weekday hours, bands and
   async function check(hours, candidates, { daysAhead, everyWeeks, ...when }, pick) {
     const centre = await addCentre({ timezone: hours.timezone, slotMinutes: hours.slotMinutes });
     await admin.put(`/centres/${centre.id}/hours`, { days: hours.days });
-    const priceOf = modelOf(hours, await addBands(centre, candidates));
+    const priceOf = modelOf(hours, await addBands(centre, hours, candidates));
     const pitchIds = centre.pitches.map(({ id }) => id);
     const { dates } = await centre.schedule();
 

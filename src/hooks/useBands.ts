@@ -1,5 +1,6 @@
 import type { Prices } from '../types/api/centres';
-import type { Band } from '../types/hours-rules';
+import { Failure } from '../types/failure';
+import { isSameBand, type Band } from '../types/hours-rules';
 import { api, path } from './api';
 import { useRead } from './useServer';
 import { useWrite } from './useWrite';
@@ -18,21 +19,25 @@ export function useBandWrites(centreId: string) {
   const write = useWrite();
   const url = path`/centres/${centreId}/prices`;
 
-  async function readBandsWithout(band: Band | undefined) {
-    const { bands } = await api.get<Prices>(url);
-    return bands.filter((other) => JSON.stringify(other) !== JSON.stringify(band));
-  }
-
-  const put = (bands: Band[]) =>
-    write<Prices>({
+  async function change(removed: Band | undefined, added: Band[]) {
+    const { bands: shown } = await api.get<Prices>(url);
+    const kept = shown.filter((band) => !removed || !isSameBand(band, removed));
+    if (removed && kept.length === shown.length) {
+      throw new Failure({
+        code: 'price_changed',
+        message: 'A colleague has changed or removed this band. Close this to see the bands as they are now.',
+      });
+    }
+    return write<Prices>({
       what: 'Your change to the prices',
-      request: ['PUT', url, { bands }],
+      request: ['PUT', url, { bands: [...kept, ...added], shown }],
       hints: [{ topic: 'centres' }],
       store: (client, prices) => client.setQueryData(bandsKey(centreId), prices),
     });
+  }
 
   return {
-    saveBand: async (band: Band, replaced?: Band) => put([...(await readBandsWithout(replaced)), band]),
-    removeBand: async (band: Band) => put(await readBandsWithout(band)),
+    saveBand: (band: Band, replaced?: Band) => change(replaced, [band]),
+    removeBand: (band: Band) => change(band, []),
   };
 }

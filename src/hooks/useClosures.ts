@@ -29,6 +29,15 @@ export function useAffectedBookings(centreId: string, range: ClosureRange | unde
   });
 }
 
+export const useCallersToRing = (centreId: string) =>
+  useRead({
+    queryKey: ['callers-to-ring', centreId],
+    queryFn: () => api.get<List<AffectedBooking>>(path`/centres/${centreId}/closures/callers`),
+    select: itemsOf<AffectedBooking>,
+    meta: deskRules(centreId),
+    changesAt: ({ items }) => items.map(({ endAt }) => Date.parse(endAt)),
+  });
+
 export function useClosureWrites(centreId: string) {
   const write = useWrite();
   return {

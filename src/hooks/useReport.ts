@@ -1,7 +1,7 @@
 import type { QueryRules } from '../contexts/cache/queryRules';
 import { saveCsv } from '../contexts/downloads/downloads';
 import type { CentreReport, ChainReport, Separator } from '../types/api/report';
-import { csvNameOf, problemOfRange, type DateRange } from '../types/report-rules';
+import { csvNameOf, type DateRange } from '../types/report-rules';
 import { paymentsCsvNameOf } from '../types/till-rules';
 import { api, path, requestForFile } from './api';
 import { nextPossibleDayStart } from './moments';
@@ -22,7 +22,6 @@ export const useReport = (centreId: string | undefined, range: DateRange | undef
     queryKey: ['report', centreId ?? null, range ?? null],
     queryFn: () => api.get<CentreReport | ChainReport>(`${scopeOf(centreId)}/report`, range),
     meta: { ...rulesOf(centreId), stored: range ? undefined : 'recent' },
-    enabled: !range || !problemOfRange(range),
     changesAt: (_report, readAt) => [centreId ? nextPossibleDayStart(readAt) : readAt + CHAIN_REFRESH_MS],
   });
 

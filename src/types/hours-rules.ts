@@ -40,9 +40,14 @@ export const turnOfDayOf = (hours: DayHours | null | undefined) =>
 const DAY_MINUTES = 24 * 60;
 const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
+const lengthOf = ({ openTime, closeTime }: DayHours) =>
+  (minutesOf(closeTime) - minutesOf(openTime) + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
+
+export const isSameEveryDay = ([first, ...rest]: Week) =>
+  rest.every((day) => day && day.openTime === first?.openTime && day.closeTime === first.closeTime);
+
 export function problemOfDay({ openTime, closeTime }: DayHours, slotMinutes: number) {
-  const length = (minutesOf(closeTime) - minutesOf(openTime) + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
-  if (length >= slotMinutes) return undefined;
+  if (lengthOf({ openTime, closeTime }) >= slotMinutes) return undefined;
   return `${openTime} to ${closeTime} leaves no room for a slot of ${slotMinutes} minutes.`;
 }
 
@@ -77,3 +82,26 @@ export function overlapOf(band: Band, others: Band[]) {
   }
   return undefined;
 }
+
+const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+
+/** The times at which a day's slots start, clock changes aside. */
+const slotStartsOf = (hours: DayHours, slotMinutes: number) =>
+  Array.from({ length: Math.floor(lengthOf(hours) / slotMinutes) }, (_, slot) => {
+    const minutes = (minutesOf(hours.openTime) + slot * slotMinutes) % DAY_MINUTES;
+    return `${twoDigits(minutes / 60)}:${twoDigits(minutes % 60)}`;
+  });
+
+export const pricesSomeSlot = (band: Band, week: Week, slotMinutes: number) =>
+  band.weekdays.some((weekday) => {
+    const hours = week[weekday - 1];
+    return hours && slotStartsOf(hours, slotMinutes).some((time) => coversTime(band, time));
+  });
+
+export const isSameTime = (a: Band, b: Band) =>
+  a.from === b.from && a.to === b.to && a.weekdays.join() === b.weekdays.join();
+
+export const isSameBand = (a: Band, b: Band) =>
+  isSameTime(a, b) &&
+  a.pricePerSlotCents === b.pricePerSlotCents &&
+  a.pitchIds?.join() === b.pitchIds?.join();

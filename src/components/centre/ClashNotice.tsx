@@ -20,7 +20,7 @@ export function ClashNotice({ centreId }: { centreId: string }) {
   return (
     <Notice
       tone="warning"
-      message={`${plural(count, 'booking clashes', 'bookings clash')} with the hours or pitches.`}
+      message={`${plural(count, 'booking clashes', 'bookings clash')} with the schedule.`}
     >
       <ReviewButton what="clashes" onPress={() => navigation.navigate('Clashes', { centreId })} />
     </Notice>

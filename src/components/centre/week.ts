@@ -25,5 +25,3 @@ export function describeWeek(week: Week) {
     (text) => `${formatWeekdays(WEEKDAYS.filter((day) => texts[day - 1] === text))} ${text}`,
   );
 }
-
-export const isSameEveryDay = (week: Week) => week[0] !== null && describeWeek(week).length === 1;

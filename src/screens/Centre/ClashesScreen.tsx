@@ -21,7 +21,7 @@ export function ClashesScreen({ route }: ScreenProps<'Clashes'>) {
             empty={
               <EmptyState
                 title="No clashes"
-                message="Every booking fits the opening hours and an open pitch."
+                message="Every booking fits the opening hours, the closures and an open pitch."
               />
             }
           />

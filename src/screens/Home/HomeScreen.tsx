@@ -10,6 +10,7 @@ import { Loaded } from '../../components/primitives/states';
 import { Heading } from '../../components/primitives/Text';
 import { PushOffer } from '../../components/push/PushOffer';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCentre } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { useOpenSchedule } from '../../hooks/useOpenSchedule';
@@ -34,7 +35,10 @@ const Fixtures = ({ title, items }: { title: string; items: Fixture[] }) =>
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const openSchedule = useOpenSchedule();
-  const { displayName, favouriteCentreId: centreId } = useMe();
+  const { displayName, favouriteCentreId } = useMe();
+  const favourite = useCentre(favouriteCentreId);
+  const isFavouriteClosed = favourite?.isListed === false;
+  const centreId = isFavouriteClosed ? null : favouriteCentreId;
   const upcoming = useUpcoming();
   // A stored list may be days old.
   const now = useNow();
@@ -67,7 +71,11 @@ export function HomeScreen() {
         ) : (
           <LinkRow
             title="Choose your centre"
-            detail="Star one to book it straight from here."
+            detail={
+              isFavouriteClosed
+                ? `${favourite.name} is not taking bookings. Star another.`
+                : 'Star one to book it straight from here.'
+            }
             onPress={book}
           />
         )}

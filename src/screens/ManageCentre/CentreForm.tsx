@@ -1,4 +1,4 @@
-import { describeWeek, isSameEveryDay } from '../../components/centre/week';
+import { describeWeek } from '../../components/centre/week';
 import { Field, WITH_PUNCTUATION } from '../../components/primitives/Field';
 import { Form } from '../../components/primitives/Form';
 import { Card } from '../../components/primitives/layout';
@@ -6,9 +6,11 @@ import { LinkRow } from '../../components/primitives/LinkRow';
 import { Heading } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDialog } from '../../hooks/useDialog';
 import { asTick, readTick, useForm } from '../../hooks/useForm';
 import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
 import { readCountry } from '../../types/centre-rules';
+import { isSameEveryDay } from '../../types/hours-rules';
 import { SLOT_MINUTES } from '../../types/limits';
 import {
   readAddress,
@@ -23,6 +25,7 @@ import {
   readTimeZone,
 } from '../../types/readers';
 import { readVatPercent } from '../../types/till-rules';
+import { CurrencyDialog } from './CurrencyDialog';
 
 const READERS = {
   name: readCentreName,
@@ -50,6 +53,8 @@ interface Props {
 
 export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
   const navigation = useAppNavigation();
+  const openDialog = useDialog();
+  const hasWeekdayHours = centre && !isSameEveryDay(centre.days);
   const initial = {
     name: centre?.name ?? '',
     addressText: centre?.addressText ?? '',
@@ -66,14 +71,29 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
     slotMinutes: String(centre?.slotMinutes ?? SLOT_MINUTES.usual),
     hidden: String(centre?.hidden ?? false),
   };
-  const form = useForm(READERS, initial, ({ coordinates, ...fields }, { coordinates: moved, ...changes }) =>
-    onSubmit({ ...fields, ...coordinates }, { ...changes, ...moved }),
+  const form = useForm(
+    READERS,
+    initial,
+    ({ coordinates, ...fields }, { coordinates: moved, openTime, closeTime, ...changes }) =>
+      // A colleague's hours by weekday take the place of these two fields, and of what was typed in them.
+      onSubmit(
+        { ...fields, ...coordinates },
+        { ...changes, ...moved, ...(!hasWeekdayHours && { openTime, closeTime }) },
+      ),
   );
+
+  function submit() {
+    const currency = readCurrency(form.field('currency').value);
+    if (centre && 'value' in currency && currency.value !== centre.currency)
+      openDialog(<CurrencyDialog centre={centre} currency={currency.value} onAgreed={form.submit} />);
+    else form.submit();
+  }
+
   return (
-    <Form form={form} submitLabel={submitLabel} onSaved={onSaved}>
+    <Form form={{ ...form, submit }} submitLabel={submitLabel} onSaved={onSaved}>
       <Field label="Name" {...form.field('name')} />
       <Heading>Hours</Heading>
-      {centre && !isSameEveryDay(centre.days) ? (
+      {hasWeekdayHours ? (
         <LinkRow
           title="Hours by weekday"
           detail={describeWeek(centre.days).join('\n')}

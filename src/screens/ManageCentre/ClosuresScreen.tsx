@@ -1,6 +1,5 @@
 import { Button } from '../../components/primitives/Button';
 import { List } from '../../components/primitives/Content';
-import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { OfflineReason, Pill } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
@@ -8,32 +7,26 @@ import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Hint, Text } from '../../components/primitives/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentre } from '../../hooks/useCentres';
-import { useClosures, useClosureWrites } from '../../hooks/useClosures';
+import { useClosures } from '../../hooks/useClosures';
 import { useDialog } from '../../hooks/useDialog';
 import type { Pitch } from '../../types/api/centres';
 import type { Closure, Closures } from '../../types/api/schedule';
 import type { ScreenProps } from '../../types/routes';
+import { CallersToRing } from './CallersToRing';
+import { ReopenDialog } from './ReopenDialog';
 import { WithVenue } from './WithVenue';
 import { formatDateIn, namePitches } from './wording';
 
 function ClosureList({ centreId, pitches, items, today }: Closures & { centreId: string; pitches: Pitch[] }) {
   const navigation = useAppNavigation();
   const openDialog = useDialog();
-  const { reopen } = useClosureWrites(centreId);
 
-  function toCard({ id, fromDate, toDate, pitchIds, reason }: Closure) {
+  function toCard(closure: Closure) {
+    const { fromDate, toDate, pitchIds, reason } = closure;
     const when = [...new Set([fromDate, toDate])].map((date) => formatDateIn(date, today)).join(' – ');
     const where = namePitches(pitchIds, pitches);
     const askToReopen = () =>
-      openDialog(
-        <ConfirmDialog
-          title="Reopen these days?"
-          message={`${when}, ${where}. Players can book again at once. Cancelled bookings do not come back.`}
-          confirmLabel="Reopen"
-          closeLabel="Keep closed"
-          onConfirm={() => reopen(id)}
-        />,
-      );
+      openDialog(<ReopenDialog centreId={centreId} closure={closure} what={`${when}, ${where}`} />);
     return (
       <Card>
         <Row wraps gap="s">
@@ -63,6 +56,7 @@ function ClosureList({ centreId, pitches, items, today }: Closures & { centreId:
       <List
         items={items}
         renderItem={toCard}
+        header={<CallersToRing centreId={centreId} />}
         empty={
           <EmptyState
             title="No closures ahead"

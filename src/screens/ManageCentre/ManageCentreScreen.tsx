@@ -1,6 +1,6 @@
 import { ClashNotice } from '../../components/centre/ClashNotice';
 import { UnlistedNotice } from '../../components/centre/UnlistedNotice';
-import { describeWeek, isSameEveryDay } from '../../components/centre/week';
+import { describeWeek } from '../../components/centre/week';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { LinkRow } from '../../components/primitives/LinkRow';
@@ -11,6 +11,7 @@ import { Heading } from '../../components/primitives/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentreQuery, usePitches } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
+import { isSameEveryDay } from '../../types/hours-rules';
 import { formatMoney } from '../../types/money';
 import type { ScreenProps } from '../../types/routes';
 

@@ -49,7 +49,7 @@ function ClosureForm({ centreId, pitches, today }: { centreId: string; pitches: 
 
   function renderAffected() {
     if (affected.error?.code === 'invalid_input')
-      return <Notice tone="warning" message={affected.error.message} />;
+      return <Notice tone="warning" isRefusal message={affected.error.message} />;
     if (!affected.data) return <Pending query={affected} />;
     return <AffectedBookings bookings={affected.data} {...form.field('shownBookingIds')} />;
   }

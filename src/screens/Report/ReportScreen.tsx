@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCentres } from '../../hooks/useCentres';
 import { useMe } from '../../hooks/useMe';
 import { useReport } from '../../hooks/useReport';
+import { isDate } from '../../types/dates';
 import { problemOfRange, type DateRange } from '../../types/report-rules';
 import type { ScreenProps } from '../../types/routes';
 import { ExportBar } from './ExportBar';
@@ -22,14 +23,18 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const isAdmin = role === 'admin';
   const centreId = route.params?.centreId ?? (isAdmin ? undefined : (staffCentreId ?? undefined));
   const centres = useCentres().data ?? [];
-  const [chosen, setChosen] = useState<DateRange>();
-  const report = useReport(centreId, chosen);
+  // In the route, so that a reload keeps it.
+  const { from = '', to = '' } = route.params ?? {};
+  const chosen = isDate(from) && isDate(to) ? { from, to } : undefined;
+  const choose = (range: DateRange) => navigation.setParams(range);
+  const problem = chosen && problemOfRange(chosen);
+  // The dates can only be mended once some report has said what today is.
+  const report = useReport(centreId, problem ? undefined : chosen);
 
   // Kept while another report loads, so that the dates stay under the user's fingers.
   const [last, setLast] = useState(report.data);
   if (report.data && report.data !== last) setLast(report.data);
   const range = chosen ?? last;
-  const problem = range && problemOfRange(range);
   const showCentre = (id: string) => navigation.setParams({ centreId: id === CHAIN.value ? undefined : id });
 
   return (
@@ -43,7 +48,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
             onValueChange={showCentre}
           />
         )}
-        {last && range && <RangeChoice today={last.today} range={range} onChange={setChosen} />}
+        {last && range && <RangeChoice today={last.today} range={range} onChange={choose} />}
         {problem ? (
           <Notice tone="danger" message={problem} />
         ) : (

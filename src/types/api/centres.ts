@@ -67,8 +67,8 @@ const centreFields = z.object({
   timezone: typed(readTimeZone),
   country: typed(readCountry).nullable().describe('An ISO 3166 code. Null follows the time zone'),
   currency: typed(readCurrency),
-  openTime: clockTime.describe('Sets every day of the week'),
-  closeTime: clockTime.describe('Sets every day of the week'),
+  openTime: clockTime.describe('Sets every day of the week. Refused while the days differ'),
+  closeTime: clockTime.describe('Sets every day of the week. Refused while the days differ'),
   slotMinutes: wholeNumber(SLOT_MINUTES.min, SLOT_MINUTES.max),
   hidden: z.boolean(),
 });
@@ -125,23 +125,28 @@ export type Prices = z.infer<typeof Prices>;
 
 const SOME_DAY = 'Choose at least one day.';
 
+const bands = z
+  .array(
+    z.object({
+      weekdays: z
+        .array(wholeNumber(1, 7), SOME_DAY)
+        .min(1, SOME_DAY)
+        .transform((days) => [...new Set(days)].sort())
+        .describe('1 is Monday. A slot after midnight belongs to the day that opened'),
+      from: clockTime,
+      to: clockTime.describe('At or before `from`, the band runs through midnight'),
+      pricePerSlotCents: priceCents,
+      pitchIds,
+    }),
+    'Give a list of bands.',
+  )
+  .max(MAX_PRICE_BANDS, `A centre can have at most ${MAX_PRICE_BANDS} price bands.`);
+
 export const PricesBody = z.object({
-  bands: z
-    .array(
-      z.object({
-        weekdays: z
-          .array(wholeNumber(1, 7), SOME_DAY)
-          .min(1, SOME_DAY)
-          .transform((days) => [...new Set(days)].sort())
-          .describe('1 is Monday. A slot after midnight belongs to the day that opened'),
-        from: clockTime,
-        to: clockTime.describe('At or before `from`, the band runs through midnight'),
-        pricePerSlotCents: priceCents,
-        pitchIds,
-      }),
-      'Give a list of bands.',
-    )
-    .max(MAX_PRICE_BANDS, `A centre can have at most ${MAX_PRICE_BANDS} price bands.`),
+  bands,
+  shown: bands
+    .optional()
+    .describe('The list that these replace. If the centre’s is another, nothing changes'),
 });
 
 export const CentreOffer = z.object({

@@ -19,6 +19,7 @@ export const ROUTES = {
     search: () => '?fromDate=2027-01-14&toDate=2027-01-15',
     query: ['fromDate', 'toDate', 'pitchIds'],
   },
+  'GET /centres/{id}/closures/callers': { allowed: STAFF },
   'POST /centres/{id}/closures': {
     allowed: STAFF,
     body: (s) => ({ ...HOLIDAY, pitchIds: [s.centre.pitchId], cancelBookings: true, shownBookingIds: [] }),

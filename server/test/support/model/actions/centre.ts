@@ -29,7 +29,17 @@ export const centreActions = {
   changeHours: {
     weight: 2,
     input: { hours: dayHours },
-    run: (scene, { hours }) => changeWeek(scene, Array(7).fill(hours), 'PATCH', scene.at, hours),
+    async run(scene, { hours }) {
+      const days = Array(7).fill(hours);
+      if (
+        scene.week.every(
+          (day) => day?.openTime === scene.week[6].openTime && day.closeTime === scene.week[6].closeTime,
+        )
+      )
+        return changeWeek(scene, days, 'PATCH', scene.at, hours);
+      await scene.send(scene.staff, 'PATCH', scene.at, hours, ['invalid_input']);
+      return changeWeek(scene, days, 'PUT', `${scene.at}/hours`, { days });
+    },
   },
 
   changeHoursByWeekday: {
@@ -47,7 +57,7 @@ export const centreActions = {
     input: { from: fc.constantFrom('12:00', '18:00'), pricePerSlotCents },
     run: (scene, band) =>
       changeSetting(scene, 'PUT', `${scene.at}/prices`, {
-        bands: [{ weekdays: [1, 3, 5, 6], to: '02:00', ...band }],
+        bands: [{ weekdays: [1, 3, 5, 6, 7], to: '02:00', ...band }],
       }),
   },
 

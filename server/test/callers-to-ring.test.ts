@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { deskOf, TUESDAY } from './support/desk';
+import { startWorld } from './support/world';
+
+const { admin, addCentre, signIn, staffOf, setNow } = await startWorld();
+
+test('the callers whom a closure cancelled stay listed for all staff until their time has passed', async () => {
+  const [centre, player] = await Promise.all([addCentre(), signIn()]);
+  const [desk, colleague] = [deskOf(admin, centre), await staffOf(centre)];
+  const closures = `/centres/${centre.id}/closures`;
+  const toRing = async () =>
+    (await colleague.get(`${closures}/callers`)).items.map(({ name, phone }) => [name, phone]);
+  await player.post('/bookings', await centre.slot('10:00', 1));
+  await desk.book({ localStart: '12:00', customer: { name: 'Caller 1', phone: '01 99 00 12 34' } });
+  await desk.book({ localStart: '14:00', customer: { name: 'Caller 2' } });
+  await desk.cancel(await desk.book({ localStart: '16:00', customer: { name: 'Caller 3' } }));
+  const erased = await desk.book({ localStart: '18:00', customer: { name: 'Caller 4' } });
+
+  const closure = { fromDate: TUESDAY, toDate: TUESDAY, reason: 'Flood', cancelBookings: true };
+  const { id } = await admin.post(closures, closure);
+  await admin.post(closures, closure);
+  await admin.delete(`/customers/${erased.customer.id}`);
+  const both = [
+    ['Caller 1', '01 99 00 12 34'],
+    ['Caller 2', null],
+  ];
+  assert.deepEqual(await toRing(), both);
+
+  // Their bookings do not come back, so they must still be told.
+  await admin.delete(`/closures/${id}`);
+  assert.deepEqual(await toRing(), both);
+  setNow('2027-01-12T12:00Z');
+  assert.deepEqual(await toRing(), both.slice(1));
+});
