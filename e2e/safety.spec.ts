@@ -34,6 +34,13 @@ async function openReports(openPhone, product) {
   return admin;
 }
 
+// The admins' list is shared with other tests, and draws only its first rows.
+async function dismissReports({ product: { admin } }) {
+  for (const { id } of (await admin.get('/reports')).items) await admin.post(`/reports/${id}/dismiss`);
+}
+test.beforeEach(dismissReports);
+test.afterEach(dismissReports);
+
 test('a player is reported while being blocked, and from Blocked players', async ({ openPhone, product }) => {
   const [player, rude] = await times(2, () => product.signIn());
   const app = await openPhone(player);
@@ -162,8 +169,8 @@ test('a message is read only once it has been in view', async ({ openPhone, prod
   expect(await unread()).toBe(20);
 
   await scrollUntil('New 2.', 200);
-  await expect.poll(unread).toBeLessThan(18);
-  expect(await unread()).toBeGreaterThan(0);
+  await expect(app.text('New 19.')).not.toBeInViewport();
+  expect(await unread()).toBe(20);
   await app.tap('New messages');
   await expect.poll(unread).toBe(0);
 });

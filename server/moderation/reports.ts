@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Page } from '../../src/types/api/common';
 import type { Report } from '../../src/types/api/moderation';
 import type { Me } from '../../src/types/api/users';
@@ -76,11 +76,6 @@ export async function listReports(db: Db, afterId = ''): Promise<Page<Report>> {
 
 export async function dismissReport(w: Write, id: string) {
   await w.tx.delete(reports).where(eq(reports.id, id));
-  hintModeration(w);
-}
-
-export async function closeReportsAbout(w: Write, userIds: string[]) {
-  await w.tx.delete(reports).where(inArray(reports.userId, userIds));
   hintModeration(w);
 }
 

@@ -2,7 +2,7 @@ import { eq, inArray, or, sql } from 'drizzle-orm';
 import { reports } from '../db/schema';
 import { Refusal } from '../refusal';
 import { readAccount } from '../users/accounts';
-import { hashedMailboxOf, suspendHashedMailbox } from '../users/suspensions';
+import { hashedMailboxOf, suspendMailbox } from '../users/suspensions';
 import type { Write } from '../writes/write';
 import { hintModeration } from './reports';
 
@@ -16,7 +16,7 @@ export async function suspendSubject(w: Write, id: string, reason: string) {
   if (w.settings.adminEmails.some((email) => hashedMailboxOf(email).digest === mailbox.digest))
     throw new Refusal('forbidden', 'This address reaches an admin’s mailbox, so it cannot be suspended.');
 
-  const accounts = await suspendHashedMailbox(w, { id, mailbox }, reason);
+  const accounts = await suspendMailbox(w, { id, mailbox }, reason);
   const ids = accounts.map((account) => account.id);
   const isAboutMailbox = or(inArray(reports.userId, ids), sql`mailbox ->> 'digest' = ${mailbox.digest}`);
   await w.tx.delete(reports).where(isAboutMailbox);

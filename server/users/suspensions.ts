@@ -6,10 +6,10 @@ import { suspensions, users, type HashedMailbox } from '../db/schema';
 import { digestOf, sealedByDigest } from '../db/sealed';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { lockMailbox, mailboxHashesOf } from './mailboxes';
+import { lockMailbox, mailboxHashesOf, withoutTag } from './mailboxes';
 
 export const hashedMailboxOf = (email: string): HashedMailbox => ({
-  digest: digestOf(`suspension of ${canonicalAddress(email).replace(/[+][^@]*@/, '@')}`),
+  digest: digestOf(`suspension of ${withoutTag(canonicalAddress(email))}`),
   hashes: mailboxHashesOf(email),
 });
 
@@ -28,7 +28,7 @@ export async function inheritedSuspension(tx: Db, email: string) {
 }
 
 /** Suspends every account of the user's mailbox, and returns them locked. Doing it again replaces the reason. */
-export async function suspendHashedMailbox(
+export async function suspendMailbox(
   { tx, now, hint }: Write,
   user: { id: string; mailbox: HashedMailbox },
   reason: string,
@@ -58,9 +58,6 @@ export async function suspendHashedMailbox(
   hint(ids.map(toUser), { topic: 'me' });
   return accounts;
 }
-
-export const suspendMailbox = (w: Write, { id, email }: { id: string; email: string }, reason: string) =>
-  suspendHashedMailbox(w, { id, mailbox: hashedMailboxOf(email) }, reason);
 
 export async function liftSuspension({ tx }: Write, id: string) {
   await tx.delete(suspensions).where(eq(suspensions.id, id));

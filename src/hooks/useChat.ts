@@ -109,8 +109,8 @@ export function useChatHistory(matchId: string, newest: Messages) {
   return { shown, pages };
 }
 
-/** A thread is read up to the newest message that has been in view. */
-export function useReadThread(matchId: string, upToId: number) {
+/** A thread is read up to `upToId`, the newest message, while that is in view. */
+export function useReadThread(matchId: string, upToId: string | undefined) {
   const client = useQueryClient();
   const [isInView, isInForeground, isOffline] = [useIsInView(), useIsInForeground(), useIsOffline()];
   const canTell = isInView && isInForeground && !isOffline;
@@ -118,7 +118,7 @@ export function useReadThread(matchId: string, upToId: number) {
     if (!canTell || !upToId) return;
     // Nobody waits for this. If it was not done, the mark stays and the next visit tries again.
     api
-      .send(['POST', path`/matches/${matchId}/chat/read`, { upToId: String(upToId) }])
+      .send(['POST', path`/matches/${matchId}/chat/read`, { upToId }])
       .then(() => noteThreadRead(client, matchId))
       .catch(reportError);
   }, [client, matchId, upToId, canTell]);

@@ -4,17 +4,18 @@ import { Button } from '../../components/primitives/Button';
 import { usePaging, type Pages } from '../../components/primitives/Content';
 import { Divider } from '../../components/primitives/layout';
 import { EmptyState } from '../../components/primitives/states';
-import { column, space } from '../../components/theme';
+import { column, space, TARGET } from '../../components/theme';
 import { useReadThread } from '../../hooks/useChat';
 import type { Outgoing } from '../../hooks/useChatOutbox';
 import { useMe } from '../../hooks/useMe';
 import type { Message } from '../../types/api/chat';
 import { MessageRow, OutgoingRow, type OutgoingActions } from './MessageRow';
-import { useNewestSeen } from './useNewestSeen';
 
 const RUN_WITHIN_MS = 5 * 60_000;
 /** Further than this from the end, the user is reading older messages and must not be moved. */
 const NEAR_END = 120;
+/** Within this, the newest message is in view. The list's own `viewableItems` go stale in a browser as rows are added. */
+const AT_END = space.m + TARGET / 2;
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 
 type Item = Message | Outgoing;
@@ -48,8 +49,7 @@ export function MessageList({ ref, matchId, messages, outgoing, pages, actions, 
   /** Set while the user is away from the end. */
   const [left, setLeft] = useState<{ latestId?: string }>();
   const [isAtEnd, setAtEnd] = useState(true);
-  const { seenId, watching } = useNewestSeen(isAtEnd ? latestId : undefined);
-  useReadThread(matchId, seenId);
+  useReadThread(matchId, isAtEnd ? latestId : undefined);
 
   const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ showLatest }));
@@ -94,10 +94,9 @@ export function MessageList({ ref, matchId, messages, outgoing, pages, actions, 
         contentContainerStyle={[column, styles.content]}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent: { contentOffset } }) => {
-          setAtEnd(contentOffset.y <= space.m);
+          setAtEnd(contentOffset.y <= AT_END);
           setLeft((before) => (contentOffset.y > NEAR_END ? (before ?? { latestId }) : undefined));
         }}
-        {...watching}
         {...paging}
       />
       {left && (
