@@ -144,14 +144,21 @@ export function momentOf(timezone: string, at: Date) {
   return { at: at.toISOString(), localDate: date, localTime: time };
 }
 
-export function deadlineOf(timezone: string, start: number, now: Date): Deadline {
-  const deadline = start - CANCEL_NOTICE_HOURS * HOUR_MS;
+const FREE_HOURS_AFTER_MOVE = 24;
+
+/** Nobody is held to a booking that staff moved until they have had time to answer, though not past its start. */
+export function deadlineOf(timezone: string, start: number, now: Date, movedAt?: Date | null): Deadline {
+  const usual = start - CANCEL_NOTICE_HOURS * HOUR_MS;
+  const afterMove = movedAt
+    ? Math.ceil(movedAt.getTime() / MINUTE_MS) * MINUTE_MS + FREE_HOURS_AFTER_MOVE * HOUR_MS
+    : usual;
+  const deadline = Math.max(usual, Math.min(afterMove, start));
   const { utc, date, time } = clockOf(timezone)(deadline);
   return {
     cancellableUntil: utc,
     localCancelDate: date,
     localCancelTime: time,
-    canCancel: now.getTime() <= deadline,
+    canCancel: now.getTime() <= deadline && now.getTime() < start,
   };
 }
 

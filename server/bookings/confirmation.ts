@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
+import { howToCallOff } from '../../src/types/centre-rules';
 import { formatMoney } from '../../src/types/money';
 import { formatDate, formatDeadline, formatHours, formatKickOff } from '../../src/types/phrases';
+import { readCentre } from '../centres/centres';
 import { bookings } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { emailUser } from '../notifications/email';
@@ -11,6 +13,7 @@ import { selectBookings, toBooking } from './view';
 export const emailConfirmation: Job<{ bookingId: string }> = {
   name: 'confirm-booking',
   limitSeconds: EMAIL_JOB_SECONDS,
+  isNews: true,
   async run(services, { bookingId }) {
     const [row] = await selectBookings(services.database.db).where(eq(bookings.id, bookingId));
     if (row?.status !== 'confirmed' || row.endAt <= services.now()) return;
@@ -26,7 +29,7 @@ export const emailConfirmation: Job<{ bookingId: string }> = {
         : 'Nothing is left to pay.',
       booking.canCancel
         ? `You can cancel until ${formatDeadline(booking)}.`
-        : 'If you cannot come, contact the centre.',
+        : howToCallOff(await readCentre(services.database.db, row.centreId)),
     ];
     const subject = `Booked: ${formatKickOff(booking)} at ${booking.centreName}`;
     await emailUser(services, user, {

@@ -1,9 +1,9 @@
 // What a player may book: a slot of the grid, inside the window, within their limit, as it was shown.
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { NewBooking } from '../../src/types/api/bookings';
 import type { Pitch } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { BOOKABLE_DAYS, MAX_FUTURE_BOOKINGS } from '../../src/types/limits';
+import { BOOKABLE_DAYS } from '../../src/types/limits';
 import type { CentreRow } from '../centres/centres';
 import { only, statement, together } from '../db/database';
 import { bookings, centres, users } from '../db/schema';
@@ -11,29 +11,36 @@ import { Refusal } from '../refusal';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
 import { slotPriceOf } from '../schedule/prices';
 import { calendarOf, openingDayAt, type Span } from '../time';
-import { isOfMailbox, spellingsFor } from '../users/mailboxes';
+import { spellingsFor } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { lockBookingAs } from './access';
+import { cancelsInLastHour, requireFewCancels } from './churn';
 import { emailConfirmation } from './confirmation';
+import { countTowardLimit, isHeldByMailbox, refusalAtLimit } from './limit';
 import { draftBookings, placeBookings, slotTaken } from './place';
-import { isConfirmed, type BookingRow } from './view';
+import { refuseChanges } from './shown';
+import type { BookingRow } from './view';
 
 const { placeholder } = sql;
 
 const selectSituation = statement('select_booking_situation', (db) => {
   const held = db
     .select({
-      notStarted: sql<number>`count(*) filter (where start_at > ${placeholder('now')}
-        and customer_id is null)::int`.as('not_started'),
+      notStarted: countTowardLimit.as('not_started'),
       repeatedId: sql<string | null>`min(bookings.id) filter (where user_id = ${placeholder('userId')}
         and pitch_id = ${placeholder('pitchId')} and start_at = ${placeholder('startAt')})`.as('repeated_id'),
     })
     .from(users)
     .innerJoin(bookings, eq(bookings.userId, users.id))
-    .where(and(isOfMailbox(placeholder('spellings')), isConfirmed, gt(bookings.endAt, placeholder('now'))))
+    .where(isHeldByMailbox)
     .as('held');
   return db
-    .select({ centre: centres, notStarted: held.notStarted, repeatedId: held.repeatedId })
+    .select({
+      centre: centres,
+      notStarted: held.notStarted,
+      repeatedId: held.repeatedId,
+      cancelCount: cancelsInLastHour,
+    })
     .from(centres)
     .crossJoin(held)
     .where(eq(centres.id, placeholder('centreId')));
@@ -53,7 +60,7 @@ function slotOnGrid(centre: CentreRow, pitch: Pitch, startAt: Date, now: Date) {
   return slot;
 }
 
-function requireAsShown(shown: NewBooking, terms: { priceCents: number; currency: string; endAt: string }) {
+function requireSameTerms(shown: NewBooking, terms: { priceCents: number; currency: string; endAt: string }) {
   const { priceCents = terms.priceCents, currency = terms.currency } = shown;
   const isSamePrice = priceCents === terms.priceCents && currency === terms.currency;
   if (isSamePrice && (!shown.endAt || shown.endAt.toISOString() === terms.endAt)) return;
@@ -63,6 +70,16 @@ function requireAsShown(shown: NewBooking, terms: { priceCents: number; currency
     `The ${what} of this slot has changed. Check it and confirm again.`,
     terms,
   );
+}
+
+/** The desk may have booked, moved or repriced it for this very player since they looked. */
+function requireHeldAsShown(
+  shown: NewBooking,
+  { priceCents, currency, endAt, customerId, movedAt }: BookingRow,
+) {
+  requireSameTerms(shown, { priceCents, currency, endAt: endAt.toISOString() });
+  if (shown.isHeld === false && (customerId || movedAt))
+    refuseChanges(['You already have this slot, from the centre.']);
 }
 
 async function placeSlot(
@@ -102,7 +119,7 @@ async function placeSlot(
 export async function bookSlot(w: Write, user: Me, pitch: Pitch, request: NewBooking): Promise<BookingRow> {
   const { startAt } = request;
   const now = w.now();
-  const { centre, notStarted, repeatedId } = only(
+  const { centre, notStarted, repeatedId, cancelCount } = only(
     await selectSituation(w.tx, {
       userId: user.id,
       spellings: spellingsFor(user.email),
@@ -114,18 +131,18 @@ export async function bookSlot(w: Write, user: Me, pitch: Pitch, request: NewBoo
   );
   if (repeatedId) {
     const repeated = await lockBookingAs(w.tx, user, repeatedId);
-    return repeated.status === 'confirmed' ? repeated : bookSlot(w, user, pitch, request);
+    if (repeated.status !== 'confirmed') return bookSlot(w, user, pitch, request);
+    requireHeldAsShown(request, repeated);
+    return repeated;
   }
 
   const slot = slotOnGrid(centre, pitch, startAt, now);
-  if (notStarted >= MAX_FUTURE_BOOKINGS) {
-    throw new Refusal(
-      'booking_limit',
-      `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`,
-    );
-  }
+  const atLimit = refusalAtLimit(notStarted);
+  if (atLimit) throw atLimit;
+  requireFewCancels(cancelCount);
   const priceCents = slotPriceOf(centre, pitch, slot.start);
-  requireAsShown(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
+  if (request.isHeld) refuseChanges(['You no longer have this slot.']);
+  requireSameTerms(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
   const booking = await placeSlot(w, user, centre, { pitch, span: slot, priceCents });
   if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: booking.id });
   return booking;

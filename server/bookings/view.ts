@@ -74,12 +74,12 @@ export const isChangeable = (
       !row.isNoShow));
 
 export function toBooking(
-  row: Omit<BookingRow, 'userId' | 'seriesId' | 'isWaived' | 'isNoShow' | 'toPlayersCents' | 'movedAt'> &
+  row: Omit<BookingRow, 'userId' | 'seriesId' | 'isWaived' | 'isNoShow' | 'toPlayersCents'> &
     Partial<BookingRow>,
   now: Date,
 ): Booking {
   const times = timesOf(row.timezone, row.startAt, row.endAt);
-  const deadline = deadlineOf(row.timezone, row.startAt.getTime(), now);
+  const deadline = deadlineOf(row.timezone, row.startAt.getTime(), now, row.movedAt);
   return {
     id: row.id,
     centreId: row.centreId,

@@ -1,43 +1,47 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { NewBlock } from '../../src/types/api/schedule';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
+import { lockHeldBookings } from '../bookings/access';
+import { requireAsShown } from '../bookings/shown';
+import { isChangeable, selectBookings } from '../bookings/view';
 import { lockPitch } from '../centres/pitches';
 import { bookings } from '../db/schema';
 import { invalidField } from '../refusal';
 import { placeBlock } from '../schedule/blocks';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
 import type { Write } from '../writes/write';
-import { cancelBooking } from './cancel-booking';
+import { isOver } from './cancel-booking';
+import { cancelTogether } from './cancel-together';
 
 /** Cancels only the bookings that staff were shown, so a note meant for staff never reaches a player. */
 export async function blockTime(
   w: Write,
   user: Me,
   pitchId: string,
-  { startAt, endAt, reason, cancelBookingIds }: NewBlock,
+  { startAt, endAt, reason, cancelBookingIds, shown }: NewBlock,
 ) {
   const pitch = await lockPitch(w.tx, pitchId);
   requireStaffOf(user, pitch.centreId);
   const span = { start: startAt.getTime(), end: endAt.getTime() };
   if (span.end <= span.start) throw invalidField('endAt', 'A block must end after it starts.');
 
-  const inTheWay = cancelBookingIds.length > 0 ? await readOccupationsOfPitch(w.tx, pitch, span) : [];
-  const named = inTheWay.filter(({ id, kind }) => kind === 'booking' && cancelBookingIds.includes(id));
-  const ids = named.map(({ id }) => id).sort();
-  for (const id of ids) await cancelBooking(w, user, id, reason);
+  if (cancelBookingIds.length === 0) return placeBlock(w, pitch, span, { reason });
+
+  const ids = (await readOccupationsOfPitch(w.tx, pitch, span))
+    .filter(({ id, kind }) => kind === 'booking' && cancelBookingIds.includes(id))
+    .map(({ id }) => id);
+  await lockHeldBookings(w.tx, ids);
+  const named = await selectBookings(w.tx)
+    .where(and(inArray(bookings.id, cancelBookingIds), eq(bookings.centreId, pitch.centreId)))
+    .orderBy(bookings.id);
+  for (const row of named) requireAsShown(row, shown?.[row.id]);
+  const going = named.filter(({ id, status }) => ids.includes(id) && status === 'confirmed');
+  if (!going.every((row) => isChangeable(row, w.now()))) throw isOver();
+  await cancelTogether(w, ids, user.id, reason);
 
   // The message may name the booker, so it is kept on their booking alone, where a deletion finds it.
-  const [bookingId] = ids.length > 0 ? ids : await cancelledAmong(w, pitch.id, cancelBookingIds);
-  return placeBlock(w, pitch, span, bookingId ? { bookingId } : { reason });
-}
-
-/** The booker may have cancelled first. */
-async function cancelledAmong({ tx }: Write, pitchId: string, ids: string[]) {
-  if (ids.length === 0) return [];
-  const rows = await tx
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(inArray(bookings.id, ids), eq(bookings.pitchId, pitchId), ne(bookings.status, 'confirmed')));
-  return rows.map(({ id }) => id);
+  // They may have cancelled first.
+  const kept = going[0] ?? named.find((row) => row.pitchId === pitch.id && row.status !== 'confirmed');
+  return placeBlock(w, pitch, span, kept ? { bookingId: kept.id } : { reason });
 }

@@ -1,9 +1,14 @@
-import type { Booking } from '../../src/types/api/bookings';
+import { isDeepStrictEqual } from 'node:util';
+import type { Booking, Cancellation } from '../../src/types/api/bookings';
 import type { Me } from '../../src/types/api/users';
-import { CANCEL_NOTICE_HOURS } from '../../src/types/limits';
+import { howToCallOff } from '../../src/types/centre-rules';
+import { sumsByCurrency } from '../../src/types/money';
+import { formatDeadline } from '../../src/types/phrases';
 import { isStaffOf } from '../auth/roles';
 import { lockBookingAs, readBookingAs, readBookingAsStaff } from '../bookings/access';
+import { refuseChanges, requireAsShown } from '../bookings/shown';
 import { isChangeable, toBooking } from '../bookings/view';
+import { readCentre } from '../centres/centres';
 import { goesWith, lockFollowing } from '../desk/following';
 import { cutShort, lockSeries } from '../desk/series-terms';
 import { invalidField, Refusal } from '../refusal';
@@ -12,10 +17,16 @@ import type { Write } from '../writes/write';
 import { cancelTogether } from './cancel-together';
 
 const noReason = () => invalidField('reason', 'Enter a reason. The players will see it.');
-const isOver = () => new Refusal('too_late', 'This booking is over and cannot be cancelled.');
+export const isOver = () => new Refusal('too_late', 'This booking is over and cannot be cancelled.');
 
-export async function cancelBooking(w: Write, user: Me, id: string, reason?: string): Promise<Booking> {
+export async function cancelBooking(
+  w: Write,
+  user: Me,
+  id: string,
+  { reason, shown }: Cancellation,
+): Promise<Booking> {
   const row = await lockBookingAs(w.tx, user, id);
+  requireAsShown(row, shown);
   const now = w.now();
   const booking = toBooking(row, now);
   if (booking.status !== 'confirmed') return booking;
@@ -27,7 +38,7 @@ export async function cancelBooking(w: Write, user: Me, id: string, reason?: str
   if (!isByCentre && !booking.canCancel) {
     throw new Refusal(
       'too_late',
-      `You can cancel until ${CANCEL_NOTICE_HOURS} hours before the start. Contact the centre if you cannot come.`,
+      `Free cancellation ended ${formatDeadline(booking)}. ${howToCallOff(await readCentre(w.tx, row.centreId))}`,
     );
   }
 
@@ -36,16 +47,26 @@ export async function cancelBooking(w: Write, user: Me, id: string, reason?: str
 }
 
 /** Ends a series at this booking, on all of its pitches. */
-export async function cancelFollowing(w: Write, staff: Me, id: string, reason?: string): Promise<Booking> {
+export async function cancelFollowing(
+  w: Write,
+  staff: Me,
+  id: string,
+  request: Cancellation,
+): Promise<Booking> {
   const { tx } = w;
+  const { reason, shown, shownPaid } = request;
   const row = await readBookingAsStaff(tx, staff, id);
-  if (!row.seriesId) return cancelBooking(w, staff, id, reason);
+  if (!row.seriesId) return cancelBooking(w, staff, id, request);
   if (!reason) throw noReason();
   if (row.status === 'confirmed' && !isChangeable(row, w.now())) throw isOver();
 
   const regular = await lockSeries(tx, row.seriesId);
   const { first, rest } = await lockFollowing(tx, id, true);
-  const going = [first, ...rest].filter((one) => goesWith(first, one, w.now()));
+  requireAsShown(await readBookingAs(tx, staff, id), shown);
+  const going = [first, ...rest].filter((one) => one.status === 'confirmed' && goesWith(first, one, w.now()));
+  const paid = sumsByCurrency(going, ({ paidCents }) => paidCents);
+  if (shownPaid && !isDeepStrictEqual(shownPaid, paid))
+    refuseChanges(['What is paid on these dates has changed.']);
   await cancelTogether(
     w,
     going.map((one) => one.id),

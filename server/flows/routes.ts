@@ -21,7 +21,7 @@ export function deskRoutes(api: Api, services: Services) {
       },
     },
     ({ write, user, params, body }) =>
-      write((w) => (body?.following ? cancelFollowing : cancelBooking)(w, user, params.id, body?.reason)),
+      write((w) => (body?.following ? cancelFollowing : cancelBooking)(w, user, params.id, body ?? {})),
   );
 
   api.post(

@@ -169,6 +169,6 @@ export async function addSampleWeek(w: Write, staff: Me, centre: Centre, pitchId
 
   const dropout = { name: 'Caller 1', weekday: 1, localStart: '13:00', pitches: 'A' };
   for (const { id } of await book(w, dropout, addDays(today, 2)))
-    await cancelBooking(w, staff, id, 'Not enough players');
+    await cancelBooking(w, staff, id, { reason: 'Not enough players' });
   await cashUp(w, staff, centre.id);
 }

@@ -16,6 +16,7 @@ import {
   StopWaitingBody,
 } from '../../src/types/api/matches';
 import { OwedBack } from '../../src/types/api/owed';
+import { ShownMatch, ShownMatchBody } from '../../src/types/api/shown';
 import { NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { showMatch } from './access';
@@ -133,8 +134,8 @@ export function matchRoutes(api: Api, services: Services) {
 
   api.post(
     '/matches/:id/leave',
-    { schema: { summary: 'Leave a match', params: IdParams, response: NO_REPLY } },
-    ({ write, user, params }) => write((w) => leaveMatch(w, user, params.id)),
+    { schema: { summary: 'Leave a match', params: IdParams, body: ShownMatchBody, response: NO_REPLY } },
+    ({ write, user, params, body }) => write((w) => leaveMatch(w, user, params.id, body?.shown)),
   );
 
   api.patch(
@@ -163,8 +164,8 @@ export function matchRoutes(api: Api, services: Services) {
 
   api.post(
     '/matches/:id/cancel',
-    { schema: { summary: 'Cancel a match and keep its booking', ...oneMatch } },
-    ({ write, user, params }) => write((w) => cancelMatch(w, user, params.id)),
+    { schema: { summary: 'Cancel a match and keep its booking', ...oneMatch, body: ShownMatchBody } },
+    ({ write, user, params, body }) => write((w) => cancelMatch(w, user, params.id, body?.shown)),
   );
 
   api.put(
@@ -173,10 +174,10 @@ export function matchRoutes(api: Api, services: Services) {
       schema: {
         summary: 'Hand the match to another member. The booking stays whose it was',
         ...oneMatch,
-        body: PlayerBody,
+        body: PlayerBody.extend({ shown: ShownMatch.optional() }),
       },
     },
-    ({ write, user, params, body }) => write((w) => handOver(w, user, params.id, body.userId)),
+    ({ write, user, params, body }) => write((w) => handOver(w, user, params.id, body.userId, body.shown)),
   );
 
   api.put(
@@ -194,7 +195,8 @@ export function matchRoutes(api: Api, services: Services) {
 
   api.delete(
     '/matches/:id/players/:userId',
-    { schema: { summary: 'Remove a player', ...oneMatch, params: UserParams } },
-    ({ write, user, params }) => write((w) => removePlayer(w, user, params.id, params.userId)),
+    { schema: { summary: 'Remove a player', ...oneMatch, params: UserParams, body: ShownMatchBody } },
+    ({ write, user, params, body }) =>
+      write((w) => removePlayer(w, user, params.id, params.userId, body?.shown)),
   );
 }

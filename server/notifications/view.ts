@@ -27,6 +27,7 @@ export const selectNotifications = (db: Db) =>
       reason: bookings.cancelReason,
       startAt: bookings.startAt,
       endAt: bookings.endAt,
+      movedAt: bookings.movedAt,
       centreName: centres.name,
       timezone: centres.timezone,
       pitchName: pitches.name,
@@ -39,21 +40,33 @@ export const selectNotifications = (db: Db) =>
 
 type Row = Awaited<ReturnType<typeof selectNotifications>>[number];
 
+function deadlineIn(row: Row, timezone: string, startAt: Date) {
+  const { canCancel: _then, ...deadline } = deadlineOf(
+    timezone,
+    startAt.getTime(),
+    row.createdAt,
+    row.movedAt,
+  );
+  return deadline;
+}
+
 /** What only one type says. */
 function particularsOf(row: Row, timezone: string, startAt: Date) {
   const { type, wasStartAt, followingCount } = row;
   const following = followingCount ? { followingCount } : undefined;
   if (type === 'booking_moved') {
     const was = wasStartAt && timesOf(timezone, wasStartAt, wasStartAt);
-    return { was: was && { localDate: was.localDate, localStart: was.localStart }, ...following };
+    const couldCancel = row.movedAt && row.movedAt < startAt && row.bookerId === row.userId;
+    return {
+      was: was && { localDate: was.localDate, localStart: was.localStart },
+      deadline: couldCancel ? deadlineIn(row, timezone, startAt) : undefined,
+      ...following,
+    };
   }
   if (type === 'customer_left')
     return { centreId: row.centreId, customerId: row.customerId, followingCount: followingCount ?? 0 };
   if (type === 'organiser_changed') return { isYou: row.playerId === row.userId };
-  if (type === 'short_of_players') {
-    const { canCancel: _then, ...deadline } = deadlineOf(timezone, startAt.getTime(), row.createdAt);
-    return deadline;
-  }
+  if (type === 'short_of_players') return deadlineIn(row, timezone, startAt);
   return following;
 }
 

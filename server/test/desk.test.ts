@@ -231,7 +231,7 @@ test('a mistake at the desk can be taken back after its end, until it is settled
 
 test('the day is cashed up for each currency, with who marked each booking', async () => {
   const { centre, desk } = await openDesk();
-  world.setNow('2027-01-12T09:00:00Z');
+  world.setNow('2027-01-12T12:00:00Z');
   const staff = await world.staffOf(centre);
   const states = ['cash', 'card', 'waived', 'no_show', 'unpaid'];
   const made = await times(5, (index) =>
@@ -241,7 +241,7 @@ test('the day is cashed up for each currency, with who marked each booking', asy
   assert.deepEqual((await desk.settle(made[0], 'cash')).settlement, {
     state: 'cash',
     byName: staff.displayName,
-    at: '2027-01-12T09:00:00.000Z',
+    at: '2027-01-12T12:00:00.000Z',
   });
   await admin.post(`/bookings/${(await desk.book()).id}/cancel`, { reason: 'Rang back' });
   await admin.patch(`/centres/${centre.id}`, { currency: 'GBP' });

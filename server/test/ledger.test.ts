@@ -9,6 +9,7 @@ const world = await startWorld({}, undefined, MONDAY_MORNING);
 const { admin, signIn } = world;
 
 const turnTo = (day) => world.setNow(`${inMarch(day)}T09:00:00Z`);
+const bookNow = (till) => till.bookOn(1, { localStart: '10:00' });
 const linesOf = ({ entries }) => entries.map(({ kind, method, amountCents }) => [kind, method, amountCents]);
 const tryTo = (what, { id }, body?) => admin.outcome('POST', `/bookings/${id}/${what}`, body);
 
@@ -77,7 +78,7 @@ test('with 30.00 refunded and the rest kept, the charge is 50.00 and nothing is 
 
 test('a payment and its day stay through a no-show and a move', async () => {
   const till = await openTill(world);
-  const booking = await till.settle(await till.bookOn(1), 'card');
+  const booking = await till.settle(await bookNow(till), 'card');
   const missed = await till.settle(booking, 'no_show');
   assert.deepEqual([missed.settlement.state, ...moneyOf(missed)], ['no_show', 8000, 0]);
   const moved = await admin.post(
@@ -164,7 +165,7 @@ test('the other one-tap method corrects the last payment, by entries of today', 
 
 test('unpaid undoes one mark at a time, the last first, and leaves a deposit', async () => {
   const till = await openTill(world);
-  const booking = await till.pay(await till.bookOn(1), 3000);
+  const booking = await till.pay(await bookNow(till), 3000);
   const after = async (state) => {
     const now = await till.settle(booking, state);
     return [now.settlement.state, ...moneyOf(now)];
@@ -264,7 +265,7 @@ test('cancelling a series or closing days says what was paid, and leaves it to r
 
 test('the database refuses to change or delete the books, or to add to a closed day', async () => {
   const till = await openTill(world);
-  await till.settle(await till.settle(await till.bookOn(1), 'cash'), 'no_show');
+  await till.settle(await till.settle(await bookNow(till), 'cash'), 'no_show');
   await admin.post(`${till.at}/takings/close`, { date: inMarch(1), floatCents: 0, countedCashCents: 8000 });
   const refusalOf = (text) =>
     world.rows(text).then(

@@ -44,6 +44,8 @@ export async function markBooking(at: AtTill, state: SettlementState) {
   if (state === 'unpaid') return undoLastMark(at);
   if (booking.status !== 'confirmed')
     throw new Refusal('too_late', 'This booking was cancelled, so there is nothing to settle.');
+  if (state === 'no_show' && booking.startAt > w.now())
+    throw new Refusal('too_early', 'This booking has not started, so nobody has missed it yet.');
   if (state === 'cash' || state === 'card') return payInFull(at, state);
   if (!hasMark(booking, state) && (state === 'no_show' || booking.dueCents > 0))
     await adjustBooking(w, staff, booking, state);

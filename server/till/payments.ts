@@ -1,8 +1,10 @@
 // Money that changes hands for one booking.
+import type { ShownBooking } from '../../src/types/api/shown';
 import type { NewEntry, NewRefund } from '../../src/types/api/till';
 import { formatMoney, sumOf } from '../../src/types/money';
 import type { PaymentMethod } from '../../src/types/till-rules';
 import { adjustBooking } from '../bookings/change';
+import { requireAsShown } from '../bookings/shown';
 import { requirePayable } from '../centres/pitches';
 import { appendEntries, oppositeOf, paidBy, readEntriesOf, type EntryRow } from '../ledger/entries';
 import { memberIdsOf, readMatchesOf } from '../matches/view';
@@ -96,7 +98,8 @@ export async function mendEntry(at: AtTill, entryId: number, method?: PaymentMet
 }
 
 /** What is paid on a cancelled booking becomes its fee. */
-export async function keepAsFee({ w, staff, booking }: AtTill) {
+export async function keepAsFee({ w, staff, booking }: AtTill, shown?: ShownBooking) {
+  requireAsShown(booking, shown);
   if (booking.status === 'confirmed')
     throw new Refusal('not_cancelled', 'This booking stands, so it has no fee. Change its price instead.');
   if (booking.dueCents < 0) await adjustBooking(w, staff, booking, 'fee');

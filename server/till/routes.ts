@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { listOf } from '../../src/types/api/common';
 import { Reservation, SettlementBody } from '../../src/types/api/desk';
 import { DateQuery } from '../../src/types/api/inputs';
+import { ShownBookingBody } from '../../src/types/api/shown';
 import {
   BookingLedger,
   CloseBody,
@@ -46,8 +47,9 @@ function bookingMoneyRoutes(api: Api, { database: { db }, now }: Services) {
 
   api.post(
     '/bookings/:id/keep',
-    forStaff('Keep what is paid on a cancelled booking as its fee', { response }),
-    ({ write, user, params }) => write((w) => atTill(w, user, params.id, keepAsFee)),
+    forStaff('Keep what is paid on a cancelled booking as its fee', { body: ShownBookingBody, response }),
+    ({ write, user, params, body }) =>
+      write((w) => atTill(w, user, params.id, (at) => keepAsFee(at, body?.shown))),
   );
 
   api.post(

@@ -1,5 +1,5 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import type { Booking, NewBookingJson } from '../types/api/bookings';
+import type { Booking, CancellationJson, NewBookingJson } from '../types/api/bookings';
 import type { Hint } from '../types/live';
 import { api, path } from './api';
 import { bookingMoments } from './moments';
@@ -28,11 +28,13 @@ export const useMyBookings = () =>
     changesAt: ({ items }, readAt) => items.flatMap((booking) => bookingMoments(booking, readAt)),
   });
 
+export const readBooking = (id: string) => api.get<Booking>(path`/bookings/${id}`);
+
 export function useBooking(id: string) {
   const queryKey = bookingKey(id);
   return useRead<Booking>({
     queryKey,
-    queryFn: () => api.get(path`/bookings/${id}`),
+    queryFn: () => readBooking(id),
     meta: { follows: [{ topic: 'booking', id }, { topic: 'centres' }], stored: 'recent' },
     changesAt: bookingMoments,
     ...seedFromLists<Booking>(useQueryClient(), { queryKey, listKeys: [myBookingsKey], id }),
@@ -52,10 +54,10 @@ export function useBookingWrites() {
   return {
     book: (booking: NewBookingJson) =>
       write({ what: 'Your booking', request: ['POST', '/bookings', booking], ...effects }),
-    cancelBooking: (id: string, reason?: string, following?: boolean) =>
+    cancelBooking: (id: string, cancellation: CancellationJson) =>
       write({
         what: 'Cancelling the booking',
-        request: ['POST', path`/bookings/${id}/cancel`, { reason, following }],
+        request: ['POST', path`/bookings/${id}/cancel`, cancellation],
         ...effects,
       }),
   };

@@ -13,6 +13,7 @@ import type {
   PlayerMoney,
   Tick,
 } from '../types/api/matches';
+import type { ShownMatchJson } from '../types/api/shown';
 import type { Hint } from '../types/live';
 import { WAITING_CUTOFF_HOURS } from '../types/match-rules';
 import { api, path, type Change } from './api';
@@ -21,6 +22,7 @@ import { matchMoments } from './moments';
 import { foundKey } from './useFoundMatches';
 import { useMe } from './useMe';
 import { itemsOf, seedFromLists, storeInList, usePages, useRead } from './useServer';
+import { shownOfMatch, shownOfPlayer } from './useShown';
 import { waitingKey } from './useWaiting';
 import { useWrite } from './useWrite';
 
@@ -164,7 +166,10 @@ export function useMatchWrites() {
   return {
     createMatch: (bookingId: string, match: NewMatch) =>
       startOrEnd('Creating the match', 'POST', path`/bookings/${bookingId}/match`, match),
-    cancelMatch: (id: string) => startOrEnd('Cancelling the match', 'POST', path`/matches/${id}/cancel`),
+    cancelMatch: (match: Match) =>
+      startOrEnd('Cancelling the match', 'POST', path`/matches/${match.id}/cancel`, {
+        shown: shownOfMatch(match),
+      }),
     join: (id: string, request: JoinRequest) =>
       change('Joining the match', id, 'POST', path`/matches/${id}/join`, request),
     wait: (id: string, request: JoinRequest) =>
@@ -182,12 +187,16 @@ export function useMatchWrites() {
       change('Leaving the waiting list', id, 'DELETE', path`/matches/${id}/waitlist`),
     setGuests: (id: string, guests: Guests) =>
       change('Changing your guests', id, 'PUT', path`/matches/${id}/guests`, guests),
-    leave: ({ id, bookingId }: Match) =>
+    leave: (match: Match, own: MatchPlayer | undefined) =>
       write({
         what: 'Leaving the match',
-        request: ['POST', path`/matches/${id}/leave`],
-        hints: matchHints(id),
-        store: (client) => forgetMatchOfBooking(client, bookingId),
+        request: [
+          'POST',
+          path`/matches/${match.id}/leave`,
+          { shown: { ...shownOfMatch(match), ...shownOfPlayer(own) } },
+        ],
+        hints: matchHints(match.id),
+        store: (client) => forgetMatchOfBooking(client, match.bookingId),
       }),
     publish: (id: string) => change('Publishing the search', id, 'POST', path`/matches/${id}/publish`),
     unpublish: (id: string) => change('Stopping the search', id, 'POST', path`/matches/${id}/unpublish`),
@@ -197,9 +206,12 @@ export function useMatchWrites() {
     setTicked,
     /** It is for the amount that was on screen, whichever way it was owed, even if the shares have just changed. */
     settle: (id: string, payer: Payer) => setTicked(id, payer, payer.tickedCents + payer.dueCents),
-    handOver: (id: string, userId: string) =>
-      change('Handing over the match', id, 'PUT', path`/matches/${id}/organiser`, { userId }),
-    removePlayer: (id: string, userId: string) =>
-      change('Removing the player', id, 'DELETE', path`/matches/${id}/players/${userId}`),
+    handOver: (match: Match, userId: string) =>
+      change('Handing over the match', match.id, 'PUT', path`/matches/${match.id}/organiser`, {
+        userId,
+        shown: shownOfMatch(match),
+      }),
+    removePlayer: (id: string, userId: string, shown?: ShownMatchJson) =>
+      change('Removing the player', id, 'DELETE', path`/matches/${id}/players/${userId}`, { shown }),
   };
 }

@@ -33,7 +33,8 @@ export function usePaymentWrites() {
       writeMoney('The payment', 'POST', path`/bookings/${bookingId}/payments`, payment),
     refund: (bookingId: string, refund: NewRefund) =>
       writeMoney('The refund', 'POST', path`/bookings/${bookingId}/refunds`, refund),
-    keep: (bookingId: string) => writeMoney('Keeping the fee', 'POST', path`/bookings/${bookingId}/keep`),
+    keep: (bookingId: string, paidCents: number) =>
+      writeMoney('Keeping the fee', 'POST', path`/bookings/${bookingId}/keep`, { shown: { paidCents } }),
     undo: (bookingId: string, entryId: string) =>
       writeMoney('Undoing the entry', 'POST', path`/bookings/${bookingId}/entries/${entryId}/undo`),
     correctMethod: (bookingId: string, entryId: string, method: PaymentMethod) =>

@@ -12,17 +12,18 @@ import { Footer, Screen } from '../components/primitives/Screen';
 import { EmptyState, Loaded } from '../components/primitives/states';
 import { Toggle } from '../components/primitives/Toggle';
 import { showToast } from '../contexts/display/toast';
+import { askAgainIfChanged, type SlotTerms } from '../hooks/slotTerms';
 import { useAction } from '../hooks/useAction';
 import { useAppNavigation, useOpenTab } from '../hooks/useAppNavigation';
 import { useBookingLimit } from '../hooks/useBookingLimit';
-import { useBookingWrites } from '../hooks/useBookings';
+import { readBooking, useBookingWrites } from '../hooks/useBookings';
 import { useSchedule } from '../hooks/useSchedule';
+import type { Booking } from '../types/api/bookings';
 import type { Centre, Pitch } from '../types/api/centres';
 import type { Deadline } from '../types/api/common';
 import type { Schedule, Slot } from '../types/api/schedule';
-import { Failure, toFailure } from '../types/failure';
 import { formatMoney } from '../types/money';
-import { formatHours, formatKickOff } from '../types/phrases';
+import { formatKickOff } from '../types/phrases';
 import type { ScreenProps } from '../types/routes';
 
 interface Offer {
@@ -53,15 +54,14 @@ const GONE = {
 const goneReason = ({ state }: Slot) => lookUp(GONE, state) ?? 'This slot cannot be booked. Pick another.';
 
 /** What the player agrees to. */
-const termsOf = ({ slot, centre }: Offer) => ({ ...slot, currency: centre.currency });
-type Terms = ReturnType<typeof termsOf>;
-
-function describeChange(before: Terms, after: Terms) {
-  const price = formatMoney(after.priceCents, after.currency);
-  if (before.endAt !== after.endAt)
-    return `This slot is now ${formatHours(after)}, for ${price}. Confirm again to book it.`;
-  return `The price has changed to ${price}. Confirm again to book at this price.`;
-}
+const termsOf = ({ slot, centre }: Offer): Terms => ({
+  ...slot,
+  currency: centre.currency,
+  paidCents: 0,
+  dueCents: slot.priceCents,
+  isHeld: false,
+});
+type Terms = SlotTerms & Pick<Booking, 'paidCents' | 'dueCents'>;
 
 function ConfirmOffer({ offer, reload }: { offer: Offer; reload(): Promise<Offer | undefined> }) {
   const { centre, pitch, slot, deadline } = offer;
@@ -76,19 +76,24 @@ function ConfirmOffer({ offer, reload }: { offer: Offer; reload(): Promise<Offer
   const [isPublic, setPublic] = useState(false);
   const [level, setLevel] = useNewMatchLevel();
 
-  async function askAgainIfChanged(error: unknown): Promise<never> {
-    const fresh = toFailure(error).code === 'price_changed' && (await reload());
-    if (!fresh) throw error;
-    setTerms(termsOf(fresh));
-    throw new Failure({ code: 'price_changed', message: describeChange(terms, termsOf(fresh)) });
+  async function readFreshTerms() {
+    const fresh = await reload();
+    const heldId = fresh?.slot.bookingId;
+    return heldId ? { ...(await readBooking(heldId)), isHeld: true } : fresh && termsOf(fresh);
   }
 
   async function confirm() {
-    const { startAt, endAt, priceCents, currency } = terms;
+    const { startAt, endAt, priceCents, currency, isHeld } = terms;
     const match = wantsMatch ? { isPublic, level } : undefined;
-    const booking = await book({ pitchId: pitch.id, startAt, endAt, priceCents, currency, match }).catch(
-      askAgainIfChanged,
-    );
+    const booking = await book({
+      pitchId: pitch.id,
+      startAt,
+      endAt,
+      priceCents,
+      currency,
+      isHeld,
+      match,
+    }).catch(askAgainIfChanged(terms, readFreshTerms, setTerms));
     showToast(`Booked: ${booking.pitchName}, ${formatKickOff(booking)}`);
     if (!navigation.isFocused()) return;
     openTab('Home');
@@ -101,15 +106,8 @@ function ConfirmOffer({ offer, reload }: { offer: Offer; reload(): Promise<Offer
   return (
     <>
       <Content isForm>
-        <Ticket
-          {...terms}
-          paidCents={0}
-          dueCents={terms.priceCents}
-          centreName={centre.name}
-          addressText={centre.addressText}
-          pitchName={pitch.name}
-        />
-        <DeadlineNotice deadline={deadline} />
+        <Ticket {...terms} centreName={centre.name} addressText={centre.addressText} pitchName={pitch.name} />
+        {!terms.isHeld && <DeadlineNotice deadline={deadline} centreId={centre.id} />}
         {!slot.mine && <OverlapNotice times={terms} pitchId={pitch.id} />}
         <Card>
           <Toggle
@@ -139,7 +137,11 @@ function ConfirmOffer({ offer, reload }: { offer: Offer; reload(): Promise<Offer
           <FailureNotice failure={failure} />
           {limit && !slot.mine && !isBusy && !failure && <Notice tone="warning" message={limit} />}
           <Button
-            label={`Confirm booking · ${formatMoney(terms.priceCents, terms.currency)}`}
+            label={
+              terms.isHeld
+                ? 'Use this booking'
+                : `Confirm booking · ${formatMoney(terms.priceCents, terms.currency)}`
+            }
             writes
             isBusy={isBusy}
             onPress={() => run(confirm)}

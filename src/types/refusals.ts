@@ -19,6 +19,7 @@ export const REFUSAL_STATUS = {
   booking_limit: 422,
   place_limit: 422,
   slot_unavailable: 422,
+  too_early: 422,
   too_late: 422,
   too_much: 422,
   not_cancelled: 422,

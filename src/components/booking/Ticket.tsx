@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { canCancelAt } from '../../hooks/moments';
+import { useCentre } from '../../hooks/useCentres';
 import { useNow } from '../../hooks/useNow';
 import type { Booking } from '../../types/api/bookings';
 import type { Deadline, Times } from '../../types/api/common';
+import { howToCallOff } from '../../types/centre-rules';
 import { CANCEL_NOTICE_HOURS } from '../../types/limits';
 import { formatDate, formatDeadline, formatHours } from '../../types/phrases';
-import { formatDuration } from '../format';
+import { formatDuration, sentences } from '../format';
 import { Card, Stack } from '../primitives/layout';
 import { Notice } from '../primitives/Notice';
 import { Hint, Text } from '../primitives/Text';
@@ -40,14 +42,24 @@ export function Ticket(ticket: Props) {
   );
 }
 
-export function DeadlineNotice({ deadline }: { deadline: Deadline }) {
+function TooLateNotice({ centreId }: { centreId: string }) {
+  const centre = useCentre(centreId);
+  return (
+    <Notice
+      tone="warning"
+      message={sentences(
+        `The start is less than ${CANCEL_NOTICE_HOURS} hours away, so this booking cannot be cancelled.`,
+        centre && howToCallOff(centre),
+      )}
+    />
+  );
+}
+
+export function DeadlineNotice({ deadline, centreId }: { deadline: Deadline; centreId: string }) {
   return canCancelAt(useNow(), deadline) ? (
     <Notice message={`You can cancel until ${formatDeadline(deadline)}.`} />
   ) : (
-    <Notice
-      tone="warning"
-      message={`The start is less than ${CANCEL_NOTICE_HOURS} hours away, so this booking cannot be cancelled. If you cannot come, tell the centre.`}
-    />
+    <TooLateNotice centreId={centreId} />
   );
 }
 

@@ -14,7 +14,12 @@ export function ReasonDialog({
   return (
     <Dialog {...props} submission={form}>
       {props.children}
-      <Field label="Reason" hint={hint} {...form.field('reason')} onSubmitEditing={form.submit} />
+      <Field
+        label="Reason"
+        hint={hint}
+        {...form.field('reason')}
+        onSubmitEditing={props.isDisabled ? undefined : form.submit}
+      />
     </Dialog>
   );
 }

@@ -42,7 +42,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <Content>
         <StatusNotice booking={booking} />
         <Ticket {...booking} isCancelled={booking.status.startsWith('cancelled')} />
-        {isAhead && <DeadlineNotice deadline={booking} />}
+        {isAhead && <DeadlineNotice deadline={booking} centreId={booking.centreId} />}
         {isAhead && <AddToCalendar fixture={booking} />}
         <CentreContact centreId={booking.centreId} />
         {canCancelAt(now, booking) && (

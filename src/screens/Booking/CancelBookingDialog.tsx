@@ -4,10 +4,12 @@ import { describeCancelling, describeOwnReturn } from '../../components/match/sh
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { useBookingWrites } from '../../hooks/useBookings';
 import { useMyMatches } from '../../hooks/useMatches';
+import { shownOf, useShownBooking } from '../../hooks/useShown';
 import type { Booking } from '../../types/api/bookings';
 import { formatKickOff } from '../../types/phrases';
 
-export function CancelBookingDialog({ booking }: { booking: Booking }) {
+export function CancelBookingDialog({ booking: opened }: { booking: Booking }) {
+  const [booking, askAgain] = useShownBooking(opened);
   const { cancelBooking } = useBookingWrites();
   const match = useMyMatches().data?.find(({ id }) => id === booking.matchId);
   const own = match?.players.find(({ userId }) => userId === match.bookerId);
@@ -26,7 +28,8 @@ export function CancelBookingDialog({ booking }: { booking: Booking }) {
       confirmLabel="Yes, cancel booking"
       closeLabel="Keep booking"
       isDestructive
-      onConfirm={() => cancelBooking(booking.id)}
+      isDisabled={!booking.canCancel}
+      onConfirm={() => askAgain(cancelBooking(booking.id, { shown: shownOf(booking) }))}
     />
   );
 }

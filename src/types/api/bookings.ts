@@ -4,6 +4,7 @@ import { readCurrency, readReason } from '../readers';
 import { count, Deadline, place, price, text, Times } from './common';
 import { id, instant, priceCents, typed } from './inputs';
 import { NewMatchBody } from './matches';
+import { ShownBooking, ShownPaid } from './shown';
 
 export const Booking = z.object({
   id: text,
@@ -31,6 +32,10 @@ export const BookingBody = z.object({
   endAt: instant.optional(),
   priceCents: priceCents.optional(),
   currency: typed(readCurrency).optional(),
+  isHeld: z
+    .boolean('Use true or false.')
+    .optional()
+    .describe('Whether it was shown as theirs already. If the centre has changed that: `booking_changed`'),
   match: NewMatchBody.optional(),
 });
 export type NewBooking = z.output<typeof BookingBody>;
@@ -43,5 +48,9 @@ export const CancelBody = z
       .boolean('Use true or false.')
       .optional()
       .describe('For staff: also cancel the rest of its series, on all of its pitches'),
+    shown: ShownBooking.optional(),
+    shownPaid: ShownPaid.optional(),
   })
   .nullish();
+export type Cancellation = NonNullable<z.output<typeof CancelBody>>;
+export type CancellationJson = NonNullable<z.input<typeof CancelBody>>;

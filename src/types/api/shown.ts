@@ -1,7 +1,8 @@
 // What a user was looking at when they confirmed. Only the fields that are sent are compared.
 import { z } from 'zod';
 import { BOOKING_STATUSES, MAX_GUESTS } from '../limits';
-import { id, instant, priceCents, wholeNumber } from './inputs';
+import { readCurrency } from '../readers';
+import { id, instant, priceCents, typed, wholeNumber } from './inputs';
 
 const IF_CHANGED =
   'As the user saw it. If any of it has changed, the request is refused as `booking_changed`';
@@ -24,6 +25,10 @@ export const ShownBooking = z
   .describe(IF_CHANGED);
 export type ShownBooking = z.output<typeof ShownBooking>;
 export type ShownBookingJson = z.input<typeof ShownBooking>;
+
+export const ShownPaid = z
+  .array(z.object({ currency: typed(readCurrency), cents }, SEND_AN_OBJECT), 'Send a list of amounts.')
+  .describe(`With \`following\`, the \`paid\` of those bookings. ${IF_CHANGED}`);
 
 export const ShownMatch = z
   .object(

@@ -13,7 +13,7 @@ export function KeepDialog({ reservation }: { reservation: Reservation }) {
       message={`${customer.name} does not get it back, and the booking leaves To refund. To keep only a part, refund the rest first.`}
       confirmLabel="Keep as fee"
       closeLabel="Not now"
-      onConfirm={() => keep(id)}
+      onConfirm={() => keep(id, paidCents)}
     />
   );
 }

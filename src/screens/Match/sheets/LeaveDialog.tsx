@@ -3,17 +3,20 @@ import { describeOwnReturn } from '../../../components/match/shares';
 import { ConfirmDialog } from '../../../components/primitives/Dialog';
 import { showToast } from '../../../contexts/display/toast';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useMatchWrites, useOwnPlace } from '../../../hooks/useMatches';
+import { isAhead, useMatchWrites, useOwnPlace } from '../../../hooks/useMatches';
+import { useShownMatch } from '../../../hooks/useShown';
 import type { Match } from '../../../types/api/matches';
-import { plural } from '../../../types/phrases';
+import { describeFreed } from '../capacity';
 
-export function LeaveDialog({ match }: { match: Match }) {
+export function LeaveDialog({ match: opened }: { match: Match }) {
+  const [match, askAgain] = useShownMatch(opened);
   const navigation = useAppNavigation();
   const { leave } = useMatchWrites();
   const own = useOwnPlace(match);
   const guestCount = own?.guestCount ?? 0;
   const consequences = [
-    `This frees ${plural(1 + guestCount, 'place')}, and the organiser is told.`,
+    describeFreed(match, 1 + guestCount),
+    'The organiser is told.',
     describeOwnReturn(match, own),
     match.waitingCount > 0 && 'Others are waiting, so you may not get back in.',
     match.isOwnBooking
@@ -27,7 +30,8 @@ export function LeaveDialog({ match }: { match: Match }) {
       confirmLabel="Yes, leave"
       closeLabel="Stay in"
       isDestructive
-      onConfirm={() => leave(match).then(() => showToast('You left the match.'))}
+      isDisabled={!isAhead(match)}
+      onConfirm={() => askAgain(leave(match, own)).then(() => showToast('You left the match.'))}
       onDone={navigation.goBack}
     />
   );

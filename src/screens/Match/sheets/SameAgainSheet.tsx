@@ -10,12 +10,12 @@ import { Pending } from '../../../components/primitives/states';
 import { Hint, Text } from '../../../components/primitives/Text';
 import { Toggle } from '../../../components/primitives/Toggle';
 import { showToast } from '../../../contexts/display/toast';
+import { askAgainIfChanged } from '../../../hooks/slotTerms';
 import { useAction } from '../../../hooks/useAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFinishDialog } from '../../../hooks/useDialog';
 import { useAgainOffer, usePlayAgain } from '../../../hooks/useSameAgain';
 import type { AgainOffer, AgainPitch, Match } from '../../../types/api/matches';
-import { Failure, toFailure } from '../../../types/failure';
 import { formatMoney } from '../../../types/money';
 import { formatDate, plural } from '../../../types/phrases';
 
@@ -66,18 +66,10 @@ export function SameAgainSheet({ match }: { match: Match }) {
   const offer = query.data;
   if (!chosen && offer?.pitches[0]) setChosen(offer.pitches[0]);
 
-  async function askAgainIfChanged(error: unknown): Promise<never> {
-    const fresh = toFailure(error).code === 'price_changed' && pitchIn((await query.refetch()).data, chosen);
-    if (!fresh) throw error;
-    setChosen(fresh);
-    throw new Failure({
-      code: 'price_changed',
-      message: `The price has changed to ${priceOf(fresh)}. Confirm again to book at this price.`,
-    });
-  }
+  const readFresh = async () => pitchIn((await query.refetch()).data, chosen);
 
   async function confirm(pitch: AgainPitch) {
-    const next = await playAgain(match.id, pitch).catch(askAgainIfChanged);
+    const next = await playAgain(match.id, pitch).catch(askAgainIfChanged(pitch, readFresh, setChosen));
     showToast(`The match on ${formatDate(next.localDate)} is on.`);
     return next;
   }
@@ -88,7 +80,7 @@ export function SameAgainSheet({ match }: { match: Match }) {
     if (!pitch && nextMatchId)
       return <Button label="Open next match" onPress={() => openMatch({ id: nextMatchId })} />;
     if (!pitch && pitches.length === 0)
-      return <Notice tone="warning" message={problem ?? 'No pitch is free at that time.'} />;
+      return <Notice tone="warning" isRefusal message={problem ?? 'No pitch is free at that time.'} />;
     const isUsual = pitch && (pitch.isHeld || pitch.pitchId === match.pitchId);
     return (
       <>
@@ -98,6 +90,7 @@ export function SameAgainSheet({ match }: { match: Match }) {
           <>
             <Notice
               tone="warning"
+              isRefusal
               message={`${pitch ? match.pitchName : chosen?.pitchName} is not free then. Choose another pitch.`}
             />
             <PitchChoice pitches={pitches} chosen={pitch} onChosen={setChosen} />
@@ -108,7 +101,9 @@ export function SameAgainSheet({ match }: { match: Match }) {
             ? `${plural(inviteCount, 'player')} from this match will be invited. No place is held until they accept.`
             : 'There is nobody to invite yet. You get a new link to share.'}
         </Text>
-        {pitch && !pitch.isHeld && deadline && <DeadlineNotice deadline={deadline} />}
+        {pitch && !pitch.isHeld && deadline && (
+          <DeadlineNotice deadline={deadline} centreId={match.centreId} />
+        )}
         {pitch && <OverlapNotice times={pitch} pitchId={pitch.pitchId} />}
         <FindingOutNotice />
         {pitch && <FailureNotice failure={failure} />}

@@ -18,8 +18,9 @@ import { TickRow, Toggle } from '../../../components/primitives/Toggle';
 import { showToast } from '../../../contexts/display/toast';
 import { canCancelAt } from '../../../hooks/moments';
 import { useBooking, useBookingWrites } from '../../../hooks/useBookings';
-import { useMatch, useMatchWrites } from '../../../hooks/useMatches';
+import { isAhead, useMatch, useMatchWrites } from '../../../hooks/useMatches';
 import { useNow } from '../../../hooks/useNow';
+import { shownOfMatch, useShownMatch } from '../../../hooks/useShown';
 import type { Match } from '../../../types/api/matches';
 import { formatDeadline } from '../../../types/phrases';
 import { Payments } from '../Payments';
@@ -63,14 +64,16 @@ export const PaymentsSheet = ({ matchId }: { matchId: string }) => (
   </Sheet>
 );
 
-export function HandOverDialog({ match }: { match: Match }) {
+export function HandOverDialog({ match: opened }: { match: Match }) {
+  const [match, askAgain] = useShownMatch(opened);
   const { handOver } = useMatchWrites();
   const others = othersIn(match);
   const collected = describeCollected(match);
-  const [chosen, setChosen] = useState(others[0]);
+  const [chosenId, setChosenId] = useState(others[0]?.userId);
+  const chosen = others.find(({ userId }) => userId === chosenId);
   async function confirm() {
     if (!chosen) return;
-    await handOver(match.id, chosen.userId);
+    await askAgain(handOver(match, chosen.userId));
     showToast(`${chosen.displayName} now organises this match.`);
   }
   return (
@@ -83,6 +86,7 @@ export function HandOverDialog({ match }: { match: Match }) {
       )}
       confirmLabel="Yes, hand over"
       closeLabel="Keep organising"
+      isDisabled={!chosen || !isAhead(match)}
       onConfirm={confirm}
     >
       <Stack role="radiogroup" aria-label="New organiser" gap="xs">
@@ -92,7 +96,7 @@ export function HandOverDialog({ match }: { match: Match }) {
             role="radio"
             label={player.displayName}
             isOn={player === chosen}
-            onValueChange={() => setChosen(player)}
+            onValueChange={() => setChosenId(player.userId)}
           >
             <Avatar name={player.displayName} photoUrl={player.photoUrl} />
             <Stack grows>
@@ -125,10 +129,15 @@ function ReleaseToggle({
   );
 }
 
-export function CancelMatchDialog({ match }: { match: Match }) {
+export function CancelMatchDialog({ match: opened }: { match: Match }) {
+  const [match, askAgain] = useShownMatch(opened);
   const { cancelMatch } = useMatchWrites();
   const { cancelBooking } = useBookingWrites();
   const [releasesPitch, setReleasesPitch] = useState(false);
+  const release = () =>
+    cancelBooking(match.bookingId, {
+      shown: { ...shownOfMatch(match), status: 'confirmed', matchId: match.id },
+    });
   const keeping = match.isOwnBooking
     ? 'You keep the booking of the pitch.'
     : 'Whoever booked the pitch keeps it.';
@@ -144,9 +153,8 @@ export function CancelMatchDialog({ match }: { match: Match }) {
       confirmLabel="Yes, cancel match"
       closeLabel="Keep match"
       isDestructive
-      onConfirm={async () => {
-        await (releasesPitch ? cancelBooking(match.bookingId) : cancelMatch(match.id));
-      }}
+      isDisabled={!isAhead(match)}
+      onConfirm={() => askAgain<unknown>(releasesPitch ? release() : cancelMatch(match))}
     >
       {match.isOwnBooking && (
         <ReleaseToggle bookingId={match.bookingId} isOn={releasesPitch} onValueChange={setReleasesPitch} />

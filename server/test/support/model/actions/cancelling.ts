@@ -40,7 +40,8 @@ export const cancellingActions = {
     weight: 3,
     input: { booking: which },
     async run(scene, input) {
-      const isInTime = ({ start }) => start - scene.now >= 24 * HOUR_MS;
+      const isInTime = ({ start, movedAt = -Infinity }) =>
+        start - scene.now >= 24 * HOUR_MS || scene.now <= Math.ceil(movedAt / 60_000) * 60_000 + 24 * HOUR_MS;
       const own = comingOf(scene).filter(({ holder }) => holder && !holder.isGone);
       const booking = pickMostly(own, isInTime, input.booking);
       if (!booking) return false;

@@ -48,9 +48,10 @@ export const markActions = {
     weight: 3,
     input: { booking: which },
     async run(scene, input) {
-      const booking = pick(standingOf(scene), input.booking);
+      const hasStarted = ({ start }) => start <= scene.now;
+      const booking = pickMostly(standingOf(scene), hasStarted, input.booking);
       if (!booking) return false;
-      await tap(scene, booking, 'no_show');
+      if (!(await tap(scene, booking, 'no_show', hasStarted(booking) ? 'ok' : 'too_early'))) return false;
       return !booking.isNoShow && Object.assign(booking, { isNoShow: true, noShowAt: scene.now });
     },
   },

@@ -40,6 +40,7 @@ export function Settling({ reservation, onStep }: Props) {
   const { id, dueCents, isNoShow, isWaived, settlement } = reservation;
   const { byName, at } = settlement;
   const isConfirmed = reservation.status === 'confirmed';
+  const hasStarted = reservation.hasStarted || now >= Date.parse(reservation.startAt);
   // The figures already say what is due or to refund.
   const pills = isConfirmed ? statesOf(reservation).filter(({ tone }) => tone !== 'warning') : [];
 
@@ -82,7 +83,9 @@ export function Settling({ reservation, onStep }: Props) {
       )}
       <Row gap="s" wraps>
         <Choice label="Payments" {...stepTo(<PaymentsSheet reservation={reservation} />)} />
-        {isConfirmed && toggle('no_show', isNoShow, isNoShow ? 'Undo no-show' : 'No-show')}
+        {isConfirmed &&
+          (isNoShow || hasStarted) &&
+          toggle('no_show', isNoShow, isNoShow ? 'Undo no-show' : 'No-show')}
         {isConfirmed &&
           (isWaived || dueCents > 0) &&
           toggle('waived', isWaived, isWaived ? 'Undo waiver' : 'Waive')}
