@@ -31,7 +31,7 @@ function countsOf(groups: Changed[][]) {
 
 const relocation = updateOfRows(
   bookings,
-  ['pitchId', 'startAt', 'endAt', 'openingDay', 'isOutsideHours', 'movedAt'],
+  ['pitchId', 'startAt', 'endAt', 'openingDay', 'outsideMinutes', 'movedAt'],
   sql`move_count = move_count + 1`,
 );
 

@@ -88,7 +88,7 @@ async function placeSlot(
   centre: CentreRow,
   slot: { pitch: Pitch; span: Span; priceCents: number },
 ): Promise<BookingRow> {
-  const drafts = draftBookings(w.now(), centre, { userId: user.id }, [{ ...slot, isOutsideHours: false }]);
+  const drafts = draftBookings(w.now(), centre, { userId: user.id }, [slot]);
   const [inTheWay] = await together(
     readOccupationsOfPitch(w.tx, slot.pitch, slot.span),
     placeBookings(w, drafts, [

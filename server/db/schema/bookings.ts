@@ -33,8 +33,6 @@ export const bookings = pgTable(
     seriesLane: integer('series_lane'),
     ownTerms: text('own_terms').array().$type<SeriesTerm[]>().notNull().default([]),
     note: text('note'),
-    // Staff put it outside the hours themselves, so that is no clash.
-    isOutsideHours: boolean('is_outside_hours').notNull().default(false),
     // How much of it staff put outside the hours themselves, which is no clash.
     outsideMinutes: integer('outside_minutes').notNull().default(0),
     // Calendars take an event with a higher count as the newer.
