@@ -30,7 +30,7 @@ export async function dropEmailOf(w: Write, locked: CustomerRow[]) {
 }
 
 /** Takes the locked desk bookings of these accounts out of them, and tells each centre's staff. */
-export async function keepDeskBookings(w: Write, userIds: string | string[], standing: BookingRow[]) {
+export async function keepDeskBookings(w: Write, userIds: string[], standing: BookingRow[]) {
   if (standing.length === 0) return;
   const centreIds = [...new Set(standing.map(({ centreId }) => centreId))];
   const byAccountAndCentre = new Map<string, BookingRow[]>();
@@ -44,7 +44,7 @@ export async function keepDeskBookings(w: Write, userIds: string | string[], sta
   const staff = await w.tx
     .select({ id: users.id, centreId: users.staffCentreId })
     .from(users)
-    .where(and(inArray(users.staffCentreId, centreIds), notInArray(users.id, [userIds].flat())));
+    .where(and(inArray(users.staffCentreId, centreIds), notInArray(users.id, userIds)));
   const notices = groups.flatMap((group) => {
     const first = only(group);
     return noticesTo(idsOf(staff.filter(({ centreId }) => centreId === first.centreId)), {

@@ -26,7 +26,12 @@ function asOf(then, now) {
 // Signing in and the waiting jobs change these.
 const PASSING = ['sign_in_codes', 'attempts', 'deletion_requests'];
 // The ledger holds what these did.
-const DROPPED = ['bookings.settlement', 'match_players.is_paid', 'matches.kick_off_price_cents'];
+const DROPPED = [
+  'bookings.is_outside_hours',
+  'bookings.settlement',
+  'match_players.is_paid',
+  'matches.kick_off_price_cents',
+];
 
 /** Lets `amend` change each object in a copy of a reply. */
 const amended = (reply, amend) =>
