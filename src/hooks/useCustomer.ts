@@ -1,5 +1,6 @@
 import type { List } from '../types/api/common';
-import type { Reservation } from '../types/api/desk';
+import type { CustomerCorrection, CustomerRecord } from '../types/api/customers';
+import type { Customer, Reservation } from '../types/api/desk';
 import type { CustomerPage, CustomerPayment } from '../types/api/till';
 import { api, path } from './api';
 import { bookingMoments } from './moments';
@@ -28,6 +29,43 @@ export const useBalances = (centreId: string, customerId: string) =>
     meta: deskRules(centreId),
     gcTime: 0,
   });
+
+/** Never stored either. A player who has only booked in the app has no record. */
+export const useCustomerRecord = (centreId: string, { id, isErasable }: Customer) =>
+  useRead({
+    queryKey: ['customer-record', id],
+    queryFn: () => api.get<CustomerRecord>(path`/customers/${id}`),
+    meta: deskRules(centreId),
+    enabled: isErasable,
+    gcTime: 0,
+  });
+
+export function useCustomerWrites() {
+  const write = useWrite();
+  return {
+    correct: (id: string, details: CustomerCorrection) =>
+      write({
+        what: 'Your change to the customer',
+        request: ['PATCH', path`/customers/${id}`, details],
+        hints: BOOKING_HINTS,
+      }),
+    merge: (id: string, otherId: string) =>
+      write({
+        what: 'Merging the customers',
+        request: ['POST', path`/customers/${id}/merge`, { otherId }],
+        hints: BOOKING_HINTS,
+      }),
+    erase: (id: string, alsoIds: string[]) =>
+      write({
+        what: 'Erasing the customer',
+        request: [
+          'DELETE',
+          alsoIds.length > 0 ? path`/customers/${id}?also=${alsoIds.join()}` : path`/customers/${id}`,
+        ],
+        hints: [...BOOKING_HINTS, { topic: 'erasures' }],
+      }),
+  };
+}
 
 export function useTakePayment(centreId: string, customerId: string) {
   const write = useWrite();

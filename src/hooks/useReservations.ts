@@ -1,8 +1,8 @@
 import { keepPreviousData, type QueryClient } from '@tanstack/react-query';
 import type { QueryRules } from '../contexts/cache/queryRules';
 import type { List, Page } from '../types/api/common';
+import type { Suggestion } from '../types/api/customers';
 import type {
-  Customer,
   EndingSeries,
   Extension,
   FeedItem,
@@ -82,8 +82,8 @@ export const useQuote = (centreId: string, request: QuoteRequest | undefined) =>
 export const useKnownCustomers = (centreId: string, q: string | undefined) =>
   useRead({
     queryKey: ['customers', centreId, q],
-    queryFn: () => api.get<List<Customer>>(path`/centres/${centreId}/customers`, { q }),
-    select: itemsOf<Customer>,
+    queryFn: () => api.get<List<Suggestion>>(path`/centres/${centreId}/customers`, { q }),
+    select: itemsOf<Suggestion>,
     meta: deskRules(centreId),
     enabled: q !== undefined,
     placeholderData: keepPreviousData,
@@ -115,13 +115,6 @@ export function storeReservation(client: QueryClient, reservation: Reservation) 
   );
 }
 
-/** They would keep an erased name on this device until they were next opened. */
-const forgetPagesOutOfView = (client: QueryClient) =>
-  void client.resetQueries({
-    type: 'inactive',
-    predicate: ({ meta }) => meta?.follows.some(({ topic }) => topic === 'desk') ?? false,
-  });
-
 export function useDeskWrites() {
   const write = useWrite();
   const writeBookings = <Reply = void>(what: string, ...request: Change) =>
@@ -142,13 +135,6 @@ export function useDeskWrites() {
       writeBookings<List<Reservation>>('Extending the series', 'POST', path`/series/${id}/extend`, extension),
     letSeriesEnd: (id: string) =>
       write({ what: 'Letting the series end', request: ['POST', path`/series/${id}/dismiss`], hints: DESK }),
-    eraseCustomer: (id: string) =>
-      write({
-        what: 'Erasing the customer',
-        request: ['DELETE', path`/customers/${id}`],
-        hints: BOOKING_HINTS,
-        store: forgetPagesOutOfView,
-      }),
     // It may cancel the bookings in its way.
     block: (pitchId: string, block: NewBlockJson) =>
       writeBookings('Blocking the slot', 'POST', path`/pitches/${pitchId}/blocks`, block),

@@ -20,7 +20,7 @@ function CustomerBody({ centreId, page }: { centreId: string; page: CustomerPage
   return (
     <>
       <LongContent>
-        <CustomerCard customer={customer} balances={balances} />
+        <CustomerCard centreId={centreId} customer={customer} balances={balances} />
         <Heading>Coming</Heading>
         {coming.length === 0 && <Hint>Nothing is booked.</Hint>}
         {rowsOf(coming)}

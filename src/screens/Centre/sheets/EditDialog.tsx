@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Dialog } from '../../../components/primitives/Dialog';
 import { Toggle } from '../../../components/primitives/Toggle';
 import { useFinishDialog } from '../../../hooks/useDialog';
@@ -10,31 +11,37 @@ import { formatKickOff } from '../../../types/phrases';
 import { priceReader } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { dotted } from '../wording';
-import { ContactFields, CUSTOMER_READERS, NameField, NoteField } from './fields';
+import { pickedIdOf, usePicked } from './CustomerFields';
+import { EditedCustomer } from './EditedCustomer';
+import { CUSTOMER_READERS, detailsAsTyped, NoteField } from './fields';
 import { KeptWeeks } from './KeptWeeks';
 import { PriceField } from './money/PriceField';
 
 /** A player's own booking keeps their name, and takes only a price and a note. */
 export function EditDialog({ reservation: opened }: { reservation: Reservation }) {
   const [reservation, askAgain] = useShownReservation(opened);
-  const { id, customer, currency, isDesk, series } = reservation;
+  const { id, centreId, customer, currency, isDesk, series } = reservation;
   const { change } = useDeskWrites();
   const finish = useFinishDialog();
+  const [isForAnother, setForAnother] = useState(false);
+  const [picked, setPicked] = usePicked();
   const form = useForm(
     { ...CUSTOMER_READERS, priceCents: priceReader(currency), note: readNote, following: readTick },
     {
-      name: customer.name,
-      phone: customer.phone ?? '',
-      email: customer.email ?? '',
+      ...detailsAsTyped(isForAnother ? undefined : customer),
       priceCents: priceAsTyped(reservation.priceCents, currency),
       note: reservation.note ?? '',
       following: 'false',
     },
     ({ name, phone, email }, { priceCents, note, following, ...details }) => {
-      const changed = Object.keys(details).length > 0 ? { name, phone, email } : undefined;
+      const isCorrected = customer.isErasable && Object.keys(details).length > 0;
+      const whose = (isForAnother || isCorrected) && {
+        customer: { name, phone, email },
+        customerId: isForAnother ? pickedIdOf(picked) : customer.id,
+      };
       // What is paid is shown live.
       const shown = { ...shownOf(reservation), paidCents: undefined };
-      return finish(askAgain(change(id, { customer: changed, priceCents, note, following, shown })));
+      return finish(askAgain(change(id, { ...whose, priceCents, note, following, shown })));
     },
   );
   const following = asTick(form.field('following'));
@@ -48,10 +55,15 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
       submission={form}
     >
       {isDesk && (
-        <>
-          <NameField {...form.field('name')} onSubmitEditing={form.submit} />
-          <ContactFields phone={form.field('phone')} email={form.field('email')} />
-        </>
+        <EditedCustomer
+          centreId={centreId}
+          customer={customer}
+          form={form}
+          picked={picked}
+          onPick={setPicked}
+          isForAnother={isForAnother}
+          onForAnotherChange={setForAnother}
+        />
       )}
       <PriceField
         reservation={reservation}

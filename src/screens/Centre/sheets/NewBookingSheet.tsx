@@ -4,12 +4,12 @@ import { Chips } from '../../../components/primitives/Chips';
 import { DatePicker } from '../../../components/primitives/DatePicker';
 import { Dialog } from '../../../components/primitives/Dialog';
 import { Field, Labelled } from '../../../components/primitives/Field';
-import { Row, Stack } from '../../../components/primitives/layout';
+import { Row } from '../../../components/primitives/layout';
 import { Notice } from '../../../components/primitives/Notice';
 import { Segments } from '../../../components/primitives/Segments';
 import { asChoices, asTick } from '../../../hooks/useForm';
 import type { Centre } from '../../../types/api/centres';
-import type { Customer, ReservationDay } from '../../../types/api/desk';
+import type { ReservationDay } from '../../../types/api/desk';
 import { formatShortMoney } from '../../../types/money';
 import { formatKickOff } from '../../../types/phrases';
 import { namePitches } from '../../ManageCentre/wording';
@@ -17,10 +17,10 @@ import type { Space } from '../diary/lanes';
 import { dotted } from '../wording';
 import { BlockDialog } from './BlockDialogs';
 import { ClashingDates } from './ClashingDates';
-import { ContactFields, FieldRow, LengthPicker, NameField, NoteField, StartField } from './fields';
+import { CustomerFields } from './CustomerFields';
+import { FieldRow, LengthPicker, NoteField, StartField } from './fields';
 import { NightNotice } from './NightNotice';
 import { retimed } from './retimed';
-import { Suggestions } from './Suggestions';
 import { useNewBooking } from './useNewBooking';
 
 const REPEATS = [
@@ -41,7 +41,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
   const pitches = day.pitches.filter(({ active }) => active);
   const [showsAll, setShowsAll] = useState(!space);
   const [isBlocking, setBlocking] = useState(false);
-  const { form, request, quote, isSeries, lastDate, refusal, totalCents } = useNewBooking(
+  const { form, picked, setPicked, request, quote, isSeries, lastDate, refusal, totalCents } = useNewBooking(
     centre,
     today,
     space ?? {
@@ -55,11 +55,6 @@ export function NewBookingSheet({ centre, day, space }: Props) {
   const where = namePitches(chosen.values, pitches);
   if (space && isBlocking) return <BlockDialog space={retimed(day, space, request)} pitchName={where} />;
 
-  function fillIn({ name, phone, email }: Customer) {
-    form.field('name').onValueChange(name);
-    form.field('phone').onValueChange(phone ?? '');
-    form.field('email').onValueChange(email ?? '');
-  }
   const count = quote?.items.length ?? 0;
   // While the booking is on its way, a fresh quote would name it as its own clash.
   const clashes = form.isBusy ? [] : (quote?.clashes ?? []);
@@ -78,11 +73,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
       hasUnsavedText={form.isDirty}
       submission={form}
     >
-      <Stack gap="xs">
-        <NameField autoFocus {...form.field('name')} onSubmitEditing={form.submit} />
-        <Suggestions centreId={centre.id} typed={form.field('name').value} onChoose={fillIn} />
-      </Stack>
-      <ContactFields phone={form.field('phone')} email={form.field('email')} />
+      <CustomerFields autoFocus centreId={centre.id} form={form} picked={picked} onPick={setPicked} />
       <FieldRow>
         <StartField {...form.field('localStart')} />
         <LengthPicker usual={centre.slotMinutes} {...form.field('minutes')} />

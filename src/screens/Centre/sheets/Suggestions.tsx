@@ -4,23 +4,36 @@ import { Hint, Text } from '../../../components/primitives/Text';
 import { RADIUS, space, TARGET, useColors } from '../../../components/theme';
 import { useAfterPause } from '../../../hooks/useAfterPause';
 import { useKnownCustomers } from '../../../hooks/useReservations';
-import type { Customer } from '../../../types/api/desk';
+import type { Suggestion } from '../../../types/api/customers';
 import { readSearch } from '../../../types/desk-rules';
-import { dotted, noShowsOf } from '../wording';
+import { readPhone } from '../../../types/readers';
+import { dotted, formatFullDate, noShowsOf } from '../wording';
 import { valueOf } from './fields';
 
 interface Props {
   centreId: string;
-  typed: string;
-  onChoose(customer: Customer): void;
+  name: string;
+  phone: string;
+  onChoose(customer: Suggestion): void;
+}
+
+/** Tells apart customers who have given only a name. */
+export const lastBookingOf = ({ lastDate }: Pick<Suggestion, 'lastDate'>) =>
+  lastDate && `Booked for ${formatFullDate(lastDate)}`;
+
+function useMatching(centreId: string, q: string | undefined) {
+  const { data = [] } = useKnownCustomers(centreId, q);
+  return q === undefined ? [] : data;
 }
 
 /** It keeps its height when empty, so that the form does not move while a name is typed. */
-export function Suggestions({ centreId, typed, onChoose }: Props) {
+export function Suggestions({ centreId, name, phone, onChoose }: Props) {
   const colors = useColors();
-  const q = valueOf(readSearch, useAfterPause(typed));
-  const { data = [] } = useKnownCustomers(centreId, q);
-  const customers = q === undefined ? [] : data;
+  const q = valueOf(readSearch, useAfterPause(name));
+  // A known number decides whose the booking is, whatever the name, so its owner comes first.
+  const byPhone = useMatching(centreId, valueOf(readPhone, useAfterPause(phone)) ?? undefined);
+  const byName = useMatching(centreId, q);
+  const customers = [...byPhone, ...byName.filter(({ id }) => !byPhone.some((one) => one.id === id))];
   return (
     <ScrollView
       horizontal
@@ -30,7 +43,10 @@ export function Suggestions({ centreId, typed, onChoose }: Props) {
     >
       {customers.length === 0 && <Hint>{q ? '' : 'A name is enough. Known customers show here.'}</Hint>}
       {customers.map((customer) => {
-        const detail = dotted(noShowsOf(customer), customer.phone ?? customer.email);
+        const detail = dotted(
+          noShowsOf(customer),
+          customer.phone ?? customer.email ?? lastBookingOf(customer),
+        );
         return (
           <Tap
             key={customer.id}

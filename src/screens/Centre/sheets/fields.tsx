@@ -5,12 +5,19 @@ import { EMAIL_INPUT, Field } from '../../../components/primitives/Field';
 import { Row, Stack } from '../../../components/primitives/layout';
 import { Picker } from '../../../components/primitives/Picker';
 import type { FieldState } from '../../../hooks/useForm';
+import type { Customer } from '../../../types/api/desk';
 import { DESK_STEP_MINUTES, readCustomerEmail, readCustomerName } from '../../../types/desk-rules';
 import { MAX_BOOKING_MINUTES } from '../../../types/limits';
 import { readPhone, type Reader } from '../../../types/readers';
 import { formatLength } from '../wording';
 
 export const CUSTOMER_READERS = { name: readCustomerName, phone: readPhone, email: readCustomerEmail };
+
+export const detailsAsTyped = (customer?: Pick<Customer, 'name' | 'phone' | 'email'>) => ({
+  name: customer?.name ?? '',
+  phone: customer?.phone ?? '',
+  email: customer?.email ?? '',
+});
 
 /** For a picker of numbers. */
 export const readNumber: Reader<number> = (typed) => ({ value: Number(typed) });

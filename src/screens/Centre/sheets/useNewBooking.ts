@@ -13,24 +13,28 @@ import { optional, priceReader, readClockTime, type Reader } from '../../../type
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { calendarDateOf, openingDayOf } from '../days';
 import type { Space } from '../diary/lanes';
-import { CUSTOMER_READERS, readNumber, valueOf } from './fields';
+import { pickedIdOf, usePicked } from './CustomerFields';
+import { CUSTOMER_READERS, detailsAsTyped, readNumber, valueOf } from './fields';
 
 export const USUAL_WEEKS = 10;
 
 const readPitchIds: Reader<string[]> = (typed) =>
   typed === '' ? { problem: 'Choose a pitch.' } : { value: typed.split(',') };
 
-export function announceBooked({ items }: List<Reservation>) {
+export function announceBooked({ items, typedName }: List<Reservation> & { typedName?: string }) {
   const [first] = items;
   if (!first) return;
   const what = items.length > 1 ? `${plural(items.length, 'booking')} from` : `${first.pitchName},`;
-  showToast(`Booked ${first.customer.name}: ${what} ${formatKickOff(first)}.`);
+  const { name } = first.customer;
+  const why = typedName && typedName !== name ? ` The phone or email typed for ${typedName} is theirs.` : '';
+  showToast(`Booked ${name}: ${what} ${formatKickOff(first)}.${why}`);
 }
 
 /** The form of a desk booking, with what the server would make of it as it stands. */
 export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 'startAt'>) {
   const { reserve } = useDeskWrites();
   const finish = useFinishDialog(announceBooked);
+  const [picked, setPicked] = usePicked();
   // The form proposes an end from its date, and a price from its quote, so both come back round to it.
   const [proposed, propose] = useState({ until: '', priceCents: '' });
   const lastDate = aYearAfter(today);
@@ -55,9 +59,7 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
       skipClashes: readTick,
     },
     {
-      name: '',
-      phone: '',
-      email: '',
+      ...detailsAsTyped(),
       pitchIds: start.pitchId,
       localDate: page,
       localStart: start.localStart,
@@ -74,9 +76,10 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
           ...booking,
           localDate,
           customer: { name, phone, email },
+          customerId: pickedIdOf(picked),
           priceCents: priceCents ?? undefined,
           repeat: everyWeeks > 0 ? { everyWeeks, until } : undefined,
-        }),
+        }).then((reply) => ({ ...reply, typedName: name })),
       );
     },
   );
@@ -111,6 +114,8 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
   const ownPrice = valueOf(priceReader(centre.currency), typed('priceCents'));
   return {
     form,
+    picked,
+    setPicked,
     request,
     quote,
     isSeries,
