@@ -22,7 +22,7 @@ export async function blockPlayer(w: Write, user: Me, otherId: string) {
   await addBlock(w, user, other);
   await endFriendshipsBetween(w, ownIds, otherIds);
   // Any match that one of them is in may be passing to them just now.
-  for (const id of [...ownIds, ...otherIds]) await lockFutureMatchesOf(w.tx, id, w.now());
+  await lockFutureMatchesOf(w.tx, [...ownIds, ...otherIds], w.now());
   for (const [some, others] of [
     [ownIds, otherIds],
     [otherIds, ownIds],

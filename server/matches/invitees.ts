@@ -5,10 +5,6 @@ import { invites } from '../db/schema';
 import { toUser } from '../live/hints';
 import { retractAll } from '../notifications/notify';
 import type { Write } from '../writes/write';
-import type { OpenInvite, RosterEntry } from './people';
-import type { MatchRow } from './view';
-
-const idsOf = (some: OpenInvite[]) => some.map(({ id }) => id);
 
 type ChangedInvite = Pick<Invite, 'matchId' | 'fromUserId' | 'toUserId'> & { organiserId: string };
 
@@ -42,24 +38,4 @@ export async function endInvites(w: Write, ids: string[]) {
     })),
   );
   hintInvites(w, ended);
-}
-
-/** Joining answers a player's invites. Leaving ends those that they sent to friends, and a removal all of theirs. */
-export async function settleInvites(w: Write, match: MatchRow, { userId, status }: RosterEntry) {
-  const accepted = match.invites.filter(
-    (invite) => status === 'joined' && invite.toUserId === userId && invite.status !== 'accepted',
-  );
-  const ended = match.invites.filter(({ fromUserId, toUserId, isSquad }) =>
-    status === 'removed'
-      ? fromUserId === userId || toUserId === userId
-      : status === 'left' && fromUserId === userId && !isSquad,
-  );
-
-  if (accepted.length > 0)
-    await w.tx
-      .update(invites)
-      .set({ status: 'accepted' })
-      .where(inArray(invites.id, idsOf(accepted)));
-  await endInvites(w, idsOf(ended));
-  return match.invites.filter((invite) => !accepted.includes(invite) && !ended.includes(invite));
 }

@@ -8,9 +8,9 @@ import { Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { requireNotApart } from './access';
 import { hintMatch } from './hints';
-import { lockMatch } from './locks';
+import { lockMatches } from './locks';
 import { lockToJoin, partyOf, requireMayJoin, takePlace, type Joinable } from './membership';
-import { admitWaiters, dropWaiters } from './places';
+import { admitWaiters, dropWaiters, endWaits } from './places';
 import { presentMatch } from './present';
 import { freePlacesOf, placesOf, readMatch, waiterOf } from './view';
 
@@ -52,26 +52,13 @@ export async function stopWaiting(w: Write, user: Me, id: string, shareCode?: st
   return presentMatch(w.tx, w, user, await dropWaiters(w, match, [user.id]));
 }
 
-/** Takes a locked account off every waiting list, or off those of one organiser. */
-export async function endWaitsOf(w: Write, userId: string, organiserId?: string) {
-  const awaited = await w.tx
-    .select({ id: matches.id })
-    .from(matchWaiters)
-    .innerJoin(matches, eq(matches.id, matchWaiters.matchId))
-    .where(
-      and(eq(matchWaiters.userId, userId), organiserId ? eq(matches.organiserId, organiserId) : undefined),
-    )
-    .orderBy(matches.id);
-  for (const { id } of awaited) await dropWaiters(w, await lockMatch(w.tx, id), [userId]);
-}
-
 /** Takes locked accounts off the waiting lists of these organisers' matches. */
 export async function endWaitsWith(w: Write, userIds: string[], organiserIds: string[]) {
   const awaited = await w.tx
     .selectDistinct({ id: matches.id })
     .from(matchWaiters)
     .innerJoin(matches, eq(matches.id, matchWaiters.matchId))
-    .where(and(inArray(matchWaiters.userId, userIds), inArray(matches.organiserId, organiserIds)))
-    .orderBy(matches.id);
-  for (const { id } of awaited) await dropWaiters(w, await lockMatch(w.tx, id), userIds);
+    .where(and(inArray(matchWaiters.userId, userIds), inArray(matches.organiserId, organiserIds)));
+  const ids = awaited.map(({ id }) => id);
+  await endWaits(w, await lockMatches(w.tx, ids), userIds);
 }
