@@ -62,6 +62,10 @@ export const takingPriceOf = (first: HeldBooking, following: HeldBooking[]) => [
   ...following.filter(({ currency, ownTerms }) => currency === first.currency && !ownTerms.includes('price')),
 ];
 
+/** A price that was set with its own time, as for a new length, goes along when the rest take that time. */
+export const passesPriceInMove = ({ ownTerms }: HeldBooking) =>
+  ownTerms.includes('price') && ownTerms.includes('time');
+
 export const nameKept = (timezone: string, kept: HeldBooking[]) =>
   kept
     .map(({ id, pitchId, startAt, endAt }) => ({ id, pitchId, ...timesOf(timezone, startAt, endAt) }))
@@ -84,7 +88,8 @@ export async function previewFollowing(
     paid: sumsByCurrency(going, ({ paidCents }) => paidCents),
     repriced: takingPriceOf(first, inEdit.following),
     repricedInMove: takingPriceOf(first, inMove.following),
-    hasOwnPrice: first.ownTerms.includes('price'),
+    passesPriceInEdit: first.ownTerms.includes('price'),
+    passesPriceInMove: passesPriceInMove(first),
     keptInEdit: nameKept(timezone, inEdit.kept),
     keptInMove: nameKept(timezone, inMove.kept),
   };

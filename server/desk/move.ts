@@ -20,6 +20,7 @@ import {
   lockFollowing,
   MOVED_TERMS,
   nameKept,
+  passesPriceInMove,
   readFollowing,
   sortOut,
   takingPriceOf,
@@ -140,14 +141,16 @@ async function relocateAndTell(w: Write, staff: Me, centre: CentreRow, targets: 
 }
 
 /** Keeps each booking's match and payments, and its price unless another is given. Moving it to where it is changes nothing. */
-export async function moveBooking(w: Write, staff: Me, id: string, to: Move): Promise<ChangedReservation> {
+export async function moveBooking(w: Write, staff: Me, id: string, asked: Move): Promise<ChangedReservation> {
   const { tx } = w;
-  const locked = await lockForMove(tx, staff, id, to);
-  if (!locked) return moveBooking(w, staff, id, to);
-  if (to.shown) requireAsShown(await readBookingAsStaff(tx, staff, id), to.shown);
+  const locked = await lockForMove(tx, staff, id, asked);
+  if (!locked) return moveBooking(w, staff, id, asked);
+  if (asked.shown) requireAsShown(await readBookingAsStaff(tx, staff, id), asked.shown);
 
   const { first, rest, row, isWithRest } = locked;
   const { centreId } = first;
+  const ownCents = isWithRest && passesPriceInMove(first) ? first.priceCents : undefined;
+  const to = { ...asked, priceCents: asked.priceCents ?? ownCents };
   const pitchOf = (wanted?: string) => only(locked.pitches.filter((one) => one.id === wanted));
   const centre = await readCentre(tx, centreId);
   const now = w.now();

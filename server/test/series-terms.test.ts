@@ -141,6 +141,16 @@ test('a regular moves for good, with its matches, and everyone hears once', asyn
   ]);
 });
 
+test('a week that was made longer alone passes its price on with its length', async () => {
+  const { made, shown } = await bookSeries();
+  await move(made[1], { minutes: 90, priceCents: 12_000 });
+  await move(made[1], { minutes: 90, following: true });
+  assert.deepEqual(await shown(({ minutes, priceCents }) => `${minutes} ${priceCents}`), [
+    '60 8000',
+    ...Array(3).fill('90 12000'),
+  ]);
+});
+
 test('moving the following names the clashes and moves nothing, unless they are skipped', async () => {
   const { desk, made, pitchIds, shown } = await bookSeries();
   await desk.book({ localDate: '2027-01-19', localStart: '20:00' });

@@ -66,7 +66,7 @@ function upgradePartOfFormat3(key: string, part: unknown) {
   // A tick had no amount, so it does not tell whether a share is covered.
   if (key === 'isPaid') return undefined;
   const isCentre = typeof part === 'object' && part && 'slotMinutes' in part;
-  return isCentre ? { businessDetails: null, vatPercent: null, ...part } : part;
+  return isCentre ? { businessDetails: null, vatPercent: null, country: null, ...part } : part;
 }
 
 /** Drops the replies that were reshaped, and revives each part of the others. */

@@ -103,7 +103,10 @@ export const FollowingBookings = z.object({
     'Those that a new price would reach: played weeks too, and only in this booking’s currency',
   ),
   repricedInMove: Repriced.describe('The same for the price of a move'),
-  hasOwnPrice: z.boolean().describe('Its price was set alone, so any change with `following` passes it on'),
+  passesPriceInEdit: z
+    .boolean()
+    .describe('Its price was set alone, so a change with `following` passes it on'),
+  passesPriceInMove: z.boolean().describe('Its time was too, so a move with `following` does the same'),
   keptInEdit: z.array(KeptBooking).describe('Given a customer, price or note alone, so a change leaves them'),
   keptInMove: z.array(KeptBooking).describe('Given a time or a customer alone, so a move leaves them'),
 });

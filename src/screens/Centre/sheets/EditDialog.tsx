@@ -67,7 +67,7 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
       )}
       <PriceField
         reservation={reservation}
-        following={following.isOn ? 'repriced' : undefined}
+        following={following.isOn ? 'edit' : undefined}
         {...form.field('priceCents')}
       />
       <NoteField {...form.field('note')} />

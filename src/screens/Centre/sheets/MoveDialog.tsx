@@ -19,6 +19,7 @@ import { priceAsTyped } from '../../ManageCentre/wording';
 import { calendarDateOf, openingDayOf } from '../days';
 import { ClashingDates, useRefusedClashes } from './ClashingDates';
 import { FieldRow, LengthPicker, readNumber, StartField, valueOf } from './fields';
+import { isToldByApp } from './isToldByApp';
 import { KeptWeeks } from './KeptWeeks';
 import { PriceField } from './money/PriceField';
 import { NightNotice } from './NightNotice';
@@ -60,7 +61,7 @@ function useProposedPrice(
 
 export function MoveDialog({ reservation: opened }: { reservation: Reservation }) {
   const [reservation, askAgain] = useShownReservation(opened);
-  const { id, centreId, customer, pitchId, localStart, minutes, priceCents, currency, series } = reservation;
+  const { id, centreId, pitchId, localStart, minutes, priceCents, currency, series } = reservation;
   const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
   const centre = useCentre(centreId) ?? { days: [] };
   const { move } = useDeskWrites();
@@ -110,7 +111,7 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
   const isOwnPlaceFree = !clashes.some(
     (one) => one.localDate === start?.localDate && one.pitchId === typed('pitchId'),
   );
-  const told = customer.userId
+  const told = isToldByApp(reservation)
     ? 'Everyone in it is told.'
     : 'This customer has no account, so tell them yourself.';
   const options = pitches
@@ -136,7 +137,7 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
       <NightNotice centre={centre} start={start} />
       <PriceField
         reservation={reservation}
-        following={following.isOn ? 'repricedInMove' : undefined}
+        following={following.isOn ? 'move' : undefined}
         {...form.field('priceCents')}
       />
       {series && (

@@ -145,8 +145,9 @@ export const seriesActions = {
           moved.push(one);
         }
       }
-      first.own.delete('time');
-      if (priceCents !== undefined) repriceSeries(first, moved, priceCents);
+      const passesPrice = first.own.delete('time') && first.own.has('price');
+      if (priceCents !== undefined || passesPrice)
+        repriceSeries(first, moved, priceCents ?? first.priceCents);
       return true;
     },
   },

@@ -39,8 +39,8 @@ function describeSeriesRepricing(
 
 interface Props extends FieldState {
   reservation: Reservation;
-  /** Which of the rest of its series the price is for too. */
-  following?: 'repriced' | 'repricedInMove';
+  /** The step in which the price is for the rest of its series too. */
+  following?: 'edit' | 'move';
 }
 
 /** A booking's price, which says what a change of it leaves to pay or to refund. */
@@ -48,8 +48,9 @@ export function PriceField({ reservation: tapped, following, ...field }: Props) 
   const reservation = useReservation(tapped);
   const cents = valueOf(priceReader(tapped.currency), field.value);
   const preview = useFollowingBookings(tapped, following !== undefined).data;
-  const repriced = following && preview?.[following];
-  const passesOnPrice = following === 'repriced' && preview?.hasOwnPrice;
+  const repriced = preview?.[following === 'move' ? 'repricedInMove' : 'repriced'];
+  const passesOnPrice =
+    following && preview?.[following === 'move' ? 'passesPriceInMove' : 'passesPriceInEdit'];
   const isChanged = cents !== tapped.priceCents;
   const describe = (newCents: number) =>
     following
