@@ -61,7 +61,9 @@ export const ONE_ROW = sql`(select) one`;
  * only because of that, so it is the first failure in their order that is thrown.
  */
 export async function together<const Results extends unknown[]>(...statements: Results) {
-  for (const outcome of await Promise.allSettled(statements))
+  // A query builder runs each time that it is awaited.
+  const started = statements.map((one) => Promise.resolve(one));
+  for (const outcome of await Promise.allSettled(started))
     if (outcome.status === 'rejected') throw outcome.reason;
-  return Promise.all(statements);
+  return Promise.all(started as unknown as Results);
 }

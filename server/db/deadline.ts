@@ -19,11 +19,13 @@ export async function untilDeadline<Result>(
   work: Promise<Result>,
   stop: () => Promise<void> | void,
 ) {
+  // A query builder runs each time that it is awaited.
+  const started = Promise.resolve(work);
   let timer;
   const isDue = await new Promise<boolean>((resolve) => {
     if (deadline < Infinity) timer = setTimeout(resolve, deadline - performance.now(), true);
     const settle = () => resolve(false);
-    work.then(settle, settle);
+    started.then(settle, settle);
   });
   clearTimeout(timer);
   if (isDue) {
@@ -31,5 +33,5 @@ export async function untilDeadline<Result>(
     throw tookTooLong();
   }
   requireTimeLeft(deadline);
-  return work;
+  return started;
 }

@@ -3,6 +3,7 @@
 import type { NotificationType } from '../../src/types/api/notifications';
 import { canonicalAddress } from '../auth/address';
 import { fingerprintOf } from '../auth/allowances';
+import { withoutTag } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { changesPlans } from './relevance';
 
@@ -22,7 +23,7 @@ const isRationed = (type: NotificationType) => !changesPlans(type) && type !== '
 /** What a notification is counted against, if anything. It names neither of the two. */
 export function rationOf({ actor }: Write, { userId, type }: About) {
   if (!actor || actor.id === userId || !isRationed(type)) return null;
-  const mailbox = canonicalAddress(actor.email).replace(/\+[^@]*@/, '@');
+  const mailbox = withoutTag(canonicalAddress(actor.email));
   return fingerprintOf(`notices from ${mailbox} to ${userId}`);
 }
 
