@@ -135,12 +135,12 @@ test('centres come by name with a prompt, by distance with location, and the sta
 }) => {
   const app = await openPhone(await product.signIn());
   await app.tab('Centres');
-  await expect(app.button('Allow location')).toBeVisible();
+  await expect(app.button('Continue with location')).toBeVisible();
   await expect(app.text('By name')).toBeVisible();
 
   await app.page.context().grantPermissions(['geolocation']);
   await app.page.context().setGeolocation({ latitude: 45.75, longitude: 4.85 });
-  await app.tap('Allow location');
+  await app.tap('Continue with location');
   await expect(app.button(/ km/).first()).toContainText(/Sample Warehouse.*1\.4 km/);
 
   await app.tap('Make Sample Warehouse your favourite');

@@ -64,6 +64,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.page.goto(`/u/${asking.id}`);
     await see('sign-in-links', app.link('support@example.com'));
     await app.signIn(user.email);
+    await app.tap('I accept the terms');
     await see('player-asking', app.button('Accept'));
     await app.tap('Back');
     await see('home-people', app.heading('Friend requests'));
@@ -103,8 +104,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('own-profile', app.button('Share profile'));
     await app.tap('Edit profile');
     await app.tap('Add a photo');
-    await see('photo-sources', app.button('Use the camera'));
-    await app.tap('Use the camera');
+    await see('photo-sources', app.button('Continue to the camera'));
+    await app.tap('Continue to the camera');
     await expect(app.button('Take photo')).toBeEnabled();
     await see('camera', app.button('Take photo'));
     await app.tap('Take photo');
@@ -123,6 +124,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await see('suspended', app.text('never came'));
     await app.tap('Sign out');
     await app.signIn((await product.newAdmin()).email);
+    await app.tap('I accept the terms');
     await app.tab('Centre');
     await see('desk-reports', app.button(/^Reports, /));
     await app.tap(/^Reports, /);

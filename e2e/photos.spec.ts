@@ -52,7 +52,7 @@ test('a photo goes from the library to another player’s screen, upright, and i
 test('a photo goes from the camera to another player’s screen', async ({ openPhone, product }) => {
   const { app, expectSeen } = await openBoth({ openPhone, product }, { permissions: ['camera'] });
   await app.tap('Add a photo');
-  await app.tap('Use the camera');
+  await app.tap('Continue to the camera');
   // As a person does, wait for the picture: a camera's first frame may be black.
   await expect
     .poll(() => app.page.evaluate('document.querySelector("video")?.currentTime ?? 0'))
@@ -73,7 +73,7 @@ test('a refused camera offers the library, a file that is no photo is refused, a
   await app.tab('Settings');
   await app.tap('Edit profile');
   await app.tap('Add a photo');
-  await app.tap('Use the camera');
+  await app.tap('Continue to the camera');
   await expect(app.text('The camera is not available.')).toBeVisible();
   await app.pickFile(Buffer.from('Only words'));
   await expect(app.text('That file could not be read as a photo.')).toBeVisible();

@@ -56,7 +56,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await app.setUpProfile(isNarrow ? 'Sample Player With A Long Name' : 'Sample Player');
     await see('home-empty', app.heading('No matches yet'));
     await app.tab('Centres');
-    await see('centres', app.button('Allow location'));
+    await see('centres', app.button('Continue with location'));
     await app.tab('Find');
     await see('find', app.button(/places free/));
     await app.tap(/5 places free/);

@@ -37,7 +37,7 @@ test('centres sort by distance once location is allowed', async () => {
   const app = await launchAs(await newUser());
   device.position = { latitude: 45.75, longitude: 4.85 };
   await app.tab('Centres');
-  await app.tap('Allow location');
+  await app.tap('Continue with location');
   await app.see(/^1\.4 km · \w/);
   expect(app.screen.getAllByRole('button', { name: /^Book / })[0].props.accessibilityLabel).toBe(
     'Book Sample Warehouse',

@@ -107,11 +107,11 @@ test('a refused location is asked for again while the phone allows, then sent to
   });
   const openSettings = jest.spyOn(native().Linking, 'openSettings').mockResolvedValue();
   await app.tab('Centres');
-  await app.tap('Allow location');
+  await app.tap('Continue with location');
   await app.see(/Allow location in your settings/);
   expect(openSettings).not.toHaveBeenCalled();
-  await app.waitFor(() => expect(app.isDisabled('Allow location')).toBe(false));
-  await app.tap('Allow location');
+  await app.waitFor(() => expect(app.isDisabled('Open settings for location')).toBe(false));
+  await app.tap('Open settings for location');
   expect(openSettings).toHaveBeenCalled();
 });
 

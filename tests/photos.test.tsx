@@ -45,7 +45,7 @@ async function openCamera() {
   await app.tab('Settings');
   await app.tap('Edit profile');
   await app.tap('Add a photo');
-  await app.tap('Use the camera');
+  await app.tap('Continue to the camera');
   async function expectSaved() {
     await app.find('button', 'Change photo');
     await app.tap('Save');

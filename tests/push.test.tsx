@@ -83,7 +83,7 @@ test('permission is asked after the first booking, with the reason first', async
 
   await app.see(/when a player joins/);
   expect(oneSignal.prompts).toBe(0);
-  await app.tap('Turn on notifications');
+  await app.tap('Continue');
   await app.waitFor(() => expect(app.screen.queryByText(OFFER)).toBeNull());
   expect(oneSignal).toMatchObject({ prompts: 1, permission: 'granted' });
 });
@@ -101,12 +101,12 @@ test('it is offered once after a join; then Settings asks, and leads to the phon
   await app.see('Notifications are off on this phone.');
   expect(app.screen.queryByText(OFFER)).toBeNull();
   oneSignal.answer = 'denied';
-  await app.tap('Turn on notifications');
+  await app.tap('Continue with notifications');
   await app.see(/in your phone’s settings/);
 
   const { Linking } = jest.requireActual('react-native');
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  await app.tap('Turn on notifications');
+  await app.tap('Open settings for notifications');
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(oneSignal.prompts).toBe(1);
   oneSignal.setPermission('granted');

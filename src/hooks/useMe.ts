@@ -11,6 +11,8 @@ const meKey = ['me'];
 
 export const isSetUp = ({ displayName, level }: Me) => Boolean(displayName && level);
 
+export const mustAcceptTerms = ({ terms }: Me) => terms?.acceptedAt === null;
+
 /** A role that this version does not know counts as a player's. */
 export const worksAtDesk = ({ role }: Me) => role === 'staff' || role === 'admin';
 
@@ -76,6 +78,11 @@ export function useSaveNotify() {
   const change = useMeWrite();
   return (notify: Partial<NotifySwitches>) =>
     change('Your change to your notifications', ['PATCH', '/me', { notify }], []);
+}
+
+export function useAcceptTerms() {
+  const change = useMeWrite();
+  return (url: string) => change('Accepting the terms', ['PUT', '/me/terms', { url }], []);
 }
 
 export function useDeleteAccount() {

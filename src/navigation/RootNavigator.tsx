@@ -11,7 +11,7 @@ import { hideSplash } from '../contexts/display/splash';
 import { useSession } from '../contexts/session/session';
 import { useForgetWhenSuspended } from '../hooks/useForgetWhenSuspended';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
-import { isSetUp, postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
+import { isSetUp, mustAcceptTerms, postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
 import { useRoleChanges } from '../hooks/useRoleChanges';
 import { BookingScreen } from '../screens/Booking/BookingScreen';
 import { BookingConfirmScreen } from '../screens/BookingConfirmScreen';
@@ -23,7 +23,7 @@ import { SuspendedScreen } from '../screens/SuspendedScreen';
 import type { RootParams, ScreenProps } from '../types/routes';
 import { adminScreens, staffScreens } from './desk';
 import { useOpenPendingDestination } from './destination';
-import { laterScreens, preloadLaterScreens, ProfileSetup } from './laterScreens';
+import { laterScreens, preloadLaterScreens, ProfileSetup, Terms } from './laterScreens';
 import { linking } from './linking';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
@@ -71,7 +71,8 @@ export function RootNavigator() {
   const account = useMeQuery();
   const isSuspended = useSession(({ suspension }) => suspension !== null);
   const me = isSuspended ? undefined : account.data;
-  const hasProfile = me !== undefined && isSetUp(me);
+  const owesConsent = me !== undefined && mustAcceptTerms(me);
+  const isReady = me !== undefined && !owesConsent && isSetUp(me);
   useLiveUpdates();
   useRoleChanges(me);
   useForgetWhenSuspended(isSuspended);
@@ -106,8 +107,9 @@ export function RootNavigator() {
         {!isSignedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {isSuspended && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
         {isSignedIn && !isSuspended && !me && <Stack.Screen name="Starting" component={StartingScreen} />}
-        {me && !hasProfile && <Stack.Screen name="ProfileSetup" component={ProfileSetup} />}
-        {hasProfile && (
+        {owesConsent && <Stack.Screen name="Terms" component={Terms} />}
+        {me && !owesConsent && !isReady && <Stack.Screen name="ProfileSetup" component={ProfileSetup} />}
+        {isReady && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Schedule" component={ScheduleScreen} />
@@ -119,11 +121,11 @@ export function RootNavigator() {
             {screensOf(laterScreens)}
           </>
         )}
-        {hasProfile && me && worksAtDesk(me) && (
+        {isReady && me && worksAtDesk(me) && (
           // A new key closes the screens of the centre that the user has left.
           <Stack.Group navigationKey={postOf(me)}>{screensOf(staffScreens)}</Stack.Group>
         )}
-        {hasProfile && me?.role === 'admin' && screensOf(adminScreens)}
+        {isReady && me?.role === 'admin' && screensOf(adminScreens)}
       </Stack.Navigator>
     </NavigationContainer>
   );

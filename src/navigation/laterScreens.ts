@@ -5,6 +5,7 @@ const load = () => import('../screens/peopleScreens');
 
 export const SettingsTab = screenOnDemand('Settings', async () => (await load()).SettingsScreen);
 export const ProfileSetup = onDemand(async () => (await load()).ProfileSetupScreen);
+export const Terms = onDemand(async () => (await load()).TermsScreen);
 
 export const laterScreens = {
   InviteFriends: screenOnDemand(
@@ -35,5 +36,5 @@ export const laterScreens = {
 
 /** So that they open at once, and offline too. */
 export function preloadLaterScreens() {
-  for (const screen of Object.values({ SettingsTab, ProfileSetup, ...laterScreens })) screen.preload();
+  for (const screen of Object.values({ SettingsTab, ProfileSetup, Terms, ...laterScreens })) screen.preload();
 }

@@ -5,3 +5,4 @@ export { EditProfileScreen } from './Profile/EditProfileScreen';
 export { ProfileSetupScreen } from './Profile/ProfileSetupScreen';
 export { BlockedScreen } from './Settings/BlockedScreen';
 export { SettingsScreen } from './Settings/SettingsScreen';
+export { TermsScreen } from './TermsScreen';

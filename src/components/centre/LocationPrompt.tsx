@@ -1,16 +1,19 @@
 import { openAppSettings } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
+import { permissionLabels } from '../permissionLabels';
 import { Button } from '../primitives/Button';
 import { Notice } from '../primitives/Notice';
 
-const promptsFor = (purpose: string) => ({
-  unasked: { message: `Allow location to see ${purpose}.`, label: 'Allow' },
-  denied: { message: `Allow location in your settings to see ${purpose}.`, label: 'Allow' },
-  unknown: { message: 'Your position could not be found. Check that location is on.', label: 'Retry' },
+const messagesFor = (purpose: string) => ({
+  unasked: `Share your location to see ${purpose}.`,
+  denied: `Allow location in your settings to see ${purpose}.`,
+  unknown: 'Your position could not be found. Check that location is on.',
 });
 
+const RETRY = { label: 'Retry', fullLabel: 'Retry location' };
+
 interface Props {
-  location: keyof ReturnType<typeof promptsFor>;
+  location: keyof ReturnType<typeof messagesFor>;
   /** What the user would then see. */
   purpose: string;
   ask(): Promise<void>;
@@ -18,18 +21,12 @@ interface Props {
 
 export function LocationPrompt({ location, purpose, ask }: Props) {
   const { run, isBusy } = useAction();
-  const { message, label } = promptsFor(purpose)[location];
-  const act = (location === 'denied' && openAppSettings) || ask;
+  const openSettings = location === 'denied' ? openAppSettings : undefined;
+  const labels =
+    location === 'unasked' || openSettings ? permissionLabels('location', Boolean(openSettings)) : RETRY;
   return (
-    <Notice icon="locate" message={message}>
-      <Button
-        preset="quiet"
-        isCompact
-        label={label}
-        fullLabel={`${label} location`}
-        isBusy={isBusy}
-        onPress={() => run(act)}
-      />
+    <Notice icon="locate" message={messagesFor(purpose)[location]}>
+      <Button preset="quiet" isCompact {...labels} isBusy={isBusy} onPress={() => run(openSettings ?? ask)} />
     </Notice>
   );
 }

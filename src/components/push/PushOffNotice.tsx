@@ -2,6 +2,7 @@ import { askForPush } from '../../contexts/push/oneSignal';
 import { usePushPermission } from '../../contexts/push/pushState';
 import { openAppSettings } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
+import { permissionLabels } from '../permissionLabels';
 import { Button } from '../primitives/Button';
 import { Notice } from '../primitives/Notice';
 
@@ -15,16 +16,15 @@ export function PushOffNotice() {
   const { permission } = usePushPermission();
   const { run, isBusy } = useAction();
   if (permission === null || permission === 'granted') return null;
-  const act = (permission === 'refused' && openAppSettings) || askForPush;
+  const openSettings = permission === 'refused' ? openAppSettings : undefined;
   return (
     <Notice icon="bell" message={PROMPTS[permission]}>
       <Button
         preset="quiet"
         isCompact
-        label="Turn on"
-        fullLabel="Turn on notifications"
+        {...permissionLabels('notifications', Boolean(openSettings))}
         isBusy={isBusy}
-        onPress={() => run(act)}
+        onPress={() => run(openSettings ?? askForPush)}
       />
     </Notice>
   );

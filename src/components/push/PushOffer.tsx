@@ -23,7 +23,7 @@ export function PushOffer() {
         isLocal
         title="Hear about your game"
         message="Get a notification when a player joins, someone writes in the chat, or the game is cancelled. You choose which in Settings."
-        confirmLabel="Turn on notifications"
+        confirmLabel="Continue"
         closeLabel="Not now"
         onConfirm={askForPush}
       />,

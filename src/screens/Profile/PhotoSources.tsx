@@ -78,7 +78,7 @@ export function PhotoSources({ canRemove, onChosen }: Props) {
         <Button
           preset="secondary"
           icon="camera"
-          label="Use the camera"
+          label="Continue to the camera"
           isBusy={shot.isBusy}
           onPress={openCamera}
         />
