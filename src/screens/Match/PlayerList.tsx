@@ -7,6 +7,7 @@ import { Card } from '../../components/primitives/layout';
 import { Heading } from '../../components/primitives/Text';
 import { useDialog } from '../../hooks/useDialog';
 import { isAhead, isMember, useMatchWrites } from '../../hooks/useMatches';
+import { shownOfPlayer, useShownMatch } from '../../hooks/useShown';
 import type { Match, MatchPlayer } from '../../types/api/matches';
 import { formatMoney } from '../../types/money';
 import { describeFreed } from './capacity';
@@ -16,7 +17,9 @@ import { ReportFromRoster } from './ReportFromRoster';
 
 const PLAYERS_IN_VIEW = { organiser: 2, others: 4 };
 
-function RemoveDialog({ match, player }: { match: Match; player: MatchPlayer }) {
+function RemoveDialog({ match: opened, player: tapped }: { match: Match; player: MatchPlayer }) {
+  const [match, askAgain] = useShownMatch(opened);
+  const player = match.players.find(({ userId }) => userId === tapped.userId) ?? tapped;
   const { removePlayer } = useMatchWrites();
   const { guestCount, paidCents = 0 } = player;
   return (
@@ -31,7 +34,8 @@ function RemoveDialog({ match, player }: { match: Match; player: MatchPlayer }) 
       confirmLabel="Remove player"
       closeLabel="Keep player"
       isDestructive
-      onConfirm={() => removePlayer(match.id, player.userId)}
+      isDisabled={!isAhead(match)}
+      onConfirm={() => askAgain(removePlayer(match.id, player.userId, shownOfPlayer(player)))}
     />
   );
 }
