@@ -1,10 +1,12 @@
 // Full matches, their waiting lists, and pitches that become larger or smaller under them.
 import fc from 'fast-check';
 import { aheadOf, freeIn, waitersOf } from '../capacity';
-import { clockAt, openingDayAt } from '../clock';
+import { clockAt } from '../clock';
 import { guestCount, pick, which } from '../inputs';
 import { keepingPastReports } from '../invariants';
+import { noteMovedAlone } from '../series';
 import { admit, membersOf, occupiedIn, partyOf } from '../squad';
+import { OR_NOT_FREE, relocate } from './bookings';
 
 const LARGEST_PARTY = 5;
 
@@ -39,7 +41,6 @@ async function fill(scene, match) {
 
 async function changeFormat(scene, pitch) {
   const [format, places] = pitch.places === 10 ? ['6v6', 12] : ['5v5', 10];
-  scene.endLastNight();
   await keepingPastReports(scene, () => scene.send(scene.staff, 'PATCH', `/pitches/${pitch.id}`, { format }));
   return Object.assign(pitch, { places });
 }
@@ -115,9 +116,12 @@ export const capacityActions = {
         'POST',
         `/bookings/${booking.id}/move`,
         { pitchId: pitch.id, localDate, localStart, minutes },
-        ['ok', 'slot_taken', 'slot_unavailable'],
+        OR_NOT_FREE,
       );
-      return reply && Object.assign(booking, { pitch, date: openingDayAt(scene.week, booking.start) });
+      if (!reply) return false;
+      relocate(scene, booking, reply);
+      noteMovedAlone(booking, reply);
+      return true;
     }),
   },
 };
