@@ -1,9 +1,10 @@
-// Plays random runs against the real server, and holds it against a model of the money after each step.
+// Plays random runs against the real server, and holds it against a model of money, series, places and customers after each step.
 // To hunt for faults: MODEL_SEED=2 MODEL_RUNS=10 MODEL_ROUNDS=4 npx tsx --test server/test/model.test.ts
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { ACTIONS } from './support/model/actions';
+import { checkCapacity } from './support/model/capacity';
 import { checkAfterStep, checkEverything } from './support/model/invariants';
 import { startScene } from './support/model/scene';
 import { startWorld } from './support/world';
@@ -33,7 +34,10 @@ test('the money adds up after every step of long random runs', async (t) => {
       const writesBefore = scene.diary.length;
       const hasSucceeded = await ACTIONS[name].run(scene, input);
       if (hasSucceeded) successes[name]++;
-      if (hasSucceeded || scene.diary.length > writesBefore) await checkAfterStep(scene, index);
+      if (hasSucceeded || scene.diary.length > writesBefore) {
+        await checkCapacity(scene);
+        await checkAfterStep(scene, index);
+      }
       // So that “the latest” and “the longest-standing” are never a tie.
       scene.setNow(scene.now + 1000);
     }

@@ -9,6 +9,7 @@ import { useColors } from '../components/theme';
 import { useIsDark } from '../contexts/display/ColorSchemeProvider';
 import { hideSplash } from '../contexts/display/splash';
 import { useSession } from '../contexts/session/session';
+import { useErasures } from '../hooks/useErasures';
 import { useForgetWhenSuspended } from '../hooks/useForgetWhenSuspended';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { isSetUp, mustAcceptTerms, postOf, useMeQuery, worksAtDesk } from '../hooks/useMe';
@@ -75,6 +76,7 @@ export function RootNavigator() {
   const isReady = me !== undefined && !owesConsent && isSetUp(me);
   useLiveUpdates();
   useRoleChanges(me);
+  useErasures(me);
   useForgetWhenSuspended(isSuspended);
 
   const [hasTabs, setHasTabs] = useState(false);

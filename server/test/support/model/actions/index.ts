@@ -1,7 +1,9 @@
 // Everything that a run can do. To add an action, put it in one of these files.
 import { bookingActions } from './bookings';
 import { cancellingActions } from './cancelling';
+import { capacityActions } from './capacity';
 import { centreActions } from './centre';
+import { customerActions } from './customers';
 import { markActions } from './marks';
 import { matchActions } from './matches';
 import { paymentActions } from './payments';
@@ -15,10 +17,12 @@ import { timeActions } from './time';
 export const ACTIONS = {
   ...bookingActions,
   ...seriesActions,
+  ...customerActions,
   ...cancellingActions,
   ...paymentActions,
   ...markActions,
   ...matchActions,
+  ...capacityActions,
   ...centreActions,
   ...timeActions,
 };
