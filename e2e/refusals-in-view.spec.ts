@@ -35,6 +35,7 @@ test('a dialog brings “Not free” and a marked field into view', async ({ ope
   await app.openDiary();
   await tapFreeTime(app, 'Pitch A', '18:00');
   await app.tap('Repeat, pitches, note');
+  await app.role('radio', 'Weekly').evaluate((choice) => choice.scrollIntoView({ block: 'end' }));
   await app.role('radio', 'Weekly').click();
   await expect(app.text('Not free')).toBeInViewport(WHOLLY);
   await expect(app.page.getByRole('alert')).toContainText('Not free');
