@@ -37,7 +37,7 @@ async function openMap() {
   const app = await launchAs(await newUser());
   device.position = { latitude: 48.84, longitude: 2.33 };
   await app.tab('Centres');
-  await app.tap('Allow location');
+  await app.tap('Continue with location');
   await app.see('Nearest first');
   await app.tap('Map', 'radio');
   const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
