@@ -18,7 +18,6 @@ export interface Position {
   /** Locked by this transaction. */
   pitch: Pitch;
   span: Span;
-  isOutsideHours?: boolean;
 }
 
 /** Where and when a booking is, as it is stored. */
@@ -28,7 +27,6 @@ export const columnsOfPosition = (centre: Hours, { pitch, span }: Position) => (
   endAt: new Date(span.end),
   openingDay: openingDayAt(centre, new Date(span.start)).date,
   outsideMinutes: minutesOutsideHours(centre, span),
-  isOutsideHours: minutesOutsideHours(centre, span) > 0,
 });
 
 /** Whose the bookings are. One with a customer is made at the desk. */

@@ -102,3 +102,18 @@ test('a caller’s number keeps its meaning when the centre’s country changes'
     assert.equal((await desk.search('+33 6 39 98')).items.length, 2);
   }
 });
+
+test('a player who can no longer cancel is given the centre’s phone, or else its address', async () => {
+  for (const [phone, advice] of [
+    ['01 99 00 56 78', 'call the centre on 01 99 00 56 78.'],
+    [null, 'tell the centre at its desk: 1 Test Street.'],
+  ]) {
+    const [centre, player] = await Promise.all([world.addCentre({ phone }), world.signIn()]);
+    const { id } = await player.post('/bookings', await centre.slot('18:00', 0));
+    const { body } = await player.call('POST', `/bookings/${id}/cancel`, {});
+    assert.ok(body.message.includes(advice), body.message);
+    await world.jobsDone();
+    const { raw } = world.mailbox.mails.findLast(({ to }) => to.includes(player.email));
+    assert.ok(raw.replaceAll('=\r\n', '').includes(advice), raw);
+  }
+});

@@ -33,6 +33,7 @@ UPDATE "bookings" SET outside_minutes = round(extract(epoch FROM end_at - start_
 				(day + (close_at <= open_at)::int + close_at) AT TIME ZONE zone_of(timezone) AS closes) o
 		WHERE centres.id = centre_id AND open_at IS NOT NULL), interval '0')) / 60)
 	WHERE is_outside_hours;--> statement-breakpoint
+ALTER TABLE "bookings" DROP COLUMN "is_outside_hours";--> statement-breakpoint
 -- When a centre was hidden is not known, so it counts as open up to its last booking that was played.
 CREATE TEMPORARY TABLE "last_played" AS
 	SELECT id, (SELECT max(opening_day) FROM bookings WHERE centre_id = centres.id AND status = 'confirmed' AND end_at <= now()) AS day
