@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addMatch, times } from './support/client';
 import { startWorld } from './support/world';
 
-const { admin, signIn, addCentre, services } = await startWorld();
+const { admin, signIn, addCentre, services, rows } = await startWorld();
 
 async function readAllPages(user, path) {
   const pages = [await user.get(path)];
@@ -67,7 +67,10 @@ test('Find matches and Home make as many queries for 24 matches as for one, and 
       organisers[index % 8],
       await centre.slot('18:00', 2 + Math.floor(index / 8), index % 8),
     );
-    await viewer.post(`/matches/${id}/join`, { guestCount: 1 });
+    // More places than a player can take now, as an earlier release allowed.
+    await rows(`with counted as (update matches set occupied = 3 where id = '${id}' returning id, end_at)
+      insert into match_players (match_id, user_id, guest_count, status, joined_at, match_end_at)
+      select id, '${viewer.id}', 1, 'joined', now(), end_at from counted`);
     ids.push(id);
   }
   const queries = t.mock.method(services.database.db.$client, 'query').mock;
