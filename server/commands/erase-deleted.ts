@@ -3,15 +3,20 @@ import { hash } from 'node:crypto';
 import { and, eq, exists, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { accountColumns, toMe } from '../auth/callers';
 import { bookings, matchPlayers, users } from '../db/schema';
+import { idsOf, lockReached } from '../desk/customer-rows';
+import { eraseCustomers } from '../desk/erase';
 import { deleteAccount } from '../flows/delete-account';
 import type { Services } from '../services';
 import { StartupError } from '../startup-error';
 import { runWrite } from '../writes/write';
+import { findErasedCallers } from './erased-callers';
 
 export interface EraseOptions {
   /** The digest that was printed under the list. */
   confirm?: string;
   includeUnused?: boolean;
+  /** The server's output since the backup was made. */
+  logFiles?: string[];
 }
 
 async function findMissingAccounts({ database: { db }, firebase, settings }: Services) {
@@ -55,18 +60,21 @@ async function findMissingAccounts({ database: { db }, firebase, settings }: Ser
 /** Lists the accounts, and erases them only when given the digest of that very list. */
 export async function eraseDeleted(
   services: Services,
-  { confirm, includeUnused = false }: EraseOptions,
+  { confirm, includeUnused = false, logFiles = [] }: EraseOptions,
   print: (line: string) => void,
 ) {
   const { total, missing } = await findMissingAccounts(services);
   const doomed = missing.filter(({ isUsed }) => isUsed || includeUnused);
-  const digest = hash('sha256', doomed.map(({ id }) => id).join()).slice(0, 6);
+  const { loggedCount, callers } = await findErasedCallers(services.database.db, logFiles);
+  const digest = hash('sha256', idsOf([...doomed, ...callers]).join()).slice(0, 6);
 
   if (confirm !== undefined) {
     if (confirm.trim().toLowerCase() !== digest)
       throw new StartupError(
         'That is not the value for the present list, so nothing was erased. List it again.',
       );
+    await runWrite(services, async (w) => eraseCustomers(w, await lockReached(w.tx, idsOf(callers))));
+    for (const { name, centreName } of callers) print(`Erased ${name} at ${centreName}`);
     for (const account of doomed) {
       await runWrite(services, (w) => deleteAccount(w, account));
       print(`Erased ${account.email}`);
@@ -84,6 +92,15 @@ export async function eraseDeleted(
     'Never used, so either deleted or never fully signed in. Kept, unless you add --include-unused:',
     missing.filter((account) => !doomed.includes(account)),
   );
-  if (doomed.length > 0)
+  if (logFiles.length > 0)
+    print(`The logs name ${loggedCount} erased callers, of whom ${callers.length} are back.`);
+  if (callers.length > 0)
+    print(
+      [
+        'Callers to erase again:',
+        ...callers.map(({ name, centreName }) => `  ${name} at ${centreName}`),
+      ].join('\n'),
+    );
+  if (doomed.length + callers.length > 0)
     print(`Nothing has been erased yet. To erase, run this again with --confirm ${digest}`);
 }
