@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { doChores } from '../../background';
+import { sortOutEarlierCustomers } from '../../desk/earlier-customers';
 import { indexEarlierBookers } from '../../users/search-terms';
 import { clientOf, times } from './client';
 import { deskOf } from './desk';
@@ -11,6 +12,7 @@ import { startWorld } from './world';
 export async function startUpgraded(recorded) {
   const world = await startWorld({}, await openUpgraded(recorded), recorded.now);
   await indexEarlierBookers(world.services.database);
+  await sortOutEarlierCustomers(world.services.database);
   const users = {};
   for (const email of Object.keys(recorded.replies)) users[email] = await world.signInAgain(email);
   return { world, users, recorded };

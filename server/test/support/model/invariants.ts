@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { parse } from 'csv-parse/sync';
 import { addDays, datesBetween, latestOf } from './clock';
+import { checkCustomers, expectedHolder } from './customers';
 import { pick } from './inputs';
 import { chargeOf, dueOn, entriesBetween, paidOn, sumOf, takingsOf } from './money';
 import { membersOf, occupiedIn, owedBy, paidByParty, shareOf } from './squad';
@@ -98,13 +99,20 @@ const expectedBooking = (booking) => ({
   priceCents: booking.priceCents,
   paidCents: paidOn(booking),
   chargeCents: chargeOf(booking),
+  ...expectedHolder(booking),
   ...(booking.isStanding && { isNoShow: booking.isNoShow, isWaived: booking.isWaived }),
 });
 
 async function checkBooking(scene, booking) {
   const shown = await scene.staff.get(`/bookings/${booking.id}/reservation`);
   assertHas(
-    { ...shown, isStanding: shown.status === 'confirmed', chargeCents: shown.paidCents + shown.dueCents },
+    {
+      ...shown,
+      ...shown.customer,
+      customerId: shown.customer.id,
+      isStanding: shown.status === 'confirmed',
+      chargeCents: shown.paidCents + shown.dueCents,
+    },
     expectedBooking(booking),
     `booking ${booking.id}`,
   );
@@ -233,4 +241,5 @@ export async function checkEverything(scene) {
   for (const booking of scene.bookings)
     await Promise.all([checkBooking(scene, booking), checkLedgerAndPlayersView(scene, booking)]);
   for (const match of scene.matches) await checkMatch(match);
+  await checkCustomers(scene);
 }

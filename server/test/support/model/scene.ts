@@ -26,6 +26,7 @@ export async function startScene(world) {
     currency: centre.currency,
     vatPercent: centre.vatPercent,
     pitches: centre.pitches.map(({ id }) => ({ id, places: 10 })),
+    customers: [],
     bookings: [],
     matches: [],
     closes: new Map(),

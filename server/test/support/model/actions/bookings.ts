@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { addDays, clockAt, openingDayAt } from '../clock';
+import { callerOf, noteCaller } from '../customers';
 import { pick, priceIn, priceUnits, rarely, sometimes, when, which } from '../inputs';
 import { noteMovedAlone, repriceAlone } from '../series';
 import { admit } from '../squad';
@@ -48,19 +49,20 @@ export const timeOf = (scene, { daysAhead, localStart, minutes }) => ({
 export const deskInput = { ...when, customer: which, hasAccount: fc.boolean(), price: sometimes(priceUnits) };
 
 export async function bookAtDesk(scene, input, more = {}) {
-  const holder = input.hasAccount ? pick(scene.players, input.customer) : undefined;
-  const name = holder ? holder.displayName : `Caller ${input.customer % 3}`;
+  const caller = callerOf(scene, input);
   const priceCents = priceIn(scene.currency, input.price);
   const body = {
     pitchIds: [pick(scene.pitches, input.pitch).id],
     ...timeOf(scene, input),
-    customer: { name, email: holder?.email },
+    ...caller.body,
     priceCents,
     ...more,
   };
   const reply = await scene.send(scene.staff, 'POST', `${scene.at}/reservations`, body, OR_NOT_FREE);
-  for (const item of reply?.items ?? [])
-    addBooking(scene, item, { holder, name, priceCents: priceCents ?? item.priceCents });
+  if (!reply) return undefined;
+  const customer = noteCaller(scene, caller, reply.items[0].customer);
+  for (const item of reply.items)
+    addBooking(scene, item, { customer, holder: customer.player, priceCents: priceCents ?? item.priceCents });
   return reply;
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { addDays, latestOf } from '../clock';
+import { personOf } from '../customers';
 import { method, partOf, percent, pick, pickMostly, priceIn, which } from '../inputs';
 import { addEntry, dueOn, entriesBetween, paidOn, refundableOn, sumOf, takingsOf, undoEntry } from '../money';
 import { membersOf } from '../squad';
@@ -121,12 +122,12 @@ export const paymentActions = {
     weight: 3,
     input: { booking: which, percent, method },
     async run(scene, input) {
-      const { id, currency, holder, name } =
-        pick(
-          scene.bookings.filter((one) => dueOn(one) > 0),
-          input.booking,
-        ) ?? {};
-      if (!id) return false;
+      const opened = pick(
+        scene.bookings.filter((one) => dueOn(one) > 0),
+        input.booking,
+      );
+      if (!opened) return false;
+      const { id, currency } = opened;
       const { customer } = await scene.staff.get(`/bookings/${id}/reservation`);
       const path = `${scene.at}/customers/${customer.id}`;
       const unpaid = (await scene.staff.get(path)).unpaid.filter((one) => one.currency === currency);
@@ -139,8 +140,8 @@ export const paymentActions = {
         owing.every(({ start }, index) => index === 0 || owing[index - 1].start <= start),
         'Oldest first',
       );
-      const isTheirs = (one) => (holder ? one.holder === holder : one.name === name);
-      if (!holder?.isGone)
+      const { player, isTheirs } = personOf(scene, opened);
+      if (!player?.isGone)
         assert.deepEqual(
           new Set(owing),
           new Set(

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { addDays, clockAt } from '../clock';
+import { knownCustomers, wouldLoseMatch } from '../customers';
 import { pick, priceIn, priceUnits, rarely, sometimes, when, which } from '../inputs';
 import { enrol, followingOf, isAt, placeByRule, repriceSeries } from '../series';
 import { addBooking, bookAtDesk, deskInput, OR_NOT_FREE, relocate, timeOf } from './bookings';
@@ -38,6 +39,7 @@ export const seriesActions = {
       const { currency } = scene;
       const priceCents = priceIn(currency, input.price);
       const series = { ...time, firstDate, everyWeeks, pitchIds, priceCents, currency, note: null };
+      series.customer = made[0].customer;
       for (const [index, booking] of made.entries()) enrol(booking, series, reply.items[index]);
       return true;
     },
@@ -49,7 +51,8 @@ export const seriesActions = {
     async run(scene, input) {
       const booking = pickWeek(scene, input.booking);
       if (!booking) return false;
-      const { series, holder, name } = booking;
+      const { series } = booking;
+      const { customer } = series;
       const shown = await scene.staff.get(`/bookings/${booking.id}/reservation`);
       const body = { until: addDays(shown.series.until, 14), skipClashes: true };
       const outcomes = [...OR_NOT_FREE, 'too_late'];
@@ -62,9 +65,14 @@ export const seriesActions = {
       );
       const typedCents = series.currency === scene.currency ? series.priceCents : undefined;
       for (const item of reply?.items ?? []) {
-        assert.deepEqual([item.customer.id, item.note], [shown.customer.id, series.note]);
+        // Deleting an account erases its notes.
+        if (!customer.player?.isGone) assert.equal(item.note, series.note);
         enrol(
-          addBooking(scene, item, { holder, name, priceCents: typedCents ?? item.priceCents }),
+          addBooking(scene, item, {
+            customer,
+            holder: customer.player,
+            priceCents: typedCents ?? item.priceCents,
+          }),
           series,
           item,
         );
@@ -93,12 +101,21 @@ export const seriesActions = {
       const first = pickWeek(scene, input.booking);
       if (!first) return false;
       const rest = followingOf(scene, first).filter((one) => one !== first);
-      const { kept, following } = sortOut(rest, ['price', 'note']);
+      const { kept, following } = sortOut(rest, ['customer', 'price', 'note']);
+      const { customer } = first;
+      const passesCustomer = first.own.has('customer');
+      const given = following.filter((one) => passesCustomer && one.customer !== customer);
+      const isPlain =
+        knownCustomers(scene).includes(customer) &&
+        !given.some((one) => wouldLoseMatch(scene, one, customer.player));
+      if (passesCustomer && !isPlain) return false;
       const priceCents = priceIn(first.currency, input.price);
       const body = { priceCents, following: true };
       const reply = await scene.send(scene.staff, 'PATCH', `/bookings/${first.id}`, body);
       assert.deepEqual(idsOf(reply.kept), idsOf(kept));
       repriceSeries(first, following, priceCents);
+      for (const one of given) Object.assign(one, { customer, holder: customer.player });
+      if (first.own.delete('customer')) first.series.customer = customer;
       if (first.own.delete('note')) first.series.note = reply.note;
       return true;
     },
