@@ -70,7 +70,7 @@ for (const [name, size] of Object.entries({ 'at a desk': DESK_SIZE, 'on a phone'
       await expect(app.page.getByLabel('Until')).toHaveValue(addDays(date, 63));
       await expect(app.text(`${formatDate(fifth)}: Pitch B (booked)`)).toBeVisible();
       await app.tap('Make 39 bookings · €3,120');
-      await expect(app.page.getByRole('alert')).toBeVisible();
+      await expect(app.page.getByRole('alert').filter({ hasText: 'This time is not free' })).toBeVisible();
       expect(await read()).toEqual([]);
       await app.role('checkbox', 'Skip these').click();
       await app.tap(/^Make 39 bookings/);

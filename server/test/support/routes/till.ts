@@ -25,7 +25,11 @@ const ofOrganiser = { allowed: STAFF, params: ({ organiser }) => ({ customerId: 
 export const ROUTES = {
   'POST /bookings/{id}/payments': { ...onPaid, body: entry },
   'POST /bookings/{id}/refunds': { ...onPaid, body: entry },
-  'POST /bookings/{id}/keep': { ...onPaid, arrange: partPaid({ isCancelled: true }) },
+  'POST /bookings/{id}/keep': {
+    ...onPaid,
+    arrange: partPaid({ isCancelled: true }),
+    body: ({ paid }) => ({ shown: { priceCents: paid.priceCents } }),
+  },
   'POST /bookings/{id}/entries/{entryId}/undo': onPaid,
   'PUT /bookings/{id}/entries/{entryId}/method': { ...onPaid, body: () => ({ method: 'card' }) },
   'DELETE /bookings/{id}/marks/{mark}': onPaid,
