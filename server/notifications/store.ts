@@ -44,22 +44,23 @@ const insertNotifications = statement('insert_notifications', (db) =>
           ends_at = case when rations.ends_at > ${now} then rations.ends_at else excluded.ends_at end
         returning *`),
       db.$with('judged', {}).as(sql`
-        select given.*, case when used - behind > ${sql.raw(String(NOTICES_PER_HOUR))} then ends_at end as held_until
+        select given.*, ends_at as held_until,
+          coalesce(used - behind > ${sql.raw(String(NOTICES_PER_HOUR))}, false) as is_held
         from given left join spent on key = ration`),
       db.$with('held', {}).as(sql`
         insert into held_notifications (${COLUMNS}, matter, ration, held_until)
-        select ${COLUMNS}, matter, ration, held_until from judged where held_until is not null order by place
+        select ${COLUMNS}, matter, ration, held_until from judged where is_held order by place
         on conflict (user_id, matter) do update set (${COLUMNS}, matter, ration, held_until) =
           (select ${COLUMNS}, matter, ration, held_until from (select excluded.*) latest)`),
       db.$with('overtaken', {}).as(sql`
         delete from held_notifications old using judged
-        where judged.held_until is null and old.user_id = judged.user_id and old.matter = judged.matter`),
+        where not is_held and old.user_id = judged.user_id and old.matter = judged.matter`),
       db.$with('replaced', {}).as(sql`
         delete from notifications old using judged given
-        where held_until is null and is_replacing and read_at is null and ${isLikeGiven}`),
+        where not is_held and is_replacing and read_at is null and ${isLikeGiven}`),
       db.$with('sent', {}).as(sql`
         insert into notifications (${COLUMNS}, created_at)
-        select ${COLUMNS}, ${now} from judged where held_until is null order by place
+        select ${COLUMNS}, ${now} from judged where not is_held order by place
         returning id, user_id, type`),
     )
     .select({ id: sql`id`.mapWith(Number), userId: sql<string>`user_id`, type: sql<NotificationType>`type` })
