@@ -60,17 +60,19 @@ export function refuseFields(problems: Record<string, string | undefined>) {
 /**
  * Holds the text that the user has edited, checks it with the server's own readers, and submits the clean
  * values. Every other field follows `current`, and is left out of `changes`, so others' edits to it stand.
- * `typed` also has what was typed though it equals `current`, which may be only a proposal.
+ * For the fields in `proposed`, `current` is only a proposal, so what is typed stays even if it is the same.
  */
 export function useForm<Values extends object, Reply>(
   readers: Readers<Values>,
   current: NoInfer<Record<keyof Values, string>>,
-  onSubmit: (values: Values, changes: Partial<Values>, typed: Partial<Values>) => Promise<Reply>,
+  onSubmit: (values: Values, changes: Partial<Values>) => Promise<Reply>,
+  proposed: NoInfer<keyof Values>[] = [],
 ) {
   const stored: Texts = current;
   const [saved, setSaved] = useState<{ reply: Reply }>();
   const entries = Object.entries<Reader<unknown>>(readers);
-  const isEdited = (edits: Texts, name: string) => edits[name] !== undefined && edits[name] !== stored[name];
+  const isOwn = (name: string, text: string) => text !== stored[name] || proposed.some((one) => one === name);
+  const isEdited = (edits: Texts, name: string) => edits[name] !== undefined && isOwn(name, edits[name]);
 
   const formik = useFormik<Texts>({
     initialValues: {},
@@ -87,8 +89,7 @@ export function useForm<Values extends object, Reply>(
       });
       const values = Object.fromEntries(clean) as Values;
       const changes = Object.fromEntries(clean.filter(([name]) => isEdited(edits, name))) as Partial<Values>;
-      const typed = Object.fromEntries(clean.filter(([name]) => name in edits)) as Partial<Values>;
-      return action.run(async () => setSaved({ reply: await onSubmit(values, changes, typed) }));
+      return action.run(async () => setSaved({ reply: await onSubmit(values, changes) }));
     },
   });
   const action = useAction([JSON.stringify(formik.values)]);
@@ -97,7 +98,7 @@ export function useForm<Values extends object, Reply>(
     return {
       value: formik.values[name] ?? current[name],
       problem: (formik.submitCount > 0 ? formik.errors[name] : undefined) ?? action.failure?.fields[name],
-      onValueChange: (text) => formik.setFieldValue(name, text),
+      onValueChange: (text) => formik.setFieldValue(name, isOwn(name, text) ? text : undefined),
     };
   }
 

@@ -95,6 +95,7 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
           }),
         ),
       ),
+    ['priceCents'],
   );
   const typed = (name: keyof typeof READERS) => form.field(name).value;
   const [page, time] = [valueOf(readDate, typed('localDate')), valueOf(readClockTime, typed('localStart'))];

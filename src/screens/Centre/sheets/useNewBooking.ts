@@ -69,7 +69,7 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
       skipClashes: 'false',
       ...proposed,
     },
-    ({ name, phone, email, everyWeeks, until: lastPage, ...booking }, _changes, { priceCents }) => {
+    ({ name, phone, email, everyWeeks, until: lastPage, ...booking }, { priceCents }) => {
       const { localDate, until } = onCalendar(booking.localDate, booking.localStart, lastPage);
       return finish(
         reserve(centre.id, {
@@ -82,6 +82,7 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
         }).then((reply) => ({ ...reply, typedName: name })),
       );
     },
+    ['priceCents', 'until'],
   );
 
   const typed = (name: Parameters<typeof form.field>[0]) => form.field(name).value;
