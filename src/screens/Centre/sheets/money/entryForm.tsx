@@ -36,6 +36,7 @@ export function useEntryForm({ currency, payers, proposedPayer, propose, save }:
       await save({ ...entry, payerId: payer?.userId });
       choosePayer(undefined);
     },
+    ['amountCents'],
   );
   const { saved, reset } = form;
   useEffect(() => {
