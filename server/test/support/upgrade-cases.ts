@@ -31,6 +31,7 @@ const PASSING = ['sign_in_codes', 'attempts', 'deletion_requests'];
 const DROPPED = [
   'bookings.is_outside_hours',
   'bookings.settlement',
+  'customers.person_id',
   'match_players.is_paid',
   'matches.kick_off_price_cents',
 ];
