@@ -44,7 +44,7 @@ const SERVER_LADDER = [
   'db',
   'providers',
 ];
-const SERVER_COMMON = ['loopback', 'refusal', 'services', 'settings', 'startup-error', 'time'];
+const SERVER_COMMON = ['lists', 'loopback', 'refusal', 'services', 'settings', 'startup-error', 'time'];
 const ONLY_TYPES_OF_APP = {
   regex: '/src/(?!types/)',
   message: 'The server shares only src/types with the app.',

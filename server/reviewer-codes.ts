@@ -1,7 +1,7 @@
 // The app stores' reviewers have no mailbox, so the operator can give named addresses a fixed code.
 import { LONG_CODE_DIGITS } from '../src/types/limits';
 import { readEmail } from '../src/types/readers';
-import { canonicalAddress } from './auth/address';
+import { canonicalAddress, withoutTag } from './auth/address';
 import { StartupError } from './startup-error';
 
 const FEWEST_DIFFERENT_DIGITS = 5;
@@ -12,8 +12,6 @@ const isStrong = (code: string) =>
   code.length === LONG_CODE_DIGITS &&
   new Set(code).size >= FEWEST_DIFFERENT_DIGITS &&
   !COUNTING.some((digits) => digits.includes(code));
-
-const withoutTag = (email: string) => email.replace(/\+[^@]*@/, '@');
 
 /** Takes `address:code` pairs, and gives each code by its canonical address. No message quotes one. */
 export function readReviewerCodes(pairs: string[], adminEmails: string[]) {

@@ -17,3 +17,6 @@ export function spellingsOf(email: string) {
   const [name, domain = ''] = canonical.split('@');
   return [email, canonical, `${name}@${domainToASCII(domain)}`];
 }
+
+/** All the addresses that differ only by a `+tag` reach one mailbox. */
+export const withoutTag = (email: string) => email.replace(/[+][^@]*@/, '@');

@@ -6,13 +6,15 @@ import { requireStaffOf } from '../auth/roles';
 import { readCentre, type CentreRow } from '../centres/centres';
 import { countryOf } from '../centres/country';
 import type { Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings } from '../db/schema';
+import { idsOf } from '../lists';
 import { found, Refusal } from '../refusal';
 import { keyOf } from '../users/folding';
 import type { Write } from '../writes/write';
 import { combine, type CustomerRow } from './customer-details';
 import { readCustomerRecord } from './customer-record';
-import { changeCustomer, idsOf, isAnyOf, lockCustomers, lockReached } from './customer-rows';
+import { changeCustomer, lockCustomers, lockReached } from './customer-rows';
 import { findOrAddCustomer, lockAddressee, lockSamePerson, requireOwnEmail, type Typed } from './customers';
 import { readFollowing } from './following';
 import { tellOfBooked } from './tell';
@@ -70,7 +72,7 @@ async function seemsCorrection(tx: Db, centre: CentreRow, own: CustomerRow, type
   if (keyOf(own.name ?? '') === keyOf(typed.name)) return true;
   if (!same) return false;
   const rest = edit.isWithRest ? (await readFollowing(tx, edit.id)).rest : [];
-  const isLeftOut = and(eq(bookings.customerId, own.id), not(isAnyOf(sql`id`, [edit.id, ...idsOf(rest)])));
+  const isLeftOut = and(eq(bookings.customerId, own.id), not(eq(sql`id`, anyOf([edit.id, ...idsOf(rest)]))));
   return (await tx.$count(bookings, isLeftOut)) === 0;
 }
 

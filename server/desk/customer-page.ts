@@ -6,6 +6,7 @@ import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { only, statement, type Db } from '../db/database';
 import { bookings, pitches } from '../db/schema';
+import { groupsOf } from '../lists';
 import { found, notFound } from '../refusal';
 import type { Services } from '../services';
 import { timesOf } from '../time';
@@ -57,17 +58,10 @@ const toPay = ({ dueCents }: Row) => Math.max(0, dueCents);
 const toRefund = ({ dueCents }: Row) => Math.max(0, -dueCents);
 
 /** A series is one line for what stands and one for what is cancelled. A booking to refund has its own. */
-function linesOf(rows: Row[]) {
-  const lines = new Map<string, Row[]>();
-  for (const row of rows) {
-    const isAlone = !row.seriesId || row.dueCents < 0;
-    const key = isAlone ? row.id : `${row.seriesId} ${row.status === 'confirmed'} ${row.currency}`;
-    const line = lines.get(key) ?? [];
-    lines.set(key, line);
-    line.push(row);
-  }
-  return [...lines.values()];
-}
+const linesOf = (rows: Row[]) =>
+  groupsOf(rows, ({ id, seriesId, dueCents, status, currency }) =>
+    !seriesId || dueCents < 0 ? id : `${seriesId} ${status === 'confirmed'} ${currency}`,
+  );
 
 function balancesOf(rows: Row[], ownCurrency: string, now: Date) {
   const open = rows.filter(({ dueCents }) => dueCents !== 0);

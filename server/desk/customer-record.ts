@@ -4,11 +4,12 @@ import type { Me } from '../../src/types/api/users';
 import { ERASED_CUSTOMER, MAX_NAMESAKES } from '../../src/types/desk-rules';
 import { requireStaffOf } from '../auth/roles';
 import type { Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { customers } from '../db/schema';
 import { found } from '../refusal';
 import { keyOf } from '../users/folding';
 import { namesOf } from './customer-details';
-import { isAnyOf, isReachedBy } from './customer-rows';
+import { isReachedBy } from './customer-rows';
 import { lastDateOfCustomer } from './holders';
 
 const countBookings = (condition: SQL) =>
@@ -36,7 +37,7 @@ export async function readCustomerRecord(db: Db, staff: Me, id: string): Promise
   const own = found((await selectRecords(db).where(isReachedBy([id])))[0], 'customer');
   requireStaffOf(staff, own.centreId);
   const sharingName = sql`array(select owner_id from customer_terms
-    where centre_id = ${own.centreId} and ${isAnyOf(sql`term`, own.isErased ? [] : namesOf(own).map(keyOf))})`;
+    where centre_id = ${own.centreId} and ${eq(sql`term`, anyOf(own.isErased ? [] : namesOf(own).map(keyOf)))})`;
   const namesakes = await selectRecords(db)
     .where(and(eq(customers.id, sql`any(${sharingName})`), ne(customers.id, own.id)))
     .orderBy(desc(customers.id))

@@ -4,22 +4,19 @@ import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
 import { lockHeldBookings, type HeldBooking } from '../bookings/access';
 import { hintBookings } from '../bookings/hints';
 import { statement, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings, customers, series, users } from '../db/schema';
+import { idsOf } from '../lists';
 import { invalidField } from '../refusal';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
 import { removeTerms, replaceTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
 import type { CustomerRow, Details } from './customer-details';
 
-export const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
-
-/** However many there are, they are one parameter. */
-export const isAnyOf = (column: SQL, ids: string[]) => sql`${column} = any(${sql.param(ids)}::text[])`;
-
 /** The customers that these ids lead to, after any merge. */
 export const isReachedBy = (ids: string[]) =>
   sql`customers.id = any(array(select coalesce(merged_into_id, id) from customers named
-    where ${isAnyOf(sql`named.id`, ids)}))`;
+    where ${eq(sql`named.id`, anyOf(ids))}))`;
 
 /** The strongest lock, so that it waits for whoever is booking for one of them. */
 export const lockCustomers = (tx: Db, which: SQL) =>
@@ -55,7 +52,7 @@ export async function saveCustomers(tx: Db, rows: CustomerRow[]) {
 /** Saves the rows of merges, and turns whatever led to a merged row to the one that is kept. */
 export async function saveMerged(tx: Db, rows: CustomerRow[]) {
   await saveCustomers(tx, rows);
-  const isGone = isAnyOf(sql`gone.id`, idsOf(rows.filter(({ mergedIntoId }) => mergedIntoId)));
+  const isGone = eq(sql`gone.id`, anyOf(idsOf(rows.filter(({ mergedIntoId }) => mergedIntoId))));
   const redirect = (table: string, column: string) =>
     tx.execute(sql`update ${sql.raw(`${table} own set ${column}`)} = gone.merged_into_id
       from customers gone where ${isGone} and own.${sql.raw(column)} = gone.id`);
@@ -64,7 +61,7 @@ export async function saveMerged(tx: Db, rows: CustomerRow[]) {
   await redirect('bookings', 'customer_id');
   // A stand-in who turns out to be the regular no longer sets that week apart.
   await tx.execute(sql`update bookings set own_terms = array_remove(own_terms, 'customer') from series
-    where ${isAnyOf(sql`series.customer_id`, idsOf(rows))} and series.id = series_id
+    where ${eq(sql`series.customer_id`, anyOf(idsOf(rows)))} and series.id = series_id
       and bookings.customer_id = series.customer_id and 'customer' = any(own_terms)`);
 }
 
@@ -110,7 +107,7 @@ export async function followAccount(w: Write, held: HeldBooking[], userId: strin
   await w.tx
     .update(bookings)
     .set({ userId })
-    .where(isAnyOf(sql`id`, idsOf(moving)));
+    .where(eq(sql`id`, anyOf(idsOf(moving))));
   hintOccupancy(w, first.centreId);
   hintBookings(w, [...moving, ...moving.map((one) => ({ ...one, userId }))]);
   return moving.filter(({ status }) => status === 'confirmed');

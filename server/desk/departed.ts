@@ -4,14 +4,16 @@ import type { Me } from '../../src/types/api/users';
 import { takeOutOfAccount } from '../bookings/change';
 import { eraseStaffText } from '../bookings/erase';
 import { only, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings, customers, users } from '../db/schema';
+import { groupsOf, idsOf, soonestFirst } from '../lists';
 import { noticesTo, notifyAll } from '../notifications/notify';
 import { hintDesk } from '../schedule/hints';
 import type { Services } from '../services';
 import { removeTerms } from '../users/search-terms';
 import { runWrite, type Write } from '../writes/write';
 import type { CustomerRow } from './customer-details';
-import { idsOf, isAnyOf, lockCustomers, saveCustomers } from './customer-rows';
+import { lockCustomers, saveCustomers } from './customer-rows';
 import { eraseCustomers, eraseNotesOf } from './erase';
 
 type BookingRow = typeof bookings.$inferSelect;
@@ -33,12 +35,7 @@ export async function dropEmailOf(w: Write, locked: CustomerRow[]) {
 export async function keepDeskBookings(w: Write, userIds: string[], standing: BookingRow[]) {
   if (standing.length === 0) return;
   const centreIds = [...new Set(standing.map(({ centreId }) => centreId))];
-  const byAccountAndCentre = new Map<string, BookingRow[]>();
-  for (const one of standing.toSorted((a, b) => a.startAt.getTime() - b.startAt.getTime())) {
-    const key = `${one.userId} ${one.centreId}`;
-    byAccountAndCentre.set(key, [...(byAccountAndCentre.get(key) ?? []), one]);
-  }
-  const groups = [...byAccountAndCentre.values()];
+  const groups = groupsOf(soonestFirst(standing), ({ userId, centreId }) => `${userId} ${centreId}`);
   await takeOutOfAccount(w, groups);
 
   const staff = await w.tx
@@ -62,7 +59,7 @@ const isNoLongerNeeded = (now: Date) => sql`${customers.isToErase} and not exist
     and (bookings.status = 'confirmed' and bookings.end_at > ${now} or bookings.due_cents < 0))`;
 
 async function eraseUnneeded(w: Write, lockedIds: string[]) {
-  const isDue = sql`${isAnyOf(sql`customers.id`, lockedIds)} and ${isNoLongerNeeded(w.now())}`;
+  const isDue = sql`${eq(sql`customers.id`, anyOf(lockedIds))} and ${isNoLongerNeeded(w.now())}`;
   await eraseCustomers(w, await lockCustomers(w.tx, isDue));
 }
 

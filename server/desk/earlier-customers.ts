@@ -3,10 +3,12 @@ import { and, count, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-o
 import { readCentre } from '../centres/centres';
 import { countryOf } from '../centres/country';
 import type { Database, Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings, customers } from '../db/schema';
+import { groupsOf, idsOf } from '../lists';
 import { keyOf } from '../users/folding';
 import { merged, type CustomerRow } from './customer-details';
-import { idsOf, isAnyOf, saveMerged } from './customer-rows';
+import { saveMerged } from './customer-rows';
 import { phoneKeyOf, type Country } from './phones';
 
 const SORTING_LOCK = 7_101_014;
@@ -28,12 +30,7 @@ function toPeople(rows: CustomerRow[], country: Country) {
     return row.email ?? ofNumber ?? `${row.earlierPersonId} ${row.name === null ? row.id : keyOf(row.name)}`;
   }
 
-  const people = new Map<string, [CustomerRow, ...CustomerRow[]]>();
-  for (const row of rows) {
-    const person = personOf(row);
-    people.set(person, [...(people.get(person) ?? []), row]);
-  }
-  return [...people.values()].filter(({ length }) => length > 1);
+  return groupsOf(rows, personOf).filter(({ length }) => length > 1);
 }
 
 async function sortOutCentre(tx: Db, centreId: string) {
@@ -55,12 +52,12 @@ async function sortOutCentre(tx: Db, centreId: string) {
     others.filter(({ name }) => keyOf(name ?? '') !== keyOf(kept.name ?? '')),
   );
   await tx.execute(sql`update bookings set note = concat_ws(' ', 'Booked as ' || name || '.', note) from customers
-    where customers.id = customer_id and ${isAnyOf(sql`customers.id`, idsOf(renamed))}`);
+    where customers.id = customer_id and ${eq(sql`customers.id`, anyOf(idsOf(renamed)))}`);
 
   const joined = people.flatMap((person) => merged(person, country));
   await saveMerged(tx, joined);
   await tx.execute(sql`update bookings set user_id = users.id from customers join users using (email)
-    where customers.id = customer_id and user_id is null and ${isAnyOf(sql`customers.id`, idsOf(joined))}`);
+    where customers.id = customer_id and user_id is null and ${eq(sql`customers.id`, anyOf(idsOf(joined)))}`);
   await tx.update(customers).set({ earlierPersonId: null }).where(isOfCentre);
 }
 

@@ -5,21 +5,23 @@ import { requireStaffOf } from '../auth/roles';
 import { eraseStaffText } from '../bookings/erase';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
+import { anyOf } from '../db/rows';
 import { customers, erasures, series } from '../db/schema';
+import { idsOf } from '../lists';
 import { toStaffOf } from '../live/hints';
 import { found, notFound } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Write } from '../writes/write';
 import { NO_DETAILS, type CustomerRow } from './customer-details';
-import { idsOf, isAnyOf, lockReached, readReached, saveCustomers } from './customer-rows';
+import { lockReached, readReached, saveCustomers } from './customer-rows';
 import { logErasure } from './erasure-log';
 
 export async function eraseNotesOf(w: Write, customerIds: string[]) {
   await w.tx
     .update(series)
     .set({ note: null })
-    .where(isAnyOf(sql`customer_id`, customerIds));
-  await eraseStaffText(w, isAnyOf(sql`bookings.customer_id`, customerIds));
+    .where(eq(sql`customer_id`, anyOf(customerIds)));
+  await eraseStaffText(w, eq(sql`bookings.customer_id`, anyOf(customerIds)));
 }
 
 /** Erases locked customers. Their bookings and entries stay, for the diary and the takings. */
@@ -38,7 +40,7 @@ export async function eraseCustomers(w: Write, locked: CustomerRow[]) {
   const mergedIn = await tx
     .select({ id: customers.id })
     .from(customers)
-    .where(isAnyOf(sql`merged_into_id`, ids));
+    .where(eq(sql`merged_into_id`, anyOf(ids)));
   w.enqueue(logErasure, { erasedCustomerIds: [...ids, ...idsOf(mergedIn)] });
 
   const centreIds = [...new Set(erased.map(({ centreId }) => centreId))].sort();

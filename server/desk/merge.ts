@@ -5,12 +5,13 @@ import { requireStaffOf } from '../auth/roles';
 import { readCentre } from '../centres/centres';
 import { countryOf } from '../centres/country';
 import { series } from '../db/schema';
+import { idsOf } from '../lists';
 import { found, invalidField } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Write } from '../writes/write';
 import { haveTwoEmails, merged } from './customer-details';
 import { readCustomerRecord } from './customer-record';
-import { followAccount, idsOf, lockBookingsOf, lockReached, readReached, saveMerged } from './customer-rows';
+import { followAccount, lockBookingsOf, lockReached, readReached, saveMerged } from './customer-rows';
 import { lockAddressee } from './customers';
 import { tellOfBooked } from './tell';
 

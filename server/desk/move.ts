@@ -1,19 +1,15 @@
-import type { Pitch } from '../../src/types/api/centres';
 import type { ChangedReservation, Move } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
-import { daysBetween } from '../../src/types/dates';
 import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
-import { adjustBooking, relocateBookings, repriceBookings } from '../bookings/change';
+import { repriceBookings } from '../bookings/change';
 import { requireAsShown } from '../bookings/shown';
 import { isChangeable } from '../bookings/view';
-import { readCentre, type CentreRow } from '../centres/centres';
+import { readCentre } from '../centres/centres';
 import { lockPitches } from '../centres/pitches';
 import { only, type Db } from '../db/database';
-import { moveMatches, repriceMatches } from '../matches/follow-booking';
-import { notifyAll, type Notice } from '../notifications/notify';
-import { invalidField, Refusal } from '../refusal';
-import { readOccupationsOfMany } from '../schedule/occupancy';
-import { addDays, MINUTE_MS, type Span } from '../time';
+import { repriceMatches } from '../matches/follow-booking';
+import { Refusal } from '../refusal';
+import { MINUTE_MS } from '../time';
 import type { Write } from '../writes/write';
 import {
   goesWith,
@@ -27,25 +23,9 @@ import {
 } from './following';
 import { deskSpan, spanAt, type When } from './hours';
 import { notFree, requireBookable } from './plan';
+import { freeAmong, isThereAlready, relocateAndTell, type Target } from './relocate';
 import { readReservations } from './reservations';
-import {
-  changeSeries,
-  dateOfWeek,
-  lockSeries,
-  markOwnTerms,
-  placeInSeries,
-  readSeries,
-  type SeriesRow,
-} from './series-terms';
-
-interface Target {
-  booking: HeldBooking;
-  pitch: Pitch;
-  localDate: string;
-  /** Undefined if a clock change skips the start. */
-  span: Span | undefined;
-}
-type FreeTarget = Target & { span: Span };
+import { changeSeries, lockSeries, markOwnTerms, placeByRule, readSeries, seriesAfter, type SeriesRow } from './series-terms';
 
 /** The pitches that they leave too, or a block or closure there could cancel a booking that has just left. */
 async function lockForMove(tx: Db, staff: Me, id: string, to: Move) {
@@ -64,80 +44,6 @@ async function lockForMove(tx: Db, staff: Me, id: string, to: Move) {
   const { first, rest } = await lockFollowing(tx, id, isWithRest);
   const areAllLocked = pitchesOf([first, ...rest], row).every((one) => pitchIds.includes(one));
   return areAllLocked ? { pitches, row, first, rest, isWithRest } : undefined;
-}
-
-/** The series as it is once this booking's new place is the rule. Its other pitches keep theirs. */
-function seriesAfter(row: SeriesRow, first: HeldBooking, to: Move): SeriesRow {
-  const { week, lane } = placeInSeries(first);
-  if (row.pitchIds.some((pitchId, index) => pitchId === to.pitchId && index !== lane))
-    throw invalidField('pitchId', 'The series already has this pitch. Pick another.');
-  const shift = daysBetween(dateOfWeek(row, week), to.localDate);
-  return {
-    ...row,
-    ...(to.priceCents !== undefined && { priceCents: to.priceCents, currency: first.currency }),
-    pitchIds: row.pitchIds.with(lane, to.pitchId),
-    localStart: to.localStart,
-    minutes: to.minutes,
-    lastDate: addDays(row.lastDate, shift),
-    until: addDays(row.until, shift),
-  };
-}
-
-function placeByRule(row: SeriesRow, booking: HeldBooking) {
-  const { week, lane } = placeInSeries(booking);
-  const { localStart, minutes } = row;
-  return { pitchId: row.pitchIds[lane], localDate: dateOfWeek(row, week), localStart, minutes };
-}
-
-const isThereAlready = ({ booking, pitch, span }: Target) =>
-  pitch.id === booking.pitchId &&
-  span?.start === booking.startAt.getTime() &&
-  span.end === booking.endAt.getTime();
-
-async function freeAmong(tx: Db, centreId: string, targets: Target[]) {
-  const possible = targets.filter((target): target is FreeTarget => !!target.span && target.pitch.active);
-  const spans = new Map(possible.map(({ span }) => [span.start, { ...span, centreId }]));
-  const taken = await readOccupationsOfMany(tx, [...spans.values()]);
-  return possible.filter(
-    ({ booking, pitch, span }) =>
-      !taken.some(
-        ({ id, pitchId, start, end }) =>
-          pitchId === pitch.id && start < span.end && span.start < end && id !== booking.id,
-      ),
-  );
-}
-
-/** Everyone concerned hears once, of the first of theirs and of how many follow it. */
-async function relocateAndTell(w: Write, staff: Me, centre: CentreRow, targets: FreeTarget[]) {
-  const now = w.now().getTime();
-  if (targets.some(({ booking, span }) => booking.matchId && span.end <= now))
-    throw invalidField('localStart', 'This booking has a match, so pick a time that is not over.');
-  await relocateBookings(w, centre, targets);
-  for (const { booking, span } of targets)
-    if (booking.isNoShow && span.start > now) await adjustBooking(w, staff, booking, 'no_show_undone');
-  const peopleOf = await moveMatches(
-    w,
-    targets.map(({ booking }) => booking),
-  );
-
-  const news = new Map<string, HeldBooking[]>();
-  for (const { booking, span } of targets.toSorted((a, b) => a.span.start - b.span.start)) {
-    if (booking.endAt.getTime() <= now && span.end <= now) continue;
-    for (const userId of new Set([booking.userId, ...(peopleOf.get(booking.id) ?? [])]))
-      if (userId && userId !== staff.id) news.set(userId, [...(news.get(userId) ?? []), booking]);
-  }
-  const notices = [...news].map(([userId, theirs]): Notice => {
-    const { id: bookingId, matchId, startAt: wasStartAt } = only(theirs);
-    return {
-      userId,
-      type: 'booking_moved',
-      bookingId,
-      matchId,
-      wasStartAt,
-      followingCount: theirs.length - 1,
-    };
-  });
-  await notifyAll(w, notices);
 }
 
 /** Keeps each booking's match and payments, and its price unless another is given. Moving it to where it is changes nothing. */

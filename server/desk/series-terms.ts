@@ -1,12 +1,14 @@
 // A series holds the terms that its next weeks get. A booking lists those that staff set for it alone.
 import { eq, inArray, sql } from 'drizzle-orm';
+import type { Move } from '../../src/types/api/desk';
 import { daysBetween } from '../../src/types/dates';
 import type { SeriesTerm } from '../../src/types/desk-rules';
 import type { HeldBooking } from '../bookings/access';
 import { isConfirmed } from '../bookings/view';
 import { only, type Db } from '../db/database';
 import { bookings, series } from '../db/schema';
-import { found } from '../refusal';
+import { idsOf } from '../lists';
+import { found, invalidField } from '../refusal';
 import { addDays, timesOf } from '../time';
 
 export type SeriesRow = typeof series.$inferSelect;
@@ -22,14 +24,14 @@ export const lockSeries = async (tx: Db, id: string) =>
 export const changeSeries = (tx: Db, id: string, changes: Partial<SeriesRow>) =>
   tx.update(series).set(changes).where(eq(series.id, id));
 
-export const dateOfWeek = ({ everyWeeks, lastDate, lastWeek }: Rhythm, week: number) =>
+const dateOfWeek = ({ everyWeeks, lastDate, lastWeek }: Rhythm, week: number) =>
   addDays(lastDate, 7 * everyWeeks * (week - lastWeek));
 
 export const weekOfDate = ({ everyWeeks, lastDate, lastWeek }: Rhythm, date: string) =>
   lastWeek + daysBetween(lastDate, date) / (7 * everyWeeks);
 
 /** Where a booking stands in its series, however it has been moved. */
-export const placeInSeries = ({ seriesWeek, seriesLane }: HeldBooking) => ({
+const placeInSeries = ({ seriesWeek, seriesLane }: HeldBooking) => ({
   week: seriesWeek ?? 0,
   lane: seriesLane ?? 0,
 });
@@ -50,10 +52,7 @@ export async function markOwnTerms(
         || ${listOf(named.filter(([, value]) => value))}`,
     })
     .where(
-      inArray(
-        bookings.id,
-        some.map(({ id }) => id),
-      ),
+inArray(bookings.id, idsOf(some))
     );
 }
 
@@ -97,6 +96,29 @@ export async function noteEdit(tx: Db, row: SeriesRow, first: HeldBooking, edit:
     note: isOwn(note, first.note, row.note),
     price: isOwn(priceCents, first.priceCents, row.priceCents),
   });
+}
+
+/** The series as it is once this booking's new place is the rule. Its other pitches keep theirs. */
+export function seriesAfter(row: SeriesRow, first: HeldBooking, to: Move): SeriesRow {
+  const { week, lane } = placeInSeries(first);
+  if (row.pitchIds.some((pitchId, index) => pitchId === to.pitchId && index !== lane))
+    throw invalidField('pitchId', 'The series already has this pitch. Pick another.');
+  const shift = daysBetween(dateOfWeek(row, week), to.localDate);
+  return {
+    ...row,
+    ...(to.priceCents !== undefined && { priceCents: to.priceCents, currency: first.currency }),
+    pitchIds: row.pitchIds.with(lane, to.pitchId),
+    localStart: to.localStart,
+    minutes: to.minutes,
+    lastDate: addDays(row.lastDate, shift),
+    until: addDays(row.until, shift),
+  };
+}
+
+export function placeByRule(row: SeriesRow, booking: HeldBooking) {
+  const { week, lane } = placeInSeries(booking);
+  const { localStart, minutes } = row;
+  return { pitchId: row.pitchIds[lane], localDate: dateOfWeek(row, week), localStart, minutes };
 }
 
 /** Makes a locked series end before this booking, once it and those that follow it are cancelled. */

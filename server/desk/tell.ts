@@ -1,4 +1,5 @@
 import type { Me } from '../../src/types/api/users';
+import { soonestFirst } from '../lists';
 import { notify } from '../notifications/notify';
 import type { Write } from '../writes/write';
 
@@ -9,9 +10,7 @@ export async function tellOfBooked(
   userId: string | null,
   booked: { id: string; startAt: Date; endAt: Date }[],
 ) {
-  const [first, ...later] = booked
-    .filter(({ endAt }) => endAt > w.now())
-    .sort((a, b) => a.startAt.getTime() - b.startAt.getTime());
+  const [first, ...later] = soonestFirst(booked.filter(({ endAt }) => endAt > w.now()));
   if (first && userId && userId !== staff.id)
     await notify(w, [userId], { type: 'booking_made', bookingId: first.id, followingCount: later.length });
 }

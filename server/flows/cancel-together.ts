@@ -1,20 +1,14 @@
 import { lockHeldBookings, type HeldBooking } from '../bookings/access';
 import { releaseBookings } from '../bookings/change';
+import { groupsOf, soonestFirst } from '../lists';
 import { callOffMatches } from '../matches/organise';
 import { aboutMatch, concernedIdsOf, inviteeIdsOf, type MatchRow } from '../matches/view';
-import { noticesTo, notifyAll, type Notice } from '../notifications/notify';
+import { firstsOf, noticesTo, notifyAll } from '../notifications/notify';
 import { asCentre } from '../notifications/rations';
 import type { Write } from '../writes/write';
 
 /** Each booking alone, but those of a series together, soonest first. */
-function bySeries(held: HeldBooking[]) {
-  const groups = new Map<string, HeldBooking[]>();
-  for (const booking of [...held].sort((a, b) => a.startAt.getTime() - b.startAt.getTime())) {
-    const key = booking.seriesId ?? booking.id;
-    groups.set(key, [...(groups.get(key) ?? []), booking]);
-  }
-  return [...groups.values()];
-}
+const bySeries = (held: HeldBooking[]) => groupsOf(soonestFirst(held), ({ seriesId, id }) => seriesId ?? id);
 
 function noticesOf(booking: HeldBooking, match: MatchRow | undefined, now: Date) {
   const event = { type: 'booking_cancelled', bookingId: booking.id, matchId: match?.id ?? null } as const;
@@ -23,18 +17,6 @@ function noticesOf(booking: HeldBooking, match: MatchRow | undefined, now: Date)
     ...noticesTo(concernedIdsOf(match), event),
     ...noticesTo(inviteeIdsOf(match, now), { type: 'invite_cancelled', ...aboutMatch(match) }),
   ];
-}
-
-/** Everyone hears once of a series: of the first that they lose, and of how many follow it. */
-function firstsOf(notices: Notice[]) {
-  const firsts = new Map<string, Notice & { followingCount?: number }>();
-  for (const notice of notices) {
-    const key = `${notice.type} ${notice.userId}`;
-    const first = firsts.get(key);
-    if (first) first.followingCount = (first.followingCount ?? 0) + 1;
-    else firsts.set(key, notice);
-  }
-  return [...firsts.values()];
 }
 
 /** Cancels those that stand, with their matches, and tells everyone affected. A reason makes it the centre's doing. */

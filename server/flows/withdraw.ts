@@ -1,12 +1,11 @@
 import type { Me } from '../../src/types/api/users';
 import { lockComingBookingsOf } from '../bookings/future';
 import { keepDeskBookings, lockCustomersOf } from '../desk/departed';
+import { idsOf } from '../lists';
 import { lockFutureMatchesOf } from '../matches/locks';
 import { takeOutOfMatches } from '../matches/take-out';
 import type { Write } from '../writes/write';
 import { cancelTogether } from './cancel-together';
-
-const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
 /**
  * Cancels what locked accounts have booked in the app, inside the deadline too, and takes them out of every match.

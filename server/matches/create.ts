@@ -12,8 +12,8 @@ import { matches, pitches } from '../db/schema';
 import { Refusal } from '../refusal';
 import { lockAccount } from '../users/accounts';
 import type { Write } from '../writes/write';
+import { writePlace } from './draft';
 import { hintMatch } from './hints';
-import { writePlace } from './places';
 import { presentMatch } from './present';
 import { readMatch } from './view';
 

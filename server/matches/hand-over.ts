@@ -13,10 +13,10 @@ import { inDraft, keepHead, type Draft } from './draft';
 import { hintMatch } from './hints';
 import { asOrganiser } from './organise';
 import { dropWaiters } from './place-steps';
-import { aboutMatch, requireNotStarted } from './places';
+import { requireNotStarted } from './places';
 import { heldOf } from './shares';
 import { requireMatchAsShown } from './shown';
-import { memberIdsOf, readMatch, waiterIdsOf, type MatchRow } from './view';
+import { aboutMatch, memberIdsOf, readMatch, waiterIdsOf, type MatchRow } from './view';
 
 const askersOf = (match: MatchRow) => [
   ...waiterIdsOf(match),

@@ -46,8 +46,8 @@ export const lockFutureMatchesOn = (tx: Db, pitchId: string, now: Date) =>
     .for('no key update', { of: matches });
 
 /** Locks the matches that users are in or wait for and that have not started. An organiser is a player too. */
-export function lockFutureMatchesOf(tx: Db, userIds: string | string[], now: Date) {
-  const userId = anyOf([userIds].flat());
+export function lockFutureMatchesOf(tx: Db, userIds: string[], now: Date) {
+  const userId = anyOf(userIds);
   const own = tx
     .select({ id: matchPlayers.matchId })
     .from(matchPlayers)

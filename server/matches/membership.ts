@@ -16,11 +16,11 @@ import { requireAccess, requireMember, requireNotApart, wasRemoved } from './acc
 import { lockMatch } from './locks';
 import type { Appearance, Party } from './people';
 import { readHeld, requireUnderPlaceLimit } from './place-limit';
-import { aboutMatch, admit, changePlace, giveUpPlace, requireNotStarted } from './places';
+import { admit, changePlace, giveUpPlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
 import { isRemovedFrom } from './removed';
 import { requireMatchAsShown } from './shown';
-import { entryOf, waiterOf } from './view';
+import { aboutMatch, entryOf, waiterOf } from './view';
 
 /** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
 async function countReturn({ tx, now }: Write, matchId: string, userId: string) {

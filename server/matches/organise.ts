@@ -13,11 +13,11 @@ import { found, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { hintMatch, hintRun } from './hints';
 import { lockMatch, lockMatches } from './locks';
-import { aboutMatch, changePlace, requireNotStarted } from './places';
+import { changePlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
 import { barMailbox } from './removals';
 import { requireMatchAsShown } from './shown';
-import { concernedIdsOf, entryOf, inviteeIdsOf, type MatchRow } from './view';
+import { aboutMatch, concernedIdsOf, entryOf, inviteeIdsOf, type MatchRow } from './view';
 
 export async function asOrganiser(
   w: Write,

@@ -4,10 +4,7 @@ import type { Write } from '../writes/write';
 import { inDraft, type Draft } from './draft';
 import type { RosterEntry } from './people';
 import * as steps from './place-steps';
-import { aboutMatch, readMatch, type MatchRow } from './view';
-
-export { writePlace } from './draft';
-export { aboutMatch };
+import { readMatch, type MatchRow } from './view';
 
 export function requireNotStarted(match: MatchRow, now: Date) {
   if (match.cancelledBy) throw new Refusal('match_closed', 'This match was cancelled.');

@@ -1,3 +1,4 @@
+import { groupsOf } from '../lists';
 import type { Write } from '../writes/write';
 import { rationOf } from './rations';
 import { retractAll, sendOrHold, type Like } from './store';
@@ -37,6 +38,12 @@ export const notifyAll = (w: Write, notices: Notice[]) =>
 
 export const noticesTo = (userIds: string[], event: Event): Notice[] =>
   userIds.map((userId) => ({ ...event, userId }));
+
+/** So that everyone hears once of a series: of the first that concerns them, and of how many follow it. */
+export const firstsOf = (notices: Notice[]): Notice[] =>
+  groupsOf(notices, ({ type, userId }) => `${type} ${userId}`).map(([first, ...later]) =>
+    later.length > 0 ? { ...first, followingCount: later.length } : first,
+  );
 
 export const notify = (w: Write, userIds: string[], event: Event) => notifyAll(w, noticesTo(userIds, event));
 

@@ -1,9 +1,8 @@
 // One mailbox can cause a player only a few notifications an hour, and so only a few pushes and emails.
 // The rest are held, the latest of each matter alone, until `held.ts` releases those that are still true.
 import type { NotificationType } from '../../src/types/api/notifications';
-import { canonicalAddress } from '../auth/address';
+import { canonicalAddress, withoutTag } from '../auth/address';
 import { fingerprintOf } from '../auth/allowances';
-import { withoutTag } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { changesPlans } from './relevance';
 

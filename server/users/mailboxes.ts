@@ -1,7 +1,7 @@
 // Addresses that differ only by a `+tag` or by the spelling of their domain reach one person.
 import { hash } from 'node:crypto';
 import { inArray, sql, type SQLWrapper } from 'drizzle-orm';
-import { canonicalAddress, spellingsOf } from '../auth/address';
+import { canonicalAddress, spellingsOf, withoutTag } from '../auth/address';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { mailboxOf, users } from '../db/schema';
 
@@ -10,9 +10,6 @@ export const isOfMailbox = (spellings: SQLWrapper) =>
   sql`${mailboxOf(users.email)} = any(array(select ${mailboxOf(sql`spelling`)} from json_array_elements_text(${spellings}::json) spelling))`;
 
 export const spellingsFor = (email: string) => JSON.stringify([...new Set(spellingsOf(email))]);
-
-/** `mailboxOf`, outside SQL. */
-export const withoutTag = (email: string) => email.replace(/[+][^@]*@/, '@');
 
 /** What `users.mailbox_hash` holds for an account of this address. */
 export const mailboxHashOf = (email: string) => hash('sha256', withoutTag(email));

@@ -1,6 +1,7 @@
 // Keeps the index in which a centre's staff look people up. An owner is a customer, or a user who has booked there.
 import { and, eq, inArray, sql, type WithSubquery } from 'drizzle-orm';
 import { ONE_ROW, statement, type Database, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { centres, customerTerms, users } from '../db/schema';
 import { termsOf, type Searchable } from './folding';
 
@@ -35,7 +36,7 @@ const addTerms = statement('insert_terms', (db) =>
 export const removeTerms = (tx: Db, ownerIds: string[]) =>
   tx
     .delete(customerTerms)
-    .where(sql`owner_id = any(${sql.param(ownerIds)}::text[])`)
+    .where(eq(customerTerms.ownerId, anyOf(ownerIds)))
     .returning();
 
 /** Replaces the terms of locked customers. */

@@ -1,12 +1,12 @@
 import { eq, inArray, sql } from 'drizzle-orm';
-import { canonicalAddress } from '../auth/address';
+import { canonicalAddress, withoutTag } from '../auth/address';
 import { only, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { suspensions, users, type HashedMailbox } from '../db/schema';
 import { digestOf, sealedByDigest } from '../db/sealed';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { lockMailbox, mailboxHashesOf, withoutTag } from './mailboxes';
+import { lockMailbox, mailboxHashesOf } from './mailboxes';
 
 export const hashedMailboxOf = (email: string): HashedMailbox => ({
   digest: digestOf(`suspension of ${withoutTag(canonicalAddress(email))}`),
