@@ -74,10 +74,10 @@ export async function updatePitch(w: Write, user: Me, id: string, changes: Pitch
   const { currency } = await lockCentre(w.tx, centreId);
   const pitch = await lockPitch(w.tx, id);
   if (Object.keys(changes).length === 0) return pitch;
-  const { name = pitch.name, pricePerSlotCents, active = pitch.active } = changes;
+  const { name = pitch.name, pricePerSlotCents, active } = changes;
   if (!isSameName(name, pitch.name)) await requireFreeName(w.tx, centreId, name);
   if (pricePerSlotCents !== undefined) requirePayable(pricePerSlotCents, currency);
-  if (active !== pitch.active) await keepEarlierOpening(w, centreId, active ? [] : [id]);
+  if (active !== undefined) await keepEarlierOpening(w, centreId, active ? [] : [id]);
   await w.tx.update(pitches).set(changes).where(eq(pitches.id, id));
   hintCentres(w);
   return toPitch({ ...pitch, ...changes });

@@ -35,8 +35,9 @@ UPDATE "bookings" SET outside_minutes = round(extract(epoch FROM end_at - start_
 	WHERE is_outside_hours;--> statement-breakpoint
 ALTER TABLE "bookings" DROP COLUMN "is_outside_hours";--> statement-breakpoint
 -- When a centre was hidden is not known, so it counts as open up to its last booking that was played.
+-- That day must be over in every zone, since a row here also ends the till's day.
 CREATE TEMPORARY TABLE "last_played" AS
-	SELECT id, (SELECT max(opening_day) FROM bookings WHERE centre_id = centres.id AND status = 'confirmed' AND end_at <= now()) AS day
+	SELECT id, (SELECT max(opening_day) FROM bookings WHERE centre_id = centres.id AND status = 'confirmed' AND opening_day < (now() - interval '2 days')::date) AS day
 	FROM centres WHERE hidden;--> statement-breakpoint
 INSERT INTO "earlier_openings" ("centre_id", "last_date", "days", "pitch_ids")
 	SELECT id, day,
