@@ -25,7 +25,15 @@ import { deskSpan, spanAt, type When } from './hours';
 import { notFree, requireBookable } from './plan';
 import { freeAmong, isThereAlready, relocateAndTell, type Target } from './relocate';
 import { readReservations } from './reservations';
-import { changeSeries, lockSeries, markOwnTerms, placeByRule, readSeries, seriesAfter, type SeriesRow } from './series-terms';
+import {
+  changeSeries,
+  lockSeries,
+  markOwnTerms,
+  placeByRule,
+  readSeries,
+  seriesAfter,
+  type SeriesRow,
+} from './series-terms';
 
 /** The pitches that they leave too, or a block or closure there could cancel a booking that has just left. */
 async function lockForMove(tx: Db, staff: Me, id: string, to: Move) {

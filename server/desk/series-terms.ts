@@ -51,9 +51,7 @@ export async function markOwnTerms(
       ownTerms: sql`array(select unnest(${bookings.ownTerms}) except select unnest(${listOf(named)}))
         || ${listOf(named.filter(([, value]) => value))}`,
     })
-    .where(
-inArray(bookings.id, idsOf(some))
-    );
+    .where(inArray(bookings.id, idsOf(some)));
 }
 
 /** What Edit sets. A field that is undefined stays as it is. */
