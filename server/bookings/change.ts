@@ -32,21 +32,23 @@ function countsOf(groups: Changed[][]) {
 const relocation = updateOfRows(
   bookings,
   ['pitchId', 'startAt', 'endAt', 'openingDay', 'outsideMinutes', 'movedAt'],
-  sql`move_count = move_count + 1`,
+  sql`move_count = move_count + 1, status = 'confirmed'`,
 );
 
+/** For confirmed bookings. */
 export async function relocateBookings(
   w: Write,
   centre: CentreRow,
   moves: (Position & { booking: Changed })[],
 ) {
   const rows = moves.map((to) => ({ id: to.booking.id, ...columnsOfPosition(centre, to), movedAt: w.now() }));
+  const moved = moves.map(({ booking }) => booking);
+  // Overlaps are refused row by row, so all leave their places before one takes another's.
+  if (moved.length > 1)
+    await w.tx.update(bookings).set({ status: 'cancelled_by_centre' }).where(isAmong(moved));
   await w.tx.execute(relocation(rows));
   hintOccupancy(w, centre.id);
-  hintBookings(
-    w,
-    moves.map(({ booking }) => booking),
-  );
+  hintBookings(w, moved);
 }
 
 /** Returns those whose price was another. What was paid stays, so the difference is due or to refund. */

@@ -39,6 +39,9 @@ export function changesOfTerms(row: Terms, shown: ShownBooking) {
   ];
 }
 
+export const changeOfCustomer = (shown: ShownBooking | undefined, customerId: string | null) =>
+  differs(shown?.customerId, customerId) && 'Its customer has changed.';
+
 /** Needs the booking locked, and the caller's right to see it checked. */
 export function requireAsShown(row: BookingRow, shown: ShownBooking = {}) {
   if (row.status !== 'confirmed' && differs(shown.status, row.status)) {
@@ -49,6 +52,6 @@ export function requireAsShown(row: BookingRow, shown: ShownBooking = {}) {
     differs(shown.status, row.status) && 'It is confirmed.',
     ...changesOfTerms(row, shown),
     differs(shown.matchId, row.matchId) && (row.matchId ? 'It has a new match.' : 'Its match is off.'),
-    differs(shown.customerId, row.customerId ?? row.userId) && 'Its customer has changed.',
+    changeOfCustomer(shown, row.customerId ?? row.userId),
   ]);
 }

@@ -55,7 +55,7 @@ export async function placePlanned(
     placeBookings(w, drafts),
     readReservations(w.tx, { centre, now }, ids),
   );
-  await tellOfBooked(w, staff, userId, [...drafts, ...gained]);
+  await tellOfBooked(w, userId, [...drafts, ...gained]);
   return reservations;
 }
 

@@ -5,7 +5,7 @@ import type { Me } from '../../src/types/api/users';
 import { readBookingAsStaff } from '../bookings/access';
 import { repriceBookings } from '../bookings/change';
 import { hintBookings } from '../bookings/hints';
-import { requireAsShown } from '../bookings/shown';
+import { changeOfCustomer, refuseChanges, requireAsShown } from '../bookings/shown';
 import { bookings } from '../db/schema';
 import { idsOf } from '../lists';
 import { repriceMatches } from '../matches/follow-booking';
@@ -18,7 +18,7 @@ import { lockAddressee } from './customers';
 import { EDITED_TERMS, lockFollowing, nameKept, sortOut, takingPriceOf } from './following';
 import { readReservation } from './reservations';
 import { lockSeries, noteEdit, withOwnTerms } from './series-terms';
-import { tellOfBooked } from './tell';
+import { tellOfBooked, tellOfReassigned } from './tell';
 
 export async function changeBooking(
   w: Write,
@@ -36,6 +36,7 @@ export async function changeBooking(
   const regular = seriesId === null ? undefined : await lockSeries(tx, seriesId);
   const isWithRest = regular !== undefined && changes.following === true;
   const own = await lockCustomerOf(tx, id);
+  if (own) refuseChanges([changeOfCustomer(changes.shown, own.id)]);
   const named =
     own &&
     customer &&
@@ -77,7 +78,8 @@ export async function changeBooking(
       given.flatMap((one) => one.customerId ?? []),
     );
     const gained = given.filter((one) => one.userId !== holder.userId && one.status === 'confirmed');
-    await tellOfBooked(w, staff, holder.userId, [...gained, ...(named?.gained ?? [])]);
+    await tellOfReassigned(w, gained);
+    await tellOfBooked(w, holder.userId, [...gained, ...(named?.gained ?? [])]);
     hintOccupancy(w, centreId);
     hintBookings(
       w,

@@ -3,6 +3,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import type { CustomerCorrection } from '../../src/types/api/customers';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
+import { bookingChanged } from '../bookings/shown';
 import { readCentre, type CentreRow } from '../centres/centres';
 import { countryOf } from '../centres/country';
 import type { Db } from '../db/database';
@@ -40,7 +41,7 @@ export async function correctCustomer(w: Write, staff: Me, id: string, typed: Cu
   if (!before.name) throw new Refusal('too_late', 'This customer has been erased.');
   const centre = await readCentre(w.tx, before.centreId);
   const { userId, gained = [] } = await correct(w, centre, before, { ...typed, email });
-  await tellOfBooked(w, staff, userId, gained);
+  await tellOfBooked(w, userId, gained);
   return readCustomerRecord(w.tx, staff, id);
 }
 
@@ -82,8 +83,9 @@ export async function editCustomer(w: Write, own: CustomerRow, typed: Typed, edi
   const centre = await readCentre(w.tx, own.centreId);
   const [picked] = pickedId ? await lockReached(w.tx, [pickedId]) : [];
   const isOwnPicked = picked?.id === own.id;
+  if (!own.name && isOwnPicked) throw bookingChanged('Its customer has been erased.');
   // An erased customer stays erased, so whoever is typed over them is someone else.
-  if (!own.name) return findOrAddCustomer(w, centre, typed, isOwnPicked ? null : pickedId);
+  if (!own.name) return findOrAddCustomer(w, centre, typed, pickedId);
   const isCorrection =
     pickedId === undefined ? await seemsCorrection(w.tx, centre, own, typed, edit) : isOwnPicked;
   return isCorrection ? correct(w, centre, own, typed) : findOrAddCustomer(w, centre, typed, pickedId);

@@ -12,6 +12,7 @@ import { hintDesk, hintOccupancy } from '../schedule/hints';
 import { removeTerms, replaceTerms } from '../users/search-terms';
 import type { Write } from '../writes/write';
 import type { CustomerRow, Details } from './customer-details';
+import { tellOfReassigned } from './tell';
 
 /** The customers that these ids lead to, after any merge. */
 export const isReachedBy = (ids: string[]) =>
@@ -110,7 +111,9 @@ export async function followAccount(w: Write, held: HeldBooking[], userId: strin
     .where(eq(sql`id`, anyOf(idsOf(moving))));
   hintOccupancy(w, first.centreId);
   hintBookings(w, [...moving, ...moving.map((one) => ({ ...one, userId }))]);
-  return moving.filter(({ status }) => status === 'confirmed');
+  const standing = moving.filter(({ status }) => status === 'confirmed');
+  await tellOfReassigned(w, standing);
+  return standing;
 }
 
 /** Whose bookings are. */

@@ -41,7 +41,7 @@ async function merge(w: Write, staff: Me, id: string, otherId: string): Promise<
 
   const held = await lockBookingsOf(tx, ids);
   await saveMerged(tx, merged([kept, other], countryOf(await readCentre(tx, kept.centreId))));
-  if (kept.email ?? other.email) await tellOfBooked(w, staff, userId, await followAccount(w, held, userId));
+  if (kept.email ?? other.email) await tellOfBooked(w, userId, await followAccount(w, held, userId));
   hintDesk(w, kept.centreId);
 }
 

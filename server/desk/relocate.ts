@@ -8,7 +8,7 @@ import type { Db } from '../db/database';
 import { moveMatches } from '../matches/follow-booking';
 import { firstsOf, noticesTo, notifyAll } from '../notifications/notify';
 import { invalidField } from '../refusal';
-import { readOccupationsOfMany } from '../schedule/occupancy';
+import { readOccupationsOfMany, type Occupation } from '../schedule/occupancy';
 import type { Span } from '../time';
 import type { Write } from '../writes/write';
 
@@ -30,13 +30,20 @@ export async function freeAmong(tx: Db, centreId: string, targets: Target[]) {
   const possible = targets.filter((target): target is FreeTarget => !!target.span && target.pitch.active);
   const spans = new Map(possible.map(({ span }) => [span.start, { ...span, centreId }]));
   const taken = await readOccupationsOfMany(tx, [...spans.values()]);
-  return possible.filter(
-    ({ booking, pitch, span }) =>
-      !taken.some(
-        ({ id, pitchId, start, end }) =>
-          pitchId === pitch.id && start < span.end && span.start < end && id !== booking.id,
+  return withPlaces(possible, taken);
+}
+
+/** One may take the place that another leaves, so each that has to stay can hold up more. */
+function withPlaces(moving: FreeTarget[], taken: Occupation[]): FreeTarget[] {
+  const leavingIds = new Set(moving.map(({ booking }) => booking.id));
+  const staying = taken.filter(({ id }) => !leavingIds.has(id));
+  const free = moving.filter(
+    ({ pitch, span }) =>
+      !staying.some(
+        ({ pitchId, start, end }) => pitchId === pitch.id && start < span.end && span.start < end,
       ),
   );
+  return free.length === moving.length ? free : withPlaces(free, taken);
 }
 
 export async function relocateAndTell(w: Write, staff: Me, centre: CentreRow, targets: FreeTarget[]) {

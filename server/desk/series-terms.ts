@@ -62,8 +62,8 @@ interface Edit {
 }
 
 /**
- * What the following bookings take from the first: what is typed now, and what it was given alone before.
- * With nothing typed they take all its terms, except a price that is only the price list's.
+ * What the following bookings take from the first: what is typed now, and a price or note that it was given alone.
+ * With nothing typed they take its customer too, and all its terms except a price that is only the price list's.
  */
 export function withOwnTerms(typed: Edit, row: SeriesRow, first: HeldBooking): Edit {
   const { userId, customerId, note, priceCents, ownTerms } = first;
@@ -71,7 +71,7 @@ export function withOwnTerms(typed: Edit, row: SeriesRow, first: HeldBooking): E
   const passes = (term: SeriesTerm) =>
     ownTerms.includes(term) || (isBare && (term !== 'price' || row.priceCents !== null));
   return {
-    holder: typed.holder ?? (customerId && passes('customer') ? { userId, customerId } : undefined),
+    holder: typed.holder ?? (customerId && isBare ? { userId, customerId } : undefined),
     note: typed.note === undefined && passes('note') ? note : typed.note,
     priceCents: typed.priceCents ?? (passes('price') ? priceCents : undefined),
   };
@@ -88,7 +88,7 @@ export async function noteEdit(tx: Db, row: SeriesRow, first: HeldBooking, edit:
     });
   }
   const isOwn = <Value>(value: Value | undefined, before: Value, rule: Value) =>
-    isRule ? false : value === undefined || value === before ? undefined : value !== rule;
+    value === undefined || (!isRule && value === before) ? undefined : !isRule && value !== rule;
   await markOwnTerms(tx, [first], {
     customer: isOwn(holder?.customerId, first.customerId, row.customerId),
     note: isOwn(note, first.note, row.note),

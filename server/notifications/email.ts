@@ -11,6 +11,7 @@ import { readUnsubscribeUrl } from './unsubscribe';
 
 export const EMAILED: NotificationType[] = [
   'booking_made',
+  'booking_reassigned',
   'booking_cancelled',
   'match_cancelled',
   'player_removed',

@@ -17,7 +17,11 @@ type Event =
   | { type: 'friend_request' | 'friend_accepted'; playerId: string }
   | { type: 'booking_cancelled'; bookingId: string; matchId: string | null; followingCount?: number }
   | ({ type: 'invite_cancelled'; followingCount?: number } & AboutMatch)
-  | { type: 'customer_left' | 'booking_made'; bookingId: string; followingCount: number }
+  | {
+      type: 'customer_left' | 'booking_made' | 'booking_reassigned';
+      bookingId: string;
+      followingCount: number;
+    }
   | {
       type: 'booking_moved';
       bookingId: string;

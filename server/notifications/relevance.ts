@@ -41,6 +41,7 @@ async function readSituation(db: Db, userId: string, bookingId: string, matchId:
       .select({
         startAt: bookings.startAt,
         isBooked: sql<boolean>`${bookings.status} = 'confirmed'`,
+        isBooker: sql<boolean>`${bookings.userId} is not distinct from ${userId}`,
         isOn: sql<boolean>`${matches.cancelledAt} is null`,
         isListed: sql<boolean>`${matches.listed}`,
         hasPlace: sql<boolean>`${matches.occupied} < ${matches.capacity}`,
@@ -88,7 +89,8 @@ const RULES: Record<NotificationType, Rule> = {
     holdsWhile: (it, now) => it.isOn && it.isOrganiser && it.hasPlace && isDue('short_of_players', it, now),
   },
   waitlist_joined: { until: 'endAt', holdsWhile: isIn },
-  booking_made: { until: 'endAt', holdsWhile: (it) => it.isBooked },
+  booking_made: { until: 'endAt', holdsWhile: (it) => it.isBooked && it.isBooker },
+  booking_reassigned: { until: 'endAt', holdsWhile: (it) => !it.isBooker },
   booking_moved: { until: 'endAt', holdsWhile: (it) => it.isBooked },
   player_removed: { until: 'endAt' },
   match_cancelled: { until: 'endAt' },

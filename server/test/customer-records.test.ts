@@ -166,8 +166,25 @@ test('an edit that does not say whom it means never renames a regular', async ()
   assert.deepEqual([customer.id, customer.name], [once.customer.id, 'Misspelt']);
 
   await admin.delete(`/customers/${weeks[0].customer.id}`);
-  await edit(weeks[0], { customer: { name: 'Newcomer' }, customerId: weeks[0].customer.id });
+  await edit(weeks[0], { customer: { name: 'Newcomer' } });
   assert.deepEqual(namesOf(await customersOf(weeks)), ['Newcomer', 'Stand-in', 'Erased customer']);
+});
+
+test('a correction is asked again if a colleague has erased the customer or given the booking away', async () => {
+  const { bookFor, customersOf } = await openDesk();
+  const [erased, given] = [await bookFor({ name: 'Carl', phone: SIX }), await bookFor({ name: 'Bobb' })];
+  await admin.delete(`/customers/${erased.customer.id}`);
+  await edit(given, { customer: { name: 'Zoe' }, customerId: null });
+
+  const refusalOf = async (booking) => {
+    const customerId = booking.customer.id;
+    const customer = { name: 'Corrected', phone: SIX };
+    const { status, body } = await edit(booking, { customer, customerId, shown: { customerId } });
+    return `${status} ${JSON.stringify(body)}`;
+  };
+  assert.match(await refusalOf(erased), /^409 .*booking_changed.*has been erased/);
+  assert.match(await refusalOf(given), /^409 .*booking_changed.*customer has changed/);
+  assert.deepEqual(namesOf(await customersOf([erased, given])), ['Erased customer', 'Zoe']);
 });
 
 test('a customer’s bookings follow their email, but a match stays with its account', async () => {

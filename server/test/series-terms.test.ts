@@ -1,6 +1,7 @@
 // A series has its own terms, and a week that staff change alone is an exception to them.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { wordingOf } from '../../src/types/notification-wording';
 import { times } from './support/client';
 import { deskOf, moveBody } from './support/desk';
 import { startWorld } from './support/world';
@@ -224,4 +225,57 @@ test('a player hears once, in the app and by email, of what the desk books for t
   const mailed = (player) =>
     world.mailbox.mails.filter(({ to, raw }) => to.includes(player.email) && /^Subject: .*booked/m.test(raw));
   assert.deepEqual([mailed(regular).length, mailed(standIn).length], [3, 1]);
+});
+
+test('an account that loses coming bookings hears once, and nothing leads it to them', async () => {
+  const [regular, standIn] = await times(2, () => signIn());
+  const { made } = await bookSeries({ customer: { name: 'Regular', email: regular.email } });
+  await edit(made[0], { customer: { name: 'Stand-in', email: standIn.email } });
+  await admin.patch(`/customers/${made[1].customer.id}`, { name: 'Regular', phone: null, email: null });
+  await world.jobsDone();
+
+  const lost = await newsOf(regular, 'booking_reassigned');
+  assert.deepEqual(
+    lost.map(({ payload }) => [payload.localDate, payload.followingCount]),
+    [
+      ['2027-01-19', 2],
+      ['2027-01-12', undefined],
+    ],
+  );
+  assert.deepEqual(await newsOf(standIn, 'booking_reassigned'), []);
+  const opened = (await regular.get('/notifications')).items.map((one) => wordingOf(one).opens);
+  assert.deepEqual(opened, Array(3).fill(undefined));
+  const mails = world.mailbox.mails.filter(({ to }) => to.includes(regular.email));
+  assert.equal(mails.filter(({ raw }) => /^Subject: .*out of your/m.test(raw)).length, 2);
+});
+
+test('a new price from a stand-in’s week leaves the later weeks with the regular', async () => {
+  const { made, extend, shown } = await bookSeries();
+  await edit(made[1], { customer: { name: 'Stand-in' } });
+  await edit(made[1], { priceCents: 9000, following: true });
+  await extend('2027-02-09');
+  assert.deepEqual(await shown(terms), [
+    'Regular 8000 null',
+    'Stand-in 9000 null',
+    ...Array(3).fill('Regular 9000 null'),
+  ]);
+  assert.deepEqual(datesOf((await admin.get(`/bookings/${made[0].id}/following`)).keptInEdit), [
+    '2027-01-19',
+  ]);
+});
+
+test('a series moves by a whole week, into the places that its own weeks leave', async () => {
+  const { desk, made, shown } = await bookSeries();
+  const dates = () => shown(({ localDate, status }) => `${localDate.slice(5)} ${status}`);
+  const confirmedOn = (...days) => days.map((day) => `${day} confirmed`);
+  await move(made[0], { localDate: '2027-01-19', following: true });
+  assert.deepEqual(await dates(), confirmedOn('01-19', '01-26', '02-02', '02-09'));
+  await move(made[0], { localDate: '2027-01-12', following: true });
+  assert.deepEqual(await dates(), confirmedOn('01-12', '01-19', '01-26', '02-02'));
+
+  // The last week cannot leave, so no week before it has a place to go.
+  await desk.book({ localDate: '2027-02-09', localStart: '19:00', pitchIds: [made[0].pitchId] });
+  const refused = await tryToMove(made[0], { localDate: '2027-01-19', following: true, skipClashes: true });
+  assert.equal(refused.body.code, 'slot_taken');
+  assert.deepEqual(await dates(), confirmedOn('01-12', '01-19', '01-26', '02-02'));
 });

@@ -114,9 +114,10 @@ export function useForm<Values extends object, Reply>(
     saved,
     isBusy: action.isBusy,
     isDirty: entries.some(([name]) => isEdited(formik.values, name)),
+    hasEdited: (...names: (keyof Values & string)[]) => names.some((name) => isEdited(formik.values, name)),
     hasProblems,
     failure: isShownAtField ? undefined : action.failure,
   };
 }
 
-export type FormState<Reply> = Omit<ReturnType<typeof useForm<object, Reply>>, 'field'>;
+export type FormState<Reply> = Omit<ReturnType<typeof useForm<object, Reply>>, 'field' | 'hasEdited'>;

@@ -53,6 +53,9 @@ const aboutPlayer = ({ playerId }: { playerId: string }, headline: string): Word
 const andFollowing = (done: string, { followingCount }: AboutBooking) =>
   followingCount ? [`Also ${done}: ${plural(followingCount, 'more booking')}`] : [];
 
+/** One that has gone to someone else no longer opens. */
+const ownBooking = ({ isOwnBooking, bookingId }: AboutBooking) => (isOwnBooking ? { bookingId } : undefined);
+
 const bookingMade = (payload: AboutBooking): Wording => ({
   headline: 'The centre booked a pitch for you',
   details: [
@@ -60,14 +63,23 @@ const bookingMade = (payload: AboutBooking): Wording => ({
     `${payload.pitchName} · ${payload.centreName}`,
     ...andFollowing('booked', payload),
   ],
-  opens: { bookingId: payload.bookingId },
+  opens: ownBooking(payload),
+});
+
+const bookingReassigned = (payload: AboutBooking): Wording => ({
+  headline: 'The centre took a booking out of your account',
+  details: [
+    whenAndWhere(payload),
+    ...andFollowing('taken out', payload),
+    'If this is a surprise, ask the centre.',
+  ],
 });
 
 const alsoCancelled = (count?: number) =>
   count ? [`Also cancelled: ${plural(count, 'later booking')} of the series`] : [];
 
 function bookingCancelled(payload: AboutBooking): Wording {
-  const { isOwnBooking, reason, matchId, bookingId, followingCount } = payload;
+  const { isOwnBooking, reason, matchId, followingCount } = payload;
   return {
     headline: isOwnBooking
       ? 'The centre cancelled your booking'
@@ -77,12 +89,12 @@ function bookingCancelled(payload: AboutBooking): Wording {
       whenAndWhere(payload),
       ...alsoCancelled(followingCount),
     ],
-    opens: matchId && !isOwnBooking ? { matchId } : { bookingId },
+    opens: matchId && !isOwnBooking ? { matchId } : ownBooking(payload),
   };
 }
 
 function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
-  const { matchId, bookingId, localDate, localStart, was } = payload;
+  const { matchId, localDate, localStart, was } = payload;
   const hasNewStart = was && (was.localDate !== localDate || was.localStart !== localStart);
   return {
     // Not "your match", as the waiting list hears it too.
@@ -94,7 +106,7 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
       ...andFollowing('moved', payload),
       ...(payload.deadline ? [`Free cancellation ends ${formatDeadline(payload.deadline)}`] : []),
     ],
-    opens: matchId ? { matchId } : { bookingId },
+    opens: matchId ? { matchId } : ownBooking(payload),
   };
 }
 
@@ -126,6 +138,8 @@ export function wordingOf({ type, payload }: Notification): Wording {
       return aboutMatch(payload, 'The organiser cancelled your match');
     case 'booking_made':
       return bookingMade(payload);
+    case 'booking_reassigned':
+      return bookingReassigned(payload);
     case 'booking_cancelled':
       return bookingCancelled(payload);
     case 'booking_moved':

@@ -25,6 +25,7 @@ const ICONS: Partial<Record<Notification['type'], IconName>> = {
   match_cancelled: 'cancelled',
   invite_cancelled: 'cancelled',
   booking_cancelled: 'cancelled',
+  booking_reassigned: 'cancelled',
   booking_moved: 'move',
   customer_left: 'call',
   waitlist_joined: 'check',

@@ -43,7 +43,7 @@ export const Notification = z.discriminatedUnion('type', [
     }),
   ),
   ofTypes(['short_of_players'], AboutMatch.extend(Deadline.omit({ canCancel: true }).shape)),
-  ofTypes(['booking_cancelled', 'booking_made'], AboutSeries),
+  ofTypes(['booking_cancelled', 'booking_made', 'booking_reassigned'], AboutSeries),
   ofTypes(
     ['invite_cancelled'],
     AboutMatch.extend({

@@ -45,6 +45,8 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
     },
   );
   const following = asTick(form.field('following'));
+  const passesCustomer =
+    isForAnother || form.hasEdited('name', 'phone', 'email') || !form.hasEdited('priceCents', 'note');
   return (
     <Dialog
       title="Edit this booking"
@@ -72,7 +74,15 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
       />
       <NoteField {...form.field('note')} />
       {series && (
-        <Toggle label="This and following" hint="The rest of the series follows this one." {...following} />
+        <Toggle
+          label="This and following"
+          hint={
+            passesCustomer
+              ? `The rest of the series follows this one, and is booked for ${form.field('name').value.trim() || customer.name}.`
+              : 'The rest of the series takes this change, and keeps its customer.'
+          }
+          {...following}
+        />
       )}
       {following.isOn && <KeptWeeks reservation={reservation} of="keptInEdit" />}
     </Dialog>

@@ -96,14 +96,15 @@ export const seriesActions = {
 
   editFollowing: {
     weight: 3,
-    input: { booking: which, price: priceUnits },
+    input: { booking: which, price: sometimes(priceUnits) },
     async run(scene, input) {
       const first = pickWeek(scene, input.booking);
       if (!first) return false;
       const rest = followingOf(scene, first).filter((one) => one !== first);
       const { kept, following } = sortOut(rest, ['customer', 'price', 'note']);
       const { customer } = first;
-      const passesCustomer = first.own.has('customer');
+      // With no price typed, the week's customer passes on.
+      const passesCustomer = input.price === undefined;
       const given = following.filter((one) => passesCustomer && one.customer !== customer);
       const isPlain =
         knownCustomers(scene).includes(customer) &&
@@ -113,10 +114,12 @@ export const seriesActions = {
       const body = { priceCents, following: true };
       const reply = await scene.send(scene.staff, 'PATCH', `/bookings/${first.id}`, body);
       assert.deepEqual(idsOf(reply.kept), idsOf(kept));
-      repriceSeries(first, following, priceCents);
+      if (!passesCustomer || first.own.has('price') || first.series.priceCents !== undefined)
+        repriceSeries(first, following, priceCents ?? first.priceCents);
       for (const one of given) Object.assign(one, { customer, holder: customer.player });
-      if (first.own.delete('customer')) first.series.customer = customer;
-      if (first.own.delete('note')) first.series.note = reply.note;
+      if (passesCustomer) first.own.delete('customer');
+      if (passesCustomer) first.series.customer = customer;
+      if (first.own.delete('note') || passesCustomer) first.series.note = reply.note;
       return true;
     },
   },
