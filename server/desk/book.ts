@@ -72,7 +72,12 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
   const dates = repeat ? datesOfSeries(centre, now, localDate, repeat, 'repeat') : [localDate];
   const [plan, holder] = await together(
     planBookings(tx, centre, pitches, dates, request),
-    findOrAddCustomer(w, centre, { ...request.customer, ...addressee }, request.customerId),
+    findOrAddCustomer(
+      w,
+      centre,
+      { ...request.customer, ...addressee },
+      { pickedId: request.customerId, ruledOutIds: [request.otherThanId] },
+    ),
   );
   const free = freePartOf(plan, request.skipClashes);
   const terms = { customerId: holder.customerId, note, priceCents };

@@ -27,7 +27,7 @@ export async function changeBooking(
   changes: ReservationChanges,
 ): Promise<ChangedReservation> {
   const { tx } = w;
-  const { customer, customerId: pickedId } = changes;
+  const { customer, customerId: pickedId, otherThanId } = changes;
   const { centreId, customerId, seriesId, timezone } = await readBookingAsStaff(tx, staff, id);
   if (!customerId && customer) throw invalidField('customer', 'A booking made in the app keeps its player.');
   if (!customer && pickedId !== undefined) throw invalidField('customer', 'Enter a name.');
@@ -40,7 +40,7 @@ export async function changeBooking(
   const named =
     own &&
     customer &&
-    (await editCustomer(w, own, { ...customer, ...addressee }, { id, isWithRest, pickedId }));
+    (await editCustomer(w, own, { ...customer, ...addressee }, { id, isWithRest, pickedId, otherThanId }));
   const typed = {
     holder: named,
     note: changes.note,

@@ -61,6 +61,7 @@ interface Edit {
   id: string;
   isWithRest: boolean;
   pickedId: string | null | undefined;
+  otherThanId: string | undefined;
 }
 
 /**
@@ -80,13 +81,14 @@ async function seemsCorrection(tx: Db, centre: CentreRow, own: CustomerRow, type
 /** Corrects a booking's locked customer, or else finds whom the booking goes to. */
 export async function editCustomer(w: Write, own: CustomerRow, typed: Typed, edit: Edit) {
   const { pickedId } = edit;
+  const choice = { pickedId, ruledOutIds: [edit.otherThanId, pickedId === null ? own.id : undefined] };
   const centre = await readCentre(w.tx, own.centreId);
   const [picked] = pickedId ? await lockReached(w.tx, [pickedId]) : [];
   const isOwnPicked = picked?.id === own.id;
   if (!own.name && isOwnPicked) throw bookingChanged('Its customer has been erased.');
   // An erased customer stays erased, so whoever is typed over them is someone else.
-  if (!own.name) return findOrAddCustomer(w, centre, typed, pickedId);
+  if (!own.name) return findOrAddCustomer(w, centre, typed, choice);
   const isCorrection =
     pickedId === undefined ? await seemsCorrection(w.tx, centre, own, typed, edit) : isOwnPicked;
-  return isCorrection ? correct(w, centre, own, typed) : findOrAddCustomer(w, centre, typed, pickedId);
+  return isCorrection ? correct(w, centre, own, typed) : findOrAddCustomer(w, centre, typed, choice);
 }

@@ -46,6 +46,12 @@ export async function lockAddressee(tx: Db, typedEmail: string | null) {
 /** What the desk typed, with its email as `lockAddressee` gave it. */
 export type Typed = CustomerDetails & { userId: string | null };
 
+/** What staff said of whom they mean. Two people can share a phone. */
+export interface Choice {
+  pickedId: string | null | undefined;
+  ruledOutIds: (string | undefined)[];
+}
+
 /** So that two desks which take one new number at once make one customer. */
 const lockNumber = statement('lock_phone_number', (db) =>
   db
@@ -66,7 +72,12 @@ const lockAlike = statement('lock_alike_customers', (db) =>
 );
 
 /** One person is one email, or else one whole number unless their emails differ. A name alone is nobody known. */
-export async function lockSamePerson(tx: Db, centre: CentreRow, typed: CustomerDetails) {
+export async function lockSamePerson(
+  tx: Db,
+  centre: CentreRow,
+  typed: CustomerDetails,
+  ruledOutIds: Choice['ruledOutIds'] = [],
+) {
   const { name, phone, email } = typed;
   if (!phone && !email) return undefined;
   const country = countryOf(centre);
@@ -81,7 +92,7 @@ export async function lockSamePerson(tx: Db, centre: CentreRow, typed: CustomerD
   return (
     alike.find((one) => email && one.email === email) ??
     ofPhone.find((one) => hasName(one, name)) ??
-    ofPhone[0]
+    ofPhone.find((one) => !ruledOutIds.includes(one.id))
   );
 }
 
@@ -130,13 +141,13 @@ export async function findOrAddCustomer(
   w: Write,
   centre: CentreRow,
   typed: Typed,
-  pickedId?: string | null,
+  { pickedId, ruledOutIds }: Choice,
 ): Promise<Holder> {
   // A suggestion may be a player who has only booked in the app, whom the email then finds.
   const known =
     pickedId && pickedId !== typed.userId
       ? await lockPicked(w.tx, centre.id, pickedId, typed)
-      : await lockSamePerson(w.tx, centre, typed);
+      : await lockSamePerson(w.tx, centre, typed, ruledOutIds);
   if (known) return changeCustomer(w, known, withTyped(known, typed, countryOf(centre)));
   const row = { ...typed, id: newId(w.now()), centreId: centre.id };
   await insertCustomer(w.tx, { ...row, ...termValues([{ ...row, ownerId: row.id }]) });

@@ -25,6 +25,8 @@ const affectedWhere = (name: string, condition: SQL) =>
         startAt: sql`bookings.start_at`.mapWith(bookings.startAt),
         endAt: sql`bookings.end_at`.mapWith(bookings.endAt),
         name: holderName,
+        customerId: sql<string | null>`bookings.customer_id`,
+        email: sql<string | null>`customers.email`,
         phone: sql<string | null>`customers.phone`,
         paidCents: sql`bookings.paid_cents`.mapWith(Number),
         currency: sql<string>`bookings.currency`,
@@ -43,7 +45,9 @@ const selectAffected = affectedWhere(
 const selectCallers = affectedWhere(
   'select_callers_to_ring',
   sql`customers.name is not null and bookings.id = any(array(select booking_id from callers_to_ring
-    where centre_id = ${placeholder('centreId')} and end_at > ${placeholder('now')}::timestamptz))`,
+    where centre_id = ${placeholder('centreId')} and end_at > ${placeholder('now')}::timestamptz))
+    and not exists (select from bookings again where again.customer_id = bookings.customer_id and again.status = 'confirmed'
+      and again.end_at > bookings.start_at and again.start_at < bookings.end_at and again.pitch_id = bookings.pitch_id)`,
 );
 type Row = Awaited<ReturnType<typeof selectAffected>>[number];
 
@@ -81,7 +85,7 @@ export async function keepCallersToRing(tx: Db, centreId: string, cancelled: Row
   await tx.insert(callersToRing).values(untold.map(({ id, endAt }) => ({ bookingId: id, centreId, endAt })));
 }
 
-/** Each is listed until the time that they had booked is over, or they are erased. */
+/** Each is listed until the time that they had booked is over, they have it again, or they are erased. */
 export async function listCallersToRing(services: Services, caller: Caller, centreId: string) {
   requireStaffOf(caller.user, centreId);
   const { centre } = await readVenue(services, caller, centreId);

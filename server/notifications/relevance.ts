@@ -29,8 +29,14 @@ export function remindedStarts(type: ReminderType, now: Date) {
   return { after: new Date(now.getTime() + to * HOUR_MS), until: new Date(now.getTime() + from * HOUR_MS) };
 }
 
-/** How things stand now between the reader and the booking or match. */
-async function readSituation(db: Db, userId: string, bookingId: string, matchId: string | null) {
+interface About {
+  bookingId: string;
+  matchId: string | null;
+  playerId?: string | null;
+}
+
+/** How things stand now between the reader, the booking or match, and the player who is named. */
+async function readSituation(db: Db, userId: string, { bookingId, matchId, playerId = null }: About) {
   const isOpenInvite = and(
     eq(invites.matchId, matches.id),
     eq(invites.toUserId, userId),
@@ -49,6 +55,9 @@ async function readSituation(db: Db, userId: string, bookingId: string, matchId:
         isApart: sql<boolean>`${matches.organiserId} in ${apartFrom(sql`${userId}`)}`,
         isInvited: sql<boolean>`exists (select from ${invites} where ${isOpenInvite})`,
         place: matchPlayers.status,
+        isNamedOrganiser: sql<boolean>`${matches.organiserId} = ${playerId}`,
+        isNamedIn: sql<boolean>`exists (select from match_players named
+          where named.match_id = ${matches.id} and named.user_id = ${playerId} and named.status = 'joined')`,
       })
       .from(bookings)
       .leftJoin(matches, sql`${matches.id} = ${matchId}`)
@@ -65,7 +74,6 @@ interface Rule {
   holdsWhile?(situation: Situation, now: Date): boolean;
 }
 
-const isOn = (it: Situation) => it.isOn;
 const isIn = (it: Situation) => it.isOn && it.place === 'joined';
 const canJoin = (it: Situation) => it.isOn && it.hasPlace && !it.isApart && (it.place ?? 'left') === 'left';
 
@@ -75,10 +83,10 @@ function isDue(type: ReminderType, { startAt }: Situation, now: Date) {
 }
 
 const RULES: Record<NotificationType, Rule> = {
-  player_joined: { until: 'startAt', holdsWhile: isOn },
-  player_left: { until: 'startAt', holdsWhile: isOn },
-  guests_changed: { until: 'startAt', holdsWhile: isOn },
-  organiser_changed: { until: 'startAt', holdsWhile: isIn },
+  player_joined: { until: 'startAt', holdsWhile: (it) => it.isOn && it.isNamedIn },
+  player_left: { until: 'startAt', holdsWhile: (it) => it.isOn && !it.isNamedIn },
+  guests_changed: { until: 'startAt', holdsWhile: (it) => it.isOn && it.isNamedIn },
+  organiser_changed: { until: 'startAt', holdsWhile: (it) => isIn(it) && it.isNamedOrganiser },
   invite: { until: 'startAt', holdsWhile: (it) => it.isOn && it.isInvited },
   invite_cancelled: { until: 'startAt' },
   place_free: { until: 'startAt', holdsWhile: canJoin },
@@ -116,7 +124,7 @@ export async function isStillNews({ database, now }: Services, notification: Not
   const { holdsWhile } = RULES[type];
   if (staleFrom(notification) <= now().getTime()) return false;
   if (!holdsWhile || !('bookingId' in payload)) return true;
-  return holdsWhile(await readSituation(database.db, userId, payload.bookingId, payload.matchId), now());
+  return holdsWhile(await readSituation(database.db, userId, payload), now());
 }
 
 const hasHeardOfInvite = async (db: Db, userId: string, bookingId: string) =>
@@ -131,10 +139,10 @@ const hasHeardOfInvite = async (db: Db, userId: string, bookingId: string) =>
 
 /** For one that was held back. The end of an invite is no news to someone who never heard of the invite. */
 export async function isStillTrue(db: Db, held: typeof heldNotifications.$inferSelect, now: Date) {
-  const { type, userId, bookingId, matchId } = held;
+  const { type, userId, bookingId } = held;
   if (!bookingId) return true;
   if (type === 'invite_cancelled' && !(await hasHeardOfInvite(db, userId, bookingId))) return false;
   const { until, holdsWhile } = RULES[type];
-  const situation = await readSituation(db, userId, bookingId, matchId);
+  const situation = await readSituation(db, userId, { ...held, bookingId });
   return !(until && situation.startAt <= now) && (holdsWhile?.(situation, now) ?? true);
 }

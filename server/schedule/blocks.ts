@@ -33,7 +33,10 @@ export async function readBlocks(db: Db, centre: Centre, span: Span): Promise<Bl
   return rows.map((row) => ({ ...row, ...timesOf(centre.timezone, row.startAt, row.endAt) }));
 }
 
-/** Blocks time on a locked pitch. Asking again for the same time returns the block that is there. */
+const hasReason = async (db: Db, id: string, reason: string) =>
+  (await db.$count(blocks, and(eq(blocks.id, id), eq(blocks.reason, reason)))) > 0;
+
+/** Blocks time on a locked pitch. Asking again for the same time and reason returns the block that is there. */
 export async function placeBlock(
   w: Write,
   pitch: Pitch,
@@ -45,7 +48,8 @@ export async function placeBlock(
     throw new Refusal('slot_taken', 'This slot is booked. Cancel the booking first, then block it.');
   const others = inTheWay.filter(({ kind }) => kind === 'block');
   const repeated = others.find(({ start, end }) => start === span.start && end === span.end);
-  if (repeated) return { id: repeated.id };
+  if (repeated && (!('reason' in why) || (await hasReason(w.tx, repeated.id, why.reason))))
+    return { id: repeated.id };
   if (others.length > 0)
     throw new Refusal(
       'slot_taken',

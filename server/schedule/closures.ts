@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Closure, ClosureRange, Closures, NewClosure } from '../../src/types/api/schedule';
 import type { Me } from '../../src/types/api/users';
-import { MAX_CLOSURE_DAYS, MAX_UPCOMING_CLOSURES } from '../../src/types/hours-rules';
+import { coversPitch, MAX_CLOSURE_DAYS, MAX_UPCOMING_CLOSURES } from '../../src/types/hours-rules';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { lockCentre } from '../centres/centres';
@@ -60,9 +60,16 @@ function daysOf(hours: Hours, fromDate: string, toDate: string) {
   return { fromDate, toDate, startAt: new Date(start), endAt: new Date(end) };
 }
 
+/** When a closure began, if that is after the start of its first day. It carries on from one that is in force. */
+function closedSince(startAt: Date, pitchIds: NewClosure['pitchIds'], others: ClosureRow[], now: Date) {
+  const covering = others.filter((one) => !one.pitchIds || pitchIds?.every((id) => coversPitch(one, id)));
+  const since = Math.min(now.getTime(), ...covering.map((one) => (one.closedAt ?? one.startAt).getTime()));
+  return since > startAt.getTime() ? new Date(since) : null;
+}
+
 type OwnHours = Hours & { id: string };
 
-/** Needs the centre and its pitches locked. Asking again for the same days and pitches returns the closure that is there. */
+/** Needs the centre and its pitches locked. Asking again for the same closure returns the one that is there. */
 export async function placeClosure(
   w: Write,
   centre: OwnHours,
@@ -72,7 +79,8 @@ export async function placeClosure(
   const repeated = upcoming.find(
     (row) => row.fromDate === fromDate && row.toDate === toDate && row.pitchIds?.join() === pitchIds?.join(),
   );
-  if (repeated) return toClosure(repeated);
+  if (repeated?.reason === reason) return toClosure(repeated);
+  if (repeated) throw invalidField('fromDate', `These days are already closed: ${repeated.reason}`);
   if (upcoming.length >= MAX_UPCOMING_CLOSURES)
     throw invalidField('fromDate', `A centre can have at most ${MAX_UPCOMING_CLOSURES} closures ahead.`);
 
@@ -81,7 +89,7 @@ export async function placeClosure(
     id: newId(w.now()),
     centreId: centre.id,
     ...days,
-    closedAt: days.startAt < w.now() ? w.now() : null,
+    closedAt: closedSince(days.startAt, pitchIds, upcoming, w.now()),
     pitchIds: pitchIds ?? null,
     reason,
   };

@@ -33,3 +33,23 @@ test('the callers whom a closure cancelled stay listed for all staff until their
   setNow('2027-01-12T12:00Z');
   assert.deepEqual(await toRing(), both.slice(1));
 });
+
+test('a caller is listed with their email, until they are booked for that time again', async () => {
+  const centre = await addCentre();
+  const desk = deskOf(admin, centre);
+  const closures = `/centres/${centre.id}/closures`;
+  const toRing = async () =>
+    (await admin.get(`${closures}/callers`)).items.map(({ customerId, email }) => [customerId, email]);
+  const customer = { name: 'Caller', email: 'caller@example.test' };
+  const booked = await desk.book({ localStart: '12:00', customer });
+  const closure = { fromDate: TUESDAY, toDate: TUESDAY, reason: 'Flood', cancelBookings: true };
+  const { id } = await admin.post(closures, closure);
+  const other = await admin.call('POST', closures, { ...closure, reason: 'Works' });
+  assert.match(other.body.fields.fromDate, /already closed/);
+
+  await admin.delete(`/closures/${id}`);
+  await desk.book({ localStart: '14:00', customer });
+  assert.deepEqual(await toRing(), [[booked.customer.id, customer.email]]);
+  await desk.book({ localStart: '12:00', customer });
+  assert.deepEqual(await toRing(), []);
+});

@@ -73,7 +73,14 @@ test('a centre’s country is that of its time zone, until staff choose one', as
   for (const [timezone, country] of Object.entries(byZone))
     assert.equal(await countryAfter({ timezone }), country, timezone);
 
-  const byName = { be: 'BE', ' France ': 'FR', 'U.K.': 'GB', espana: 'ES', Deutschland: 'DE' };
+  const byName = {
+    be: 'BE',
+    'it\u200e': 'IT',
+    ' France ': 'FR',
+    'U.K.': 'GB',
+    espana: 'ES',
+    Deutschland: 'DE',
+  };
   for (const [typed, country] of Object.entries(byName))
     assert.equal(await countryAfter({ country: typed }), country, typed);
   for (const country of ['XX', 'AQ', 'Atlantis', '33', 'constructor'])

@@ -49,11 +49,11 @@ test('stored pitches of one name can still be edited', async () => {
 
 test('a block cannot overlap another, but may repeat or adjoin it', async () => {
   const { pitchId } = await addCentre();
-  const block = (from, to) =>
+  const block = (from, to, reason = 'Repairs') =>
     admin.outcome('POST', `/pitches/${pitchId}/blocks`, {
       startAt: `2027-01-12T${from}:00Z`,
       endAt: `2027-01-12T${to}:00Z`,
-      reason: 'Repairs',
+      reason,
     });
   for (const [from, to, outcome] of [
     ['10:00', '12:00', 'ok'],
@@ -64,6 +64,7 @@ test('a block cannot overlap another, but may repeat or adjoin it', async () => 
     ['12:00', '13:00', 'ok'],
   ])
     assert.equal(await block(from, to), outcome, `${from}–${to}`);
+  assert.equal(await block('10:00', '12:00', 'Filming'), '409 slot_taken');
 });
 
 test('a band in which no slot starts is refused, unless it was there before the hours changed', async () => {

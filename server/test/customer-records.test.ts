@@ -296,3 +296,21 @@ test('an erasure is logged by ids alone, and renews the revision that the centre
   assert.ok(logged.includes(idsOf([kept.customer, merged.customer]).sort().join()));
   assert.doesNotMatch(world.logs.join(), /telltale/i);
 });
+
+test('someone whom staff tell apart from a number’s customer is another customer', async () => {
+  const { bookFor, bookWeeks, customersOf } = await openDesk();
+  const weeks = await bookWeeks({ name: 'Coach', phone: SIX });
+  await edit(weeks[1], { customer: { name: 'Deputy', phone: SIX }, customerId: null });
+  assert.deepEqual(namesOf(await customersOf(weeks)), ['Coach', 'Deputy', 'Coach']);
+
+  const wife = await bookFor({ name: 'Wife', phone: SEVEN });
+  const notHers = { otherThanId: wife.customer.id };
+  const later = [
+    await bookFor({ name: 'Husband', phone: SEVEN }, notHers),
+    await bookFor({ name: 'Husband', phone: SEVEN }),
+    await bookFor({ name: 'Wife', phone: SEVEN }, notHers),
+  ];
+  const [husband, ...others] = later.map(({ customer }) => customer.id);
+  assert.notEqual(husband, wife.customer.id);
+  assert.deepEqual(others, [husband, wife.customer.id]);
+});

@@ -51,3 +51,14 @@ test('closing the rest of today keeps the hours that were open', async () => {
   await admin.delete(`/closures/${id}`);
   assert.equal(await hoursOpen(at, '2027-01-12', '2027-01-19'), 3 + 11.5 + 6 * 2 * 14);
 });
+
+test('a closure that takes over from another counts from when the first began', async () => {
+  const at = await addAt({ pitchCount: 1 });
+  const close = (toDate) => admin.post(`${at}/closures`, { fromDate: '2027-01-12', toDate, reason: 'Flood' });
+  setNow('2027-01-12T14:00Z');
+  const { id } = await close('2027-01-13');
+  setNow('2027-01-12T18:00Z');
+  await close('2027-01-15');
+  await admin.delete(`/closures/${id}`);
+  assert.equal(await hoursOpen(at, '2027-01-12'), 6);
+});

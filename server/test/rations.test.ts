@@ -233,3 +233,24 @@ test('a deletion takes along what was held for the account, and its held request
   await leaver.delete('/me');
   assert.equal((await held()).length, 0);
 });
+
+test('what was held of a player is dropped once they no longer organise, or are out', async () => {
+  const [centre, [ann, bob, cat, yan]] = await Promise.all([addCentre(), times(4, () => signIn())]);
+  for (const one of [ann, bob, cat, yan])
+    await one.patch('/me', { notify: { matches: false, friends: false } });
+  const { id } = await addMatch(ann, await centre.slot());
+  for (const one of [bob, cat, yan]) await one.post(`/matches/${id}/join`, { guestCount: 0 });
+  await Promise.all([pester(bob, ann), pester(yan, ann)]);
+  await yan.put(`/matches/${id}/guests`, { guestCount: 2 });
+  await ann.delete(`/matches/${id}/players/${yan.id}`);
+  for (const [from, to] of [
+    [ann, bob],
+    [bob, ann],
+    [ann, cat],
+  ])
+    await from.put(`/matches/${id}/organiser`, { userId: to.id });
+
+  const before = await typesOf(ann);
+  await hoursLater();
+  assert.deepEqual(await typesOf(ann), before);
+});

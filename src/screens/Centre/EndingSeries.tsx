@@ -21,7 +21,7 @@ function EndingSeriesSheet({ centreId }: { centreId: string }) {
   const finish = useFinishDialog();
   const letEnd = (id: string) => (ending.length > 1 ? letSeriesEnd(id) : finish(letSeriesEnd(id)));
   const [extended, extend] = useState<EndingSeries>();
-  if (extended) return <ExtendDialog centreId={centreId} series={extended} name={extended.customer.name} />;
+  if (extended) return <ExtendDialog centreId={centreId} series={extended} />;
   return (
     <Sheet title="Regulars ending soon" closeLabel="Close">
       <FindingOutNotice />

@@ -4,13 +4,19 @@ import { Divider, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import type { AffectedBooking } from '../../types/api/schedule';
 import { formatMoney } from '../../types/money';
-import { formatDate, formatHours } from '../../types/phrases';
+import { formatDate, formatHours, plural } from '../../types/phrases';
 import { dotted } from '../Centre/wording';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
 
-export function AffectedRows({ bookings }: { bookings: AffectedBooking[] }) {
+const howToTell = ({ phone, email }: AffectedBooking) =>
+  phone ? `Call ${phone}` : email ? `Email ${email}` : 'Not in the app, and no phone or email';
+
+/** A row may stand for later bookings of its customer too. */
+export type AffectedRow = AffectedBooking & { laterCount?: number };
+
+export function AffectedRows({ bookings }: { bookings: AffectedRow[] }) {
   const [shownCount, setShownCount] = useState(FIRST_ROWS);
   const hiddenCount = bookings.length - shownCount;
   return (
@@ -24,12 +30,13 @@ export function AffectedRows({ bookings }: { bookings: AffectedBooking[] }) {
               {dotted(
                 `${formatDate(booking.localDate)}, ${formatHours(booking)}`,
                 booking.pitchName,
+                !!booking.laterCount && `and ${plural(booking.laterCount, 'more booking')}`,
                 booking.paidCents > 0 && `${formatMoney(booking.paidCents, booking.currency)} paid`,
               )}
             </Hint>
             {!booking.isToldByApp && (
               <Hint color="warning" selectable>
-                {booking.phone ? `Call ${booking.phone}` : 'Not in the app, and no phone number'}
+                {howToTell(booking)}
               </Hint>
             )}
           </Stack>

@@ -2,7 +2,20 @@ import { Card, Stack } from '../../components/primitives/layout';
 import { FailureNotice } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { useCallersToRing } from '../../hooks/useClosures';
-import { AffectedRows } from './AffectedRows';
+import type { AffectedBooking } from '../../types/api/schedule';
+import { AffectedRows, type AffectedRow } from './AffectedRows';
+
+/** One call covers all that a customer had booked. */
+function oneRowEach(bookings: AffectedBooking[]) {
+  const rows = new Map<string | null, AffectedRow & { laterCount: number }>();
+  for (const booking of bookings) {
+    const row = rows.get(booking.customerId);
+    if (!row) rows.set(booking.customerId, { ...booking, laterCount: 0 });
+    else row.laterCount += 1;
+    if (row?.currency === booking.currency) row.paidCents += booking.paidCents;
+  }
+  return [...rows.values()];
+}
 
 export function CallersToRing({ centreId }: { centreId: string }) {
   const { data: bookings = [], error } = useCallersToRing(centreId);
@@ -18,7 +31,7 @@ export function CallersToRing({ centreId }: { centreId: string }) {
           passed.
         </Hint>
       </Stack>
-      <AffectedRows bookings={bookings} />
+      <AffectedRows bookings={oneRowEach(bookings)} />
     </Card>
   );
 }

@@ -78,7 +78,13 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
       // A colleague's hours by weekday take the place of these two fields, and of what was typed in them.
       onSubmit(
         { ...fields, ...coordinates },
-        { ...changes, ...moved, ...(!hasWeekdayHours && { openTime, closeTime }) },
+        {
+          // Or the country would follow the new zone, though the form shows another.
+          ...(changes.timezone && { country: fields.country }),
+          ...changes,
+          ...moved,
+          ...(!hasWeekdayHours && { openTime, closeTime }),
+        },
       ),
   );
 

@@ -121,6 +121,10 @@ const yesOrNo = z.boolean('Use true or false.');
 const skipClashes = yesOrNo.default(false).describe('Book whatever is free, if anything is');
 const note = typed(readNote).nullish();
 
+const otherThanId = id
+  .optional()
+  .describe('A customer whom staff have ruled out. Their phone number under another name is someone else');
+
 export const CustomerBody = z.object(
   {
     name: typed(readCustomerName),
@@ -140,6 +144,7 @@ export const ReservationBody = z.object({
     .describe(
       'A known customer. Without it, their email or whole phone number finds them, and a name never does',
     ),
+  otherThanId,
   priceCents: priceCents.optional().describe('For each booking. Without it, each gets its own proposal'),
   note,
   repeat: z.object({ everyWeeks, until: date }, 'Say how often, and until when.').nullish(),
@@ -188,6 +193,7 @@ export const ReservationChangesBody = z.object({
     .describe(
       'With `customer`: the booking’s own customer, to correct them; another, to give it to them; or null for someone else',
     ),
+  otherThanId,
   priceCents: priceCents.optional().describe('What was paid stays, so the rest is due or to refund'),
   note,
   following: yesOrNo.optional().describe('The rest of its series follows it, but for weeks changed alone'),

@@ -14,27 +14,31 @@ import { Suggestions } from './Suggestions';
 const CONTACTS = ['phone', 'email'] as const;
 
 /** A suggestion that staff have tapped, and the fields that it filled in. */
-export interface Picked {
+interface Picked {
   customer: Suggestion;
   filled: (typeof CONTACTS)[number][];
 }
 
-export const usePicked = () => useState<Picked>();
-
-/** A player who has only booked in the app is no customer yet, and their email finds their account. */
-export const pickedIdOf = (picked: Picked | undefined) =>
-  picked?.customer.isErasable ? picked.customer.id : null;
+/** The suggestion that staff have picked or ruled out, and how a request says so. */
+export function useCustomerChoice() {
+  const [picked, onPick] = useState<Picked>();
+  const [otherThanId, onRuleOut] = useState<string>();
+  // A player who has only booked in the app is no customer yet, and their email finds their account.
+  const customerId = picked?.customer.isErasable ? picked.customer.id : null;
+  return { picked, onPick, onRuleOut, said: { customerId, otherThanId } };
+}
 
 interface Props {
   centreId: string;
   form: { field(name: 'name' | 'phone' | 'email'): FieldState; submit(): void };
-  picked: Picked | undefined;
-  onPick(picked: Picked | undefined): void;
+  choice: ReturnType<typeof useCustomerChoice>;
   autoFocus?: boolean;
 }
 
 /** Whom a booking is for. A suggestion fills in only what is empty, and takes that back if it is dropped. */
-export function CustomerFields({ centreId, form: { field, submit }, picked, onPick, autoFocus }: Props) {
+export function CustomerFields({ centreId, form: { field, submit }, choice, autoFocus }: Props) {
+  const { picked, onPick, onRuleOut } = choice;
+
   function pick(customer: Suggestion) {
     const filled = CONTACTS.filter((name) => field(name).value.trim() === '');
     field('name').onValueChange(customer.name);
@@ -46,6 +50,11 @@ export function CustomerFields({ centreId, form: { field, submit }, picked, onPi
     for (const name of picked?.filled ?? [])
       if (field(name).value === picked?.customer[name]) field(name).onValueChange('');
     onPick(undefined);
+  }
+
+  function ruleOut() {
+    onRuleOut(picked?.customer.id);
+    drop();
   }
 
   function rename(name: string) {
@@ -63,7 +72,7 @@ export function CustomerFields({ centreId, form: { field, submit }, picked, onPi
             <Stack grows>
               <Text preset="label">{dotted('Known customer', noShowsOf(picked.customer))}</Text>
             </Stack>
-            <Button preset="quiet" isCompact label="Not them" onPress={drop} />
+            <Button preset="quiet" isCompact label="Not them" onPress={ruleOut} />
           </Row>
         ) : (
           <Suggestions

@@ -11,7 +11,7 @@ import { formatKickOff } from '../../../types/phrases';
 import { priceReader } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { dotted } from '../wording';
-import { pickedIdOf, usePicked } from './CustomerFields';
+import { useCustomerChoice } from './CustomerFields';
 import { EditedCustomer } from './EditedCustomer';
 import { CUSTOMER_READERS, detailsAsTyped, NoteField } from './fields';
 import { KeptWeeks } from './KeptWeeks';
@@ -24,7 +24,7 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
   const { change } = useDeskWrites();
   const finish = useFinishDialog();
   const [isForAnother, setForAnother] = useState(false);
-  const [picked, setPicked] = usePicked();
+  const choice = useCustomerChoice();
   const form = useForm(
     { ...CUSTOMER_READERS, priceCents: priceReader(currency), note: readNote, following: readTick },
     {
@@ -37,7 +37,7 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
       const isCorrected = customer.isErasable && Object.keys(details).length > 0;
       const whose = (isForAnother || isCorrected) && {
         customer: { name, phone, email },
-        customerId: isForAnother ? pickedIdOf(picked) : customer.id,
+        ...(isForAnother ? choice.said : { customerId: customer.id }),
       };
       // What is paid is shown live.
       const shown = { ...shownOf(reservation), paidCents: undefined };
@@ -61,8 +61,7 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
           centreId={centreId}
           customer={customer}
           form={form}
-          picked={picked}
-          onPick={setPicked}
+          choice={choice}
           isForAnother={isForAnother}
           onForAnotherChange={setForAnother}
         />

@@ -26,11 +26,11 @@ export function EditedCustomer({ customer, isForAnother, onForAnotherChange, ...
   /** What staff typed stays. What is known of one person must not become the other's. */
   function choose(whose: string) {
     if ((whose === 'another') === isForAnother) return;
-    const [from, to] = isForAnother ? [fields.picked?.customer, customer] : [customer, undefined];
+    const [from, to] = isForAnother ? [fields.choice.picked?.customer, customer] : [customer, undefined];
     for (const name of ['name', 'phone', 'email'] as const)
       if (field(name).value === detailsAsTyped(from)[name] || field(name).value === '')
         field(name).onValueChange(detailsAsTyped(to)[name]);
-    fields.onPick(undefined);
+    fields.choice.onPick(undefined);
     onForAnotherChange(!isForAnother);
   }
 

@@ -13,10 +13,9 @@ import { announceBooked, USUAL_WEEKS } from './useNewBooking';
 interface Props {
   centreId: string;
   series: NonNullable<Reservation['series']>;
-  name: string;
 }
 
-export function ExtendDialog({ centreId, series, name }: Props) {
+export function ExtendDialog({ centreId, series }: Props) {
   const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
   const lastDate = aYearAfter(today ?? series.until);
   const usual = addDays(series.until, 7 * USUAL_WEEKS);
@@ -34,7 +33,7 @@ export function ExtendDialog({ centreId, series, name }: Props) {
   return (
     <Dialog
       title="Extend this series"
-      message={`${name} is booked until ${formatFullDate(series.until)}.`}
+      message={`It runs until ${formatFullDate(series.until)}. New weeks are booked for its regular customer.`}
       confirmLabel="Extend series"
       closeLabel="Close"
       submission={form}

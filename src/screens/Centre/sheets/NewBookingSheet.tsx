@@ -41,7 +41,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
   const pitches = day.pitches.filter(({ active }) => active);
   const [showsAll, setShowsAll] = useState(!space);
   const [isBlocking, setBlocking] = useState(false);
-  const { form, picked, setPicked, request, quote, isSeries, lastDate, refusal, totalCents } = useNewBooking(
+  const { form, choice, request, quote, isSeries, lastDate, refusal, totalCents } = useNewBooking(
     centre,
     today,
     space ?? {
@@ -73,7 +73,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
       hasUnsavedText={form.isDirty}
       submission={form}
     >
-      <CustomerFields autoFocus centreId={centre.id} form={form} picked={picked} onPick={setPicked} />
+      <CustomerFields autoFocus centreId={centre.id} form={form} choice={choice} />
       <FieldRow>
         <StartField {...form.field('localStart')} />
         <LengthPicker usual={centre.slotMinutes} {...form.field('minutes')} />

@@ -102,12 +102,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
         <Row gap="s" wraps>
           {isChangeable && offer('Move', 'move', <MoveDialog reservation={reservation} />)}
           {isConfirmed && offer('Edit', 'edit', <EditDialog reservation={reservation} />)}
-          {isExtendable &&
-            offer(
-              'Extend',
-              'repeat',
-              <ExtendDialog centreId={centreId} series={series} name={customer.name} />,
-            )}
+          {isExtendable && offer('Extend', 'repeat', <ExtendDialog centreId={centreId} series={series} />)}
         </Row>
       )}
       <Stack style={styles.quiet}>

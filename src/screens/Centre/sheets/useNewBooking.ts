@@ -13,7 +13,7 @@ import { optional, priceReader, readClockTime, type Reader } from '../../../type
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { calendarDateOf, openingDayOf } from '../days';
 import type { Space } from '../diary/lanes';
-import { pickedIdOf, usePicked } from './CustomerFields';
+import { useCustomerChoice } from './CustomerFields';
 import { CUSTOMER_READERS, detailsAsTyped, readNumber, valueOf } from './fields';
 
 export const USUAL_WEEKS = 10;
@@ -34,7 +34,7 @@ export function announceBooked({ items, typedName }: List<Reservation> & { typed
 export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 'startAt'>) {
   const { reserve } = useDeskWrites();
   const finish = useFinishDialog(announceBooked);
-  const [picked, setPicked] = usePicked();
+  const choice = useCustomerChoice();
   // The form proposes an end from its date, and a price from its quote, so both come back round to it.
   const [proposed, propose] = useState({ until: '', priceCents: '' });
   const lastDate = aYearAfter(today);
@@ -76,7 +76,7 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
           ...booking,
           localDate,
           customer: { name, phone, email },
-          customerId: pickedIdOf(picked),
+          ...choice.said,
           priceCents: priceCents ?? undefined,
           repeat: everyWeeks > 0 ? { everyWeeks, until } : undefined,
         }).then((reply) => ({ ...reply, typedName: name })),
@@ -115,8 +115,7 @@ export function useNewBooking(centre: Centre, today: string, start: Omit<Space, 
   const ownPrice = valueOf(priceReader(centre.currency), typed('priceCents'));
   return {
     form,
-    picked,
-    setPicked,
+    choice,
     request,
     quote,
     isSeries,
