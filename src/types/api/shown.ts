@@ -17,6 +17,7 @@ export const ShownBooking = z
       ...terms,
       status: z.enum(BOOKING_STATUSES, `Choose ${BOOKING_STATUSES.join(', ')}.`),
       matchId: id.nullable(),
+      heldCents: cents.describe('For the organiser of its match: the match’s `heldCents`'),
       customerId: id.describe('For staff: the `customer.id` of its reservation'),
     },
     SEND_AN_OBJECT,
