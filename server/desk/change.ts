@@ -27,7 +27,7 @@ export async function changeBooking(
   changes: ReservationChanges,
 ): Promise<ChangedReservation> {
   const { tx } = w;
-  const { customer, customerId: pickedId, otherThanId } = changes;
+  const { customer, customerId: pickedId, otherThanId, corrected } = changes;
   const { centreId, customerId, seriesId, timezone } = await readBookingAsStaff(tx, staff, id);
   if (!customerId && customer) throw invalidField('customer', 'A booking made in the app keeps its player.');
   if (!customer && pickedId !== undefined) throw invalidField('customer', 'Enter a name.');
@@ -40,7 +40,12 @@ export async function changeBooking(
   const named =
     own &&
     customer &&
-    (await editCustomer(w, own, { ...customer, ...addressee }, { id, isWithRest, pickedId, otherThanId }));
+    (await editCustomer(
+      w,
+      own,
+      { ...customer, ...addressee },
+      { id, isWithRest, pickedId, otherThanId, corrected },
+    ));
   const typed = {
     holder: named,
     note: changes.note,
@@ -56,7 +61,7 @@ export async function changeBooking(
   const { holder, note, priceCents } = edit;
 
   const given = held.filter((one) => holder && one.customerId !== holder.customerId);
-  if (holder) requireNoMatchLost(given, holder.userId);
+  if (holder) requireNoMatchLost(given, holder.userId, 'it cannot go to someone else');
   if (priceCents !== undefined)
     await repriceMatches(w, await repriceBookings(w, staff, takingPriceOf(first, following), priceCents));
   if (note !== undefined)

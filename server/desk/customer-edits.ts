@@ -1,7 +1,9 @@
 // Correcting a customer, and telling that from giving their booking to someone else.
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { CustomerCorrection } from '../../src/types/api/customers';
+import type { ReservationChanges } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
+import { CUSTOMER_DETAILS } from '../../src/types/desk-rules';
 import { requireStaffOf } from '../auth/roles';
 import { bookingChanged } from '../bookings/shown';
 import { readCentre, type CentreRow } from '../centres/centres';
@@ -62,6 +64,7 @@ interface Edit {
   isWithRest: boolean;
   pickedId: string | null | undefined;
   otherThanId: string | undefined;
+  corrected: ReservationChanges['corrected'];
 }
 
 /**
@@ -80,7 +83,7 @@ async function seemsCorrection(tx: Db, centre: CentreRow, own: CustomerRow, type
 
 /** Corrects a booking's locked customer, or else finds whom the booking goes to. */
 export async function editCustomer(w: Write, own: CustomerRow, typed: Typed, edit: Edit) {
-  const { pickedId } = edit;
+  const { pickedId, corrected = CUSTOMER_DETAILS } = edit;
   const choice = { pickedId, ruledOutIds: [edit.otherThanId, pickedId === null ? own.id : undefined] };
   const centre = await readCentre(w.tx, own.centreId);
   const [picked] = pickedId ? await lockReached(w.tx, [pickedId]) : [];
@@ -90,5 +93,7 @@ export async function editCustomer(w: Write, own: CustomerRow, typed: Typed, edi
   if (!own.name) return findOrAddCustomer(w, centre, typed, choice);
   const isCorrection =
     pickedId === undefined ? await seemsCorrection(w.tx, centre, own, typed, edit) : isOwnPicked;
-  return isCorrection ? correct(w, centre, own, typed) : findOrAddCustomer(w, centre, typed, choice);
+  if (!isCorrection) return findOrAddCustomer(w, centre, typed, choice);
+  const changes = Object.fromEntries(corrected.map((detail) => [detail, typed[detail]]));
+  return correct(w, centre, own, { name: own.name, phone: own.phone, email: own.email, ...changes });
 }

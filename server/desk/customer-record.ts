@@ -11,6 +11,7 @@ import { keyOf } from '../users/folding';
 import { namesOf } from './customer-details';
 import { isReachedBy } from './customer-rows';
 import { lastDateOfCustomer } from './holders';
+import { selectLentNotes } from './lent-notes';
 
 const countBookings = (condition: SQL) =>
   sql<number>`(select count(*)::int from bookings where customer_id = customers.id and ${condition})`;
@@ -27,7 +28,8 @@ const selectRecords = (db: Db) =>
       otherPhones: customers.otherPhones,
       isErased: sql<boolean>`name is null`,
       bookingCount: countBookings(sql`true`),
-      noteCount: countBookings(sql`(note is not null or cancel_reason is not null)`),
+      noteCount: sql<number>`${countBookings(sql`(note is not null or cancel_reason is not null)`)}
+        + cardinality(array(${selectLentNotes(sql`series.customer_id = customers.id`)}))`,
       lastDate: lastDateOfCustomer,
     })
     .from(customers);

@@ -89,9 +89,12 @@ const wouldLoseMatch = (booking: HeldBooking, userId: string | null) =>
   booking.matchId !== null && booking.userId !== null && booking.userId !== userId;
 
 /** A match stays with the account that holds its booking. */
-export function requireNoMatchLost(held: HeldBooking[], userId: string | null) {
+export function requireNoMatchLost(held: HeldBooking[], userId: string | null, refused: string) {
   if (held.some((booking) => wouldLoseMatch(booking, userId)))
-    throw invalidField('customer', 'Its player has made a match on a booking, so the email cannot change.');
+    throw invalidField(
+      'customer',
+      `Its player has made a match on a booking, so ${refused}. Ask them to cancel the match and keep the pitch first.`,
+    );
 }
 
 /**
@@ -104,7 +107,7 @@ export async function followAccount(w: Write, held: HeldBooking[], userId: strin
   );
   const [first] = moving;
   if (!first) return [];
-  requireNoMatchLost(moving, userId);
+  requireNoMatchLost(moving, userId, 'the email cannot change');
   await w.tx
     .update(bookings)
     .set({ userId })

@@ -6,7 +6,7 @@ import { eraseStaffText } from '../bookings/erase';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
 import { anyOf } from '../db/rows';
-import { customers, erasures, series } from '../db/schema';
+import { bookings, customers, erasures, series } from '../db/schema';
 import { idsOf } from '../lists';
 import { toStaffOf } from '../live/hints';
 import { found, notFound } from '../refusal';
@@ -15,8 +15,15 @@ import type { Write } from '../writes/write';
 import { NO_DETAILS, type CustomerRow } from './customer-details';
 import { lockReached, readReached, saveCustomers } from './customer-rows';
 import { logErasure } from './erasure-log';
+import { selectLentNotes } from './lent-notes';
 
 export async function eraseNotesOf(w: Write, customerIds: string[]) {
+  const lent = selectLentNotes(eq(sql`series.customer_id`, anyOf(customerIds)));
+  // Before the series' note goes, since that is how these are found.
+  await w.tx
+    .update(bookings)
+    .set({ note: null })
+    .where(sql`id = any(array(${lent}))`);
   await w.tx
     .update(series)
     .set({ note: null })

@@ -1,5 +1,5 @@
 // What "this and following" reaches in a series, and what it leaves as staff set it for one week.
-import { and, eq, gte, or } from 'drizzle-orm';
+import { and, eq, gte, or, sql } from 'drizzle-orm';
 import type { FollowingBookings } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
 import type { SeriesTerm } from '../../src/types/desk-rules';
@@ -7,9 +7,12 @@ import { sumsByCurrency } from '../../src/types/money';
 import { lockHeldBookings, readBookingAsStaff, readHeldBookings, type HeldBooking } from '../bookings/access';
 import { isChangeable, isConfirmed } from '../bookings/view';
 import { only, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
 import { bookings } from '../db/schema';
+import { groupsOf, idsOf } from '../lists';
 import type { Services } from '../services';
 import { timesOf } from '../time';
+import { holderName, joinHolder } from './holders';
 
 export const EDITED_TERMS: SeriesTerm[] = ['customer', 'price', 'note'];
 // A stand-in has agreed to that week's time, and to no other.
@@ -71,6 +74,17 @@ export const nameKept = (timezone: string, kept: HeldBooking[]) =>
     .map(({ id, pitchId, startAt, endAt }) => ({ id, pitchId, ...timesOf(timezone, startAt, endAt) }))
     .sort((a, b) => a.startAt.localeCompare(b.startAt));
 
+async function readHolderNames(db: Db, held: HeldBooking[]) {
+  const rows = await db
+    .select({ id: sql<string>`bookings.id`, name: holderName })
+    .from(sql`bookings ${joinHolder}`)
+    .where(eq(sql`bookings.id`, anyOf(idsOf(held))));
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+const paidOn = (held: HeldBooking[]) => sumsByCurrency(held, ({ paidCents }) => paidCents);
+const holderIdOf = ({ customerId, userId }: HeldBooking) => customerId ?? userId ?? '';
+
 export async function previewFollowing(
   services: Services,
   staff: Me,
@@ -83,14 +97,26 @@ export async function previewFollowing(
   const going = [first, ...rest].filter(isGoing);
   const inEdit = sortOut(rest, EDITED_TERMS);
   const inMove = sortOut(rest.filter(isGoing), MOVED_TERMS);
+  const names = await readHolderNames(db, [first, ...rest]);
+  const holdersOf = (held: HeldBooking[]) =>
+    groupsOf(held, holderIdOf).map((theirs) => ({
+      id: holderIdOf(theirs[0]),
+      name: names.get(theirs[0].id) ?? '',
+      isToldByApp: theirs.some(({ userId }) => userId !== null),
+      paid: paidOn(theirs),
+      bookings: nameKept(timezone, theirs),
+    }));
   return {
     count: going.length,
-    paid: sumsByCurrency(going, ({ paidCents }) => paidCents),
+    paid: paidOn(going),
     repriced: takingPriceOf(first, inEdit.following),
     repricedInMove: takingPriceOf(first, inMove.following),
     passesPriceInEdit: first.ownTerms.includes('price'),
     passesPriceInMove: passesPriceInMove(first),
     keptInEdit: nameKept(timezone, inEdit.kept),
     keptInMove: nameKept(timezone, inMove.kept),
+    holders: holdersOf(going),
+    holdersInEdit: holdersOf([first, ...inEdit.following]),
+    holdersInMove: holdersOf([first, ...inMove.following]),
   };
 }

@@ -27,3 +27,5 @@ export const readCustomerName = textReader('a name', { min: 1, max: 60 });
 export const readCustomerEmail = optional(readEmail);
 export const readNote = optional(textReader('a note', { min: 1, max: 500 }));
 export const readSearch = textReader('a name, phone or email', { min: 1, max: 254 });
+
+export const CUSTOMER_DETAILS = ['name', 'phone', 'email'] as const;

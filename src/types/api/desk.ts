@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  CUSTOMER_DETAILS,
   DESK_STEP_MINUTES,
   MAX_EVERY_WEEKS,
   readCustomerEmail,
@@ -48,7 +49,9 @@ export const Reservation = Booking.omit({ toPlayersCents: true }).extend({
   minutes: count,
   customer: Customer,
   note: text.nullable().describe('For staff alone'),
-  series: Series.nullable(),
+  series: Series.extend({
+    isCustomerErased: z.boolean().optional().describe('The series’ own customer, so it cannot be extended'),
+  }).nullable(),
   settlement: z.object({
     state: z
       .enum([...SETTLEMENT_STATES, 'transfer'])
@@ -177,6 +180,9 @@ export const MoveBody = z.object({
   pitchId: id,
   ...when,
   priceCents: priceCents.optional().describe('Without it, the booking keeps its price'),
+  scalesPrices: yesOrNo
+    .optional()
+    .describe('Without `priceCents`, a new length scales each price as it does the list price'),
   following: yesOrNo.optional().describe('Also move the rest of its series, and what extends it'),
   skipClashes: yesOrNo.optional().describe('Leave the following that are not free where they are'),
   shown: ShownBooking.optional(),
@@ -193,6 +199,10 @@ export const ReservationChangesBody = z.object({
     .describe(
       'With `customer`: the booking’s own customer, to correct them; another, to give it to them; or null for someone else',
     ),
+  corrected: z
+    .array(z.enum(CUSTOMER_DETAILS, `Choose ${CUSTOMER_DETAILS.join(', ')}.`), 'Send a list of fields.')
+    .optional()
+    .describe('For a correction: the only fields of `customer` that change. Without it, all of them do'),
   otherThanId,
   priceCents: priceCents.optional().describe('What was paid stays, so the rest is due or to refund'),
   note,
@@ -212,7 +222,13 @@ export const EndingSeries = Series.extend({
 });
 export type EndingSeries = z.infer<typeof EndingSeries>;
 
-export const ExtendBody = z.object({ until: date, skipClashes });
+export const ExtendBody = z.object({
+  until: date,
+  skipClashes,
+  shownUntil: date
+    .optional()
+    .describe('The end that its user saw. If it is another now, `booking_changed` gives it as `until`'),
+});
 export type Extension = z.output<typeof ExtendBody>;
 
 export const CustomerQuery = z.object({ q: typed(readSearch) });

@@ -96,6 +96,14 @@ export const MarkParams = z.object({
 
 const Repriced = z.array(Reservation.pick({ paidCents: true, isWaived: true }));
 
+/** One customer's share of some bookings of a series. */
+export const SeriesHolder = Customer.pick({ id: true, name: true }).extend({
+  isToldByApp: z.boolean().describe('They have an account. Staff must tell anyone else themselves'),
+  paid: z.array(Amount),
+  bookings: z.array(KeptBooking),
+});
+export type SeriesHolder = z.infer<typeof SeriesHolder>;
+
 export const FollowingBookings = z.object({
   count: count.describe('How many bookings “this and following” would cancel'),
   paid: z.array(Amount).describe('What has been paid on them, for each currency'),
@@ -109,6 +117,9 @@ export const FollowingBookings = z.object({
   passesPriceInMove: z.boolean().describe('Its time was too, so a move with `following` does the same'),
   keptInEdit: z.array(KeptBooking).describe('Given a customer, price or note alone, so a change leaves them'),
   keptInMove: z.array(KeptBooking).describe('Given a time or a customer alone, so a move leaves them'),
+  holders: z.array(SeriesHolder).describe('Whose the bookings are that it would cancel'),
+  holdersInEdit: z.array(SeriesHolder).describe('The same for those that a change would reach'),
+  holdersInMove: z.array(SeriesHolder).describe('The same for those that a move would reach'),
 });
 export type FollowingBookings = z.infer<typeof FollowingBookings>;
 

@@ -8,22 +8,58 @@ import { useFollowingBookings } from '../../../hooks/usePayments';
 import { useDeskWrites, useReservation } from '../../../hooks/useReservations';
 import { shownOf, useShownReservation } from '../../../hooks/useShown';
 import type { Reservation } from '../../../types/api/desk';
-import { formatDate, formatHours, formatKickOff } from '../../../types/phrases';
+import type { SeriesHolder } from '../../../types/api/till';
+import { formatDate, formatHours, formatKickOff, plural } from '../../../types/phrases';
 import { refundWarningOf } from '../wording';
-import { isToldByApp } from './isToldByApp';
+import { describeUntold, isToldByApp, namesThat } from './isToldByApp';
 
 const SCOPES = [
   { value: 'one', label: 'Only this one' },
   { value: 'following', label: 'This and following' },
 ];
 
+const MAX_DATES_LISTED = 4;
+
 function hintFor(reservation: Reservation) {
   if (isToldByApp(reservation)) return 'The booker and the players see it.';
+  return sentences(reservation.matchId && 'The players see it.', describeUntold(reservation));
+}
+
+function hintForSeries(reservation: Reservation, holders: SeriesHolder[] | undefined) {
+  if (!holders) return 'Whoever has an account sees it. Tell the others yourself.';
+  if (holders.length <= 1) return hintFor(reservation);
+  const told = holders.filter((one) => one.isToldByApp);
   return sentences(
-    reservation.matchId && 'The players see it.',
-    'This customer has no account, so tell them yourself.',
+    told.length > 0 && `${namesThat(told, 'sees', 'see')} it.`,
+    describeUntold(reservation, holders),
   );
 }
+
+/** What the tapped booking's customer loses besides it. */
+function restOf({ series, customer }: Reservation, holders: SeriesHolder[] = []) {
+  if (holders.every(({ id }) => id === customer.id))
+    return series && series.pitchCount > 1
+      ? ', the series’ other pitches on that date, and every later date'
+      : ', and every later date of the series';
+  const count = holders.find(({ id }) => id === customer.id)?.bookings.length ?? 0;
+  return count > 1 ? `, and ${plural(count - 1, 'more booking')}` : '';
+}
+
+function describeWeeks({ name, bookings }: SeriesHolder) {
+  const dates = [...new Set(bookings.map(({ localDate }) => formatDate(localDate)))];
+  return dates.length > MAX_DATES_LISTED
+    ? `${name}: ${plural(bookings.length, 'booking')}, from ${dates[0]} to ${dates.at(-1)}`
+    : `${name}: ${dates.join(', ')}`;
+}
+
+const OthersWeeks = ({ others }: { others: SeriesHolder[] }) =>
+  others.length > 0 && (
+    <Notice
+      tone="warning"
+      icon="repeat"
+      message={['Also cancelled, though booked for someone else:', ...others.map(describeWeeks)].join('\n')}
+    />
+  );
 
 const lossOf = (reservation: Reservation) =>
   `${reservation.customer.name} loses ${reservation.pitchName} on ${formatKickOff(reservation)}`;
@@ -48,15 +84,12 @@ export function CancelDialog({ reservation: opened }: { reservation: Reservation
   const { data } = useFollowingBookings(reservation, following);
   const shownPaid = following ? data?.paid : undefined;
   const warningOfAll = shownPaid ? refundWarningOf(shownPaid) : 'Whatever was paid goes under To refund.';
-  const rest =
-    series && series.pitchCount > 1
-      ? `, the series’ other pitches on that date, and every later date`
-      : ', and every later date of the series';
+  const holders = following ? data?.holders : undefined;
   return (
     <ReasonDialog
       title="Cancel this reservation?"
-      message={`${lossOf(reservation)}${following ? rest : ''}.`}
-      hint={hintFor(reservation)}
+      message={`${lossOf(reservation)}${following ? restOf(reservation, holders) : ''}.`}
+      hint={following ? hintForSeries(reservation, holders) : hintFor(reservation)}
       confirmLabel={following ? 'Cancel this and following' : 'Cancel reservation'}
       closeLabel={reservation.isChangeable ? 'Keep reservation' : 'Close'}
       isDestructive
@@ -64,6 +97,7 @@ export function CancelDialog({ reservation: opened }: { reservation: Reservation
       onConfirm={(reason) => askAgain(cancelBooking(id, { reason, following, shown, shownPaid }))}
     >
       {series && <Segments label="Cancel" options={SCOPES} value={scope} onValueChange={setScope} />}
+      {holders && <OthersWeeks others={holders.filter((one) => one.id !== reservation.customer.id)} />}
       <RefundWarning message={following ? warningOfAll : warning} />
     </ReasonDialog>
   );

@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Dialog } from '../../../components/primitives/Dialog';
+import { Notice } from '../../../components/primitives/Notice';
 import { Toggle } from '../../../components/primitives/Toggle';
 import { useFinishDialog } from '../../../hooks/useDialog';
 import { asTick, readTick, useForm } from '../../../hooks/useForm';
-import { useDeskWrites } from '../../../hooks/useReservations';
+import { useDeskWrites, useReservation } from '../../../hooks/useReservations';
 import { shownOf, useShownReservation } from '../../../hooks/useShown';
 import type { Reservation } from '../../../types/api/desk';
-import { readNote } from '../../../types/desk-rules';
+import { CUSTOMER_DETAILS, readNote } from '../../../types/desk-rules';
 import { formatKickOff } from '../../../types/phrases';
 import { priceReader } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
@@ -16,10 +17,27 @@ import { EditedCustomer } from './EditedCustomer';
 import { CUSTOMER_READERS, detailsAsTyped, NoteField } from './fields';
 import { KeptWeeks } from './KeptWeeks';
 import { PriceField } from './money/PriceField';
+import { PaidGoesAlong } from './PaidGoesAlong';
+
+const isErased = ({ isDesk, customer }: Reservation) => isDesk && !customer.isErasable;
+
+/** As it was opened, except that what a colleague erases leaves the screen at once. */
+function useEdited(opened: Reservation) {
+  const [shown, askAgain] = useShownReservation(opened);
+  const live = useReservation(opened);
+  const isErasedSince = isErased(live) && live.customer.id === shown.customer.id;
+  return [isErasedSince ? { ...shown, customer: live.customer, note: live.note } : shown, askAgain] as const;
+}
+
+function describeNewCustomer(opened: Reservation, now: Reservation) {
+  if (isErased(now) && !isErased(opened)) return 'Its customer has been erased, with their details and note.';
+  if (now.customer.id === opened.customer.id) return undefined;
+  return `Its customer has changed to ${now.customer.name}. Check the details before you save.`;
+}
 
 /** A player's own booking keeps their name, and takes only a price and a note. */
 export function EditDialog({ reservation: opened }: { reservation: Reservation }) {
-  const [reservation, askAgain] = useShownReservation(opened);
+  const [reservation, askAgain] = useEdited(opened);
   const { id, centreId, customer, currency, isDesk, series } = reservation;
   const { change } = useDeskWrites();
   const finish = useFinishDialog();
@@ -34,19 +52,30 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
       following: 'false',
     },
     ({ name, phone, email }, { priceCents, note, following, ...details }) => {
-      const isCorrected = customer.isErasable && Object.keys(details).length > 0;
+      const corrected = CUSTOMER_DETAILS.filter((detail) => detail in details);
+      const isCorrected = customer.isErasable && corrected.length > 0;
       const whose = (isForAnother || isCorrected) && {
         customer: { name, phone, email },
-        ...(isForAnother ? choice.said : { customerId: customer.id }),
+        ...(isForAnother ? choice.said : { customerId: customer.id, corrected }),
       };
-      // What is paid is shown live.
-      const shown = { ...shownOf(reservation), paidCents: undefined };
+      // What is paid is shown live. A cancelled booking is refused each time.
+      const shown = { ...shownOf(reservation), status: opened.status, paidCents: undefined };
       return finish(askAgain(change(id, { ...whose, priceCents, note, following, shown })));
     },
   );
+  // What was typed about one customer must not land on the next, nor outlast an erase.
+  const dropTyped = useEffectEvent(() => {
+    if (!isForAnother)
+      for (const detail of CUSTOMER_DETAILS)
+        form.field(detail).onValueChange(detailsAsTyped(customer)[detail]);
+    if (isErased(reservation)) form.field('note').onValueChange(reservation.note ?? '');
+  });
+  useEffect(() => dropTyped(), [customer.id, customer.isErasable]);
+
+  const newCustomer = describeNewCustomer(opened, reservation);
   const following = asTick(form.field('following'));
   const passesCustomer =
-    isForAnother || form.hasEdited('name', 'phone', 'email') || !form.hasEdited('priceCents', 'note');
+    isForAnother || form.hasEdited(...CUSTOMER_DETAILS) || !form.hasEdited('priceCents', 'note');
   return (
     <Dialog
       title="Edit this booking"
@@ -54,8 +83,10 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
       confirmLabel="Save"
       closeLabel="Close"
       hasUnsavedText={form.isDirty}
+      isDisabled={reservation.status !== 'confirmed'}
       submission={form}
     >
+      {newCustomer && !form.failure && <Notice tone="warning" message={newCustomer} />}
       {isDesk && (
         <EditedCustomer
           centreId={centreId}
@@ -64,6 +95,13 @@ export function EditDialog({ reservation: opened }: { reservation: Reservation }
           choice={choice}
           isForAnother={isForAnother}
           onForAnotherChange={setForAnother}
+        />
+      )}
+      {(isForAnother || (following.isOn && passesCustomer)) && (
+        <PaidGoesAlong
+          reservation={reservation}
+          toId={isForAnother ? choice.said.customerId : customer.id}
+          isWithRest={following.isOn}
         />
       )}
       <PriceField

@@ -4,6 +4,7 @@ import { Notice } from '../../../components/primitives/Notice';
 import { Segments } from '../../../components/primitives/Segments';
 import { Hint } from '../../../components/primitives/Text';
 import type { Customer } from '../../../types/api/desk';
+import { CUSTOMER_DETAILS } from '../../../types/desk-rules';
 import { CustomerFields } from './CustomerFields';
 import { ContactFields, detailsAsTyped, NameField } from './fields';
 
@@ -27,7 +28,7 @@ export function EditedCustomer({ customer, isForAnother, onForAnotherChange, ...
   function choose(whose: string) {
     if ((whose === 'another') === isForAnother) return;
     const [from, to] = isForAnother ? [fields.choice.picked?.customer, customer] : [customer, undefined];
-    for (const name of ['name', 'phone', 'email'] as const)
+    for (const name of CUSTOMER_DETAILS)
       if (field(name).value === detailsAsTyped(from)[name] || field(name).value === '')
         field(name).onValueChange(detailsAsTyped(to)[name]);
     fields.choice.onPick(undefined);

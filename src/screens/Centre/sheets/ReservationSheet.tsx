@@ -51,7 +51,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
   const { centreId, customer, series, note, status, isChangeable } = reservation;
   const { userId, phone } = customer;
   const isConfirmed = status === 'confirmed';
-  const isExtendable = series !== null && !isCutOff(reservation);
+  const isExtendable = series !== null && !series.isCustomerErased && !isCutOff(reservation);
   const clash = clashOf(reservation);
   const offer = (label: string, icon: IconName, dialog: ReactElement) => (
     <Button preset="secondary" isCompact writes icon={icon} label={label} onPress={() => setStep(dialog)} />

@@ -1,5 +1,26 @@
 import type { Reservation } from '../../../types/api/desk';
+import type { SeriesHolder } from '../../../types/api/till';
 
 /** An erased customer's bookings stay in their account. A copy that release 0.3 stored does not say so. */
 export const isToldByApp = (reservation: Reservation) =>
   reservation.isToldByApp ?? reservation.customer.userId !== null;
+
+/** With `holders`, of all the bookings that "This and following" reaches. */
+export const isAnyToldByApp = (reservation: Reservation, holders?: SeriesHolder[]) =>
+  holders?.some((one) => one.isToldByApp) ?? isToldByApp(reservation);
+
+/** "Ann has", or "Ann, Bob and Cy have". Empty for nobody. */
+export function namesThat(holders: SeriesHolder[], singular: string, plural: string) {
+  const names = holders.map(({ name }) => name);
+  const last = names.pop();
+  if (last === undefined) return '';
+  return names.length === 0 ? `${last} ${singular}` : `${names.join(', ')} and ${last} ${plural}`;
+}
+
+/** Whom staff must tell themselves. Empty if the app tells everyone. */
+export function describeUntold(reservation: Reservation, holders: SeriesHolder[] = []) {
+  const untold = holders.filter((one) => !one.isToldByApp);
+  const who =
+    holders.length > 1 ? namesThat(untold, 'has', 'have') : !isToldByApp(reservation) && 'This customer has';
+  return who ? `${who} no account, so tell them yourself.` : '';
+}
