@@ -89,5 +89,7 @@ export async function keepCallersToRing(tx: Db, centreId: string, cancelled: Row
 export async function listCallersToRing(services: Services, caller: Caller, centreId: string) {
   requireStaffOf(caller.user, centreId);
   const { centre } = await readVenue(services, caller, centreId);
-  return withTimes(centre, await selectCallers(services.database.db, { centreId, now: services.now() }));
+  const rows = await selectCallers(services.database.db, { centreId, now: services.now() });
+  // An account made since the closure has had no word of it.
+  return withTimes(centre, rows).map((booking) => ({ ...booking, isToldByApp: false }));
 }

@@ -53,3 +53,14 @@ test('a caller is listed with their email, until they are booked for that time a
   await desk.book({ localStart: '12:00', customer });
   assert.deepEqual(await toRing(), []);
 });
+
+test('a caller who makes an account after the closure has still not been told', async () => {
+  const centre = await addCentre();
+  const closures = `/centres/${centre.id}/closures`;
+  const customer = { name: 'Later', email: 'later@example.test', phone: '01 99 00 55 55' };
+  await deskOf(admin, centre).book({ localStart: '18:00', customer });
+  await admin.post(closures, { fromDate: TUESDAY, toDate: TUESDAY, reason: 'Flood', cancelBookings: true });
+  await signIn({ email: customer.email });
+  const [{ phone, isToldByApp }] = (await admin.get(`${closures}/callers`)).items;
+  assert.deepEqual([phone, isToldByApp], [customer.phone, false]);
+});
