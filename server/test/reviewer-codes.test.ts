@@ -6,10 +6,12 @@ import { START, startWorld } from './support/world';
 
 const CODE = '804617293551';
 const WRONG = '804617293552';
-const [reusing, guessed, idle] = ['reusing', 'guessed', 'idle'].map((name) => `${name}@example.test`);
+const [reusing, guessed, idle, busy] = ['reusing', 'guessed', 'idle', 'busy'].map(
+  (name) => `${name}@example.test`,
+);
 const world = await startWorld({
   TRUST_PROXY: '127.0.0.1',
-  REVIEWER_CODES: `Reusing@Example.test:${CODE}, ${guessed}:${CODE} ${idle}:${CODE}`,
+  REVIEWER_CODES: `Reusing@Example.test:${CODE}, ${guessed}:${CODE} ${idle}:${CODE} ${busy}:${CODE}`,
 });
 
 const from = (network) => clientOf(world.url, undefined, { 'x-forwarded-for': `203.0.113.${network}` });
@@ -50,6 +52,20 @@ test('while tries are not counted, the right code is answered as a wrong one', a
   world.setNow(Date.parse(START) + 3_600_000);
   const [right, wrong] = await Promise.all([CODE, WRONG].map((code) => verify(idle, code)));
   assert.deepEqual([right.status, right.text], [401, wrong.text]);
+});
+
+test('asking again and again never locks a reviewer out, and hands out no more tries', async () => {
+  for (const minutes of [0, 1, 2, 3, 4, 5, 20, 35]) {
+    world.setNow(Date.parse(START) + minutes * 60_000);
+    assert.deepEqual([(await ask(busy)).status, (await verify(busy, CODE)).status], [204, 200], `${minutes}`);
+  }
+  let guesses = 0;
+  while (guesses <= 25 && (await ask(busy)).status === 204) {
+    assert.match((await verify(busy, WRONG)).body.message, /it is wrong/);
+    guesses++;
+  }
+  assert.equal(guesses, 25);
+  assert.match((await verify(busy, CODE)).body.message, /too many wrong tries/);
 });
 
 test('the setting is off by default, and a bad one stops the start without showing a code', () => {
