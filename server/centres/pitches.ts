@@ -37,10 +37,15 @@ export function requirePayable(priceCents: number, currency: string, field = 'pr
   if ('problem' in reading) throw invalidField(field, reading.problem);
 }
 
-const collator = new Intl.Collator('en', { sensitivity: 'base' });
+const ignoringAccents = new Intl.Collator('en', { sensitivity: 'base' });
+const heedingAccents = new Intl.Collator('en', { sensitivity: 'accent' });
+const ASCII = /^\p{ASCII}*$/u;
 
-const isSameName = (a: string, b: string) =>
-  collator.compare(a.replace(/\s/g, ''), b.replace(/\s/g, '')) === 0;
+/** Accents may be left off a name, but other accents make other words, as in Đỏ and Đô, or か and が. */
+function isSameName(first: string, second: string) {
+  const [a, b] = [first.replace(/\s/g, ''), second.replace(/\s/g, '')];
+  return (ASCII.test(a) || ASCII.test(b) ? ignoringAccents : heedingAccents).compare(a, b) === 0;
+}
 
 /** Needs the centre locked. A closed pitch keeps its name, since its bookings still show it. */
 async function requireFreeName(tx: Db, centreId: string, name: string) {

@@ -35,6 +35,9 @@ test('two pitches of a centre cannot share a name, whatever the case, accents an
   }
   for (const name of ['Pitch A+', 'Pitch 1.1', 'Pitch 11', 'Pitch 🔴', 'Pitch 🔵'])
     await admin.post(pitches, named(name));
+  for (const name of ['Sân Đỏ', 'Sân Đô', 'か', 'が']) await admin.post(pitches, named(name));
+  for (const name of ['SÂNĐỎ', 'San Do'])
+    assert.deepEqual(await refusedFields('POST', pitches, named(name)), ['name'], name);
 
   const atOnce = await times(2, (n) => admin.outcome('PATCH', [first, second][n], { name: 'Main' }));
   assert.deepEqual(tally(atOnce), { ok: 1, '400 invalid_input': 1 });
