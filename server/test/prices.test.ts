@@ -99,10 +99,10 @@ async function addBands(centre, { days, slotMinutes }, candidates) {
 test('the price shown is the price booked, whatever the weekday hours, bands and series', async () => {
   // The bookable days hold New York's clock change, and a series runs on through that of Paris.
   setNow('2027-03-08T12:00:00Z');
-  const player = await signIn();
   const seen = { bandedBookings: 0, regulars: 0 };
 
   async function check(hours, candidates, { daysAhead, everyWeeks, ...when }, pick) {
+    const player = await signIn();
     const centre = await addCentre({ timezone: hours.timezone, slotMinutes: hours.slotMinutes });
     await admin.put(`/centres/${centre.id}/hours`, { days: hours.days });
     const priceOf = modelOf(hours, await addBands(centre, hours, candidates));

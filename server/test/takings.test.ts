@@ -260,15 +260,17 @@ test('a receipt and the accountant’s file keep typed text as text, and a recei
 test('each currency has its own takings, and a long file has each entry once', async () => {
   const till = await openTill(world, { pitchCount: 8 });
   const pitchIds = till.centre.pitches.map(({ id }) => id);
+  const league = { name: 'League', phone: '01 99 00 12 34' };
   for (const localStart of ['18:00', '19:00'])
     await till.bookAll({
+      customer: league,
       pitchIds,
       localDate: inMarch(2),
       localStart,
       repeat: { everyWeeks: 1, until: '2027-11-30' },
     });
   await admin.patch(till.at, { currency: 'GBP' });
-  const { customer } = await till.settle(await till.bookOn(1), 'card');
+  const { customer } = await till.settle(await till.bookOn(1, { customer: league }), 'card');
   const euros = 2 * 8 * 40 * 8000;
   await admin.post(`${till.at}/customers/${customer.id}/payments`, {
     amountCents: euros,

@@ -4,7 +4,7 @@ import { addMatch, clientOf, PARIS, times, unique } from './support/client';
 import { arranged, requestFor, ROUTES, setScene } from './support/routes';
 import { startWorld } from './support/world';
 
-const world = await startWorld({ MIN_APP_VERSION: '0.10.0' });
+const world = await startWorld({ MIN_APP_VERSION: '0.10.0', TERMS_URL: 'https://example.com/terms' });
 const { admin, signIn, addCentre, url } = world;
 
 const withKey = ({ token }, key = unique()) => clientOf(url, token, { 'idempotency-key': key });

@@ -44,6 +44,7 @@ export const ROUTES = {
   'POST /centres/{id}/pitches': {
     allowed: STAFF,
     body: () => ({ name: 'Pitch Z', format: '6v6', pricePerSlotCents: 1, active: true }),
+    usesUpScene: true,
   },
   'PATCH /pitches/{id}': { allowed: STAFF, body: () => ({ name: 'Pitch A', pricePerSlotCents: 8000 }) },
   'GET /centres/{id}/schedule': { allowed: SIGNED_IN, query: ['date'] },
