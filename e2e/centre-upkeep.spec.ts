@@ -1,4 +1,5 @@
 // What staff and players are told as a centre's details, prices and closures change.
+import { weekdayName, weekdayOf, WEEKDAYS } from '../src/types/hours-rules';
 import { reserve } from './support/desk';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
@@ -30,6 +31,36 @@ test('a new currency asks first, and a country is read by its name', async ({ op
   await app.tap('Save');
   await app.tap('Change to EUR');
   await expect.poll(stored).toMatchObject({ currency: 'EUR', country: 'FR' });
+});
+
+test('a new currency is asked about only once the form is valid', async ({ openPhone, product }) => {
+  const centre = await product.addCentre();
+  const app = await openAsStaff(openPhone, product, centre, `/desk/${centre.id}/details`);
+  const question = app.heading(/^Change the currency/);
+  for (const [name, currency] of [
+    ['', 'GBP'],
+    [centre.name, 'EUT'],
+  ]) {
+    await app.field('Name').fill(name);
+    await app.field('Currency').fill(currency);
+    await app.tap('Save');
+    await expect(app.text('Check the marked fields.')).toBeVisible();
+    await expect(question).toHaveCount(0);
+  }
+  await app.field('Currency').fill('GBP');
+  await app.tap('Save');
+  await expect(question).toBeVisible();
+});
+
+test('a new time zone keeps the country that the form shows', async ({ openPhone, product }) => {
+  const centre = await product.addCentre({ timezone: 'Europe/Paris' });
+  const app = await openAsStaff(openPhone, product, centre, `/desk/${centre.id}/details`);
+  await expect(app.field('Country')).toHaveValue('FR');
+  await app.field('Time zone').fill('Europe/Berlin');
+  await app.tap('Save');
+  await expect
+    .poll(() => product.admin.get(`/centres/${centre.id}`))
+    .toMatchObject({ timezone: 'Europe/Berlin', country: 'FR' });
 });
 
 test('a dialog that is out of date neither brings a band back nor claims to remove one', async ({
@@ -75,6 +106,71 @@ test('Reopen says what a second closure leaves closed', async ({ openPhone, prod
   await close(3, 3, { reason: 'Flood' });
   await expect(app.text(/Players still cannot book.*“Flood”.*“Holiday”/)).toBeVisible();
   await inspector(app, LOOK)('reopen', app.heading('Reopen these days?'));
+});
+
+test('Reopen says that a closed weekday stays closed', async ({ openPhone, product }) => {
+  const centre = await product.addCentre();
+  const date = (await centre.schedule()).dates[3];
+  await product.admin.post(`/centres/${centre.id}/closures`, {
+    fromDate: date,
+    toDate: date,
+    reason: 'Roof',
+  });
+  const days = WEEKDAYS.map((day) =>
+    day === weekdayOf(date) ? null : { openTime: '09:00', closeTime: '23:00' },
+  );
+  await product.admin.put(`/centres/${centre.id}/hours`, { days });
+  const app = await openAsStaff(openPhone, product, centre, `/desk/${centre.id}/closures`);
+  await app.tap(/^Reopen /);
+  await expect(
+    app.text(`Players still cannot book, since the centre is closed on ${weekdayName(weekdayOf(date))}s.`),
+  ).toBeVisible();
+  await inspector(app, LOOK)('reopen-closed-weekday', app.heading('Reopen these days?'));
+});
+
+test('each caller to ring has one row, with their phone or else their email', async ({
+  openPhone,
+  product,
+}) => {
+  const centre = await product.addCentre();
+  const { dates } = await centre.schedule();
+  for (const localStart of ['12:00', '14:00', '16:00'])
+    await reserve(product.admin, centre, 'League', { localStart, customer: { phone: '01 99 00 43 21' } });
+  await reserve(product.admin, centre, 'Mail Only', { customer: { email: 'mail-only@example.test' } });
+  const app = await openAsStaff(openPhone, product, centre, `/desk/${centre.id}/closures`);
+  await app.tap('Add a closure');
+  await dateField(app, 'First day').fill(dates[3]);
+  await app.field('Reason').fill('Flood');
+  await app.role('checkbox', 'Cancel 4 bookings').click();
+  await expect.soft(app.text('The app cannot tell the customers of 4 bookings.')).toBeVisible();
+  await app.tap('Close these days');
+  await expect(app.heading('Callers to ring')).toBeVisible();
+  await expect(app.text('Call 01 99 00 43 21')).toHaveCount(1);
+  await expect(app.text('and 2 more bookings')).toBeVisible();
+  await expect(app.text('Email mail-only@example.test')).toBeVisible();
+  await inspector(app, LOOK)('callers-one-row-each', app.heading('Callers to ring'));
+});
+
+test('Back from a reloaded desk screen leads to its centre’s diary', async ({ openPhone, product }) => {
+  const [, centre] = [await product.addCentre(), await product.addCentre()];
+  const app = await openPhone(product.admin);
+  for (const path of [`takings?centreId=${centre.id}`, `${centre.id}/details`]) {
+    await app.page.goto(`/desk/${path}`);
+    await app.tap('Back');
+    await expect(app.role('radio', 'Diary')).toBeChecked();
+    await expect(app.button(`Centre: ${centre.name}`)).toBeVisible();
+  }
+});
+
+test('an admin who changes centre keeps the diary’s day and view', async ({ openPhone, product }) => {
+  const [centre, other] = [await product.addCentre(), await product.addCentre()];
+  const app = await openPhone(product.admin);
+  await app.page.goto(`/desk?centreId=${centre.id}&view=list`);
+  await app.day(7 + 3).click();
+  await app.pick('Centre', other.name);
+  await expect(app.page).toHaveURL(new RegExp(other.id));
+  await expect(app.day(7 + 3)).toBeChecked();
+  await expect(app.role('radio', 'List')).toBeChecked();
 });
 
 test('the callers to ring outlast the form, for a colleague too', async ({ openPhone, product }) => {
@@ -141,6 +237,8 @@ test('a player who cannot cancel is told how to reach the centre', async ({ open
   const slot = new URLSearchParams({ pitchId: centre.pitchId, startAt, date: localDate });
   await app.page.goto(`/centres/${centre.id}/book?${slot}`);
   await expect(app.text('tell the centre at its desk: 1 Test Street.')).toBeVisible();
+  await product.admin.patch(`/centres/${centre.id}`, { addressText: '2 Test St.' });
+  await expect(app.text(/at its desk: 2 Test St\.(?!\.)/)).toBeVisible();
   await product.admin.patch(`/centres/${centre.id}`, { phone: '01 99 00 56 78' });
   await expect(app.text('call the centre on 01 99 00 56 78.')).toBeVisible();
 });

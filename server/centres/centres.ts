@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq, sql } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { COUNTRY_PROBLEM } from '../../src/types/centre-rules';
+import { COUNTRY_PROBLEM, isKnownCurrency } from '../../src/types/centre-rules';
 import {
   isSameEveryDay,
   problemInWeek,
@@ -23,8 +23,6 @@ import { countryOf, knownCountry } from './country';
 import { keepEarlierOpening } from './earlier-openings';
 
 export type CentreRow = typeof centres.$inferSelect;
-
-const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
 export const weekOf = (row: CentreRow) => WEEKDAYS.map((weekday) => hoursOn(row, weekday));
 
@@ -62,7 +60,7 @@ function checked(centre: CentreRow, { openTime, closeTime, slotMinutes }: Centre
   if (!timezone) throw invalidField('timezone', TIME_ZONE_PROBLEM);
   const country = centre.country && knownCountry(centre.country);
   if (country === undefined) throw invalidField('country', COUNTRY_PROBLEM);
-  if (!CURRENCIES.has(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
+  if (!isKnownCurrency(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
   if ((openTime ?? closeTime) && centre.days && !isSameEveryDay(centre.days)) {
     throw invalidField(
       openTime ? 'openTime' : 'closeTime',

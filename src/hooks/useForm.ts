@@ -115,6 +115,8 @@ export function useForm<Values extends object, Reply>(
     isBusy: action.isBusy,
     isDirty: entries.some(([name]) => isEdited(formik.values, name)),
     hasEdited: (...names: (keyof Values & string)[]) => names.some((name) => isEdited(formik.values, name)),
+    /** Whether the readers accept what is typed, even before any problem is shown. */
+    isValid: formik.isValid,
     hasProblems,
     failure: isShownAtField ? undefined : action.failure,
   };

@@ -57,5 +57,14 @@ const PATH = /^[a-z\d/-]*[a-z\d]/i;
 const QUERY = /\?[^#]*/;
 
 /** Drops what a chat app has stuck to a path, which may not even decode. */
-export const stateOfAddress = (address: string) =>
-  getStateFromPath((PATH.exec(address)?.[0] ?? '') + (QUERY.exec(address)?.[0] ?? ''), addresses);
+export function stateOfAddress(address: string): ReturnType<typeof getStateFromPath> {
+  const path = PATH.exec(address)?.[0] ?? '';
+  const state = getStateFromPath(path + (QUERY.exec(address)?.[0] ?? ''), addresses);
+  const screen = state?.routes[1];
+  if (!screen || !path.startsWith('/desk/')) return state;
+
+  // Back from a screen of the desk leads to its centre's diary.
+  const { centreId }: { centreId?: string } = screen.params ?? {};
+  const diary = { name: 'Centre', ...(centreId && { params: { centreId } }) };
+  return { ...state, routes: [{ name: 'Tabs', state: { routes: [diary] } }, screen] };
+}

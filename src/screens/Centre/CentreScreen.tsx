@@ -26,7 +26,7 @@ export function CentreScreen({ route }: { route: { params?: TabParams['Centre'] 
   const centre = query.data?.find(({ id }) => id === wantedId) ?? (isAdmin ? query.data?.[0] : undefined);
   const createCentre = () => navigation.navigate('NewCentre');
   const choose = (centreId: string) =>
-    navigation.navigate('Tabs', { screen: 'Centre', params: { centreId } });
+    navigation.navigate('Tabs', { screen: 'Centre', params: { ...route.params, centreId } });
   const chooser = isAdmin && centre && (
     <Row gap="s" style={isWide ? styles.inHeader : styles.chooser}>
       <Stack grows>

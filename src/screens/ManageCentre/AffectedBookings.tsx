@@ -13,7 +13,8 @@ export function AffectedBookings({ bookings, ...field }: FieldState & { bookings
 
   const { values, onValuesChange } = asChoices(field);
   const agreed = new Set(values);
-  const untoldCount = bookings.filter(({ isToldByApp }) => !isToldByApp).length;
+  const untold = bookings.filter(({ isToldByApp }) => !isToldByApp);
+  const isOneCustomer = new Set(untold.map(({ id, customerId }) => customerId ?? id)).size === 1;
   const refundWarning = refundWarningOf(
     bookings.map(({ paidCents, currency }) => ({ cents: paidCents, currency })),
   );
@@ -26,11 +27,11 @@ export function AffectedBookings({ bookings, ...field }: FieldState & { bookings
         onValueChange={(isOn) => onValuesChange(isOn ? bookings.map(({ id }) => id) : [])}
       />
       {refundWarning !== '' && <Notice tone="warning" icon="cash" message={refundWarning} />}
-      {untoldCount > 0 && (
+      {untold.length > 0 && (
         <Notice
           tone="warning"
           icon="call"
-          message={`The app cannot tell the customer of ${plural(untoldCount, 'booking')}. Tell them yourself: they stay listed under Closures.`}
+          message={`The app cannot tell the ${isOneCustomer ? 'customer' : 'customers'} of ${plural(untold.length, 'booking')}. Tell them yourself: they stay listed under Closures.`}
         />
       )}
       <AffectedRows bookings={bookings} />

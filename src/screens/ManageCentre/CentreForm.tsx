@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDialog } from '../../hooks/useDialog';
 import { asTick, readTick, useForm } from '../../hooks/useForm';
 import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
-import { readCountry } from '../../types/centre-rules';
+import { readCentreCurrency, readCountry } from '../../types/centre-rules';
 import { isSameEveryDay } from '../../types/hours-rules';
 import { SLOT_MINUTES } from '../../types/limits';
 import {
@@ -19,7 +19,6 @@ import {
   readCentreName,
   readClockTime,
   readCoordinates,
-  readCurrency,
   readPhone,
   readSlotMinutes,
   readTimeZone,
@@ -37,7 +36,7 @@ const READERS = {
   vatPercent: readVatPercent,
   timezone: readTimeZone,
   country: readCountry,
-  currency: readCurrency,
+  currency: readCentreCurrency,
   openTime: readClockTime,
   closeTime: readClockTime,
   slotMinutes: readSlotMinutes,
@@ -89,8 +88,8 @@ export function CentreForm({ centre, submitLabel, onSubmit, onSaved }: Props) {
   );
 
   function submit() {
-    const currency = readCurrency(form.field('currency').value);
-    if (centre && 'value' in currency && currency.value !== centre.currency)
+    const currency = readCentreCurrency(form.field('currency').value);
+    if (centre && form.isValid && 'value' in currency && currency.value !== centre.currency)
       openDialog(<CurrencyDialog centre={centre} currency={currency.value} onAgreed={form.submit} />);
     else form.submit();
   }

@@ -1,13 +1,14 @@
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { useCentre, usePitches } from '../../hooks/useCentres';
 import { useClosures, useClosureWrites } from '../../hooks/useClosures';
-import type { Pitch } from '../../types/api/centres';
+import type { Centre, Pitch } from '../../types/api/centres';
 import type { Closure, Closures } from '../../types/api/schedule';
 import { addDays, daysBetween } from '../../types/dates';
-import { coversPitch } from '../../types/hours-rules';
+import { coversPitch, weekdayName, weekdayOf } from '../../types/hours-rules';
 
 /** What players can do once a closure has gone, given whatever else keeps its days closed. */
-function describeOutcome(closure: Closure, { items, today }: Closures, pitches: Pitch[]) {
+function describeOutcome(closure: Closure, { items, today }: Closures, centre: Centre, pitches: Pitch[]) {
+  if (centre.hidden) return 'Players still cannot book, since the centre is hidden.';
   const freed = pitches.filter(({ id, active }) => active && coversPitch(closure, id));
   if (freed.length === 0)
     return 'Players still cannot book, since none of these pitches is open for booking.';
@@ -16,8 +17,14 @@ function describeOutcome(closure: Closure, { items, today }: Closures, pitches: 
   const dates = Array.from({ length: daysBetween(first, closure.toDate) + 1 }, (_, days) =>
     addDays(first, days),
   );
+  const openDates = dates.filter((date) => centre.days[weekdayOf(date) - 1]);
+  if (openDates.length === 0) {
+    const weekdays = new Set(dates.map((date) => `${weekdayName(weekdayOf(date))}s`));
+    return `Players still cannot book, since the centre is closed on ${[...weekdays].join(' and ')}.`;
+  }
+
   const others = items.filter(({ id }) => id !== closure.id);
-  const closedBy = dates.flatMap((date) => {
+  const closedBy = openDates.flatMap((date) => {
     const onTheDay = others.filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate);
     return freed.map(({ id }) => onTheDay.find((other) => coversPitch(other, id)));
   });
@@ -39,9 +46,8 @@ interface Props {
 export function ReopenDialog({ centreId, closure, what }: Props) {
   const { reopen } = useClosureWrites(centreId);
   const [closures, pitches] = [useClosures(centreId).data, usePitches(centreId).data];
-  const outcome = useCentre(centreId)?.hidden
-    ? 'Players still cannot book, since the centre is hidden.'
-    : closures && pitches && describeOutcome(closure, closures, pitches);
+  const centre = useCentre(centreId);
+  const outcome = closures && centre && pitches && describeOutcome(closure, closures, centre, pitches);
   return (
     <ConfirmDialog
       title="Reopen these days?"
