@@ -5,10 +5,6 @@ import type { SeriesHolder } from '../../../types/api/till';
 export const isToldByApp = (reservation: Reservation) =>
   reservation.isToldByApp ?? reservation.customer.userId !== null;
 
-/** With `holders`, of all the bookings that "This and following" reaches. */
-export const isAnyToldByApp = (reservation: Reservation, holders?: SeriesHolder[]) =>
-  holders?.some((one) => one.isToldByApp) ?? isToldByApp(reservation);
-
 /** "Ann has", or "Ann, Bob and Cy have". Empty for nobody. */
 export function namesThat(holders: SeriesHolder[], singular: string, plural: string) {
   const names = holders.map(({ name }) => name);
@@ -17,7 +13,7 @@ export function namesThat(holders: SeriesHolder[], singular: string, plural: str
   return names.length === 0 ? `${last} ${singular}` : `${names.join(', ')} and ${last} ${plural}`;
 }
 
-/** Whom staff must tell themselves. Empty if the app tells everyone. */
+/** Whom staff must tell themselves. `holders` are those of "This and following". Empty for nobody. */
 export function describeUntold(reservation: Reservation, holders: SeriesHolder[] = []) {
   const untold = holders.filter((one) => !one.isToldByApp);
   const who =
