@@ -24,16 +24,16 @@ const ids = sql`any(${sql.placeholder('ids')}::text[])`;
 const selectPlayers = statement('select_players_to_hint', (db) =>
   db.select({ userId: sql<string>`user_id`, matchId: sql<string | null>`match_id` }).from(
     sql`(select user_id, match_id from matches join match_players on match_id = matches.id
-        where booking_id = ${ids} and cancelled_at is null and status = 'joined'
+        where booking_id = ${ids} and status = 'joined'
       union select payer_id, match_id from ledger_entries where booking_id = ${ids} and payer_id is not null) players`,
   ),
 );
 
 type Changed = Pick<BookingRow, 'id' | 'centreId' | 'userId' | 'matchId' | 'paidCents'>;
 
-async function hintPlayers({ tx, hint }: Write, changed: Changed[]) {
-  const ids = changed.filter(({ matchId, paidCents }) => matchId || paidCents > 0).map(({ id }) => id);
-  for (const { userId, matchId } of ids.length > 0 ? await selectPlayers(tx, { ids }) : [])
+/** A cancelled match shows what the centre owes too, though its booking no longer names it. */
+async function hintPlayers({ tx, hint }: Write, ids: string[]) {
+  for (const { userId, matchId } of await selectPlayers(tx, { ids }))
     hint([toUser(userId)], { topic: 'match', id: matchId ?? undefined }, { topic: 'my-matches' });
 }
 
@@ -41,13 +41,10 @@ async function hintPlayers({ tx, hint }: Write, changed: Changed[]) {
 export async function showChanged(w: Write, { centre }: Till, changed: Changed[]) {
   hintDesk(w, centre.id);
   hintBookings(w, changed);
+  const ids = changed.map(({ id }) => id);
   const [, reservations] = await together(
-    hintPlayers(w, changed),
-    readReservations(
-      w.tx,
-      { centre, now: w.now() },
-      changed.map(({ id }) => id),
-    ),
+    hintPlayers(w, ids),
+    readReservations(w.tx, { centre, now: w.now() }, ids),
   );
   return reservations;
 }

@@ -81,11 +81,11 @@ export const newIdempotencyKey = () =>
 function methodsOf(sender: typeof send) {
   const call = <Reply>(request: AxiosRequestConfig) =>
     withTimeout((signal) => sender<Reply>({ ...request, signal }));
-  const exchange = <Reply>([method, url, body = {}, contentType]: Change, key?: string) =>
+  const exchange = <Reply>([method, url, body, contentType]: Change, key?: string) =>
     call<Reply>({
       method,
       url,
-      data: method === 'DELETE' ? undefined : body,
+      data: body ?? (method === 'DELETE' ? undefined : {}),
       headers: { 'Content-Type': contentType, 'Idempotency-Key': key },
     });
   return {

@@ -23,6 +23,8 @@ export const shownOfPlayer = (player: MatchPlayer | undefined): ShownMatchJson =
   playerPaidCents: player?.paidCents,
 });
 
+const OUT_OF_DATE = ['booking_changed', 'not_member'];
+
 /**
  * The subject as the dialog opened on it. It changes only when a write that is passed through `askAgain`
  * is refused as changed, whose message then says how.
@@ -33,7 +35,7 @@ function useShown<Subject>(opened: Subject, url: string) {
     try {
       return await write;
     } catch (error) {
-      if (toFailure(error).code === 'booking_changed') setSubject(await api.get<Subject>(url));
+      if (OUT_OF_DATE.includes(toFailure(error).code)) setSubject(await api.get<Subject>(url));
       throw error;
     }
   }

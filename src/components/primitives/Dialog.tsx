@@ -11,7 +11,7 @@ import { Button } from './Button';
 import { DialogLayer } from './DialogLayer';
 import { FindingOutNotice } from './FindingOutNotice';
 import { Stack } from './layout';
-import { FailureNotice, Notice, OfflineReason } from './Notice';
+import { Notice, OfflineReason } from './Notice';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
 
@@ -54,10 +54,10 @@ export function Sheet({ title, closeLabel, footer, hasUnsavedText = false, child
           </Scroller>
           <Stack gap="xs" style={[styles.footer, { paddingBottom: space.s + insets.bottom }]}>
             {isAsking ? (
-              <>
+              <Stack gap="s">
                 <Notice tone="danger" message="What you typed has not been saved." />
                 <Button preset="secondary" label="Keep editing" onPress={() => setAsking(false)} />
-              </>
+              </Stack>
             ) : (
               footer
             )}
@@ -87,16 +87,18 @@ interface Submission {
 
 /** A sheet that asks one question. Closing it does not call off a write, so it then stops offering "Keep". */
 export function Dialog({ submission, ...props }: DialogProps & { submission: Submission }) {
-  const { isBusy } = submission;
+  const { isBusy, failure } = submission;
+  // In the colour of the button below it, a notice would look like a second button.
+  const refusalTone = props.isDestructive ? 'warning' : 'danger';
   return (
     <Sheet
       title={props.title}
       closeLabel={isBusy ? 'Close' : props.closeLabel}
       hasUnsavedText={props.hasUnsavedText && !isBusy}
       footer={
-        <>
+        <Stack gap="s">
           <FindingOutNotice />
-          <FailureNotice failure={submission.failure} />
+          {failure && <Notice tone={refusalTone} isRefusal message={failure.message} />}
           <Button
             preset={props.isDestructive ? 'danger' : 'primary'}
             label={props.confirmLabel}
@@ -106,7 +108,7 @@ export function Dialog({ submission, ...props }: DialogProps & { submission: Sub
             onPress={submission.submit}
           />
           {!props.isLocal && !isBusy && <OfflineReason />}
-        </>
+        </Stack>
       }
     >
       {Boolean(props.message) && <Text color="muted">{props.message}</Text>}
