@@ -79,7 +79,8 @@ function setPlace(draft: Draft, match: MatchRow, entry: RosterEntry): MatchRow {
 
 function tellOrganiser(draft: Draft, match: MatchRow, type: 'player_joined' | 'player_left', party: Party) {
   const { userId: playerId, guestCount } = party;
-  draft.notices.push({ userId: match.organiserId, type, ...aboutMatch(match), playerId, guestCount });
+  const { organiserId: userId, startAt } = match;
+  draft.notices.push({ userId, type, ...aboutMatch(match), startAt, playerId, guestCount });
 }
 
 /** Puts a party in, and tells the organiser. */

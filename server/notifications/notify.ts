@@ -9,7 +9,8 @@ type AboutMatch = { bookingId: string; matchId: string };
 type AboutPlace = AboutMatch & { playerId: string; guestCount: number };
 
 type Event =
-  | ({ type: 'player_joined' | 'player_left' | 'guests_changed' } & AboutPlace)
+  | ({ type: 'player_joined' | 'player_left'; startAt: Date } & AboutPlace)
+  | ({ type: 'guests_changed' } & AboutPlace)
   | ({ type: 'player_removed' | 'match_cancelled' } & AboutMatch)
   | ({ type: 'place_free' | 'match_available' | 'reminder' | 'short_of_players' } & AboutMatch)
   | ({ type: 'waitlist_joined'; guestCount?: number } & AboutMatch)

@@ -1,8 +1,10 @@
 // One mailbox can cause a player only a few notifications an hour, and so only a few pushes and emails.
 // The rest are held, the latest of each matter alone, until `held.ts` releases those that are still true.
+import { LATE_DROP_OUT_HOURS } from '../../src/types/alert-rules';
 import type { NotificationType } from '../../src/types/api/notifications';
 import { canonicalAddress, withoutTag } from '../auth/address';
 import { fingerprintOf } from '../auth/allowances';
+import { HOUR_MS } from '../time';
 import type { Write } from '../writes/write';
 import { changesPlans } from './relevance';
 
@@ -11,6 +13,7 @@ interface About {
   type: NotificationType;
   bookingId?: string | null;
   playerId?: string | null;
+  startAt?: Date;
 }
 
 /**
@@ -19,11 +22,17 @@ interface About {
  */
 const isRationed = (type: NotificationType) => !changesPlans(type) && type !== 'chat_message';
 
+/** Held for an hour, it could come too late to fill the place, or never. */
+const isLateDropOut = ({ type, startAt }: About, now: Date) =>
+  type === 'player_left' && startAt && startAt.getTime() - now.getTime() <= LATE_DROP_OUT_HOURS * HOUR_MS;
+
 /** What a notification is counted against, if anything. It names neither of the two. */
-export function rationOf({ actor }: Write, { userId, type }: About) {
+export function rationOf({ actor, now }: Write, about: About) {
+  const { userId, type, bookingId } = about;
   if (!actor || actor.id === userId || !isRationed(type)) return null;
   const mailbox = withoutTag(canonicalAddress(actor.email));
-  return fingerprintOf(`notices from ${mailbox} to ${userId}`);
+  const kind = isLateDropOut(about, now()) ? `drop-outs of ${bookingId}` : 'notices';
+  return fingerprintOf(`${kind} from ${mailbox} to ${userId}`);
 }
 
 const OF_A_PLACE: NotificationType[] = ['player_joined', 'player_left', 'guests_changed'];

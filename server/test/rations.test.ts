@@ -254,3 +254,27 @@ test('what was held of a player is dropped once they no longer organise, or are 
   await hoursLater();
   assert.deepEqual(await typesOf(ann), before);
 });
+
+test('a drop-out near kick-off is told at once when the ration is used, but only a few times', async () => {
+  const name = unique();
+  const [centre, organiser, ...twins] = await Promise.all([
+    addCentre(),
+    signIn(),
+    ...[1, 2].map((n) => signIn({ email: `${name}+${n}@example.com` })),
+  ]);
+  await withoutPushes(organiser);
+  const { id, startAt } = await addMatch(organiser, await centre.slot('12:00', 0));
+  setNow(Date.parse(startAt) - 50 * 60_000);
+  const [player] = twins;
+  await player.post(`/matches/${id}/join`, {});
+  await repeat(RATION + 2, (n) => player.put(`/matches/${id}/guests`, { guestCount: 3 + (n % 2) }));
+  await player.post(`/matches/${id}/leave`);
+  const [{ type, payload }] = await listOf(organiser);
+  assert.deepEqual([type, payload.guestCount], ['player_left', 4]);
+
+  await repeat(RATION + 2, async (n) => {
+    await twins[n % 2].post(`/matches/${id}/join`, {});
+    await twins[n % 2].post(`/matches/${id}/leave`);
+  });
+  assert.equal((await noticesOf(organiser, 'player_left')).length, RATION);
+});

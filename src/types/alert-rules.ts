@@ -10,5 +10,7 @@ export const CALENDAR_PAST_DAYS = 90;
 
 /** How many notifications, each with its push and email, one mailbox can cause to another player. */
 export const NOTICES_PER_HOUR = 6;
+/** From this long before kick-off, leaving a match has a ration of its own, which nothing else uses up. */
+export const LATE_DROP_OUT_HOURS = 3;
 /** After so many of its own cancellations, a mailbox cannot book. */
 export const CANCELS_PER_HOUR = 10;
