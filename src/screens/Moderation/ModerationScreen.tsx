@@ -36,23 +36,13 @@ function OpenReports() {
             <AccountCard
               account={account}
               action={
-                <>
-                  <ActionButton
-                    preset="secondary"
-                    isSmall
-                    label="Dismiss"
-                    fullLabel={`Dismiss the report about ${account.displayName}`}
-                    action={() => dismiss(id)}
-                  />
-                  {messageId && (
-                    <RemoveMessageButton
-                      messageId={messageId}
-                      preset="danger"
-                      isSmall
-                      fullLabel={`Remove message: ${account.displayName}`}
-                    />
-                  )}
-                </>
+                <ActionButton
+                  preset="secondary"
+                  isSmall
+                  label="Dismiss"
+                  fullLabel={`Dismiss the report about ${account.displayName}`}
+                  action={() => dismiss(id)}
+                />
               }
             >
               <Stack>
@@ -62,6 +52,14 @@ function OpenReports() {
                 </Hint>
               </Stack>
               {quote && <Notice icon="chat" message={quote} />}
+              {messageId && (
+                <RemoveMessageButton
+                  messageId={messageId}
+                  preset="danger"
+                  isCompact
+                  fullLabel={`Remove message: ${account.displayName}`}
+                />
+              )}
               {quote && messageId === null && <Hint>The chat no longer shows this message.</Hint>}
               {keptUntil && (
                 <Hint>{`The account was deleted. This report is erased in ${plural(daysUntil(keptUntil, now), 'day')}.`}</Hint>

@@ -1,4 +1,5 @@
 import { FriendshipButtons } from '../../components/people/FriendshipButtons';
+import { ReportUnseenDialog } from '../../components/people/ReportDialog';
 import { ShareProfileBar } from '../../components/people/ShareProfileBar';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
@@ -14,6 +15,7 @@ import type { Profile } from '../../types/api/friends';
 import type { ScreenProps } from '../../types/routes';
 import { PlayerCard } from './PlayerCard';
 import { PlayerTools } from './PlayerTools';
+import { ReportButton } from './ReportButton';
 
 function OwnProfile({ profile }: { profile: Profile }) {
   const navigation = useAppNavigation();
@@ -59,10 +61,13 @@ export function PlayerScreen({ route: { params } }: ScreenProps<'Player'>) {
   const query = useProfile(params.userId);
   const isOwn = params.userId === useMe().id;
   const Body = isOwn ? OwnProfile : OtherProfile;
+  const isMalformed = query.error?.code === 'invalid_input';
   return (
     <Screen title={isOwn ? 'Your profile' : 'Player'}>
-      {query.error?.isFinal || query.error?.code === 'invalid_input' ? (
-        <EmptyState title="Player not found" message="This profile is not available." />
+      {query.error?.isFinal || isMalformed ? (
+        <EmptyState title="Player not found" message="This profile is not available.">
+          {!isMalformed && <ReportButton dialog={<ReportUnseenDialog userId={params.userId} />} />}
+        </EmptyState>
       ) : (
         <Loaded query={query}>{(profile) => <Body key={profile.id} profile={profile} />}</Loaded>
       )}

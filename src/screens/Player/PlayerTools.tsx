@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFriendWrites } from '../../hooks/useFriends';
 import type { Profile } from '../../types/api/friends';
 import { BlockDialog } from './BlockDialog';
+import { ReportButton } from './ReportButton';
 
 export function PlayerTools({ profile }: { profile: Profile }) {
   const navigation = useAppNavigation();
@@ -29,12 +30,7 @@ export function PlayerTools({ profile }: { profile: Profile }) {
           }
         />
       )}
-      <DialogButton
-        preset="muted"
-        icon="report"
-        label="Report player"
-        dialog={<ReportDialog player={profile} />}
-      />
+      <ReportButton dialog={<ReportDialog player={profile} />} />
       <DialogButton
         preset="muted"
         icon="block"
