@@ -11,6 +11,8 @@ import { isChangeable, toBooking } from '../bookings/view';
 import { readCentre } from '../centres/centres';
 import { goesWith, lockFollowing } from '../desk/following';
 import { cutShort, lockSeries } from '../desk/series-terms';
+import { requireTicksAsShown } from '../matches/shown';
+import { readMatch } from '../matches/view';
 import { invalidField, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Write } from '../writes/write';
@@ -43,6 +45,9 @@ export async function cancelBooking(
   }
 
   await cancelTogether(w, [id], user.id, isByCentre ? reason : undefined);
+  // Only now is the match locked. A refusal takes the cancellation back.
+  if (row.matchId && shown?.heldCents !== undefined)
+    requireTicksAsShown(await readMatch(w.tx, row.matchId), user.id, shown.heldCents);
   return toBooking(await readBookingAs(w.tx, user, id), now);
 }
 

@@ -113,7 +113,7 @@ export async function leaveMatch(w: Write, user: Me, id: string, shown?: ShownMa
   if (match.organiserId === user.id)
     throw new Refusal('forbidden', 'An organiser cannot leave. Hand the match over, or cancel it.');
   requireNotStarted(match, w.now());
-  requireMatchAsShown(match, shown, user.id);
+  requireMatchAsShown(match, shown, { playerId: user.id, isCaller: true });
   await giveUpPlace(w, match, entry);
 }
 

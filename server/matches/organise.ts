@@ -60,7 +60,7 @@ export const replaceLink = (w: Write, user: Me, id: string) =>
 /** Someone who has just left is removed all the same, so that they cannot come back. */
 export const removePlayer = (w: Write, user: Me, id: string, playerId: string, shown?: ShownMatch) =>
   asOrganiser(w, user, id, async (match) => {
-    requireMatchAsShown(match, shown, playerId);
+    requireMatchAsShown(match, shown, { playerId });
     if (playerId === user.id)
       throw new Refusal('forbidden', 'You cannot remove yourself. Cancel the match instead.');
     if (playerId === match.bookerId)

@@ -233,10 +233,13 @@ test('leaving, removing, handing over and calling off ask again once the match h
   shown = await seen();
   await organiser.put(`${path}/players/${player.id}/paid`, { isPaid: true });
   for (const act of [handOver, callOff]) await assertChanged(act(shown), /ticked/);
-  for (const act of [leave, remove]) await assertChanged(act(own), /has now paid €40.00/);
+  await assertChanged(organiser.call('POST', `/bookings/${match.bookingId}/cancel`, { shown }), /ticked/);
+  await assertChanged(remove(own), /has now paid €40.00/);
+  await assertChanged(leave(own), /^You have now paid €40.00/);
 
   await player.put(`${path}/guests`, { guestCount: 2 });
   await assertChanged(remove({ guestCount: 0 }), /now brings 2 guests/);
+  await assertChanged(leave({ guestCount: 0 }), /^You now bring 2 guests/);
   const after = await organiser.get(path);
   assert.deepEqual([after.status, after.organiserId, after.occupied], ['open', organiser.id, 4]);
 
