@@ -31,6 +31,7 @@ export const selectNotifications = (db: Db) =>
       centreName: centres.name,
       timezone: centres.timezone,
       pitchName: pitches.name,
+      pitchFormat: pitches.format,
     })
     .from(notifications)
     .leftJoin(users, eq(users.id, notifications.playerId))
@@ -59,6 +60,7 @@ function particularsOf(row: Row, timezone: string, startAt: Date) {
     const couldCancel = row.movedAt && row.movedAt < startAt && row.bookerId === row.userId;
     return {
       was: was && { localDate: was.localDate, localStart: was.localStart },
+      pitchFormat: row.pitchFormat,
       deadline: couldCancel ? deadlineIn(row, timezone, startAt) : undefined,
       ...following,
     };

@@ -95,14 +95,17 @@ function bookingCancelled(payload: AboutBooking): Wording {
 
 function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
   const { matchId, localDate, localStart, was } = payload;
-  const hasNewStart = was && (was.localDate !== localDate || was.localStart !== localStart);
+  const before = (old: NonNullable<typeof was>) =>
+    old.localDate === localDate && old.localStart === localStart
+      ? 'Same kick-off as before: the pitch or the length has changed'
+      : `Was ${formatKickOff(old)}`;
   return {
     // Not "your match", as the waiting list hears it too.
     headline: matchId ? 'The centre moved the match' : 'The centre moved your booking',
     details: [
       `Now ${formatDate(localDate)}, ${formatHours(payload)}`,
-      `${payload.pitchName} · ${payload.centreName}`,
-      ...(hasNewStart ? [`Was ${formatKickOff(was)}`] : []),
+      [payload.pitchName, payload.pitchFormat, payload.centreName].filter(Boolean).join(' · '),
+      ...(was ? [before(was)] : []),
       ...andFollowing('moved', payload),
       ...(payload.deadline ? [`Free cancellation ends ${formatDeadline(payload.deadline)}`] : []),
     ],

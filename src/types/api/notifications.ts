@@ -56,6 +56,7 @@ export const Notification = z.discriminatedUnion('type', [
       was: Times.pick({ localDate: true, localStart: true })
         .nullable()
         .describe('The start before this move'),
+      pitchFormat: text.optional().describe('Of the pitch that it is on now'),
       deadline: Deadline.omit({ canCancel: true })
         .optional()
         .describe('For its booker: when free cancellation ends'),
