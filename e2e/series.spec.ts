@@ -24,10 +24,13 @@ test('a regular moves for good, past a week that is not free', async ({ product,
   await app.tap('Move');
   await app.field('Start').fill('20:00');
   await app.role('checkbox', 'This and following').click();
-  await app.tap('Move this and following');
-  await expect(app.text(`${formatDate(addDays(date, 7))}: Pitch A`)).toBeVisible();
+  await expect(app.text(`${formatDate(addDays(date, 7))}: Pitch A (booked)`)).toBeVisible();
+  await expect(app.text(/^Every \w+day at 20:00 on Pitch A\. 3 bookings move\./)).toBeVisible();
+  await expect(app.button('Move this and following')).toBeDisabled();
+  await expect(app.text('Pick another time or pitch')).toHaveCount(0);
   await app.role('checkbox', 'Skip these').click();
   await app.tap('Move this and following');
+  await expect(app.text(/^Moved 3 bookings.* 1 stayed where it was\.$/)).toBeVisible();
   await expect(entry(app, 'Pitch A', '20:00', 'Regular')).toBeVisible();
   expect((await bookingsOf('regular')).map(({ localStart }) => localStart)).toEqual([
     '20:00',
@@ -35,6 +38,42 @@ test('a regular moves for good, past a week that is not free', async ({ product,
     '20:00',
     '20:00',
   ]);
+});
+
+test('a longer league keeps each pitch’s rate, as Move says beforehand', async ({ product, openPhone }) => {
+  const { centre, staff, app, date, bookingsOf } = await openDesk({ product, openPhone });
+  const pitchIds = centre.pitches.slice(0, 2).map(({ id }) => id);
+  await product.admin.patch(`/pitches/${pitchIds[1]}`, { pricePerSlotCents: 12_000 });
+  await reserve(staff, centre, 'League', { pitchIds, repeat: { everyWeeks: 1, until: addDays(date, 7) } });
+  const own = (await bookingsOf('league')).findLast(({ pitchId }) => pitchId === pitchIds[0]);
+  await staff.patch(`/bookings/${own.id}`, { priceCents: 3000 });
+
+  await entry(app, 'Pitch A', '18:00').click();
+  await app.tap('Move');
+  await app.pick('Length', '1 h 15 min');
+  await app.role('checkbox', 'This and following').click();
+  await expect(app.text('1 booking at €100.00, 2 at €150.00. €400.00 will be due.')).toBeVisible();
+  await expect(app.text(/keeps its own price:\s+.*Pitch A · €30\.00/)).toBeVisible();
+  await app.tap('Move this and following');
+  await expect(app.text(/^Moved 4 bookings/)).toBeVisible();
+  const prices = (await bookingsOf('league')).map(({ priceCents }) => priceCents);
+  expect(prices.sort((a, b) => a - b)).toEqual([3000, 10_000, 15_000, 15_000]);
+});
+
+test('Extend asks again after a colleague has cut the series short', async ({ product, openPhone }) => {
+  const { staff, app, date, bookingsOf, bookRegular } = await openDesk({ product, openPhone });
+  await bookRegular();
+  await entry(app, 'Pitch A', '18:00').click();
+  await app.tap('Extend');
+  await app.page.getByLabel('Until').fill(addDays(date, 28));
+  const second = (await bookingsOf('regular'))[1];
+  await staff.post(`/bookings/${second.id}/cancel`, { reason: 'They quit', following: true });
+
+  await app.tap('Extend series');
+  await expect(app.text('This series has been cut short')).toBeVisible();
+  await expect(app.text(`It runs until ${formatDate(addDays(date, 6))}`)).toBeVisible();
+  await app.tap('Extend series');
+  await expect(app.text('Booked Regular: 4 bookings')).toBeVisible();
 });
 
 test('Edit names the week that was changed alone, and keeps it', async ({ product, openPhone }) => {

@@ -51,31 +51,48 @@ export async function relocateBookings(
   hintBookings(w, moved);
 }
 
+type Priced = Changed & Pick<BookingRow, 'priceCents' | 'currency'>;
+
+export interface NewPrice<Booking> {
+  booking: Booking;
+  priceCents: number;
+}
+
+const repricing = updateOfRows(bookings, ['priceCents']);
+
 /** Returns those whose price was another. What was paid stays, so the difference is due or to refund. */
-export async function repriceBookings<Priced extends Changed & Pick<BookingRow, 'priceCents' | 'currency'>>(
-  w: Write,
-  staff: Me,
-  held: Priced[],
-  priceCents: number,
-) {
-  const repriced = held.filter((booking) => booking.priceCents !== priceCents);
+export async function repriceEach<Booking extends Priced>(w: Write, staff: Me, prices: NewPrice<Booking>[]) {
+  const changes = prices.filter(({ booking, priceCents }) => booking.priceCents !== priceCents);
+  const repriced = changes.map(({ booking }) => booking);
   if (repriced.length === 0) return repriced;
-  for (const { currency } of repriced) requirePayable(priceCents, currency, 'priceCents');
+  for (const { booking, priceCents } of changes) requirePayable(priceCents, booking.currency, 'priceCents');
   await recordAdjustments(
     w,
     staff,
-    repriced.map(({ id, priceCents: fromCents }) => ({
-      bookingId: id,
+    changes.map(({ booking, priceCents }) => ({
+      bookingId: booking.id,
       kind: 'price',
-      fromCents,
+      fromCents: booking.priceCents,
       cents: priceCents,
     })),
   );
-  await w.tx.update(bookings).set({ priceCents }).where(isAmong(repriced));
+  await w.tx.execute(repricing(changes.map(({ booking, priceCents }) => ({ id: booking.id, priceCents }))));
   hintDesk(w, only(repriced).centreId);
   hintBookings(w, repriced);
   return repriced;
 }
+
+export const repriceBookings = <Booking extends Priced>(
+  w: Write,
+  staff: Me,
+  held: Booking[],
+  priceCents: number,
+) =>
+  repriceEach(
+    w,
+    staff,
+    held.map((booking) => ({ booking, priceCents })),
+  );
 
 export const hasMark = (booking: Pick<BookingRow, 'isNoShow' | 'isWaived'>, mark: BookingMark) =>
   mark === 'no_show' ? booking.isNoShow : booking.isWaived;

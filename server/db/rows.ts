@@ -21,9 +21,11 @@ export function insertOfRows<Table extends PgTable>(table: Table, keys: readonly
 }
 
 /** Gives each row, found by its `id`, its own values for these keys in one statement. `more` is set on all. */
-export function updateOfRows<Table extends PgTable>(table: Table, keys: readonly KeyOf<Table>[], more: SQL) {
+export function updateOfRows<Table extends PgTable>(table: Table, keys: readonly KeyOf<Table>[], more?: SQL) {
   const changes = columnsOf(table, keys).map(([key, { name }]) => `"${name}" = given."${key}"`);
-  return (rows: { id: string }[]) => sql`update ${table} set ${sql.raw(changes.join())}, ${more}
+  return (
+    rows: { id: string }[],
+  ) => sql`update ${table} set ${sql.raw(changes.join())}${more && sql`, ${more}`}
     from ${givenRows(table, ['id', ...keys], JSON.stringify(rows))} where ${table}.id = given.id`;
 }
 

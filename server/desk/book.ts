@@ -28,7 +28,10 @@ export function freePartOf({ free, clashes }: Plan, skipClashes: boolean) {
   return free;
 }
 
-type Terms = Pick<SeriesRow, 'note' | 'priceCents'> & Holder;
+interface Terms extends Pick<SeriesRow, 'note' | 'priceCents'>, Holder {
+  /** How much of each may lie outside the hours without being a clash. Without it, all that does now. */
+  chosenOutside?: number;
+}
 
 /** Books what was planned while its pitches were locked. Without a price, each gets its own proposal. */
 export async function placePlanned(
@@ -36,7 +39,7 @@ export async function placePlanned(
   staff: Me,
   centre: CentreRow,
   free: Plan['free'],
-  { userId, customerId, gained = [], note, priceCents }: Terms,
+  { userId, customerId, gained = [], note, priceCents, chosenOutside = Infinity }: Terms,
   regular?: SeriesRow | null,
 ) {
   const now = w.now();
@@ -49,7 +52,10 @@ export async function placePlanned(
     }),
   }));
   const holder = { userId, customerId, note, seriesId: regular?.id, createdById: staff.id };
-  const drafts = draftBookings(now, centre, holder, wanted);
+  const drafts = draftBookings(now, centre, holder, wanted).map((draft) => ({
+    ...draft,
+    outsideMinutes: Math.min(draft.outsideMinutes, chosenOutside),
+  }));
   const ids = drafts.map(({ id }) => id);
   const [, reservations] = await together(
     placeBookings(w, drafts),

@@ -1,5 +1,6 @@
 // Takes locked bookings to their new places, on locked pitches.
 import type { Pitch } from '../../src/types/api/centres';
+import type { Quote } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import type { HeldBooking } from '../bookings/access';
 import { adjustBooking, relocateBookings } from '../bookings/change';
@@ -26,24 +27,30 @@ export const isThereAlready = ({ booking, pitch, span }: Target) =>
   span?.start === booking.startAt.getTime() &&
   span.end === booking.endAt.getTime();
 
-export async function freeAmong(tx: Db, centreId: string, targets: Target[]) {
-  const possible = targets.filter((target): target is FreeTarget => !!target.span && target.pitch.active);
-  const spans = new Map(possible.map(({ span }) => [span.start, { ...span, centreId }]));
-  const taken = await readOccupationsOfMany(tx, [...spans.values()]);
-  return withPlaces(possible, taken);
-}
+const inTheWayOf = ({ pitch, span }: FreeTarget, taken: Occupation[]) =>
+  taken.find(({ pitchId, start, end }) => pitchId === pitch.id && start < span.end && span.start < end);
 
 /** One may take the place that another leaves, so each that has to stay can hold up more. */
-function withPlaces(moving: FreeTarget[], taken: Occupation[]): FreeTarget[] {
+function withPlaces(moving: FreeTarget[], taken: Occupation[]) {
   const leavingIds = new Set(moving.map(({ booking }) => booking.id));
   const staying = taken.filter(({ id }) => !leavingIds.has(id));
-  const free = moving.filter(
-    ({ pitch, span }) =>
-      !staying.some(
-        ({ pitchId, start, end }) => pitchId === pitch.id && start < span.end && span.start < end,
-      ),
-  );
-  return free.length === moving.length ? free : withPlaces(free, taken);
+  const free = moving.filter((target) => !inTheWayOf(target, staying));
+  if (free.length < moving.length) return withPlaces(free, taken);
+  return { free, staying };
+}
+
+/** Parts those whose new place is free from those that are left where they are, and says why. */
+export async function sortByRoom(db: Db, centreId: string, targets: Target[]) {
+  const possible = targets.filter((target): target is FreeTarget => !!target.span && target.pitch.active);
+  const spans = new Map(possible.map(({ span }) => [span.start, { ...span, centreId }]));
+  const { free, staying } = withPlaces(possible, await readOccupationsOfMany(db, [...spans.values()]));
+  const clashing = targets.filter((target) => !free.some(({ booking }) => booking === target.booking));
+  const clashes: Quote['clashes'] = clashing.map(({ span, ...target }) => ({
+    pitchId: target.pitch.id,
+    localDate: target.localDate,
+    cause: span ? (inTheWayOf({ ...target, span }, staying)?.kind ?? 'closure') : 'clock_change',
+  }));
+  return { free, left: clashing.map(({ booking }) => booking), clashes };
 }
 
 export async function relocateAndTell(w: Write, staff: Me, centre: CentreRow, targets: FreeTarget[]) {

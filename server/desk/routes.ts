@@ -18,6 +18,7 @@ import {
   SearchQuery,
 } from '../../src/types/api/desk';
 import { DateQuery } from '../../src/types/api/inputs';
+import { MovedReservation, MovePreview, MovePreviewQuery } from '../../src/types/api/move';
 import { CustomerPage, CustomerParams, FollowingBookings } from '../../src/types/api/till';
 import { forStaff, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
@@ -29,13 +30,13 @@ import { readClashes, readDay } from './day';
 import { readFeed } from './feed';
 import { previewFollowing } from './following';
 import { moveBooking } from './move';
+import { previewMove } from './move-plan';
 import { quote } from './plan';
 import { readReservation } from './reservations';
 import { searchBookings, suggestCustomers } from './search';
 import { dismissSeries, extendSeries, listEndingSeries } from './series';
 
 const [ONE, SEVERAL] = [replyWith(Reservation), replyWith(listOf(Reservation))];
-const CHANGED = replyWith(ChangedReservation);
 
 function readingRoutes(api: Api, services: Services) {
   api.get(
@@ -119,6 +120,15 @@ function readingRoutes(api: Api, services: Services) {
     ),
     ({ user, params }) => previewFollowing(services, user, params.id),
   );
+
+  api.get(
+    '/bookings/:id/move-preview',
+    forStaff('The pitches, prices and clashes of moving this and the following bookings, before it is done', {
+      querystring: MovePreviewQuery,
+      response: replyWith(MovePreview),
+    }),
+    (request) => previewMove(services, request, request.params.id, request.query),
+  );
 }
 
 function writingRoutes(api: Api) {
@@ -133,7 +143,7 @@ function writingRoutes(api: Api) {
     '/bookings/:id',
     forStaff('Change a booking’s customer, price or note', {
       body: ReservationChangesBody,
-      response: CHANGED,
+      response: replyWith(ChangedReservation),
     }),
     ({ write, user, params, body }) => write((w) => changeBooking(w, user, params.id, body)),
   );
@@ -142,7 +152,7 @@ function writingRoutes(api: Api) {
     '/bookings/:id/move',
     forStaff('Move a booking and its match, or the rest of its series too', {
       body: MoveBody,
-      response: CHANGED,
+      response: replyWith(MovedReservation),
     }),
     ({ write, user, params, body }) => write((w) => moveBooking(w, user, params.id, body)),
   );

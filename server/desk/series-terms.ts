@@ -104,7 +104,6 @@ export function seriesAfter(row: SeriesRow, first: HeldBooking, to: Move): Serie
   const shift = daysBetween(dateOfWeek(row, week), to.localDate);
   return {
     ...row,
-    ...(to.priceCents !== undefined && { priceCents: to.priceCents, currency: first.currency }),
     pitchIds: row.pitchIds.with(lane, to.pitchId),
     localStart: to.localStart,
     minutes: to.minutes,

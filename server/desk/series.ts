@@ -1,8 +1,10 @@
-import { and, between, desc, eq, exists, isNotNull, not, type SQLWrapper } from 'drizzle-orm';
+import { and, between, desc, eq, exists, isNotNull, not, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import type { Pitch } from '../../src/types/api/centres';
 import type { EndingSeries, Extension, Reservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import { SERIES_WARNING_WEEKS } from '../../src/types/desk-rules';
+import { formatDate } from '../../src/types/phrases';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { isConfirmed } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
@@ -89,14 +91,43 @@ export async function listEndingSeries(
   }));
 }
 
+function requireEndAsShown({ until }: SeriesRow, shownUntil = until) {
+  if (shownUntil === until) return;
+  const how = until < shownUntil ? 'cut short' : 'extended';
+  const message = `This series has been ${how}, and now runs until ${formatDate(until)}. Check it and confirm again.`;
+  throw new Refusal('booking_changed', message, { until });
+}
+
+function requireOpen(pitches: Pitch[]) {
+  const closed = pitches.find(({ active }) => !active);
+  if (closed) {
+    throw new Refusal(
+      'slot_unavailable',
+      `${closed.name} is closed. Close this, open a week on that pitch, and Move it to another with This and following. Then extend.`,
+    );
+  }
+}
+
+/** How far outside the hours staff chose the series' time to be, as its last week at that time records. */
+async function readChosenOutside(db: Db, seriesId: string) {
+  const [last] = await db
+    .select({ outsideMinutes: bookings.outsideMinutes })
+    .from(bookings)
+    .where(and(eq(bookings.seriesId, seriesId), isConfirmed, sql`'time' <> all(${bookings.ownTerms})`))
+    .orderBy(desc(bookings.startAt))
+    .limit(1);
+  return last?.outsideMinutes ?? 0;
+}
+
 /** Asking again for a date that the series already reaches changes nothing. */
 export async function extendSeries(
   w: Write,
   staff: Me,
   id: string,
-  { until, skipClashes }: Extension,
+  asked: Extension,
 ): Promise<Reservation[]> {
   const { tx } = w;
+  const { until, skipClashes } = asked;
   const seen = await readSeries(tx, id);
   requireStaffOf(staff, seen.centreId);
   const { email } = only(await selectCustomer(tx, seen));
@@ -107,8 +138,10 @@ export async function extendSeries(
   if (!customer.name || (await selectStanding(tx, id)).length === 0)
     throw new Refusal('too_late', 'This series was cancelled or its customer erased. Book a new one.');
   if (customer.email !== email || row.pitchIds.join() !== seen.pitchIds.join())
-    return extendSeries(w, staff, id, { until, skipClashes });
+    return extendSeries(w, staff, id, asked);
+  requireEndAsShown(row, asked.shownUntil);
   if (until === row.until) return [];
+  requireOpen(pitches);
 
   const now = w.now();
   const first = nextDateOf(row, todayAt(centre, now));
@@ -117,7 +150,8 @@ export async function extendSeries(
   const lastDate = dates.at(-1) ?? first;
   await changeSeries(tx, id, { until, lastDate, lastWeek: weekOfDate(row, lastDate), isLetGo: false });
   const priceCents = row.currency === centre.currency ? row.priceCents : null;
-  return placePlanned(w, staff, centre, free, { ...row, userId, priceCents }, row);
+  const chosenOutside = await readChosenOutside(tx, id);
+  return placePlanned(w, staff, centre, free, { ...row, userId, priceCents, chosenOutside }, row);
 }
 
 export async function dismissSeries(w: Write, staff: Me, id: string) {

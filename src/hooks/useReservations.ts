@@ -15,6 +15,7 @@ import type {
   ReservationChangesJson,
   ReservationDay,
 } from '../types/api/desk';
+import type { MovedReservation, MovePreview, MovePreviewRequest } from '../types/api/move';
 import type { NewBlockJson } from '../types/api/schedule';
 import type { Hint } from '../types/live';
 import { api, path, type Change } from './api';
@@ -79,6 +80,15 @@ export const useQuote = (centreId: string, request: QuoteRequest | undefined) =>
     gcTime: 0,
   });
 
+export const useMovePreview = ({ id, centreId }: Reservation, request: MovePreviewRequest | undefined) =>
+  useRead({
+    queryKey: ['move-preview', id, request],
+    queryFn: () => api.get<MovePreview>(path`/bookings/${id}/move-preview`, request),
+    meta: deskRules(centreId),
+    enabled: request !== undefined,
+    gcTime: 0,
+  });
+
 export const useKnownCustomers = (centreId: string, q: string | undefined) =>
   useRead({
     queryKey: ['customers', centreId, q],
@@ -128,7 +138,7 @@ export function useDeskWrites() {
         reservation,
       ),
     move: (id: string, to: MoveJson) =>
-      writeBookings<Reservation>('Moving the booking', 'POST', path`/bookings/${id}/move`, to),
+      writeBookings<MovedReservation>('Moving the booking', 'POST', path`/bookings/${id}/move`, to),
     change: (id: string, changes: ReservationChangesJson) =>
       writeBookings('Your change to the booking', 'PATCH', path`/bookings/${id}`, changes),
     extendSeries: (id: string, extension: Extension) =>

@@ -7,7 +7,7 @@ import type { RefusalBody, RefusalCode } from './refusals';
  */
 type FailureCode = RefusalCode | 'unreachable' | 'timeout' | 'undecided' | 'not_done' | 'abandoned';
 
-interface Details extends Pick<RefusalBody, 'message' | 'fields' | 'clashes'> {
+interface Details extends Pick<RefusalBody, 'message' | 'fields' | 'clashes' | 'until'> {
   code: FailureCode;
   isOutcomeUnknown?: boolean;
 }
@@ -17,6 +17,7 @@ export class Failure extends Error {
   readonly code: FailureCode;
   readonly fields: Record<string, string>;
   readonly clashes: NonNullable<RefusalBody['clashes']>;
+  readonly until: RefusalBody['until'];
   /** The request left and was not refused, so the server may have carried it out. */
   readonly isOutcomeUnknown: boolean;
 
@@ -25,6 +26,7 @@ export class Failure extends Error {
     this.code = details.code;
     this.fields = details.fields ?? {};
     this.clashes = details.clashes ?? [];
+    this.until = details.until;
     this.isOutcomeUnknown = details.isOutcomeUnknown ?? false;
   }
 

@@ -46,4 +46,6 @@ export interface RefusalBody {
   endAt?: string;
   /** For the desk's `slot_taken`: what is not free. */
   clashes?: { pitchId: string; localDate: string }[];
+  /** For `booking_changed` on extending: the end of the series as it is now. */
+  until?: string;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { DatePicker } from '../../../components/primitives/DatePicker';
 import { Dialog } from '../../../components/primitives/Dialog';
 import { useFinishDialog } from '../../../hooks/useDialog';
@@ -16,29 +17,33 @@ interface Props {
 }
 
 export function ExtendDialog({ centreId, series }: Props) {
+  const [shownUntil, showUntil] = useState(series.until);
   const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
-  const lastDate = aYearAfter(today ?? series.until);
-  const usual = addDays(series.until, 7 * USUAL_WEEKS);
+  const lastDate = aYearAfter(today ?? shownUntil);
+  const usual = addDays(shownUntil, 7 * USUAL_WEEKS);
   const { extendSeries } = useDeskWrites();
   const finish = useFinishDialog(announceBooked);
   const form = useForm(
     { until: readDate, skipClashes: readTick },
     { until: usual < lastDate ? usual : lastDate, skipClashes: 'false' },
     ({ until, skipClashes }): Promise<void> =>
-      finish(extendSeries(series.id, { until, skipClashes: skipClashes && clashes.length > 0 })),
+      finish(extendSeries(series.id, { until, shownUntil, skipClashes: skipClashes && clashes.length > 0 })),
   );
+  if (form.failure?.until && form.failure.until !== shownUntil) showUntil(form.failure.until);
   const until = form.field('until');
-  const clashes = useRefusedClashes(form.failure, until.value);
+  const clashes = useRefusedClashes(form.failure, [shownUntil, until.value].join());
 
   return (
     <Dialog
       title="Extend this series"
-      message={`It runs until ${formatFullDate(series.until)}. New weeks are booked for its regular customer.`}
+      message={`It runs until ${formatFullDate(shownUntil)}. New weeks are booked for its regular customer.`}
       confirmLabel="Extend series"
       closeLabel="Close"
-      submission={form}
+      submission={
+        clashes.length > 0 && form.failure?.code === 'slot_taken' ? { ...form, failure: undefined } : form
+      }
     >
-      <DatePicker label="Until" min={addDays(series.until, 1)} max={lastDate} {...until} />
+      <DatePicker label="Until" min={addDays(shownUntil, 1)} max={lastDate} {...until} />
       <ClashingDates clashes={clashes} pitches={pitches} skip={asTick(form.field('skipClashes'))} />
     </Dialog>
   );

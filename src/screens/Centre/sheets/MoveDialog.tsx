@@ -1,28 +1,33 @@
 import { useState } from 'react';
 import { DatePicker } from '../../../components/primitives/DatePicker';
 import { Dialog } from '../../../components/primitives/Dialog';
+import { FailureNotice } from '../../../components/primitives/Notice';
 import { Picker } from '../../../components/primitives/Picker';
 import { Toggle } from '../../../components/primitives/Toggle';
 import { showToast } from '../../../contexts/display/toast';
 import { useCentre } from '../../../hooks/useCentres';
 import { useFinishDialog } from '../../../hooks/useDialog';
 import { asTick, readTick, useForm } from '../../../hooks/useForm';
+import { useFollowingBookings } from '../../../hooks/usePayments';
 import { useDeskWrites, useQuote, useReservations } from '../../../hooks/useReservations';
 import { shownOf, useShownReservation } from '../../../hooks/useShown';
 import type { Reservation } from '../../../types/api/desk';
+import type { MovedReservation } from '../../../types/api/move';
 import { readDate } from '../../../types/dates';
 import { aYearAfter } from '../../../types/desk-rules';
-import { scaleMoney } from '../../../types/money';
-import { formatKickOff } from '../../../types/phrases';
+import { resizedPrice } from '../../../types/move-rules';
+import { formatKickOff, plural } from '../../../types/phrases';
 import { priceReader, readClockTime } from '../../../types/readers';
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { calendarDateOf, openingDayOf } from '../days';
-import { ClashingDates, useRefusedClashes } from './ClashingDates';
+import { ClashingDates } from './ClashingDates';
 import { FieldRow, LengthPicker, readNumber, StartField, valueOf } from './fields';
-import { isToldByApp } from './isToldByApp';
+import { describeUntold } from './isToldByApp';
 import { KeptWeeks } from './KeptWeeks';
 import { PriceField } from './money/PriceField';
 import { NightNotice } from './NightNotice';
+import { SeriesMoveNotices } from './SeriesMoveNotices';
+import { pricingOf, useSeriesMove } from './useSeriesMove';
 
 const READERS = {
   pitchId: (value: string) => ({ value }),
@@ -35,10 +40,7 @@ const READERS = {
 
 type Start = Pick<Reservation, 'localDate' | 'localStart'>;
 
-/**
- * The booking's own price. A new length scales it as it does the list price, so an agreed rate is kept.
- * Undefined while the server is being asked.
- */
+/** The booking's own price, scaled to a new length. Undefined while the server is being asked. */
 function useProposedPrice(
   reservation: Reservation,
   pitchId: string,
@@ -50,13 +52,24 @@ function useProposedPrice(
     reservation.centreId,
     isResized && start ? { ...start, pitchIds: [pitchId], minutes, movingId: reservation.id } : undefined,
   );
-  const { priceCents, currency } = reservation;
-  if (!isResized) return priceCents;
+  if (!isResized) return reservation.priceCents;
   if (!quote && !error) return undefined;
-  const quoted = quote?.currency === currency ? quote.items[0] : undefined;
-  return quoted && quote?.movingListCents
-    ? scaleMoney(priceCents, currency, quote.movingListCents, quoted.priceCents)
-    : scaleMoney(priceCents, currency, reservation.minutes, minutes);
+  const quoted = quote?.currency === reservation.currency ? quote.items[0] : undefined;
+  return resizedPrice(
+    reservation,
+    { minutes: reservation.minutes, listCents: quote?.movingListCents },
+    { minutes, listCents: quoted?.priceCents },
+  );
+}
+
+function announceMoved(moved: MovedReservation) {
+  const { movedCount, kept, pitchName } = moved;
+  const place = `${pitchName}, ${formatKickOff(moved)}`;
+  if (movedCount <= 1 && kept.length === 0) return showToast(`Moved to ${place}.`);
+  const stayed = plural(kept.length, 'stayed where it was', 'stayed where they were');
+  showToast(
+    `Moved ${plural(movedCount, 'booking')}, the first to ${place}.${kept.length > 0 ? ` ${stayed}.` : ''}`,
+  );
 }
 
 export function MoveDialog({ reservation: opened }: { reservation: Reservation }) {
@@ -65,11 +78,11 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
   const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
   const centre = useCentre(centreId) ?? { days: [] };
   const { move } = useDeskWrites();
-  const finish = useFinishDialog((moved: Reservation) =>
-    showToast(`Moved to ${moved.pitchName}, ${formatKickOff(moved)}.`),
-  );
+  const finish = useFinishDialog(announceMoved);
   // The form's length asks for a quote, whose price comes back round to the form.
   const [proposedCents, propose] = useState(priceCents);
+  // So do the clashes, since only those that are shown may be skipped.
+  const [hasClashes, noteClashes] = useState(false);
   const form = useForm(
     { ...READERS, priceCents: priceReader(currency) },
     {
@@ -81,15 +94,14 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
       following: 'false',
       skipClashes: 'false',
     },
-    (to): Promise<void> =>
+    (to, changes): Promise<void> =>
       finish(
         askAgain(
           move(id, {
             ...to,
             localDate: calendarDateOf(centre, to.localDate, to.localStart),
-            // Otherwise each of the following keeps its own.
-            priceCents: to.priceCents === priceCents ? undefined : to.priceCents,
-            skipClashes: to.skipClashes && clashes.length > 0,
+            ...pricingOf(reservation, to.following, to.priceCents, 'priceCents' in changes),
+            skipClashes: to.skipClashes && hasClashes,
             // What is paid is shown live.
             shown: { ...shownOf(reservation), paidCents: undefined },
           }),
@@ -105,16 +117,23 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
   if (proposal !== undefined && proposal !== proposedCents) propose(proposal);
 
   const following = asTick(form.field('following'));
-  const clashes = useRefusedClashes(
-    form.failure,
-    [typed('pitchId'), page, time, typed('minutes'), following.isOn].join(),
+  const price = form.field('priceCents');
+  const cents = valueOf(priceReader(currency), price.value);
+  const pricing = pricingOf(reservation, following.isOn, cents, form.hasEdited('priceCents'));
+  const { preview, clashes, isKnown, failure } = useSeriesMove(
+    reservation,
+    following.isOn && start
+      ? { ...start, ...pricing, pitchId: typed('pitchId'), minutes: Number(typed('minutes')) }
+      : undefined,
   );
+  if (hasClashes !== clashes.length > 0) noteClashes(!hasClashes);
+  const skip = asTick(form.field('skipClashes'));
   const isOwnPlaceFree = !clashes.some(
     (one) => one.localDate === start?.localDate && one.pitchId === typed('pitchId'),
   );
-  const told = isToldByApp(reservation)
-    ? 'Everyone in it is told.'
-    : 'This customer has no account, so tell them yourself.';
+  const isHeldUp = hasClashes && !(isOwnPlaceFree && skip.isOn);
+  const holders = useFollowingBookings(reservation, following.isOn).data?.holdersInMove;
+  const told = describeUntold(reservation, following.isOn ? holders : undefined) || 'Everyone in it is told.';
   const options = pitches
     .filter((pitch) => pitch.active || pitch.id === pitchId)
     .map((pitch) => ({ value: pitch.id, label: pitch.name }));
@@ -124,8 +143,8 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
       message={`It keeps its payments${reservation.matchId ? ' and its match' : ''}. A new length proposes a new price. ${told}`}
       confirmLabel={following.isOn ? 'Move this and following' : 'Move booking'}
       closeLabel="Close"
-      isDisabled={proposal === undefined || !reservation.isChangeable}
-      submission={form}
+      isDisabled={proposal === undefined || !reservation.isChangeable || !isKnown || isHeldUp}
+      submission={isHeldUp ? { ...form, failure: undefined } : form}
     >
       <FieldRow minWidth={150}>
         <Picker label="Pitch" options={options} {...form.field('pitchId')} />
@@ -139,7 +158,8 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
       <PriceField
         reservation={reservation}
         following={following.isOn ? 'move' : undefined}
-        {...form.field('priceCents')}
+        movedPrices={preview?.prices}
+        {...price}
       />
       {series && (
         <Toggle
@@ -154,15 +174,20 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
       )}
       {following.isOn && (
         <>
+          {preview && series && start && (
+            <SeriesMoveNotices
+              preview={preview}
+              pitches={pitches}
+              everyWeeks={series.everyWeeks}
+              start={start}
+            />
+          )}
+          <FailureNotice failure={failure} />
           <KeptWeeks reservation={reservation} of="keptInMove" />
           <ClashingDates
             clashes={clashes}
             pitches={pitches}
-            skip={
-              isOwnPlaceFree
-                ? { hint: 'They stay where they are.', ...asTick(form.field('skipClashes')) }
-                : undefined
-            }
+            skip={isOwnPlaceFree ? { hint: 'They stay where they are.', ...skip } : undefined}
           />
         </>
       )}

@@ -3,10 +3,11 @@ import type { FieldState } from '../../../../hooks/useForm';
 import { useFollowingBookings } from '../../../../hooks/usePayments';
 import { useReservation } from '../../../../hooks/useReservations';
 import type { Reservation } from '../../../../types/api/desk';
-import type { FollowingBookings } from '../../../../types/api/till';
-import { formatMoney, sumOf } from '../../../../types/money';
+import type { MovePreview } from '../../../../types/api/move';
+import { formatMoney, sumsByCurrency } from '../../../../types/money';
 import { plural } from '../../../../types/phrases';
 import { priceReader } from '../../../../types/readers';
+import { formatAmounts } from '../../wording';
 import { valueOf } from '../fields';
 
 function describeRepricing({ priceCents, paidCents, isWaived, currency }: Reservation, newCents: number) {
@@ -17,21 +18,24 @@ function describeRepricing({ priceCents, paidCents, isWaived, currency }: Reserv
   return `${was} ${newCents > paidCents ? money(newCents - paidCents) : 'Nothing'} will be due.`;
 }
 
-function describeSeriesRepricing(
-  repriced: FollowingBookings['repriced'],
-  currency: string,
-  newCents: number,
-) {
-  const money = (cents: number) => formatMoney(cents, currency);
-  const toRefund = sumOf(repriced, ({ paidCents }) => Math.max(0, paidCents - newCents));
-  const due = sumOf(repriced, ({ paidCents, isWaived }) =>
-    isWaived ? 0 : Math.max(0, newCents - paidCents),
+function describeSeriesRepricing(prices: MovePreview['prices']) {
+  if (prices.length === 0) return undefined;
+  const amounts = prices.map(({ priceCents, currency }) => formatMoney(priceCents, currency));
+  const groups = [...new Set(amounts)].map((amount, index) => {
+    const count = amounts.filter((other) => other === amount).length;
+    return `${index === 0 ? plural(count, 'booking') : count} at ${amount}`;
+  });
+  const toRefund = formatAmounts(
+    sumsByCurrency(prices, (one) => Math.max(0, one.paidCents - one.priceCents)),
+  );
+  const due = formatAmounts(
+    sumsByCurrency(prices, (one) => (one.isWaived ? 0 : Math.max(0, one.priceCents - one.paidCents))),
   );
   return [
-    `${plural(repriced.length, 'booking')} at ${money(newCents)}.`,
-    toRefund > 0 && `${money(toRefund)} will be to refund.`,
-    due > 0 && `${money(due)} will be due.`,
-    toRefund + due === 0 && 'Nothing will be due.',
+    `${groups.join(', ')}.`,
+    toRefund && `${toRefund} will be to refund.`,
+    due && `${due} will be due.`,
+    !toRefund && !due && 'Nothing will be due.',
   ]
     .filter(Boolean)
     .join(' ');
@@ -41,25 +45,27 @@ interface Props extends FieldState {
   reservation: Reservation;
   /** The step in which the price is for the rest of its series too. */
   following?: 'edit' | 'move';
+  /** What that move would make of the prices. */
+  movedPrices?: MovePreview['prices'];
 }
 
 /** A booking's price, which says what a change of it leaves to pay or to refund. */
-export function PriceField({ reservation: tapped, following, ...field }: Props) {
+export function PriceField({ reservation: tapped, following, movedPrices = [], ...field }: Props) {
   const reservation = useReservation(tapped);
-  const cents = valueOf(priceReader(tapped.currency), field.value);
-  const preview = useFollowingBookings(tapped, following !== undefined).data;
-  const repriced = preview?.[following === 'move' ? 'repricedInMove' : 'repriced'];
-  const passesOnPrice =
-    following && preview?.[following === 'move' ? 'passesPriceInMove' : 'passesPriceInEdit'];
-  const isChanged = cents !== tapped.priceCents;
-  const describe = (newCents: number) =>
-    following
-      ? repriced && describeSeriesRepricing(repriced, tapped.currency, newCents)
-      : describeRepricing(reservation, newCents);
+  const { currency } = tapped;
+  const cents = valueOf(priceReader(currency), field.value);
+  const inEdit = useFollowingBookings(tapped, following === 'edit').data;
+  function describe(priceCents: number) {
+    const isChanged = priceCents !== tapped.priceCents;
+    if (following === 'move') return describeSeriesRepricing(movedPrices);
+    if (!following) return isChanged ? describeRepricing(reservation, priceCents) : undefined;
+    const repriced = inEdit && (isChanged || inEdit.passesPriceInEdit) ? inEdit.repriced : [];
+    return describeSeriesRepricing(repriced.map((one) => ({ ...one, priceCents, currency })));
+  }
   return (
     <Field
       label={`Price, in ${tapped.currency}`}
-      hint={cents !== undefined && (isChanged || passesOnPrice) ? describe(cents) : undefined}
+      hint={cents === undefined ? undefined : describe(cents)}
       inputMode="decimal"
       selectTextOnFocus
       {...field}
