@@ -76,6 +76,16 @@ test('Extend asks again after a colleague has cut the series short', async ({ pr
   await expect(app.text('Booked Regular: 4 bookings')).toBeVisible();
 });
 
+test('Extend says that its weeks are outside the hours', async ({ product, openPhone }) => {
+  const { centre, app, bookRegular } = await openDesk({ product, openPhone });
+  await bookRegular();
+  await product.admin.patch(`/centres/${centre.id}`, { closeTime: '18:00' });
+  await entry(app, 'Pitch A', '18:00').click();
+  await app.tap('Extend');
+  await app.tap('Extend series');
+  await expect(app.text(/^Booked Regular: 10 bookings, but outside opening hours/)).toBeVisible();
+});
+
 test('Edit names the week that was changed alone, and keeps it', async ({ product, openPhone }) => {
   const { staff, app, date, bookingsOf, bookRegular } = await openDesk({ product, openPhone });
   const first = await bookRegular();

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { DatePicker } from '../../../components/primitives/DatePicker';
 import { Dialog } from '../../../components/primitives/Dialog';
+import { showToast } from '../../../contexts/display/toast';
 import { useFinishDialog } from '../../../hooks/useDialog';
 import { asTick, readTick, useForm } from '../../../hooks/useForm';
 import { useDeskWrites, useReservations } from '../../../hooks/useReservations';
+import type { List } from '../../../types/api/common';
 import type { Reservation } from '../../../types/api/desk';
 import { addDays, readDate } from '../../../types/dates';
 import { aYearAfter } from '../../../types/desk-rules';
+import { plural } from '../../../types/phrases';
 import { formatFullDate } from '../wording';
 import { ClashingDates, useRefusedClashes } from './ClashingDates';
 import { announceBooked, USUAL_WEEKS } from './useNewBooking';
@@ -16,13 +19,20 @@ interface Props {
   series: NonNullable<Reservation['series']>;
 }
 
+function announceExtended({ items }: List<Reservation>) {
+  const outside = items.find(({ clash }) => clash === 'outside_hours');
+  if (!outside) return announceBooked({ items });
+  const booked = `Booked ${outside.customer.name}: ${plural(items.length, 'booking')}`;
+  showToast(`${booked}, but outside opening hours. Review the clashes in the diary.`);
+}
+
 export function ExtendDialog({ centreId, series }: Props) {
   const [shownUntil, showUntil] = useState(series.until);
   const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
   const lastDate = aYearAfter(today ?? shownUntil);
   const usual = addDays(shownUntil, 7 * USUAL_WEEKS);
   const { extendSeries } = useDeskWrites();
-  const finish = useFinishDialog(announceBooked);
+  const finish = useFinishDialog(announceExtended);
   const form = useForm(
     { until: readDate, skipClashes: readTick },
     { until: usual < lastDate ? usual : lastDate, skipClashes: 'false' },
@@ -32,6 +42,8 @@ export function ExtendDialog({ centreId, series }: Props) {
   if (form.failure?.until && form.failure.until !== shownUntil) showUntil(form.failure.until);
   const until = form.field('until');
   const clashes = useRefusedClashes(form.failure, [shownUntil, until.value].join());
+  const skip = asTick(form.field('skipClashes'));
+  const isSkipOffered = form.failure?.code === 'slot_taken' && clashes.length > 0 && !skip.isOn;
 
   return (
     <Dialog
@@ -39,12 +51,10 @@ export function ExtendDialog({ centreId, series }: Props) {
       message={`It runs until ${formatFullDate(shownUntil)}. New weeks are booked for its regular customer.`}
       confirmLabel="Extend series"
       closeLabel="Close"
-      submission={
-        clashes.length > 0 && form.failure?.code === 'slot_taken' ? { ...form, failure: undefined } : form
-      }
+      submission={isSkipOffered ? { ...form, failure: undefined } : form}
     >
       <DatePicker label="Until" min={addDays(shownUntil, 1)} max={lastDate} {...until} />
-      <ClashingDates clashes={clashes} pitches={pitches} skip={asTick(form.field('skipClashes'))} />
+      <ClashingDates clashes={clashes} pitches={pitches} skip={skip} />
     </Dialog>
   );
 }
