@@ -64,7 +64,7 @@ test('a sheet stays open when its row leaves Takings, To refund or a customer’
   await expect(figure(app, 'Fee: €80.00')).toBeVisible();
 
   await app.tap('Customer');
-  const first = await bookWeeks(3, { localStart: '10:00' }, 'Caller 2');
+  const first = await bookWeeks(3, { localStart: '10:00', customerId: cancelled.customer.id }, 'Caller 2');
   await app.tap(/^Weekly · 3 bookings/);
   await staff.post(`/bookings/${first.id}/cancel`, { reason: 'Roof leak', following: true });
   await expect(app.page.getByText('3 cancelled bookings')).toBeAttached();
@@ -103,8 +103,8 @@ test('a new length scales an agreed price, and gives the list price to a booking
 
 test('erasing a customer first says what is to refund and due', async ({ desk }) => {
   const { app, centre, staff, book, open } = desk;
-  await leaveToRefund(staff, centre, 'Caller 1', { localStart: '10:00' });
-  await book({ priceCents: 5000 });
+  const { customer } = await leaveToRefund(staff, centre, 'Caller 1', { localStart: '10:00' });
+  await book({ priceCents: 5000, customerId: customer.id });
   await open('Erase customer');
   await expect(app.text('€80.00 is to refund. €50.00 is due on coming bookings.')).toBeVisible();
   await app.tap('Erase details');
