@@ -17,7 +17,7 @@ test('a player says when they can play, and takes it back', async () => {
     { localDate: dates[3], localStart: '18:00', localEnd: '22:00', centreIds: [centre.id] },
   ]);
   await app.tap(/^Remove /);
-  await app.waitFor(() => expect(app.screen.queryByText('Looking for a match on')).toBeNull());
+  await app.stopSeeing('Looking for a match on');
   expect((await player.get('/me/availability')).items).toEqual([]);
 });
 

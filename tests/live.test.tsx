@@ -70,5 +70,5 @@ test.each([
   await restarted.see(arrives ? 'Booked' : 'No matches yet');
   expect((await player.get('/me/bookings')).items).toHaveLength(arrives ? 1 : 0);
   await restarted.tap('Dismiss');
-  await restarted.waitFor(() => expect(restarted.screen.queryByText(news)).toBeNull());
+  await restarted.stopSeeing(news);
 });

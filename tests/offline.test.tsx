@@ -29,7 +29,7 @@ test('a cold start in airplane mode, two days later, is signed in with its lists
 
   clock.mockRestore();
   setNetwork(true);
-  await app.waitFor(() => expect(app.screen.queryByText(BANNER)).toBeNull());
+  await app.stopSeeing(BANNER);
   await app.tap('Cancel booking');
   await app.tap('Yes, cancel booking');
   await app.see('This booking was cancelled.');

@@ -84,7 +84,7 @@ test('permission is asked after the first booking, with the reason first', async
   await app.see(/when a player joins/);
   expect(oneSignal.prompts).toBe(0);
   await app.tap('Continue');
-  await app.waitFor(() => expect(app.screen.queryByText(OFFER)).toBeNull());
+  await app.stopSeeing(OFFER);
   expect(oneSignal).toMatchObject({ prompts: 1, permission: 'granted' });
 });
 
@@ -110,7 +110,7 @@ test('it is offered once after a join; then Settings asks, and leads to the phon
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(oneSignal.prompts).toBe(1);
   oneSignal.setPermission('granted');
-  await app.waitFor(() => expect(app.screen.queryByText(/Notifications are off/)).toBeNull());
+  await app.stopSeeing(/Notifications are off/);
 });
 
 test('a tap opens its match from a cold start, and Back leads Home', async () => {

@@ -60,6 +60,8 @@ export function launch() {
     askForCode,
     enterCode,
     see: (text) => screen.findByText(text),
+    // A count, since printing an element for each failed try can starve the app.
+    stopSeeing: (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0)),
     tab: async (name) => fireEvent.press(await screen.findByText(name)),
     isDisabled: (name) => screen.queryByRole('button', { name, disabled: true }) !== null,
     async signIn({ email }) {
