@@ -15,6 +15,6 @@ test('a move that keeps the kick-off says so, and names the format of the pitch'
   const [notice] = await noticesOf(player, 'booking_moved');
   assert.deepEqual(wordingOf(notice).details.slice(1, 3), [
     `${name} · ${format} · ${booking.centreName}`,
-    'Same kick-off as before: the pitch or the length has changed',
+    'Same kick-off as before',
   ]);
 });

@@ -97,7 +97,7 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
   const { matchId, localDate, localStart, was } = payload;
   const before = (old: NonNullable<typeof was>) =>
     old.localDate === localDate && old.localStart === localStart
-      ? 'Same kick-off as before: the pitch or the length has changed'
+      ? 'Same kick-off as before'
       : `Was ${formatKickOff(old)}`;
   return {
     // Not "your match", as the waiting list hears it too.

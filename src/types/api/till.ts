@@ -110,11 +110,9 @@ export const FollowingBookings = z.object({
   repriced: Repriced.describe(
     'Those that a new price would reach: played weeks too, and only in this booking’s currency',
   ),
-  repricedInMove: Repriced.describe('The same for the price of a move'),
   passesPriceInEdit: z
     .boolean()
     .describe('Its price was set alone, so a change with `following` passes it on'),
-  passesPriceInMove: z.boolean().describe('Its time was too, so a move with `following` does the same'),
   keptInEdit: z.array(KeptBooking).describe('Given a customer, price or note alone, so a change leaves them'),
   keptInMove: z.array(KeptBooking).describe('Given a time or a customer alone, so a move leaves them'),
   holders: z.array(SeriesHolder).describe('Whose the bookings are that it would cancel'),
