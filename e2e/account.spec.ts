@@ -208,7 +208,7 @@ test('the web build is compressed, cached by its hash, and under a content secur
     '/assets/',
     '/assets/%00',
     '/assets/..%2f..%2fserver/main.js',
-    '/%ff',
+    '/assets/%ff',
   ]) {
     expect([400, 404], path).toContain((await request.get(product.url + path)).status());
   }
