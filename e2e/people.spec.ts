@@ -108,13 +108,16 @@ test('a member invites several at once, one refusal stops no other, and a declin
   await player.post(`/matches/${match.id}/join`, { shareCode: match.shareCode });
   const friends = await times(3, (index) => product.signIn({ displayName: `Sample Friend ${index}` }));
   for (const friend of friends) await befriend(player, friend);
-  await organiser.put(`/me/blocked/${friends[0].id}`);
   const [app, invited] = await Promise.all([openPhone(player), openPhone(friends[1])]);
 
   await app.tap(/Joined/);
   await app.tap('Invite friends');
   for (const { displayName } of friends) await app.role('checkbox', displayName).click();
+  // A block that the list knows of would take the friend's checkbox away.
+  const release = await holdRequests(app, '**/api/matches/*/invites');
   await app.tap('Invite 3 friends');
+  await organiser.put(`/me/blocked/${friends[0].id}`);
+  release();
   await expect(app.text('You invited 2 friends.')).toBeVisible();
   await expect(app.text('Sample Friend 0 cannot be invited to this match.')).toBeVisible();
   await app.tap('Back');
