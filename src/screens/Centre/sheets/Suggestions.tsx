@@ -54,7 +54,8 @@ export function Suggestions({ centreId, name, phone, onChoose }: Props) {
             onPress={() => onChoose(customer)}
             style={[styles.customer, { backgroundColor: colors.accentSoft }]}
           >
-            <Text preset="label">{customer.name}</Text>
+            {/* The space keeps the two lines apart for voice control, which reads them as one. */}
+            <Text preset="label">{`${customer.name} `}</Text>
             {detail !== '' && (
               <Text preset="small" color={customer.noShows > 0 ? 'danger' : 'muted'}>
                 {detail}
