@@ -13,8 +13,8 @@ import { ColorSchemeProvider } from './src/contexts/display/ColorSchemeProvider'
 import { useIsTooOld } from './src/contexts/network/appVersion';
 import { watchConnectivity } from './src/contexts/network/connectivity';
 import { useRestoredSession } from './src/contexts/session/session';
-import { useUnfinishedWrites } from './src/hooks/findOut';
-import { usePush } from './src/hooks/usePush';
+import { useUnfinishedWrites } from './src/hooks/api/findOut';
+import { usePush } from './src/hooks/notifications/usePush';
 import { useIncomingLinks } from './src/navigation/destination';
 import { openPush } from './src/navigation/pushTaps';
 import { RootNavigator } from './src/navigation/RootNavigator';

@@ -17,24 +17,33 @@ const ABOVE = {
 /** The server's folders, from the top. Each imports only from those after it. */
 const SERVER_LADDER = [
   'local',
-  'flows',
+  'routes',
+  'upgrades',
+  'accounts',
+  'sign-in',
+  'centre-changes',
+  'cancellations',
   'reports',
   'till',
   'desk',
+  'customers',
   'calendar',
   'reminders',
   'chat',
-  'invites',
+  'inviting',
   'matches',
+  'invites',
   'availability',
   'friends',
   'moderation',
   'bookings',
   'ledger',
   'schedule',
+  'staff',
   'centres',
   'notifications',
-  'sign-in',
+  'search-index',
+  'photos',
   'users',
   'writes',
   'live',
@@ -44,7 +53,16 @@ const SERVER_LADDER = [
   'db',
   'providers',
 ];
-const SERVER_COMMON = ['lists', 'loopback', 'refusal', 'services', 'settings', 'startup-error', 'time'];
+const SERVER_COMMON = [
+  'folding',
+  'lists',
+  'loopback',
+  'refusal',
+  'services',
+  'settings',
+  'startup-error',
+  'time',
+];
 const ONLY_TYPES_OF_APP = {
   regex: '/src/(?!types/)',
   message: 'The server shares only src/types with the app.',
@@ -71,7 +89,9 @@ const layers = Object.entries(ABOVE).map(([layer, above]) =>
             allowTypeImports: true,
             message: 'It would put zod in the app.',
           },
-      ...(layer === 'hooks' ? [] : [{ regex: '^axios$|/hooks/api$', message: 'Only hooks call the API.' }]),
+      ...(layer === 'hooks'
+        ? []
+        : [{ regex: '^axios$|/hooks/api/client$', message: 'Only hooks call the API.' }]),
     ],
   ),
 );

@@ -1,5 +1,5 @@
 // What staff and players are told as a centre's details, prices and closures change.
-import { weekdayName, weekdayOf, WEEKDAYS } from '../src/types/hours-rules';
+import { weekdayName, weekdayOf, WEEKDAYS } from '../src/types/rules/hours';
 import { reserve } from './support/desk';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';

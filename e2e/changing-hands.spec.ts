@@ -1,5 +1,5 @@
-import { addDays } from '../src/types/dates';
-import { formatDate } from '../src/types/phrases';
+import { addDays } from '../src/types/rules/dates';
+import { formatDate } from '../src/types/wording/phrases';
 import { entry, reserve, tapFreeTime } from './support/desk';
 import { test as base, expect } from './support/fixtures';
 

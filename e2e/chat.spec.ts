@@ -1,6 +1,6 @@
 import { addMatch, times } from '../server/test/support/client';
-import { MESSAGES_PER_MINUTE } from '../src/types/limits';
-import { formatDate } from '../src/types/phrases';
+import { MESSAGES_PER_MINUTE } from '../src/types/rules/limits';
+import { formatDate } from '../src/types/wording/phrases';
 import { expect, test } from './support/fixtures';
 import { lossyNetwork } from './support/lossy';
 import { holdRequests, rewriteReplies, setUp } from './support/scenes';

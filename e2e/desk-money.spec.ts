@@ -1,6 +1,6 @@
 // What the desk's lists and sheets say and do while the money changes under them.
-import { addDays } from '../src/types/dates';
-import { formatDate } from '../src/types/phrases';
+import { addDays } from '../src/types/rules/dates';
+import { formatDate } from '../src/types/wording/phrases';
 import { figure } from './support/books';
 import { DESK_SIZE, entry, reserve } from './support/desk';
 import { test as base, expect } from './support/fixtures';

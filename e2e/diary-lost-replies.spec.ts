@@ -1,5 +1,5 @@
 // The desk's writes, over a network that loses first the request and then the reply.
-import { addDays } from '../src/types/dates';
+import { addDays } from '../src/types/rules/dates';
 import { entry, openDiary, reserve, tapFreeTime } from './support/desk';
 import { expect } from './support/fixtures';
 import { count, losingBoth, test } from './support/lost-replies';

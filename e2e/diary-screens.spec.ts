@@ -1,4 +1,4 @@
-import { addDays } from '../src/types/dates';
+import { addDays } from '../src/types/rules/dates';
 import { entry, reserve, tapFreeTime } from './support/desk';
 import { test } from './support/fixtures';
 import { DESK_LOOKS, inspector, LOOKS } from './support/looks';

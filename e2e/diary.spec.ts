@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addMatch } from '../server/test/support/client';
-import { addDays } from '../src/types/dates';
-import { formatDate } from '../src/types/phrases';
+import { addDays } from '../src/types/rules/dates';
+import { formatDate } from '../src/types/wording/phrases';
 import { DESK_SIZE, entry, reserve, tapFreeTime } from './support/desk';
 import { test as base, expect } from './support/fixtures';
 

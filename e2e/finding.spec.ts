@@ -1,6 +1,6 @@
 import { addMatch, times } from '../server/test/support/client';
 import { aPhoto } from '../server/test/support/photos';
-import { formatDate } from '../src/types/phrases';
+import { formatDate } from '../src/types/wording/phrases';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
 import { setUp } from './support/scenes';

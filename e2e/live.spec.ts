@@ -3,7 +3,7 @@ import { addMatch, PARIS, unique } from '../server/test/support/client';
 import { startLocalProduct } from '../server/test/support/local-product';
 import { createDatabase, startCluster } from '../server/test/support/postgres-cluster';
 import { FROM_BUILD } from '../server/test/support/process';
-import { CLOSED_UNAUTHENTICATED, HEARTBEAT_MS } from '../src/types/live';
+import { CLOSED_UNAUTHENTICATED, HEARTBEAT_MS } from '../src/types/protocol/live';
 import { test as base, expect } from './support/fixtures';
 import { cardAt } from './support/scenes';
 import { tapSocket } from './support/socket';

@@ -1,6 +1,6 @@
 // Money on one booking, as the desk takes, corrects and refunds it.
 import { addMatch } from '../server/test/support/client';
-import { addDays } from '../src/types/dates';
+import { addDays } from '../src/types/rules/dates';
 import { entry, reserve } from './support/desk';
 import { test as base, expect } from './support/fixtures';
 import { DESK_LOOKS, inspector, LOOKS } from './support/looks';

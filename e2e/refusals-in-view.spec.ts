@@ -1,4 +1,4 @@
-import { addDays } from '../src/types/dates';
+import { addDays } from '../src/types/rules/dates';
 import { reserve, tapFreeTime } from './support/desk';
 import { expect, test } from './support/fixtures';
 

@@ -1,6 +1,6 @@
 // What the app says when a request fails, and for how long.
 import { addMatch } from '../server/test/support/client';
-import { formatKickOff } from '../src/types/phrases';
+import { formatKickOff } from '../src/types/wording/phrases';
 import { expect } from './support/fixtures';
 import { lossyNetwork } from './support/lossy';
 import { FINDING_OUT, NOT_DONE, test } from './support/lost-replies';

@@ -1,5 +1,5 @@
 import { addMatch, times } from '../server/test/support/client';
-import { formatKickOff } from '../src/types/phrases';
+import { formatKickOff } from '../src/types/wording/phrases';
 import { expect } from './support/fixtures';
 import { loseAndRecover } from './support/lost-replies';
 import { setUp } from './support/scenes';

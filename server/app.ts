@@ -2,19 +2,7 @@ import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { guardRoutes } from './auth/access';
 import { callerReader } from './auth/callers';
-import { availabilityRoutes } from './availability/routes';
-import { bookingRoutes } from './bookings/routes';
-import { calendarRoutes } from './calendar/routes';
-import { centreRoutes } from './centres/routes';
-import { staffRoutes } from './centres/staff-routes';
-import { chatRoutes } from './chat/routes';
-import { tencentRoutes } from './chat/tencent-routes';
 import { ANSWER_WITHIN_MS } from './db/deadline';
-import { centreFlowRoutes } from './flows/centre-routes';
-import { matchFlowRoutes } from './flows/match-routes';
-import { peopleFlowRoutes } from './flows/people-routes';
-import { deskRoutes } from './flows/routes';
-import { friendRoutes } from './friends/routes';
 import type { Api } from './http/api';
 import { refuseOldApps } from './http/app-version';
 import { endAtBrokenEscape } from './http/broken-escapes';
@@ -23,49 +11,14 @@ import { errorHandler, MAX_BODY_KB, refuseUnknownAddress } from './http/errors';
 import { loggerOptions, logRequests } from './http/logging';
 import { dropForwardedPorts } from './http/proxies';
 import { applySchemas } from './http/schemas';
-import { systemRoutes } from './http/system-routes';
 import { answerWithin } from './http/timeout';
 import { serveSite } from './http/web';
-import { inviteRoutes } from './invites/routes';
-import { serveLive } from './live/routes';
-import { previewRoutes, serveLinkPages } from './matches/preview-routes';
-import { matchRoutes } from './matches/routes';
-import { moderationRoutes } from './moderation/routes';
-import { notificationRoutes } from './notifications/routes';
+import { serveLive } from './live/serve';
 import { Refusal } from './refusal';
-import { reportRoutes } from './reports/routes';
-import { scheduleRoutes } from './schedule/routes';
+import { ROUTES } from './routes';
+import { serveLinkPages } from './routes/link-previews';
 import type { Services } from './services';
-import { authRoutes } from './sign-in/routes';
-import { tillRoutes } from './till/routes';
-import { userRoutes } from './users/routes';
 import { serveWrites } from './writes/requests';
-
-const FEATURES = [
-  systemRoutes,
-  authRoutes,
-  userRoutes,
-  centreRoutes,
-  staffRoutes,
-  scheduleRoutes,
-  bookingRoutes,
-  matchRoutes,
-  friendRoutes,
-  inviteRoutes,
-  chatRoutes,
-  tencentRoutes,
-  moderationRoutes,
-  peopleFlowRoutes,
-  notificationRoutes,
-  centreFlowRoutes,
-  matchFlowRoutes,
-  deskRoutes,
-  tillRoutes,
-  calendarRoutes,
-  availabilityRoutes,
-  reportRoutes,
-  previewRoutes,
-];
 
 // Those that govern pages are on the web build.
 const API_HEADERS = {
@@ -98,7 +51,7 @@ async function serveApi(api: Api, services: Services) {
   await serveLive(api, services, readCaller);
   guardRoutes(api, services, readCaller);
   serveWrites(api, services);
-  for (const addRoutes of FEATURES) addRoutes(api, services);
+  for (const addRoutes of ROUTES) addRoutes(api, services);
   // Or the web build would answer these.
   api.get('/*', { config: { access: 'public' }, schema: { hide: true } }, refuseUnknownAddress);
 }

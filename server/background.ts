@@ -7,12 +7,12 @@ import { importAtTencent, removeAtTencent } from './chat/tencent-accounts';
 import { closeDueGroups, resumeTencent, syncGroup } from './chat/tencent-groups';
 import { mirrorGroup, mirrorOverdue } from './chat/tencent-mirror';
 import { forgetOldOriginals } from './chat/tencent-originals';
-import { eraseDepartedCustomers } from './desk/departed';
-import { logErasure } from './desk/erasure-log';
+import { eraseDepartedCustomers } from './customers/departed';
+import { logErasure } from './customers/erasure-log';
 import type { Job } from './jobs/queue';
 import { startWorker } from './jobs/worker';
 import { forgetOldRemovals } from './matches/removals';
-import { forgetOldReports } from './moderation/reports';
+import { forgetOldComplaints } from './moderation/complaints';
 import { emailNotification } from './notifications/email';
 import { releaseHeldNotifications } from './notifications/held';
 import { pushNotification, removeAtOneSignal } from './notifications/push';
@@ -48,7 +48,7 @@ const CHORES = [
   forgetOldReceipts,
   forgetOldOriginals,
   forgetOldRemovals,
-  forgetOldReports,
+  forgetOldComplaints,
   eraseDepartedCustomers,
   mirrorOverdue,
   closeDueGroups,

@@ -1,4 +1,4 @@
-import type { RefusalBody, RefusalCode } from '../src/types/refusals';
+import type { RefusalBody, RefusalCode } from '../src/types/protocol/refusals';
 
 /** A request that is turned down, with a sentence fit to show a player. Throwing one undoes the transaction. */
 export class Refusal extends Error {

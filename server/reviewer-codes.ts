@@ -1,6 +1,6 @@
 // The app stores' reviewers have no mailbox, so the operator can give named addresses a fixed code.
-import { LONG_CODE_DIGITS } from '../src/types/limits';
-import { readEmail } from '../src/types/readers';
+import { LONG_CODE_DIGITS } from '../src/types/rules/limits';
+import { readEmail } from '../src/types/rules/readers';
 import { canonicalAddress, withoutTag } from './auth/address';
 import { StartupError } from './startup-error';
 

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
-import { readEmail } from '../src/types/readers';
+import { readEmail } from '../src/types/rules/readers';
 import { canonicalAddress } from './auth/address';
 import { isLoopback } from './loopback';
 import { readReviewerCodes } from './reviewer-codes';

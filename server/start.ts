@@ -1,16 +1,16 @@
 import { buildApp } from './app';
 import { JOBS, startBackground } from './background';
+import { sortOutEarlierCustomers } from './customers/earlier-customers';
 import type { Database } from './db/database';
 import { openPostgres } from './db/postgres';
-import { sortOutEarlierCustomers } from './desk/earlier-customers';
 import { openQueue } from './jobs/queue';
 import { connectFirebase } from './providers/firebase';
 import { smtpMailer, terminalMailer } from './providers/mail';
+import { indexEarlierBookers } from './search-index/terms';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { explainListenError } from './startup-error';
 import { respellStoredAddresses } from './users/addresses';
-import { indexEarlierBookers } from './users/search-terms';
 
 // Local mode's parts are imported on demand: they are large, and production never loads them.
 export async function openDatabase({ databaseUrl, dataDir }: Settings) {
@@ -36,14 +36,14 @@ export async function openServices(settings: Settings, database: Database): Prom
 }
 
 /** Starts the product. Returns a function that finishes the open requests and closes the database. */
-export async function start(settings: Settings, webRoot: string, report: (step: string) => void) {
-  report('Opening and migrating the database…');
+export async function start(settings: Settings, webRoot: string, announce: (step: string) => void) {
+  announce('Opening and migrating the database…');
   const database = await openDatabase(settings);
   try {
     await respellStoredAddresses(database);
     await indexEarlierBookers(database);
     await sortOutEarlierCustomers(database);
-    report('Starting sign-in…');
+    announce('Starting sign-in…');
     const services = await openServices(settings, database);
     // A database that was named may be a real one.
     const samples =

@@ -2,9 +2,9 @@
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 import type { Deadline, Times } from '../src/types/api/common';
-import { addDays } from '../src/types/dates';
-import { turnOfDayOf, weekdayBefore, weekdayOf, type DayHours, type Week } from '../src/types/hours-rules';
-import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, MAX_BOOKING_MINUTES } from '../src/types/limits';
+import { addDays } from '../src/types/rules/dates';
+import { turnOfDayOf, weekdayBefore, weekdayOf, type DayHours, type Week } from '../src/types/rules/hours';
+import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, MAX_BOOKING_MINUTES } from '../src/types/rules/limits';
 
 export { addDays };
 

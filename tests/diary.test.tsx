@@ -1,5 +1,5 @@
 import { deskOf } from '../server/test/support/desk';
-import { formatDate } from '../src/types/phrases';
+import { formatDate } from '../src/types/wording/phrases';
 import { admin, launchAs, newRegular, newUser } from './support/app';
 import { device } from './support/device';
 

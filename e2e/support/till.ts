@@ -1,4 +1,4 @@
-import { addDays } from '../../src/types/dates';
+import { addDays } from '../../src/types/rules/dates';
 import { reserve } from './desk';
 
 export const view = (app, name) => app.role('radio', name).click();

@@ -6,7 +6,7 @@ import { availabilities, matches, users } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
-import { apartFrom } from '../users/blocking';
+import { apartFrom } from '../users/blocked-players';
 import { runWrite, type Write } from '../writes/write';
 
 const { placeholder } = sql;

@@ -1,9 +1,9 @@
 import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
-import { MAX_AVAILABILITIES } from '../../src/types/alert-rules';
 import type { Availabilities, Availability, NewAvailability } from '../../src/types/api/availability';
 import type { Centre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { BOOKABLE_DAYS } from '../../src/types/limits';
+import { MAX_AVAILABILITIES } from '../../src/types/rules/alerts';
+import { BOOKABLE_DAYS } from '../../src/types/rules/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue } from '../centres/catalogue';
 import { statement, type Db } from '../db/database';

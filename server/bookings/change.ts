@@ -1,7 +1,7 @@
 // The one way each that a locked booking is moved, repriced, marked and cancelled, whoever asks.
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import type { BookingMark } from '../../src/types/till-rules';
+import type { BookingMark } from '../../src/types/rules/till';
 import type { CentreRow } from '../centres/centres';
 import { requirePayable } from '../centres/pitches';
 import { only } from '../db/database';

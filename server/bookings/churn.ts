@@ -1,6 +1,6 @@
 // Each booking emails its booker and fills the desk's feed, and each cancellation frees the limit for the next.
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { CANCELS_PER_HOUR } from '../../src/types/alert-rules';
+import { CANCELS_PER_HOUR } from '../../src/types/rules/alerts';
 import { bookings, users } from '../db/schema';
 import { Refusal } from '../refusal';
 import { isOfMailbox } from '../users/mailboxes';

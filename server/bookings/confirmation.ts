@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { howToCallOff } from '../../src/types/centre-rules';
-import { formatMoney } from '../../src/types/money';
-import { formatDate, formatDeadline, formatHours, formatKickOff } from '../../src/types/phrases';
+import { howToCallOff } from '../../src/types/rules/centres';
+import { formatMoney } from '../../src/types/rules/money';
+import { formatDate, formatDeadline, formatHours, formatKickOff } from '../../src/types/wording/phrases';
 import { readCentre } from '../centres/centres';
 import { bookings } from '../db/schema';
 import type { Job } from '../jobs/queue';

@@ -1,6 +1,6 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { MAX_FUTURE_BOOKINGS } from '../../src/types/limits';
+import { MAX_FUTURE_BOOKINGS } from '../../src/types/rules/limits';
 import { only, statement, type Db } from '../db/database';
 import { bookings, users } from '../db/schema';
 import { Refusal } from '../refusal';

@@ -10,8 +10,8 @@ import { toUser } from '../live/hints';
 import { Refusal } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
 import { minutesOutsideHours } from '../schedule/outside-hours';
+import { termValues, withTerms, type TermOwner } from '../search-index/terms';
 import { openingDayAt, type Hours, type Span } from '../time';
-import { termValues, withTerms, type TermOwner } from '../users/search-terms';
 import type { Write } from '../writes/write';
 
 export interface Position {
@@ -88,7 +88,7 @@ const insertBookings = statement('insert_bookings', (db) =>
 
 export const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Pick another time or pitch.');
 
-/** Stores all the drafts or none. Blocks and closures are the caller's to check. `bookers` join the desk's search. */
+/** Stores all the drafts or none. Blackouts and closures are the caller's to check. `bookers` join the desk's search. */
 export async function placeBookings(
   w: Write,
   drafts: ReturnType<typeof draftBookings>,

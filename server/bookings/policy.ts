@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { NewBooking } from '../../src/types/api/bookings';
 import type { Pitch } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { BOOKABLE_DAYS } from '../../src/types/limits';
+import { BOOKABLE_DAYS } from '../../src/types/rules/limits';
 import type { CentreRow } from '../centres/centres';
 import { only, statement, together } from '../db/database';
 import { bookings, centres, users } from '../db/schema';

@@ -1,7 +1,7 @@
 // A request that says what its user saw acts on that alone.
 import type { ShownBooking } from '../../src/types/api/shown';
-import { formatMoney } from '../../src/types/money';
-import { formatDate, formatHours } from '../../src/types/phrases';
+import { formatMoney } from '../../src/types/rules/money';
+import { formatDate, formatHours } from '../../src/types/wording/phrases';
 import { Refusal } from '../refusal';
 import { timesOf } from '../time';
 import type { BookingRow } from './view';

@@ -1,8 +1,8 @@
 import { and, eq, gt, isNull, sql, type Column } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
-import { CALENDAR_PAST_DAYS } from '../../src/types/alert-rules';
-import { eventWordingOf } from '../../src/types/calendar-event';
+import { CALENDAR_PAST_DAYS } from '../../src/types/rules/alerts';
+import { eventWordingOf } from '../../src/types/wording/calendar-event';
 import { isConfirmed, isItsLiveMatch, sessionColumns } from '../bookings/view';
 import { statement } from '../db/database';
 import { bookings, calendarRevisions, centres, matches, matchPlayers, pitches } from '../db/schema';

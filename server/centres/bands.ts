@@ -1,6 +1,6 @@
 import type { Prices } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { isSameBand, isSameTime, overlapOf, pricesSomeSlot, type Band } from '../../src/types/hours-rules';
+import { isSameBand, isSameTime, overlapOf, pricesSomeSlot, type Band } from '../../src/types/rules/hours';
 import { invalidField, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
 import { requireOwnPitches, rewriteCentre, weekOf, type CentreRow } from './centres';

@@ -1,7 +1,7 @@
 // Centres and pitches are read on most requests and seldom change, so each process keeps a copy.
 // A trigger gives them a new revision with every change, and each request reads that with its account.
 import type { Pitch } from '../../src/types/api/centres';
-import { WEEKDAYS } from '../../src/types/hours-rules';
+import { WEEKDAYS } from '../../src/types/rules/hours';
 import { isStaffOf, type Caller } from '../auth/roles';
 import type { Db } from '../db/database';
 import { centres, pitches } from '../db/schema';

@@ -2,15 +2,15 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq, sql } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { COUNTRY_PROBLEM, isKnownCurrency } from '../../src/types/centre-rules';
+import { COUNTRY_PROBLEM, isKnownCurrency } from '../../src/types/rules/centres';
 import {
   isSameEveryDay,
   problemInWeek,
   problemOfDay,
   WEEKDAYS,
   type Week,
-} from '../../src/types/hours-rules';
-import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/readers';
+} from '../../src/types/rules/hours';
+import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/rules/readers';
 import { requireStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';

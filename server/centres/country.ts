@@ -1,6 +1,6 @@
 import { getCountry, getCountryForTimezone } from 'countries-and-timezones';
 import { getCountries, isSupportedCountry, type CountryCode } from 'libphonenumber-js';
-import { keyOf } from '../users/folding';
+import { keyOf } from '../folding';
 
 /** The country in which a centre's phone numbers are read: the one chosen, or else that of its time zone. */
 export function countryOf(centre: { country: string | null; timezone: string }): CountryCode | null {

@@ -1,5 +1,5 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
-import { WEEKDAYS } from '../../src/types/hours-rules';
+import { WEEKDAYS } from '../../src/types/rules/hours';
 import { only, statement, type Db } from '../db/database';
 import { centres, earlierOpenings, pitches } from '../db/schema';
 import { addDays, hoursOn, openingDayAt } from '../time';

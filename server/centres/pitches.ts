@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import type { NewPitch, Pitch, PitchChanges } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import { MAX_PITCHES, PLACES_BY_FORMAT } from '../../src/types/limits';
-import { checkPrice } from '../../src/types/readers';
+import { MAX_PITCHES, PLACES_BY_FORMAT } from '../../src/types/rules/limits';
+import { checkPrice } from '../../src/types/rules/readers';
 import { requireStaffOf } from '../auth/roles';
 import { statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
@@ -24,7 +24,7 @@ const lockPitchRow = statement('lock_pitch', (db) =>
     .for('no key update'),
 );
 
-/** Whatever takes time on a pitch, a booking or a block, holds this lock. */
+/** Whatever takes time on a pitch, a booking or a blackout, holds this lock. */
 export const lockPitch = async (tx: Db, id: string) =>
   toPitch(found((await lockPitchRow(tx, { id }))[0], 'pitch'));
 

@@ -2,12 +2,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Message } from '../../src/types/api/chat';
 import type { Page } from '../../src/types/api/common';
 import type { Me } from '../../src/types/api/users';
-import { ERASED_MESSAGE } from '../../src/types/limits';
+import { ERASED_MESSAGE } from '../../src/types/rules/limits';
 import { statement, type Db } from '../db/database';
 import { matches, messages, smallPhotoUrl } from '../db/schema';
 import { toPage } from '../http/paging';
 import { isThisMatch } from '../matches/view';
-import { fileReport } from '../moderation/reports';
+import { fileComplaint } from '../moderation/complaints';
 import { found } from '../refusal';
 import { MINUTE_MS, timesOf } from '../time';
 import { shownName } from '../users/names';
@@ -76,12 +76,18 @@ export async function listMessages(
   return toPage(all, PAGE_SIZE, (last) => last.id);
 }
 
-export async function reportMessage(w: Write, user: Me, matchId: string, messageId: number, reason: string) {
+export async function complainOfMessage(
+  w: Write,
+  user: Me,
+  matchId: string,
+  messageId: number,
+  reason: string,
+) {
   await readThread(w.tx, user.id, matchId);
   const [row] = await w.tx
     .select()
     .from(messages)
     .where(and(eq(messages.matchId, matchId), eq(messages.id, messageId)));
   const { userId, text } = found(row, 'message');
-  await fileReport(w, user, { userId, reason, messageId, quote: found(text ?? undefined, 'message') });
+  await fileComplaint(w, user, { userId, reason, messageId, quote: found(text ?? undefined, 'message') });
 }

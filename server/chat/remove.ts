@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { matches, messages } from '../db/schema';
 import { toUser } from '../live/hints';
-import { hintModeration } from '../moderation/reports';
+import { hintModeration } from '../moderation/complaints';
 import { found } from '../refusal';
 import type { Write } from '../writes/write';
 import { mirrorGroup } from './tencent-mirror';

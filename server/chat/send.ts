@@ -1,7 +1,7 @@
 // The rules of a message and its one way into a thread, whichever transport brought it.
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Message, NewMessage } from '../../src/types/api/chat';
-import { MESSAGES_PER_MINUTE, THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
+import { MESSAGES_PER_MINUTE, THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
 import { suspended } from '../auth/roles';
 import { only, statement, together } from '../db/database';
 import { COMMIT_WITHIN_MS } from '../db/deadline';
@@ -11,7 +11,7 @@ import { closingOf, isThisMatch } from '../matches/view';
 import { notify } from '../notifications/notify';
 import { found, Refusal } from '../refusal';
 import { MINUTE_MS } from '../time';
-import { apartFrom } from '../users/blocking';
+import { apartFrom } from '../users/blocked-players';
 import { shownName } from '../users/names';
 import type { Write } from '../writes/write';
 import { messageRows, toMessage, type MessageRow } from './messages';

@@ -3,7 +3,7 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import { MessageBody, type NewMessage } from '../../src/types/api/chat';
 import { id } from '../../src/types/api/inputs';
-import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
+import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
 import { tencentOriginals } from '../db/schema';
 import { invalidField } from '../refusal';
 import type { Services } from '../services';

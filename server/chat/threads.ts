@@ -1,11 +1,11 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
+import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
 import { statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import { isThisMatch } from '../matches/view';
 import { found, Refusal } from '../refusal';
 import { DAY_MS } from '../time';
-import { apartFrom } from '../users/blocking';
+import { apartFrom } from '../users/blocked-players';
 
 /** The threads of matches that end after this are open. */
 export const oldestOpenEnd = (now: Date) => new Date(now.getTime() - THREAD_DAYS_AFTER_MATCH * DAY_MS);

@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OwnThreads } from '../../src/types/api/chat';
 import type { Me } from '../../src/types/api/users';
-import { MAX_UNREAD_COUNT } from '../../src/types/limits';
+import { MAX_UNREAD_COUNT } from '../../src/types/rules/limits';
 import { statement } from '../db/database';
 import { centres, matches, matchPlayers, unreadThreads } from '../db/schema';
 import { toUser } from '../live/hints';

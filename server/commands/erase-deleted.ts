@@ -1,11 +1,11 @@
 // A restored backup brings back the accounts that were deleted since. Firebase remembers: it lacks their ids.
 import { hash } from 'node:crypto';
 import { and, eq, exists, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { deleteAccount } from '../accounts/delete-account';
 import { accountColumns, toMe } from '../auth/callers';
+import { eraseCustomers } from '../customers/erase';
+import { lockReached } from '../customers/rows';
 import { bookings, matchPlayers, users } from '../db/schema';
-import { lockReached } from '../desk/customer-rows';
-import { eraseCustomers } from '../desk/erase';
-import { deleteAccount } from '../flows/delete-account';
 import { idsOf } from '../lists';
 import type { Services } from '../services';
 import { StartupError } from '../startup-error';

@@ -1,10 +1,10 @@
 // A restored backup brings back the callers whom staff have erased since. The server's log remembers their ids.
 import { open } from 'node:fs/promises';
 import { and, eq, isNotNull } from 'drizzle-orm';
+import { erasedIdsIn } from '../customers/erasure-log';
+import { isReachedBy } from '../customers/rows';
 import type { Db } from '../db/database';
 import { centres, customers } from '../db/schema';
-import { isReachedBy } from '../desk/customer-rows';
-import { erasedIdsIn } from '../desk/erasure-log';
 import { StartupError } from '../startup-error';
 
 async function readErasedIds(file: string) {

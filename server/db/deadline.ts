@@ -24,8 +24,8 @@ export async function untilDeadline<Result>(
   let timer;
   const isDue = await new Promise<boolean>((resolve) => {
     if (deadline < Infinity) timer = setTimeout(resolve, deadline - performance.now(), true);
-    const settle = () => resolve(false);
-    started.then(settle, settle);
+    const end = () => resolve(false);
+    started.then(end, end);
   });
   clearTimeout(timer);
   if (isDue) {

@@ -4,17 +4,17 @@ import { requireStaffOf } from '../auth/roles';
 import { draftBookings, placeBookings } from '../bookings/place';
 import { readCentre, type CentreRow } from '../centres/centres';
 import { lockPitches, requirePayable } from '../centres/pitches';
+import { findOrAddCustomer, lockAddressee } from '../customers/find-or-add';
+import type { Holder } from '../customers/rows';
+import { tellOfBooked } from '../customers/tell';
 import { together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { series } from '../db/schema';
 import type { Write } from '../writes/write';
-import type { Holder } from './customer-rows';
-import { findOrAddCustomer, lockAddressee } from './customers';
 import { deskSpan } from './hours';
 import { datesOfSeries, notFree, planBookings, type Plan } from './plan';
 import { readReservations } from './reservations';
 import { weekOfDate, type SeriesRow } from './series-terms';
-import { tellOfBooked } from './tell';
 
 /** Reads the centre after locking, to see the hours and prices that hold. */
 export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {

@@ -6,19 +6,19 @@ import { readBookingAsStaff } from '../bookings/access';
 import { repriceBookings } from '../bookings/change';
 import { hintBookings } from '../bookings/hints';
 import { changeOfCustomer, refuseChanges, requireAsShown } from '../bookings/shown';
+import { lockAddressee } from '../customers/find-or-add';
+import { accountOf, forgetUnusedCustomers, requireNoMatchLost } from '../customers/rows';
+import { tellOfBooked, tellOfReassigned } from '../customers/tell';
 import { bookings } from '../db/schema';
 import { idsOf } from '../lists';
 import { repriceMatches } from '../matches/follow-booking';
 import { invalidField } from '../refusal';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
 import type { Write } from '../writes/write';
-import { editCustomer, lockCustomerOf } from './customer-edits';
-import { accountOf, forgetUnusedCustomers, requireNoMatchLost } from './customer-rows';
-import { lockAddressee } from './customers';
+import { editCustomer, lockCustomerOf } from './edit-customer';
 import { EDITED_TERMS, lockFollowing, nameKept, sortOut, takingPriceOf } from './following';
 import { readReservation } from './reservations';
 import { lockSeries, noteEdit, withOwnTerms } from './series-terms';
-import { tellOfBooked, tellOfReassigned } from './tell';
 
 export async function changeBooking(
   w: Write,

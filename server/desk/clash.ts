@@ -1,6 +1,6 @@
 // Why a booking that has not ended no longer fits, since its pitch was closed or the hours changed.
 import { sql } from 'drizzle-orm';
-import { CLASH_WEEKS } from '../../src/types/desk-rules';
+import { CLASH_WEEKS } from '../../src/types/rules/desk';
 import { bookings, pitches } from '../db/schema';
 import { bookingsEndingAfter, bookingsInSpan, closuresInSpan, spanValues } from '../schedule/occupancy';
 import { minutesOutsideHours } from '../schedule/outside-hours';

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { CustomerLine, CustomerPage } from '../../src/types/api/till';
-import { currenciesAmong, sumOf } from '../../src/types/money';
-import { MAX_PAST_LINES, MAX_UNPAID_LISTED } from '../../src/types/till-rules';
+import { currenciesAmong, sumOf } from '../../src/types/rules/money';
+import { MAX_PAST_LINES, MAX_UNPAID_LISTED } from '../../src/types/rules/till';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { only, statement, type Db } from '../db/database';

@@ -4,9 +4,9 @@ import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { ONE_ROW, only, statement } from '../db/database';
 import { amountColumns, dayValues, soldOnTheDays, totalsOf } from '../ledger/totals';
-import { readBlocks } from '../schedule/blocks';
+import { readBlackouts } from '../schedule/blackouts';
 import { readClosures } from '../schedule/closures';
-import { blocksInSpan, bookingsInSpan, closuresInSpan, spanValues } from '../schedule/occupancy';
+import { blackoutsInSpan, bookingsInSpan, closuresInSpan, spanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
 import {
   calendarOf,
@@ -22,12 +22,12 @@ import {
 import { mayClash, mayClashValues } from './clash';
 import { reservationsWhere } from './reservations';
 
-// Most days have no closure and many no block, and asking that here saves their queries.
+// Most days have no closure and many no blackout, and asking that here saves their queries.
 const selectDay = statement('select_day', (db) =>
   db
     .select({
       ...amountColumns,
-      hasBlocks: sql<boolean>`exists (select from blocks where ${blocksInSpan})`,
+      hasBlackouts: sql<boolean>`exists (select from blocks where ${blackoutsInSpan})`,
       hasClosures: sql<boolean>`exists (select from closures where ${closuresInSpan})`,
     })
     .from(ONE_ROW),
@@ -46,14 +46,14 @@ const spanOf = ({ startAt, endAt }: { startAt: string; endAt: string }): Span =>
 });
 
 /** A closed day can still be booked at the desk, so it is drawn with the centre's usual hours. */
-function marksOf(centre: Hours, day: OpeningDay, reservations: Reservation[], blocks: Span[]): Mark[] {
+function marksOf(centre: Hours, day: OpeningDay, reservations: Reservation[], blackouts: Span[]): Mark[] {
   const usual =
     day.open.end > day.open.start ? day.open : openingDay({ ...centre, days: null }, day.date).open;
-  // A block that reaches into the hours is in view already, however long it is.
+  // A blackout that reaches into the hours is in view already, however long it is.
   const shown = [
     usual,
     ...reservations.map(spanOf),
-    ...blocks
+    ...blackouts
       .filter(({ start, end }) => end <= usual.start || start >= usual.end)
       .map(({ start, end }) => ({ start, end: Math.min(end, day.end) })),
   ];
@@ -82,12 +82,12 @@ export async function readDay(
   const { day, dates } = calendarOf(centre, now, date);
   const { open } = day;
   const values = { ...spanValues(centreId, day), ...dayValues(centreId, { from: day.date, to: day.date }) };
-  const [{ hasBlocks, hasClosures, ...amounts }, shown] = await Promise.all([
+  const [{ hasBlackouts, hasClosures, ...amounts }, shown] = await Promise.all([
     selectDay(db, values).then(only),
     readOfDay(db, { centre, now, open }, values),
   ]);
-  const [blocks, closures] = await Promise.all([
-    hasBlocks ? readBlocks(db, centre, day) : [],
+  const [blackouts, closures] = await Promise.all([
+    hasBlackouts ? readBlackouts(db, centre, day) : [],
     hasClosures ? readClosures(db, centreId, day) : [],
   ]);
   return {
@@ -96,10 +96,10 @@ export async function readDay(
     pitches,
     items: shown.filter((one) => one.date === day.date),
     carriedOver: shown.filter((one) => one.date !== day.date),
-    blocks,
+    blocks: blackouts,
     closures,
     hours: open.end > open.start ? timesOf(centre.timezone, new Date(open.start), new Date(open.end)) : null,
-    marks: marksOf(centre, day, shown, blocks.map(spanOf)),
+    marks: marksOf(centre, day, shown, blackouts.map(spanOf)),
     totals: totalsOf(amounts, centre.currency),
   };
 }

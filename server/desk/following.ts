@@ -2,17 +2,17 @@
 import { and, eq, gte, or, sql } from 'drizzle-orm';
 import type { FollowingBookings } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
-import type { SeriesTerm } from '../../src/types/desk-rules';
-import { sumsByCurrency } from '../../src/types/money';
+import type { SeriesTerm } from '../../src/types/rules/desk';
+import { sumsByCurrency } from '../../src/types/rules/money';
 import { lockHeldBookings, readBookingAsStaff, readHeldBookings, type HeldBooking } from '../bookings/access';
 import { isChangeable, isConfirmed } from '../bookings/view';
+import { holderName, joinHolder } from '../customers/holders';
 import { only, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { bookings } from '../db/schema';
 import { groupsOf, idsOf } from '../lists';
 import type { Services } from '../services';
 import { timesOf } from '../time';
-import { holderName, joinHolder } from './holders';
 
 export const EDITED_TERMS: SeriesTerm[] = ['customer', 'price', 'note'];
 // A stand-in has agreed to that week's time, and to no other.

@@ -1,6 +1,6 @@
 // The desk's times come in on the centre's clock.
-import { aYearAfter, DESK_STEP_MINUTES } from '../../src/types/desk-rules';
-import { formatDate } from '../../src/types/phrases';
+import { aYearAfter, DESK_STEP_MINUTES } from '../../src/types/rules/desk';
+import { formatDate } from '../../src/types/wording/phrases';
 import { invalidField } from '../refusal';
 import { instantAt, MINUTE_MS, openingDayAt, timesOf, type Hours, type Span } from '../time';
 

@@ -1,7 +1,7 @@
 // What a move makes of the prices of its bookings, and of their series.
 import type { Pitch } from '../../src/types/api/centres';
 import type { Move } from '../../src/types/api/desk';
-import { resizedPrice, type Priced } from '../../src/types/move-rules';
+import { resizedPrice, type Priced } from '../../src/types/rules/moves';
 import type { HeldBooking } from '../bookings/access';
 import type { NewPrice } from '../bookings/change';
 import type { CentreRow } from '../centres/centres';

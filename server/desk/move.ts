@@ -23,7 +23,7 @@ import {
   type SeriesRow,
 } from './series-terms';
 
-/** The pitches that they leave too, or a block or closure there could cancel a booking that has just left. */
+/** The pitches that they leave too, or a blackout or closure there could cancel a booking that has just left. */
 async function lockForMove(tx: Db, staff: Me, id: string, to: Move) {
   const { seriesId, pitchId } = await readBookingAsStaff(tx, staff, id);
   const isWithRest = seriesId !== null && to.following === true;

@@ -2,8 +2,8 @@
 import { eq } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import type { Quote, QuoteRequest } from '../../src/types/api/desk';
-import { MAX_BOOKINGS_AT_ONCE } from '../../src/types/desk-rules';
-import { formatDate } from '../../src/types/phrases';
+import { MAX_BOOKINGS_AT_ONCE } from '../../src/types/rules/desk';
+import { formatDate } from '../../src/types/wording/phrases';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import type { CentreRow } from '../centres/centres';

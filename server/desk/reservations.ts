@@ -6,13 +6,13 @@ import type { Me } from '../../src/types/api/users';
 import { readBookingAsStaff } from '../bookings/access';
 import { isChangeable, isItsLiveMatch, toBooking } from '../bookings/view';
 import { readCentre } from '../centres/centres';
+import { holderEmail, holderName, noShowsOf } from '../customers/holders';
 import { only, statement, type Db } from '../db/database';
 import { bookings, customers, matches, pitches, users } from '../db/schema';
 import { lastMethod } from '../ledger/entries';
 import { MINUTE_MS, type Hours, type Span } from '../time';
 import { nameOfUser } from '../users/names';
 import { clashColumns, clashOf } from './clash';
-import { holderEmail, holderName, noShowsOf } from './holders';
 
 const whose = {
   centreId: sql`bookings.centre_id`,

@@ -2,19 +2,19 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Suggestion } from '../../src/types/api/customers';
 import type { FoundReservations } from '../../src/types/api/desk';
-import { MAX_CUSTOMERS_SEARCHED, MAX_SUGGESTIONS } from '../../src/types/desk-rules';
+import { MAX_CUSTOMERS_SEARCHED, MAX_SUGGESTIONS } from '../../src/types/rules/desk';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import type { CentreRow } from '../centres/centres';
 import { countryOf } from '../centres/country';
+import { lastDateOfCustomer, noShowsOf } from '../customers/holders';
+import { nationalStartsOf } from '../customers/phones';
 import { statement, type Db } from '../db/database';
 import { epochMs } from '../db/packed';
+import { rotationsOf } from '../folding';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
-import { rotationsOf } from '../users/folding';
 import { shownName } from '../users/names';
-import { lastDateOfCustomer, noShowsOf } from './holders';
-import { nationalStartsOf } from './phones';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
 
 const { placeholder } = sql;

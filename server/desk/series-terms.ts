@@ -1,8 +1,8 @@
 // A series holds the terms that its next weeks get. A booking lists those that staff set for it alone.
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Move } from '../../src/types/api/desk';
-import { daysBetween } from '../../src/types/dates';
-import type { SeriesTerm } from '../../src/types/desk-rules';
+import { daysBetween } from '../../src/types/rules/dates';
+import type { SeriesTerm } from '../../src/types/rules/desk';
 import type { HeldBooking } from '../bookings/access';
 import { isConfirmed } from '../bookings/view';
 import { only, type Db } from '../db/database';

@@ -1,7 +1,7 @@
 // Every change here holds both accounts' locks, so two people who act at once take turns.
 import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { DAILY_LIMITS } from '../../src/types/limits';
+import { DAILY_LIMITS } from '../../src/types/rules/limits';
 import { spendDaily } from '../auth/allowances';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
@@ -10,7 +10,7 @@ import { toUser } from '../live/hints';
 import { notify, retract, retractAll } from '../notifications/notify';
 import { invalidField, notFound, Refusal } from '../refusal';
 import { lockWithOther } from '../users/accounts';
-import { areApart } from '../users/blocking';
+import { areApart } from '../users/blocked-players';
 import type { Write } from '../writes/write';
 import { isPair, quietSince, toFriendship, type FriendshipRow } from './view';
 

@@ -2,13 +2,13 @@ import { and, desc, eq, isNull, max, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Friendship, Profile } from '../../src/types/api/friends';
 import type { Me } from '../../src/types/api/users';
-import { QUIET_DAYS_AFTER_DECLINE } from '../../src/types/limits';
+import { QUIET_DAYS_AFTER_DECLINE } from '../../src/types/rules/limits';
 import { statement } from '../db/database';
 import { friendships, largePhotoUrl, matches, matchPlayers, users } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
 import { DAY_MS } from '../time';
-import { apartFrom } from '../users/blocking';
+import { apartFrom } from '../users/blocked-players';
 import { playerColumns } from '../users/names';
 
 export type FriendshipRow = typeof friendships.$inferSelect;

@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { REFUSAL_STATUS, type RefusalBody } from '../../src/types/refusals';
+import { REFUSAL_STATUS, type RefusalBody } from '../../src/types/protocol/refusals';
 import type { Database } from '../db/database';
 import { Refusal } from '../refusal';
 

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
-import type { Hint } from '../../src/types/live';
+import type { Hint } from '../../src/types/protocol/live';
 import type { Database, Db } from '../db/database';
 import type { Services } from '../services';
 

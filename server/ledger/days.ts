@@ -1,6 +1,6 @@
 // Which day's takings money goes to.
 import { eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
-import { CLOSING_UP_MINUTES } from '../../src/types/till-rules';
+import { CLOSING_UP_MINUTES } from '../../src/types/rules/till';
 import { statement, together, type Db } from '../db/database';
 import { centres } from '../db/schema';
 import { found } from '../refusal';

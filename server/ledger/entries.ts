@@ -1,8 +1,8 @@
 // The one way that money is recorded.
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { sumOf } from '../../src/types/money';
-import { vatIn, type PaymentMethod } from '../../src/types/till-rules';
+import { sumOf } from '../../src/types/rules/money';
+import { vatIn, type PaymentMethod } from '../../src/types/rules/till';
 import { ONE_ROW, statement, type Db } from '../db/database';
 import { insertOfRows } from '../db/rows';
 import { ledgerEntries } from '../db/schema';

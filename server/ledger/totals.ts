@@ -2,9 +2,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Totals } from '../../src/types/api/desk';
 import type { Entry, TakingsTotals } from '../../src/types/api/till';
-import { currenciesAmong, sumOf } from '../../src/types/money';
-import type { DateRange } from '../../src/types/report-rules';
-import type { PaymentMethod } from '../../src/types/till-rules';
+import { currenciesAmong, sumOf } from '../../src/types/rules/money';
+import type { DateRange } from '../../src/types/rules/reports';
+import type { PaymentMethod } from '../../src/types/rules/till';
 import { listOfRows } from '../db/rows';
 
 const { placeholder } = sql;

@@ -1,7 +1,12 @@
 import type { WebSocket } from '@fastify/websocket';
 import { z } from 'zod';
 import type { Me } from '../../src/types/api/users';
-import { CLOSED_UNAUTHENTICATED, MAX_WATCHES, type ServerMessage, type Watch } from '../../src/types/live';
+import {
+  CLOSED_UNAUTHENTICATED,
+  MAX_WATCHES,
+  type ServerMessage,
+  type Watch,
+} from '../../src/types/protocol/live';
 import type { CallerReader } from '../auth/callers';
 import { Refusal, signInAgain } from '../refusal';
 import type { Services } from '../services';

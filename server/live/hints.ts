@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Hint, Topic, Watch } from '../../src/types/live';
+import type { Hint, Topic, Watch } from '../../src/types/protocol/live';
 import { statement, type Db } from '../db/database';
 
 export const CHANNEL = 'hints';

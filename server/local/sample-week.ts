@@ -2,12 +2,12 @@
 import { and, eq, lt } from 'drizzle-orm';
 import type { Centre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
-import type { SettlementState } from '../../src/types/desk-rules';
-import { weekdayOf, WEEKDAYS } from '../../src/types/hours-rules';
+import type { SettlementState } from '../../src/types/rules/desk';
+import { weekdayOf, WEEKDAYS } from '../../src/types/rules/hours';
+import { cancelBooking } from '../cancellations/cancel-booking';
+import { closeDays } from '../centre-changes/close-days';
 import { bookings } from '../db/schema';
 import { bookAtDesk } from '../desk/book';
-import { cancelBooking } from '../flows/cancel-booking';
-import { closeDays } from '../flows/close-days';
 import { readTill } from '../ledger/days';
 import { appendEntries } from '../ledger/entries';
 import { atTill } from '../till/at-till';

@@ -3,7 +3,7 @@ import { isStaffOf } from '../auth/roles';
 import type { Db } from '../db/database';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { areApart } from '../users/blocking';
+import { areApart } from '../users/blocked-players';
 import { hasAccess, presentMatch } from './present';
 import { isRemovedFrom } from './removed';
 import { shutOut } from './shut-out';

@@ -1,5 +1,5 @@
 // Whose money it is that the centre has taken for a match.
-import { roundUpToUnit, sumOf } from '../../src/types/money';
+import { roundUpToUnit, sumOf } from '../../src/types/rules/money';
 import type { RosterEntry } from './people';
 import type { MatchRow } from './row';
 

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { NewMatch } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import { PLACES_BY_FORMAT } from '../../src/types/limits';
+import { PLACES_BY_FORMAT } from '../../src/types/rules/limits';
 import { announcePlace } from '../availability/announce';
 import { lockBookingAs } from '../bookings/access';
 import { hintBooking } from '../bookings/hints';

@@ -3,9 +3,9 @@ import { eq, sql } from 'drizzle-orm';
 import { ONE_ROW, statement, together, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { invites, matchWaiters } from '../db/schema';
+import { endInvites } from '../invites/store';
 import { notifyAll, retractAll, type Like, type Notice } from '../notifications/notify';
 import type { Write } from '../writes/write';
-import { endInvites } from './invitees';
 import type { Party, RosterEntry } from './people';
 import type { MatchRow } from './view';
 

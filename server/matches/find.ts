@@ -1,7 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { FoundMatches, MatchSearch } from '../../src/types/api/matches';
-import { weekdayBefore, weekdayOf } from '../../src/types/hours-rules';
-import { LEVELS } from '../../src/types/limits';
+import { weekdayBefore, weekdayOf } from '../../src/types/rules/hours';
+import { LEVELS } from '../../src/types/rules/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
 import { statement } from '../db/database';
@@ -18,7 +18,7 @@ import {
   type Hours,
   type Span,
 } from '../time';
-import { apartFrom } from '../users/blocking';
+import { apartFrom } from '../users/blocked-players';
 import { mailboxHashOf } from '../users/mailboxes';
 import { selectMatches } from './row';
 import { toMatch } from './view';

@@ -1,6 +1,6 @@
 // What the centre changes about a locked booking, its match follows.
 import { sql } from 'drizzle-orm';
-import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
+import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
 import { anyOf } from '../db/rows';
 import { asCentre } from '../notifications/rations';
 import type { Write } from '../writes/write';

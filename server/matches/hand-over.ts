@@ -6,7 +6,7 @@ import { matchPlayers } from '../db/schema';
 import { noticesTo } from '../notifications/notify';
 import { Refusal } from '../refusal';
 import { lockWithOther } from '../users/accounts';
-import { apartFrom, areApart } from '../users/blocking';
+import { apartFrom, areApart } from '../users/blocked-players';
 import type { Write } from '../writes/write';
 import { organisersOutlayOf } from './at-centre';
 import { inDraft, keepHead, type Draft } from './draft';

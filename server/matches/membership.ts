@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Guests, JoinRequest } from '../../src/types/api/matches';
 import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
-import { JOINS_PER_MATCH_HOUR } from '../../src/types/limits';
+import { JOINS_PER_MATCH_HOUR } from '../../src/types/rules/limits';
 import { together, only } from '../db/database';
 import { matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';

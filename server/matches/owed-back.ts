@@ -2,8 +2,8 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { OwedBack } from '../../src/types/api/owed';
 import type { Me } from '../../src/types/api/users';
-import { sumOf } from '../../src/types/money';
-import { OWED_BACK_DAYS } from '../../src/types/till-rules';
+import { sumOf } from '../../src/types/rules/money';
+import { OWED_BACK_DAYS } from '../../src/types/rules/till';
 import { selectBookings, type BookingRow } from '../bookings/view';
 import { statement } from '../db/database';
 import { bookings, matches, matchPlayers } from '../db/schema';

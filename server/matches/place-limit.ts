@@ -1,7 +1,7 @@
 // So that one person cannot take the free places of every match.
 import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { MAX_COMING_PLACES } from '../../src/types/match-rules';
+import { MAX_COMING_PLACES } from '../../src/types/rules/matches';
 import { only, statement } from '../db/database';
 import { Refusal } from '../refusal';
 import { mailboxHashesOf } from '../users/mailboxes';

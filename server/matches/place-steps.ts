@@ -1,6 +1,6 @@
 // The one place where a locked match's players change, so that `occupied` always agrees with them,
 // and no place stays free for a waiting party that fits. Each step returns the match as it is afterwards.
-import { PLACES_BY_FORMAT } from '../../src/types/limits';
+import { PLACES_BY_FORMAT } from '../../src/types/rules/limits';
 import { announcePlace } from '../availability/announce';
 import { noticesTo } from '../notifications/notify';
 import { Refusal } from '../refusal';
@@ -42,7 +42,7 @@ export function dropWaiters(draft: Draft, match: MatchRow, userIds: string[]): M
 }
 
 /** Joining answers a player's invites. Leaving ends those that they sent to friends, and a removal all of theirs. */
-function settleInvites(draft: Draft, match: MatchRow, { userId, status }: RosterEntry) {
+function closeInvites(draft: Draft, match: MatchRow, { userId, status }: RosterEntry) {
   const accepted = match.invites.filter(
     (invite) => status === 'joined' && invite.toUserId === userId && invite.status !== 'accepted',
   );
@@ -72,7 +72,7 @@ function setPlace(draft: Draft, match: MatchRow, entry: RosterEntry): MatchRow {
     before?.status === 'joined'
       ? match.roster.map((other) => (other === before ? entry : other))
       : [...match.roster.filter((other) => other !== before), entry];
-  const invites = settleInvites(draft, match, entry);
+  const invites = closeInvites(draft, match, entry);
   const after = { ...match, capacity: capacityFor(match, occupied), occupied, roster, invites };
   return dropWaiters(draft, keepHead(draft, after), [userId]);
 }

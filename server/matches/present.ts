@@ -6,7 +6,7 @@ import { isStaffOf } from '../auth/roles';
 import { only, statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import type { Services } from '../services';
-import { areApart } from '../users/blocking';
+import { areApart } from '../users/blocked-players';
 import { isRemovedFrom } from './removed';
 import { selectMatches } from './row';
 import { entryOf, isAhead, memberIdsOf, toMatch, waiterIdsOf, type MatchRow } from './view';

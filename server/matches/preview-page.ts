@@ -1,8 +1,8 @@
 // The page of a match's link: tags for chat apps, and a card that paints before the app has loaded.
 import escape from 'escape-html';
 import type { MatchPreview, PaintedLink } from '../../src/types/api/preview';
-import { lineUp, LOGO, PITCH } from '../../src/types/drawings';
-import { previewWording } from '../../src/types/match-wording';
+import { lineUp, LOGO, PITCH } from '../../src/types/drawings/shapes';
+import { previewWording } from '../../src/types/wording/matches';
 import { LINK_PICTURE } from '../http/web';
 
 const APP_NAME = 'Indoor Football';

@@ -1,11 +1,11 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { only } from '../db/database';
 import { matches, users } from '../db/schema';
+import { endInvites } from '../invites/store';
 import { toUser } from '../live/hints';
 import type { Services } from '../services';
 import { mailboxHashesOf } from '../users/mailboxes';
 import type { Write } from '../writes/write';
-import { endInvites } from './invitees';
 import { dropWaiters } from './places';
 import type { MatchRow } from './view';
 

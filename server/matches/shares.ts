@@ -1,6 +1,6 @@
 // Who owes what between the players of a match.
 import type { PlayerMoney } from '../../src/types/api/matches';
-import { roundUpToUnit, sumOf } from '../../src/types/money';
+import { roundUpToUnit, sumOf } from '../../src/types/rules/money';
 import { organisersOutlayOf, owedByCentre, paidToCentre } from './at-centre';
 import type { RosterEntry } from './people';
 import type { MatchRow } from './row';

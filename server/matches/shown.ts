@@ -1,6 +1,6 @@
 import type { ShownMatch } from '../../src/types/api/shown';
-import { formatMoney } from '../../src/types/money';
-import { plural } from '../../src/types/phrases';
+import { formatMoney } from '../../src/types/rules/money';
+import { plural } from '../../src/types/wording/phrases';
 import { bookingChanged, changesOfTerms, differs, refuseChanges } from '../bookings/shown';
 import { accountsOf, heldOf } from './shares';
 import { entryOf, type MatchRow } from './view';

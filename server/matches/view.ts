@@ -1,8 +1,8 @@
 import { and, eq, gt, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Match, MatchPlayer } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import { PLACES_BY_FORMAT, THREAD_DAYS_AFTER_MATCH } from '../../src/types/limits';
-import { WAITING_CUTOFF_HOURS } from '../../src/types/match-rules';
+import { PLACES_BY_FORMAT, THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
+import { WAITING_CUTOFF_HOURS } from '../../src/types/rules/matches';
 import { isStaffOf } from '../auth/roles';
 import { statement, type Db } from '../db/database';
 import { anyOf } from '../db/rows';

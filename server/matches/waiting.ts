@@ -2,7 +2,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Guests, JoinRequest } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import { MAX_WAITING_PARTIES } from '../../src/types/match-rules';
+import { MAX_WAITING_PARTIES } from '../../src/types/rules/matches';
 import { matches, matchWaiters } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Write } from '../writes/write';

@@ -1,7 +1,7 @@
 // Whoever joined from a browser has no push, so what decides their evening is also emailed.
 import type { NotificationType } from '../../src/types/api/notifications';
 import type { Me } from '../../src/types/api/users';
-import { wordingOf } from '../../src/types/notification-wording';
+import { wordingOf } from '../../src/types/wording/notifications';
 import { LastTries, type Job } from '../jobs/queue';
 import { EMAIL_JOB_SECONDS, MailOutage } from '../providers/mail';
 import type { Services } from '../services';

@@ -2,7 +2,7 @@ import { and, count, desc, eq, isNull, lt, lte, sql } from 'drizzle-orm';
 import type { Page } from '../../src/types/api/common';
 import type { Notification } from '../../src/types/api/notifications';
 import type { Me } from '../../src/types/api/users';
-import { MAX_UNREAD_COUNT } from '../../src/types/limits';
+import { MAX_UNREAD_COUNT } from '../../src/types/rules/limits';
 import { only, statement } from '../db/database';
 import { notifications } from '../db/schema';
 import { toPage } from '../http/paging';

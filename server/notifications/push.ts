@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { NotificationType } from '../../src/types/api/notifications';
 import type { NotifySwitches } from '../../src/types/api/users';
-import { wordingOf, type PushData } from '../../src/types/notification-wording';
+import { wordingOf, type PushData } from '../../src/types/wording/notifications';
 import { spendAllowances } from '../auth/allowances';
 import type { Job } from '../jobs/queue';
 import { deleteUser, OneSignalRefusal, sendPush } from '../providers/onesignal';

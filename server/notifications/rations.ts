@@ -1,7 +1,7 @@
 // One mailbox can cause a player only a few notifications an hour, and so only a few pushes and emails.
 // The rest are held, the latest of each matter alone, until `held.ts` releases those that are still true.
-import { LATE_DROP_OUT_HOURS } from '../../src/types/alert-rules';
 import type { NotificationType } from '../../src/types/api/notifications';
+import { LATE_DROP_OUT_HOURS } from '../../src/types/rules/alerts';
 import { canonicalAddress, withoutTag } from '../auth/address';
 import { fingerprintOf } from '../auth/allowances';
 import { HOUR_MS } from '../time';

@@ -1,8 +1,8 @@
 // Whether a notification is still worth a push or an email, which an outage may have delayed.
 import { and, eq, sql } from 'drizzle-orm';
-import { REMINDER_HOURS, SHORT_NOTICE_HOURS } from '../../src/types/alert-rules';
 import type { Notification, NotificationType } from '../../src/types/api/notifications';
-import { CANCEL_NOTICE_HOURS } from '../../src/types/limits';
+import { REMINDER_HOURS, SHORT_NOTICE_HOURS } from '../../src/types/rules/alerts';
+import { CANCEL_NOTICE_HOURS } from '../../src/types/rules/limits';
 import { only, type Db } from '../db/database';
 import {
   bookings,
@@ -14,7 +14,7 @@ import {
 } from '../db/schema';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS } from '../time';
-import { apartFrom } from '../users/blocking';
+import { apartFrom } from '../users/blocked-players';
 
 /** The hours before kick-off between which each reminder is due. */
 const REMINDER_WINDOWS = {

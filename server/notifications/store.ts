@@ -1,7 +1,7 @@
 // The statements behind notify.ts. Each is one, for any number of people and events.
 import { sql } from 'drizzle-orm';
-import { NOTICES_PER_HOUR } from '../../src/types/alert-rules';
 import type { NotificationType } from '../../src/types/api/notifications';
+import { NOTICES_PER_HOUR } from '../../src/types/rules/alerts';
 import { statement } from '../db/database';
 import type { heldNotifications } from '../db/schema';
 import { toUser } from '../live/hints';

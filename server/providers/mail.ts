@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { CODE_LIFETIME_MINUTES } from '../../src/types/limits';
+import { CODE_LIFETIME_MINUTES } from '../../src/types/rules/limits';
 import { isLoopback } from '../loopback';
 import { invalidField, Refusal } from '../refusal';
 

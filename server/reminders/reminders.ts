@@ -1,7 +1,7 @@
 // Reminders follow from start times alone, so nothing has to be rescheduled when a match moves or a player leaves.
 // Each has a window, so one that fell due while the server was down is sent late, but never too late.
 import { and, eq, gt, isNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
-import { MAX_BOOKING_MINUTES } from '../../src/types/limits';
+import { MAX_BOOKING_MINUTES } from '../../src/types/rules/limits';
 import type { Db } from '../db/database';
 import { matches, sentReminders } from '../db/schema';
 import { lockMatch } from '../matches/locks';

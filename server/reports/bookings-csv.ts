@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { csvNameOf } from '../../src/types/report-rules';
-import { METHOD_NAMES } from '../../src/types/till-rules';
+import { csvNameOf } from '../../src/types/rules/reports';
+import { METHOD_NAMES } from '../../src/types/rules/till';
+import { holderEmail, holderName, joinHolder } from '../customers/holders';
 import { statement } from '../db/database';
 import { bookings } from '../db/schema';
-import { holderEmail, holderName, joinHolder } from '../desk/holders';
 import { stateOf } from '../desk/reservations';
 import { lastMethod } from '../ledger/entries';
 import { dayValues, soldOnTheDays } from '../ledger/totals';

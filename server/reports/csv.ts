@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Centre } from '../../src/types/api/centres';
 import type { Separator } from '../../src/types/api/report';
-import type { DateRange } from '../../src/types/report-rules';
+import type { DateRange } from '../../src/types/rules/reports';
 import type { Db } from '../db/database';
 import { periodOf, type Period } from './range';
 import { toLines } from './spreadsheet';

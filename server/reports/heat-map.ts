@@ -1,5 +1,5 @@
 import type { HeatCell, Usage } from '../../src/types/api/report';
-import { coversPitch, weekdayOf } from '../../src/types/hours-rules';
+import { coversPitch, weekdayOf } from '../../src/types/rules/hours';
 import type { TimedClosure } from '../schedule/closures';
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, openingDay, type Span } from '../time';
 import type { Openings } from './openings';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { METHOD_NAMES, paymentsCsvNameOf } from '../../src/types/till-rules';
+import { METHOD_NAMES, paymentsCsvNameOf } from '../../src/types/rules/till';
 import { statement } from '../db/database';
 import { ledgerEntries } from '../db/schema';
 import { dayValues, takenOnTheDays } from '../ledger/totals';

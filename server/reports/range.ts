@@ -1,6 +1,6 @@
 import type { Centre } from '../../src/types/api/centres';
 import type { RangeQuery } from '../../src/types/api/report';
-import { daysUpTo, problemOfRange, USUAL_REPORT_DAYS, type DateRange } from '../../src/types/report-rules';
+import { daysUpTo, problemOfRange, USUAL_REPORT_DAYS, type DateRange } from '../../src/types/rules/reports';
 import { invalidField } from '../refusal';
 import { DAY_MS, offsetsWithin, openingDayAt, spanOfDays } from '../time';
 

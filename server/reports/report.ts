@@ -1,6 +1,6 @@
 import type { CentreReport, ChainReport, HeatCell, RangeQuery } from '../../src/types/api/report';
-import { sumOf } from '../../src/types/money';
-import type { DateRange } from '../../src/types/report-rules';
+import { sumOf } from '../../src/types/rules/money';
+import type { DateRange } from '../../src/types/rules/reports';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readCatalogue, readVenue, type Venue } from '../centres/catalogue';
 import { only, type Db } from '../db/database';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Closure, ClosureRange, Closures, NewClosure } from '../../src/types/api/schedule';
 import type { Me } from '../../src/types/api/users';
-import { coversPitch, MAX_CLOSURE_DAYS, MAX_UPCOMING_CLOSURES } from '../../src/types/hours-rules';
+import { coversPitch, MAX_CLOSURE_DAYS, MAX_UPCOMING_CLOSURES } from '../../src/types/rules/hours';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { lockCentre } from '../centres/centres';

@@ -1,9 +1,9 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
-import { MAX_BOOKING_MINUTES } from '../../src/types/limits';
+import { MAX_BOOKING_MINUTES } from '../../src/types/rules/limits';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { epochMs, packed } from '../db/packed';
-import { blocks, bookings, closures } from '../db/schema';
+import { blackouts, bookings, closures } from '../db/schema';
 import type { Span } from '../time';
 
 export interface Occupation extends Span {
@@ -33,11 +33,11 @@ export const bookingsEndingAfter = (centre: string | SQLWrapper, instant: Date |
 const bookingsIn = ({ centreId, from, to }: Scope) =>
   sql`${bookingsEndingAfter(centreId, from)} and ${bookings.startAt} < ${to}`;
 
-const rowsIn = (table: typeof blocks | typeof closures, { centreId, from, to }: Scope) =>
+const rowsIn = (table: typeof blackouts | typeof closures, { centreId, from, to }: Scope) =>
   sql`${table.centreId} = ${centreId} and ${table.endAt} > ${from} and ${table.startAt} < ${to}`;
 
 export const bookingsInSpan = bookingsIn(ASKED);
-export const blocksInSpan = rowsIn(blocks, ASKED);
+export const blackoutsInSpan = rowsIn(blackouts, ASKED);
 export const closuresInSpan = rowsIn(closures, ASKED);
 
 export const spanValues = (centre: string, { start, end }: Span) => ({
@@ -69,7 +69,7 @@ const occupations = (source: SQL) =>
 
 const takenIn = (scope: Scope) => sql`(
   select id, 'booking' as kind, pitch_id, user_id, start_at, end_at from bookings where ${bookingsIn(scope)}
-  union all select id, 'block', pitch_id, null, start_at, end_at from blocks where ${rowsIn(blocks, scope)}
+  union all select id, 'block', pitch_id, null, start_at, end_at from blocks where ${rowsIn(blackouts, scope)}
   union all select id, 'closure', unnest(coalesce(pitch_ids, array(select id from pitches where centre_id = ${scope.centreId}))),
     null, start_at, end_at from closures where ${rowsIn(closures, scope)}) taken`;
 
@@ -84,7 +84,7 @@ const selectOccupationsOfMany = statement('select_occupations_of_many', (db) => 
   return db.select({ all: occupations(sql`from ${asked}, lateral ${takenIn(each)}`) }).from(ONE_ROW);
 });
 
-/** What overlaps a span at a centre: confirmed bookings, blocks, and closures once for each of their pitches. */
+/** What overlaps a span at a centre: confirmed bookings, blackouts, and closures once for each of their pitches. */
 export const readOccupations = async (db: Db, centre: string, span: Span) =>
   only(await selectOccupations(db, spanValues(centre, span))).all;
 

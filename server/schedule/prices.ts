@@ -1,7 +1,7 @@
 // What the schedule shows and a booking keeps.
 import type { Pitch } from '../../src/types/api/centres';
-import { coversPitch, coversTime } from '../../src/types/hours-rules';
-import { roundUpToUnit } from '../../src/types/money';
+import { coversPitch, coversTime } from '../../src/types/rules/hours';
+import { roundUpToUnit } from '../../src/types/rules/money';
 import type { CentreRow } from '../centres/centres';
 import { localTimeOf, MINUTE_MS, openingDayAt, type Hours, type Span } from '../time';
 

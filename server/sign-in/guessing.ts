@@ -1,6 +1,6 @@
 // What keeps a code from being guessed, while no one network can end it for another.
 // docs/api.md has the arithmetic that these numbers must satisfy.
-import { CODE_DIGITS, LONG_CODE_DIGITS } from '../../src/types/limits';
+import { CODE_DIGITS, LONG_CODE_DIGITS } from '../../src/types/rules/limits';
 import { countUses, recordUse } from '../auth/allowances';
 import type { Db } from '../db/database';
 import type { signInCodes } from '../db/schema';

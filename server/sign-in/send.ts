@@ -1,6 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { and, eq, lt } from 'drizzle-orm';
-import { CODE_LIFETIME_MINUTES } from '../../src/types/limits';
+import { CODE_LIFETIME_MINUTES } from '../../src/types/rules/limits';
 import { canonicalAddress } from '../auth/address';
 import { networkOf, spendAllowances } from '../auth/allowances';
 import { only, type Db } from '../db/database';

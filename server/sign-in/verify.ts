@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { CODE_LIFETIME_MINUTES } from '../../src/types/limits';
+import { CODE_LIFETIME_MINUTES } from '../../src/types/rules/limits';
 import { fingerprintOf } from '../auth/allowances';
 import type { Db } from '../db/database';
 import { signInCodes } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { findOrCreateAccount } from '../users/accounts';
 import { storedAddress } from '../users/addresses';
+import { findOrCreateAccount } from './account';
 import { emailHashOf, fixedCodeOf, hashCode, lockCodes, networkHashOf } from './codes';
 import { hasTriesLeft, rememberShortTry, withWrongTry, type StoredCode } from './guessing';
 

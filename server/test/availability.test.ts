@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_AVAILABILITIES } from '../../src/types/alert-rules';
+import { MAX_AVAILABILITIES } from '../../src/types/rules/alerts';
 import { announceMatch } from '../availability/announce';
 import { doChores } from '../background';
 import { countsOf, noticesOf } from './support/alerts';

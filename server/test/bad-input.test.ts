@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { get } from 'node:http';
 import { test } from 'node:test';
-import { REFUSAL_STATUS } from '../../src/types/refusals';
+import { REFUSAL_STATUS } from '../../src/types/protocol/refusals';
 import { arranged, requestFor, ROUTES, setScene } from './support/routes';
 import { startWorld } from './support/world';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ERASED_MESSAGE, MESSAGES_PER_MINUTE } from '../../src/types/limits';
+import { ERASED_MESSAGE, MESSAGES_PER_MINUTE } from '../../src/types/rules/limits';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { chatNotificationsOf, later, setThread, unreadCountsOf } from './support/chat';
 import { addMatch, tally, times } from './support/client';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { indexEarlierBookers } from '../users/search-terms';
+import { indexEarlierBookers } from '../search-index/terms';
 import { deskOf } from './support/desk';
 import { openUpgraded, RELEASE_0_2 } from './support/releases';
 import { startWorld } from './support/world';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CLOSED_UNAUTHENTICATED } from '../../src/types/live';
+import { CLOSED_UNAUTHENTICATED } from '../../src/types/protocol/live';
 import { toUser } from '../live/hints';
 import { runWrite } from '../writes/write';
 import { addMatch, times, unique } from './support/client';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { ERASED_MESSAGE } from '../../src/types/limits';
+import { ERASED_MESSAGE } from '../../src/types/rules/limits';
 import { resumeTencent } from '../chat/tencent-groups';
 import { chatNotificationsOf, setGroup, setThread, unreadCountsOf } from './support/chat';
 import { listenAs } from './support/socket';

@@ -1,7 +1,7 @@
 // After staff move a booking, its player can cancel for 24 hours, until the start.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { wordingOf } from '../../src/types/notification-wording';
+import { wordingOf } from '../../src/types/wording/notifications';
 import { doChores } from '../background';
 import { deskOf, moveBody } from './support/desk';
 import { addSquad, noticesOf } from './support/squad';

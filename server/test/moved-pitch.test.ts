@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { wordingOf } from '../../src/types/notification-wording';
+import { wordingOf } from '../../src/types/wording/notifications';
 import { moveBody } from './support/desk';
 import { noticesOf } from './support/squad';
 import { startWorld } from './support/world';

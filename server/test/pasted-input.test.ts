@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readSearch } from '../../src/types/desk-rules';
-import * as readers from '../../src/types/readers';
-import { readVatPercent } from '../../src/types/till-rules';
+import { readSearch } from '../../src/types/rules/desk';
+import * as readers from '../../src/types/rules/readers';
+import { readVatPercent } from '../../src/types/rules/till';
 import { startWorld } from './support/world';
 
 const world = await startWorld();

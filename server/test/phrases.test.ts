@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { nameKickOff } from '../../src/types/phrases';
+import { nameKickOff } from '../../src/types/wording/phrases';
 import { timesOf } from '../time';
 
 for (const [zone, now, startAt, expected] of [

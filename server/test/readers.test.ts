@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import * as readers from '../../src/types/readers';
+import * as readers from '../../src/types/rules/readers';
 
 function assertReads(read, cases) {
   for (const [typed, expected] of cases) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { wordingOf } from '../../src/types/notification-wording';
+import { wordingOf } from '../../src/types/wording/notifications';
 import { doChores } from '../background';
 import { countsOf, noticesOf } from './support/alerts';
 import { addMatch, times } from './support/client';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { scaleMoney } from '../../src/types/money';
+import { scaleMoney } from '../../src/types/rules/money';
 import { inMarch, MONDAY_MORNING, openTill } from './support/till';
 import { startWorld } from './support/world';
 

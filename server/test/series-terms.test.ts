@@ -1,7 +1,7 @@
 // A series has its own terms, and a week that staff change alone is an exception to them.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { wordingOf } from '../../src/types/notification-wording';
+import { wordingOf } from '../../src/types/wording/notifications';
 import { times } from './support/client';
 import { deskOf, moveBody } from './support/desk';
 import { startWorld } from './support/world';

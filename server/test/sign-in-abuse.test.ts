@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CODE_LIFETIME_MINUTES, CODE_DIGITS, LONG_CODE_DIGITS } from '../../src/types/limits';
+import { CODE_LIFETIME_MINUTES, CODE_DIGITS, LONG_CODE_DIGITS } from '../../src/types/rules/limits';
 import { GUESSING } from '../sign-in/guessing';
 import { clientOf, exchangeAtEmulator, newEmail, tally, times } from './support/client';
 import { START, startWorld } from './support/world';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { WEEKDAYS } from '../../src/types/hours-rules';
-import { sumOf } from '../../src/types/money';
-import { readVatPercent, vatIn } from '../../src/types/till-rules';
+import { WEEKDAYS } from '../../src/types/rules/hours';
+import { sumOf } from '../../src/types/rules/money';
+import { readVatPercent, vatIn } from '../../src/types/rules/till';
 import { inMarch, MONDAY_MORNING, openTill } from './support/till';
 import { startWorld } from './support/world';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { ERASED_MESSAGE, MESSAGES_PER_MINUTE } from '../../src/types/limits';
+import { ERASED_MESSAGE, MESSAGES_PER_MINUTE } from '../../src/types/rules/limits';
 import { doChores } from '../background';
 import { isWebhookSigned, userSigFor } from '../providers/tencent';
 import { DAY_MS, MINUTE_MS } from '../time';

@@ -1,7 +1,7 @@
 // The rows of release 0.3, and more customers as it would have stored them.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sortOutEarlierCustomers } from '../desk/earlier-customers';
+import { sortOutEarlierCustomers } from '../customers/earlier-customers';
 import { times } from './support/client';
 import { deskOf } from './support/desk';
 import { openUpgraded, RELEASE_0_3 } from './support/releases';

@@ -1,7 +1,7 @@
 // Release 0.3 kept a series' customer and note only on its bookings, and no record of a week that was changed alone.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays } from '../../src/types/dates';
+import { addDays } from '../../src/types/rules/dates';
 import { openUpgraded, RELEASE_0_3 } from './support/releases';
 import { startWorld } from './support/world';
 

@@ -1,7 +1,7 @@
 import type { CustomerPayment } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
-import { sumOf } from '../../src/types/money';
-import { spreadOver } from '../../src/types/till-rules';
+import { sumOf } from '../../src/types/rules/money';
+import { spreadOver } from '../../src/types/rules/till';
 import { requireStaffOf } from '../auth/roles';
 import { lockHeldBookings } from '../bookings/access';
 import { only } from '../db/database';

@@ -1,9 +1,9 @@
 // An entry as staff and the accountant see it.
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Entry } from '../../src/types/api/till';
+import { holderName } from '../customers/holders';
 import type { Db } from '../db/database';
 import { bookings, customers, ledgerEntries, pitches, users } from '../db/schema';
-import { holderName } from '../desk/holders';
 import { isUndone } from '../ledger/entries';
 import { momentOf, timesOf } from '../time';
 import { nameOfUser } from '../users/names';

@@ -1,6 +1,6 @@
 // The one-tap states of a booking, each in terms of entries and marks.
-import type { SettlementState } from '../../src/types/desk-rules';
-import { BOOKING_MARKS, type BookingMark } from '../../src/types/till-rules';
+import type { SettlementState } from '../../src/types/rules/desk';
+import { BOOKING_MARKS, type BookingMark } from '../../src/types/rules/till';
 import { adjustBooking, hasMark } from '../bookings/change';
 import { readAdjustmentsOf } from '../ledger/adjustments';
 import { lastPaymentOf, readEntriesOf } from '../ledger/entries';

@@ -1,8 +1,8 @@
 // Money that changes hands for one booking.
 import type { ShownBooking } from '../../src/types/api/shown';
 import type { NewEntry, NewRefund } from '../../src/types/api/till';
-import { formatMoney, sumOf } from '../../src/types/money';
-import type { PaymentMethod } from '../../src/types/till-rules';
+import { formatMoney, sumOf } from '../../src/types/rules/money';
+import type { PaymentMethod } from '../../src/types/rules/till';
 import { adjustBooking } from '../bookings/change';
 import { requireAsShown } from '../bookings/shown';
 import { requirePayable } from '../centres/pitches';

@@ -1,6 +1,6 @@
 import type { DayClose, NewClose, Takings } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
-import { currenciesAmong, formatMoney } from '../../src/types/money';
+import { currenciesAmong, formatMoney } from '../../src/types/rules/money';
 import { requireStaffOf } from '../auth/roles';
 import { requirePayable } from '../centres/pitches';
 import { statement, type Db } from '../db/database';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { ToRefund } from '../../src/types/api/till';
-import { sumOf } from '../../src/types/money';
+import { sumOf } from '../../src/types/rules/money';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { statement } from '../db/database';

@@ -8,24 +8,24 @@ import { users } from '../db/schema';
 import { toUser } from '../live/hints';
 import { found, signInAgain } from '../refusal';
 import type { Write } from '../writes/write';
-import { claimDeskBookings } from './desk-bookings';
 import { playerColumns } from './names';
-import { claimPendingStaff } from './pending-staff';
-import { renewTerms } from './search-terms';
 import { inheritedSuspension } from './suspensions';
 
-/** Returns the account's Firebase uid. Firebase is given that and never the email. */
-export async function findOrCreateAccount(tx: Db, email: string, now: Date) {
+/** The account of this address, which starts with `columns` if it is new. */
+export async function findOrAddAccount(
+  tx: Db,
+  email: string,
+  now: Date,
+  columns?: Partial<typeof users.$inferInsert>,
+) {
   const suspension = await inheritedSuspension(tx, email);
-  const staff = await claimPendingStaff(tx, email);
   await tx
     .insert(users)
-    .values({ id: newId(now), authId: newId(now), email, createdAt: now, ...suspension, ...staff })
+    .values({ id: newId(now), authId: newId(now), email, createdAt: now, ...suspension, ...columns })
     .onConflictDoNothing();
   const [account] = await tx.select(accountColumns).from(users).where(eq(users.email, email));
   if (!account) throw signInAgain();
-  await claimDeskBookings(tx, account.id, email);
-  return account.authId;
+  return account;
 }
 
 const isLiveAccount = and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt));
@@ -82,7 +82,6 @@ export async function changeAccount(
     })
     .where(eq(users.id, user.id))
     .returning(accountColumns);
-  if (changes.displayName) await renewTerms(tx, rows);
   hint([toUser(user.id)], { topic: 'me' });
   return toMe(only(rows), settings);
 }

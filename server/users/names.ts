@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { DELETED_PLAYER } from '../../src/types/limits';
+import { DELETED_PLAYER } from '../../src/types/rules/limits';
 import { smallPhotoUrl, users } from '../db/schema';
 
 export const NAMELESS_PLAYER = 'New player';

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { idempotencyKey, SettleBody, Settlement } from '../../src/types/api/writes';
+import { idempotencyKey } from '../../src/types/api/writes';
 import type { Db } from '../db/database';
 import { COMMIT_WITHIN_MS } from '../db/deadline';
-import { EVEN_SUSPENDED, replyWith, type Api } from '../http/api';
+import type { Api } from '../http/api';
 import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { receiptFor, type Receipt } from './receipts';
@@ -72,24 +72,13 @@ export function serveWrites(api: Api, services: Services) {
     };
     done();
   });
-
-  api.post(
-    '/writes/settle',
-    {
-      config: EVEN_SUSPENDED,
-      schema: {
-        summary:
-          'Find out whether the request with an Idempotency-Key was carried out, and withdraw it if not',
-        body: SettleBody,
-        response: replyWith(Settlement),
-      },
-    },
-    ({ user, body }) =>
-      services.database.transaction(async (tx) => {
-        const receipt = receiptFor(user.id, body.key);
-        await receipt.store(tx, { requestHash: null, reply: null }, services.now());
-        const first = await receipt.read(tx);
-        return first?.requestHash ? { isDone: true, reply: replyIn(first) } : { isDone: false };
-      }),
-  );
 }
+
+/** Whether the request with this key was carried out. If it was not, it now never will be. */
+export const findOutcome = ({ database, now }: Services, userId: string, key: string) =>
+  database.transaction(async (tx) => {
+    const receipt = receiptFor(userId, key);
+    await receipt.store(tx, { requestHash: null, reply: null }, now());
+    const first = await receipt.read(tx);
+    return first?.requestHash ? { isDone: true, reply: replyIn(first) } : { isDone: false };
+  });

@@ -1,5 +1,5 @@
 import type { Me } from '../../src/types/api/users';
-import type { Hint } from '../../src/types/live';
+import type { Hint } from '../../src/types/protocol/live';
 import { together, type Db } from '../db/database';
 import type { Job, Order } from '../jobs/queue';
 import { sendOnCommit, type Announcement, type Audience } from '../live/hints';

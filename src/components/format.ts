@@ -1,6 +1,6 @@
 import type { Times } from '../types/api/common';
-import type { Level } from '../types/limits';
-import { plural } from '../types/phrases';
+import type { Level } from '../types/rules/limits';
+import { plural } from '../types/wording/phrases';
 
 const LEVEL_NAMES: Record<Level, string> = {
   beginner: 'Beginner',

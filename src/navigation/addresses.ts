@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { readShareCode } from '../types/readers';
-import type { RootParams } from '../types/routes';
+import type { RootParams } from '../types/app/routes';
+import { readShareCode } from '../types/rules/readers';
 
 /** A chat app may have stuck anything to the code. */
 function cleanShareCode(text: string) {

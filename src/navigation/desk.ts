@@ -3,7 +3,7 @@ import { screenOnDemand } from '../components/primitives/onDemand';
 
 const load = () => import('../screens/deskScreens');
 
-export const CentreTab = screenOnDemand('Centre', async () => (await load()).CentreScreen);
+export const CentreTab = screenOnDemand('Centre', async () => (await load()).DeskScreen);
 
 export const staffScreens = {
   Clashes: screenOnDemand('Centre', async () => (await load()).ClashesScreen),

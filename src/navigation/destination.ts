@@ -3,7 +3,7 @@ import { CommonActions, type NavigationContainerRef } from '@react-navigation/na
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { useSession } from '../contexts/session/session';
-import { DESTINATIONS, type Destination, type RootParams } from '../types/routes';
+import { DESTINATIONS, type Destination, type RootParams } from '../types/app/routes';
 import { stateOfAddress } from './addresses';
 
 export const openWhenPossible = (pendingDestination: Destination) =>

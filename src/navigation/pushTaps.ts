@@ -1,5 +1,5 @@
-import type { Opens, PushData } from '../types/notification-wording';
-import { destinationOf } from '../types/routes';
+import { destinationOf } from '../types/app/routes';
+import type { Opens, PushData } from '../types/wording/notifications';
 import { openWhenPossible } from './destination';
 
 /** The ids that each target needs. */

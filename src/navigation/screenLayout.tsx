@@ -3,8 +3,8 @@ import { ErrorBoundary } from '../components/primitives/ErrorBoundary';
 import { Screen } from '../components/primitives/Screen';
 import { ScreenDialogContext } from '../contexts/display/dialog';
 import { InViewProvider } from '../contexts/display/InView';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useDialog } from '../hooks/useDialog';
+import { useAppNavigation } from '../hooks/ui/useAppNavigation';
+import { useDialog } from '../hooks/ui/useDialog';
 
 const BrokenScreen = ({ children }: { children: ReactNode }) => (
   <Screen title="Something went wrong" isFirst={!useAppNavigation().canGoBack()}>

@@ -12,19 +12,19 @@ import { Footer, Screen } from '../components/primitives/Screen';
 import { EmptyState, Loaded } from '../components/primitives/states';
 import { Toggle } from '../components/primitives/Toggle';
 import { showToast } from '../contexts/display/toast';
-import { askAgainIfChanged, type SlotTerms } from '../hooks/slotTerms';
-import { useAction } from '../hooks/useAction';
-import { useAppNavigation, useOpenTab } from '../hooks/useAppNavigation';
-import { useBookingLimit } from '../hooks/useBookingLimit';
-import { readBooking, useBookingWrites } from '../hooks/useBookings';
-import { useSchedule } from '../hooks/useSchedule';
+import { askAgainIfChanged, type SlotTerms } from '../hooks/bookings/slotTerms';
+import { useBookingLimit } from '../hooks/bookings/useBookingLimit';
+import { readBooking, useBookingWrites } from '../hooks/bookings/useBookings';
+import { useSchedule } from '../hooks/bookings/useSchedule';
+import { useAction } from '../hooks/ui/useAction';
+import { useAppNavigation, useOpenTab } from '../hooks/ui/useAppNavigation';
 import type { Booking } from '../types/api/bookings';
 import type { Centre, Pitch } from '../types/api/centres';
 import type { Deadline } from '../types/api/common';
 import type { Schedule, Slot } from '../types/api/schedule';
-import { formatMoney } from '../types/money';
-import { formatKickOff } from '../types/phrases';
-import type { ScreenProps } from '../types/routes';
+import type { ScreenProps } from '../types/app/routes';
+import { formatMoney } from '../types/rules/money';
+import { formatKickOff } from '../types/wording/phrases';
 
 interface Offer {
   centre: Centre;

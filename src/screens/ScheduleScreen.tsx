@@ -5,13 +5,13 @@ import { DateStrip } from '../components/primitives/DateStrip';
 import { Notice } from '../components/primitives/Notice';
 import { Footer, Screen } from '../components/primitives/Screen';
 import { Loaded } from '../components/primitives/states';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { useBookableDay } from '../hooks/useBookableDay';
-import { useBookingLimit } from '../hooks/useBookingLimit';
-import { useCentre } from '../hooks/useCentres';
+import { useBookableDay } from '../hooks/bookings/useBookableDay';
+import { useBookingLimit } from '../hooks/bookings/useBookingLimit';
+import { useCentre } from '../hooks/centres/useCentres';
+import { useAppNavigation } from '../hooks/ui/useAppNavigation';
 import type { Slot } from '../types/api/schedule';
-import { formatDate } from '../types/phrases';
-import type { ScreenProps } from '../types/routes';
+import type { ScreenProps } from '../types/app/routes';
+import { formatDate } from '../types/wording/phrases';
 
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>) {
   const { centreId } = route.params;

@@ -7,7 +7,7 @@ import { OperatorLinks } from '../components/primitives/OperatorLinks';
 import { EmptyState } from '../components/primitives/states';
 import { signOut } from '../contexts/session/firebase';
 import { useSession } from '../contexts/session/session';
-import { useMeQuery } from '../hooks/useMe';
+import { useMeQuery } from '../hooks/account/useMe';
 import { DeleteAccountButton } from './Settings/DeleteAccountButton';
 
 export function SuspendedScreen() {

@@ -6,9 +6,9 @@ import { OperatorLinks } from '../components/primitives/OperatorLinks';
 import { Footer, Screen } from '../components/primitives/Screen';
 import { Hint, Text } from '../components/primitives/Text';
 import { signOut } from '../contexts/session/firebase';
-import { openLink } from '../hooks/openLink';
-import { useAction } from '../hooks/useAction';
-import { useAcceptTerms, useMe } from '../hooks/useMe';
+import { useAcceptTerms, useMe } from '../hooks/account/useMe';
+import { openLink } from '../hooks/device/openLink';
+import { useAction } from '../hooks/ui/useAction';
 import { DeleteAccountButton } from './Settings/DeleteAccountButton';
 
 export function TermsScreen() {

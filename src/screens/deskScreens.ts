@@ -1,9 +1,9 @@
 // All that only staff and admins see. A browser fetches it as one file, so that it is whole when offline.
-export { CentreScreen } from './Centre/CentreScreen';
-export { ClashesScreen } from './Centre/ClashesScreen';
-export { FeedScreen } from './Centre/FeedScreen';
-export { SearchScreen } from './Centre/SearchScreen';
-export { ToRefundScreen } from './Centre/takings/ToRefundScreen';
+export { DeskScreen } from './Desk/DeskScreen';
+export { ClashesScreen } from './Desk/ClashesScreen';
+export { FeedScreen } from './Desk/FeedScreen';
+export { SearchScreen } from './Desk/SearchScreen';
+export { ToRefundScreen } from './Desk/takings/ToRefundScreen';
 export { CustomerScreen } from './Customer/CustomerScreen';
 export { ClosuresScreen } from './ManageCentre/ClosuresScreen';
 export { HoursScreen } from './ManageCentre/HoursScreen';

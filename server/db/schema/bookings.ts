@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import type { SeriesTerm } from '../../../src/types/desk-rules';
-import { BOOKING_STATUSES } from '../../../src/types/limits';
+import type { SeriesTerm } from '../../../src/types/rules/desk';
+import { BOOKING_STATUSES } from '../../../src/types/rules/limits';
 import { centreKey, pitchKey } from './centres';
 import { instant, key, money, span } from './columns';
 import { customers } from './customers';
@@ -107,7 +107,8 @@ export const bookings = pgTable(
 );
 export const bookingKey = () => key('booking_id').references(() => bookings.id);
 
-export const blocks = pgTable(
+// Time on a pitch that staff keep from being booked. The screens and the API call it a block.
+export const blackouts = pgTable(
   'blocks',
   {
     id: key('id').primaryKey(),
@@ -118,8 +119,8 @@ export const blocks = pgTable(
     reason: text('reason'),
     bookingId: bookingKey(),
   },
-  (block) => [
-    index('blocks_centre').on(block.centreId, block.endAt),
+  (blackout) => [
+    index('blocks_centre').on(blackout.centreId, blackout.endAt),
     check('blocks_span', sql`end_at > start_at`),
   ],
 );

@@ -1,6 +1,6 @@
 import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { Band, Week } from '../../../src/types/hours-rules';
-import { PITCH_FORMATS } from '../../../src/types/limits';
+import type { Band, Week } from '../../../src/types/rules/hours';
+import { PITCH_FORMATS } from '../../../src/types/rules/limits';
 import { key, money, percent } from './columns';
 
 export const centres = pgTable('centres', {

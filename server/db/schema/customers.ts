@@ -44,7 +44,7 @@ export const erasures = pgTable('erasures', {
   revision: text('revision').notNull(),
 });
 
-// The search's index, which users/search-terms.ts keeps.
+// The search's index, which search-index/terms.ts keeps.
 export const customerTerms = pgTable(
   'customer_terms',
   {

@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { ADJUSTMENT_KINDS, PAYMENT_METHODS } from '../../../src/types/till-rules';
+import { ADJUSTMENT_KINDS, PAYMENT_METHODS } from '../../../src/types/rules/till';
 import { bookingKey } from './bookings';
 import { centreKey } from './centres';
 import { instant, money, percent } from './columns';

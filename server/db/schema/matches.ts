@@ -10,7 +10,7 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
-import { LEVELS } from '../../../src/types/limits';
+import { LEVELS } from '../../../src/types/rules/limits';
 import { bookingKey } from './bookings';
 import { centreKey } from './centres';
 import { instant, key, money, span } from './columns';

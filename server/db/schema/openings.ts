@@ -1,5 +1,5 @@
 import { date, jsonb, pgTable, primaryKey } from 'drizzle-orm/pg-core';
-import type { Week } from '../../../src/types/hours-rules';
+import type { Week } from '../../../src/types/rules/hours';
 import { centreKey } from './centres';
 
 // A centre's hours and open pitches up to an opening day, after which they changed. A hidden centre has none.

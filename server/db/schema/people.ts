@@ -81,12 +81,12 @@ export interface HashedMailbox {
   hashes: string[];
 }
 
-// A report is deleted once an admin has dealt with it.
-export const reports = pgTable(
+// The screens and the API call a complaint a report. It is deleted once an admin has dealt with it.
+export const complaints = pgTable(
   'reports',
   {
     id: key('id').primaryKey(),
-    reporterId: userKey('reporter_id').notNull(),
+    complainantId: userKey('reporter_id').notNull(),
     userId: userKey().notNull(),
     reason: text('reason').notNull(),
     quote: text('quote'),
@@ -96,7 +96,10 @@ export const reports = pgTable(
     keptUntil: instant('kept_until'),
     createdAt: instant('created_at').notNull(),
   },
-  (report) => [index('reports_user').on(report.userId), index('reports_reporter').on(report.reporterId)],
+  (complaint) => [
+    index('reports_user').on(complaint.userId),
+    index('reports_reporter').on(complaint.complainantId),
+  ],
 );
 
 // Outlives the account, so it knows the mailbox only by a hash, and the reason only sealed by it.

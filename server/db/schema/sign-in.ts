@@ -1,5 +1,5 @@
 import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
-import { CODE_DIGITS } from '../../../src/types/limits';
+import { CODE_DIGITS } from '../../../src/types/rules/limits';
 import { instant, key, serialId } from './columns';
 
 export const signInCodes = pgTable(

@@ -1,7 +1,7 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { NotifySwitches } from '../../../src/types/api/users';
-import { LEVELS } from '../../../src/types/limits';
+import { LEVELS } from '../../../src/types/rules/limits';
 import { centreKey } from './centres';
 import { instant, key } from './columns';
 

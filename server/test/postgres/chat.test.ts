@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { MESSAGES_PER_MINUTE } from '../../../src/types/limits';
+import { MESSAGES_PER_MINUTE } from '../../../src/types/rules/limits';
 import { chatNotificationsOf, idsOf, setGroup, unreadCountsOf } from '../support/chat';
 import { addCentre, tally, times } from '../support/client';
 import { waitFor } from '../support/process';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pg from 'pg';
-import { CLOSED_UNAUTHENTICATED } from '../../../src/types/live';
+import { CLOSED_UNAUTHENTICATED } from '../../../src/types/protocol/live';
 import { addCentre, clientOf, PARIS, tally, times, unique } from '../support/client';
 import { waitFor } from '../support/process';
 import { startProduction } from '../support/production';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sumOf } from '../../../src/types/money';
+import { sumOf } from '../../../src/types/rules/money';
 import { addDays } from '../../time';
 import { addCentre, clientOf, tally, times, unique } from '../support/client';
 import { deskOf } from '../support/desk';

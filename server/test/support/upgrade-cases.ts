@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { doChores } from '../../background';
-import { sortOutEarlierCustomers } from '../../desk/earlier-customers';
-import { indexEarlierBookers } from '../../users/search-terms';
+import { sortOutEarlierCustomers } from '../../customers/earlier-customers';
+import { indexEarlierBookers } from '../../search-index/terms';
 import { clientOf, times } from './client';
 import { deskOf } from './desk';
 import { openUpgraded } from './releases';

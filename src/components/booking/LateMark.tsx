@@ -1,5 +1,5 @@
 import type { Times } from '../../types/api/common';
-import { dateParts } from '../../types/phrases';
+import { dateParts } from '../../types/wording/phrases';
 import { Text } from '../primitives/Text';
 
 /** The true day of a time after midnight, which is listed under the day that opened. */

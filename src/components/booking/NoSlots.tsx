@@ -1,6 +1,6 @@
-import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useOpenTab } from '../../hooks/ui/useAppNavigation';
 import type { Schedule } from '../../types/api/schedule';
-import { weekdayName, weekdayOf } from '../../types/hours-rules';
+import { weekdayName, weekdayOf } from '../../types/rules/hours';
 import { Button } from '../primitives/Button';
 import { EmptyState } from '../primitives/states';
 

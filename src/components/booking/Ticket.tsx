@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { canCancelAt } from '../../hooks/moments';
-import { useCentre } from '../../hooks/useCentres';
-import { useNow } from '../../hooks/useNow';
+import { canCancelAt } from '../../hooks/api/moments';
+import { useCentre } from '../../hooks/centres/useCentres';
+import { useNow } from '../../hooks/ui/useNow';
 import type { Booking } from '../../types/api/bookings';
 import type { Deadline, Times } from '../../types/api/common';
-import { howToCallOff } from '../../types/centre-rules';
-import { CANCEL_NOTICE_HOURS } from '../../types/limits';
-import { formatDate, formatDeadline, formatHours } from '../../types/phrases';
+import { howToCallOff } from '../../types/rules/centres';
+import { CANCEL_NOTICE_HOURS } from '../../types/rules/limits';
+import { formatDate, formatDeadline, formatHours } from '../../types/wording/phrases';
 import { formatDuration, sentences } from '../format';
 import { Card, Stack } from '../primitives/layout';
 import { Notice } from '../primitives/Notice';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 import { Row, Stack } from '../primitives/layout';
 import { Hint, Text } from '../primitives/Text';
 import { standingOf, type Balance, type Standing } from './balance';

@@ -1,6 +1,6 @@
 // How a booking stands with the centre, in a player's words.
 import type { Booking } from '../../types/api/bookings';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 
 /** A copy from release 0.3 does not say what was paid, and neither does a match to a visitor. */
 export type Balance = Pick<Booking, 'priceCents' | 'currency'> &

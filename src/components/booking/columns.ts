@@ -1,5 +1,5 @@
 import type { Schedule } from '../../types/api/schedule';
-import { formatShortMoney } from '../../types/money';
+import { formatShortMoney } from '../../types/rules/money';
 
 /** The pitches as the grid shows them: without the hours that have passed, and with their lowest price said once. */
 export function columnsOf({ pitches, centre }: Schedule) {

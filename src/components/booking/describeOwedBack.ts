@@ -1,5 +1,5 @@
 import type { OwedBack } from '../../types/api/owed';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 import { lookUp } from '../format';
 
 export function describeOwedBack({ kind, amountCents, currency, organiserName }: OwedBack) {

@@ -1,10 +1,10 @@
 import type { ComponentProps } from 'react';
-import { openEventFile, openGoogleEvent } from '../../hooks/openCalendar';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCalendarFeed } from '../../hooks/useCalendar';
-import { useFinishDialog } from '../../hooks/useDialog';
-import type { Fixture } from '../../hooks/useUpcoming';
-import { formatKickOff } from '../../types/phrases';
+import type { Fixture } from '../../hooks/bookings/useUpcoming';
+import { openEventFile, openGoogleEvent } from '../../hooks/calendar/openCalendar';
+import { useCalendarFeed } from '../../hooks/calendar/useCalendar';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { useFinishDialog } from '../../hooks/ui/useDialog';
+import { formatKickOff } from '../../types/wording/phrases';
 import { Button } from '../primitives/Button';
 import { Sheet } from '../primitives/Dialog';
 import { DialogButton } from '../primitives/DialogButton';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { callCentre, openDirections } from '../../hooks/contactCentre';
-import { useCentre } from '../../hooks/useCentres';
+import { callCentre, openDirections } from '../../hooks/centres/contactCentre';
+import { useCentre } from '../../hooks/centres/useCentres';
 import { Button } from '../primitives/Button';
 import { Card, Row, Stack } from '../primitives/layout';
 import { Hint, Text } from '../primitives/Text';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useClashes } from '../../hooks/useReservations';
-import { plural } from '../../types/phrases';
+import { useClashes } from '../../hooks/desk/useReservations';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { plural } from '../../types/wording/phrases';
 import { Button } from '../primitives/Button';
 import { Notice } from '../primitives/Notice';
 import { space } from '../theme';

@@ -1,6 +1,6 @@
 import { toastFailure } from '../../contexts/display/toast';
-import { useAction } from '../../hooks/useAction';
-import { useMe, useSaveProfile } from '../../hooks/useMe';
+import { useMe, useSaveProfile } from '../../hooks/account/useMe';
+import { useAction } from '../../hooks/ui/useAction';
 import type { Centre } from '../../types/api/centres';
 import { IconButton } from '../primitives/Button';
 

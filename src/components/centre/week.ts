@@ -1,4 +1,4 @@
-import { weekdayName, WEEKDAYS, type DayHours, type Week } from '../../types/hours-rules';
+import { weekdayName, WEEKDAYS, type DayHours, type Week } from '../../types/rules/hours';
 
 export const shortWeekday = (weekday: number) => weekdayName(weekday).slice(0, 3);
 

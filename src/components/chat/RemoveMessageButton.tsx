@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { showToast } from '../../contexts/display/toast';
-import { useRemoveMessage } from '../../hooks/useModeration';
+import { useRemoveMessage } from '../../hooks/people/useModeration';
 import { ConfirmDialog } from '../primitives/Dialog';
 import { DialogButton } from '../primitives/DialogButton';
 

@@ -1,6 +1,6 @@
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useUnreadMessages, useUnreadThreads } from '../../hooks/useUnreadThreads';
-import { formatKickOff, plural } from '../../types/phrases';
+import { useUnreadMessages, useUnreadThreads } from '../../hooks/chat/useUnreadThreads';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { formatKickOff, plural } from '../../types/wording/phrases';
 import { Button } from '../primitives/Button';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/layout';

@@ -1,5 +1,5 @@
 // Web Mercator, as every tile server and both map libraries draw it.
-import type { Point } from '../../hooks/useNearbyCentres';
+import type { Point } from '../../hooks/centres/useNearbyCentres';
 
 export type { Point };
 

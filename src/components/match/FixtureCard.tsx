@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { isMember } from '../../hooks/useMatches';
-import { isMatch, type Fixture } from '../../hooks/useUpcoming';
+import { isMatch, type Fixture } from '../../hooks/bookings/useUpcoming';
+import { isMember } from '../../hooks/matches/useMatches';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Match } from '../../types/api/matches';
-import { formatDate } from '../../types/phrases';
+import { formatDate } from '../../types/wording/phrases';
 import { describePrice } from '../booking/balance';
 import { UnreadMark } from '../chat/UnreadMarks';
 import { levelName, lookUp } from '../format';

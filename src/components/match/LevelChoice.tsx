@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useMe } from '../../hooks/useMe';
-import type { Level } from '../../types/limits';
+import { useMe } from '../../hooks/account/useMe';
+import type { Level } from '../../types/rules/limits';
 import { Labelled } from '../primitives/Field';
 import { Segments } from '../primitives/Segments';
 import { describeLevel, LEVEL_OPTIONS } from './levelOptions';

@@ -1,4 +1,4 @@
-import type { useNearestMatches } from '../../hooks/useFoundMatches';
+import type { useNearestMatches } from '../../hooks/matches/useFoundMatches';
 import type { Centre } from '../../types/api/centres';
 import { formatDistance } from '../format';
 import { FixtureCard } from './FixtureCard';

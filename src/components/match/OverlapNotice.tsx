@@ -1,6 +1,6 @@
-import { isMatch, useUpcoming } from '../../hooks/useUpcoming';
+import { isMatch, useUpcoming } from '../../hooks/bookings/useUpcoming';
 import type { Times } from '../../types/api/common';
-import { formatHours } from '../../types/phrases';
+import { formatHours } from '../../types/wording/phrases';
 import { overlap } from '../format';
 import { Notice } from '../primitives/Notice';
 

@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenPlayer } from '../../hooks/useAppNavigation';
+import { useOpenPlayer } from '../../hooks/ui/useAppNavigation';
 import type { Match, MatchPlayer } from '../../types/api/matches';
-import { placesHeadline, priceLine } from '../../types/match-wording';
-import { plural } from '../../types/phrases';
+import { placesHeadline, priceLine } from '../../types/wording/matches';
+import { plural } from '../../types/wording/phrases';
 import { Avatar } from '../people/Avatar';
 import { Row, Stack, Tap } from '../primitives/layout';
 import { PitchLines } from '../primitives/PitchLines';

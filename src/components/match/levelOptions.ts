@@ -1,4 +1,4 @@
-import { LEVELS, type Level } from '../../types/limits';
+import { LEVELS, type Level } from '../../types/rules/limits';
 import { levelName } from '../format';
 
 const DESCRIPTIONS: Record<Level, string> = {

@@ -1,7 +1,7 @@
 // Who owes whom in a match. A copy from release 0.3 has no amounts, and then nothing is said.
-import type { Payer } from '../../hooks/useMatches';
+import type { Payer } from '../../hooks/matches/useMatches';
 import type { Match, MatchPlayer, PlayerMoney } from '../../types/api/matches';
-import { formatMoney, sumOf } from '../../types/money';
+import { formatMoney, sumOf } from '../../types/rules/money';
 
 export const hasMoney = (player: MatchPlayer): player is MatchPlayer & PlayerMoney =>
   player.dueCents !== undefined;

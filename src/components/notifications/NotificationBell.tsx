@@ -1,5 +1,5 @@
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useUnreadCount } from '../../hooks/useNotifications';
+import { useUnreadCount } from '../../hooks/notifications/useNotifications';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import { CountedButton } from '../primitives/CountedButton';
 
 export function NotificationBell() {

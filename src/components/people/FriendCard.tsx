@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import type { Standing } from '../../hooks/useFriends';
+import type { Standing } from '../../hooks/people/useFriends';
 import type { Player } from '../../types/api/users';
 import { Card } from '../primitives/layout';
 import { space } from '../theme';

@@ -1,4 +1,4 @@
-import { useFriendWrites, type Standing } from '../../hooks/useFriends';
+import { useFriendWrites, type Standing } from '../../hooks/people/useFriends';
 import type { Player } from '../../types/api/users';
 import { ActionButton } from '../primitives/ActionButton';
 import { DialogButton } from '../primitives/DialogButton';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { showToast } from '../../contexts/display/toast';
-import { useInviteWrites, useUninvitable, wasDeclined } from '../../hooks/useInvites';
-import { useMyMatches } from '../../hooks/useMatches';
+import { useInviteWrites, useUninvitable, wasDeclined } from '../../hooks/matches/useInvites';
+import { useMyMatches } from '../../hooks/matches/useMatches';
 import type { Invite } from '../../types/api/invites';
 import type { Player } from '../../types/api/users';
-import { placesHeadline } from '../../types/match-wording';
-import { formatKickOff } from '../../types/phrases';
+import { placesHeadline } from '../../types/wording/matches';
+import { formatKickOff } from '../../types/wording/phrases';
 import { ConfirmDialog, Sheet } from '../primitives/Dialog';
 import { Stack } from '../primitives/layout';
 import { Pending } from '../primitives/states';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOpenPlayer } from '../../hooks/useAppNavigation';
+import { useOpenPlayer } from '../../hooks/ui/useAppNavigation';
 import type { Player } from '../../types/api/users';
-import { DELETED_PLAYER } from '../../types/limits';
+import { DELETED_PLAYER } from '../../types/rules/limits';
 import { levelName } from '../format';
 import { Row, Stack, Tap } from '../primitives/layout';
 import { Hint, Text } from '../primitives/Text';

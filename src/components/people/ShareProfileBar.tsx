@@ -1,4 +1,4 @@
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 import { ShareBar } from '../primitives/ShareBar';
 
 export const ShareProfileBar = () => (

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { toastFailure } from '../../contexts/display/toast';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/ui/useAction';
 import { Button } from './Button';
 
 type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & { action(): Promise<unknown> };

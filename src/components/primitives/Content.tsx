@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import { useRefresh } from '../../hooks/useServer';
+import { useRefresh } from '../../hooks/api/useServer';
 import { column, space, useColors } from '../theme';
 import { Button } from './Button';
 import { useBottomInset } from './Screen';

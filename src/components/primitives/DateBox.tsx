@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
-import { formatDate } from '../../types/phrases';
+import { formatDate } from '../../types/wording/phrases';
 import { RADIUS, space, useColors } from '../theme';
 import { Button } from './Button';
 import type { DateChoosing } from './DatePicker';

@@ -1,6 +1,6 @@
 import { memo, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { dateParts, formatDate } from '../../types/phrases';
+import { dateParts, formatDate } from '../../types/wording/phrases';
 import { column, RADIUS, space, useColors } from '../theme';
 import { useDrawnCount } from './firstFrame';
 import { Tap } from './layout';

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useDialog } from '../../hooks/useDialog';
+import { useDialog } from '../../hooks/ui/useDialog';
 import { Button } from './Button';
 
 type Props = Omit<ComponentProps<typeof Button>, 'onPress'> & { dialog: ReactNode };

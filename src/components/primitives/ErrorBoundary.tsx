@@ -1,7 +1,7 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { Component, type ComponentType, type ReactNode } from 'react';
 import { isOutbox } from '../../contexts/chat/storedThreads';
-import { reportError } from '../../contexts/errors/reportError';
+import { logError } from '../../contexts/errors/logError';
 import { Button } from './Button';
 import { EmptyState } from './states';
 
@@ -32,7 +32,7 @@ export class ErrorBoundary extends Component<Props, { isBroken: boolean }> {
   static getDerivedStateFromError = () => ({ isBroken: true });
 
   componentDidCatch(error: unknown) {
-    reportError(error);
+    logError(error);
   }
 
   render() {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useRefusal } from '../../contexts/display/refusals';
-import type { FieldState } from '../../hooks/useForm';
+import type { FieldState } from '../../hooks/ui/useForm';
 import { RADIUS, space, useColors } from '../theme';
 import { Stack } from './layout';
 import { Hint, Text } from './Text';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 import { space } from '../theme';
 import { Row, Stack } from './layout';
 import { Hint, Text } from './Text';

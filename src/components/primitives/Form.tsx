@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDialog } from '../../hooks/useDialog';
-import type { FormState } from '../../hooks/useForm';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { useDialog } from '../../hooks/ui/useDialog';
+import type { FormState } from '../../hooks/ui/useForm';
 import { Button } from './Button';
 import { Content } from './Content';
 import { ConfirmDialog } from './Dialog';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRefusal } from '../../contexts/display/refusals';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import type { Failure } from '../../types/failure';
+import type { Failure } from '../../types/app/failure';
 import { RADIUS, space, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';

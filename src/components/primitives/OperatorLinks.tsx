@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { openLink } from '../../hooks/openLink';
-import { useAppConfig } from '../../hooks/useAppConfig';
+import { useAppConfig } from '../../hooks/api/useAppConfig';
+import { openLink } from '../../hooks/device/openLink';
 import { space, TARGET } from '../theme';
 import { Row, Tap } from './layout';
 import { Text } from './Text';

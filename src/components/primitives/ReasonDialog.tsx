@@ -1,6 +1,6 @@
-import { useFinishDialog } from '../../hooks/useDialog';
-import { useForm } from '../../hooks/useForm';
-import { readReason } from '../../types/readers';
+import { useFinishDialog } from '../../hooks/ui/useDialog';
+import { useForm } from '../../hooks/ui/useForm';
+import { readReason } from '../../types/rules/readers';
 import { Dialog, type DialogProps } from './Dialog';
 import { Field } from './Field';
 

@@ -1,4 +1,4 @@
-import { copyLink, shareLink } from '../../hooks/shareLink';
+import { copyLink, shareLink } from '../../hooks/device/shareLink';
 import { Button } from './Button';
 import { Row, Stack } from './layout';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDialog, useFinishDialog } from '../../hooks/useDialog';
+import { useDialog, useFinishDialog } from '../../hooks/ui/useDialog';
 import { TARGET } from '../theme';
 import { Sheet } from './Dialog';
 import { Icon } from './Icon';

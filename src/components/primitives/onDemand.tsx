@@ -1,6 +1,6 @@
 import { createElement, Fragment, type ComponentType, type ReactNode } from 'react';
-import { useAmbientRead } from '../../hooks/useServer';
-import { Failure } from '../../types/failure';
+import { useAmbientRead } from '../../hooks/api/useServer';
+import { Failure } from '../../types/app/failure';
 import { Screen } from './Screen';
 import { Pending } from './states';
 

@@ -1,7 +1,7 @@
 import { askForPush } from '../../contexts/push/oneSignal';
 import { usePushPermission } from '../../contexts/push/pushState';
-import { openAppSettings } from '../../hooks/device';
-import { useAction } from '../../hooks/useAction';
+import { openAppSettings } from '../../hooks/device/device';
+import { useAction } from '../../hooks/ui/useAction';
 import { permissionLabels } from '../permissionLabels';
 import { Button } from '../primitives/Button';
 import { Notice } from '../primitives/Notice';

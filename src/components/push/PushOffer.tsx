@@ -3,7 +3,7 @@ import { useShownDialog } from '../../contexts/display/dialog';
 import { useIsInView } from '../../contexts/display/InView';
 import { askForPush } from '../../contexts/push/oneSignal';
 import { usePushMemory, usePushPermission } from '../../contexts/push/pushState';
-import { useDialog } from '../../hooks/useDialog';
+import { useDialog } from '../../hooks/ui/useDialog';
 import { ConfirmDialog } from '../primitives/Dialog';
 
 /** Stands wherever the user has a booking or a place. Once on each phone, it says why push helps, and asks. */

@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactNode } from 'react';
-import { reportError } from '../errors/reportError';
+import { logError } from '../errors/logError';
 import { useSession } from '../session/session';
 import { persistOptionsFor, wipeCachesExcept } from './cacheStorage';
 import { refresh } from './refresh';
@@ -10,7 +10,7 @@ function createClient() {
   const client: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error, query) {
-        reportError(error);
+        logError(error);
         if (!error.isFinal) return;
         query.setState({ data: undefined });
         // The user's role may be what changed.
@@ -31,7 +31,7 @@ function createClient() {
 function CacheOfAccount({ authId, children }: { authId: string | null; children: ReactNode }) {
   const [client] = useState(createClient);
   const [persistOptions] = useState(() => persistOptionsFor(authId));
-  useEffect(() => void wipeCachesExcept(authId).catch(reportError), [authId]);
+  useEffect(() => void wipeCachesExcept(authId).catch(logError), [authId]);
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
       {children}

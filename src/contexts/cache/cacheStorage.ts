@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { Query } from '@tanstack/react-query';
 import { wipeDownloads } from '../downloads/downloads';
-import { reportError } from '../errors/reportError';
+import { logError } from '../errors/logError';
 import { useSession } from '../session/session';
 import { CACHE_FORMAT, decodeCache, encodeCache } from './cacheFormat';
 
@@ -19,7 +19,7 @@ export function persistOptionsFor(authId: string | null) {
       return encodeCache(client);
     },
     deserialize: decodeCache,
-    retry: ({ error }) => void reportError(error),
+    retry: ({ error }) => void logError(error),
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       removeItem: (key) => AsyncStorage.removeItem(key),

@@ -4,7 +4,7 @@ import type { Centre } from '../../types/api/centres';
 import type { List } from '../../types/api/common';
 import type { Match } from '../../types/api/matches';
 import type { Me } from '../../types/api/users';
-import { roundUpToUnit } from '../../types/money';
+import { roundUpToUnit } from '../../types/rules/money';
 import { serverUrl } from '../network/serverUrl';
 
 export type StoredQuery = DehydratedState['queries'][number];

@@ -1,6 +1,6 @@
 import type { Me } from '../../types/api/users';
-import type { Failure } from '../../types/failure';
-import type { Hint } from '../../types/live';
+import type { Failure } from '../../types/app/failure';
+import type { Hint } from '../../types/protocol/live';
 
 /** What a query declares about itself. It is stored with the data, so it holds before its screen has loaded. */
 export type QueryRules = {

@@ -1,6 +1,6 @@
 // The one place where word of a change, from the socket or from a write, becomes refetches.
 import type { Query, QueryClient } from '@tanstack/react-query';
-import type { Hint } from '../../types/live';
+import type { Hint } from '../../types/protocol/live';
 
 /** The least time between two refetches of a query. A burst of hints within it costs one more. */
 const GAP_MS = 250;

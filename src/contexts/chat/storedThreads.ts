@@ -2,7 +2,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 import type { Message } from '../../types/api/chat';
 import type { Page } from '../../types/api/common';
-import { ERASED_MESSAGE } from '../../types/limits';
+import { ERASED_MESSAGE } from '../../types/rules/limits';
 
 type Part = 'thread' | 'newest' | 'history' | 'outbox';
 

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import type { ChatSDK, Message } from '@tencentcloud/chat';
 import { create } from 'zustand';
 import type { ChatSig } from '../../types/api/chat';
-import { noConnection } from '../../types/failure';
+import { noConnection } from '../../types/app/failure';
 import { useSession } from '../session/session';
 
 /** `replaced`: the account logged in elsewhere. Logging in again unasked would throw that device out in turn. */

@@ -1,7 +1,7 @@
 // The failed reads that a screen explains in place, so that no banner repeats them.
 import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
-import type { Failure } from '../../types/failure';
+import type { Failure } from '../../types/app/failure';
 
 export const useShownFailures = create(() => ({ shown: [] as { failure: Failure }[] }));
 

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { toFailure } from '../../types/failure';
+import { toFailure } from '../../types/app/failure';
 import { useSession } from '../session/session';
 
 export const useToast = create<{ toast: { message: string } | null }>(() => ({ toast: null }));

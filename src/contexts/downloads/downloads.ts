@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { downloadFailed, type Download } from '../../types/download';
+import { downloadFailed, type Download } from '../../types/app/download';
 
 const folder = () => new Directory(Paths.cache, 'downloads');
 

@@ -1,4 +1,4 @@
-import { downloadFailed, type Download } from '../../types/download';
+import { downloadFailed, type Download } from '../../types/app/download';
 
 // The browser may ask where to save the file before it reads it.
 const KEPT_MS = 60_000;

@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { Failure, noConnection } from '../../types/failure';
+import { Failure, noConnection } from '../../types/app/failure';
 import { serverUrl } from './serverUrl';
 import { SERVER_PROBLEM } from './strayReply';
 

@@ -7,7 +7,7 @@ import {
   type Hint,
   type ServerMessage,
   type Watch,
-} from '../../types/live';
+} from '../../types/protocol/live';
 import { serverUrl } from './serverUrl';
 
 const READY_WITHIN_MS = 10_000;

@@ -1,4 +1,4 @@
-import { Failure } from '../../types/failure';
+import { Failure } from '../../types/app/failure';
 
 export const SERVER_PROBLEM = 'The server has a problem. Try again in a moment.';
 

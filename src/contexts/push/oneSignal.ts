@@ -1,5 +1,5 @@
 import type { NotificationClickEvent } from 'react-native-onesignal';
-import { reportError } from '../errors/reportError';
+import { logError } from '../errors/logError';
 import { usePushPermission } from './pushState';
 
 type Sdk = typeof import('react-native-onesignal');
@@ -23,7 +23,7 @@ export function startPush(appId: string, onTap: (data: unknown) => void) {
   OneSignal.Location.setShared(false);
   sdk = OneSignal;
 
-  const notePermission = () => void readPermission(OneSignal).catch(reportError);
+  const notePermission = () => void readPermission(OneSignal).catch(logError);
   OneSignal.Notifications.addEventListener('permissionChange', notePermission);
   OneSignal.Notifications.addEventListener('click', ({ notification }: NotificationClickEvent) =>
     onTap(notification.additionalData),

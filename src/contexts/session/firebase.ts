@@ -8,7 +8,7 @@ import {
   type Auth,
 } from 'firebase/auth';
 import type { SignInConfig } from '../../types/api/sign-in';
-import { Failure } from '../../types/failure';
+import { Failure } from '../../types/app/failure';
 import { authPersistence } from './authPersistence';
 import { treatOutagesAsNetworkErrors } from './firebaseOutages';
 import { endSession, useSession } from './session';

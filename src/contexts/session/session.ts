@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { SignInConfig } from '../../types/api/sign-in';
-import { CODE_DIGITS } from '../../types/limits';
-import type { Destination } from '../../types/routes';
+import type { Destination } from '../../types/app/routes';
+import { CODE_DIGITS } from '../../types/rules/limits';
 
 export interface CodeRequest {
   email: string;

@@ -8,12 +8,12 @@ import { DialogButton } from '../../components/primitives/DialogButton';
 import { Notice, OfflineReason } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
-import { canCancelAt } from '../../hooks/moments';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useBooking } from '../../hooks/useBookings';
-import { useNow } from '../../hooks/useNow';
+import { canCancelAt } from '../../hooks/api/moments';
+import { useBooking } from '../../hooks/bookings/useBookings';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { useNow } from '../../hooks/ui/useNow';
 import type { Booking } from '../../types/api/bookings';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/app/routes';
 import { CancelBookingDialog } from './CancelBookingDialog';
 import { CreateMatchDialog } from './CreateMatchDialog';
 

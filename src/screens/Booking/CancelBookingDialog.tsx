@@ -2,11 +2,11 @@ import { describeRefund } from '../../components/booking/balance';
 import { sentences } from '../../components/format';
 import { describeCancelling, describeOwnReturn } from '../../components/match/shares';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { useBookingWrites } from '../../hooks/useBookings';
-import { useMyMatches } from '../../hooks/useMatches';
-import { shownOf, useShownBooking } from '../../hooks/useShown';
+import { shownOf, useShownBooking } from '../../hooks/api/useShown';
+import { useBookingWrites } from '../../hooks/bookings/useBookings';
+import { useMyMatches } from '../../hooks/matches/useMatches';
 import type { Booking } from '../../types/api/bookings';
-import { formatKickOff } from '../../types/phrases';
+import { formatKickOff } from '../../types/wording/phrases';
 
 export function CancelBookingDialog({ booking: opened }: { booking: Booking }) {
   const [booking, askAgain] = useShownBooking(opened);

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { LevelChoice, useNewMatchLevel } from '../../components/match/LevelChoice';
 import { PublicMatchToggle } from '../../components/match/PublicMatchToggle';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { useMatchWrites } from '../../hooks/useMatches';
+import { useMatchWrites } from '../../hooks/matches/useMatches';
 
 export function CreateMatchDialog({
   bookingId,

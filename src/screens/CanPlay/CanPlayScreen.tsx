@@ -13,13 +13,13 @@ import { Hint, Text } from '../../components/primitives/Text';
 import { PushOffNotice } from '../../components/push/PushOffNotice';
 import { space } from '../../components/theme';
 import { showToast } from '../../contexts/display/toast';
-import { useAction } from '../../hooks/useAction';
-import { useAvailabilities, useAvailabilityWrites } from '../../hooks/useAvailability';
-import { useMe } from '../../hooks/useMe';
-import { useNearbyCentres } from '../../hooks/useNearbyCentres';
+import { useMe } from '../../hooks/account/useMe';
+import { useNearbyCentres } from '../../hooks/centres/useNearbyCentres';
+import { useAvailabilities, useAvailabilityWrites } from '../../hooks/matches/useAvailability';
+import { useAction } from '../../hooks/ui/useAction';
 import type { Availabilities } from '../../types/api/availability';
 import type { Centre } from '../../types/api/centres';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/app/routes';
 import { CentreChoice } from './CentreChoice';
 import { formatAvailability, SavedTimes } from './SavedTimes';
 

@@ -2,8 +2,8 @@ import { Card, Stack } from '../../components/primitives/layout';
 import { BarePicker, centreOptions } from '../../components/primitives/Picker';
 import { Text } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
-import { MAX_AVAILABILITY_CENTRES } from '../../types/alert-rules';
 import type { Centre } from '../../types/api/centres';
+import { MAX_AVAILABILITY_CENTRES } from '../../types/rules/alerts';
 
 const SHOWN_UNASKED = 4;
 

@@ -1,11 +1,11 @@
 import { ActionButton } from '../../components/primitives/ActionButton';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
-import { useAvailabilityWrites } from '../../hooks/useAvailability';
-import { useCentres } from '../../hooks/useCentres';
-import { useNow } from '../../hooks/useNow';
+import { useCentres } from '../../hooks/centres/useCentres';
+import { useAvailabilityWrites } from '../../hooks/matches/useAvailability';
+import { useNow } from '../../hooks/ui/useNow';
 import type { Availability } from '../../types/api/availability';
-import { formatDate, formatHours } from '../../types/phrases';
+import { formatDate, formatHours } from '../../types/wording/phrases';
 
 export const formatAvailability = (availability: Availability) =>
   `${formatDate(availability.localDate)}, ${formatHours(availability)}`;

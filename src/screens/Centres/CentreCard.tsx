@@ -8,13 +8,13 @@ import { Button } from '../../components/primitives/Button';
 import { Card, Row, Stack, Tap } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { space, useColors } from '../../components/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentreOffer } from '../../hooks/useCentreOffer';
-import type { NearbyCentre } from '../../hooks/useNearbyCentres';
-import { useNow } from '../../hooks/useNow';
+import { useCentreOffer } from '../../hooks/centres/useCentreOffer';
+import type { NearbyCentre } from '../../hooks/centres/useNearbyCentres';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { useNow } from '../../hooks/ui/useNow';
 import type { CentreOffer } from '../../types/api/centres';
-import { formatShortMoney } from '../../types/money';
-import { nameKickOff } from '../../types/phrases';
+import { formatShortMoney } from '../../types/rules/money';
+import { nameKickOff } from '../../types/wording/phrases';
 
 function NextFree({ slot }: { slot: CentreOffer['nextFree'] }) {
   const now = useNow();

@@ -9,8 +9,8 @@ import { Text } from '../../components/primitives/Text';
 import { column, space, useColors } from '../../components/theme';
 import { useIsDark } from '../../contexts/display/ColorSchemeProvider';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import { useAppConfig } from '../../hooks/useAppConfig';
-import type { NearbyCentre } from '../../hooks/useNearbyCentres';
+import { useAppConfig } from '../../hooks/api/useAppConfig';
+import type { NearbyCentre } from '../../hooks/centres/useNearbyCentres';
 import { ChosenCentres } from './ChosenCentres';
 
 interface Props {

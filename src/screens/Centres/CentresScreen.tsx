@@ -7,8 +7,8 @@ import { Screen } from '../../components/primitives/Screen';
 import { Segments } from '../../components/primitives/Segments';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { column, space } from '../../components/theme';
-import { inBatches } from '../../hooks/useCentreOffer';
-import { useNearbyCentres } from '../../hooks/useNearbyCentres';
+import { inBatches } from '../../hooks/centres/useCentreOffer';
+import { useNearbyCentres } from '../../hooks/centres/useNearbyCentres';
 import { CentreCard } from './CentreCard';
 
 const CentresMap = onDemand(async () => (await import('./CentresMap')).CentresMap);

@@ -4,9 +4,9 @@ import { Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { column, RADIUS, space, useColors } from '../../components/theme';
 import { useAnnouncement } from '../../contexts/display/announcer';
-import { inBatches } from '../../hooks/useCentreOffer';
-import type { NearbyCentre } from '../../hooks/useNearbyCentres';
-import { plural } from '../../types/phrases';
+import { inBatches } from '../../hooks/centres/useCentreOffer';
+import type { NearbyCentre } from '../../hooks/centres/useNearbyCentres';
+import { plural } from '../../types/wording/phrases';
 import { CentreCard } from './CentreCard';
 
 /** The cards of a pin. They cover no more than the lower half of the map, so a pin in the middle stays in view. */

@@ -2,11 +2,11 @@ import { AboveKeyboard } from '../../components/chat/keyboard';
 import { Button } from '../../components/primitives/Button';
 import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
-import { useOpenTab } from '../../hooks/useAppNavigation';
-import { useChat } from '../../hooks/useChat';
-import { useMatch } from '../../hooks/useMatches';
-import { formatKickOff } from '../../types/phrases';
-import type { ScreenProps } from '../../types/routes';
+import { useChat } from '../../hooks/chat/useChat';
+import { useMatch } from '../../hooks/matches/useMatches';
+import { useOpenTab } from '../../hooks/ui/useAppNavigation';
+import type { ScreenProps } from '../../types/app/routes';
+import { formatKickOff } from '../../types/wording/phrases';
 import { Conversation } from './Conversation';
 
 function MatchChat({ matchId }: { matchId: string }) {

@@ -6,8 +6,8 @@ import { Row, Stack, Tap } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { RADIUS, space, useColors } from '../../components/theme';
 import { useAnnouncement } from '../../contexts/display/announcer';
-import { MESSAGE_LENGTH } from '../../types/limits';
-import { readMessage } from '../../types/readers';
+import { MESSAGE_LENGTH } from '../../types/rules/limits';
+import { readMessage } from '../../types/rules/readers';
 import { MessageInput } from './MessageInput';
 
 const COUNT_FROM = MESSAGE_LENGTH.max - 100;

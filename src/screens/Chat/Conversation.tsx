@@ -5,15 +5,15 @@ import { Footer } from '../../components/primitives/Screen';
 import { Hint } from '../../components/primitives/Text';
 import { useAnnouncement } from '../../contexts/display/announcer';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import { useChatHistory, type Messages } from '../../hooks/useChat';
-import { useChatOutbox } from '../../hooks/useChatOutbox';
-import { useChatTransport, type Transport } from '../../hooks/useChatTransport';
-import { useDialog } from '../../hooks/useDialog';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
+import { useChatHistory, type Messages } from '../../hooks/chat/useChat';
+import { useChatOutbox } from '../../hooks/chat/useChatOutbox';
+import { useChatTransport, type Transport } from '../../hooks/chat/useChatTransport';
+import { useDialog } from '../../hooks/ui/useDialog';
 import type { Message, Thread } from '../../types/api/chat';
 import { Composer } from './Composer';
+import { MessageComplaintDialog } from './MessageComplaintDialog';
 import { MessageList, type MessageListHandle } from './MessageList';
-import { ReportMessageDialog } from './ReportMessageDialog';
 
 const OUTAGES = {
   replaced: { message: 'Chat is open on another device.', action: 'Use here' },
@@ -56,8 +56,8 @@ export function Conversation({ matchId, thread, newest }: Props) {
   useAnnouncement(outgoing.some(({ hasFailed }) => hasFailed) ? 'A message was not sent.' : undefined);
 
   const canSend = thread.isOpen && !isOffline && transport.state === 'ready';
-  const report = useCallback(
-    (message: Message) => openDialog(<ReportMessageDialog matchId={matchId} message={message} />),
+  const complain = useCallback(
+    (message: Message) => openDialog(<MessageComplaintDialog matchId={matchId} message={message} />),
     [openDialog, matchId],
   );
 
@@ -70,7 +70,7 @@ export function Conversation({ matchId, thread, newest }: Props) {
         outgoing={outgoing}
         pages={pages}
         actions={{ canSend, sendAgain, discard }}
-        onReport={report}
+        onComplain={complain}
       />
       <Footer>
         {thread.isOpen ? (

@@ -5,9 +5,9 @@ import { usePaging, type Pages } from '../../components/primitives/Content';
 import { Divider } from '../../components/primitives/layout';
 import { EmptyState } from '../../components/primitives/states';
 import { column, space, TARGET } from '../../components/theme';
-import { useReadThread } from '../../hooks/useChat';
-import type { Outgoing } from '../../hooks/useChatOutbox';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
+import { useReadThread } from '../../hooks/chat/useChat';
+import type { Outgoing } from '../../hooks/chat/useChatOutbox';
 import type { Message } from '../../types/api/chat';
 import { MessageRow, OutgoingRow, type OutgoingActions } from './MessageRow';
 
@@ -32,7 +32,7 @@ interface Props {
   outgoing: Outgoing[];
   pages: Pages;
   actions: OutgoingActions;
-  onReport(message: Message): void;
+  onComplain(message: Message): void;
 }
 
 const followsOn = (message: Message, before: Message | undefined) =>
@@ -40,7 +40,7 @@ const followsOn = (message: Message, before: Message | undefined) =>
   before.localDate === message.localDate &&
   Date.parse(message.createdAt) - Date.parse(before.createdAt) < RUN_WITHIN_MS;
 
-export function MessageList({ ref, matchId, messages, outgoing, pages, actions, onReport }: Props) {
+export function MessageList({ ref, matchId, messages, outgoing, pages, actions, onComplain }: Props) {
   const me = useMe();
   const list = useRef<FlatList<Item>>(null);
   const paging = usePaging(pages);
@@ -69,7 +69,7 @@ export function MessageList({ ref, matchId, messages, outgoing, pages, actions, 
         canRemove={me.role === 'admin'}
         isChosen={item.id === chosenId}
         onChoose={setChosenId}
-        onReport={onReport}
+        onComplain={onComplain}
       />
     );
   }

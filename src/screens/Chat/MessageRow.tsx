@@ -6,11 +6,11 @@ import { Button, IconButton } from '../../components/primitives/Button';
 import { Divider, Row, Stack, Tap } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { space, TARGET } from '../../components/theme';
-import { useOpenPlayer } from '../../hooks/useAppNavigation';
-import type { Outgoing } from '../../hooks/useChatOutbox';
+import type { Outgoing } from '../../hooks/chat/useChatOutbox';
+import { useOpenPlayer } from '../../hooks/ui/useAppNavigation';
 import type { Message } from '../../types/api/chat';
-import { DELETED_PLAYER } from '../../types/limits';
-import { formatDate } from '../../types/phrases';
+import { DELETED_PLAYER } from '../../types/rules/limits';
+import { formatDate } from '../../types/wording/phrases';
 import { Bubble } from './Bubble';
 import { hasLinks } from './links';
 
@@ -48,10 +48,10 @@ interface Props {
   canRemove: boolean;
   isChosen: boolean;
   onChoose(id: string | undefined): void;
-  onReport(message: Message): void;
+  onComplain(message: Message): void;
 }
 
-function TheirMessage({ message, startsRun, canRemove, isChosen, onChoose, onReport }: Props) {
+function TheirMessage({ message, startsRun, canRemove, isChosen, onChoose, onComplain }: Props) {
   const { id, displayName, text, localTime } = message;
   const toggle = () => onChoose(isChosen ? undefined : id);
   const isDeleted = displayName === DELETED_PLAYER;
@@ -103,7 +103,7 @@ function TheirMessage({ message, startsRun, canRemove, isChosen, onChoose, onRep
               writes
               icon="report"
               label="Report message"
-              onPress={() => onReport(message)}
+              onPress={() => onComplain(message)}
             />
             {canRemove && <RemoveMessageButton messageId={id} preset="quietDanger" isCompact icon="remove" />}
           </>

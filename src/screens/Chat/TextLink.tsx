@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { openLink } from '../../hooks/openLink';
+import { openLink } from '../../hooks/device/openLink';
 
 /** A link inside a run of text, whose size and colour it takes. */
 export const TextLink = ({ href, children }: { href: string; children: string }) => (

@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/primitives/Icon';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
-import { useScreenDialog } from '../../hooks/useDialog';
+import { useScreenDialog } from '../../hooks/ui/useDialog';
 import type { CustomerLine } from '../../types/api/till';
-import { formatMoney } from '../../types/money';
-import { formatHours, plural } from '../../types/phrases';
-import { ReservationSheet } from '../Centre/sheets/ReservationSheet';
-import { statesOf } from '../Centre/states';
-import { dotted, formatFullDate, rhythmOf } from '../Centre/wording';
+import { formatMoney } from '../../types/rules/money';
+import { formatHours, plural } from '../../types/wording/phrases';
+import { ReservationSheet } from '../Desk/sheets/ReservationSheet';
+import { statesOf } from '../Desk/states';
+import { dotted, formatFullDate, rhythmOf } from '../Desk/wording';
 
 function wordingOf({ reservation, count, noShows, firstDate, lastDate, ...sums }: CustomerLine) {
   const { series, currency, pitchName } = reservation;

@@ -5,12 +5,12 @@ import { Amounts, Figure } from '../../components/primitives/Figures';
 import { Card, Divider, Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
-import { callCentre } from '../../hooks/contactCentre';
-import { useCustomerRecord } from '../../hooks/useCustomer';
+import { callCentre } from '../../hooks/centres/contactCentre';
+import { useCustomerRecord } from '../../hooks/desk/useCustomer';
 import type { CustomerPage } from '../../types/api/till';
-import { formatMoney } from '../../types/money';
-import { plural } from '../../types/phrases';
-import { EraseDialog } from '../Centre/sheets/EraseDialog';
+import { formatMoney } from '../../types/rules/money';
+import { plural } from '../../types/wording/phrases';
+import { EraseDialog } from '../Desk/sheets/EraseDialog';
 import { DetailsDialog } from './DetailsDialog';
 import { MergeDialog } from './MergeDialog';
 

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Chips } from '../../components/primitives/Chips';
 import { Dialog } from '../../components/primitives/Dialog';
 import { Labelled } from '../../components/primitives/Field';
-import { useCustomerRecord, useCustomerWrites } from '../../hooks/useCustomer';
-import { useFinishDialog } from '../../hooks/useDialog';
-import { useForm } from '../../hooks/useForm';
+import { useCustomerRecord, useCustomerWrites } from '../../hooks/desk/useCustomer';
+import { useFinishDialog } from '../../hooks/ui/useDialog';
+import { useForm } from '../../hooks/ui/useForm';
 import type { Customer } from '../../types/api/desk';
-import { ContactFields, CUSTOMER_READERS, detailsAsTyped, NameField } from '../Centre/sheets/fields';
+import { ContactFields, CUSTOMER_READERS, detailsAsTyped, NameField } from '../Desk/sheets/fields';
 
 export function DetailsDialog({ centreId, customer }: { centreId: string; customer: Customer }) {
   const { correct } = useCustomerWrites();

@@ -5,14 +5,14 @@ import { Stack } from '../../components/primitives/layout';
 import { FailureNotice } from '../../components/primitives/Notice';
 import { Hint } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
-import { useAfterPause } from '../../hooks/useAfterPause';
-import { useCustomerWrites } from '../../hooks/useCustomer';
-import { useKnownCustomers } from '../../hooks/useReservations';
+import { useCustomerWrites } from '../../hooks/desk/useCustomer';
+import { useKnownCustomers } from '../../hooks/desk/useReservations';
+import { useAfterPause } from '../../hooks/ui/useAfterPause';
 import type { Customer } from '../../types/api/desk';
-import { readSearch } from '../../types/desk-rules';
-import { valueOf } from '../Centre/sheets/fields';
-import { lastBookingOf } from '../Centre/sheets/Suggestions';
-import { dotted, noShowsOf } from '../Centre/wording';
+import { readSearch } from '../../types/rules/desk';
+import { valueOf } from '../Desk/sheets/fields';
+import { lastBookingOf } from '../Desk/sheets/Suggestions';
+import { dotted, noShowsOf } from '../Desk/wording';
 
 export function MergeDialog({ centreId, customer }: { centreId: string; customer: Customer }) {
   const { merge } = useCustomerWrites();

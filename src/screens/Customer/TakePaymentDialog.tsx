@@ -2,16 +2,16 @@ import { Dialog } from '../../components/primitives/Dialog';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
-import { useCustomer, useTakePayment } from '../../hooks/useCustomer';
-import { useFinishDialog } from '../../hooks/useDialog';
+import { useCustomer, useTakePayment } from '../../hooks/desk/useCustomer';
+import { useFinishDialog } from '../../hooks/ui/useDialog';
 import type { List } from '../../types/api/common';
 import type { Reservation } from '../../types/api/desk';
 import type { Balance, CustomerPage } from '../../types/api/till';
-import { formatMoney } from '../../types/money';
-import { formatKickOff, plural } from '../../types/phrases';
-import { spreadOver } from '../../types/till-rules';
-import { EntryFields, useEntryForm } from '../Centre/sheets/money/entryForm';
-import { dotted } from '../Centre/wording';
+import { formatMoney } from '../../types/rules/money';
+import { spreadOver } from '../../types/rules/till';
+import { formatKickOff, plural } from '../../types/wording/phrases';
+import { EntryFields, useEntryForm } from '../Desk/sheets/money/entryForm';
+import { dotted } from '../Desk/wording';
 
 const MAX_NAMED = 8;
 

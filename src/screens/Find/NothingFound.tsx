@@ -3,9 +3,9 @@ import { Button } from '../../components/primitives/Button';
 import { Stack } from '../../components/primitives/layout';
 import { EmptyState } from '../../components/primitives/states';
 import { Heading, Hint } from '../../components/primitives/Text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useNearestMatches, type MatchFilter } from '../../hooks/useFoundMatches';
-import { useOpenSchedule } from '../../hooks/useOpenSchedule';
+import { useOpenSchedule } from '../../hooks/bookings/useOpenSchedule';
+import { useNearestMatches, type MatchFilter } from '../../hooks/matches/useFoundMatches';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Centre } from '../../types/api/centres';
 
 interface Props {

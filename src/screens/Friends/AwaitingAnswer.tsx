@@ -6,10 +6,10 @@ import { Button } from '../../components/primitives/Button';
 import { Stack } from '../../components/primitives/layout';
 import { Heading } from '../../components/primitives/Text';
 import { space } from '../../components/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFriendships } from '../../hooks/useFriends';
-import { useInvitingMatches } from '../../hooks/useInvites';
-import { useNow } from '../../hooks/useNow';
+import { useInvitingMatches } from '../../hooks/matches/useInvites';
+import { useFriendships } from '../../hooks/people/useFriends';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { useNow } from '../../hooks/ui/useNow';
 
 /** More would push the user's own matches out of sight. */
 const REQUESTS_SHOWN = 3;

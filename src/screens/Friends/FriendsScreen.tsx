@@ -7,7 +7,7 @@ import { Footer, Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Heading } from '../../components/primitives/Text';
 import { space } from '../../components/theme';
-import { STRANGERS, useFriendships, useTeammates, type Standing } from '../../hooks/useFriends';
+import { STRANGERS, useFriendships, useTeammates, type Standing } from '../../hooks/people/useFriends';
 import type { Player } from '../../types/api/users';
 
 const SECTIONS: [Standing['friendship'], string][] = [

@@ -12,16 +12,16 @@ import { Hint } from '../../components/primitives/Text';
 import { TickRow } from '../../components/primitives/Toggle';
 import { space } from '../../components/theme';
 import { showToast } from '../../contexts/display/toast';
-import { useAction } from '../../hooks/useAction';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFriendships } from '../../hooks/useFriends';
-import { useInviteWrites, useSentInvites, useUninvitable, wasDeclined } from '../../hooks/useInvites';
-import { useMatch } from '../../hooks/useMatches';
+import { useInviteWrites, useSentInvites, useUninvitable, wasDeclined } from '../../hooks/matches/useInvites';
+import { useMatch } from '../../hooks/matches/useMatches';
+import { useFriendships } from '../../hooks/people/useFriends';
+import { useAction } from '../../hooks/ui/useAction';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Match } from '../../types/api/matches';
 import type { Player } from '../../types/api/users';
-import { toFailure } from '../../types/failure';
-import { formatKickOff, plural } from '../../types/phrases';
-import type { ScreenProps } from '../../types/routes';
+import { toFailure } from '../../types/app/failure';
+import type { ScreenProps } from '../../types/app/routes';
+import { formatKickOff, plural } from '../../types/wording/phrases';
 
 /** These concern one friend, so the others are still invited. */
 const ABOUT_THE_FRIEND: string[] = ['already_member', 'forbidden', 'not_friends', 'not_found'];

@@ -5,10 +5,10 @@ import { Button } from '../../components/primitives/Button';
 import { Card, Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { space, useColors } from '../../components/theme';
-import { useOpenTab } from '../../hooks/useAppNavigation';
-import { useNow } from '../../hooks/useNow';
-import { isMatch, type Fixture } from '../../hooks/useUpcoming';
-import { nameKickOff } from '../../types/phrases';
+import { isMatch, type Fixture } from '../../hooks/bookings/useUpcoming';
+import { useOpenTab } from '../../hooks/ui/useAppNavigation';
+import { useNow } from '../../hooks/ui/useNow';
+import { nameKickOff } from '../../types/wording/phrases';
 
 const Turf = ({ children }: { children: ReactNode }) => (
   <View style={[styles.turf, { backgroundColor: useColors().turf }]}>{children}</View>

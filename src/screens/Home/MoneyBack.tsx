@@ -6,10 +6,10 @@ import { Icon } from '../../components/primitives/Icon';
 import { Card, Divider, Row, Stack, Tap } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { space, TARGET } from '../../components/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOwedBack } from '../../hooks/useOwedBack';
+import { useOwedBack } from '../../hooks/money/useOwedBack';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { OwedBack } from '../../types/api/owed';
-import { formatKickOff } from '../../types/phrases';
+import { formatKickOff } from '../../types/wording/phrases';
 import { Section } from './Section';
 
 /** A cancelled series can leave a refund for each of its weeks. */

@@ -1,7 +1,7 @@
 import { NearestMatches } from '../../components/match/NearestMatches';
-import { useCentres } from '../../hooks/useCentres';
-import { levelsNear, useNearestMatches } from '../../hooks/useFoundMatches';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
+import { useCentres } from '../../hooks/centres/useCentres';
+import { levelsNear, useNearestMatches } from '../../hooks/matches/useFoundMatches';
 import { Section } from './Section';
 
 /** For a player with no game of their own: what there is at and around their centre. */

@@ -4,8 +4,8 @@ import { Icon } from '../../components/primitives/Icon';
 import { Card, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { space } from '../../components/theme';
-import { useCentre } from '../../hooks/useCentres';
-import { usePrefetchSchedule } from '../../hooks/useSchedule';
+import { usePrefetchSchedule } from '../../hooks/bookings/useSchedule';
+import { useCentre } from '../../hooks/centres/useCentres';
 
 export function YourCentre({ centreId, onPress }: { centreId: string; onPress(): void }) {
   const name = useCentre(centreId)?.name;

@@ -1,10 +1,10 @@
 import { Card } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Toggle } from '../../components/primitives/Toggle';
-import { asChoices, type FieldState } from '../../hooks/useForm';
+import { asChoices, type FieldState } from '../../hooks/ui/useForm';
 import type { AffectedBooking } from '../../types/api/schedule';
-import { plural } from '../../types/phrases';
-import { refundWarningOf } from '../Centre/wording';
+import { plural } from '../../types/wording/phrases';
+import { refundWarningOf } from '../Desk/wording';
 import { AffectedRows } from './AffectedRows';
 
 /** The field holds the ids of the bookings that staff have agreed to cancel. One that comes later takes the tick away. */

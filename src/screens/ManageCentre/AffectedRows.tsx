@@ -3,9 +3,9 @@ import { Button } from '../../components/primitives/Button';
 import { Divider, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import type { AffectedBooking } from '../../types/api/schedule';
-import { formatMoney } from '../../types/money';
-import { formatDate, formatHours, plural } from '../../types/phrases';
-import { dotted } from '../Centre/wording';
+import { formatMoney } from '../../types/rules/money';
+import { formatDate, formatHours, plural } from '../../types/wording/phrases';
+import { dotted } from '../Desk/wording';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;

@@ -3,12 +3,12 @@ import { Chips } from '../../components/primitives/Chips';
 import { Dialog } from '../../components/primitives/Dialog';
 import { Field, Labelled, WITH_PUNCTUATION } from '../../components/primitives/Field';
 import { Row, Stack } from '../../components/primitives/layout';
-import { useBandWrites } from '../../hooks/useBands';
-import { useFinishDialog } from '../../hooks/useDialog';
-import { asChoices, useForm } from '../../hooks/useForm';
+import { useBandWrites } from '../../hooks/centres/useBands';
+import { useFinishDialog } from '../../hooks/ui/useDialog';
+import { asChoices, useForm } from '../../hooks/ui/useForm';
 import type { Centre, Pitch } from '../../types/api/centres';
-import { WEEKDAYS, type Band } from '../../types/hours-rules';
-import { priceReader, readClockTime, type Reader } from '../../types/readers';
+import { WEEKDAYS, type Band } from '../../types/rules/hours';
+import { priceReader, readClockTime, type Reader } from '../../types/rules/readers';
 import { ALL_PITCHES, PitchChoice, readPitchIds } from './PitchChoice';
 import { priceAsTyped } from './wording';
 

@@ -1,7 +1,7 @@
 import { Card, Stack } from '../../components/primitives/layout';
 import { FailureNotice } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
-import { useCallersToRing } from '../../hooks/useClosures';
+import { useCallersToRing } from '../../hooks/centres/useClosures';
 import type { AffectedBooking } from '../../types/api/schedule';
 import { AffectedRows, type AffectedRow } from './AffectedRows';
 

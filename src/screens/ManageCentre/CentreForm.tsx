@@ -5,13 +5,13 @@ import { Card } from '../../components/primitives/layout';
 import { LinkRow } from '../../components/primitives/LinkRow';
 import { Heading } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDialog } from '../../hooks/useDialog';
-import { asTick, readTick, useForm } from '../../hooks/useForm';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { useDialog } from '../../hooks/ui/useDialog';
+import { asTick, readTick, useForm } from '../../hooks/ui/useForm';
 import type { Centre, CentreChanges, NewCentre } from '../../types/api/centres';
-import { readCentreCurrency, readCountry } from '../../types/centre-rules';
-import { isSameEveryDay } from '../../types/hours-rules';
-import { SLOT_MINUTES } from '../../types/limits';
+import { readCentreCurrency, readCountry } from '../../types/rules/centres';
+import { isSameEveryDay } from '../../types/rules/hours';
+import { SLOT_MINUTES } from '../../types/rules/limits';
 import {
   readAddress,
   readBusinessDetails,
@@ -22,8 +22,8 @@ import {
   readPhone,
   readSlotMinutes,
   readTimeZone,
-} from '../../types/readers';
-import { readVatPercent } from '../../types/till-rules';
+} from '../../types/rules/readers';
+import { readVatPercent } from '../../types/rules/till';
 import { CurrencyDialog } from './CurrencyDialog';
 
 const READERS = {

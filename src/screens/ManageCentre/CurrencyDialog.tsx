@@ -1,8 +1,8 @@
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { Notice } from '../../components/primitives/Notice';
-import { usePitches } from '../../hooks/useCentres';
+import { usePitches } from '../../hooks/centres/useCentres';
 import type { Centre } from '../../types/api/centres';
-import { formatMoney, roundUpToUnit } from '../../types/money';
+import { formatMoney, roundUpToUnit } from '../../types/rules/money';
 
 interface Props {
   centre: Centre;

@@ -4,9 +4,9 @@ import { Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { TickRow } from '../../components/primitives/Toggle';
 import { space } from '../../components/theme';
-import type { FieldState } from '../../hooks/useForm';
-import { turnOfDayOf, weekdayAfter, weekdayName, type DayHours } from '../../types/hours-rules';
-import { readClockTime, type Reader } from '../../types/readers';
+import type { FieldState } from '../../hooks/ui/useForm';
+import { turnOfDayOf, weekdayAfter, weekdayName, type DayHours } from '../../types/rules/hours';
+import { readClockTime, type Reader } from '../../types/rules/readers';
 
 // With less room than this beside the day's name, the times go under it.
 const TIMES_WIDTH = 176;

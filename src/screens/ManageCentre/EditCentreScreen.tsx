@@ -1,8 +1,8 @@
 import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentreQuery, useCentreWrites } from '../../hooks/useCentres';
-import type { ScreenProps } from '../../types/routes';
+import { useCentreQuery, useCentreWrites } from '../../hooks/centres/useCentres';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import type { ScreenProps } from '../../types/app/routes';
 import { CentreForm } from './CentreForm';
 
 export function EditCentreScreen({ route }: ScreenProps<'EditCentre'>) {

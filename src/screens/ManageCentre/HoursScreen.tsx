@@ -4,12 +4,12 @@ import { Card } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
 import { Hint } from '../../components/primitives/Text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentreQuery, useCentreWrites } from '../../hooks/useCentres';
-import { refuseFields, useForm } from '../../hooks/useForm';
+import { useCentreQuery, useCentreWrites } from '../../hooks/centres/useCentres';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { refuseFields, useForm } from '../../hooks/ui/useForm';
 import type { Centre } from '../../types/api/centres';
-import { problemInWeek, weekdayName, WEEKDAYS } from '../../types/hours-rules';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/app/routes';
+import { problemInWeek, weekdayName, WEEKDAYS } from '../../types/rules/hours';
 import { DayRow, fromDayText, readDay, toDayText } from './DayRow';
 
 const byWeekday = <Value,>(valueOf: (weekday: number) => Value) =>

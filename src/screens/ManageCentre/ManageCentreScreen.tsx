@@ -8,12 +8,12 @@ import { Pill } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
 import { Heading } from '../../components/primitives/Text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentreQuery, usePitches } from '../../hooks/useCentres';
-import { useMe } from '../../hooks/useMe';
-import { isSameEveryDay } from '../../types/hours-rules';
-import { formatMoney } from '../../types/money';
-import type { ScreenProps } from '../../types/routes';
+import { useMe } from '../../hooks/account/useMe';
+import { useCentreQuery, usePitches } from '../../hooks/centres/useCentres';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import type { ScreenProps } from '../../types/app/routes';
+import { isSameEveryDay } from '../../types/rules/hours';
+import { formatMoney } from '../../types/rules/money';
 
 export function ManageCentreScreen({ route }: ScreenProps<'ManageCentre'>) {
   const { centreId } = route.params;

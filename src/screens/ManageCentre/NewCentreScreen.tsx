@@ -1,6 +1,6 @@
 import { Screen } from '../../components/primitives/Screen';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentreWrites } from '../../hooks/useCentres';
+import { useCentreWrites } from '../../hooks/centres/useCentres';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Centre } from '../../types/api/centres';
 import { CentreForm } from './CentreForm';
 

@@ -2,9 +2,9 @@ import { Chips } from '../../components/primitives/Chips';
 import { Labelled } from '../../components/primitives/Field';
 import { Stack } from '../../components/primitives/layout';
 import { Segments } from '../../components/primitives/Segments';
-import { asChoices, type FieldState } from '../../hooks/useForm';
+import { asChoices, type FieldState } from '../../hooks/ui/useForm';
 import type { Pitch } from '../../types/api/centres';
-import type { Reader } from '../../types/readers';
+import type { Reader } from '../../types/rules/readers';
 
 /** In a form's text. Anything else is a list of ids. */
 export const ALL_PITCHES = '*';

@@ -1,10 +1,10 @@
 import { ConfirmDialog } from '../../components/primitives/Dialog';
-import { useCentre, usePitches } from '../../hooks/useCentres';
-import { useClosures, useClosureWrites } from '../../hooks/useClosures';
+import { useCentre, usePitches } from '../../hooks/centres/useCentres';
+import { useClosures, useClosureWrites } from '../../hooks/centres/useClosures';
 import type { Centre, Pitch } from '../../types/api/centres';
 import type { Closure, Closures } from '../../types/api/schedule';
-import { addDays, daysBetween } from '../../types/dates';
-import { coversPitch, weekdayName, weekdayOf } from '../../types/hours-rules';
+import { addDays, daysBetween } from '../../types/rules/dates';
+import { coversPitch, weekdayName, weekdayOf } from '../../types/rules/hours';
 
 /** What players can do once a closure has gone, given whatever else keeps its days closed. */
 function describeOutcome(closure: Closure, { items, today }: Closures, centre: Centre, pitches: Pitch[]) {

@@ -9,13 +9,13 @@ import { FailureNotice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { Loaded } from '../../components/primitives/states';
 import { Heading, Hint } from '../../components/primitives/Text';
-import { useCentre } from '../../hooks/useCentres';
-import { useDialog } from '../../hooks/useDialog';
-import { useForm } from '../../hooks/useForm';
-import { useStaff, useStaffWrites } from '../../hooks/useStaff';
+import { useCentre } from '../../hooks/centres/useCentres';
+import { useStaff, useStaffWrites } from '../../hooks/centres/useStaff';
+import { useDialog } from '../../hooks/ui/useDialog';
+import { useForm } from '../../hooks/ui/useForm';
 import type { StaffMember } from '../../types/api/users';
-import { readEmail } from '../../types/readers';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/app/routes';
+import { readEmail } from '../../types/rules/readers';
 
 function RemoveButton({ centreId, member }: { centreId: string; member: StaffMember }) {
   const { removeStaff } = useStaffWrites();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Loaded } from '../../components/primitives/states';
-import { useCentreQuery, usePitches } from '../../hooks/useCentres';
+import { useCentreQuery, usePitches } from '../../hooks/centres/useCentres';
 import type { Centre, Pitch } from '../../types/api/centres';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { Pitch } from '../../types/api/centres';
-import { smallestUnitOf } from '../../types/money';
-import { formatDate } from '../../types/phrases';
+import { smallestUnitOf } from '../../types/rules/money';
+import { formatDate } from '../../types/wording/phrases';
 
 export const namePitches = (ids: string[] | null | undefined, pitches: Pitch[]) =>
   ids ? pitches.flatMap(({ id, name }) => (ids.includes(id) ? name : [])).join(', ') : 'All pitches';

@@ -1,9 +1,9 @@
 import { describeOwnDue, describePayments } from '../../components/match/shares';
 import { Card } from '../../components/primitives/layout';
 import { Heading, Text } from '../../components/primitives/Text';
-import { useOwnPlace } from '../../hooks/useMatches';
+import { useOwnPlace } from '../../hooks/matches/useMatches';
 import type { Match } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 import { Creditors } from './Creditors';
 
 /** Nothing is owed for a cancelled match, so all that is left is what goes back. */

@@ -6,9 +6,9 @@ import { Button } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
-import { useMatchWrites, type Payer } from '../../hooks/useMatches';
+import { useMatchWrites, type Payer } from '../../hooks/matches/useMatches';
 import type { Match } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 
 interface Props {
   match: Match;

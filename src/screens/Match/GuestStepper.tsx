@@ -4,8 +4,8 @@ import { Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { RADIUS, useColors } from '../../components/theme';
 import { announce } from '../../contexts/display/announcer';
-import { MAX_GUESTS } from '../../types/limits';
-import { plural } from '../../types/phrases';
+import { MAX_GUESTS } from '../../types/rules/limits';
+import { plural } from '../../types/wording/phrases';
 
 interface Props {
   count: number;

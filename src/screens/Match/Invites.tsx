@@ -7,8 +7,8 @@ import { Divider, Row } from '../../components/primitives/layout';
 import { Notice, Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useInviteWrites, useInvitingMatches, useSentInvites } from '../../hooks/useInvites';
+import { useInviteWrites, useInvitingMatches, useSentInvites } from '../../hooks/matches/useInvites';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { SentInvite } from '../../types/api/invites';
 
 const TONES = { in: 'good', waiting: 'info', out: 'warning', none: 'info' } as const;

@@ -4,11 +4,11 @@ import { Button } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { FailureNotice, Notice, OfflineReason } from '../../components/primitives/Notice';
 import { showToast } from '../../contexts/display/toast';
-import { useAction } from '../../hooks/useAction';
-import { useInviteWrites } from '../../hooks/useInvites';
-import { isMember, isWaiting, useMatchWrites } from '../../hooks/useMatches';
+import { useInviteWrites } from '../../hooks/matches/useInvites';
+import { isMember, isWaiting, useMatchWrites } from '../../hooks/matches/useMatches';
+import { useAction } from '../../hooks/ui/useAction';
 import type { Match } from '../../types/api/matches';
-import { plural } from '../../types/phrases';
+import { plural } from '../../types/wording/phrases';
 import { GuestStepper } from './GuestStepper';
 import { DeclineInviteButton } from './Invites';
 import { StopWaitingButton } from './Waiting';
@@ -34,7 +34,7 @@ export function JoinBar({ match, shareCode }: { match: Match; shareCode?: string
   const [chosenCount, setGuestCount] = useState<number>();
   const guestCount = chosenCount ?? waitingParty?.guestCount ?? 0;
   const fits = guestCount < freePlaces;
-  const isSettled = !fits && guestCount === waitingParty?.guestCount;
+  const isAlreadyWaiting = !fits && guestCount === waitingParty?.guestCount;
   const { run, isBusy, failure } = useAction([guestCount, freePlaces]);
 
   function send() {
@@ -53,13 +53,13 @@ export function JoinBar({ match, shareCode }: { match: Match; shareCode?: string
       <GuestStepper count={guestCount} onValueChange={setGuestCount} />
       <Row gap="s">
         {waitingParty ? (
-          <Stack grows={isSettled}>
-            <StopWaitingButton matchId={id} isAlone={isSettled} />
+          <Stack grows={isAlreadyWaiting}>
+            <StopWaitingButton matchId={id} isAlone={isAlreadyWaiting} />
           </Stack>
         ) : (
           inviteId && <DeclineInviteButton matchId={id} inviteId={inviteId} />
         )}
-        {!isSettled && (
+        {!isAlreadyWaiting && (
           <Stack grows>
             <Button label={labelOf(match, guestCount)} writes isBusy={isBusy} onPress={() => run(submit)} />
           </Stack>

@@ -9,8 +9,6 @@ import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Heading } from '../../components/primitives/Text';
 import { PushOffer } from '../../components/push/PushOffer';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDialog } from '../../hooks/useDialog';
 import {
   isAhead,
   isMember,
@@ -18,10 +16,12 @@ import {
   needsNoLink,
   useMatch,
   type MatchAddress,
-} from '../../hooks/useMatches';
+} from '../../hooks/matches/useMatches';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
+import { useDialog } from '../../hooks/ui/useDialog';
 import type { Match } from '../../types/api/matches';
-import { formatKickOff } from '../../types/phrases';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/app/routes';
+import { formatKickOff } from '../../types/wording/phrases';
 import { CancelledMoney } from './CancelledMoney';
 import { InvitedNotice } from './Invites';
 import { mainActionOf, nextWeekActionOf } from './mainAction';

@@ -7,11 +7,11 @@ import { Pill } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOwnPlace, usePastMatches } from '../../hooks/useMatches';
+import { useOwnPlace, usePastMatches } from '../../hooks/matches/useMatches';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Match, MatchPlayer } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
-import { dateParts, formatKickOff } from '../../types/phrases';
+import { formatMoney } from '../../types/rules/money';
+import { dateParts, formatKickOff } from '../../types/wording/phrases';
 import { FindMatchesButton } from './MatchFooter';
 import { PaidMark } from './YourShare';
 

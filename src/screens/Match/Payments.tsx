@@ -7,10 +7,10 @@ import { FailureNotice } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { TickRow } from '../../components/primitives/Toggle';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import { useMatchWrites } from '../../hooks/useMatches';
-import { useSavedValue } from '../../hooks/useSavedValue';
+import { useSavedValue } from '../../hooks/api/useSavedValue';
+import { useMatchWrites } from '../../hooks/matches/useMatches';
 import type { Match, MatchPlayer, PlayerMoney } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 import { Creditors } from './Creditors';
 import { describeGuests } from './describeGuests';
 

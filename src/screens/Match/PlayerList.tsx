@@ -5,15 +5,15 @@ import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { useDrawnCount } from '../../components/primitives/firstFrame';
 import { Card } from '../../components/primitives/layout';
 import { Heading } from '../../components/primitives/Text';
-import { useDialog } from '../../hooks/useDialog';
-import { isAhead, isMember, useMatchWrites } from '../../hooks/useMatches';
-import { shownOfPlayer, useShownMatch } from '../../hooks/useShown';
+import { shownOfPlayer, useShownMatch } from '../../hooks/api/useShown';
+import { isAhead, isMember, useMatchWrites } from '../../hooks/matches/useMatches';
+import { useDialog } from '../../hooks/ui/useDialog';
 import type { Match, MatchPlayer } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 import { describeFreed } from './capacity';
+import { ComplainFromRoster } from './ComplainFromRoster';
 import { describeGuests } from './describeGuests';
 import { InvitedMark, SentInvites } from './Invites';
-import { ReportFromRoster } from './ReportFromRoster';
 
 const PLAYERS_IN_VIEW = { organiser: 2, others: 4 };
 
@@ -81,7 +81,7 @@ export function PlayerList({ match }: { match: Match }) {
         );
       })}
       {canInvite && isAllDrawn && <SentInvites matchId={match.id} />}
-      {isAllDrawn && <ReportFromRoster players={match.players} />}
+      {isAllDrawn && <ComplainFromRoster players={match.players} />}
     </Card>
   );
 }

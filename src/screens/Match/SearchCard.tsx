@@ -2,8 +2,8 @@ import { Button } from '../../components/primitives/Button';
 import { Card, Stack } from '../../components/primitives/layout';
 import { FailureNotice } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
-import { useAction } from '../../hooks/useAction';
-import { useMatchWrites } from '../../hooks/useMatches';
+import { useMatchWrites } from '../../hooks/matches/useMatches';
+import { useAction } from '../../hooks/ui/useAction';
 import type { Match } from '../../types/api/matches';
 
 export function SearchCard({ match: { id, searchPublished, freePlaces } }: { match: Match }) {

@@ -2,11 +2,11 @@ import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
 import { Notice } from '../../components/primitives/Notice';
 import { showToast } from '../../contexts/display/toast';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMatchWrites } from '../../hooks/useMatches';
+import { useMatchWrites } from '../../hooks/matches/useMatches';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Match } from '../../types/api/matches';
-import { WAITING_CUTOFF_HOURS } from '../../types/match-rules';
-import { plural } from '../../types/phrases';
+import { WAITING_CUTOFF_HOURS } from '../../types/rules/matches';
+import { plural } from '../../types/wording/phrases';
 
 function outlook({ fillsFromWaitingList, freePlaces, waitingParty }: Match) {
   const size = 1 + (waitingParty?.guestCount ?? 0);

@@ -1,8 +1,8 @@
 import { DialogButton } from '../../components/primitives/DialogButton';
 import { Card } from '../../components/primitives/layout';
 import { FailureNotice } from '../../components/primitives/Notice';
-import { useMatchWrites, useOwnPlace } from '../../hooks/useMatches';
-import { useSavedValue } from '../../hooks/useSavedValue';
+import { useSavedValue } from '../../hooks/api/useSavedValue';
+import { useMatchWrites, useOwnPlace } from '../../hooks/matches/useMatches';
 import type { Match } from '../../types/api/matches';
 import { GuestStepper } from './GuestStepper';
 import { GuestNamesDialog } from './sheetsOnDemand';

@@ -2,10 +2,10 @@ import { chargedShareOf, describeOwnDue, hasPaidShare } from '../../components/m
 import { Row, Stack } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Text } from '../../components/primitives/Text';
-import { useOwnPlace } from '../../hooks/useMatches';
+import { useOwnPlace } from '../../hooks/matches/useMatches';
 import type { Match, MatchPlayer } from '../../types/api/matches';
-import { formatMoney } from '../../types/money';
-import { plural } from '../../types/phrases';
+import { formatMoney } from '../../types/rules/money';
+import { plural } from '../../types/wording/phrases';
 
 export const PaidMark = ({ player }: { player: MatchPlayer | undefined }) =>
   player &&

@@ -1,6 +1,6 @@
 // What to say of a match that has more players than its pitch is for.
 import type { Match } from '../../types/api/matches';
-import { plural } from '../../types/phrases';
+import { plural } from '../../types/wording/phrases';
 
 export const describeExcess = ({ pitchCapacity }: Match) =>
   pitchCapacity &&

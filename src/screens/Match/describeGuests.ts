@@ -1,5 +1,5 @@
 import type { MatchPlayer } from '../../types/api/matches';
-import { plural } from '../../types/phrases';
+import { plural } from '../../types/wording/phrases';
 
 /** Names those of a player's guests who have one, and counts the rest. */
 export function describeGuests({ guestCount, guestNames = [] }: MatchPlayer) {

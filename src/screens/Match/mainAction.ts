@@ -1,4 +1,4 @@
-import { isAhead, isMember } from '../../hooks/useMatches';
+import { isAhead, isMember } from '../../hooks/matches/useMatches';
 import type { Match } from '../../types/api/matches';
 
 /** The way on to the following week's match: opening it, or making it. */

@@ -1,6 +1,6 @@
-import { shareLink } from '../../hooks/shareLink';
+import { shareLink } from '../../hooks/device/shareLink';
 import type { Match } from '../../types/api/matches';
-import { formatKickOff } from '../../types/phrases';
+import { formatKickOff } from '../../types/wording/phrases';
 
 export const shareMatch = (match: Match) =>
   match.shareUrl &&

@@ -7,7 +7,7 @@ import { Pill } from '../../components/primitives/Notice';
 import { ReasonDialog } from '../../components/primitives/ReasonDialog';
 import { Hint } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
-import { useModerationWrites } from '../../hooks/useModeration';
+import { useModerationWrites } from '../../hooks/people/useModeration';
 import type { Account } from '../../types/api/moderation';
 
 interface Props {

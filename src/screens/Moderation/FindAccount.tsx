@@ -3,9 +3,9 @@ import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { EMAIL_INPUT, Field } from '../../components/primitives/Field';
 import { Loaded } from '../../components/primitives/states';
-import { useForm } from '../../hooks/useForm';
-import { useAccount } from '../../hooks/useModeration';
-import { readEmail } from '../../types/readers';
+import { useAccount } from '../../hooks/people/useModeration';
+import { useForm } from '../../hooks/ui/useForm';
+import { readEmail } from '../../types/rules/readers';
 import { AccountCard } from './AccountCard';
 
 const Found = ({ email }: { email: string }) => (

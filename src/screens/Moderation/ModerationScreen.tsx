@@ -11,18 +11,18 @@ import { Segments } from '../../components/primitives/Segments';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Hint, Text } from '../../components/primitives/Text';
 import { column, space } from '../../components/theme';
-import { useModerationWrites, useReports, useSuspensions } from '../../hooks/useModeration';
-import { useNow } from '../../hooks/useNow';
-import { itemsOf } from '../../hooks/useServer';
-import { plural } from '../../types/phrases';
+import { itemsOf } from '../../hooks/api/useServer';
+import { useModerationWrites, useComplaints, useSuspensions } from '../../hooks/people/useModeration';
+import { useNow } from '../../hooks/ui/useNow';
+import { plural } from '../../types/wording/phrases';
 import { AccountCard } from './AccountCard';
 import { FindAccount } from './FindAccount';
 
 const daysUntil = (instant: string, now: number) =>
   Math.max(1, Math.round((Date.parse(instant) - now) / 86_400_000));
 
-function OpenReports() {
-  const query = useReports();
+function OpenComplaints() {
+  const query = useComplaints();
   const { dismiss } = useModerationWrites();
   const now = useNow();
   return (
@@ -105,7 +105,7 @@ function Suspensions() {
 }
 
 const VIEWS = [
-  { value: 'open', label: 'Open', Body: OpenReports },
+  { value: 'open', label: 'Open', Body: OpenComplaints },
   { value: 'suspended', label: 'Suspended', Body: Suspensions },
   { value: 'find', label: 'By email', Body: FindAccount },
 ];

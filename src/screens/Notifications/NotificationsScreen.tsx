@@ -11,13 +11,13 @@ import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Hint, Text } from '../../components/primitives/Text';
 import { space, TARGET, useColors } from '../../components/theme';
-import { useAppNavigation, useOpenPlayer } from '../../hooks/useAppNavigation';
-import { useNotifications } from '../../hooks/useNotifications';
-import { useNow } from '../../hooks/useNow';
+import { useNotifications } from '../../hooks/notifications/useNotifications';
+import { useAppNavigation, useOpenPlayer } from '../../hooks/ui/useAppNavigation';
+import { useNow } from '../../hooks/ui/useNow';
 import type { Notification } from '../../types/api/notifications';
-import { DELETED_PLAYER } from '../../types/limits';
-import { entriesOf, type Entry } from '../../types/notification-wording';
-import { destinationOf, type Destination } from '../../types/routes';
+import { destinationOf, type Destination } from '../../types/app/routes';
+import { DELETED_PLAYER } from '../../types/rules/limits';
+import { entriesOf, type Entry } from '../../types/wording/notifications';
 import { matchWithGap, Refill } from './Refill';
 
 const ICONS: Partial<Record<Notification['type'], IconName>> = {

@@ -4,10 +4,10 @@ import { Button } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { space, useColors } from '../../components/theme';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMatchWrites, useMyMatches } from '../../hooks/useMatches';
+import { useMatchWrites, useMyMatches } from '../../hooks/matches/useMatches';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Notification } from '../../types/api/notifications';
-import { plural } from '../../types/phrases';
+import { plural } from '../../types/wording/phrases';
 
 /** The match of a notice that tells its organiser of a gap. */
 export const matchWithGap = ({ type, payload }: Notification) =>

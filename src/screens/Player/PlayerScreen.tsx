@@ -1,5 +1,5 @@
+import { UnseenComplaintDialog } from '../../components/people/ComplaintDialog';
 import { FriendshipButtons } from '../../components/people/FriendshipButtons';
-import { ReportUnseenDialog } from '../../components/people/ReportDialog';
 import { ShareProfileBar } from '../../components/people/ShareProfileBar';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
@@ -8,14 +8,14 @@ import { OfflineReason } from '../../components/primitives/Notice';
 import { Footer, Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Hint, Text } from '../../components/primitives/Text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useProfile } from '../../hooks/useFriends';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
+import { useProfile } from '../../hooks/people/useFriends';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Profile } from '../../types/api/friends';
-import type { ScreenProps } from '../../types/routes';
+import type { ScreenProps } from '../../types/app/routes';
+import { ComplainButton } from './ComplainButton';
 import { PlayerCard } from './PlayerCard';
 import { PlayerTools } from './PlayerTools';
-import { ReportButton } from './ReportButton';
 
 function OwnProfile({ profile }: { profile: Profile }) {
   const navigation = useAppNavigation();
@@ -66,7 +66,7 @@ export function PlayerScreen({ route: { params } }: ScreenProps<'Player'>) {
     <Screen title={isOwn ? 'Your profile' : 'Player'}>
       {query.error?.isFinal || isMalformed ? (
         <EmptyState title="Player not found" message="This profile is not available.">
-          {!isMalformed && <ReportButton dialog={<ReportUnseenDialog userId={params.userId} />} />}
+          {!isMalformed && <ComplainButton dialog={<UnseenComplaintDialog userId={params.userId} />} />}
         </EmptyState>
       ) : (
         <Loaded query={query}>{(profile) => <Body key={profile.id} profile={profile} />}</Loaded>

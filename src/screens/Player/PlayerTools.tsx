@@ -1,12 +1,12 @@
-import { ReportDialog } from '../../components/people/ReportDialog';
+import { ComplaintDialog } from '../../components/people/ComplaintDialog';
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
 import { Stack } from '../../components/primitives/layout';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFriendWrites } from '../../hooks/useFriends';
+import { useFriendWrites } from '../../hooks/people/useFriends';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import type { Profile } from '../../types/api/friends';
-import { BlockDialog } from './BlockDialog';
-import { ReportButton } from './ReportButton';
+import { BlockPlayerDialog } from './BlockPlayerDialog';
+import { ComplainButton } from './ComplainButton';
 
 export function PlayerTools({ profile }: { profile: Profile }) {
   const navigation = useAppNavigation();
@@ -30,12 +30,12 @@ export function PlayerTools({ profile }: { profile: Profile }) {
           }
         />
       )}
-      <ReportButton dialog={<ReportDialog player={profile} />} />
+      <ComplainButton dialog={<ComplaintDialog player={profile} />} />
       <DialogButton
         preset="muted"
         icon="block"
         label="Block player"
-        dialog={<BlockDialog player={profile} onDone={navigation.goBack} />}
+        dialog={<BlockPlayerDialog player={profile} onDone={navigation.goBack} />}
       />
     </Stack>
   );

@@ -1,5 +1,5 @@
 import { Screen } from '../../components/primitives/Screen';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import { ProfileForm } from './ProfileForm';
 
 export function EditProfileScreen() {

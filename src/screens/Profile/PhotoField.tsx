@@ -5,8 +5,8 @@ import { Sheet } from '../../components/primitives/Dialog';
 import { Row, Stack } from '../../components/primitives/layout';
 import { onDemand } from '../../components/primitives/onDemand';
 import { Hint } from '../../components/primitives/Text';
-import { useDialog } from '../../hooks/useDialog';
-import type { FieldState } from '../../hooks/useForm';
+import { useDialog } from '../../hooks/ui/useDialog';
+import type { FieldState } from '../../hooks/ui/useForm';
 import type { Me } from '../../types/api/users';
 
 const PhotoSources = onDemand(() => import('./PhotoSources').then((module) => module.PhotoSources));

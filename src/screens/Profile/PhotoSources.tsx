@@ -6,9 +6,9 @@ import { Row, Stack } from '../../components/primitives/layout';
 import { FailureNotice, Notice } from '../../components/primitives/Notice';
 import { useColors } from '../../components/theme';
 import { isShown, useEnclosingDialog } from '../../contexts/display/dialog';
-import { pickPhoto, takePhoto } from '../../hooks/takePhoto';
-import { useAction } from '../../hooks/useAction';
-import { useFinishDialog } from '../../hooks/useDialog';
+import { pickPhoto, takePhoto } from '../../hooks/device/takePhoto';
+import { useAction } from '../../hooks/ui/useAction';
+import { useFinishDialog } from '../../hooks/ui/useDialog';
 
 interface CameraProps {
   isBusy: boolean;

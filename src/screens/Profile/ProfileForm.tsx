@@ -3,12 +3,12 @@ import { describeLevel, LEVEL_OPTIONS } from '../../components/match/levelOption
 import { Field } from '../../components/primitives/Field';
 import { Form } from '../../components/primitives/Form';
 import { centreOptions, Picker } from '../../components/primitives/Picker';
-import { useCentre, useCentres } from '../../hooks/useCentres';
-import { readChoice, useForm } from '../../hooks/useForm';
-import { useMe } from '../../hooks/useMe';
-import { useSaveProfileForm } from '../../hooks/useSaveProfileForm';
-import { LEVELS } from '../../types/limits';
-import { readDisplayName } from '../../types/readers';
+import { useMe } from '../../hooks/account/useMe';
+import { useSaveProfileForm } from '../../hooks/account/useSaveProfileForm';
+import { useCentre, useCentres } from '../../hooks/centres/useCentres';
+import { readChoice, useForm } from '../../hooks/ui/useForm';
+import { LEVELS } from '../../types/rules/limits';
+import { readDisplayName } from '../../types/rules/readers';
 import { PhotoField, photoText, readPhoto } from './PhotoField';
 
 const NO_CENTRE = { value: 'none', label: 'No favourite' };

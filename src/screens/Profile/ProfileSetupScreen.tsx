@@ -1,7 +1,7 @@
 import { Button } from '../../components/primitives/Button';
 import { Screen } from '../../components/primitives/Screen';
 import { signOut } from '../../contexts/session/firebase';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
 import { ProfileForm } from './ProfileForm';
 
 export function ProfileSetupScreen() {

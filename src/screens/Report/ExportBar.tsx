@@ -2,9 +2,9 @@ import { Button } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { FailureNotice, OfflineReason } from '../../components/primitives/Notice';
 import { Footer } from '../../components/primitives/Screen';
-import { exportCsv } from '../../hooks/useReport';
-import { useTaps } from '../../hooks/useTaps';
-import { problemOfRange, type DateRange } from '../../types/report-rules';
+import { exportCsv } from '../../hooks/desk/useReport';
+import { useTaps } from '../../hooks/ui/useTaps';
+import { problemOfRange, type DateRange } from '../../types/rules/reports';
 
 export function ExportBar({ centreId, range }: { centreId: string | undefined; range: DateRange }) {
   const { tapFor, failure } = useTaps([centreId ?? '', range.from, range.to]);

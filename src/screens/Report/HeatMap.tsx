@@ -4,7 +4,7 @@ import { Card } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { useColors, type ColorName, type Colors } from '../../components/theme';
 import type { HeatCell } from '../../types/api/report';
-import { weekdayName, WEEKDAYS } from '../../types/hours-rules';
+import { weekdayName, WEEKDAYS } from '../../types/rules/hours';
 import { percentSold } from './usage';
 
 const clockOf = (hour: number) => `${String(hour % 24).padStart(2, '0')}:00`;

@@ -3,7 +3,7 @@ import { BareDatePicker } from '../../components/primitives/DatePicker';
 import { Labelled } from '../../components/primitives/Field';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Segments } from '../../components/primitives/Segments';
-import { daysIn, daysUpTo, USUAL_REPORT_DAYS, type DateRange } from '../../types/report-rules';
+import { daysIn, daysUpTo, USUAL_REPORT_DAYS, type DateRange } from '../../types/rules/reports';
 
 const LENGTHS = [
   { value: '1', label: 'Today' },

@@ -3,7 +3,7 @@ import { BelowTheFold } from '../../components/primitives/firstFrame';
 import { LinkRow } from '../../components/primitives/LinkRow';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
 import type { CentreReport, ChainReport, Figures } from '../../types/api/report';
-import { formatMoney } from '../../types/money';
+import { formatMoney } from '../../types/rules/money';
 import { withoutEmptyCurrencies } from './currencies';
 import { HeatMap } from './HeatMap';
 import { BookedCard, CollectedCard, UsageCard } from './Summary';

@@ -4,8 +4,8 @@ import { Card, Row } from '../../components/primitives/layout';
 import { Hint } from '../../components/primitives/Text';
 import type { Totals } from '../../types/api/desk';
 import type { Figures } from '../../types/api/report';
-import { formatMoney } from '../../types/money';
-import { METHOD_NAMES, PAYMENT_METHODS } from '../../types/till-rules';
+import { formatMoney } from '../../types/rules/money';
+import { METHOD_NAMES, PAYMENT_METHODS } from '../../types/rules/till';
 import { Meter } from './Meter';
 import { describeUsage, formatCount, percentSold } from './usage';
 

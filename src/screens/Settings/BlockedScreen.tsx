@@ -1,17 +1,17 @@
+import { ComplaintDialog } from '../../components/people/ComplaintDialog';
 import { PersonRow } from '../../components/people/PersonRow';
-import { ReportDialog } from '../../components/people/ReportDialog';
 import { ActionButton } from '../../components/primitives/ActionButton';
 import { List } from '../../components/primitives/Content';
 import { DialogButton } from '../../components/primitives/DialogButton';
 import { Card, Row } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
 import { EmptyState, Loaded } from '../../components/primitives/states';
-import { useBlocked, useSafetyWrites } from '../../hooks/useSafety';
-import { DELETED_PLAYER } from '../../types/limits';
+import { useBlockedPlayers, useBlockWrites } from '../../hooks/people/useBlockedPlayers';
+import { DELETED_PLAYER } from '../../types/rules/limits';
 
 export function BlockedScreen() {
-  const query = useBlocked();
-  const { unblock } = useSafetyWrites();
+  const query = useBlockedPlayers();
+  const { unblock } = useBlockWrites();
   return (
     <Screen title="Blocked players">
       <Loaded query={query}>
@@ -28,7 +28,7 @@ export function BlockedScreen() {
                         isSmall
                         label="Report"
                         fullLabel={`Report ${player.displayName}`}
-                        dialog={<ReportDialog player={player} />}
+                        dialog={<ComplaintDialog player={player} />}
                       />
                     )}
                     <ActionButton

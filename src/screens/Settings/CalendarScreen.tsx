@@ -9,9 +9,9 @@ import { Loaded } from '../../components/primitives/states';
 import { Heading, Hint, Text } from '../../components/primitives/Text';
 import { RADIUS, space, useColors } from '../../components/theme';
 import { showToast } from '../../contexts/display/toast';
-import { subscribeTo } from '../../hooks/openCalendar';
-import { copyLink } from '../../hooks/shareLink';
-import { useCalendarFeed, useReplaceCalendarFeed } from '../../hooks/useCalendar';
+import { subscribeTo } from '../../hooks/calendar/openCalendar';
+import { useCalendarFeed, useReplaceCalendarFeed } from '../../hooks/calendar/useCalendar';
+import { copyLink } from '../../hooks/device/shareLink';
 import type { CalendarFeed } from '../../types/api/calendar';
 
 function Feed({ feed }: { feed: CalendarFeed }) {

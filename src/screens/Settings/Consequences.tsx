@@ -1,8 +1,8 @@
 // What deleting the account would do to the user's games.
 import { Notice } from '../../components/primitives/Notice';
-import { useMyBookings } from '../../hooks/useBookings';
-import { isMatch, useUpcoming, type Fixture } from '../../hooks/useUpcoming';
-import { plural } from '../../types/phrases';
+import { useMyBookings } from '../../hooks/bookings/useBookings';
+import { isMatch, useUpcoming, type Fixture } from '../../hooks/bookings/useUpcoming';
+import { plural } from '../../types/wording/phrases';
 import { nameGame, Warnings } from './Warnings';
 
 function consequenceFor(fixture: Fixture, isAtDesk: boolean) {

@@ -1,8 +1,8 @@
 import { ConfirmDialog } from '../../components/primitives/Dialog';
 import { DialogButton } from '../../components/primitives/DialogButton';
 import { Hint, Text } from '../../components/primitives/Text';
-import { useDeleteAccount } from '../../hooks/useMe';
-import { REPORT_DAYS_AFTER_DELETION } from '../../types/moderation-rules';
+import { useDeleteAccount } from '../../hooks/account/useMe';
+import { COMPLAINT_DAYS_AFTER_DELETION } from '../../types/rules/moderation';
 import { Consequences } from './Consequences';
 import { Unsettled } from './Unsettled';
 
@@ -48,7 +48,7 @@ export function DeleteAccountButton({ isSuspended = false }: { isSuspended?: boo
         >
           {isSuspended ? <WhileSuspended /> : <WhileActive />}
           <DeskTerms />
-          <Hint>{`If an open report is about you, admins keep it for up to ${REPORT_DAYS_AFTER_DELETION} days, and can suspend your address.`}</Hint>
+          <Hint>{`If an open report is about you, admins keep it for up to ${COMPLAINT_DAYS_AFTER_DELETION} days, and can suspend your address.`}</Hint>
         </ConfirmDialog>
       }
     />

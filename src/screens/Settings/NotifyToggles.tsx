@@ -3,8 +3,8 @@ import { FailureNotice } from '../../components/primitives/Notice';
 import { Heading, Hint } from '../../components/primitives/Text';
 import { Toggle } from '../../components/primitives/Toggle';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import { useMe, useSaveNotify } from '../../hooks/useMe';
-import { useSavedValue } from '../../hooks/useSavedValue';
+import { useMe, useSaveNotify } from '../../hooks/account/useMe';
+import { useSavedValue } from '../../hooks/api/useSavedValue';
 import type { NotifySwitches } from '../../types/api/users';
 
 const SWITCHES: [name: keyof NotifySwitches, label: string, hint: string][] = [

@@ -10,9 +10,9 @@ import { Screen } from '../../components/primitives/Screen';
 import { Hint, Text } from '../../components/primitives/Text';
 import { PushOffNotice } from '../../components/push/PushOffNotice';
 import { signOut } from '../../contexts/session/firebase';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCentre } from '../../hooks/useCentres';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/account/useMe';
+import { useCentre } from '../../hooks/centres/useCentres';
+import { useAppNavigation } from '../../hooks/ui/useAppNavigation';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { NotifyToggles } from './NotifyToggles';
 

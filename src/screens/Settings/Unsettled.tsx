@@ -3,13 +3,13 @@ import { describeRefund } from '../../components/booking/balance';
 import { describeOwedBack } from '../../components/booking/describeOwedBack';
 import { describeCollected, describeOwnReturn } from '../../components/match/shares';
 import { Text } from '../../components/primitives/Text';
-import { useMyBookings } from '../../hooks/useBookings';
-import { useMyMatches } from '../../hooks/useMatches';
-import { useMeQuery } from '../../hooks/useMe';
-import { useOwedBack } from '../../hooks/useOwedBack';
+import { useMeQuery } from '../../hooks/account/useMe';
+import { useMyBookings } from '../../hooks/bookings/useBookings';
+import { useMyMatches } from '../../hooks/matches/useMatches';
+import { useOwedBack } from '../../hooks/money/useOwedBack';
 import type { Match } from '../../types/api/matches';
 import type { OwedBack } from '../../types/api/owed';
-import { plural } from '../../types/phrases';
+import { plural } from '../../types/wording/phrases';
 import { nameGame, Warnings } from './Warnings';
 
 function describeStake(match: Match, userId: string | undefined, isBookingCancelled: boolean) {

@@ -1,7 +1,7 @@
 import type { IconName } from '../../components/primitives/Icon';
 import { Notice } from '../../components/primitives/Notice';
 import type { Times } from '../../types/api/common';
-import { formatKickOff } from '../../types/phrases';
+import { formatKickOff } from '../../types/wording/phrases';
 
 /** A regular may hold a year of bookings. */
 const MOST_LISTED = 8;

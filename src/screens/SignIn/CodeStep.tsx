@@ -7,11 +7,11 @@ import { Heading, Text } from '../../components/primitives/Text';
 import { DISPLAY_FONT } from '../../components/theme';
 import { showToast } from '../../contexts/display/toast';
 import type { CodeRequest } from '../../contexts/session/session';
-import { useAction } from '../../hooks/useAction';
-import { useForm } from '../../hooks/useForm';
-import { abandonCode, requestCode, submitCode } from '../../hooks/useSignIn';
-import { CODE_LIFETIME_MINUTES, LONG_CODE_DIGITS } from '../../types/limits';
-import { readCode } from '../../types/readers';
+import { abandonCode, requestCode, submitCode } from '../../hooks/account/useSignIn';
+import { useAction } from '../../hooks/ui/useAction';
+import { useForm } from '../../hooks/ui/useForm';
+import { CODE_LIFETIME_MINUTES, LONG_CODE_DIGITS } from '../../types/rules/limits';
+import { readCode } from '../../types/rules/readers';
 
 /** As many as fit the field of a small phone in the large type. */
 const ROOMY_CHARACTERS = 7;

@@ -3,10 +3,10 @@ import { EMAIL_INPUT, Field } from '../../components/primitives/Field';
 import { FailureNotice, Notice } from '../../components/primitives/Notice';
 import { OperatorLinks } from '../../components/primitives/OperatorLinks';
 import { useSession } from '../../contexts/session/session';
-import { useForm } from '../../hooks/useForm';
-import { requestCode } from '../../hooks/useSignIn';
-import { readEmail } from '../../types/readers';
-import type { Destination } from '../../types/routes';
+import { requestCode } from '../../hooks/account/useSignIn';
+import { useForm } from '../../hooks/ui/useForm';
+import type { Destination } from '../../types/app/routes';
+import { readEmail } from '../../types/rules/readers';
 
 const SHARED: Partial<Record<Destination['name'], string>> = {
   MatchLink: 'the match',

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RADIUS, space, useColors } from '../../components/theme';
-import { LOGO } from '../../types/drawings';
+import { LOGO } from '../../types/drawings/shapes';
 
 const SIZE = 36;
 

@@ -5,8 +5,8 @@ import { Row, Stack } from '../../components/primitives/layout';
 import { Text } from '../../components/primitives/Text';
 import { RADIUS, space, useColors } from '../../components/theme';
 import type { MatchPreview } from '../../types/api/preview';
-import { lineUp, PITCH } from '../../types/drawings';
-import { previewWording } from '../../types/match-wording';
+import { lineUp, PITCH } from '../../types/drawings/shapes';
+import { previewWording } from '../../types/wording/matches';
 
 type Places = Pick<MatchPreview, 'capacity' | 'occupied'>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MAX_AVAILABILITY_CENTRES } from '../alert-rules';
-import { readClockTime } from '../readers';
+import { MAX_AVAILABILITY_CENTRES } from '../rules/alerts';
+import { readClockTime } from '../rules/readers';
 import { listOf, text } from './common';
 import { date, id, typed } from './inputs';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { BOOKING_STATUSES } from '../limits';
-import { readCurrency, readReason } from '../readers';
+import { BOOKING_STATUSES } from '../rules/limits';
+import { readCurrency, readReason } from '../rules/readers';
 import { count, Deadline, place, price, text, Times } from './common';
 import { id, instant, priceCents, typed } from './inputs';
 import { NewMatchBody } from './matches';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { readCountry } from '../centre-rules';
-import { MAX_OFFERS, MAX_PRICE_BANDS } from '../hours-rules';
-import { PITCH_FORMATS, SLOT_MINUTES } from '../limits';
+import { readCountry } from '../rules/centres';
+import { MAX_OFFERS, MAX_PRICE_BANDS } from '../rules/hours';
+import { PITCH_FORMATS, SLOT_MINUTES } from '../rules/limits';
 import {
   MAX_LATITUDE,
   MAX_LONGITUDE,
@@ -13,8 +13,8 @@ import {
   readPhone,
   readPitchName,
   readTimeZone,
-} from '../readers';
-import { isVatPercent, VAT_PROBLEM } from '../till-rules';
+} from '../rules/readers';
+import { isVatPercent, VAT_PROBLEM } from '../rules/till';
 import { clockText, count, text, Times } from './common';
 import { clockTime, degrees, idsInQuery, pitchIds, priceCents, typed, wholeNumber } from './inputs';
 

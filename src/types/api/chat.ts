@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readMessage } from '../readers';
+import { readMessage } from '../rules/readers';
 import { clockText, count, listOf, text, Times } from './common';
 import { id, serial, typed } from './inputs';
 

@@ -1,7 +1,7 @@
 // The app imports only the types of this folder, which keeps zod out of its bundle.
 import { z } from 'zod';
-import { LEVELS } from '../limits';
-import { REFUSAL_STATUS } from '../refusals';
+import { REFUSAL_STATUS } from '../protocol/refusals';
+import { LEVELS } from '../rules/limits';
 
 export const text = z.string();
 export const count = z.int();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_NAMESAKES } from '../desk-rules';
+import { MAX_NAMESAKES } from '../rules/desk';
 import { clockText, count, text } from './common';
 import { Customer, CustomerBody } from './desk';
 import { id, idsInQuery } from './inputs';

@@ -8,14 +8,14 @@ import {
   readNote,
   readSearch,
   SETTLEMENT_STATES,
-} from '../desk-rules';
-import { MAX_BOOKING_MINUTES, MAX_PITCHES } from '../limits';
-import { readPhone } from '../readers';
+} from '../rules/desk';
+import { MAX_BOOKING_MINUTES, MAX_PITCHES } from '../rules/limits';
+import { readPhone } from '../rules/readers';
 import { Booking } from './bookings';
 import { Pitch } from './centres';
 import { Clash, clockText, count, listOf, pageOf, text, Times } from './common';
 import { clockTime, cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './inputs';
-import { Block, Closure } from './schedule';
+import { Blackout, Closure } from './schedule';
 import { ShownBooking } from './shown';
 import { Contact } from './users';
 
@@ -102,7 +102,7 @@ export const ReservationDay = listOf(Reservation).extend({
   date: text,
   dates: z.array(text).describe('The dates that players can book, today first'),
   pitches: z.array(Pitch),
-  blocks: z.array(Block),
+  blocks: z.array(Blackout),
   closures: z.array(Closure),
   carriedOver: z.array(Reservation).describe('Those of another day that run into this one'),
   hours: Times.nullable().describe('Null on a closed day'),

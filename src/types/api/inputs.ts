@@ -1,7 +1,7 @@
 // The kinds of value that requests carry.
 import { z } from 'zod';
-import { MAX_PITCHES, MAX_PRICE_CENTS } from '../limits';
-import { readClockTime, type Reader } from '../readers';
+import { MAX_PITCHES, MAX_PRICE_CENTS } from '../rules/limits';
+import { readClockTime, type Reader } from '../rules/readers';
 
 export const typed = <T>(read: Reader<T>) =>
   z.string('Fill this in.').transform((text, context) => {

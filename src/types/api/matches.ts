@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { MAX_GUESTS, MAX_PRICE_CENTS } from '../limits';
-import { readGuestName, WAITING_CUTOFF_HOURS } from '../match-rules';
-import { readCurrency, readShareCode } from '../readers';
+import { MAX_GUESTS, MAX_PRICE_CENTS } from '../rules/limits';
+import { readGuestName, WAITING_CUTOFF_HOURS } from '../rules/matches';
+import { readCurrency, readShareCode } from '../rules/readers';
 import { count, Deadline, level, listOf, pageOf, place, price, text, Times } from './common';
 import { cursor, date, id, idsInQuery, instant, priceCents, typed, wholeNumber } from './inputs';
 

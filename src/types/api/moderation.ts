@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readEmail, readReason } from '../readers';
+import { readEmail, readReason } from '../rules/readers';
 import { text } from './common';
 import { cursor, id, typed } from './inputs';
 import { Contact } from './users';
@@ -8,7 +8,7 @@ import { Contact } from './users';
 export const Account = Contact.extend({ photoUrl: text.nullable(), suspensionId: text.nullable() });
 export type Account = z.infer<typeof Account>;
 
-export const Report = z.object({
+export const Complaint = z.object({
   id: text,
   userId: text,
   account: Account,
@@ -19,7 +19,7 @@ export const Report = z.object({
   createdAt: text,
   keptUntil: text.nullable().describe('When it is erased, once the account has been deleted'),
 });
-export type Report = z.infer<typeof Report>;
+export type Complaint = z.infer<typeof Complaint>;
 
 export const Suspension = z.object({
   id: text,
@@ -30,6 +30,6 @@ export const Suspension = z.object({
 export type Suspension = z.infer<typeof Suspension>;
 
 export const ReasonBody = z.object({ reason: typed(readReason) });
-export const ReportBody = ReasonBody.extend({ userId: id });
+export const ComplaintBody = ReasonBody.extend({ userId: id });
 export const AccountQuery = z.object({ email: typed(readEmail) });
 export const ModerationQuery = z.object({ cursor: cursor.regex(/^\w{1,32}$/).optional() });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_REPORT_DAYS, USUAL_REPORT_DAYS } from '../report-rules';
+import { MAX_REPORT_DAYS, USUAL_REPORT_DAYS } from '../rules/reports';
 import { clockText, count, text } from './common';
 import { Totals } from './desk';
 import { date } from './inputs';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { MAX_CANCELLED_BY_CLOSURE } from '../hours-rules';
-import { MAX_CANCELLED_BY_BLOCK, MAX_PITCHES } from '../limits';
-import { readReason } from '../readers';
+import { MAX_CANCELLED_BY_CLOSURE } from '../rules/hours';
+import { MAX_CANCELLED_BY_BLACKOUT, MAX_PITCHES } from '../rules/limits';
+import { readReason } from '../rules/readers';
 import { Centre, Pitch } from './centres';
 import { count, Deadline, listOf, text, Times } from './common';
 import { date, id, idsInQuery, instant, pitchIds, typed } from './inputs';
@@ -24,22 +24,22 @@ export const Schedule = z.object({
 });
 export type Schedule = z.infer<typeof Schedule>;
 
-export const Block = z.object({
+export const Blackout = z.object({
   id: text,
   pitchId: text,
   ...Times.shape,
   reason: text,
   bookingId: text.nullable().describe('The booking that was cancelled for it, whose reason it shows'),
 });
-export type Block = z.infer<typeof Block>;
+export type Blackout = z.infer<typeof Blackout>;
 
-export const BlockBody = z.object({
+export const BlackoutBody = z.object({
   startAt: instant,
   endAt: instant,
   reason: typed(readReason).describe('A note for staff; with `cancelBookingIds`, the message to the players'),
   cancelBookingIds: z
     .array(id)
-    .max(MAX_CANCELLED_BY_BLOCK)
+    .max(MAX_CANCELLED_BY_BLACKOUT)
     .default([])
     .describe('Bookings in the way to cancel in the same step. Any other refuses the block'),
   shown: z
@@ -47,8 +47,8 @@ export const BlockBody = z.object({
     .optional()
     .describe('Those bookings as staff saw them, by id'),
 });
-export type NewBlock = z.output<typeof BlockBody>;
-export type NewBlockJson = z.input<typeof BlockBody>;
+export type NewBlackout = z.output<typeof BlackoutBody>;
+export type NewBlackoutJson = z.input<typeof BlackoutBody>;
 
 export const Closure = z.object({
   id: text,

@@ -1,7 +1,7 @@
 // What a user was looking at when they confirmed. Only the fields that are sent are compared.
 import { z } from 'zod';
-import { BOOKING_STATUSES, MAX_GUESTS } from '../limits';
-import { readCurrency } from '../readers';
+import { BOOKING_STATUSES, MAX_GUESTS } from '../rules/limits';
+import { readCurrency } from '../rules/readers';
 import { id, instant, priceCents, typed, wholeNumber } from './inputs';
 
 const IF_CHANGED =

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readCode, readEmail } from '../readers';
+import { readCode, readEmail } from '../rules/readers';
 import { text } from './common';
 import { typed } from './inputs';
 

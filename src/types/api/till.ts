@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { MAX_PRICE_CENTS } from '../limits';
-import { readCurrency } from '../readers';
+import { MAX_PRICE_CENTS } from '../rules/limits';
+import { readCurrency } from '../rules/readers';
 import {
   ADJUSTMENT_KINDS,
   BOOKING_MARKS,
   MAX_PAST_LINES,
   MAX_UNPAID_LISTED,
   PAYMENT_METHODS,
-} from '../till-rules';
+} from '../rules/till';
 import { clockText, count, listOf, pageOf, text, Times } from './common';
 import { Customer, KeptBooking, Reservation } from './desk';
 import { cursor, date, id, priceCents, serial, typed, wholeNumber } from './inputs';

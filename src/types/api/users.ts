@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readDisplayName } from '../readers';
+import { readDisplayName } from '../rules/readers';
 import { level, text } from './common';
 import { id, typed } from './inputs';
 

@@ -1,9 +1,9 @@
 import { Dialog } from '../../../components/primitives/Dialog';
 import { Field } from '../../../components/primitives/Field';
-import { useFinishDialog } from '../../../hooks/useDialog';
-import { useForm } from '../../../hooks/useForm';
-import { useMatchWrites } from '../../../hooks/useMatches';
-import { readGuestName } from '../../../types/match-rules';
+import { useMatchWrites } from '../../../hooks/matches/useMatches';
+import { useFinishDialog } from '../../../hooks/ui/useDialog';
+import { useForm } from '../../../hooks/ui/useForm';
+import { readGuestName } from '../../../types/rules/matches';
 
 interface Props {
   matchId: string;

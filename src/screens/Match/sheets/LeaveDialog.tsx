@@ -2,9 +2,9 @@ import { sentences } from '../../../components/format';
 import { describeOwnReturn } from '../../../components/match/shares';
 import { ConfirmDialog } from '../../../components/primitives/Dialog';
 import { showToast } from '../../../contexts/display/toast';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { isAhead, useMatchWrites, useOwnPlace } from '../../../hooks/useMatches';
-import { useShownMatch } from '../../../hooks/useShown';
+import { useShownMatch } from '../../../hooks/api/useShown';
+import { isAhead, useMatchWrites, useOwnPlace } from '../../../hooks/matches/useMatches';
+import { useAppNavigation } from '../../../hooks/ui/useAppNavigation';
 import type { Match } from '../../../types/api/matches';
 import { describeFreed } from '../capacity';
 

@@ -16,13 +16,13 @@ import { Loaded } from '../../../components/primitives/states';
 import { Text } from '../../../components/primitives/Text';
 import { TickRow, Toggle } from '../../../components/primitives/Toggle';
 import { showToast } from '../../../contexts/display/toast';
-import { canCancelAt } from '../../../hooks/moments';
-import { useBooking, useBookingWrites } from '../../../hooks/useBookings';
-import { isAhead, useMatch, useMatchWrites } from '../../../hooks/useMatches';
-import { useNow } from '../../../hooks/useNow';
-import { shownOfMatch, useShownMatch } from '../../../hooks/useShown';
+import { canCancelAt } from '../../../hooks/api/moments';
+import { shownOfMatch, useShownMatch } from '../../../hooks/api/useShown';
+import { useBooking, useBookingWrites } from '../../../hooks/bookings/useBookings';
+import { isAhead, useMatch, useMatchWrites } from '../../../hooks/matches/useMatches';
+import { useNow } from '../../../hooks/ui/useNow';
 import type { Match } from '../../../types/api/matches';
-import { formatDeadline } from '../../../types/phrases';
+import { formatDeadline } from '../../../types/wording/phrases';
 import { Payments } from '../Payments';
 
 export function LevelDialog({ match }: { match: Match }) {

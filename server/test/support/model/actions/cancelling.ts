@@ -89,7 +89,7 @@ export const cancellingActions = {
     },
   },
 
-  blockTime: {
+  blackOut: {
     weight: 2,
     input: { booking: which, hours: fc.integer({ min: 1, max: 5 }) },
     async run(scene, input) {

@@ -1,0 +1,48 @@
+import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import type { CustomerRecord } from '../../src/types/api/customers';
+import type { Me } from '../../src/types/api/users';
+import { ERASED_CUSTOMER, MAX_NAMESAKES } from '../../src/types/rules/desk';
+import { requireStaffOf } from '../auth/roles';
+import type { Db } from '../db/database';
+import { anyOf } from '../db/rows';
+import { customers } from '../db/schema';
+import { keyOf } from '../folding';
+import { found } from '../refusal';
+import { namesOf } from './details';
+import { lastDateOfCustomer } from './holders';
+import { selectLentNotes } from './lent-notes';
+import { isReachedBy } from './rows';
+
+const countBookings = (condition: SQL) =>
+  sql<number>`(select count(*)::int from bookings where customer_id = customers.id and ${condition})`;
+
+const selectRecords = (db: Db) =>
+  db
+    .select({
+      id: customers.id,
+      centreId: customers.centreId,
+      name: sql<string>`coalesce(name, ${ERASED_CUSTOMER})`,
+      phone: customers.phone,
+      email: customers.email,
+      otherNames: customers.otherNames,
+      otherPhones: customers.otherPhones,
+      isErased: sql<boolean>`name is null`,
+      bookingCount: countBookings(sql`true`),
+      noteCount: sql<number>`${countBookings(sql`(note is not null or cancel_reason is not null)`)}
+        + cardinality(array(${selectLentNotes(sql`series.customer_id = customers.id`)}))`,
+      lastDate: lastDateOfCustomer,
+    })
+    .from(customers);
+
+/** All that the desk holds on a customer, and on those who share a name with them. */
+export async function readCustomerRecord(db: Db, staff: Me, id: string): Promise<CustomerRecord> {
+  const own = found((await selectRecords(db).where(isReachedBy([id])))[0], 'customer');
+  requireStaffOf(staff, own.centreId);
+  const sharingName = sql`array(select owner_id from customer_terms
+    where centre_id = ${own.centreId} and ${eq(sql`term`, anyOf(own.isErased ? [] : namesOf(own).map(keyOf)))})`;
+  const namesakes = await selectRecords(db)
+    .where(and(eq(customers.id, sql`any(${sharingName})`), ne(customers.id, own.id)))
+    .orderBy(desc(customers.id))
+    .limit(MAX_NAMESAKES);
+  return { ...own, namesakes };
+}

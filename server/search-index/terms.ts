@@ -1,0 +1,92 @@
+// Keeps the index in which a centre's staff look people up. An owner is a customer, or a user who has booked there.
+import { and, eq, inArray, sql, type WithSubquery } from 'drizzle-orm';
+import { ONE_ROW, statement, type Database, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
+import { centres, customerTerms, users } from '../db/schema';
+import { termsOf, type Searchable } from '../folding';
+
+const { placeholder } = sql;
+const USERS_AT_ONCE = 500;
+
+export type TermOwner = Searchable & { centreId: string; ownerId: string };
+
+const insertTerms = sql`insert into customer_terms (centre_id, term, owner_id)
+  select * from unnest(${placeholder('termCentreIds')}::text[], ${placeholder('terms')}::text[], ${placeholder('termOwnerIds')}::text[])
+  on conflict do nothing`;
+
+/** Begins a statement that also adds the terms of its `termValues`. */
+export const withTerms = (db: Db, ...more: WithSubquery[]) =>
+  db.with(db.$with('indexed', {}).as(insertTerms), ...more);
+
+export function termValues(entries: TermOwner[]) {
+  const rows = entries.flatMap((entry) => termsOf(entry).map((term) => ({ entry, term })));
+  return {
+    termCentreIds: rows.map(({ entry }) => entry.centreId),
+    terms: rows.map(({ term }) => term),
+    termOwnerIds: rows.map(({ entry }) => entry.ownerId),
+  };
+}
+
+const addTerms = statement('insert_terms', (db) =>
+  withTerms(db)
+    .select({ done: sql`1` })
+    .from(ONE_ROW),
+);
+
+export const removeTerms = (tx: Db, ownerIds: string[]) =>
+  tx
+    .delete(customerTerms)
+    .where(eq(customerTerms.ownerId, anyOf(ownerIds)))
+    .returning();
+
+/** Replaces the terms of locked customers. */
+export async function replaceTerms(tx: Db, owners: TermOwner[]) {
+  await removeTerms(
+    tx,
+    owners.map(({ ownerId }) => ownerId),
+  );
+  await addTerms(tx, termValues(owners));
+}
+
+/** Gives locked accounts their present terms, at each centre that knows them. */
+export async function renewTerms(
+  tx: Db,
+  accounts: { id: string; displayName: string | null; email: string | null }[],
+) {
+  const removed = await removeTerms(
+    tx,
+    accounts.map(({ id }) => id),
+  );
+  const entries = accounts.flatMap(({ id, displayName: name, email }) => {
+    const centreIds = new Set(
+      removed.filter(({ ownerId }) => ownerId === id).map(({ centreId }) => centreId),
+    );
+    return [...centreIds].map((centreId) => ({ centreId, ownerId: id, name, email }));
+  });
+  if (entries.length > 0) await addTerms(tx, termValues(entries));
+}
+
+/** The migration that made the index gave those who had booked before it an empty term. */
+export async function indexEarlierBookers(database: Database) {
+  const renewSome = async (tx: Db) => {
+    const waiting = tx
+      .select({ id: customerTerms.ownerId })
+      .from(customerTerms)
+      .where(
+        and(
+          sql`${customerTerms.centreId} = any(array(select id from ${centres}))`,
+          eq(customerTerms.term, sql`''`),
+        ),
+      )
+      .limit(USERS_AT_ONCE);
+    const accounts = await tx
+      .select({ id: users.id, displayName: users.displayName, email: users.email })
+      .from(users)
+      .where(inArray(users.id, waiting))
+      .orderBy(users.id)
+      .for('no key update');
+    await renewTerms(tx, accounts);
+    return accounts.length > 0;
+  };
+  while (await database.transaction(renewSome));
+}

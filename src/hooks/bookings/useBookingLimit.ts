@@ -1,0 +1,15 @@
+import { MAX_FUTURE_BOOKINGS } from '../../types/rules/limits';
+import { useNow } from '../ui/useNow';
+import { useMyBookings } from './useBookings';
+
+/** Says that the user can book nothing more, if so. The server has the last word. */
+export function useBookingLimit() {
+  const now = useNow();
+  const ahead = useMyBookings().data?.filter(
+    ({ countsTowardLimit, hasStarted, startAt }) =>
+      countsTowardLimit && !hasStarted && Date.parse(startAt) > now,
+  );
+  return ahead && ahead.length >= MAX_FUTURE_BOOKINGS
+    ? `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`
+    : undefined;
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { DatePicker } from '../../../components/primitives/DatePicker';
+import { Dialog } from '../../../components/primitives/Dialog';
+import { showToast } from '../../../contexts/display/toast';
+import { useDeskWrites, useReservations } from '../../../hooks/desk/useReservations';
+import { useFinishDialog } from '../../../hooks/ui/useDialog';
+import { asTick, readTick, useForm } from '../../../hooks/ui/useForm';
+import type { List } from '../../../types/api/common';
+import type { Reservation } from '../../../types/api/desk';
+import { addDays, readDate } from '../../../types/rules/dates';
+import { aYearAfter } from '../../../types/rules/desk';
+import { plural } from '../../../types/wording/phrases';
+import { formatFullDate } from '../wording';
+import { ClashingDates, useRefusedClashes } from './ClashingDates';
+import { announceBooked, USUAL_WEEKS } from './useNewBooking';
+
+interface Props {
+  centreId: string;
+  series: NonNullable<Reservation['series']>;
+}
+
+function announceExtended({ items }: List<Reservation>) {
+  const outside = items.find(({ clash }) => clash === 'outside_hours');
+  if (!outside) return announceBooked({ items });
+  const booked = `Booked ${outside.customer.name}: ${plural(items.length, 'booking')}`;
+  showToast(`${booked}, but outside opening hours. Review the clashes in the diary.`);
+}
+
+export function ExtendDialog({ centreId, series }: Props) {
+  const [shownUntil, showUntil] = useState(series.until);
+  const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
+  const lastDate = aYearAfter(today ?? shownUntil);
+  const usual = addDays(shownUntil, 7 * USUAL_WEEKS);
+  const { extendSeries } = useDeskWrites();
+  const finish = useFinishDialog(announceExtended);
+  const form = useForm(
+    { until: readDate, skipClashes: readTick },
+    { until: usual < lastDate ? usual : lastDate, skipClashes: 'false' },
+    ({ until, skipClashes }): Promise<void> =>
+      finish(extendSeries(series.id, { until, shownUntil, skipClashes: skipClashes && clashes.length > 0 })),
+  );
+  if (form.failure?.until && form.failure.until !== shownUntil) showUntil(form.failure.until);
+  const until = form.field('until');
+  const clashes = useRefusedClashes(form.failure, [shownUntil, until.value].join());
+  const skip = asTick(form.field('skipClashes'));
+  const isSkipOffered = form.failure?.code === 'slot_taken' && clashes.length > 0 && !skip.isOn;
+
+  return (
+    <Dialog
+      title="Extend this series"
+      message={`It runs until ${formatFullDate(shownUntil)}. New weeks are booked for its regular customer.`}
+      confirmLabel="Extend series"
+      closeLabel="Close"
+      submission={isSkipOffered ? { ...form, failure: undefined } : form}
+    >
+      <DatePicker label="Until" min={addDays(shownUntil, 1)} max={lastDate} {...until} />
+      <ClashingDates clashes={clashes} pitches={pitches} skip={skip} />
+    </Dialog>
+  );
+}
