@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { addCentre } from '../support/client';
 import { deskOf } from '../support/desk';
-import { WITH_GOOGLE_STAND_IN } from '../support/google';
+import { eraseDeleted } from '../support/erase-deleted';
 import { createDatabase, query } from '../support/postgres-cluster';
-import { FROM_SOURCE, spawnServer, waitFor } from '../support/process';
+import { waitFor } from '../support/process';
 import { startProduction } from '../support/production';
 
 const { google, servers, addServer, databaseUrl, admin } = await startProduction({ LOG_LEVEL: 'error' });
@@ -41,16 +41,7 @@ const logs = [`Not JSON\n${erasures()[0]}\n`, JSON.stringify({ log: erasures()[1
   },
 );
 
-async function run(...args) {
-  const settings = { ...server.env, DATABASE_URL: backupUrl };
-  const command = await spawnServer(settings, [
-    ...WITH_GOOGLE_STAND_IN,
-    ...FROM_SOURCE,
-    'erase-deleted',
-    ...args,
-  ]);
-  return { status: await command.exited, ...command.printed };
-}
+const run = (...args) => eraseDeleted({ ...server.env, DATABASE_URL: backupUrl }, args);
 const namesInBackup = async () =>
   (await query(backupUrl, 'select name from customers where name is not null order by name')).map(
     ({ name }) => name,

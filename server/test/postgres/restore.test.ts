@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCentre } from '../support/client';
-import { WITH_GOOGLE_STAND_IN } from '../support/google';
-import { FROM_SOURCE, spawnServer } from '../support/process';
+import { eraseDeleted } from '../support/erase-deleted';
 import { startProduction } from '../support/production';
 
 const { google, servers, addUser, admin, rows } = await startProduction();
@@ -28,15 +27,7 @@ const atFirebase = [admin, stayer, ...crowd].map(({ id }) => id);
 google.state.users = atFirebase;
 await servers[0].stop();
 
-async function run(args = [], settings = servers[0].env) {
-  const command = await spawnServer(settings, [
-    ...WITH_GOOGLE_STAND_IN,
-    ...FROM_SOURCE,
-    'erase-deleted',
-    ...args,
-  ]);
-  return { status: await command.exited, ...command.printed };
-}
+const run = (args = [], settings = servers[0].env) => eraseDeleted(settings, args);
 const confirmationIn = ({ stdout }) => /--confirm \w+/.exec(stdout)[0].split(' ');
 const erasedIds = async () =>
   (await rows('select id from users where deleted_at is not null')).map(({ id }) => id).sort();
