@@ -26,7 +26,7 @@ export function networkOf(ip: string) {
   return address.toByteArray().slice(0, 8).join('.');
 }
 
-const countAttempts = statement('count_attempts', (db) =>
+const countAttempts = statement<{ subjectHash: string; now: Date }>('count_attempts')((db) =>
   db
     .select({ used: count() })
     .from(attempts)

@@ -53,7 +53,7 @@ export function toMe(account: AccountRow, settings: Settings): Me {
   };
 }
 
-const selectAccounts = statement('select_accounts', (db) =>
+const selectAccounts = statement<{ authIds: readonly string[] }>('select_accounts')((db) =>
   db
     .select({ ...accountColumns, catalogueRevision: sql<string>`(select revision from catalogue)` })
     .from(users)

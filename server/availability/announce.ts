@@ -12,8 +12,8 @@ import { runWrite, type Write } from '../writes/write';
 const { placeholder } = sql;
 
 /** Each player who can play all of a match and could join it, but has not joined, left, waited or been told. */
-const selectUntold = (name: string, which: SQL) =>
-  statement(name, (db) =>
+const selectUntold = <Values>(name: string, which: SQL) =>
+  statement<Values & { now: Date }>(name)((db) =>
     db
       .select({ matchId: matches.id, bookingId: matches.bookingId, userId: users.id })
       .from(matches)
@@ -50,8 +50,11 @@ const selectUntold = (name: string, which: SQL) =>
       .orderBy(matches.startAt),
   );
 
-const selectUntoldOfMatch = selectUntold('select_untold_of_match', eq(matches.id, placeholder('matchId')));
-const selectUntoldToPlayer = selectUntold(
+const selectUntoldOfMatch = selectUntold<{ matchId: string }>(
+  'select_untold_of_match',
+  eq(matches.id, placeholder('matchId')),
+);
+const selectUntoldToPlayer = selectUntold<{ userId: string }>(
   'select_untold_to_player',
   eq(availabilities.userId, placeholder('userId')),
 );

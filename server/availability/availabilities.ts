@@ -20,7 +20,7 @@ import { announceMatchesTo } from './announce';
 const { placeholder } = sql;
 const lastExpiry = max(availabilities.expiresAt);
 
-const selectOwn = statement('select_availabilities', (db) =>
+const selectOwn = statement<{ userId: string; now: Date }>('select_availabilities')((db) =>
   db
     .select({
       id: availabilities.id,

@@ -7,8 +7,10 @@ import { found, Refusal } from '../refusal';
 import { isItsLiveMatch, selectBookings } from './view';
 
 const isThisBooking = eq(bookings.id, sql.placeholder('id'));
-const selectBooking = statement('select_booking', (db) => selectBookings(db).where(isThisBooking));
-const lockBookingRow = statement('lock_booking', (db) =>
+const selectBooking = statement<{ id: string }>('select_booking')((db) =>
+  selectBookings(db).where(isThisBooking),
+);
+const lockBookingRow = statement<{ id: string }>('lock_booking')((db) =>
   db.select({ id: bookings.id }).from(bookings).where(isThisBooking).for('no key update'),
 );
 
@@ -34,10 +36,10 @@ export async function readBookingAsStaff(db: Db, user: Me, id: string) {
 }
 
 const isOneOfThese = sql`${bookings.id} = any(${sql.placeholder('ids')}::text[])`;
-const lockBookingRows = statement('lock_bookings', (db) =>
+const lockBookingRows = statement<{ ids: string[] }>('lock_bookings')((db) =>
   db.select({ id: bookings.id }).from(bookings).where(isOneOfThese).orderBy(bookings.id).for('no key update'),
 );
-const selectHeld = statement('select_held_bookings', (db) =>
+const selectHeld = statement<{ ids: string[] }>('select_held_bookings')((db) =>
   db
     .select({ ...getTableColumns(bookings), matchId: matches.id })
     .from(bookings)

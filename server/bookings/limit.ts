@@ -26,7 +26,7 @@ export const refusalAtLimit = (count: number) =>
       )
     : undefined;
 
-const selectCount = statement('count_toward_booking_limit', (db) =>
+const selectCount = statement<{ spellings: string; now: Date }>('count_toward_booking_limit')((db) =>
   db
     .select({ count: countTowardLimit })
     .from(users)

@@ -10,7 +10,7 @@ import { toUser } from '../live/hints';
 import { Refusal } from '../refusal';
 import { hintOccupancy } from '../schedule/hints';
 import { minutesOutsideHours } from '../schedule/outside-hours';
-import { termValues, withTerms, type TermOwner } from '../search-index/terms';
+import { termValues, withTerms, type TermOwner, type TermValues } from '../search-index/terms';
 import { openingDayAt, type Hours, type Span } from '../time';
 import type { Write } from '../writes/write';
 
@@ -80,7 +80,7 @@ const insertion = insertOfRows(bookings, [
   'createdCount',
 ]);
 
-const insertBookings = statement('insert_bookings', (db) =>
+const insertBookings = statement<TermValues & { rows: string }>('insert_bookings')((db) =>
   withTerms(db, db.$with('placed', {}).as(sql`${insertion} on conflict do nothing returning id`))
     .select({ count: sql<number>`count(*)::int` })
     .from(sql`placed`),

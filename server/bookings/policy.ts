@@ -23,7 +23,14 @@ import type { BookingRow } from './view';
 
 const { placeholder } = sql;
 
-const selectSituation = statement('select_booking_situation', (db) => {
+const selectSituation = statement<{
+  userId: string;
+  spellings: string;
+  centreId: string;
+  pitchId: string;
+  startAt: Date;
+  now: Date;
+}>('select_booking_situation')((db) => {
   const held = db
     .select({
       notStarted: countTowardLimit.as('not_started'),

@@ -110,7 +110,7 @@ export function toBooking(
   };
 }
 
-const selectUpcoming = statement('select_upcoming_bookings', (db) =>
+const selectUpcoming = statement<{ userId: string; now: Date }>('select_upcoming_bookings')((db) =>
   selectBookings(db)
     .where(
       and(

@@ -17,14 +17,14 @@ const toFeed = ({ settings }: Pick<Services, 'settings'>, { secret }: { secret: 
   url: `${settings.publicUrl}/api/calendars/${secret}.ics`,
 });
 
-const selectOwn = statement('select_calendar_feed', (db) =>
+const selectOwn = statement<{ userId: string }>('select_calendar_feed')((db) =>
   db
     .select()
     .from(calendarFeeds)
     .where(eq(calendarFeeds.userId, placeholder('userId'))),
 );
 
-const selectOwner = statement('select_calendar_owner', (db) =>
+const selectOwner = statement<{ secret: string }>('select_calendar_owner')((db) =>
   db
     .select({ id: users.id })
     .from(calendarFeeds)

@@ -33,7 +33,7 @@ const UTC_ZONE = {
 const revisionsOf = (id: Column) =>
   sql`coalesce((select ${calendarRevisions.count} from ${calendarRevisions} where ${calendarRevisions.id} = ${id}), 0)`;
 
-const selectGames = statement('select_calendar_games', (db) => {
+const selectGames = statement<{ userId: string; after: Date }>('select_calendar_games')((db) => {
   const booked = db
     .select({ bookingId: bookings.id })
     .from(bookings)

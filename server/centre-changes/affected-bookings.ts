@@ -10,14 +10,14 @@ import { statement, type Db } from '../db/database';
 import { bookings, callersToRing } from '../db/schema';
 import { invalidField } from '../refusal';
 import { spanToClose } from '../schedule/closures';
-import { bookingsInSpan, spanValues } from '../schedule/occupancy';
+import { bookingsInSpan, spanValues, type SpanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
 import { timesOf, type Hours } from '../time';
 
 const { placeholder } = sql;
 
-const affectedWhere = (name: string, condition: SQL) =>
-  statement(name, (db) =>
+const affectedWhere = <Values extends object>(name: string, condition: SQL) =>
+  statement<Values>(name)((db) =>
     db
       .select({
         id: sql<string>`bookings.id`,
@@ -38,11 +38,11 @@ const affectedWhere = (name: string, condition: SQL) =>
       .limit(MAX_CANCELLED_BY_CLOSURE + 1),
   );
 
-const selectAffected = affectedWhere(
+const selectAffected = affectedWhere<SpanValues & { pitchIds: string[] | null }>(
   'select_affected_bookings',
   sql`${bookingsInSpan} and coalesce(bookings.pitch_id = any(${placeholder('pitchIds')}), true)`,
 );
-const selectCallers = affectedWhere(
+const selectCallers = affectedWhere<{ centreId: string; now: Date }>(
   'select_callers_to_ring',
   sql`customers.name is not null and bookings.id = any(array(select booking_id from callers_to_ring
     where centre_id = ${placeholder('centreId')} and end_at > ${placeholder('now')}::timestamptz))

@@ -41,8 +41,8 @@ const thisCentre = (db: Db) =>
     .select()
     .from(centres)
     .where(eq(centres.id, sql.placeholder('id')));
-const selectCentre = statement('select_centre', thisCentre);
-const lockCentreRow = statement('lock_centre', (db) => thisCentre(db).for('no key update'));
+const selectCentre = statement<{ id: string }>('select_centre')(thisCentre);
+const lockCentreRow = statement<{ id: string }>('lock_centre')((db) => thisCentre(db).for('no key update'));
 
 export const hasCentre = async (db: Db, id: string) => (await selectCentre(db, { id })).length > 0;
 export const readCentre = async (db: Db, id: string) => found((await selectCentre(db, { id }))[0], 'centre');

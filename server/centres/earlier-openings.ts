@@ -36,7 +36,7 @@ export async function keepEarlierOpening({ tx, now }: Write, centreId: string, c
     });
 }
 
-const selectSince = statement('select_earlier_openings', (db) =>
+const selectSince = statement<{ centreId: string; date: string }>('select_earlier_openings')((db) =>
   db
     .select()
     .from(earlierOpenings)

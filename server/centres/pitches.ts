@@ -16,7 +16,7 @@ type PitchRow = typeof pitches.$inferSelect;
 
 export const toPitch = (row: PitchRow): Pitch => ({ ...row, capacity: PLACES_BY_FORMAT[row.format] });
 
-const lockPitchRow = statement('lock_pitch', (db) =>
+const lockPitchRow = statement<{ id: string }>('lock_pitch')((db) =>
   db
     .select()
     .from(pitches)

@@ -52,7 +52,7 @@ export function toMessage(row: MessageRow, timezone: string): Message {
   };
 }
 
-const selectPage = statement('select_messages', (db) =>
+const selectPage = statement<{ id: string; userId: string; before: number }>('select_messages')((db) =>
   db
     .select({
       ...threadColumns,

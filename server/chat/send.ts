@@ -27,7 +27,9 @@ export interface Draft extends NewMessage {
 const { placeholder } = sql;
 const [sender, match] = [placeholder('userId'), placeholder('id')];
 
-const lockSenderAndMatch = statement('lock_sender_and_match', (db) =>
+const lockSenderAndMatch = statement<{ id: string; userId: string; clientId: string | null }>(
+  'lock_sender_and_match',
+)((db) =>
   db
     .select({ displayName: shownName, photoUrl: smallPhotoUrl, suspendedFor: users.suspendedFor })
     .from(users)
@@ -36,7 +38,13 @@ const lockSenderAndMatch = statement('lock_sender_and_match', (db) =>
     .for('no key update'),
 );
 
-const selectStanding = statement('select_sender_standing', (db) =>
+const selectStanding = statement<{
+  id: string;
+  userId: string;
+  clientId: string | null;
+  since: Date;
+  until: Date;
+}>('select_sender_standing')((db) =>
   db
     .select({
       ...threadColumns,
@@ -52,7 +60,13 @@ const selectStanding = statement('select_sender_standing', (db) =>
     .where(isThisMatch),
 );
 
-const insertMessage = statement('insert_message', (db) =>
+const insertMessage = statement<{
+  id: string;
+  userId: string;
+  text: string;
+  clientId: string | null;
+  sentAt: Date;
+}>('insert_message')((db) =>
   db
     .with(
       db.$with('sent', {}).as(sql`

@@ -14,11 +14,13 @@ import { noteCopy, recallRemoved } from './tencent-recall';
 
 const isThisGroup = eq(tencentGroups.matchId, sql.placeholder('matchId'));
 
-const selectGroup = statement('select_group', (db) => db.select().from(tencentGroups).where(isThisGroup));
+const selectGroup = statement<{ matchId: string }>('select_group')((db) =>
+  db.select().from(tencentGroups).where(isThisGroup),
+);
 
 export const readGroup = async (db: Db, matchId: string) => (await selectGroup(db, { matchId }))[0];
 
-const advanceTo = statement('advance_mirror', (db) =>
+const advanceTo = statement<{ matchId: string; seq: number }>('advance_mirror')((db) =>
   db
     .update(tencentGroups)
     .set({ mirroredSeq: sql`${sql.placeholder('seq')}` })

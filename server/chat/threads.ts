@@ -33,7 +33,7 @@ export function asMember<Thread extends { isMember: boolean }>([row]: Thread[]) 
   return thread;
 }
 
-const selectThread = statement('select_thread', (db) =>
+const selectThread = statement<{ id: string; userId: string }>('select_thread')((db) =>
   db.select(threadColumns).from(matches).where(isThisMatch),
 );
 

@@ -30,7 +30,7 @@ const isThisThread = and(
   eq(unreadThreads.matchId, placeholder('id')),
 );
 
-const selectUnread = statement('select_unread_threads', (db) =>
+const selectUnread = statement<{ userId: string; oldestEnd: Date }>('select_unread_threads')((db) =>
   db
     .select({
       matchId: matches.id,
@@ -64,11 +64,11 @@ export async function listOwnThreads({ database, now }: Services, user: Me): Pro
   };
 }
 
-const lockThread = statement('lock_thread', (db) =>
+const lockThread = statement<{ id: string; userId: string }>('lock_thread')((db) =>
   db.select(threadColumns).from(matches).where(isThisMatch).for('no key update'),
 );
 
-const advance = statement('advance_unread', (db) =>
+const advance = statement<{ id: string; userId: string; upToId: number }>('advance_unread')((db) =>
   db
     .update(unreadThreads)
     .set({ firstId: sql`${placeholder('upToId')}::bigint + 1` })
@@ -76,7 +76,9 @@ const advance = statement('advance_unread', (db) =>
     .returning({ hasMore: sql<boolean>`exists (${unreadMessages})` }),
 );
 
-const deleteThread = statement('delete_unread_thread', (db) => db.delete(unreadThreads).where(isThisThread));
+const deleteThread = statement<{ id: string; userId: string }>('delete_unread_thread')((db) =>
+  db.delete(unreadThreads).where(isThisThread),
+);
 
 /** `upToId` spares what arrived after the thread was shown. */
 export async function markThreadRead(w: Write, user: Me, id: string, upToId = Number.MAX_SAFE_INTEGER) {

@@ -8,7 +8,7 @@ import { newId } from '../db/ids';
 import { customers, users } from '../db/schema';
 import { keyOf } from '../folding';
 import { invalidField } from '../refusal';
-import { termValues, withTerms } from '../search-index/terms';
+import { termValues, withTerms, type TermValues } from '../search-index/terms';
 import { storedAddress } from '../users/addresses';
 import { lockMailbox } from '../users/mailboxes';
 import type { Write } from '../writes/write';
@@ -18,7 +18,7 @@ import { changeCustomer, lockReached, type Holder } from './rows';
 
 const { placeholder } = sql;
 
-const lockAccountOf = statement('lock_account_of_email', (db) =>
+const lockAccountOf = statement<{ email: string }>('lock_account_of_email')((db) =>
   db
     .select({ id: users.id })
     .from(users)
@@ -45,13 +45,13 @@ export interface Choice {
 }
 
 /** So that two desks which take one new number at once make one customer. */
-const lockNumber = statement('lock_phone_number', (db) =>
+const lockNumber = statement<{ number: string }>('lock_phone_number')((db) =>
   db
     .select({ lock: sql`pg_advisory_xact_lock(hashtextextended(${placeholder('number')}, 14))::text` })
     .from(ONE_ROW),
 );
 
-const lockAlike = statement('lock_alike_customers', (db) =>
+const lockAlike = statement<{ centreId: string; terms: (string | null)[] }>('lock_alike_customers')((db) =>
   db
     .select()
     .from(customers)
@@ -107,7 +107,16 @@ export async function requireOwnEmail(tx: Db, { id, centreId }: CustomerRow, ema
     throw invalidField('email', `${other.name} has this email. If they are one person, merge the two.`);
 }
 
-const insertCustomer = statement('insert_customer', (db) =>
+const insertCustomer = statement<
+  TermValues & {
+    id: string;
+    centreId: string;
+    name: string;
+    phone: string | null;
+    email: string | null;
+    userId: string | null;
+  }
+>('insert_customer')((db) =>
   withTerms(db)
     .insert(customers)
     .values({

@@ -66,7 +66,7 @@ export async function saveMerged(tx: Db, rows: CustomerRow[]) {
       and bookings.customer_id = series.customer_id and 'customer' = any(own_terms)`);
 }
 
-const selectAccount = statement('select_account_of_email', (db) =>
+const selectAccount = statement<{ email: string }>('select_account_of_email')((db) =>
   db
     .select({ id: users.id })
     .from(users)

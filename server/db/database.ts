@@ -31,21 +31,24 @@ export interface Database {
 
 export const migrationsFolder = fileURLToPath(new URL('./migrations', import.meta.url));
 
+interface Prepared<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
+}
+
 /**
- * A query that Drizzle builds and PostgreSQL plans once for each connection.
+ * A query that Drizzle builds and PostgreSQL plans once for each connection. `Values` are its placeholders.
  * Building a query costs more than running it, so the busy routes use these.
  */
-export function statement<Result>(
-  name: string,
-  build: (db: Db) => { prepare(name: string): { execute(values: Record<string, unknown>): Promise<Result> } },
-) {
-  const preparedByDb = new WeakMap<Db, ReturnType<ReturnType<typeof build>['prepare']>>();
-  return (db: Db, values: Record<string, unknown> = {}): Promise<Result> => {
-    let prepared = preparedByDb.get(db);
-    if (!prepared) preparedByDb.set(db, (prepared = build(db).prepare(name)));
-    return prepared.execute(values);
+export const statement =
+  <Values extends object = never>(name: string) =>
+  <Result>(build: (db: Db) => { prepare(name: string): Prepared<Result> }) => {
+    const preparedByDb = new WeakMap<Db, Prepared<Result>>();
+    return (db: Db, values: Values) => {
+      let prepared = preparedByDb.get(db);
+      if (!prepared) preparedByDb.set(db, (prepared = build(db).prepare(name)));
+      return prepared.execute(values as Record<string, unknown>);
+    };
   };
-}
 
 /** The row of a query that always has one, such as a count or an insert. */
 export function only<Row>([row]: Row[]): Row {

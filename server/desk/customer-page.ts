@@ -21,29 +21,30 @@ const typedForThem = sql`from customers where centre_id = ${centre} and id = any
   union select id from customers where email = (select email from users where id = ${holder})))`;
 const theirAccounts = sql`array(select id from users where email = any(array(select email ${typedForThem}))) || ${holder}::text`;
 
-const selectTheirs = statement('select_bookings_of_customer', (db) =>
-  db
-    .select({
-      id: bookings.id,
-      holderId: sql<string>`coalesce(bookings.customer_id, bookings.user_id)`,
-      isDesk: sql<boolean>`bookings.customer_id is not null`,
-      seriesId: bookings.seriesId,
-      pitchName: pitches.name,
-      startAt: bookings.startAt,
-      endAt: bookings.endAt,
-      status: bookings.status,
-      currency: bookings.currency,
-      paidCents: bookings.paidCents,
-      dueCents: bookings.dueCents,
-      isNoShow: bookings.isNoShow,
-    })
-    .from(bookings)
-    .innerJoin(pitches, eq(pitches.id, bookings.pitchId))
-    .where(
-      sql`bookings.customer_id = any(array(select id ${typedForThem}))
+const selectTheirs = statement<{ centreId: string; customerId: string }>('select_bookings_of_customer')(
+  (db) =>
+    db
+      .select({
+        id: bookings.id,
+        holderId: sql<string>`coalesce(bookings.customer_id, bookings.user_id)`,
+        isDesk: sql<boolean>`bookings.customer_id is not null`,
+        seriesId: bookings.seriesId,
+        pitchName: pitches.name,
+        startAt: bookings.startAt,
+        endAt: bookings.endAt,
+        status: bookings.status,
+        currency: bookings.currency,
+        paidCents: bookings.paidCents,
+        dueCents: bookings.dueCents,
+        isNoShow: bookings.isNoShow,
+      })
+      .from(bookings)
+      .innerJoin(pitches, eq(pitches.id, bookings.pitchId))
+      .where(
+        sql`bookings.customer_id = any(array(select id ${typedForThem}))
         or bookings.user_id = any(${theirAccounts}) and bookings.customer_id is null and bookings.centre_id = ${centre}`,
-    )
-    .orderBy(bookings.startAt, pitches.name, bookings.id),
+      )
+      .orderBy(bookings.startAt, pitches.name, bookings.id),
 );
 type Row = Awaited<ReturnType<typeof selectTheirs>>[number];
 

@@ -3,10 +3,16 @@ import type { Mark, Reservation, ReservationDay } from '../../src/types/api/desk
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { ONE_ROW, only, statement } from '../db/database';
-import { amountColumns, dayValues, soldOnTheDays, totalsOf } from '../ledger/totals';
+import { amountColumns, dayValues, soldOnTheDays, totalsOf, type DayValues } from '../ledger/totals';
 import { readBlackouts } from '../schedule/blackouts';
 import { readClosures } from '../schedule/closures';
-import { blackoutsInSpan, bookingsInSpan, closuresInSpan, spanValues } from '../schedule/occupancy';
+import {
+  blackoutsInSpan,
+  bookingsInSpan,
+  closuresInSpan,
+  spanValues,
+  type SpanValues,
+} from '../schedule/occupancy';
 import type { Services } from '../services';
 import {
   calendarOf,
@@ -23,7 +29,7 @@ import { mayClash, mayClashValues } from './clash';
 import { reservationsWhere } from './reservations';
 
 // Most days have no closure and many no blackout, and asking that here saves their queries.
-const selectDay = statement('select_day', (db) =>
+const selectDay = statement<DayValues & SpanValues>('select_day')((db) =>
   db
     .select({
       ...amountColumns,
@@ -33,12 +39,12 @@ const selectDay = statement('select_day', (db) =>
     .from(ONE_ROW),
 );
 
-const readOfDay = reservationsWhere(
+const readOfDay = reservationsWhere<DayValues & SpanValues>(
   'select_reservations_of_day',
   sql`(${soldOnTheDays}) or (${bookingsInSpan})`,
 );
 
-const readMayClash = reservationsWhere('select_clashes', mayClash);
+const readMayClash = reservationsWhere<ReturnType<typeof mayClashValues>>('select_clashes', mayClash);
 
 const spanOf = ({ startAt, endAt }: { startAt: string; endAt: string }): Span => ({
   start: Date.parse(startAt),

@@ -32,7 +32,7 @@ function latest(kind: FeedItem['kind']) {
 
 const newestFirst = sql`at desc, kind desc, id desc`;
 
-const selectEvents = statement('select_feed', (db) =>
+const selectEvents = statement<ReturnType<typeof boundsOf> & { centreId: string }>('select_feed')((db) =>
   db
     .select({
       bookingId: sql<string>`id`,

@@ -122,9 +122,13 @@ function toReservation(row: Row, setting: Setting): Reservation {
 }
 
 /** Makes a reader of one centre's bookings that meet a condition. */
-export function reservationsWhere(name: string, condition: SQL, order = sql`bookings.start_at, bookings.id`) {
-  const select = statement(name, (db) => selectReservations(db).where(condition).orderBy(order));
-  return async (db: Db, setting: Setting, values: Record<string, unknown>) =>
+export function reservationsWhere<Values extends object>(
+  name: string,
+  condition: SQL,
+  order = sql`bookings.start_at, bookings.id`,
+) {
+  const select = statement<Values>(name)((db) => selectReservations(db).where(condition).orderBy(order));
+  return async (db: Db, setting: Setting, values: Values) =>
     (await select(db, values)).map((row) => toReservation(row, setting));
 }
 
@@ -132,7 +136,7 @@ export function reservationsWhere(name: string, condition: SQL, order = sql`book
 export const AFTER_EVERY_ID = '~';
 
 const ids = sql`${sql.placeholder('ids')}::text[]`;
-const readByIds = reservationsWhere(
+const readByIds = reservationsWhere<{ ids: string[] }>(
   'select_reservations_by_id',
   sql`bookings.id = any(${ids})`,
   sql`array_position(${ids}, bookings.id)`,

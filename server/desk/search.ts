@@ -37,7 +37,7 @@ const searchValues = (centre: Pick<CentreRow, 'id' | 'country' | 'timezone'>, q:
   lastCharacter: '\u{10FFFF}',
 });
 
-const selectSuggestions = statement('select_suggestions', (db) =>
+const selectSuggestions = statement<ReturnType<typeof searchValues>>('select_suggestions')((db) =>
   db
     .select({
       id: sql<string>`owners.id`,
@@ -71,7 +71,7 @@ export async function suggestCustomers(
   return all.filter((one) => !atDesk.has(one.id)).slice(0, MAX_SUGGESTIONS);
 }
 
-const selectOwners = statement('select_owners', (db) =>
+const selectOwners = statement<ReturnType<typeof searchValues>>('select_owners')((db) =>
   db
     .select({ id: sql<string>`id` })
     .from(ownersMatching(MAX_CUSTOMERS_SEARCHED + 1))
@@ -86,7 +86,8 @@ function bookingsFrom(side: 'ahead' | 'past') {
   const ofOwner = (isTheirs: SQL) => sql`(select id, end_at from bookings
     where ${isTheirs} and end_at ${beyond}= ${endAt} and (end_at, id) ${beyond} (${endAt}, ${placeholder('id')}) ${next})`;
   const isNotErased = sql`(customer_id is null or (select name from customers where id = customer_id) is not null)`;
-  const select = statement(`select_found_${side}`, (db) =>
+  type FoundValues = { centreId: string; ownerIds: string[]; endAt: Date; id: string };
+  const select = statement<FoundValues>(`select_found_${side}`)((db) =>
     db
       .select({ id: sql<string>`id`, end: epochMs(sql`end_at`).mapWith(Number) })
       .from(
@@ -97,7 +98,7 @@ function bookingsFrom(side: 'ahead' | 'past') {
       )
       .orderBy(sql`end_at ${direction}, id ${direction}`),
   );
-  return async (db: Db, values: Record<string, unknown>) =>
+  return async (db: Db, values: FoundValues) =>
     (await select(db, values)).map(({ id, end }) => ({ id, cursor: `${side}.${end}.${id}` }));
 }
 const [readAhead, readPast] = [bookingsFrom('ahead'), bookingsFrom('past')];
@@ -117,7 +118,7 @@ export async function searchBookings(
   const ownerIds = owners.slice(0, MAX_CUSTOMERS_SEARCHED).map((owner) => owner.id);
 
   const fromNow = { centreId: id, ownerIds, endAt: now, id: AFTER_EVERY_ID };
-  const [side, end, lastId] = cursor?.split('.') ?? [];
+  const [side, end, lastId = ''] = cursor?.split('.') ?? [];
   const from = cursor ? { ...fromNow, endAt: new Date(Number(end)), id: lastId } : fromNow;
   const ahead = side === 'past' ? [] : await readAhead(db, from);
   const past = ahead.length > PAGE_SIZE ? [] : await readPast(db, side === 'past' ? from : fromNow);

@@ -46,7 +46,7 @@ const friendshipColumns = {
   status: friendships.status,
 };
 
-const selectFriendships = statement('select_friendships', (db) =>
+const selectFriendships = statement<ReturnType<typeof valuesFor>>('select_friendships')((db) =>
   db
     .select({ ...friendshipColumns, player: playerColumns })
     .from(friendships)
@@ -57,7 +57,7 @@ const selectFriendships = statement('select_friendships', (db) =>
     .where(and(sql`(requester_id = ${me} or addressee_id = ${me})`, isSeenByMe)),
 );
 
-const selectProfile = statement('select_profile', (db) =>
+const selectProfile = statement<ReturnType<typeof valuesFor> & { id: string }>('select_profile')((db) =>
   db
     .select({
       ...playerColumns,
@@ -73,7 +73,9 @@ const selectProfile = statement('select_profile', (db) =>
     ),
 );
 
-const selectTeammates = statement('select_teammates', (db) => {
+const selectTeammates = statement<ReturnType<typeof valuesFor> & { since: Date }>('select_teammates')((
+  db,
+) => {
   const own = alias(matchPlayers, 'own');
   return db
     .select(playerColumns)

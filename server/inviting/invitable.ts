@@ -31,7 +31,7 @@ export async function readInvitable(db: Db, matchId: string, userIds: string[]) 
 export const countInvitable = (db: Db, user: Me, userIds: string[]) =>
   db.$count(users, and(inArray(users.id, userIds), ne(users.id, user.id), canPlayWith(sql`${user.id}`)));
 
-const selectUninvitable = statement('select_uninvitable', (db) =>
+const selectUninvitable = statement<{ userId: string; now: Date }>('select_uninvitable')((db) =>
   db
     .select({ matchId: matches.id, userId: users.id })
     .from(matchPlayers)

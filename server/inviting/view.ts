@@ -19,7 +19,7 @@ const inviteColumns = {
   status: invites.status,
 };
 
-const selectReceived = statement('select_received_invites', (db) =>
+const selectReceived = statement<{ userId: string; now: Date }>('select_received_invites')((db) =>
   db
     .select({ ...inviteColumns, from: playerColumns })
     .from(invites)
@@ -34,11 +34,11 @@ const selectReceived = statement('select_received_invites', (db) =>
     .orderBy(invites.matchStartAt, invites.id),
 );
 
-const selectLiveMatches = statement('select_invited_matches', (db) =>
+const selectLiveMatches = statement<{ ids: string[] }>('select_invited_matches')((db) =>
   selectMatches(db).where(and(sql`${matches.id} = any(${placeholder('ids')})`, isNull(matches.cancelledAt))),
 );
 
-const selectSent = statement('select_sent_invites', (db) =>
+const selectSent = statement<{ matchId: string }>('select_sent_invites')((db) =>
   db
     .select({ ...inviteColumns, to: playerColumns })
     .from(invites)

@@ -11,7 +11,7 @@ export async function recordAdjustments({ tx, now }: Write, staff: Me, made: New
   await tx.insert(adjustments).values(made.map((one) => ({ ...one, madeAt: now(), madeById: staff.id })));
 }
 
-const selectOfBooking = statement('select_adjustments', (db) =>
+const selectOfBooking = statement<{ bookingId: string }>('select_adjustments')((db) =>
   db
     .select({ ...getTableColumns(adjustments), byName: nameOfUser(sql`adjustments.made_by_id`) })
     .from(adjustments)

@@ -8,7 +8,7 @@ import { nameOfUser } from '../users/names';
 const { placeholder } = sql;
 const isOfCentre = eq(dayCloses.centreId, placeholder('centreId'));
 
-const selectClose = statement('select_day_close', (db) =>
+const selectClose = statement<{ centreId: string; date: string }>('select_day_close')((db) =>
   db
     .select({
       ...getTableColumns(dayCloses),
@@ -34,7 +34,7 @@ export async function readClose(
   );
 }
 
-const selectLast = statement('select_last_close', (db) =>
+const selectLast = statement<{ centreId: string }>('select_last_close')((db) =>
   db.select().from(dayCloses).where(isOfCentre).orderBy(desc(dayCloses.openingDay)).limit(1),
 );
 

@@ -10,7 +10,7 @@ import type { Write } from '../writes/write';
 const { placeholder } = sql;
 
 const selectTillOf = (name: string, centreId: SQLWrapper) =>
-  statement(name, (db) =>
+  statement<{ id: string }>(name)((db) =>
     db
       .select({
         centre: getTableColumns(centres),
@@ -52,7 +52,7 @@ export const readTill = async (db: Db, centreId: string, now: Date) =>
   toTill(await selectTillOfCentre(db, { id: centreId }), now, 'centre');
 
 const lockWith = (lock: string, centreId: SQLWrapper) =>
-  statement(lock, (db) =>
+  statement<{ id: string }>(lock)((db) =>
     db
       .select({ lock: sql`${sql.raw(lock)}(hashtextextended(id, 2))::text` })
       .from(centres)

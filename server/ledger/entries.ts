@@ -29,7 +29,7 @@ const insertion = insertOfRows(ledgerEntries, [
   'matchId',
   'undoesId',
 ]);
-const insertEntries = statement('insert_entries', (db) =>
+const insertEntries = statement<{ rows: string }>('insert_entries')((db) =>
   db
     .with(db.$with('inserted', {}).as(insertion))
     .select({ done: sql`1` })
@@ -60,7 +60,7 @@ export const lastMethod = sql<PaymentMethod | null>`case when bookings.paid_cent
   select method from ledger_entries where booking_id = bookings.id and amount_cents > 0 and undoes_id is null
     and not ${isUndone} order by id desc limit 1) end`;
 
-const selectOfBooking = statement('select_entries_of_booking', (db) =>
+const selectOfBooking = statement<{ bookingId: string }>('select_entries_of_booking')((db) =>
   db
     .select({ ...getTableColumns(ledgerEntries), isUndone })
     .from(ledgerEntries)

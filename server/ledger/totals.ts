@@ -30,6 +30,7 @@ export const dayValues = (centreId: string, { from, to }: DateRange) => ({
   firstDay: from,
   lastDay: to,
 });
+export type DayValues = ReturnType<typeof dayValues>;
 
 export const takenOnTheDays = onTheDays(sql`ledger_entries`);
 export const soldOnTheDays = sql`${onTheDays(sql`bookings`)} and bookings.status = 'confirmed'`;

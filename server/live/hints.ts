@@ -23,7 +23,7 @@ const MOST_AT_ONCE = { audiences: 60, hints: 20 };
 // Beyond so many of one topic, a hint names none, which stands for all.
 const MOST_IDS = 8;
 
-const notifyAll = statement('send_hints', (db) =>
+const notifyAll = statement<{ payloads: string }>('send_hints')((db) =>
   db
     .select({ sent: sql`pg_notify(${CHANNEL}, payload)::text` })
     .from(sql`json_array_elements_text(${sql.placeholder('payloads')}) payload`),

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { NewMatch } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
-import { PLACES_BY_FORMAT } from '../../src/types/rules/limits';
+import { PLACES_BY_FORMAT, type Level } from '../../src/types/rules/limits';
 import { announcePlace } from '../availability/announce';
 import { lockBookingAs } from '../bookings/access';
 import { hintBooking } from '../bookings/hints';
@@ -19,7 +19,18 @@ import { readMatch } from './view';
 
 const { placeholder } = sql;
 
-const insertMatchRow = statement('insert_match', (db) =>
+const insertMatchRow = statement<{
+  id: string;
+  bookingId: string;
+  centreId: string;
+  organiserId: string;
+  startAt: Date;
+  endAt: Date;
+  level: Level;
+  listed: boolean;
+  capacity: number;
+  shareCode: string;
+}>('insert_match')((db) =>
   db.insert(matches).values({
     id: placeholder('id'),
     bookingId: placeholder('bookingId'),

@@ -25,7 +25,7 @@ export interface Draft extends Omit<Write, 'tx'> {
 
 const given = (name: string) => sql`${sql.placeholder(name)}::json`;
 
-const upsertPlaces = statement('write_places', (db) =>
+const upsertPlaces = statement<{ heads: string; places: string; now: Date }>('write_places')((db) =>
   db
     .with(
       db.$with('counted', {}).as(sql`
@@ -52,14 +52,14 @@ const writePlaces = (tx: Db, heads: Head[], places: Place[], now: Date) =>
 export const writePlace = (tx: Db, { now, ...place }: Place & Partial<Head> & { now: Date }) =>
   writePlaces(tx, [], [place], now);
 
-const deleteWaits = statement('delete_waits', (db) =>
+const deleteWaits = statement<{ waits: string }>('delete_waits')((db) =>
   db.delete(matchWaiters).where(
     sql`(match_id, user_id) in (
       select * from json_to_recordset(${given('waits')}) wait ("matchId" text, "userId" text))`,
   ),
 );
 
-const acceptInvites = statement('accept_invites', (db) =>
+const acceptInvites = statement<{ ids: string[] }>('accept_invites')((db) =>
   db
     .update(invites)
     .set({ status: 'accepted' })

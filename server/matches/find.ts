@@ -1,7 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { FoundMatches, MatchSearch } from '../../src/types/api/matches';
 import { weekdayBefore, weekdayOf } from '../../src/types/rules/hours';
-import { LEVELS } from '../../src/types/rules/limits';
+import { LEVELS, type Level } from '../../src/types/rules/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
 import { statement } from '../db/database';
@@ -34,15 +34,26 @@ const isOffered = sql`matches.listed and matches.cancelled_at is null and matche
   and matches.organiser_id not in ${apartFrom(placeholder('userId'))}
   and ${placeholder('mailboxHash')} <> all(matches.removed_mailboxes)`;
 
-const search = (name: string, where: SQL | undefined) =>
-  statement(name, (db) =>
+interface Wanted {
+  userId: string;
+  mailboxHash: string;
+  levels: readonly Level[];
+  afterStart: Date;
+  afterId: string;
+  before: Date;
+}
+type Somewhere = { centreIds?: string[] };
+type OnADay = Somewhere & ReturnType<typeof dayAcross>['values'];
+
+const search = <Values>(name: string, where: SQL | undefined) =>
+  statement<Wanted & Values>(name)((db) =>
     selectMatches(db, sql`to_user_id = ${placeholder('userId')}`)
       .where(where)
       .orderBy(matches.startAt, matches.id)
       .limit(PAGE_SIZE + 1),
   );
 
-const searchCentre = search(
+const searchCentre = search<{ centreId: string }>(
   'find_at_centre',
   and(isOffered, sql`matches.centre_id = ${placeholder('centreId')}`),
 );
@@ -68,12 +79,12 @@ const atCentres = (where: SQL) => sql`matches.id = any(array(
     lateral (select id, start_at from matches where centre_id = wanted.centre and ${where} ${onePage}) found ${onePage}))`;
 
 const SOME_CENTRES = {
-  anyDay: search('find_at_centres', atCentres(isOffered)),
-  oneDay: search('find_day_at_centres', atCentres(isOfferedThatDay)),
+  anyDay: search<Somewhere>('find_at_centres', atCentres(isOffered)),
+  oneDay: search<OnADay>('find_day_at_centres', atCentres(isOfferedThatDay)),
 };
 const ALL_CENTRES = {
-  anyDay: search('find_everywhere', isOffered),
-  oneDay: search('find_day_everywhere', isOfferedThatDay),
+  anyDay: search<Somewhere>('find_everywhere', isOffered),
+  oneDay: search<OnADay>('find_day_everywhere', isOfferedThatDay),
 };
 
 /** What `onItsOwnDay` needs, and the span that holds the date at all of these centres. */
@@ -134,7 +145,10 @@ export async function findMatches(
   const { anyDay, oneDay } = centreIds ? SOME_CENTRES : ALL_CENTRES;
   let rows;
   if (centre) {
-    rows = await searchCentre(db, { centreId, ...within(date ? openingDay(centre, date) : ALWAYS) });
+    rows = await searchCentre(db, {
+      centreId: centre.id,
+      ...within(date ? openingDay(centre, date) : ALWAYS),
+    });
   } else if (date) {
     const day = dayAcross(kinds, date);
     rows = await oneDay(db, { centreIds, ...day.values, ...within(day) });

@@ -19,8 +19,10 @@ const noSuchLink = () =>
   new Refusal('not_found', 'No match has this link. Check that you have all of it, or ask for the newest.');
 
 const hasShareCode = eq(matches.shareCode, sql.placeholder('shareCode'));
-const selectByShareCode = statement('select_match_by_code', (db) => selectMatches(db).where(hasShareCode));
-const selectIdByShareCode = statement('select_match_id_by_code', (db) =>
+const selectByShareCode = statement<{ shareCode: string }>('select_match_by_code')((db) =>
+  selectMatches(db).where(hasShareCode),
+);
+const selectIdByShareCode = statement<{ shareCode: string }>('select_match_id_by_code')((db) =>
   db.select({ id: matches.id }).from(matches).where(hasShareCode),
 );
 

@@ -11,23 +11,24 @@ import { readUpcomingMatches } from './view';
 const PAGE_SIZE = 20;
 const { placeholder } = sql;
 
-const selectPast = statement('select_past_matches', (db) =>
-  selectMatches(db)
-    .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
-    .where(
-      and(
-        eq(matchPlayers.userId, placeholder('userId')),
-        lte(matchPlayers.matchEndAt, placeholder('untilEnd')),
-        sql`(${matchPlayers.matchEndAt}, ${matchPlayers.matchId}) < (${placeholder('untilEnd')}, ${placeholder('beforeId')})`,
-        eq(matchPlayers.status, 'joined'),
-        isNull(matches.cancelledAt),
-      ),
-    )
-    .orderBy(desc(matchPlayers.matchEndAt), desc(matchPlayers.matchId))
-    .limit(PAGE_SIZE + 1),
+const selectPast = statement<{ userId: string; untilEnd: Date; beforeId: string }>('select_past_matches')(
+  (db) =>
+    selectMatches(db)
+      .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
+      .where(
+        and(
+          eq(matchPlayers.userId, placeholder('userId')),
+          lte(matchPlayers.matchEndAt, placeholder('untilEnd')),
+          sql`(${matchPlayers.matchEndAt}, ${matchPlayers.matchId}) < (${placeholder('untilEnd')}, ${placeholder('beforeId')})`,
+          eq(matchPlayers.status, 'joined'),
+          isNull(matches.cancelledAt),
+        ),
+      )
+      .orderBy(desc(matchPlayers.matchEndAt), desc(matchPlayers.matchId))
+      .limit(PAGE_SIZE + 1),
 );
 
-const selectAwaited = statement('select_awaited_matches', (db) =>
+const selectAwaited = statement<{ userId: string; now: Date }>('select_awaited_matches')((db) =>
   selectMatches(db)
     .innerJoin(matchWaiters, eq(matchWaiters.matchId, matches.id))
     .where(
@@ -62,7 +63,7 @@ export async function listAwaitedMatches(services: Services, user: Me) {
 export async function listPastMatches(services: Services, user: Me, cursor?: string) {
   const { db } = services.database;
   const now = services.now().getTime();
-  const [end = Infinity, beforeId] = cursor?.split('.') ?? [];
+  const [end = Infinity, beforeId = ''] = cursor?.split('.') ?? [];
   const from =
     Number(end) <= now
       ? { untilEnd: new Date(Number(end)), beforeId }

@@ -4,7 +4,7 @@ import { anyOf } from '../db/rows';
 import { bookings, matches, matchPlayers, matchWaiters } from '../db/schema';
 import { isOneOfTheseMatches, isThisMatch, joinedAndEndingAfter, readMatch, readMatches } from './view';
 
-const lockMatchRow = statement('lock_match', (db) =>
+const lockMatchRow = statement<{ id: string }>('lock_match')((db) =>
   db.select({ id: matches.id }).from(matches).where(isThisMatch).for('no key update'),
 );
 
@@ -14,7 +14,7 @@ export async function lockMatch(tx: Db, id: string) {
   return match;
 }
 
-const lockMatchRows = statement('lock_matches', (db) =>
+const lockMatchRows = statement<{ ids: string[] }>('lock_matches')((db) =>
   db
     .select({ id: matches.id })
     .from(matches)

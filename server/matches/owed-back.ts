@@ -15,11 +15,11 @@ import { entryOf } from './view';
 
 const { placeholder } = sql;
 
-const selectToRefund = statement('select_own_to_refund', (db) =>
+const selectToRefund = statement<{ userId: string }>('select_own_to_refund')((db) =>
   selectBookings(db).where(and(eq(bookings.userId, placeholder('userId')), sql`${bookings.dueCents} < 0`)),
 );
 
-const selectWithMoney = statement('select_matches_with_money', (db) =>
+const selectWithMoney = statement<{ userId: string; since: Date }>('select_matches_with_money')((db) =>
   selectMatches(db)
     .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
     .where(

@@ -10,7 +10,7 @@ import { waiterOf, type MatchRow } from './view';
 
 const { placeholder } = sql;
 
-const selectHeld = statement('select_held_places', (db) =>
+const selectHeld = statement<{ hashes: string[]; now: Date }>('select_held_places')((db) =>
   db
     .select({
       accountIds: sql<string[]>`own.ids`,

@@ -13,7 +13,7 @@ import { entryOf, isAhead, memberIdsOf, toMatch, waiterIdsOf, type MatchRow } fr
 
 type Context = Pick<Services, 'settings' | 'now'>;
 
-const selectComing = statement('select_coming_of_runs', (db) =>
+const selectComing = statement<{ runIds: (string | null)[]; now: Date }>('select_coming_of_runs')((db) =>
   selectMatches(db)
     .where(
       and(

@@ -175,32 +175,35 @@ export const joinedAndEndingAfter = (userId: string | SQLWrapper, instant: Date 
   );
 
 export const isThisMatch = eq(matches.id, sql.placeholder('id'));
-const selectMatch = statement('select_match', (db) => selectMatches(db).where(isThisMatch));
-const selectJoined = (name: string, userId: SQLWrapper, more?: SQL) =>
-  statement(name, (db) =>
+const selectMatch = statement<{ id: string }>('select_match')((db) => selectMatches(db).where(isThisMatch));
+const selectJoined = <Values>(name: string, userId: SQLWrapper, more?: SQL) =>
+  statement<Values & { after: Date }>(name)((db) =>
     selectMatches(db)
       .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
       .where(and(joinedAndEndingAfter(userId, sql.placeholder('after')), more))
       .orderBy(bookings.startAt, matches.id),
   );
-const selectUpcoming = selectJoined(
+const selectUpcoming = selectJoined<{ userId: string }>(
   'select_upcoming_matches',
   sql.placeholder('userId'),
   isNull(matches.cancelledAt),
 );
-const selectRecent = selectJoined('select_recent_matches', anyOf(sql.placeholder('userIds')));
+const selectRecent = selectJoined<{ userIds: string[] }>(
+  'select_recent_matches',
+  anyOf(sql.placeholder('userIds')),
+);
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
 
 export const isOneOfTheseMatches = eq(matches.id, anyOf(sql.placeholder('ids')));
-const selectSome = statement('select_matches', (db) =>
+const selectSome = statement<{ ids: string[] }>('select_matches')((db) =>
   selectMatches(db).where(isOneOfTheseMatches).orderBy(matches.startAt, matches.id),
 );
 
 /** Soonest first. */
 export const readMatches = async (db: Db, ids: string[]) => (ids.length > 0 ? selectSome(db, { ids }) : []);
 
-const selectOfBookings = statement('select_matches_of_bookings', (db) =>
+const selectOfBookings = statement<{ ids: string[] }>('select_matches_of_bookings')((db) =>
   selectMatches(db).where(
     and(sql`${matches.bookingId} = any(${sql.placeholder('ids')}::text[])`, isNull(matches.cancelledAt)),
   ),

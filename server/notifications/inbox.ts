@@ -17,14 +17,14 @@ const { placeholder } = sql;
 const isOwn = eq(notifications.userId, placeholder('userId'));
 const isUnread = and(isOwn, isNull(notifications.readAt));
 
-const selectPage = statement('select_notifications', (db) =>
+const selectPage = statement<{ userId: string; before: number }>('select_notifications')((db) =>
   selectNotifications(db)
     .where(and(isOwn, lt(notifications.id, placeholder('before'))))
     .orderBy(desc(notifications.id))
     .limit(PAGE_SIZE + 1),
 );
 
-const countUnreadRows = statement('count_unread', (db) =>
+const countUnreadRows = statement<{ userId: string }>('count_unread')((db) =>
   db
     .select({ count: count() })
     .from(
@@ -37,7 +37,7 @@ const countUnreadRows = statement('count_unread', (db) =>
     ),
 );
 
-const updateRead = statement('mark_read', (db) =>
+const updateRead = statement<{ userId: string; upToId: number; now: Date }>('mark_read')((db) =>
   db
     .update(notifications)
     .set({ readAt: sql`${placeholder('now')}` })

@@ -27,7 +27,7 @@ const isLikeGiven = sql`old.user_id = given.user_id and old.type = given.type
   and coalesce(old.match_id = given.match_id, given.match_id is null)
   and coalesce(old.player_id = given.player_id, given.player_id is null)`;
 
-const insertNotifications = statement('insert_notifications', (db) =>
+const insertNotifications = statement<{ rows: string; now: Date }>('insert_notifications')((db) =>
   db
     .with(
       db.$with('given', {}).as(sql`
@@ -110,7 +110,7 @@ export interface Like {
   playerId?: string;
 }
 
-const deleteUnreadLike = statement('delete_unread_like', (db) =>
+const deleteUnreadLike = statement<{ rows: string }>('delete_unread_like')((db) =>
   db
     .with(
       db.$with('given', {}).as(sql`

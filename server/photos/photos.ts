@@ -7,7 +7,7 @@ import type { Write } from '../writes/write';
 import type { Jpegs } from './decode';
 
 const selectSize = (size: keyof Jpegs) =>
-  statement(`select_${size}_photo`, (db) =>
+  statement<{ id: string }>(`select_${size}_photo`)((db) =>
     db
       .select({ bytes: photos[size] })
       .from(photos)

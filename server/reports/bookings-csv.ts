@@ -6,7 +6,7 @@ import { statement } from '../db/database';
 import { bookings } from '../db/schema';
 import { stateOf } from '../desk/reservations';
 import { lastMethod } from '../ledger/entries';
-import { dayValues, soldOnTheDays } from '../ledger/totals';
+import { dayValues, soldOnTheDays, type DayValues } from '../ledger/totals';
 import { MINUTE_MS } from '../time';
 import { nameOfUser } from '../users/names';
 import { clockCells, ROWS_PER_PAGE, type Sheet } from './csv';
@@ -14,7 +14,7 @@ import { asAmount, asText } from './spreadsheet';
 
 const { placeholder } = sql;
 
-const selectPage = statement('select_csv_page', (db) =>
+const selectPage = statement<DayValues & { afterStart: Date; afterId: string }>('select_csv_page')((db) =>
   db
     .select({
       id: sql<string>`bookings.id`,

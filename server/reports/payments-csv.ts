@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { METHOD_NAMES, paymentsCsvNameOf } from '../../src/types/rules/till';
 import { statement } from '../db/database';
 import { ledgerEntries } from '../db/schema';
-import { dayValues, takenOnTheDays } from '../ledger/totals';
+import { dayValues, takenOnTheDays, type DayValues } from '../ledger/totals';
 import { kindOf, selectEntries, type NamedEntry } from '../till/entry-view';
 import { timesOf } from '../time';
 import { clockCells, ROWS_PER_PAGE, type Sheet } from './csv';
@@ -10,7 +10,7 @@ import { asAmount, asText } from './spreadsheet';
 
 const { placeholder } = sql;
 
-const selectPage = statement('select_payments_csv_page', (db) =>
+const selectPage = statement<DayValues & { afterId: number }>('select_payments_csv_page')((db) =>
   selectEntries(db)
     .where(
       sql`ledger_entries.id = any(array(select id from ledger_entries where ${takenOnTheDays}

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { epochMs } from '../db/packed';
 import { listOfRows } from '../db/rows';
-import { amountColumns, dayValues, soldOnTheDays } from '../ledger/totals';
+import { amountColumns, dayValues, soldOnTheDays, type DayValues } from '../ledger/totals';
 import type { Repeated } from './heat-map';
 import type { Period } from './range';
 
@@ -18,7 +18,7 @@ const weeklySpans = listOfRows<Repeated>(
       start_at - date_bin('7 days', start_at, 'epoch'), end_at - start_at) spans`,
 );
 
-const selectSold = statement('select_sold', (db) =>
+const selectSold = statement<DayValues & { changes: string }>('select_sold')((db) =>
   db.select({ ...amountColumns, weeklySpans }).from(ONE_ROW),
 );
 

@@ -10,9 +10,9 @@ import { found, Refusal } from '../refusal';
 import { onSameClock, timesOf, type Span } from '../time';
 import type { Write } from '../writes/write';
 import { hintOccupancy } from './hints';
-import { blackoutsInSpan, readOccupationsOfPitch, spanValues } from './occupancy';
+import { blackoutsInSpan, readOccupationsOfPitch, spanValues, type SpanValues } from './occupancy';
 
-const selectBlackouts = statement('select_blocks', (db) =>
+const selectBlackouts = statement<SpanValues>('select_blocks')((db) =>
   db
     .select({
       id: blackouts.id,

@@ -13,7 +13,7 @@ import type { Services } from '../services';
 import { addDays, ALWAYS, DAY_MS, openingDayAt, spanOfDays, type Hours, type Span } from '../time';
 import type { Write } from '../writes/write';
 import { hintOccupancy } from './hints';
-import { closuresInSpan, spanValues } from './occupancy';
+import { closuresInSpan, spanValues, type SpanValues } from './occupancy';
 
 type ClosureRow = typeof closures.$inferSelect;
 
@@ -26,7 +26,7 @@ const toClosure = (row: ClosureRow): TimedClosure => ({
   endAt: row.endAt.toISOString(),
 });
 
-const selectClosures = statement('select_closures', (db) =>
+const selectClosures = statement<SpanValues>('select_closures')((db) =>
   db.select().from(closures).where(closuresInSpan).orderBy(closures.startAt, closures.id),
 );
 

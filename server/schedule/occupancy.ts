@@ -45,6 +45,7 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
   from: new Date(start),
   to: new Date(end),
 });
+export type SpanValues = ReturnType<typeof spanValues>;
 
 const occupations = (source: SQL) =>
   packed(
@@ -73,11 +74,13 @@ const takenIn = (scope: Scope) => sql`(
   union all select id, 'closure', unnest(coalesce(pitch_ids, array(select id from pitches where centre_id = ${scope.centreId}))),
     null, start_at, end_at from closures where ${rowsIn(closures, scope)}) taken`;
 
-const selectOccupations = statement('select_occupations', (db) =>
+const selectOccupations = statement<SpanValues>('select_occupations')((db) =>
   db.select({ all: occupations(sql`from ${takenIn(ASKED)}`) }).from(ONE_ROW),
 );
 
-const selectOccupationsOfMany = statement('select_occupations_of_many', (db) => {
+const selectOccupationsOfMany = statement<{ centreIds: string[]; starts: string[]; ends: string[] }>(
+  'select_occupations_of_many',
+)((db) => {
   const asked = sql`unnest(${placeholder('centreIds')}::text[], ${placeholder('starts')}::timestamptz[],
     ${placeholder('ends')}::timestamptz[]) asked (centre, since, until)`;
   const each = { centreId: sql`asked.centre`, from: sql`asked.since`, to: sql`asked.until` };

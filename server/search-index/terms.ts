@@ -26,8 +26,9 @@ export function termValues(entries: TermOwner[]) {
     termOwnerIds: rows.map(({ entry }) => entry.ownerId),
   };
 }
+export type TermValues = ReturnType<typeof termValues>;
 
-const addTerms = statement('insert_terms', (db) =>
+const addTerms = statement<TermValues>('insert_terms')((db) =>
   withTerms(db)
     .select({ done: sql`1` })
     .from(ONE_ROW),

@@ -21,7 +21,7 @@ export interface AtTill {
 }
 
 const ids = sql`any(${sql.placeholder('ids')}::text[])`;
-const selectPlayers = statement('select_players_to_hint', (db) =>
+const selectPlayers = statement<{ ids: string[] }>('select_players_to_hint')((db) =>
   db.select({ userId: sql<string>`user_id`, matchId: sql<string | null>`match_id` }).from(
     sql`(select user_id, match_id from matches join match_players on match_id = matches.id
         where booking_id = ${ids} and status = 'joined'

@@ -11,7 +11,7 @@ import { momentOf } from '../time';
 import { selectEntries, toEntry, type NamedEntry } from './entry-view';
 import { refundableOf } from './payments';
 
-const selectOfBooking = statement('select_named_entries_of_booking', (db) =>
+const selectOfBooking = statement<{ id: string }>('select_named_entries_of_booking')((db) =>
   selectEntries(db)
     .where(eq(ledgerEntries.bookingId, sql.placeholder('id')))
     .orderBy(ledgerEntries.id),

@@ -7,7 +7,7 @@ import { statement, type Db } from '../db/database';
 import { ledgerEntries } from '../db/schema';
 import { appendClose, readClose, readLastClose } from '../ledger/closes';
 import { lockTill, readTill, type Till } from '../ledger/days';
-import { dayValues, takenOnTheDays, takingsIn } from '../ledger/totals';
+import { dayValues, takenOnTheDays, takingsIn, type DayValues } from '../ledger/totals';
 import { found, invalidField, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Services } from '../services';
@@ -15,7 +15,7 @@ import { addDays, hasOpenedBy, openingDay } from '../time';
 import type { Write } from '../writes/write';
 import { selectEntries, toEntry } from './entry-view';
 
-const selectOfDays = statement('select_entries_of_days', (db) =>
+const selectOfDays = statement<DayValues>('select_entries_of_days')((db) =>
   selectEntries(db).where(takenOnTheDays).orderBy(ledgerEntries.id),
 );
 

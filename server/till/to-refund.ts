@@ -14,7 +14,7 @@ const PAGE_SIZE = 50;
 
 const isToRefund = sql`centre_id = ${placeholder('centreId')} and due_cents < 0`;
 
-const selectTotals = statement('select_to_refund_totals', (db) =>
+const selectTotals = statement<{ centreId: string }>('select_to_refund_totals')((db) =>
   db
     .select({
       currency: bookings.currency,
@@ -27,7 +27,7 @@ const selectTotals = statement('select_to_refund_totals', (db) =>
     .orderBy(bookings.currency),
 );
 
-const readPage = reservationsWhere(
+const readPage = reservationsWhere<{ centreId: string; afterStart: Date; afterId: string }>(
   'select_to_refund',
   sql`bookings.id = any(array(select id from bookings where ${isToRefund}
     and (start_at, id) > (${placeholder('afterStart')}::timestamptz, ${placeholder('afterId')})
@@ -45,7 +45,7 @@ export async function listToRefund(
   const { db } = services.database;
   const { centre } = await readVenue(services, caller, centreId);
   const totals = await selectTotals(db, { centreId });
-  const [start, afterId] = cursor.split('.');
+  const [start, afterId = ''] = cursor.split('.');
   const from = { centreId, afterStart: new Date(Number(start)), afterId };
   const rows = totals.length > 0 ? await readPage(db, { centre, now: services.now() }, from) : [];
   return {

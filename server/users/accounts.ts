@@ -30,10 +30,10 @@ export async function findOrAddAccount(
 
 const isLiveAccount = and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt));
 
-const selectAccount = statement('select_account', (db) =>
+const selectAccount = statement<{ userId: string }>('select_account')((db) =>
   db.select(accountColumns).from(users).where(isLiveAccount),
 );
-const lockAccountRow = statement('lock_account', (db) =>
+const lockAccountRow = statement<{ userId: string }>('lock_account')((db) =>
   db.select(accountColumns).from(users).where(isLiveAccount).for('no key update'),
 );
 

@@ -16,7 +16,7 @@ export const apartFrom = (userId: SQLWrapper) => sql`(
   where kept_apart.mailbox_hash = (select mailbox_hash from users account where account.id = ${userId})
     and apart.id <> ${userId})`;
 
-const selectAreApart = statement('select_are_apart', (db) =>
+const selectAreApart = statement<{ userId: string; otherId: string }>('select_are_apart')((db) =>
   db
     .select({ areApart: sql<boolean>`${placeholder('otherId')} in ${apartFrom(placeholder('userId'))}` })
     .from(ONE_ROW),

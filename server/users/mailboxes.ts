@@ -32,7 +32,7 @@ export async function lockAccountsOf(tx: Db, ...emails: string[]) {
 }
 
 const mailbox = mailboxOf(sql`${sql.placeholder('email')}::text`);
-const lockMailboxRow = statement('lock_mailbox', (db) =>
+const lockMailboxRow = statement<{ email: string }>('lock_mailbox')((db) =>
   db
     .select({
       mailbox: sql<string>`${mailbox}`,

@@ -14,7 +14,12 @@ export interface Receipt {
   reply: string | null;
 }
 
-const insertReceipt = statement('insert_receipt', (db) =>
+const insertReceipt = statement<{
+  keyHash: string;
+  requestHash: string | null;
+  sealedReply: string | null;
+  expiresAt: Date;
+}>('insert_receipt')((db) =>
   db
     .insert(receipts)
     .values({
@@ -27,7 +32,7 @@ const insertReceipt = statement('insert_receipt', (db) =>
     .returning({ keyHash: receipts.keyHash }),
 );
 
-const selectReceipt = statement('select_receipt', (db) =>
+const selectReceipt = statement<{ keyHash: string }>('select_receipt')((db) =>
   db
     .select()
     .from(receipts)
