@@ -6,8 +6,7 @@ import { version } from '../package.json';
 import { JOBS } from './background';
 import { eraseDeleted } from './commands/erase-deleted';
 import { listFailedJobs, retryFailedJobs } from './commands/failed-jobs';
-import type { Db } from './db/database';
-import { openQueue } from './jobs/queue';
+import { openQueue, type Queue } from './jobs/queue';
 import { readSettings, type Settings } from './settings';
 import { openDatabase, openServices, start } from './start';
 import { StartupError } from './startup-error';
@@ -89,11 +88,9 @@ async function runEraseDeleted(args: string[]) {
   await eraseDeleted(await openServices(settings, database), options, console.log).finally(database.close);
 }
 
-async function runOnJobs(command: (db: Db) => Promise<void>) {
+async function runOnJobs(command: (jobs: Queue) => Promise<void>) {
   const database = await openDatabase(readSettings(process.env));
-  await openQueue(database, JOBS)
-    .then(() => command(database.db))
-    .finally(database.close);
+  await openQueue(database, JOBS).then(command).finally(database.close);
 }
 
 function fail(error: unknown) {
@@ -105,9 +102,9 @@ const [argument, ...rest] = process.argv.slice(2);
 if (argument === undefined) await serve().catch(fail);
 else if (argument === 'erase-deleted') await runEraseDeleted(rest).catch(fail);
 else if (argument === 'failed-jobs' && rest.length === 0)
-  await runOnJobs((db) => listFailedJobs(db, console.log)).catch(fail);
+  await runOnJobs((jobs) => listFailedJobs(jobs, console.log)).catch(fail);
 else if (argument === 'retry-jobs' && rest.length > 0)
-  await runOnJobs((db) => retryFailedJobs(db, rest.join() === '--all' ? 'all' : rest, console.log)).catch(
+  await runOnJobs((jobs) => retryFailedJobs(jobs, rest.join() === '--all' ? 'all' : rest, console.log)).catch(
     fail,
   );
 else if (['--help', '-h', '--version'].includes(argument)) console.log(USAGE);

@@ -1,50 +1,48 @@
 // The jobs that have had their last try.
-import { sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
+import { FAILED, type FailedJob, type Queue } from '../jobs/queue';
 import { StartupError } from '../startup-error';
 
 type Print = (line: string) => void;
 
 const jobsIn = (count: number) => `${count} ${count === 1 ? 'job' : 'jobs'}`;
 
-async function readFailed(db: Db) {
-  return db
-    .select({
-      id: sql<string>`id::text`,
-      name: sql<string>`name`,
-      failedAt: sql<string>`to_char(completed_on at time zone 'UTC', 'YYYY-MM-DD HH24:MI "UTC"')`,
-      tries: sql<number>`retry_count + 1`,
-      data: sql<string>`data::text`,
-      // pg-boss writes the second form, for a job whose process died.
-      cause: sql<string | null>`coalesce(output ->> 'message', output #>> '{value,message}')`,
-    })
-    .from(sql`pgboss.job`)
-    .where(sql`state = 'failed'`)
-    .orderBy(sql`completed_on, id`);
-}
+/** pg-boss has no call that lists a queue, so its entries are taken and put back. */
+const readFailed = ({ atomically }: Queue) =>
+  atomically(async (boss) => {
+    const batchSize = await boss.getQueueSize(FAILED);
+    if (batchSize === 0) return [];
+    const all = { batchSize, ignoreStartAfter: true, includeMetadata: true } as const;
+    const failed = await boss.fetch<FailedJob>(FAILED, all);
+    const ids = failed.map(({ id }) => id);
+    await boss.cancel(FAILED, ids);
+    await boss.resume(FAILED, ids);
+    return failed.sort((a, b) => +new Date(a.createdOn) - +new Date(b.createdOn));
+  });
 
-export async function listFailedJobs(db: Db, print: Print) {
-  const failed = await readFailed(db);
+export async function listFailedJobs(jobs: Queue, print: Print) {
+  const failed = await readFailed(jobs);
   if (failed.length === 0) return print('No job has failed.');
-  for (const { id, name, failedAt, tries, data, cause } of failed)
-    print([id, name, failedAt, `try ${tries}`, data, cause?.replace(/\s+/g, ' ')].join('  '));
+  for (const { id, createdOn, data: job } of failed) {
+    const failedAt = `${new Date(createdOn).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
+    const cause = job.cause.replace(/\s+/g, ' ');
+    print([id, job.name, failedAt, `try ${job.tries}`, JSON.stringify(job.data), cause].join('  '));
+  }
   print(
     `${jobsIn(failed.length)} failed. Mend the cause, then run retry-jobs with their ids, or with --all.`,
   );
 }
 
 /** Each starts afresh, with all the tries of a new job. */
-export async function retryFailedJobs(db: Db, chosen: string[] | 'all', print: Print) {
-  const failedIds = new Set((await readFailed(db)).map(({ id }) => id));
-  const ids = chosen === 'all' ? [...failedIds] : [...new Set(chosen)];
-  const unknown = ids.filter((id) => !failedIds.has(id));
+export async function retryFailedJobs(jobs: Queue, chosen: string[] | 'all', print: Print) {
+  const failed = (await readFailed(jobs)).filter(({ id }) => chosen === 'all' || chosen.includes(id));
+  const ids = failed.map(({ id }) => id);
+  const unknown = chosen === 'all' ? [] : chosen.filter((id) => !ids.includes(id));
   if (unknown.length > 0)
     throw new StartupError(`No failed job has the id ${unknown.join(', ')}, so nothing was retried.`);
-  await db.execute(sql`update pgboss.job
-    set state = 'created', retry_count = 0, retry_limit = queue.retry_limit, started_on = null, completed_on = null,
-      start_after = now(), keep_until = now() + queue.retention_minutes * interval '1 minute'
-    from pgboss.queue
-    where queue.name = job.name and state = 'failed'
-      and id in (select json_array_elements_text(${JSON.stringify(ids)}::json)::uuid)`);
+  if (ids.length > 0)
+    await jobs.atomically(async (boss) => {
+      await boss.deleteJob(FAILED, ids);
+      await boss.insert(failed.map(({ id, data: { name, data } }) => ({ id, name, data })));
+    });
   print(`${jobsIn(ids.length)} queued again, for a running server to take.`);
 }

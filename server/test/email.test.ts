@@ -19,7 +19,7 @@ test('a booking is confirmed by email once, with its price and deadline, also af
   const slot = await centre.slot();
   mailbox.state.refusal = 451;
   const [{ id }] = await times(2, () => player.post('/bookings', slot));
-  await waitFor(async () => (await rows(`select from pgboss.job where state = 'retry'`)).length > 0);
+  await waitFor(async () => (await rows(`select from pgboss.job where data ? 'tries'`)).length > 0);
   mailbox.state.refusal = undefined;
   assert.deepEqual(await subjectsTo(player), ['Booked: Thu 14 Jan, 18:00 at Arena']);
   const [mail] = await mailsTo(player);

@@ -59,13 +59,37 @@ test('a failing job is retried, and neither it nor hanging ones hold up another'
 test('a job with no queue fails its transaction', () =>
   assert.rejects(enqueue(jobNamed('unknown'), 'lost'), /no queue/));
 
-test('after a long outage a job waits a minute at most', async () => {
-  const { boss, recover } = processes[0].jobs;
-  const id = await boss.send(first.name, { id: 'late' }, { startAfter: 9 * 3600 });
-  await world.rows(`update pgboss.job set state = 'retry' where id = '${id}'`);
-  await recover();
-  const waiting = await world.rows(
-    `select start_after <= now() + interval '1 minute' as soon from pgboss.job where id = '${id}'`,
+test('a hanging run holds up no other of its kind', async (t) => {
+  behaviours.stuck = () => new Promise((resolve) => t.after(resolve));
+  await times(3, () => enqueue(first, 'stuck'));
+  await waitFor(() => runsOf('stuck') === 3);
+  await enqueue(first, 'passing');
+  await waitFor(() => runsOf('passing'));
+  assert.equal((await world.rows(`select from pgboss.job where data ->> 'id' = 'stuck'`)).length, 3);
+});
+
+test('a job whose end cannot be recorded runs again, and the process lives on', async (t) => {
+  await world.jobsDone();
+  const { database } = world.services;
+  const { runSql } = database;
+  let refusals = 0;
+  // The deletion fails, and then pg-boss's own record of that failure.
+  t.mock.method(database, 'runSql', (on, text, values) =>
+    values && /DELETE FROM/.test(text) && runsOf('unrecorded') === 1 && ++refusals
+      ? Promise.reject(new Error('The database is down'))
+      : runSql(on, text, values),
   );
-  assert.deepEqual(waiting, [{ soon: true }]);
+  await enqueue(first, 'unrecorded');
+  await waitFor(() => refusals === 2);
+  await world.rows(`update pgboss.job set started_on = started_on - expire_in`);
+  await waitFor(() => processes[1].jobs.boss.expire().then(() => runsOf('unrecorded') === 2));
+  await world.jobsDone();
+});
+
+test('after a long outage a job waits a minute at most', async () => {
+  behaviours.late = () => Promise.reject(new Error('down'));
+  await processes[0].jobs.boss.send(first.name, { id: 'late', tries: { made: 500, most: 1441 } });
+  const pauses = `select extract(epoch from start_after - created_on)::int as seconds from pgboss.job
+    where data #>> '{tries,made}' = '501'`;
+  assert.deepEqual(await waitFor(async () => (await world.rows(pauses))[0]), { seconds: 60 });
 });

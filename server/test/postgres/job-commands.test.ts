@@ -16,8 +16,9 @@ test('the program lists the failed jobs, and retries those that are named or all
   const client = new pg.Client(DATABASE_URL);
   await client.connect();
   t.after(() => client.end());
-  const { rows } = await client.query(`insert into pgboss.job (name, data, state, completed_on)
-    select 'email', '{}', 'failed', now() from generate_series(1, 3) returning id`);
+  const { rows } = await client.query(`insert into pgboss.job (name, data, start_after)
+    select 'failed', '{"name": "email", "data": {}, "tries": 1, "cause": "Refused"}', now() + interval '30 days'
+    from generate_series(1, 3) returning id`);
 
   assert.match(await run('retry-jobs', rows[0].id), /^0 1 job queued/);
   assert.match(await run('retry-jobs', rows[0].id, rows[1].id), /^1 No failed job has the id/);

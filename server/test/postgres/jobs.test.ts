@@ -20,6 +20,8 @@ test('kill -9 after a commit loses no job, whether it had started or was still w
   await doomed.stop('SIGKILL');
 
   google.state.isSilent = false;
+  // As if the time that a run is given had passed.
+  await rows('update pgboss.job set started_on = started_on - expire_in');
   await addServer();
   await waitFor(async () => (await states()).length === 0);
   assert.deepEqual(await rows('select count(completed_at)::int as done from deletion_requests'), [
