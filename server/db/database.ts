@@ -15,11 +15,12 @@ export interface Database {
   /**
    * Use only `tx` inside `work`, which runs again if it meets a lock that is held for long.
    * Statements that are started `together` run in that order, and cost one round trip.
+   * Those on `atCommit` return no rows: they wait until `work` has ended, and share the round trip of the commit.
    * At `deadline`, a time of `performance.now()`, it is undone: it holds no lock and can send nothing more.
    * Lock rows FOR NO KEY UPDATE and in this order, so that no two transactions deadlock:
    * mailbox, user, centre, pitch, series and customer, booking, till, match; several of one kind by id.
    */
-  transaction<Result>(work: (tx: Db) => Promise<Result>, deadline?: number): Promise<Result>;
+  transaction<Result>(work: (tx: Db, atCommit: Db) => Promise<Result>, deadline?: number): Promise<Result>;
   /** Runs a library's own SQL on `db` or a `tx`. Without values it may hold several statements. */
   runSql(on: Db, text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   /** Hears the NOTIFY of every process on a channel. Returns a way to stop. */

@@ -13,6 +13,18 @@ export function requireTimeLeft(deadline: number) {
   if (performance.now() > deadline) throw tookTooLong();
 }
 
+/** Waits until `started` ends, well or badly, or until the deadline if that comes first. */
+export async function outlasts(deadline: number, started: Promise<unknown>) {
+  let timer;
+  const isDue = await new Promise<boolean>((resolve) => {
+    if (deadline < Infinity) timer = setTimeout(resolve, deadline - performance.now(), true);
+    const end = () => resolve(false);
+    started.then(end, end);
+  });
+  clearTimeout(timer);
+  return isDue;
+}
+
 /** Fails at the deadline if `work` is still going, once `stop` has ended its transaction. */
 export async function untilDeadline<Result>(
   deadline: number,
@@ -21,14 +33,7 @@ export async function untilDeadline<Result>(
 ) {
   // A query builder runs each time that it is awaited.
   const started = Promise.resolve(work);
-  let timer;
-  const isDue = await new Promise<boolean>((resolve) => {
-    if (deadline < Infinity) timer = setTimeout(resolve, deadline - performance.now(), true);
-    const end = () => resolve(false);
-    started.then(end, end);
-  });
-  clearTimeout(timer);
-  if (isDue) {
+  if (await outlasts(deadline, started)) {
     await stop();
     throw tookTooLong();
   }

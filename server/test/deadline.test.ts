@@ -72,3 +72,32 @@ test(
     assert.deepEqual(rows, [{ is_called: false }]);
   },
 );
+
+test('a statement that goes with the commit undoes the transaction when it fails', async () => {
+  const failing = database.transaction(async (tx, atCommit) => {
+    await tx.execute(sql`create table never_kept ()`);
+    await atCommit.execute(sql`select 1 / 0`);
+  });
+  await assert.rejects(failing, ({ cause }) => cause.code === '22012');
+  await database.transaction((tx) => tx.execute(sql`create table never_kept ()`));
+});
+
+test('one that was to go with the commit of a failed transaction never runs', async () => {
+  const failing = database.transaction(async (_tx, atCommit) => {
+    await atCommit.execute(sql`create table left_over ()`);
+    throw new Error('Refused');
+  });
+  await assert.rejects(failing, /Refused/);
+  await database.transaction((tx) => tx.execute(sql`create table left_over ()`));
+});
+
+test('one that runs at the deadline keeps the commit behind it from counting', PATIENCE, async () => {
+  const slow = database.transaction(async (tx, atCommit) => {
+    await lock(tx);
+    await tx.execute(sql`create table too_late ()`);
+    await atCommit.execute(sql`select pg_sleep(${process.env.TEST_DATABASE_URL ? 5 : 0.6})`);
+  }, soon());
+  await assert.rejects(slow, TOO_LONG);
+  assert.ok(await isLockFree());
+  await database.transaction((tx) => tx.execute(sql`create table too_late ()`));
+});

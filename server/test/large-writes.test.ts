@@ -25,7 +25,7 @@ const watched = new WeakSet();
 let lastCount;
 const { transaction } = database;
 database.transaction = (work, deadline) =>
-  transaction((tx) => {
+  transaction((tx, atCommit) => {
     const client = tx.$client;
     const query = client.query.bind(client);
     if (!watched.has(client)) {
@@ -36,7 +36,7 @@ database.transaction = (work, deadline) =>
       };
     }
     watched.add(client);
-    return counter.run((lastCount = { statements: 0 }), () => work(tx));
+    return counter.run((lastCount = { statements: 0 }), () => work(tx, atCommit));
   }, deadline);
 
 /** A hero with a weekly series and a part in `rounds` matches of each kind, whose mailbox has as many more accounts. */

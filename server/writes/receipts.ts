@@ -20,16 +20,12 @@ const insertReceipt = statement<{
   sealedReply: string | null;
   expiresAt: Date;
 }>('insert_receipt')((db) =>
-  db
-    .insert(receipts)
-    .values({
-      keyHash: placeholder('keyHash'),
-      requestHash: placeholder('requestHash'),
-      sealedReply: placeholder('sealedReply'),
-      expiresAt: placeholder('expiresAt'),
-    })
-    .onConflictDoNothing()
-    .returning({ keyHash: receipts.keyHash }),
+  db.insert(receipts).values({
+    keyHash: placeholder('keyHash'),
+    requestHash: placeholder('requestHash'),
+    sealedReply: placeholder('sealedReply'),
+    expiresAt: placeholder('expiresAt'),
+  }),
 );
 
 const selectReceipt = statement<{ keyHash: string }>('select_receipt')((db) =>
@@ -39,21 +35,33 @@ const selectReceipt = statement<{ keyHash: string }>('select_receipt')((db) =>
     .where(eq(receipts.keyHash, placeholder('keyHash'))),
 );
 
+const expiryOf = (now: Date) => new Date(now.getTime() + KEPT_MS);
+
+export const metReceipt = (error: unknown) =>
+  error instanceof Error &&
+  (error.cause as { constraint?: string } | undefined)?.constraint === 'receipts_pkey';
+
 export function receiptFor(userId: string, key: string) {
   // A reply may hold other people's names.
   const { key: keyHash, seal, unseal } = sealedBy(`${userId} ${key}`);
 
   return {
-    /** False if the key already has a receipt, which then stands. */
+    /** Fails its transaction if the key already has a receipt, which `metReceipt` tells. */
     async store(db: Db, { requestHash, reply }: Receipt, now: Date) {
-      const expiresAt = new Date(now.getTime() + KEPT_MS);
-      const stored = await insertReceipt(db, {
+      await insertReceipt(db, {
         keyHash,
         requestHash,
         sealedReply: reply && seal(reply),
-        expiresAt,
+        expiresAt: expiryOf(now),
       });
-      return stored.length > 0;
+    },
+
+    /** A receipt that the key already has stands. */
+    async withdraw(db: Db, now: Date) {
+      await db
+        .insert(receipts)
+        .values({ keyHash, expiresAt: expiryOf(now) })
+        .onConflictDoNothing();
     },
 
     async read(db: Db): Promise<Receipt | undefined> {

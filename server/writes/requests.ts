@@ -6,7 +6,7 @@ import { COMMIT_WITHIN_MS } from '../db/deadline';
 import type { Api } from '../http/api';
 import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
-import { receiptFor, type Receipt } from './receipts';
+import { metReceipt, receiptFor, type Receipt } from './receipts';
 import { runWrite, type Write } from './write';
 
 type Work<Result> = (w: Write) => Promise<Result>;
@@ -42,15 +42,16 @@ async function writeOnce<Result>(services: Services, reply: FastifyReply, work: 
   // With the key, so that the hash cannot confirm a guess at what was sent.
   const requestHash = hash('sha256', key.data + hashOf(request), 'base64url');
 
-  async function record(tx: Db, result: Result) {
+  function record(atCommit: Db, result: Result) {
     const text = result === undefined ? null : String(reply.serialize(result));
-    if (!(await receipt.store(tx, { requestHash, reply: text }, services.now()))) throw withdrawn();
+    return receipt.store(atCommit, { requestHash, reply: text }, services.now());
   }
 
   try {
     return await runWrite(services, work, { ...options, record });
   } catch (error) {
-    const first = error instanceof Refusal && (await receipt.read(services.database.db));
+    const mayBeRepeat = error instanceof Refusal || metReceipt(error);
+    const first = mayBeRepeat && (await receipt.read(services.database.db));
     if (!first) throw error;
     if (first.requestHash === null) throw withdrawn();
     if (first.requestHash !== requestHash)
@@ -78,7 +79,7 @@ export function serveWrites(api: Api, services: Services) {
 export const findOutcome = ({ database, now }: Services, userId: string, key: string) =>
   database.transaction(async (tx) => {
     const receipt = receiptFor(userId, key);
-    await receipt.store(tx, { requestHash: null, reply: null }, now());
+    await receipt.withdraw(tx, now());
     const first = await receipt.read(tx);
     return first?.requestHash ? { isDone: true, reply: replyIn(first) } : { isDone: false };
   });

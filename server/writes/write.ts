@@ -1,6 +1,6 @@
 import type { Me } from '../../src/types/api/users';
 import type { Hint } from '../../src/types/protocol/live';
-import { together, type Db } from '../db/database';
+import type { Db } from '../db/database';
 import type { Job, Order } from '../jobs/queue';
 import { sendOnCommit, type Announcement, type Audience } from '../live/hints';
 import type { Services } from '../services';
@@ -17,8 +17,8 @@ export interface Write extends Pick<Services, 'settings' | 'now'> {
 
 interface Options<Result> extends Pick<Write, 'actor'> {
   deadline?: number;
-  /** A last statement, which travels with the jobs and hints. */
-  record?(tx: Db, result: Result): Promise<void>;
+  /** A last statement, which travels with the jobs, the hints and the commit. */
+  record?(atCommit: Db, result: Result): Promise<void>;
 }
 
 /** `work` may run more than once, so whatever reaches outside the database belongs in a job. */
@@ -27,7 +27,7 @@ export async function runWrite<Result>(
   work: (w: Write) => Promise<Result>,
   { actor, deadline, record }: Options<Result> = {},
 ) {
-  const done = await database.transaction(async (tx) => {
+  const done = await database.transaction(async (tx, atCommit) => {
     const announcements: Announcement[] = [];
     const orders: Order[] = [];
     const result = await work({
@@ -40,11 +40,9 @@ export async function runWrite<Result>(
     });
     const hinted = announcements.flatMap(({ hints }) => hints);
     orders.push(...jobs.causedBy(hinted, settings));
-    await together(
-      record?.(tx, result),
-      orders.length > 0 && jobs.add(tx, orders),
-      announcements.length > 0 && sendOnCommit(tx, announcements),
-    );
+    await record?.(atCommit, result);
+    if (orders.length > 0) await jobs.add(atCommit, orders);
+    if (announcements.length > 0) await sendOnCommit(atCommit, announcements);
     return { result, orders };
   }, deadline);
   for (const { name } of done.orders) jobs.wake(name);
