@@ -19,7 +19,7 @@ import { pushNotification, removeAtOneSignal } from './notifications/push';
 import { forgetOldReminders, sendReminders } from './reminders/reminders';
 import type { Services } from './services';
 import { forgetOldCodes } from './sign-in/codes';
-import { removeAtFirebase, resumeRemovals } from './users/erase';
+import { removeAtFirebase } from './users/erase';
 import { forgetOldReceipts } from './writes/receipts';
 
 /** Every kind of job. One that is missing here has no queue, and cannot be enqueued. */
@@ -67,7 +67,6 @@ export async function doChores(services: Services, log: FastifyBaseLogger) {
 
 /** Runs the jobs and the chores until the returned function is called. */
 export async function startBackground(services: Services, log: FastifyBaseLogger) {
-  await resumeRemovals(services);
   await resumeTencent(services);
   const stopWorker = startWorker(services, log);
   // What fell due while no process ran does not wait for the first round.

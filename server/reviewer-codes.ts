@@ -1,7 +1,7 @@
 // The app stores' reviewers have no mailbox, so the operator can give named addresses a fixed code.
 import { LONG_CODE_DIGITS } from '../src/types/rules/limits';
 import { readEmail } from '../src/types/rules/readers';
-import { canonicalAddress, withoutTag } from './auth/address';
+import { canonicalAddress, mailboxOf } from './auth/address';
 import { StartupError } from './startup-error';
 
 const FEWEST_DIFFERENT_DIGITS = 5;
@@ -23,7 +23,7 @@ export function readReviewerCodes(pairs: string[], adminEmails: string[]) {
     if ('problem' in reading) throw refuse('be address:code pairs, separated by commas');
     const email = canonicalAddress(reading.value);
     if (!isStrong(code)) throw refuse(`give each address ${LONG_CODE_DIGITS} random digits`);
-    if (adminEmails.map(withoutTag).includes(withoutTag(email))) throw refuse('not name an admin’s mailbox');
+    if (adminEmails.map(mailboxOf).includes(mailboxOf(email))) throw refuse('not name an admin’s mailbox');
     if (codes.has(email)) throw refuse('name each address once');
     codes.set(email, code);
   }

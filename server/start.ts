@@ -1,16 +1,14 @@
 import { buildApp } from './app';
 import { JOBS, startBackground } from './background';
-import { sortOutEarlierCustomers } from './customers/earlier-customers';
 import type { Database } from './db/database';
 import { openPostgres } from './db/postgres';
 import { openQueue } from './jobs/queue';
 import { connectFirebase } from './providers/firebase';
 import { smtpMailer, terminalMailer } from './providers/mail';
-import { indexEarlierBookers } from './search-index/terms';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { explainListenError } from './startup-error';
-import { respellStoredAddresses } from './users/addresses';
+import { finishUpgrade } from './upgrades/finish-upgrade';
 
 // Local mode's parts are imported on demand: they are large, and production never loads them.
 export async function openDatabase({ databaseUrl, dataDir }: Settings) {
@@ -24,8 +22,8 @@ async function openFirebase(settings: Settings, { db }: Database) {
   return (await (await import('./local/emulator')).startEmulator(authEmulatorPort, db)).firebase;
 }
 
-export async function openServices(settings: Settings, database: Database): Promise<Services> {
-  return {
+export async function openServices(settings: Settings, database: Database) {
+  const services: Services = {
     settings,
     database,
     jobs: await openQueue(database, JOBS),
@@ -33,6 +31,8 @@ export async function openServices(settings: Settings, database: Database): Prom
     mailer: settings.smtpUrl ? smtpMailer(settings.smtpUrl, settings.mailFrom) : terminalMailer,
     now: () => new Date(),
   };
+  await finishUpgrade(services);
+  return services;
 }
 
 /** Starts the product. Returns a function that finishes the open requests and closes the database. */
@@ -40,9 +40,6 @@ export async function start(settings: Settings, webRoot: string, announce: (step
   announce('Opening and migrating the database…');
   const database = await openDatabase(settings);
   try {
-    await respellStoredAddresses(database);
-    await indexEarlierBookers(database);
-    await sortOutEarlierCustomers(database);
     announce('Starting sign-in…');
     const services = await openServices(settings, database);
     // A database that was named may be a real one.

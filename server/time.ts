@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 import type { Deadline, Times } from '../src/types/api/common';
 import { addDays } from '../src/types/rules/dates';
-import { turnOfDayOf, weekdayBefore, weekdayOf, type DayHours, type Week } from '../src/types/rules/hours';
+import { turnOfDayOf, weekdayBefore, weekdayOf, type Week } from '../src/types/rules/hours';
 import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, MAX_BOOKING_MINUTES } from '../src/types/rules/limits';
 
 export { addDays };
@@ -12,11 +12,10 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export interface Hours extends DayHours {
+export interface Hours {
   timezone: string;
   slotMinutes: number;
-  /** Without it, every day has the same hours. */
-  days?: Week | null;
+  days: Week;
 }
 
 /** From `start` up to but not including `end`, in epoch milliseconds. */
@@ -162,8 +161,7 @@ export function deadlineOf(timezone: string, start: number, now: Date, movedAt?:
   };
 }
 
-export const hoursOn = (hours: Hours, weekday: number): DayHours | null =>
-  hours.days ? (hours.days[weekday - 1] ?? null) : { openTime: hours.openTime, closeTime: hours.closeTime };
+const hoursOn = ({ days }: Hours, weekday: number) => days[weekday - 1];
 
 /** The time at which a weekday's opening day becomes the next. */
 export const turnAfter = (hours: Hours, weekday: number) => turnOfDayOf(hoursOn(hours, weekday));

@@ -11,12 +11,5 @@ export function canonicalAddress(email: string) {
   return `${name}@${domainToUnicode(domainToASCII(domain)) || domain}`;
 }
 
-/** The spellings under which an account of this mailbox may be stored, as release 0.1 kept them apart. */
-export function spellingsOf(email: string) {
-  const canonical = canonicalAddress(email);
-  const [name, domain = ''] = canonical.split('@');
-  return [email, canonical, `${name}@${domainToASCII(domain)}`];
-}
-
-/** All the addresses that differ only by a `+tag` reach one mailbox. */
-export const withoutTag = (email: string) => email.replace(/[+][^@]*@/, '@');
+/** All the addresses that differ only by a `+tag` or by their spelling reach one mailbox. */
+export const mailboxOf = (email: string) => canonicalAddress(email).replace(/[+][^@]*@/, '@');

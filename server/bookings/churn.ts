@@ -3,15 +3,14 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { CANCELS_PER_HOUR } from '../../src/types/rules/alerts';
 import { bookings, users } from '../db/schema';
 import { Refusal } from '../refusal';
-import { isOfMailbox } from '../users/mailboxes';
 
 const anHourAgo = sql`${sql.placeholder('now')}::timestamptz - interval '1 hour'`;
 
-/** A mailbox's own, as SQL with the placeholders `spellings` and `now`. */
+/** A mailbox's own, as SQL with the placeholders `mailboxHash` and `now`. */
 export const cancelsInLastHour = sql<number>`(
   select count(*)::int from ${users} join ${bookings} on ${eq(bookings.userId, users.id)}
   where ${and(
-    isOfMailbox(sql.placeholder('spellings')),
+    eq(users.mailboxHash, sql.placeholder('mailboxHash')),
     eq(bookings.status, 'cancelled_by_user'),
     gt(bookings.cancelledAt, anHourAgo),
     // Implied, but it is the end that has an index.

@@ -4,14 +4,14 @@ import { MAX_FUTURE_BOOKINGS } from '../../src/types/rules/limits';
 import { only, statement, type Db } from '../db/database';
 import { bookings, users } from '../db/schema';
 import { Refusal } from '../refusal';
-import { isOfMailbox, spellingsFor } from '../users/mailboxes';
+import { mailboxHashOf } from '../users/mailboxes';
 import { isConfirmed } from './view';
 
 const now = sql.placeholder('now');
 
-/** Over `users` and their `bookings`, for the placeholders `spellings` and `now`. */
+/** Over `users` and their `bookings`, for the placeholders `mailboxHash` and `now`. */
 export const isHeldByMailbox = and(
-  isOfMailbox(sql.placeholder('spellings')),
+  eq(users.mailboxHash, sql.placeholder('mailboxHash')),
   isConfirmed,
   gt(bookings.endAt, now),
 );
@@ -26,7 +26,7 @@ export const refusalAtLimit = (count: number) =>
       )
     : undefined;
 
-const selectCount = statement<{ spellings: string; now: Date }>('count_toward_booking_limit')((db) =>
+const selectCount = statement<{ mailboxHash: string; now: Date }>('count_toward_booking_limit')((db) =>
   db
     .select({ count: countTowardLimit })
     .from(users)
@@ -35,4 +35,4 @@ const selectCount = statement<{ spellings: string; now: Date }>('count_toward_bo
 );
 
 export const readRefusalAtLimit = async (db: Db, user: Me, now: Date) =>
-  refusalAtLimit(only(await selectCount(db, { spellings: spellingsFor(user.email), now })).count);
+  refusalAtLimit(only(await selectCount(db, { mailboxHash: mailboxHashOf(user.email), now })).count);

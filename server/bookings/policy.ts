@@ -11,7 +11,7 @@ import { Refusal } from '../refusal';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
 import { slotPriceOf } from '../schedule/prices';
 import { calendarOf, openingDayAt, type Span } from '../time';
-import { spellingsFor } from '../users/mailboxes';
+import { mailboxHashOf } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { lockBookingAs } from './access';
 import { cancelsInLastHour, requireFewCancels } from './churn';
@@ -25,7 +25,7 @@ const { placeholder } = sql;
 
 const selectSituation = statement<{
   userId: string;
-  spellings: string;
+  mailboxHash: string;
   centreId: string;
   pitchId: string;
   startAt: Date;
@@ -129,7 +129,7 @@ export async function bookSlot(w: Write, user: Me, pitch: Pitch, request: NewBoo
   const { centre, notStarted, repeatedId, cancelCount } = only(
     await selectSituation(w.tx, {
       userId: user.id,
-      spellings: spellingsFor(user.email),
+      mailboxHash: mailboxHashOf(user.email),
       centreId: pitch.centreId,
       pitchId: pitch.id,
       startAt,

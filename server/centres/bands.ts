@@ -3,7 +3,7 @@ import type { Me } from '../../src/types/api/users';
 import { isSameBand, isSameTime, overlapOf, pricesSomeSlot, type Band } from '../../src/types/rules/hours';
 import { invalidField, Refusal } from '../refusal';
 import type { Write } from '../writes/write';
-import { requireOwnPitches, rewriteCentre, weekOf, type CentreRow } from './centres';
+import { requireOwnPitches, rewriteCentre, type CentreRow } from './centres';
 import { requirePayable } from './pitches';
 
 function requireAsShown(stored: Band[], shown: Band[]) {
@@ -18,7 +18,7 @@ function requireAsShown(stored: Band[], shown: Band[]) {
 /** A stored band that other hours have left without a slot may stay, or no other could be changed. */
 function requireSomeSlot(band: Band, centre: CentreRow) {
   if (centre.priceBands.some((stored) => isSameTime(stored, band))) return;
-  if (pricesSomeSlot(band, weekOf(centre), centre.slotMinutes)) return;
+  if (pricesSomeSlot(band, centre.days, centre.slotMinutes)) return;
   throw invalidField(
     'bands',
     `No slot starts within ${band.from}–${band.to} on these days, so this price would never apply. Change its days or times.`,

@@ -4,6 +4,8 @@ import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centr
 import type { Me } from '../../src/types/api/users';
 import { COUNTRY_PROBLEM, isKnownCurrency } from '../../src/types/rules/centres';
 import {
+  everyDay,
+  firstHoursOf,
   isSameEveryDay,
   problemInWeek,
   problemOfDay,
@@ -17,14 +19,12 @@ import { newId } from '../db/ids';
 import { centres, pitches } from '../db/schema';
 import { EVERYONE } from '../live/hints';
 import { found, invalidField } from '../refusal';
-import { hoursOn, knownTimeZone } from '../time';
+import { knownTimeZone } from '../time';
 import type { Write } from '../writes/write';
 import { countryOf, knownCountry } from './country';
 import { keepEarlierOpening } from './earlier-openings';
 
 export type CentreRow = typeof centres.$inferSelect;
-
-export const weekOf = (row: CentreRow) => WEEKDAYS.map((weekday) => hoursOn(row, weekday));
 
 /** A centre as the server holds it. Replies leave its bands out. */
 export type PricedCentre = Centre & Pick<CentreRow, 'priceBands'>;
@@ -32,7 +32,7 @@ export type PricedCentre = Centre & Pick<CentreRow, 'priceBands'>;
 export const toCentre = (row: CentreRow, ownPitches: { active: boolean }[]): PricedCentre => ({
   ...row,
   country: countryOf(row),
-  days: weekOf(row),
+  ...firstHoursOf(row.days),
   isListed: !row.hidden && ownPitches.some(({ active }) => active),
 });
 
@@ -55,27 +55,37 @@ function requireSoundWeek(week: Week, slotMinutes: number, field: string) {
   if (problem) throw invalidField(field, problem);
 }
 
-function checked(centre: CentreRow, { openTime, closeTime, slotMinutes }: CentreChanges): CentreRow {
+/** The week that follows from a change of the slots' length, or of the one pair of times. */
+function checkedWeek({ days, slotMinutes }: CentreRow, changes: CentreChanges): Week {
+  const hasTimes = changes.openTime ?? changes.closeTime;
+  if (!hasTimes && !changes.slotMinutes) return days;
+  if (isSameEveryDay(days)) {
+    const hours = { ...firstHoursOf(days), ...changes };
+    const problem = problemOfDay(hours, slotMinutes);
+    if (problem) throw invalidField('closeTime', problem);
+    return everyDay(hours);
+  }
+  if (hasTimes) {
+    throw invalidField(
+      changes.openTime ? 'openTime' : 'closeTime',
+      'This centre’s hours differ by weekday, and one pair of times would replace them. Set its hours by weekday.',
+    );
+  }
+  requireSoundWeek(days, slotMinutes, 'slotMinutes');
+  return days;
+}
+
+function checked(centre: CentreRow, changes: CentreChanges): CentreRow {
   const timezone = knownTimeZone(centre.timezone);
   if (!timezone) throw invalidField('timezone', TIME_ZONE_PROBLEM);
   const country = centre.country && knownCountry(centre.country);
   if (country === undefined) throw invalidField('country', COUNTRY_PROBLEM);
   if (!isKnownCurrency(centre.currency)) throw invalidField('currency', CURRENCY_PROBLEM);
-  if ((openTime ?? closeTime) && centre.days && !isSameEveryDay(centre.days)) {
-    throw invalidField(
-      openTime ? 'openTime' : 'closeTime',
-      'This centre’s hours differ by weekday, and one pair of times would replace them. Set its hours by weekday.',
-    );
-  }
-  const days = (openTime ?? closeTime) ? null : centre.days;
-  if (days && slotMinutes) requireSoundWeek(days, slotMinutes, 'slotMinutes');
-  const problem = !days && (openTime ?? closeTime ?? slotMinutes) && problemOfDay(centre, centre.slotMinutes);
-  if (problem) throw invalidField('closeTime', problem);
-  return { ...centre, timezone, country, days };
+  return { ...centre, timezone, country, days: checkedWeek(centre, changes) };
 }
 
 export async function createCentre(w: Write, fields: NewCentre) {
-  const centre = checked({ id: newId(w.now()), days: null, priceBands: [], ...fields }, fields);
+  const centre = checked({ id: newId(w.now()), days: everyDay(fields), priceBands: [], ...fields }, fields);
   await w.tx.insert(centres).values(centre);
   hintCentres(w);
   return toCentre(centre, []);
@@ -99,7 +109,7 @@ export function requireOwnPitches(ownPitches: { id: string }[], ids: string[] | 
     throw invalidField(field, 'Choose among the pitches of this centre.');
 }
 
-const openingOf = (centre: CentreRow) => [centre.timezone, centre.hidden, weekOf(centre)];
+const openingOf = (centre: CentreRow) => [centre.timezone, centre.hidden, centre.days];
 
 type Change = (centre: CentreRow, ownPitches: { id: string }[]) => CentreRow;
 
@@ -119,5 +129,5 @@ export const changeCentre = (w: Write, user: Me, id: string, changes: CentreChan
 export const changeWeek = (w: Write, user: Me, id: string, days: Week) =>
   rewriteCentre(w, user, id, (centre) => {
     requireSoundWeek(days, centre.slotMinutes, 'days');
-    return { ...centre, ...days.find(Boolean), days };
+    return { ...centre, days };
   });

@@ -1,8 +1,7 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
-import { WEEKDAYS } from '../../src/types/rules/hours';
 import { only, statement, type Db } from '../db/database';
 import { centres, earlierOpenings, pitches } from '../db/schema';
-import { addDays, hoursOn, openingDayAt } from '../time';
+import { addDays, openingDayAt } from '../time';
 import type { Write } from '../writes/write';
 
 /**
@@ -25,7 +24,7 @@ export async function keepEarlierOpening({ tx, now }: Write, centreId: string, c
     .values({
       centreId,
       lastDate,
-      days: WEEKDAYS.map((weekday) => hoursOn(centre, weekday)),
+      days: centre.days,
       pitchIds,
       closedAt: Object.fromEntries(closing.map((id) => [id, now().getTime()])),
     })

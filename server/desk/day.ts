@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Mark, Reservation, ReservationDay } from '../../src/types/api/desk';
+import { everyDay, firstHoursOf } from '../../src/types/rules/hours';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { ONE_ROW, only, statement } from '../db/database';
@@ -54,7 +55,9 @@ const spanOf = ({ startAt, endAt }: { startAt: string; endAt: string }): Span =>
 /** A closed day can still be booked at the desk, so it is drawn with the centre's usual hours. */
 function marksOf(centre: Hours, day: OpeningDay, reservations: Reservation[], blackouts: Span[]): Mark[] {
   const usual =
-    day.open.end > day.open.start ? day.open : openingDay({ ...centre, days: null }, day.date).open;
+    day.open.end > day.open.start
+      ? day.open
+      : openingDay({ ...centre, days: everyDay(firstHoursOf(centre.days)) }, day.date).open;
   // A blackout that reaches into the hours is in view already, however long it is.
   const shown = [
     usual,

@@ -60,7 +60,7 @@ const searchCentre = search<{ centreId: string }>(
 
 /** `turnAfter` in SQL, for the weekday in a placeholder. */
 function turnAfterIn(name: string) {
-  const hours = sql`coalesce(own.days -> (${placeholder(name)}::int - 1), jsonb_build_object('openTime', open_time, 'closeTime', close_time))`;
+  const hours = sql`(own.days -> (${placeholder(name)}::int - 1))`;
   return sql`case when ${hours} ->> 'closeTime' <= ${hours} ->> 'openTime' then ${hours} ->> 'closeTime' else '00:00' end`;
 }
 

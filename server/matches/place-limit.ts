@@ -4,13 +4,13 @@ import type { Me } from '../../src/types/api/users';
 import { MAX_COMING_PLACES } from '../../src/types/rules/matches';
 import { only, statement } from '../db/database';
 import { Refusal } from '../refusal';
-import { mailboxHashesOf } from '../users/mailboxes';
+import { mailboxHashOf } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { waiterOf, type MatchRow } from './view';
 
 const { placeholder } = sql;
 
-const selectHeld = statement<{ hashes: string[]; now: Date }>('select_held_places')((db) =>
+const selectHeld = statement<{ mailboxHash: string; now: Date }>('select_held_places')((db) =>
   db
     .select({
       accountIds: sql<string[]>`own.ids`,
@@ -25,13 +25,13 @@ const selectHeld = statement<{ hashes: string[]; now: Date }>('select_held_place
           from matches where id = held.match_id))`,
     })
     .from(
-      sql`(select array_agg(id) as ids from users where mailbox_hash = any(${placeholder('hashes')})) own`,
+      sql`(select array_agg(id) as ids from users where mailbox_hash = ${placeholder('mailboxHash')}) own`,
     ),
 );
 
 /** What the user's mailbox holds on other people's bookings. It stays true for as long as the mailbox is locked. */
 export const readHeld = async ({ tx, now }: Write, user: Me) =>
-  only(await selectHeld(tx, { hashes: mailboxHashesOf(user.email), now: now() }));
+  only(await selectHeld(tx, { mailboxHash: mailboxHashOf(user.email), now: now() }));
 
 export type Held = Awaited<ReturnType<typeof readHeld>>;
 

@@ -1,10 +1,10 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { only } from '../db/database';
 import { matches, users } from '../db/schema';
 import { endInvites } from '../invites/store';
 import { toUser } from '../live/hints';
 import type { Services } from '../services';
-import { mailboxHashesOf } from '../users/mailboxes';
+import { mailboxHashOf } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { dropWaiters } from './places';
 import type { MatchRow } from './view';
@@ -14,11 +14,11 @@ export async function barMailbox(w: Write, match: MatchRow, playerId: string): P
   const { tx } = w;
   const { email } = only(await tx.select({ email: users.email }).from(users).where(eq(users.id, playerId)));
   if (!email) return match;
-  const hashes = mailboxHashesOf(email);
-  const removedMailboxes = [...new Set([...match.removedMailboxes, ...hashes])];
+  const hash = mailboxHashOf(email);
+  const removedMailboxes = [...new Set([...match.removedMailboxes, hash])];
   await tx.update(matches).set({ removedMailboxes }).where(eq(matches.id, match.id));
 
-  const accounts = await tx.select({ id: users.id }).from(users).where(inArray(users.mailboxHash, hashes));
+  const accounts = await tx.select({ id: users.id }).from(users).where(eq(users.mailboxHash, hash));
   const barredIds = accounts.map(({ id }) => id).filter((id) => id !== match.bookerId);
   w.hint(barredIds.map(toUser), { topic: 'match', id: match.id });
   const ended = match.invites.filter(({ toUserId }) => barredIds.includes(toUserId));

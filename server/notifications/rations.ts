@@ -2,7 +2,7 @@
 // The rest are held, the latest of each matter alone, until `held.ts` releases those that are still true.
 import type { NotificationType } from '../../src/types/api/notifications';
 import { LATE_DROP_OUT_HOURS } from '../../src/types/rules/alerts';
-import { canonicalAddress, withoutTag } from '../auth/address';
+import { mailboxOf } from '../auth/address';
 import { fingerprintOf } from '../auth/allowances';
 import { HOUR_MS } from '../time';
 import type { Write } from '../writes/write';
@@ -30,7 +30,7 @@ const isLateDropOut = ({ type, startAt }: About, now: Date) =>
 export function rationOf({ actor, now }: Write, about: About) {
   const { userId, type, bookingId } = about;
   if (!actor || actor.id === userId || !isRationed(type)) return null;
-  const mailbox = withoutTag(canonicalAddress(actor.email));
+  const mailbox = mailboxOf(actor.email);
   const kind = isLateDropOut(about, now()) ? `drop-outs of ${bookingId}` : 'notices';
   return fingerprintOf(`${kind} from ${mailbox} to ${userId}`);
 }

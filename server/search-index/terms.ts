@@ -1,12 +1,11 @@
 // Keeps the index in which a centre's staff look people up. An owner is a customer, or a user who has booked there.
-import { and, eq, inArray, sql, type WithSubquery } from 'drizzle-orm';
-import { ONE_ROW, statement, type Database, type Db } from '../db/database';
+import { eq, sql, type WithSubquery } from 'drizzle-orm';
+import { ONE_ROW, statement, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
-import { centres, customerTerms, users } from '../db/schema';
+import { customerTerms } from '../db/schema';
 import { termsOf, type Searchable } from '../folding';
 
 const { placeholder } = sql;
-const USERS_AT_ONCE = 500;
 
 export type TermOwner = Searchable & { centreId: string; ownerId: string };
 
@@ -65,29 +64,4 @@ export async function renewTerms(
     return [...centreIds].map((centreId) => ({ centreId, ownerId: id, name, email }));
   });
   if (entries.length > 0) await addTerms(tx, termValues(entries));
-}
-
-/** The migration that made the index gave those who had booked before it an empty term. */
-export async function indexEarlierBookers(database: Database) {
-  const renewSome = async (tx: Db) => {
-    const waiting = tx
-      .select({ id: customerTerms.ownerId })
-      .from(customerTerms)
-      .where(
-        and(
-          sql`${customerTerms.centreId} = any(array(select id from ${centres}))`,
-          eq(customerTerms.term, sql`''`),
-        ),
-      )
-      .limit(USERS_AT_ONCE);
-    const accounts = await tx
-      .select({ id: users.id, displayName: users.displayName, email: users.email })
-      .from(users)
-      .where(inArray(users.id, waiting))
-      .orderBy(users.id)
-      .for('no key update');
-    await renewTerms(tx, accounts);
-    return accounts.length > 0;
-  };
-  while (await database.transaction(renewSome));
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
+import { everyDay } from '../../src/types/rules/hours';
 import { instantAt, openingDay, openingDayAt, sameClockWeeksLater } from '../time';
 import { anyWeek, clockTime, wallClockOf } from './support/weeks';
 
@@ -17,9 +18,7 @@ const ODD_ZONES = [
 
 const anyHours = fc.record({
   timezone: fc.oneof(fc.constantFrom(...ODD_ZONES), fc.constantFrom(...Intl.supportedValuesOf('timeZone'))),
-  openTime: clockTime,
-  closeTime: clockTime,
-  days: fc.option(anyWeek, { freq: 2 }),
+  days: fc.oneof(anyWeek, fc.record({ openTime: clockTime, closeTime: clockTime }).map(everyDay)),
   slotMinutes: fc.constantFrom(30, 45, 60, 90, 240),
 });
 
@@ -42,7 +41,7 @@ test('slots never overlap or leave the opening hours, whatever the zone, hours a
           const day = openingDay(hours, date.toString());
           if (previous) assert.equal(day.start, previous.end, 'opening days meet');
           previous = day;
-          const own = hours.days ? hours.days[date.dayOfWeek - 1] : hours;
+          const own = hours.days[date.dayOfWeek - 1];
           if (!own) {
             assert.deepEqual([day.slots, day.open.end - day.open.start], [[], 0]);
             continue;
@@ -73,7 +72,11 @@ test('slots never overlap or leave the opening hours, whatever the zone, hours a
 });
 
 test('a night with a clock change has as many slots as it has real hours', () => {
-  const hours = { timezone: 'Europe/Paris', openTime: '22:00', closeTime: '04:00', slotMinutes: 60 };
+  const hours = {
+    timezone: 'Europe/Paris',
+    days: everyDay({ openTime: '22:00', closeTime: '04:00' }),
+    slotMinutes: 60,
+  };
   const starts = (date) => openingDay(hours, date).slots.map(({ times }) => times.localStart);
   assert.deepEqual(starts('2027-03-27'), ['22:00', '23:00', '00:00', '01:00', '03:00']);
   assert.deepEqual(starts('2027-10-30'), ['22:00', '23:00', '00:00', '01:00', '02:00', '02:00', '03:00']);

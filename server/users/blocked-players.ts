@@ -5,7 +5,7 @@ import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { blockedPlayers, keptApart, users } from '../db/schema';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { mailboxHashesOf } from './mailboxes';
+import { mailboxHashOf } from './mailboxes';
 import { playerColumns } from './names';
 
 const { placeholder } = sql;
@@ -57,13 +57,11 @@ export async function addBlock(w: Write, user: Account, blocked: Account) {
   const block = { userId: user.id, blockedId: blocked.id };
   const added = await w.tx.insert(blockedPlayers).values(block).onConflictDoNothing().returning();
   if (added.length === 0) return;
-  const pairs = mailboxHashesOf(user.email).flatMap((own) =>
-    mailboxHashesOf(blocked.email).flatMap((other) => [
-      { ...block, mailboxHash: own, otherHash: other },
-      { ...block, mailboxHash: other, otherHash: own },
-    ]),
-  );
-  await w.tx.insert(keptApart).values(pairs);
+  const [own, other] = [mailboxHashOf(user.email), mailboxHashOf(blocked.email)];
+  await w.tx.insert(keptApart).values([
+    { ...block, mailboxHash: own, otherHash: other },
+    { ...block, mailboxHash: other, otherHash: own },
+  ]);
   await hintKeptApart(w, ofBlock(user.id, blocked.id));
 }
 

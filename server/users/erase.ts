@@ -1,11 +1,10 @@
-import { eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { newId } from '../db/ids';
 import { deletionRequests, users } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { toUser } from '../live/hints';
-import type { Services } from '../services';
-import { runWrite, type Write } from '../writes/write';
+import type { Write } from '../writes/write';
 
 export const removeAtFirebase: Job<{ requestId: string }> = {
   name: 'remove-at-firebase',
@@ -25,6 +24,7 @@ export async function eraseAccount({ tx, now, hint, enqueue }: Write, user: Pick
     .set({
       authId: null,
       email: null,
+      canonicalEmail: null,
       displayName: null,
       level: null,
       favouriteCentreId: null,
@@ -45,10 +45,3 @@ export async function eraseAccount({ tx, now, hint, enqueue }: Write, user: Pick
   enqueue(removeAtFirebase, { requestId });
   hint([toUser(user.id)], { topic: 'me' });
 }
-
-/** Release 0.1 left its unfinished removals without a job. A second job for one does nothing. */
-export const resumeRemovals = (services: Services) =>
-  runWrite(services, async ({ tx, enqueue }) => {
-    const open = await tx.select().from(deletionRequests).where(isNull(deletionRequests.completedAt));
-    for (const { id } of open) enqueue(removeAtFirebase, { requestId: id });
-  });

@@ -1,16 +1,16 @@
 import { eq, inArray, sql } from 'drizzle-orm';
-import { canonicalAddress, withoutTag } from '../auth/address';
+import { mailboxOf } from '../auth/address';
 import { only, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { suspensions, users, type HashedMailbox } from '../db/schema';
 import { digestOf, sealedByDigest } from '../db/sealed';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { lockMailbox, mailboxHashesOf } from './mailboxes';
+import { lockMailbox, mailboxHashOf } from './mailboxes';
 
 export const hashedMailboxOf = (email: string): HashedMailbox => ({
-  digest: digestOf(`suspension of ${withoutTag(canonicalAddress(email))}`),
-  hashes: mailboxHashesOf(email),
+  digest: digestOf(`suspension of ${mailboxOf(email)}`),
+  hash: mailboxHashOf(email),
 });
 
 /** Makes a suspension and a new account take turns. The mailbox's own lock needs its name, which may be erased. */
@@ -37,7 +37,7 @@ export async function suspendMailbox(
   const accounts = await tx
     .select({ id: users.id, email: sql<string>`${users.email}` })
     .from(users)
-    .where(inArray(sql`mailbox_hash`, user.mailbox.hashes))
+    .where(eq(users.mailboxHash, user.mailbox.hash))
     .orderBy(users.id)
     .for('no key update');
   const ids = accounts.map(({ id }) => id);

@@ -3,7 +3,7 @@ import { boolean, check, date, index, integer, pgTable, text } from 'drizzle-orm
 import type { SeriesTerm } from '../../../src/types/rules/desk';
 import { BOOKING_STATUSES } from '../../../src/types/rules/limits';
 import { centreKey, pitchKey } from './centres';
-import { instant, key, money, span } from './columns';
+import { instant, key, money, notedForIds, span } from './columns';
 import { customers } from './customers';
 import { series } from './series';
 import { userKey } from './users';
@@ -33,6 +33,7 @@ export const bookings = pgTable(
     seriesLane: integer('series_lane'),
     ownTerms: text('own_terms').array().$type<SeriesTerm[]>().notNull().default([]),
     note: text('note'),
+    notedForIds: notedForIds(),
     // How much of it staff put outside the hours themselves, which is no clash.
     outsideMinutes: integer('outside_minutes').notNull().default(0),
     // Calendars take an event with a higher count as the newer.
@@ -100,6 +101,9 @@ export const bookings = pgTable(
     index('bookings_left_account')
       .on(booking.centreId, booking.leftAccountAt, booking.id)
       .where(sql`left_account_count > 0`),
+    index('bookings_noted_for')
+      .using('gin', booking.notedForIds)
+      .where(sql`noted_for_ids is not null`),
     check('bookings_paid', sql`paid_cents >= 0`),
     check('bookings_span', sql`end_at > start_at`),
     check('bookings_holder', sql`user_id is not null or customer_id is not null`),

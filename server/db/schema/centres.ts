@@ -17,10 +17,7 @@ export const centres = pgTable('centres', {
   // Null follows the time zone: read it through `countryOf`.
   country: text('country'),
   currency: text('currency').notNull(),
-  openTime: text('open_time').notNull(),
-  closeTime: text('close_time').notNull(),
-  // Null gives every day the hours above. Otherwise those are the first open day's.
-  days: jsonb('days').$type<Week>(),
+  days: jsonb('days').$type<Week>().notNull(),
   priceBands: jsonb('price_bands').$type<Band[]>().notNull().default([]),
   slotMinutes: integer('slot_minutes').notNull(),
   hidden: boolean('hidden').notNull().default(false),

@@ -19,8 +19,6 @@ export const customers = pgTable(
     isToErase: boolean('is_to_erase').notNull().default(false),
     // Where this id now leads. That row is never a merged one.
     mergedIntoId: key('merged_into_id').references((): AnyPgColumn => customers.id, { onDelete: 'cascade' }),
-    // 0.3 kept a row for each spelling, and tied them by this. The first start sorts those out, and clears it.
-    earlierPersonId: key('earlier_person_id'),
   },
   (customer) => [
     index('customers_email')
@@ -32,9 +30,6 @@ export const customers = pgTable(
     index('customers_merged')
       .on(customer.mergedIntoId)
       .where(sql`merged_into_id is not null`),
-    index('customers_unsorted')
-      .on(customer.centreId)
-      .where(sql`earlier_person_id is not null`),
   ],
 );
 

@@ -14,6 +14,7 @@ export * from './people';
 export * from './series';
 export * from './sign-in';
 export * from './staff';
+export * from './upgrades';
 export * from './users';
 export * from './waiting';
 export * from './writes';

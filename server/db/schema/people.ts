@@ -11,7 +11,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
 import { messages } from './chat';
-import { instant, key } from './columns';
+import { cipher, instant, key } from './columns';
 import { matchKey } from './matches';
 import { userKey } from './users';
 
@@ -75,10 +75,10 @@ export const invites = pgTable(
   ],
 );
 
-/** All that a suspension needs of a mailbox: the digest that seals it, and the hashes that find its accounts. */
+/** All that a suspension needs of a mailbox: the digest that seals it, and the hash that finds its accounts. */
 export interface HashedMailbox {
   digest: string;
-  hashes: string[];
+  hash: string;
 }
 
 // The screens and the API call a complaint a report. It is deleted once an admin has dealt with it.
@@ -102,11 +102,13 @@ export const complaints = pgTable(
   ],
 );
 
-// Outlives the account, so it knows the mailbox only by a hash, and the reason only sealed by it.
+// Outlives the account, so it knows the mailbox only by a hash, and holds the reason sealed by the address.
+// An account that exists has the reason in plain.
 export const suspensions = pgTable('suspensions', {
   id: key('id').primaryKey(),
   mailboxHash: key('mailbox_hash').notNull().unique(),
   sealedReason: text('sealed_reason').notNull(),
+  cipher: cipher(),
   userId: userKey().notNull(),
   createdAt: instant('created_at').notNull(),
 });

@@ -1,6 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { centreKey } from './centres';
-import { key, money } from './columns';
+import { key, money, notedForIds } from './columns';
 import { customers } from './customers';
 
 // A regular's terms, which each new week gets.
@@ -13,6 +14,7 @@ export const series = pgTable(
       .notNull()
       .references(() => customers.id),
     note: text('note'),
+    notedForIds: notedForIds(),
     pitchIds: jsonb('pitch_ids').$type<string[]>().notNull(),
     localStart: text('local_start').notNull(),
     minutes: integer('minutes').notNull(),
@@ -29,6 +31,9 @@ export const series = pgTable(
   },
   (one) => [
     index('series_ending').on(one.centreId, one.lastDate),
+    index('series_noted_for')
+      .using('gin', one.notedForIds)
+      .where(sql`noted_for_ids is not null`),
     index('series_customer').on(one.customerId),
   ],
 );

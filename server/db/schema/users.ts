@@ -1,12 +1,9 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { NotifySwitches } from '../../../src/types/api/users';
 import { LEVELS } from '../../../src/types/rules/limits';
 import { centreKey } from './centres';
 import { instant, key } from './columns';
-
-/** An address without its `+tag`, as SQL. All such addresses reach one person. */
-export const mailboxOf = (email: SQLWrapper) => sql`regexp_replace(${email}, '[+][^@]*@', '@')`;
 
 export const users = pgTable(
   'users',
@@ -14,9 +11,11 @@ export const users = pgTable(
     id: key('id').primaryKey(),
     authId: key('auth_id'),
     email: key('email'),
-    // Blocks and removals go by it. `mailboxHashOf` in users/mailboxes.ts gives the same.
+    // Only where `email` is another spelling of an address that a second account has.
+    canonicalEmail: key('canonical_email'),
+    // Limits, blocks and removals go by it. `mailboxHashOf` in users/mailboxes.ts gives the same.
     mailboxHash: key('mailbox_hash').generatedAlwaysAs(
-      sql`encode(sha256(decode(replace(${mailboxOf(sql`email`)}, chr(92), repeat(chr(92), 2)), 'escape')), 'hex')`,
+      sql`encode(sha256(decode(replace(regexp_replace(coalesce(canonical_email, email), '[+][^@]*@', '@'), chr(92), repeat(chr(92), 2)), 'escape')), 'hex')`,
     ),
     displayName: text('display_name'),
     level: text('level', { enum: LEVELS }),
@@ -47,7 +46,6 @@ export const users = pgTable(
     uniqueIndex('users_unsubscribe_id')
       .on(user.unsubscribeId)
       .where(sql`unsubscribe_id is not null`),
-    index('users_mailbox').on(mailboxOf(sql`email`)),
     index('users_mailbox_hash').on(user.mailboxHash),
     index('users_suspension')
       .on(user.suspensionId)
@@ -64,19 +62,11 @@ export const smallPhotoUrl = sql<string | null>`'/api/photos/' || users.photo_id
 
 export const userKey = (name = 'user_id') => key(name).references(() => users.id);
 
-export const deletionRequests = pgTable(
-  'deletion_requests',
-  {
-    id: key('id').primaryKey(),
-    userId: userKey().notNull(),
-    // Kept only until Firebase has removed that user.
-    authId: key('auth_id'),
-    requestedAt: instant('requested_at').notNull(),
-    completedAt: instant('completed_at'),
-  },
-  (request) => [
-    index('deletion_requests_open')
-      .on(request.requestedAt)
-      .where(sql`completed_at is null`),
-  ],
-);
+export const deletionRequests = pgTable('deletion_requests', {
+  id: key('id').primaryKey(),
+  userId: userKey().notNull(),
+  // Kept only until Firebase has removed that user.
+  authId: key('auth_id'),
+  requestedAt: instant('requested_at').notNull(),
+  completedAt: instant('completed_at'),
+});

@@ -2,8 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { doChores } from '../../background';
-import { sortOutEarlierCustomers } from '../../customers/earlier-customers';
-import { indexEarlierBookers } from '../../search-index/terms';
+import { finishUpgrade } from '../../upgrades/finish-upgrade';
 import { clientOf, times } from './client';
 import { deskOf } from './desk';
 import { openUpgraded } from './releases';
@@ -11,8 +10,7 @@ import { startWorld } from './world';
 
 export async function startUpgraded(recorded) {
   const world = await startWorld({}, await openUpgraded(recorded), recorded.now);
-  await indexEarlierBookers(world.services.database);
-  await sortOutEarlierCustomers(world.services.database);
+  await finishUpgrade(world.services);
   const users = {};
   for (const email of Object.keys(recorded.replies)) users[email] = await world.signInAgain(email);
   return { world, users, recorded };
@@ -27,10 +25,12 @@ function asOf(then, now) {
 
 // Signing in and the waiting jobs change these.
 const PASSING = ['sign_in_codes', 'attempts', 'deletion_requests'];
-// The ledger holds what these did.
+// Other columns hold what these did.
 const DROPPED = [
   'bookings.is_outside_hours',
   'bookings.settlement',
+  'centres.close_time',
+  'centres.open_time',
   'customers.person_id',
   'match_players.is_paid',
   'matches.kick_off_price_cents',

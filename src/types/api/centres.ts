@@ -33,8 +33,8 @@ export const Centre = z.object({
   timezone: text,
   country: text.nullable().describe('The ISO 3166 code of the country in which it reads phone numbers'),
   currency: text,
-  openTime: text.describe('Of the week’s first open day'),
-  closeTime: text.describe('Of the week’s first open day'),
+  openTime: text.describe('Of the week’s first open day, or 00:00 if there is none'),
+  closeTime: text.describe('Of the week’s first open day, or 00:00 if there is none'),
   days: z
     .array(z.object({ openTime: clockText, closeTime: clockText }).nullable())
     .describe('Seven, from Monday. A closed day is null'),

@@ -43,6 +43,12 @@ const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.
 const lengthOf = ({ openTime, closeTime }: DayHours) =>
   (minutesOf(closeTime) - minutesOf(openTime) + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
 
+export const everyDay = ({ openTime, closeTime }: DayHours): Week =>
+  WEEKDAYS.map(() => ({ openTime, closeTime }));
+
+/** Where one pair of times must stand for a week. */
+export const firstHoursOf = (week: Week) => week.find(Boolean) ?? { openTime: '00:00', closeTime: '00:00' };
+
 export const isSameEveryDay = ([first, ...rest]: Week) =>
   rest.every((day) => day && day.openTime === first?.openTime && day.closeTime === first.closeTime);
 
