@@ -11,7 +11,7 @@ import { idsOf } from '../lists';
 import { found, invalidField } from '../refusal';
 import { addDays, timesOf } from '../time';
 
-export type SeriesRow = typeof series.$inferSelect;
+export type SeriesRow = Omit<typeof series.$inferSelect, 'notedForIds'>;
 type Rhythm = Pick<SeriesRow, 'everyWeeks' | 'lastDate' | 'lastWeek'>;
 
 const selectSeries = (db: Db, id: string) => db.select().from(series).where(eq(series.id, id));
