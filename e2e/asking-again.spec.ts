@@ -45,15 +45,15 @@ test('the desk’s Cancel names the new time, and stops once the player has canc
   await desk.tap('Cancel booking');
   await desk.field('Reason').fill('Roof leak');
   await move(product, booking, { localStart: '20:00' });
-  await desk.tap('Cancel reservation');
+  await desk.tap('Yes, cancel booking');
   await expect(desk.text(/loses Pitch A on .*, 20:00/)).toBeVisible();
   await expect(desk.field('Reason')).toHaveValue('Roof leak');
   expect(await statusOf(product, booking)).toBe('confirmed');
 
   await player.post(`/bookings/${booking.id}/cancel`);
-  await desk.tap('Cancel reservation');
+  await desk.tap('Yes, cancel booking');
   await expect(alertOf(desk)).toHaveText('Its booker has already cancelled this booking.');
-  await expect(desk.button('Cancel reservation')).toBeDisabled();
+  await expect(desk.button('Yes, cancel booking')).toBeDisabled();
 });
 
 test('a player’s Cancel asks again after a move to tomorrow morning, and then goes through', async ({

@@ -40,7 +40,7 @@ test('check 2: a booked slot shows as taken, and reaches the open Centre tab by 
   const { centre, player } = await setUp(product);
   const [app, desk] = await Promise.all([openPhone(player), openPhone(await product.staffOf(centre))]);
   await desk.openDiary();
-  await expect(desk.text('0 reservations')).toBeVisible();
+  await expect(desk.text('0 bookings')).toBeVisible();
 
   await app.openSlot('18:00');
   await expect(app.text('18:00–19:00')).toBeVisible();

@@ -49,13 +49,13 @@ for (const [look, options] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
     await app.tap('Close');
     await app.tap('Discard');
 
-    const steps = { Move: 'Move booking', Edit: 'Save', 'Cancel booking': 'Cancel reservation' };
+    const steps = { Move: 'Move booking', Edit: 'Save', 'Cancel booking': 'Yes, cancel booking' };
     for (const [step, button] of Object.entries(steps)) {
       await entry(app, 'Pitch A', '16:30').click();
       if (step === 'Move') await see('diary-booking', app.button('Paid cash'));
       await app.tap(step);
       await see(`diary-${step.toLowerCase().replace(' ', '-')}`, app.button(button));
-      await app.tap(/^(Close|Keep reservation)$/);
+      await app.tap(/^(Close|Keep booking)$/);
     }
     await app.tap('Review regulars');
     await see('diary-ending', app.button(/^Extend: /));

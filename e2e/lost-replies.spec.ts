@@ -350,7 +350,7 @@ const WRITES = {
     await app.tap('Cancel booking');
     await app.field('Reason').fill('Roof leak');
     const times = async () => count((await user.get('/notifications')).items);
-    return { button: 'Cancel reservation', shows: app.text('0 reservations'), times };
+    return { button: 'Yes, cancel booking', shows: app.text('0 bookings'), times };
   },
 
   async 'block a slot'(scene) {

@@ -90,7 +90,7 @@ test('staff block, unblock, cancel before blocking, and review a clash', async (
   await desk.tap(new RegExp(`^${player.displayName}.*22:00`));
   await desk.tap('Cancel booking');
   await desk.field('Reason').fill('We close earlier');
-  await desk.tap('Cancel reservation');
+  await desk.tap('Yes, cancel booking');
   await expect(desk.heading('No clashes')).toBeVisible();
 
   const app = await openPhone(player);

@@ -63,7 +63,7 @@ for (const [name, size] of Object.entries({ 'at a desk': DESK_SIZE, 'on a phone'
     await app.tap(/^Called-off team.*€80.00 ?Cash$/);
     await app.tap('Cancel booking');
     await app.field('Reason').fill('Not enough players');
-    await app.tap('Cancel reservation');
+    await app.tap('Yes, cancel booking');
     await expect(app.text('To refund: €80.00 on 1 booking.')).toBeVisible();
     await expectFigures(app, 'Cash: €110.50');
     await app.tap('Review refunds');

@@ -18,8 +18,7 @@ import { CancelBookingDialog } from './CancelBookingDialog';
 import { CreateMatchDialog } from './CreateMatchDialog';
 
 function StatusNotice({ booking: { status, cancelReason } }: { booking: Booking }) {
-  if (status === 'confirmed')
-    return <Notice tone="good" message="Confirmed. The centre has your reservation." />;
+  if (status === 'confirmed') return <Notice tone="good" message="Confirmed. The centre has your booking." />;
   const messages = {
     cancelled_by_user: 'This booking was cancelled.',
     cancelled_by_centre: `Cancelled by the centre: ${cancelReason ?? 'no reason kept'}`,

@@ -17,7 +17,7 @@ import type { ReservationDay } from '../../types/api/desk';
 import type { TabParams } from '../../types/app/routes';
 import { isDate } from '../../types/rules/dates';
 import { formatShortMoney } from '../../types/rules/money';
-import { plural } from '../../types/wording/phrases';
+import { formatFullDate, plural } from '../../types/wording/phrases';
 import { Arrivals } from './Arrivals';
 import { DayChooser } from './DayChooser';
 import { Diary } from './diary/Diary';
@@ -25,7 +25,7 @@ import { EndingSeriesNotice } from './EndingSeries';
 import { NewBookingSheet } from './sheets/NewBookingSheet';
 import { Takings } from './takings/Takings';
 import { ToRefundNotice } from './takings/ToRefundNotice';
-import { dotted, formatFullDate } from './wording';
+import { dotted } from './wording';
 
 const VIEWS = [
   { value: 'diary', label: 'Diary' },
@@ -37,7 +37,7 @@ const summaryOf = ({ date, hours, items, totals }: ReservationDay) =>
   dotted(
     formatFullDate(date),
     !hours && 'Closed',
-    plural(items.length, 'reservation'),
+    plural(items.length, 'booking'),
     ...totals.map(
       ({ unpaidCents, currency }) => unpaidCents > 0 && `${formatShortMoney(unpaidCents, currency)} unpaid`,
     ),

@@ -26,7 +26,7 @@ function RemoveButton({ centreId, member }: { centreId: string; member: StaffMem
         title={`Remove ${member.displayName}?`}
         message={
           member.hasSignedIn
-            ? 'They lose access to this centre’s reservations at once, and keep their player account.'
+            ? 'They lose access to this centre’s bookings at once, and keep their player account.'
             : 'Their address is forgotten. If they sign in later, it is as a player.'
         }
         confirmLabel="Remove from staff"

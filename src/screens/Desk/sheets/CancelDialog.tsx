@@ -87,11 +87,11 @@ export function CancelDialog({ reservation: opened }: { reservation: Reservation
   const holders = following ? data?.holders : undefined;
   return (
     <ReasonDialog
-      title="Cancel this reservation?"
+      title="Cancel this booking?"
       message={`${lossOf(reservation)}${following ? restOf(reservation, holders) : ''}.`}
       hint={following ? hintForSeries(reservation, holders) : hintFor(reservation)}
-      confirmLabel={following ? 'Cancel this and following' : 'Cancel reservation'}
-      closeLabel={reservation.isChangeable ? 'Keep reservation' : 'Close'}
+      confirmLabel={following ? 'Cancel this and following' : 'Yes, cancel booking'}
+      closeLabel={reservation.isChangeable ? 'Keep booking' : 'Close'}
       isDestructive
       isDisabled={!reservation.isChangeable}
       onConfirm={(reason) => askAgain(cancelBooking(id, { reason, following, shown, shownPaid }))}
