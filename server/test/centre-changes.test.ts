@@ -78,6 +78,8 @@ test('a centre’s country is that of its time zone, until staff choose one', as
     'it\u200e': 'IT',
     ' France ': 'FR',
     'U.K.': 'GB',
+    UK: 'GB',
+    'United States': 'US',
     espana: 'ES',
     Deutschland: 'DE',
   };
@@ -85,6 +87,11 @@ test('a centre’s country is that of its time zone, until staff choose one', as
     assert.equal(await countryAfter({ country: typed }), country, typed);
   for (const country of ['XX', 'AQ', 'Atlantis', '33', 'constructor'])
     assert.ok((await admin.call('PATCH', at, { country })).body.fields.country, country);
+  for (const [country, advice] of Object.entries({
+    USA: /United States or US/,
+    England: /United Kingdom or GB/,
+  }))
+    assert.match((await admin.call('PATCH', at, { country })).body.fields.country, advice);
 
   assert.equal(await countryAfter({ timezone: 'Europe/Paris' }), 'DE');
   assert.equal((await admin.get(at)).country, 'DE');

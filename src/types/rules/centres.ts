@@ -1,6 +1,7 @@
 import { CURRENCY_PROBLEM, optional, readCurrency, withoutInvisibles, type Reader } from './readers';
 
-export const COUNTRY_PROBLEM = 'Enter a country or its two-letter code, like France or FR.';
+export const COUNTRY_PROBLEM =
+  'Enter the country’s full name or its two-letter code, like United States or US, United Kingdom or GB.';
 
 /** Checks the form alone: only the server knows which countries exist. */
 export const readCountry = optional<string>((typed) => {
