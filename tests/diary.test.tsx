@@ -10,7 +10,7 @@ test('a press books the slot under the finger, and the booking is then settled',
   await app.tab('Centre');
   await app.chooseDay(7 + 3);
   const date = (await centre.schedule()).dates[3];
-  await app.see(new RegExp(`^${formatDate(date)} .*0 reservations`));
+  await app.see(new RegExp(`^${formatDate(date)} .*0 bookings`));
 
   const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
   const free = await app.find('button', 'Pitch A, 09:00–23:00, free');

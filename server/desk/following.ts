@@ -10,7 +10,7 @@ import { holderName, joinHolder } from '../customers/holders';
 import { only, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { bookings } from '../db/schema';
-import { groupsOf, idsOf } from '../lists';
+import { groupsOf, idsOf, soonestFirst } from '../lists';
 import type { Services } from '../services';
 import { timesOf } from '../time';
 
@@ -69,10 +69,14 @@ export const takingPriceOf = (first: HeldBooking, following: HeldBooking[]) => [
 export const passesPriceInMove = ({ ownTerms }: HeldBooking) =>
   ownTerms.includes('price') && ownTerms.includes('time');
 
+export const nameBooking = (timezone: string, { id, pitchId, startAt, endAt }: HeldBooking) => ({
+  id,
+  pitchId,
+  ...timesOf(timezone, startAt, endAt),
+});
+
 export const nameKept = (timezone: string, kept: HeldBooking[]) =>
-  kept
-    .map(({ id, pitchId, startAt, endAt }) => ({ id, pitchId, ...timesOf(timezone, startAt, endAt) }))
-    .sort((a, b) => a.startAt.localeCompare(b.startAt));
+  soonestFirst(kept).map((one) => nameBooking(timezone, one));
 
 async function readHolderNames(db: Db, held: HeldBooking[]) {
   const rows = await db

@@ -8,9 +8,10 @@ import { isChangeable } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
 import type { CentreRow } from '../centres/centres';
 import type { Db } from '../db/database';
+import { soonestFirst } from '../lists';
 import { found, Refusal } from '../refusal';
 import type { Services } from '../services';
-import { goesWith, MOVED_TERMS, nameKept, readFollowing, sortOut } from './following';
+import { goesWith, MOVED_TERMS, nameBooking, readFollowing, sortOut } from './following';
 import { deskSpan, spanAt, type When } from './hours';
 import { minutesOf, priceMove } from './move-prices';
 import { requireBookable } from './plan';
@@ -77,12 +78,10 @@ export async function previewMove(
     pitchIds: plan.rule?.pitchIds ?? [to.pitchId],
     clashes: plan.clashes,
     prices: plan.prices.map(({ booking, priceCents }) => ({ ...booking, priceCents })),
-    keptPrices: nameKept(venue.centre.timezone, plan.keptPrices).map((named) => {
-      const { priceCents, currency } = found(
-        plan.keptPrices.find((one) => one.id === named.id),
-        'booking',
-      );
-      return { ...named, priceCents, currency };
-    }),
+    keptPrices: soonestFirst(plan.keptPrices).map((one) => ({
+      ...nameBooking(venue.centre.timezone, one),
+      priceCents: one.priceCents,
+      currency: one.currency,
+    })),
   };
 }

@@ -72,13 +72,6 @@ const selectOfBooking = statement<{ bookingId: string }>('select_entries_of_book
 export const readEntriesOf = (db: Db, bookingId: string) => selectOfBooking(db, { bookingId });
 export type EntryRow = Awaited<ReturnType<typeof readEntriesOf>>[number];
 
-/** It was no mistake, and mends none. */
-export const stands = (entry: Pick<EntryRow, 'undoesId' | 'isUndone'>) =>
-  entry.undoesId === null && !entry.isUndone;
-
-export const lastPaymentOf = (entries: EntryRow[]) =>
-  entries.findLast((entry) => stands(entry) && entry.amountCents > 0);
-
 export const oppositeOf = (entry: EntryRow): NewLine => ({
   ...entry,
   amountCents: -entry.amountCents,

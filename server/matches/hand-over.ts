@@ -60,11 +60,13 @@ export function changeOrganiser(
 
 /** The players' money goes to the new organiser, who in turn owes the old one what came out of their own pocket. */
 async function creditOutlay(w: Write, match: MatchRow) {
+  const [fronted, ticked] = [organisersOutlayOf(match), Math.max(0, -heldOf(match))];
+  if (fronted === 0 && ticked === 0) return;
   await w.tx
     .update(matchPlayers)
     .set({
-      frontedCents: sql`${matchPlayers.frontedCents} + ${organisersOutlayOf(match)}`,
-      tickedCents: sql`${matchPlayers.tickedCents} + ${Math.max(0, -heldOf(match))}`,
+      frontedCents: sql`${matchPlayers.frontedCents} + ${fronted}`,
+      tickedCents: sql`${matchPlayers.tickedCents} + ${ticked}`,
     })
     .where(and(eq(matchPlayers.matchId, match.id), eq(matchPlayers.userId, match.organiserId)));
 }

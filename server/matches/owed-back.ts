@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { OwedBack } from '../../src/types/api/owed';
 import type { Me } from '../../src/types/api/users';
 import { sumOf } from '../../src/types/rules/money';
-import { OWED_BACK_DAYS } from '../../src/types/rules/till';
+import { bookersRefundOf, OWED_BACK_DAYS } from '../../src/types/rules/till';
 import { selectBookings, type BookingRow } from '../bookings/view';
 import { statement } from '../db/database';
 import { bookings, matches, matchPlayers } from '../db/schema';
@@ -77,7 +77,7 @@ export async function listOwedBack({ database: { db }, now }: Services, user: Me
   ]);
   return [
     ...toRefund.map((row) => ({
-      ...itemOf(row, 'from_centre', -row.dueCents - (row.toPlayersCents ?? 0)),
+      ...itemOf(row, 'from_centre', bookersRefundOf(row.dueCents, row.toPlayersCents)),
       bookingId: row.id,
     })),
     ...withMoney.flatMap((match) => itemsOfMatch(match, user)),

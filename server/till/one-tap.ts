@@ -1,9 +1,9 @@
 // The one-tap states of a booking, each in terms of entries and marks.
 import type { SettlementState } from '../../src/types/rules/desk';
-import { BOOKING_MARKS, type BookingMark } from '../../src/types/rules/till';
+import { BOOKING_MARKS, lastPaymentOf, type BookingMark } from '../../src/types/rules/till';
 import { adjustBooking, hasMark } from '../bookings/change';
 import { readAdjustmentsOf } from '../ledger/adjustments';
-import { lastPaymentOf, readEntriesOf } from '../ledger/entries';
+import { readEntriesOf } from '../ledger/entries';
 import { Refusal } from '../refusal';
 import type { AtTill } from './at-till';
 import { remake, takePayment, undo } from './payments';

@@ -4,12 +4,11 @@ import type { Reservation } from '../../src/types/api/desk';
 import type { Entry } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
 import { formatMoney, sumOf } from '../../src/types/rules/money';
-import { METHOD_NAMES } from '../../src/types/rules/till';
-import { formatDate, formatHours } from '../../src/types/wording/phrases';
+import { METHOD_NAMES, stands } from '../../src/types/rules/till';
+import { formatFullDate, formatHours } from '../../src/types/wording/phrases';
 import { readCentre } from '../centres/centres';
 import type { Db } from '../db/database';
 import { readReservation } from '../desk/reservations';
-import { stands } from '../ledger/entries';
 import { momentOf } from '../time';
 import { readNamedEntries } from './booking-ledger';
 import { toEntry } from './entry-view';
@@ -20,8 +19,6 @@ table { width: 100%; border-collapse: collapse; margin-top: 1em; border-top: 1px
 th, td { padding: .3em 0; vertical-align: top } th { text-align: left; font-weight: normal } td { text-align: right; white-space: nowrap; padding-left: 1em }`;
 
 type Line = [label: string, cents: number];
-
-const withYear = (date: string) => `${formatDate(date)} ${date.slice(0, 4)}`;
 
 const paragraph = (...lines: (string | null)[]) => `<p>${escape(lines.filter(Boolean).join('\n'))}</p>`;
 
@@ -42,7 +39,7 @@ function chargeLines({ status, priceCents, paidCents, dueCents }: Reservation): 
 }
 
 const entryLine = ({ kind, method, localDate, localTime, amountCents }: Entry): Line => [
-  `${kind === 'refund' ? 'Refund' : 'Payment'}, ${METHOD_NAMES[method].toLowerCase()}, ${withYear(localDate)}, ${localTime}`,
+  `${kind === 'refund' ? 'Refund' : 'Payment'}, ${METHOD_NAMES[method].toLowerCase()}, ${formatFullDate(localDate)}, ${localTime}`,
   amountCents,
 ];
 
@@ -73,10 +70,10 @@ export async function receiptOf(db: Db, now: Date, staff: Me, id: string) {
 ${paragraph(centre.addressText, centre.phone)}
 ${paragraph(centre.businessDetails)}
 <h2>Receipt</h2>
-${paragraph(booking.customer.name, `${booking.pitchName}, ${withYear(booking.localDate)}, ${formatHours(booking)}`)}
+${paragraph(booking.customer.name, `${booking.pitchName}, ${formatFullDate(booking.localDate)}, ${formatHours(booking)}`)}
 ${table(chargeLines(booking), currency)}
 ${table(entries.map(entryLine), currency)}
 ${table(totalLines(booking, entries), currency)}
-${paragraph(`Booking ${id}`, `Printed ${withYear(printed.localDate)}, ${printed.localTime}`)}
+${paragraph(`Booking ${id}`, `Printed ${formatFullDate(printed.localDate)}, ${printed.localTime}`)}
 </main></body></html>`;
 }

@@ -1,4 +1,5 @@
 import type { Times } from '../types/api/common';
+import { MINUTE_MS } from '../types/rules/dates';
 import type { Level } from '../types/rules/limits';
 import { plural } from '../types/wording/phrases';
 
@@ -18,12 +19,14 @@ export const overlap = (a: Times, b: Times) =>
   Date.parse(a.startAt) < Date.parse(b.endAt) && Date.parse(b.startAt) < Date.parse(a.endAt);
 
 export const formatDuration = ({ startAt, endAt }: Times) =>
-  `${(Date.parse(endAt) - Date.parse(startAt)) / 60_000} minutes`;
+  `${(Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS} minutes`;
+
+export const formatHour = (hour: number) => `${String(hour % 24).padStart(2, '0')}:00`;
 
 export const formatDistance = (kilometres: number) => `${kilometres.toFixed(kilometres < 10 ? 1 : 0)} km`;
 
 export function formatAge(instant: string, now: number) {
-  const minutes = Math.floor((now - Date.parse(instant)) / 60_000);
+  const minutes = Math.floor((now - Date.parse(instant)) / MINUTE_MS);
   if (minutes < 1) return 'Just now';
   if (minutes < 60) return `${minutes} min ago`;
   const hours = Math.floor(minutes / 60);

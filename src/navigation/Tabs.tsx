@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFirstFrame } from '../components/primitives/firstFrame';
 import { Icon, type IconName } from '../components/primitives/Icon';
 import { useColors } from '../components/theme';
 import { useMe, worksAtDesk } from '../hooks/account/useMe';
@@ -25,7 +26,7 @@ export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   const isStaff = worksAtDesk(useMe());
   // Find is drawn behind Home once that is up, so that it opens at once. It reads nothing until it is in view.
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
   useEffect(() => {
     if (isStaff) preloadDesk();
   }, [isStaff]);

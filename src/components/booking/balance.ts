@@ -1,6 +1,7 @@
 // How a booking stands with the centre, in a player's words.
 import type { Booking } from '../../types/api/bookings';
 import { formatMoney } from '../../types/rules/money';
+import { bookersRefundOf } from '../../types/rules/till';
 
 /** A copy from release 0.3 does not say what was paid, and neither does a match to a visitor. */
 export type Balance = Pick<Booking, 'priceCents' | 'currency'> &
@@ -14,14 +15,15 @@ export interface Standing {
 }
 
 export function standingOf(balance: Balance): Standing {
-  const { priceCents, currency, paidCents, dueCents, toPlayersCents = 0, isCancelled } = balance;
+  const { priceCents, currency, paidCents, dueCents, toPlayersCents, isCancelled } = balance;
   const standing = (kind: Standing['kind'], cents: number) => ({
     kind,
     amount: formatMoney(cents, currency),
   });
   if (paidCents === undefined || dueCents === undefined) return standing('unknown', priceCents);
-  if (dueCents < 0 && toPlayersCents === -dueCents) return standing('toPlayers', toPlayersCents);
-  if (dueCents < 0) return standing('toRefund', -dueCents - toPlayersCents);
+  const ownRefund = bookersRefundOf(dueCents, toPlayersCents);
+  if (dueCents < 0)
+    return ownRefund === 0 ? standing('toPlayers', -dueCents) : standing('toRefund', ownRefund);
   if (dueCents > 0) return standing(dueCents < priceCents ? 'partPaid' : 'unpaid', dueCents);
   if (!isCancelled && paidCents < priceCents) return standing('waived', priceCents - paidCents);
   if (paidCents === 0) return standing('nothingDue', 0);

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useIsOffline } from '../../contexts/network/connectivity';
-import { useRefresh } from '../../hooks/api/useServer';
+import { itemsOf, useRefresh } from '../../hooks/api/useServer';
 import { column, space, useColors } from '../theme';
 import { Button } from './Button';
 import { useBottomInset } from './Screen';
 import { Scroller } from './Scroller';
+import { Loaded, type Readable } from './states';
 
 export function usePullToRefresh() {
   const colors = useColors();
@@ -95,6 +96,18 @@ interface ListProps<Item> {
 }
 
 /** The body of a screen whose list can be long. With `pages`, it loads more as the end comes near. */
+/** Waits for the first of a query's pages, and lists them all. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  ...list
+}: Omit<ListProps<Item>, 'items' | 'pages'> & { query: Pages & Readable<{ pages: { items: Item[] }[] }> }) {
+  return (
+    <Loaded query={query}>
+      {({ pages }) => <List items={pages.flatMap(itemsOf)} pages={query} {...list} />}
+    </Loaded>
+  );
+}
+
 export function List<Item extends { id: string }>({
   items,
   renderItem,

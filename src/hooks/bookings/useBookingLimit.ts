@@ -1,4 +1,4 @@
-import { MAX_FUTURE_BOOKINGS } from '../../types/rules/limits';
+import { problemAtBookingLimit } from '../../types/rules/limits';
 import { useNow } from '../ui/useNow';
 import { useMyBookings } from './useBookings';
 
@@ -9,7 +9,5 @@ export function useBookingLimit() {
     ({ countsTowardLimit, hasStarted, startAt }) =>
       countsTowardLimit && !hasStarted && Date.parse(startAt) > now,
   );
-  return ahead && ahead.length >= MAX_FUTURE_BOOKINGS
-    ? `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`
-    : undefined;
+  return problemAtBookingLimit(ahead?.length ?? 0);
 }

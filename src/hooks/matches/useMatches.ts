@@ -15,6 +15,7 @@ import type {
 } from '../../types/api/matches';
 import type { ShownMatchJson } from '../../types/api/shown';
 import type { Hint } from '../../types/protocol/live';
+import { HOUR_MS } from '../../types/rules/dates';
 import { WAITING_CUTOFF_HOURS } from '../../types/rules/matches';
 import { useMe } from '../account/useMe';
 import { api, path, type Change } from '../api/client';
@@ -41,6 +42,8 @@ export const isMember = ({ viewer }: Match) => viewer === 'organiser' || viewer 
 
 /** Players can still come and go. */
 export const isAhead = ({ status, hasStarted }: Match) => !hasStarted && status !== 'cancelled';
+
+export const hasPlace = (match: Match) => isMember(match) && isAhead(match);
 
 export const isWaiting = ({ waitingPosition }: Match) => Boolean(waitingPosition);
 
@@ -99,7 +102,7 @@ export const usePastMatches = () =>
 
 const waitingMoments = (match: Match) =>
   isWaiting(match) && match.fillsFromWaitingList
-    ? [Date.parse(match.startAt) - WAITING_CUTOFF_HOURS * 3_600_000]
+    ? [Date.parse(match.startAt) - WAITING_CUTOFF_HOURS * HOUR_MS]
     : [];
 
 const MATCH_LISTS = [myMatchesKey, foundKey, invitingKey, waitingKey, pastKey];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { levelName } from '../../components/format';
+import { formatHour, levelName } from '../../components/format';
 import { Button } from '../../components/primitives/Button';
 import { Content } from '../../components/primitives/Content';
 import { DateStrip } from '../../components/primitives/DateStrip';
@@ -27,12 +27,10 @@ import { formatAvailability, SavedTimes } from './SavedTimes';
 const HOURS = { firstStart: 6, lastStart: 23, lastEnd: 30 };
 const EVENING = { from: 18, until: 22 };
 
-const clockOf = (hour: number) => `${String(hour % 24).padStart(2, '0')}:00`;
-
 const hourOptions = (first: number, last: number): Option[] =>
   Array.from({ length: last - first + 1 }, (_, step) => ({
     value: String(first + step),
-    label: clockOf(first + step),
+    label: formatHour(first + step),
   }));
 
 interface Props {
@@ -52,7 +50,12 @@ function CanPlay({ saved: { items, dates }, centres, searchedDate }: Props) {
   const { run, isBusy, failure } = useAction([localDate, from, until, centreIds.join(), items.length]);
 
   async function save() {
-    const saved = await add({ localDate, localStart: clockOf(from), localEnd: clockOf(until), centreIds });
+    const saved = await add({
+      localDate,
+      localStart: formatHour(from),
+      localEnd: formatHour(until),
+      centreIds,
+    });
     showToast(`Saved: ${formatAvailability(saved)}`);
   }
 

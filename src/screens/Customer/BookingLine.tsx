@@ -5,10 +5,10 @@ import { Hint, Text } from '../../components/primitives/Text';
 import { useScreenDialog } from '../../hooks/ui/useDialog';
 import type { CustomerLine } from '../../types/api/till';
 import { formatMoney } from '../../types/rules/money';
-import { formatHours, plural } from '../../types/wording/phrases';
+import { formatFullDate, formatHours, plural } from '../../types/wording/phrases';
 import { ReservationSheet } from '../Desk/sheets/ReservationSheet';
 import { statesOf } from '../Desk/states';
-import { dotted, formatFullDate, rhythmOf } from '../Desk/wording';
+import { dotted, rhythmOf } from '../Desk/wording';
 
 function wordingOf({ reservation, count, noShows, firstDate, lastDate, ...sums }: CustomerLine) {
   const { series, currency, pitchName } = reservation;

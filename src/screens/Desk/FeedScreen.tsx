@@ -1,10 +1,9 @@
 import { lookUp } from '../../components/format';
-import { List } from '../../components/primitives/Content';
+import { PagedList } from '../../components/primitives/Content';
 import { Card, Stack } from '../../components/primitives/layout';
 import { Screen } from '../../components/primitives/Screen';
-import { EmptyState, Loaded } from '../../components/primitives/states';
+import { EmptyState } from '../../components/primitives/states';
 import { Hint, Text } from '../../components/primitives/Text';
-import { itemsOf } from '../../hooks/api/useServer';
 import { useFeed } from '../../hooks/desk/useReservations';
 import type { FeedItem } from '../../types/api/desk';
 import type { ScreenProps } from '../../types/app/routes';
@@ -41,17 +40,12 @@ export function FeedScreen({ route }: ScreenProps<'DeskFeed'>) {
   const feed = useFeed(route.params.centreId);
   return (
     <Screen title="Activity" subtitle="New and cancelled bookings, latest first">
-      <Loaded query={feed}>
-        {({ pages }) => (
-          <List
-            items={pages.flatMap(itemsOf)}
-            pages={feed}
-            firstItems={5}
-            renderItem={(item) => <FeedCard item={item} />}
-            empty={<EmptyState title="Nothing yet" message="Each booking and cancellation will show here." />}
-          />
-        )}
-      </Loaded>
+      <PagedList
+        query={feed}
+        firstItems={5}
+        renderItem={(item) => <FeedCard item={item} />}
+        empty={<EmptyState title="Nothing yet" message="Each booking and cancellation will show here." />}
+      />
     </Screen>
   );
 }

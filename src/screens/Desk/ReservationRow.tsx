@@ -7,10 +7,10 @@ import { space, TARGET } from '../../components/theme';
 import { useScreenDialog } from '../../hooks/ui/useDialog';
 import type { Reservation } from '../../types/api/desk';
 import { formatMoney } from '../../types/rules/money';
-import { formatHours } from '../../types/wording/phrases';
+import { formatFullDate, formatHours } from '../../types/wording/phrases';
 import { ReservationSheet } from './sheets/ReservationSheet';
 import { statesOf, UNPAID } from './states';
-import { clashOf, dotted, formatFullDate, noShowsOf } from './wording';
+import { clashOf, dotted, noShowsOf } from './wording';
 
 interface Props {
   reservation: Reservation;

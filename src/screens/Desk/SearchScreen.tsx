@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { List } from '../../components/primitives/Content';
+import { PagedList } from '../../components/primitives/Content';
 import { Field } from '../../components/primitives/Field';
 import { Card, Stack } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
-import { EmptyState, Loaded } from '../../components/primitives/states';
+import { EmptyState } from '../../components/primitives/states';
 import { column, space } from '../../components/theme';
-import { itemsOf } from '../../hooks/api/useServer';
 import { useFoundReservations } from '../../hooks/desk/useReservations';
 import { useAfterPause } from '../../hooks/ui/useAfterPause';
 import type { ScreenProps } from '../../types/app/routes';
@@ -17,25 +16,20 @@ import { ReservationRow } from './ReservationRow';
 function Results({ centreId, q }: { centreId: string; q: string }) {
   const found = useFoundReservations(centreId, q);
   return (
-    <Loaded query={found}>
-      {({ pages }) => (
-        <List
-          items={pages.flatMap(itemsOf)}
-          pages={found}
-          header={
-            pages[0]?.isPartial ? (
-              <Notice message="Many customers match. Type more to see them all." />
-            ) : undefined
-          }
-          renderItem={(reservation) => (
-            <Card>
-              <ReservationRow reservation={reservation} hasDate />
-            </Card>
-          )}
-          empty={<EmptyState title="No bookings found" message="Try the start of a name, phone or email." />}
-        />
+    <PagedList
+      query={found}
+      header={
+        found.data?.pages[0]?.isPartial ? (
+          <Notice message="Many customers match. Type more to see them all." />
+        ) : undefined
+      }
+      renderItem={(reservation) => (
+        <Card>
+          <ReservationRow reservation={reservation} hasDate />
+        </Card>
       )}
-    </Loaded>
+      empty={<EmptyState title="No bookings found" message="Try the start of a name, phone or email." />}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import type { Customer, Reservation } from '../../types/api/desk';
 import type { Amount } from '../../types/api/till';
 import { formatMoney, sumsByCurrency } from '../../types/rules/money';
 import { METHOD_NAMES, type PaymentMethod } from '../../types/rules/till';
-import { formatDate, plural } from '../../types/wording/phrases';
+import { plural } from '../../types/wording/phrases';
 
 const CLASHES = {
   outside_hours: 'Outside opening hours',
@@ -33,8 +33,5 @@ export const formatLength = (minutes: number) =>
   [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
     .filter(Boolean)
     .join(' ');
-
-/** The desk looks a year ahead and any way back, so its dates need their year. */
-export const formatFullDate = (date: string) => `${formatDate(date)} ${date.slice(0, 4)}`;
 
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

@@ -2,7 +2,7 @@ import { Button } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Footer } from '../../components/primitives/Screen';
-import { isAhead, isMember } from '../../hooks/matches/useMatches';
+import { hasPlace, isAhead, isMember } from '../../hooks/matches/useMatches';
 import { useOpenTab } from '../../hooks/ui/useAppNavigation';
 import { useDialog } from '../../hooks/ui/useDialog';
 import type { Match } from '../../types/api/matches';
@@ -57,7 +57,7 @@ export function MatchFooter({ match, shareCode, onNextWeek }: Props) {
       </Footer>
     );
   const warning = warningOf(match);
-  const hasMore = match.isOwnBooking || (isMember(match) && isAhead(match));
+  const hasMore = match.isOwnBooking || hasPlace(match);
   return (
     <Footer>
       {warning && <Notice tone="warning" message={warning} />}

@@ -10,6 +10,7 @@ import { EmptyState, Loaded } from '../../components/primitives/states';
 import { Heading } from '../../components/primitives/Text';
 import { PushOffer } from '../../components/push/PushOffer';
 import {
+  hasPlace,
   isAhead,
   isMember,
   isWaiting,
@@ -49,8 +50,8 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
       : openDialog(<SameAgainSheet match={match} />);
   const nextWeek = nextWeekActionOf(match);
   const isOrganiser = match.viewer === 'organiser';
-  const hasPlace = isMember(match) && isAhead(match);
-  const hasTakenMoneyAhead = hasPlace && isOrganiser && totalOf(match, ({ paidCents }) => paidCents) > 0;
+  const hasTakenMoneyAhead =
+    hasPlace(match) && isOrganiser && totalOf(match, ({ paidCents }) => paidCents) > 0;
   return (
     <>
       <Content>
@@ -80,8 +81,8 @@ function MatchDetail({ match, shareCode }: { match: Match; shareCode?: string })
           <PlayerList match={match} />
         )}
         <BelowTheFold>
-          {hasPlace && isOrganiser && <SearchCard match={match} />}
-          {hasPlace && <YourPlace match={match} />}
+          {hasPlace(match) && isOrganiser && <SearchCard match={match} />}
+          {hasPlace(match) && <YourPlace match={match} />}
           {needsNoLink(match) && isAhead(match) && <PushOffer />}
           <PreloadSheets />
         </BelowTheFold>

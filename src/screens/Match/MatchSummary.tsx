@@ -6,7 +6,7 @@ import { Card, Row, Stack, Tap } from '../../components/primitives/layout';
 import { Pill } from '../../components/primitives/Notice';
 import { Hint, Text } from '../../components/primitives/Text';
 import { TARGET } from '../../components/theme';
-import { isAhead, isMember } from '../../hooks/matches/useMatches';
+import { hasPlace, isAhead } from '../../hooks/matches/useMatches';
 import { useDialog } from '../../hooks/ui/useDialog';
 import type { Match } from '../../types/api/matches';
 import { formatMoney } from '../../types/rules/money';
@@ -61,7 +61,7 @@ export function MatchSummary({ match }: { match: Match }) {
       <Stack gap="xs">
         <Venue match={match} />
         <Row wraps gap="s">
-          {isAhead(match) && isMember(match) && (
+          {hasPlace(match) && (
             <Pill tone="good" label={match.viewer === 'organiser' ? 'Your match' : 'You are in'} />
           )}
           <Pill label={levelName(match.level)} />

@@ -6,7 +6,7 @@ import { useDrawnCount } from '../../components/primitives/firstFrame';
 import { Card } from '../../components/primitives/layout';
 import { Heading } from '../../components/primitives/Text';
 import { shownOfPlayer, useShownMatch } from '../../hooks/api/useShown';
-import { isAhead, isMember, useMatchWrites } from '../../hooks/matches/useMatches';
+import { hasPlace, isAhead, useMatchWrites } from '../../hooks/matches/useMatches';
 import { useDialog } from '../../hooks/ui/useDialog';
 import type { Match, MatchPlayer } from '../../types/api/matches';
 import { formatMoney } from '../../types/rules/money';
@@ -47,7 +47,7 @@ export function PlayerList({ match }: { match: Match }) {
   const isAllDrawn = drawn === Infinity;
   // Held by the list and not by the row, so that a player who leaves meanwhile can still be kept out.
   const openDialog = useDialog();
-  const canInvite = isMember(match) && isAhead(match);
+  const canInvite = hasPlace(match);
   const canRemove = canInvite && match.viewer === 'organiser';
   return (
     <Card>

@@ -3,75 +3,68 @@ import { StyleSheet } from 'react-native';
 import { RemoveMessageButton } from '../../components/chat/RemoveMessageButton';
 import { formatAge } from '../../components/format';
 import { ActionButton } from '../../components/primitives/ActionButton';
-import { List } from '../../components/primitives/Content';
+import { PagedList } from '../../components/primitives/Content';
 import { Stack } from '../../components/primitives/layout';
 import { Notice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { Segments } from '../../components/primitives/Segments';
-import { EmptyState, Loaded } from '../../components/primitives/states';
+import { EmptyState } from '../../components/primitives/states';
 import { Hint, Text } from '../../components/primitives/Text';
 import { column, space } from '../../components/theme';
-import { itemsOf } from '../../hooks/api/useServer';
 import { useModerationWrites, useComplaints, useSuspensions } from '../../hooks/people/useModeration';
 import { useNow } from '../../hooks/ui/useNow';
+import { DAY_MS } from '../../types/rules/dates';
 import { plural } from '../../types/wording/phrases';
 import { AccountCard } from './AccountCard';
 import { FindAccount } from './FindAccount';
 
 const daysUntil = (instant: string, now: number) =>
-  Math.max(1, Math.round((Date.parse(instant) - now) / 86_400_000));
+  Math.max(1, Math.round((Date.parse(instant) - now) / DAY_MS));
 
 function OpenComplaints() {
   const query = useComplaints();
   const { dismiss } = useModerationWrites();
   const now = useNow();
   return (
-    <Loaded query={query}>
-      {({ pages }) => (
-        <List
-          items={pages.flatMap(itemsOf)}
-          pages={query}
-          firstItems={3}
-          renderItem={({ id, account, reason, quote, messageId, reporterName, createdAt, keptUntil }) => (
-            <AccountCard
-              account={account}
-              action={
-                <ActionButton
-                  preset="secondary"
-                  isSmall
-                  label="Dismiss"
-                  fullLabel={`Dismiss the report about ${account.displayName}`}
-                  action={() => dismiss(id)}
-                />
-              }
-            >
-              <Stack>
-                <Text>{reason}</Text>
-                <Hint>
-                  Reported by {reporterName} · {formatAge(createdAt, now)}
-                </Hint>
-              </Stack>
-              {quote && <Notice icon="chat" message={quote} />}
-              {messageId && (
-                <RemoveMessageButton
-                  messageId={messageId}
-                  preset="danger"
-                  isCompact
-                  fullLabel={`Remove message: ${account.displayName}`}
-                />
-              )}
-              {quote && messageId === null && <Hint>The chat no longer shows this message.</Hint>}
-              {keptUntil && (
-                <Hint>{`The account was deleted. This report is erased in ${plural(daysUntil(keptUntil, now), 'day')}.`}</Hint>
-              )}
-            </AccountCard>
-          )}
-          empty={
-            <EmptyState title="No open reports" message="When a player reports another, it waits here." />
+    <PagedList
+      query={query}
+      firstItems={3}
+      renderItem={({ id, account, reason, quote, messageId, reporterName, createdAt, keptUntil }) => (
+        <AccountCard
+          account={account}
+          action={
+            <ActionButton
+              preset="secondary"
+              isSmall
+              label="Dismiss"
+              fullLabel={`Dismiss the report about ${account.displayName}`}
+              action={() => dismiss(id)}
+            />
           }
-        />
+        >
+          <Stack>
+            <Text>{reason}</Text>
+            <Hint>
+              Reported by {reporterName} · {formatAge(createdAt, now)}
+            </Hint>
+          </Stack>
+          {quote && <Notice icon="chat" message={quote} />}
+          {messageId && (
+            <RemoveMessageButton
+              messageId={messageId}
+              preset="danger"
+              isCompact
+              fullLabel={`Remove message: ${account.displayName}`}
+            />
+          )}
+          {quote && messageId === null && <Hint>The chat no longer shows this message.</Hint>}
+          {keptUntil && (
+            <Hint>{`The account was deleted. This report is erased in ${plural(daysUntil(keptUntil, now), 'day')}.`}</Hint>
+          )}
+        </AccountCard>
       )}
-    </Loaded>
+      empty={<EmptyState title="No open reports" message="When a player reports another, it waits here." />}
+    />
   );
 }
 
@@ -79,28 +72,23 @@ function Suspensions() {
   const query = useSuspensions();
   const now = useNow();
   return (
-    <Loaded query={query}>
-      {({ pages }) => (
-        <List
-          items={pages.flatMap(itemsOf)}
-          pages={query}
-          renderItem={({ id, account, reason, createdAt }) => (
-            <AccountCard account={{ ...account, suspensionId: id }}>
-              <Stack>
-                <Text>{reason ?? 'The account was deleted. Its address stays suspended.'}</Text>
-                <Hint>{formatAge(createdAt, now)}</Hint>
-              </Stack>
-            </AccountCard>
-          )}
-          empty={
-            <EmptyState
-              title="Nobody is suspended"
-              message="Suspend an account from a report, or by its email."
-            />
-          }
-        />
+    <PagedList
+      query={query}
+      renderItem={({ id, account, reason, createdAt }) => (
+        <AccountCard account={{ ...account, suspensionId: id }}>
+          <Stack>
+            <Text>{reason ?? 'The account was deleted. Its address stays suspended.'}</Text>
+            <Hint>{formatAge(createdAt, now)}</Hint>
+          </Stack>
+        </AccountCard>
       )}
-    </Loaded>
+      empty={
+        <EmptyState
+          title="Nobody is suspended"
+          message="Suspend an account from a report, or by its email."
+        />
+      }
+    />
   );
 }
 

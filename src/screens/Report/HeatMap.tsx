@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatHour } from '../../components/format';
 import { Card } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { useColors, type ColorName, type Colors } from '../../components/theme';
 import type { HeatCell } from '../../types/api/report';
 import { weekdayName, WEEKDAYS } from '../../types/rules/hours';
 import { percentSold } from './usage';
-
-const clockOf = (hour: number) => `${String(hour % 24).padStart(2, '0')}:00`;
 
 /** The steps leave out the middle tones, on which neither ink can be read. */
 function shadeOf(percent: number, colors: Colors): { fill: string; ink: ColorName } {
@@ -63,11 +62,11 @@ export const HeatMap = memo(function HeatMap({ cells }: { cells: HeatCell[] }) {
         </View>
         {hours.map((hour) => (
           <View key={hour} role="row" style={styles.row}>
-            <Header of="row" label={clockOf(hour)} />
+            <Header of="row" label={formatHour(hour)} />
             {WEEKDAYS.map((weekday) => (
               <Cell
                 key={weekday}
-                when={`${weekdayName(weekday)}${hour < 24 ? '' : ' night'} ${clockOf(hour)}`}
+                when={`${weekdayName(weekday)}${hour < 24 ? '' : ' night'} ${formatHour(hour)}`}
                 cell={cells.find((cell) => cell.weekday === weekday && cell.hour === hour)}
               />
             ))}

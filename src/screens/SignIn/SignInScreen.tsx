@@ -4,6 +4,7 @@ import { Notice } from '../../components/primitives/Notice';
 import { Screen } from '../../components/primitives/Screen';
 import { useSession } from '../../contexts/session/session';
 import { useLinkPreview } from '../../hooks/matches/useLinkPreview';
+import { MINUTE_MS } from '../../types/rules/dates';
 import { CODE_LIFETIME_MINUTES } from '../../types/rules/limits';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -16,7 +17,7 @@ export function SignInScreen() {
   const [openedAt] = useState(Date.now);
   const [lastEmail, setLastEmail] = useState('');
   if (codeRequest && codeRequest.email !== lastEmail) setLastEmail(codeRequest.email);
-  const isCodeAlive = codeRequest && openedAt - codeRequest.sentAt < CODE_LIFETIME_MINUTES * 60_000;
+  const isCodeAlive = codeRequest && openedAt - codeRequest.sentAt < CODE_LIFETIME_MINUTES * MINUTE_MS;
   const isLinkDead = error?.code === 'not_found';
 
   return (

@@ -1,7 +1,9 @@
 // Sums on the calendar, which need no time zone. A date is `YYYY-MM-DD`.
 import type { Reader } from './readers';
 
-const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const addDays = (date: string, days: number) =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);

@@ -46,3 +46,9 @@ export const MESSAGES_PER_MINUTE = 30;
 export const ERASED_MESSAGE = 'Message removed';
 export const THREAD_DAYS_AFTER_MATCH = 7;
 export const MAX_UNREAD_COUNT = 99;
+
+/** Why someone who holds that many upcoming bookings can book no more, if so. */
+export const problemAtBookingLimit = (count: number) =>
+  count >= MAX_FUTURE_BOOKINGS
+    ? `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`
+    : undefined;

@@ -51,6 +51,22 @@ export function vatIn(cents: number, currency: string, percent: number | null) {
   return cents < 0 ? 0 - vat : vat;
 }
 
+interface Line {
+  amountCents: number;
+  undoesId: number | string | null;
+  isUndone: boolean;
+}
+
+/** An entry that was no mistake, and mends none. */
+export const stands = ({ undoesId, isUndone }: Line) => undoesId === null && !isUndone;
+
+export const lastPaymentOf = <Entry extends Line>(entries: Entry[]) =>
+  entries.findLast((entry) => stands(entry) && entry.amountCents > 0);
+
+/** The booker's part of what the centre is to refund. The rest is the other players'. */
+export const bookersRefundOf = (dueCents: number, toPlayersCents?: number | null) =>
+  -dueCents - (toPlayersCents ?? 0);
+
 /** Deals an amount out over bookings in their order, each up to what is due on it. */
 export function spreadOver<Due extends { dueCents: number }>(bookings: Due[], cents: number) {
   let left = cents;

@@ -19,6 +19,9 @@ export function formatDate(date: string) {
   return `${weekday} ${day} ${month}`;
 }
 
+/** The desk looks a year ahead and any way back, so its dates need their year. */
+export const formatFullDate = (date: string) => `${formatDate(date)} ${date.slice(0, 4)}`;
+
 export const formatHours = ({ localStart, localEnd }: Pick<Times, 'localStart' | 'localEnd'>) =>
   `${localStart}–${localEnd}`;
 export const formatKickOff = ({ localDate, localStart }: Pick<Times, 'localDate' | 'localStart'>) =>

@@ -1,7 +1,8 @@
-import { memo, useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Animated, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/primitives/Button';
 import { usePullToRefresh } from '../../../components/primitives/Content';
+import { useIsFirstFrame } from '../../../components/primitives/firstFrame';
 import { Text } from '../../../components/primitives/Text';
 import { space, TARGET, useColors } from '../../../components/theme';
 import { useIsOffline } from '../../../contexts/network/connectivity';
@@ -67,7 +68,7 @@ export const Diary = memo(function Diary({ centre, day }: { centre: Centre; day:
   const down = useRef<ScrollView>(null);
   // A browser ignores `contentOffset`.
   useLayoutEffect(() => down.current?.scrollTo({ ...offset, animated: false }), [offset]);
-  const isWhole = useDeferredValue(true, false);
+  const isWhole = !useIsFirstFrame();
   const top = Math.min(opensAt, length - minutesInView);
   const isDrawn = ({ from, to }: Stretch) => isWhole || (to > top && from < top + minutesInView);
 

@@ -2,10 +2,10 @@
 import type { Pitch } from '../../../types/api/centres';
 import type { Mark, Reservation, ReservationDay } from '../../../types/api/desk';
 import type { Blackout, Closure } from '../../../types/api/schedule';
+import { MINUTE_MS } from '../../../types/rules/dates';
 import { DESK_STEP_MINUTES } from '../../../types/rules/desk';
 import { coversPitch } from '../../../types/rules/hours';
 
-const MINUTE_MS = 60_000;
 /** How far the diary grows with the phone's text size. */
 export const MAX_TEXT_SCALE = 1.5;
 

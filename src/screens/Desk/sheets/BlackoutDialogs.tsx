@@ -4,6 +4,7 @@ import { useDeskWrites } from '../../../hooks/desk/useReservations';
 import { useFinishDialog } from '../../../hooks/ui/useDialog';
 import { useForm } from '../../../hooks/ui/useForm';
 import type { Blackout } from '../../../types/api/schedule';
+import { MINUTE_MS } from '../../../types/rules/dates';
 import { readReason } from '../../../types/rules/readers';
 import { formatKickOff } from '../../../types/wording/phrases';
 import type { Space } from '../diary/lanes';
@@ -18,7 +19,7 @@ export function BlackOutDialog({ space, pitchName }: { space: Space; pitchName: 
     { reason: readReason, minutes: readNumber },
     { reason: '', minutes: String(space.minutes) },
     ({ reason, minutes }) => {
-      const endAt = new Date(Date.parse(startAt) + minutes * 60_000).toISOString();
+      const endAt = new Date(Date.parse(startAt) + minutes * MINUTE_MS).toISOString();
       return finish(blackOut(pitchId, { startAt, endAt, reason }));
     },
   );

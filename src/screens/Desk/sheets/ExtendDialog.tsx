@@ -9,8 +9,7 @@ import type { List } from '../../../types/api/common';
 import type { Reservation } from '../../../types/api/desk';
 import { addDays, readDate } from '../../../types/rules/dates';
 import { aYearAfter } from '../../../types/rules/desk';
-import { plural } from '../../../types/wording/phrases';
-import { formatFullDate } from '../wording';
+import { formatFullDate, plural } from '../../../types/wording/phrases';
 import { ClashingDates, useRefusedClashes } from './ClashingDates';
 import { announceBooked, USUAL_WEEKS } from './useNewBooking';
 

@@ -81,8 +81,6 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
   const finish = useFinishDialog(announceMoved);
   // The form's length asks for a quote, whose price comes back round to the form.
   const [proposedCents, propose] = useState(priceCents);
-  // So do the clashes, since only those that are shown may be skipped.
-  const [hasClashes, noteClashes] = useState(false);
   const form = useForm(
     { ...READERS, priceCents: priceReader(currency) },
     {
@@ -101,7 +99,8 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
             ...to,
             localDate: calendarDateOf(centre, to.localDate, to.localStart),
             ...pricingOf(reservation, to.following, to.priceCents, 'priceCents' in changes),
-            skipClashes: to.skipClashes && hasClashes,
+            // Only those that are shown may be skipped.
+            skipClashes: to.skipClashes && clashes.length > 0,
             // What is paid is shown live.
             shown: { ...shownOf(reservation), paidCents: undefined },
           }),
@@ -126,12 +125,11 @@ export function MoveDialog({ reservation: opened }: { reservation: Reservation }
       ? { ...start, ...pricing, pitchId: typed('pitchId'), minutes: Number(typed('minutes')) }
       : undefined,
   );
-  if (hasClashes !== clashes.length > 0) noteClashes(!hasClashes);
   const skip = asTick(form.field('skipClashes'));
   const isOwnPlaceFree = !clashes.some(
     (one) => one.localDate === start?.localDate && one.pitchId === typed('pitchId'),
   );
-  const isHeldUp = hasClashes && !(isOwnPlaceFree && skip.isOn);
+  const isHeldUp = clashes.length > 0 && !(isOwnPlaceFree && skip.isOn);
   const holders = useFollowingBookings(reservation, following.isOn).data?.holdersInMove;
   const told = describeUntold(reservation, following.isOn ? holders : undefined) || 'Everyone in it is told.';
   const options = pitches

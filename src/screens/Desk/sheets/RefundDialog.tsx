@@ -6,8 +6,9 @@ import { useFinishDialog } from '../../../hooks/ui/useDialog';
 import type { Reservation } from '../../../types/api/desk';
 import type { NewEntry } from '../../../types/api/till';
 import { formatMoney, sumOf } from '../../../types/rules/money';
+import { lastPaymentOf } from '../../../types/rules/till';
 import { EntryFields, useEntryForm } from './money/entryForm';
-import { describeMethods, lastPaymentOf, nameBooking } from './money/ledger';
+import { describeMethods, nameBooking } from './money/ledger';
 
 /** It follows the booking, so that what a colleague has just refunded is not proposed again. */
 export function RefundDialog({ reservation: tapped }: { reservation: Reservation }) {

@@ -7,7 +7,8 @@ import { useAfterPause } from '../../../hooks/ui/useAfterPause';
 import type { Suggestion } from '../../../types/api/customers';
 import { readSearch } from '../../../types/rules/desk';
 import { readPhone } from '../../../types/rules/readers';
-import { dotted, formatFullDate, noShowsOf } from '../wording';
+import { formatFullDate } from '../../../types/wording/phrases';
+import { dotted, noShowsOf } from '../wording';
 import { valueOf } from './fields';
 
 interface Props {

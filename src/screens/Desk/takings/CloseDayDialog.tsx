@@ -8,9 +8,9 @@ import { useForm } from '../../../hooks/ui/useForm';
 import type { Centre } from '../../../types/api/centres';
 import type { Takings } from '../../../types/api/till';
 import { priceReader } from '../../../types/rules/readers';
+import { formatFullDate } from '../../../types/wording/phrases';
 import { priceAsTyped } from '../../ManageCentre/wording';
 import { FieldRow, valueOf } from '../sheets/fields';
-import { formatFullDate } from '../wording';
 import { Difference } from './Difference';
 
 /** It follows the day's cash, which a colleague may add to while the till is being counted. */

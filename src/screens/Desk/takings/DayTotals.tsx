@@ -6,9 +6,8 @@ import { Hint } from '../../../components/primitives/Text';
 import type { Centre } from '../../../types/api/centres';
 import type { Totals } from '../../../types/api/desk';
 import type { Takings } from '../../../types/api/till';
-import { formatDate } from '../../../types/wording/phrases';
+import { formatDate, formatFullDate } from '../../../types/wording/phrases';
 import { BookedCard, CollectedCard } from '../../Report/Summary';
-import { formatFullDate } from '../wording';
 import { CloseDayDialog } from './CloseDayDialog';
 import { ClosedDay } from './ClosedDay';
 

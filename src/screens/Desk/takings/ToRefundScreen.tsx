@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { List } from '../../../components/primitives/Content';
+import { PagedList } from '../../../components/primitives/Content';
 import { DialogButton } from '../../../components/primitives/DialogButton';
 import { Card, Row } from '../../../components/primitives/layout';
 import { Screen } from '../../../components/primitives/Screen';
-import { EmptyState, Loaded } from '../../../components/primitives/states';
-import { itemsOf } from '../../../hooks/api/useServer';
+import { EmptyState } from '../../../components/primitives/states';
 import { useToRefund } from '../../../hooks/money/useTakings';
 import type { Reservation } from '../../../types/api/desk';
 import type { ScreenProps } from '../../../types/app/routes';
@@ -45,17 +44,12 @@ export function ToRefundScreen({ route }: ScreenProps<'ToRefund'>) {
   const toRefund = useToRefund(route.params.centreId);
   return (
     <Screen title="To refund" subtitle="Paid, then cancelled or made cheaper">
-      <Loaded query={toRefund}>
-        {({ pages }) => (
-          <List
-            items={pages.flatMap(itemsOf)}
-            pages={toRefund}
-            firstItems={5}
-            renderItem={(reservation) => <RefundCard reservation={reservation} />}
-            empty={<EmptyState title="Nothing to refund" message="The centre owes no customer any money." />}
-          />
-        )}
-      </Loaded>
+      <PagedList
+        query={toRefund}
+        firstItems={5}
+        renderItem={(reservation) => <RefundCard reservation={reservation} />}
+        empty={<EmptyState title="Nothing to refund" message="The centre owes no customer any money." />}
+      />
     </Screen>
   );
 }

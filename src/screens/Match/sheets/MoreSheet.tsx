@@ -9,7 +9,7 @@ import { Text } from '../../../components/primitives/Text';
 import { space } from '../../../components/theme';
 import { useIsOffline } from '../../../contexts/network/connectivity';
 import { copyLink } from '../../../hooks/device/shareLink';
-import { isAhead, isMember } from '../../../hooks/matches/useMatches';
+import { hasPlace } from '../../../hooks/matches/useMatches';
 import { useAppNavigation } from '../../../hooks/ui/useAppNavigation';
 import { useFinishDialog } from '../../../hooks/ui/useDialog';
 import type { Match } from '../../../types/api/matches';
@@ -57,17 +57,18 @@ interface Props {
 export function MoreSheet({ match, openDialog }: Props) {
   const navigation = useAppNavigation();
   const { id, bookingId, shareUrl, viewer } = match;
-  const hasPlace = isMember(match) && isAhead(match);
-  const organises = hasPlace && viewer === 'organiser';
+  const organises = hasPlace(match) && viewer === 'organiser';
   const asking = (dialog: ReactNode) => ({ writes: true, onChosen: () => openDialog(dialog) });
   return (
     <Sheet title="More" closeLabel="Close">
       <Stack>
-        {hasPlace && mainActionOf(match) !== 'share' && (
+        {hasPlace(match) && mainActionOf(match) !== 'share' && (
           <Choice icon="share" label="Share link" onChosen={() => shareMatch(match)} />
         )}
-        {hasPlace && shareUrl && <Choice icon="copy" label="Copy link" onChosen={() => copyLink(shareUrl)} />}
-        {hasPlace && (
+        {hasPlace(match) && shareUrl && (
+          <Choice icon="copy" label="Copy link" onChosen={() => copyLink(shareUrl)} />
+        )}
+        {hasPlace(match) && (
           <Choice
             icon="addToCalendar"
             label="Add to calendar"
@@ -103,11 +104,11 @@ export function MoreSheet({ match, openDialog }: Props) {
             />
           </>
         )}
-        {hasPlace && !organises && (
+        {hasPlace(match) && !organises && (
           <Choice icon="left" label="Leave match" isDestructive {...asking(<LeaveDialog match={match} />)} />
         )}
       </Stack>
-      {hasPlace && <OfflineReason />}
+      {hasPlace(match) && <OfflineReason />}
     </Sheet>
   );
 }

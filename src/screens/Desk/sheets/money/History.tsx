@@ -12,8 +12,9 @@ import type { Reservation } from '../../../../types/api/desk';
 import type { Adjustment, BookingLedger, Entry } from '../../../../types/api/till';
 import { formatMoney } from '../../../../types/rules/money';
 import type { AdjustmentKind } from '../../../../types/rules/till';
-import { dotted, formatFullDate, methodName } from '../../wording';
-import { canUndo, lastPaymentOf } from './ledger';
+import { lastPaymentOf, stands } from '../../../../types/rules/till';
+import { formatFullDate } from '../../../../types/wording/phrases';
+import { dotted, methodName } from '../../wording';
 
 type TapFor = ReturnType<typeof useTaps>['tapFor'];
 
@@ -59,13 +60,13 @@ function EntryLine({ entry, tapFor, children }: { entry: Entry; tapFor: TapFor; 
     <Stack role="listitem" gap="s">
       <Row gap="s">
         <Stack grows>
-          <Text preset="strong" color={canUndo(entry) ? 'text' : 'muted'}>
+          <Text preset="strong" color={stands(entry) ? 'text' : 'muted'}>
             {dotted(title, isUndone && 'Undone')}
           </Text>
           {payerName && <Text preset="caption">{`${amountCents > 0 ? 'From' : 'To'} ${payerName}`}</Text>}
           <Hint>{whenAndWho(entry)}</Hint>
         </Stack>
-        {canUndo(entry) && !isAsking && (
+        {stands(entry) && !isAsking && (
           <Button
             preset="quiet"
             isSmall
@@ -76,7 +77,7 @@ function EntryLine({ entry, tapFor, children }: { entry: Entry; tapFor: TapFor; 
           />
         )}
       </Row>
-      {canUndo(entry) && isAsking ? (
+      {stands(entry) && isAsking ? (
         <>
           <Notice
             tone="warning"

@@ -8,11 +8,6 @@ import { dotted, methodName } from '../../wording';
 export const nameBooking = (reservation: Reservation) =>
   dotted(reservation.customer.name, reservation.pitchName, formatKickOff(reservation));
 
-export const canUndo = ({ kind, isUndone }: Entry) => kind !== 'undo' && !isUndone;
-
-export const lastPaymentOf = (entries: Entry[]) =>
-  entries.filter((entry) => entry.kind === 'payment' && canUndo(entry)).at(-1);
-
 /** As in "cash", or "€30.00 cash, €50.00 card" where there were several. */
 export function describeMethods(entries: Entry[], currency: string) {
   const used = [...new Set(entries.map(({ method }) => method))]
