@@ -1,6 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
+import { TABLES_BY_WRITER, writesForbiddenTo } from './scripts/table-writers.js';
 
 const SOURCE = ['App.tsx', 'src/**/*.{ts,tsx}', 'server/**/*.ts', 'bench/**/*.ts'];
 
@@ -109,6 +110,12 @@ const rungs = SERVER_LADDER.map((folder, rung) =>
   ),
 );
 
+const tableWriters = ['**', ...Object.keys(TABLES_BY_WRITER)].map((folder) => ({
+  files: [`server/${folder}/**`],
+  ignores: ['server/db/rows.ts', 'server/upgrades/**', 'server/test/**'],
+  rules: { 'no-restricted-syntax': ['error', ...writesForbiddenTo(folder)] },
+}));
+
 export default defineConfig([
   globalIgnores(['dist', '.expo', '.data', 'test-results', 'ios', 'android']),
   expo,
@@ -129,6 +136,7 @@ export default defineConfig([
   ...layers,
   restrict(['server/**'], [ONLY_TYPES_OF_APP]),
   ...rungs,
+  ...tableWriters,
   // A schema and its type share a name.
   { files: ['src/types/api/*'], rules: { '@typescript-eslint/no-redeclare': 'off' } },
   // The compiler checks these, and does so faster.

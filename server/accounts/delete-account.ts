@@ -4,7 +4,7 @@ import { eraseCalendarFeed } from '../calendar/address';
 import { eraseChat } from '../chat/erase';
 import { eraseDeskDetails } from '../customers/departed';
 import { eraseFriendships } from '../friends/friendships';
-import { eraseInvites } from '../inviting/invites';
+import { eraseInvites } from '../invites/store';
 import { eraseGuestNames } from '../matches/membership';
 import { eraseComplaints } from '../moderation/complaints';
 import { eraseNotifications } from '../notifications/erase';

@@ -94,6 +94,9 @@ export const repriceBookings = <Booking extends Priced>(
     held.map((booking) => ({ booking, priceCents })),
   );
 
+export const noteBookings = ({ tx }: Write, noted: Changed[], note: string | null) =>
+  tx.update(bookings).set({ note }).where(isAmong(noted));
+
 export const hasMark = (booking: Pick<BookingRow, 'isNoShow' | 'isWaived'>, mark: BookingMark) =>
   mark === 'no_show' ? booking.isNoShow : booking.isWaived;
 

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
 import { only, type Db } from '../db/database';
 import { newSecret } from '../db/ids';
 import { matches, messages, tencentGroups } from '../db/schema';
@@ -57,7 +58,8 @@ async function applyRoster(services: Services, tencent: TencentSettings, matchId
   const { db } = services.database;
   const { channelId, mirroredSeq } = await reserveGroup(db, matchId, roster.closesAt);
   const group = groupAt(tencent, channelId);
-  await changeGroup(db, matchId, { members: null });
+  // The match may have been moved.
+  await changeGroup(db, matchId, { members: null, closesAt: roster.closesAt, status: 'open' });
   // First, so that trouble with one player's account cannot keep another in.
   if (roster.former.length > 0) await group.remove(roster.former);
 
@@ -120,6 +122,9 @@ export async function closeDueGroups(services: Services) {
   });
 }
 
+const isMoved = sql`closes_at <> (select end_at from matches where id = match_id)
+  + ${THREAD_DAYS_AFTER_MATCH} * interval '24 hours'`;
+
 /** Catches Tencent up on what happened while it was turned off. */
 export async function resumeTencent(services: Services) {
   if (!services.settings.tencent) return;
@@ -138,7 +143,7 @@ export async function resumeTencent(services: Services) {
         w.tx
           .select({ matchId: tencentGroups.matchId })
           .from(tencentGroups)
-          .where(sql`status = 'closing'`),
+          .where(sql`status = 'closing' or (status = 'open' and ${isMoved})`),
       );
     for (const group of behind) w.enqueue(syncGroup, group);
     await resumeAccountRemovals(w);

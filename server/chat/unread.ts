@@ -7,6 +7,7 @@ import { centres, matches, matchPlayers, unreadThreads } from '../db/schema';
 import { toUser } from '../live/hints';
 import { isThisMatch, joinedAndEndingAfter } from '../matches/view';
 import { retract } from '../notifications/notify';
+import { renameUnread } from '../notifications/store';
 import type { Services } from '../services';
 import { timesOf } from '../time';
 import type { Write } from '../writes/write';
@@ -97,12 +98,7 @@ const firstUnreadSender = sql`(
   where unread_threads.user_id = notifications.user_id and unread_threads.match_id = notifications.match_id)`;
 
 /** Each of these chat notifications then names who wrote its thread's first unread message, or goes. */
-async function renotify({ tx }: Write, which: SQL) {
-  const isAffected = sql`read_at is null and type = 'chat_message' and ${which}`;
-  await tx.execute(sql`delete from notifications where ${isAffected} and ${firstUnreadSender} is null`);
-  await tx.execute(sql`
-    update notifications set player_id = coalesce(${firstUnreadSender}, player_id) where ${isAffected}`);
-}
+const renotify = (w: Write, which: SQL) => renameUnread(w, 'chat_message', which, firstUnreadSender);
 
 /** After a block, which sends its own hints. */
 export const renotifyWithout = (w: Write, userIds: string[], hiddenIds: string[]) =>

@@ -1,6 +1,8 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { claimBookings } from '../bookings/holder';
 import type { Db } from '../db/database';
-import { bookings, customers } from '../db/schema';
+import { customers } from '../db/schema';
+import { idsOf } from '../lists';
 import { sendOnCommit, toStaffOf } from '../live/hints';
 
 /** Gives an account the bookings that a desk made for its address before it existed. Lock its mailbox first. */
@@ -13,12 +15,7 @@ export async function claimDeskBookings(tx: Db, userId: string, email: string) {
     .orderBy(customers.id)
     .for('update');
   if (own.length === 0) return;
-  const claimed = await tx
-    .update(bookings)
-    .set({ userId })
-    .from(customers)
-    .where(and(eq(customers.email, email), eq(bookings.customerId, customers.id), isNull(bookings.userId)))
-    .returning({ centreId: bookings.centreId });
+  const claimed = await claimBookings(tx, idsOf(own), userId);
   for (const id of new Set(claimed.map(({ centreId }) => centreId)))
     await sendOnCommit(tx, [{ to: toStaffOf(id), hints: [{ topic: 'desk', id }] }]);
 }

@@ -2,7 +2,7 @@
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { takeOutOfAccount } from '../bookings/change';
-import { eraseStaffText } from '../bookings/erase';
+import { eraseNotesOf, eraseStaffText } from '../bookings/erase';
 import { only, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { bookings, customers, users } from '../db/schema';
@@ -13,7 +13,7 @@ import { removeTerms } from '../search-index/terms';
 import type { Services } from '../services';
 import { runWrite, type Write } from '../writes/write';
 import type { CustomerRow } from './details';
-import { eraseCustomers, eraseNotesOf } from './erase';
+import { eraseCustomers } from './erase';
 import { lockCustomers, saveCustomers } from './rows';
 
 type BookingRow = typeof bookings.$inferSelect;

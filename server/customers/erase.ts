@@ -2,11 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 import type { Erasure } from '../../src/types/api/customers';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
-import { eraseStaffText } from '../bookings/erase';
+import { eraseNotesOf } from '../bookings/erase';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
 import { anyOf } from '../db/rows';
-import { bookings, customers, erasures, series } from '../db/schema';
+import { customers, erasures } from '../db/schema';
 import { idsOf } from '../lists';
 import { toStaffOf } from '../live/hints';
 import { found, notFound } from '../refusal';
@@ -14,22 +14,7 @@ import { hintDesk } from '../schedule/hints';
 import type { Write } from '../writes/write';
 import { NO_DETAILS, type CustomerRow } from './details';
 import { logErasure } from './erasure-log';
-import { selectLentNotes } from './lent-notes';
 import { lockReached, readReached, saveCustomers } from './rows';
-
-export async function eraseNotesOf(w: Write, customerIds: string[]) {
-  const lent = selectLentNotes(eq(sql`series.customer_id`, anyOf(customerIds)));
-  // Before the series' note goes, since that is how these are found.
-  await w.tx
-    .update(bookings)
-    .set({ note: null })
-    .where(sql`id = any(array(${lent}))`);
-  await w.tx
-    .update(series)
-    .set({ note: null })
-    .where(eq(sql`customer_id`, anyOf(customerIds)));
-  await eraseStaffText(w, eq(sql`bookings.customer_id`, anyOf(customerIds)));
-}
 
 /** Erases locked customers. Their bookings and entries stay, for the diary and the takings. */
 export async function eraseCustomers(w: Write, locked: CustomerRow[]) {

@@ -3,6 +3,7 @@ import type { CustomerRecord } from '../../src/types/api/customers';
 import type { Me } from '../../src/types/api/users';
 import { ERASED_CUSTOMER, MAX_NAMESAKES } from '../../src/types/rules/desk';
 import { requireStaffOf } from '../auth/roles';
+import { selectLentNotes } from '../bookings/lent-notes';
 import type { Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { customers } from '../db/schema';
@@ -10,7 +11,6 @@ import { keyOf } from '../folding';
 import { found } from '../refusal';
 import { namesOf } from './details';
 import { lastDateOfCustomer } from './holders';
-import { selectLentNotes } from './lent-notes';
 import { isReachedBy } from './rows';
 
 const countBookings = (condition: SQL) =>

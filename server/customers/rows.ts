@@ -3,8 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
 import { lockHeldBookings, type HeldBooking } from '../bookings/access';
 import { hintBookings } from '../bookings/hints';
+import { followMerges, giveBookings } from '../bookings/holder';
 import { statement, type Db } from '../db/database';
-import { anyOf } from '../db/rows';
+import { anyOf, updateOfRows } from '../db/rows';
 import { bookings, customers, series, users } from '../db/schema';
 import { idsOf } from '../lists';
 import { invalidField } from '../refusal';
@@ -37,13 +38,19 @@ export const readReached = async (db: Db, id: string) =>
       .where(isReachedBy([id]))
   )[0];
 
+const saving = updateOfRows(customers, [
+  'name',
+  'phone',
+  'email',
+  'otherNames',
+  'otherPhones',
+  'isToErase',
+  'mergedIntoId',
+]);
+
 /** Writes locked rows as they are given. */
 export async function saveCustomers(tx: Db, rows: CustomerRow[]) {
-  await tx.execute(sql`update customers set name = given.name, phone = given.phone, email = given.email,
-      other_names = "otherNames", other_phones = "otherPhones", is_to_erase = "isToErase", merged_into_id = "mergedIntoId"
-    from json_to_recordset(${JSON.stringify(rows)}::json) given (id text, name text, phone text, email text,
-      "otherNames" jsonb, "otherPhones" jsonb, "isToErase" boolean, "mergedIntoId" text)
-    where customers.id = given.id`);
+  await tx.execute(saving(rows));
   await replaceTerms(
     tx,
     rows.map((row) => ({ ...row, ownerId: row.id })),
@@ -53,17 +60,9 @@ export async function saveCustomers(tx: Db, rows: CustomerRow[]) {
 /** Saves the rows of merges, and turns whatever led to a merged row to the one that is kept. */
 export async function saveMerged(tx: Db, rows: CustomerRow[]) {
   await saveCustomers(tx, rows);
-  const isGone = eq(sql`gone.id`, anyOf(idsOf(rows.filter(({ mergedIntoId }) => mergedIntoId))));
-  const redirect = (table: string, column: string) =>
-    tx.execute(sql`update ${sql.raw(`${table} own set ${column}`)} = gone.merged_into_id
-      from customers gone where ${isGone} and own.${sql.raw(column)} = gone.id`);
-  await redirect('customers', 'merged_into_id');
-  await redirect('series', 'customer_id');
-  await redirect('bookings', 'customer_id');
-  // A stand-in who turns out to be the regular no longer sets that week apart.
-  await tx.execute(sql`update bookings set own_terms = array_remove(own_terms, 'customer') from series
-    where ${eq(sql`series.customer_id`, anyOf(idsOf(rows)))} and series.id = series_id
-      and bookings.customer_id = series.customer_id and 'customer' = any(own_terms)`);
+  await tx.execute(sql`update customers own set merged_into_id = gone.merged_into_id from customers gone
+    where gone.id = ${anyOf(idsOf(rows))} and gone.merged_into_id is not null and own.merged_into_id = gone.id`);
+  await followMerges(tx, idsOf(rows));
 }
 
 const selectAccount = statement<{ email: string }>('select_account_of_email')((db) =>
@@ -108,10 +107,7 @@ export async function followAccount(w: Write, held: HeldBooking[], userId: strin
   const [first] = moving;
   if (!first) return [];
   requireNoMatchLost(moving, userId, 'the email cannot change');
-  await w.tx
-    .update(bookings)
-    .set({ userId })
-    .where(eq(sql`id`, anyOf(idsOf(moving))));
+  await giveBookings(w.tx, moving, { userId });
   hintOccupancy(w, first.centreId);
   hintBookings(w, [...moving, ...moving.map((one) => ({ ...one, userId }))]);
   const standing = moving.filter(({ status }) => status === 'confirmed');

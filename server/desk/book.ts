@@ -2,6 +2,7 @@ import type { NewReservation } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
 import { draftBookings, placeBookings } from '../bookings/place';
+import { addSeries, weekOfDate, type SeriesRow } from '../bookings/series';
 import { readCentre, type CentreRow } from '../centres/centres';
 import { lockPitches, requirePayable } from '../centres/pitches';
 import { findOrAddCustomer, lockAddressee } from '../customers/find-or-add';
@@ -9,12 +10,10 @@ import type { Holder } from '../customers/rows';
 import { tellOfBooked } from '../customers/tell';
 import { together, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { series } from '../db/schema';
 import type { Write } from '../writes/write';
 import { deskSpan } from './hours';
 import { datesOfSeries, notFree, planBookings, type Plan } from './plan';
 import { readReservations } from './reservations';
-import { weekOfDate, type SeriesRow } from './series-terms';
 
 /** Reads the centre after locking, to see the hours and prices that hold. */
 export async function lockForBooking(tx: Db, centreId: string, pitchIds: string[]) {
@@ -100,6 +99,6 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
     currency: centre.currency,
     isLetGo: false,
   };
-  if (regular) await tx.insert(series).values(regular);
+  if (regular) await addSeries(tx, regular);
   return placePlanned(w, staff, centre, free, { ...terms, ...holder }, regular);
 }

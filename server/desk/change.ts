@@ -1,16 +1,15 @@
 // What staff change on a booking, besides its time.
-import { inArray } from 'drizzle-orm';
 import type { ChangedReservation, ReservationChanges } from '../../src/types/api/desk';
 import type { Me } from '../../src/types/api/users';
 import { readBookingAsStaff } from '../bookings/access';
-import { repriceBookings } from '../bookings/change';
+import { noteBookings, repriceBookings } from '../bookings/change';
 import { hintBookings } from '../bookings/hints';
+import { giveBookings } from '../bookings/holder';
+import { lockSeries, noteEdit, withOwnTerms } from '../bookings/series';
 import { changeOfCustomer, refuseChanges, requireAsShown } from '../bookings/shown';
 import { lockAddressee } from '../customers/find-or-add';
 import { accountOf, forgetUnusedCustomers, requireNoMatchLost } from '../customers/rows';
 import { tellOfBooked, tellOfReassigned } from '../customers/tell';
-import { bookings } from '../db/schema';
-import { idsOf } from '../lists';
 import { repriceMatches } from '../matches/follow-booking';
 import { invalidField } from '../refusal';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
@@ -18,7 +17,6 @@ import type { Write } from '../writes/write';
 import { editCustomer, lockCustomerOf } from './edit-customer';
 import { EDITED_TERMS, lockFollowing, nameKept, sortOut, takingPriceOf } from './following';
 import { readReservation } from './reservations';
-import { lockSeries, noteEdit, withOwnTerms } from './series-terms';
 
 export async function changeBooking(
   w: Write,
@@ -64,18 +62,8 @@ export async function changeBooking(
   if (holder) requireNoMatchLost(given, holder.userId, 'it cannot go to someone else');
   if (priceCents !== undefined)
     await repriceMatches(w, await repriceBookings(w, staff, takingPriceOf(first, following), priceCents));
-  if (note !== undefined)
-    await tx
-      .update(bookings)
-      .set({ note })
-      .where(inArray(bookings.id, idsOf(held)));
-  if (holder) {
-    const { customerId, userId } = holder;
-    await tx
-      .update(bookings)
-      .set({ customerId, userId })
-      .where(inArray(bookings.id, idsOf(given)));
-  }
+  if (note !== undefined) await noteBookings(w, held, note);
+  if (holder) await giveBookings(tx, given, holder);
   if (regular) await noteEdit(tx, regular, first, edit, isWithRest);
   if (holder) {
     await forgetUnusedCustomers(

@@ -4,6 +4,7 @@ import type { Move } from '../../src/types/api/desk';
 import type { MovePreview, MovePreviewRequest } from '../../src/types/api/move';
 import type { Caller } from '../auth/roles';
 import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
+import { placeByRule, readSeries, seriesAfter, type SeriesRow } from '../bookings/series';
 import { isChangeable } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
 import type { CentreRow } from '../centres/centres';
@@ -16,7 +17,6 @@ import { deskSpan, spanAt, type When } from './hours';
 import { minutesOf, priceMove } from './move-prices';
 import { requireBookable } from './plan';
 import { isThereAlready, sortByRoom, type Target } from './relocate';
-import { placeByRule, readSeries, seriesAfter, type SeriesRow } from './series-terms';
 
 interface Subject {
   centre: CentreRow;

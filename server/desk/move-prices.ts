@@ -4,12 +4,12 @@ import type { Move } from '../../src/types/api/desk';
 import { resizedPrice, type Priced } from '../../src/types/rules/moves';
 import type { HeldBooking } from '../bookings/access';
 import type { NewPrice } from '../bookings/change';
+import { placeByRule, type SeriesRow } from '../bookings/series';
 import type { CentreRow } from '../centres/centres';
 import { priceOfSpan } from '../schedule/prices';
 import { MINUTE_MS, type Span } from '../time';
 import { passesPriceInMove, takingPriceOf } from './following';
 import { spanAt, type When } from './hours';
-import { placeByRule, type SeriesRow } from './series-terms';
 
 export interface Venue {
   centre: CentreRow;

@@ -3,6 +3,14 @@ import type { MovedReservation } from '../../src/types/api/move';
 import type { Me } from '../../src/types/api/users';
 import { readBookingAsStaff, type HeldBooking } from '../bookings/access';
 import { repriceEach } from '../bookings/change';
+import {
+  changeSeries,
+  lockSeries,
+  markOwnTerms,
+  placeByRule,
+  readSeries,
+  type SeriesRow,
+} from '../bookings/series';
 import { requireAsShown } from '../bookings/shown';
 import { readCentre } from '../centres/centres';
 import { lockPitches } from '../centres/pitches';
@@ -14,14 +22,6 @@ import { planMove } from './move-plan';
 import { notFree } from './plan';
 import { relocateAndTell } from './relocate';
 import { readReservations } from './reservations';
-import {
-  changeSeries,
-  lockSeries,
-  markOwnTerms,
-  placeByRule,
-  readSeries,
-  type SeriesRow,
-} from './series-terms';
 
 /** The pitches that they leave too, or a blackout or closure there could cancel a booking that has just left. */
 async function lockForMove(tx: Db, staff: Me, id: string, to: Move) {

@@ -6,6 +6,7 @@ import type { Me } from '../../src/types/api/users';
 import { SERIES_WARNING_WEEKS } from '../../src/types/rules/desk';
 import { formatDate } from '../../src/types/wording/phrases';
 import { requireStaffOf, type Caller } from '../auth/roles';
+import { changeSeries, lockSeries, readSeries, weekOfDate, type SeriesRow } from '../bookings/series';
 import { isConfirmed } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
 import { lockAddressee } from '../customers/find-or-add';
@@ -20,7 +21,6 @@ import { freePartOf, lockForBooking, placePlanned } from './book';
 import { todayAt } from './hours';
 import { datesOfSeries, planBookings } from './plan';
 import { readReservations } from './reservations';
-import { changeSeries, lockSeries, readSeries, weekOfDate, type SeriesRow } from './series-terms';
 
 // So that a warning outlasts a holiday of whoever would act on it.
 const WARNED_DAYS_AFTER_END = 14;

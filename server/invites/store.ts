@@ -1,7 +1,9 @@
-// An open invite lets its receiver read a match, so it follows the roster. Sending and answering are in invites/.
-import { inArray, sql } from 'drizzle-orm';
+// An open invite lets its receiver read a match, so it follows the roster. Who may send and answer one is in inviting/.
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
-import { invites } from '../db/schema';
+import { statement, together, type Db } from '../db/database';
+import { anyOf } from '../db/rows';
+import { invites, pastInvites } from '../db/schema';
 import { toUser } from '../live/hints';
 import { retractAll } from '../notifications/notify';
 import type { Write } from '../writes/write';
@@ -15,6 +17,35 @@ export function hintInvites({ hint }: Write, changed: ChangedInvite[]) {
     hint([toUser(toUserId)], { topic: 'match', id: matchId });
   }
 }
+
+/** One that was accepted before is open again. */
+export const saveInvites = (tx: Db, sent: (typeof invites.$inferInsert)[]) =>
+  together(
+    tx
+      .insert(invites)
+      .values(sent)
+      .onConflictDoUpdate({ target: invites.id, set: { status: 'sent' } })
+      .execute(),
+    tx.insert(pastInvites).values(sent).onConflictDoNothing().execute(),
+  );
+
+export const markAccepted = statement<{ ids: string[] }>('accept_invites')((db) =>
+  db
+    .update(invites)
+    .set({ status: 'accepted' })
+    .where(eq(invites.id, anyOf(sql.placeholder('ids')))),
+);
+
+export const markDeclined = (tx: Db, matchId: string, toUserId: string) =>
+  tx
+    .update(invites)
+    .set({ status: 'declined' })
+    .where(and(eq(invites.matchId, matchId), eq(invites.toUserId, toUserId), eq(invites.status, 'sent')))
+    .returning();
+
+export const moveInvites = (tx: Db, matchIds: string[]) =>
+  tx.execute(sql`update invites set match_start_at = matches.start_at from matches
+    where matches.id = ${anyOf(matchIds)} and match_id = matches.id`);
 
 /** An invite's unread notification goes with it, as it would open nothing. */
 export async function endInvites(w: Write, ids: string[]) {
@@ -38,4 +69,9 @@ export async function endInvites(w: Write, ids: string[]) {
     })),
   );
   hintInvites(w, ended);
+}
+
+export async function eraseInvites({ tx }: Write, { id }: { id: string }) {
+  await tx.delete(invites).where(or(eq(invites.fromUserId, id), eq(invites.toUserId, id)));
+  await tx.delete(pastInvites).where(eq(pastInvites.toUserId, id));
 }

@@ -6,9 +6,9 @@ import { DAILY_LIMITS } from '../../src/types/rules/limits';
 import { spendDaily } from '../auth/allowances';
 import { only, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
-import { invites, matches, pastInvites } from '../db/schema';
+import { invites, matches } from '../db/schema';
 import { readFriendshipOf } from '../friends/friendships';
-import { endInvites, hintInvites } from '../invites/store';
+import { endInvites, hintInvites, markDeclined, saveInvites } from '../invites/store';
 import { requireMember } from '../matches/access';
 import { lockMatch } from '../matches/locks';
 import { joinMatch } from '../matches/membership';
@@ -43,12 +43,7 @@ async function writeInvites(w: Write, { id: fromUserId }: Me, match: MatchRow, w
   if (sent.length === 0) return sent;
   await spendDaily(w, `invites by ${fromUserId}`, DAILY_LIMITS.invites, 'invites', sent.length);
   await together(
-    w.tx
-      .insert(invites)
-      .values(sent)
-      .onConflictDoUpdate({ target: invites.id, set: { status: 'sent' } })
-      .execute(),
-    w.tx.insert(pastInvites).values(sent).onConflictDoNothing().execute(),
+    saveInvites(w.tx, sent),
     notify(
       w,
       sent.map(({ toUserId }) => toUserId),
@@ -135,11 +130,7 @@ export async function acceptInvite(w: Write, user: Me, id: string, guests: Guest
 export async function declineInvite(w: Write, user: Me, id: string) {
   const { match, invite } = await lockReceived(w.tx, user, id);
   if (invite.status === 'accepted') throw ended();
-  const declined = await w.tx
-    .update(invites)
-    .set({ status: 'declined' })
-    .where(and(eq(invites.matchId, match.id), eq(invites.toUserId, user.id), eq(invites.status, 'sent')))
-    .returning();
+  const declined = await markDeclined(w.tx, match.id, user.id);
   hintInvites(
     w,
     declined.map((invite) => ({ ...invite, organiserId: match.organiserId })),
@@ -164,9 +155,4 @@ export async function endInvitesOf(w: Write, userIds: string[], otherIds: string
     w,
     held.map(({ id }) => id),
   );
-}
-
-export async function eraseInvites({ tx }: Write, { id }: { id: string }) {
-  await tx.delete(invites).where(or(eq(invites.fromUserId, id), eq(invites.toUserId, id)));
-  await tx.delete(pastInvites).where(eq(pastInvites.toUserId, id));
 }

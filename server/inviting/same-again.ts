@@ -10,8 +10,8 @@ import { listUpcomingBookings } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
 import { lockPitch } from '../centres/pitches';
 import type { Db } from '../db/database';
-import { matches, users } from '../db/schema';
-import { insertMatch } from '../matches/create';
+import { users } from '../db/schema';
+import { insertMatch, joinRun } from '../matches/create';
 import { hintRun } from '../matches/hints';
 import { lockMatch } from '../matches/locks';
 import { mayOpen, presentMatch, readNextMatches } from '../matches/present';
@@ -138,10 +138,7 @@ export async function playAgain(w: Write, user: Me, id: string, request: AgainRe
       (await insertMatch(w, user, booking, pitch.capacity, { isPublic: false, level: match.level })),
   );
 
-  await tx
-    .update(matches)
-    .set({ runId: match.runId ?? next.runId ?? match.id })
-    .where(inArray(matches.id, [match.id, next.id]));
+  await joinRun(tx, match, next);
   if (next.organiserId === user.id) await inviteSquad(w, user, next, memberIdsOf(match));
   hintRun(w, match);
   return presentMatch(tx, w, user, await readMatch(tx, next.id));

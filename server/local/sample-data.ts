@@ -3,18 +3,17 @@ import type { Centre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { WEEKDAYS } from '../../src/types/rules/hours';
 import { LEVELS } from '../../src/types/rules/limits';
-import { accountColumns, toMe } from '../auth/callers';
+import { toMe } from '../auth/callers';
 import { setHours } from '../centre-changes/update-centre';
 import { setBands } from '../centres/bands';
 import { createCentre } from '../centres/centres';
 import { createPitch } from '../centres/pitches';
-import { only } from '../db/database';
-import { newId } from '../db/ids';
 import { centres, users } from '../db/schema';
 import { bookWithMatch } from '../matches/book-with-match';
 import { joinMatch } from '../matches/membership';
 import type { Services } from '../services';
 import { calendarOf, openingDay } from '../time';
+import { findOrAddAccount } from '../users/accounts';
 import { runWrite, type Write } from '../writes/write';
 import { addSampleWeek, lastWeekOf } from './sample-week';
 
@@ -64,22 +63,10 @@ const SAMPLE_CENTRES = [
   },
 ];
 
-async function addUser(
+const addUser = async (
   { tx, now, settings }: Write,
-  profile: Partial<typeof users.$inferInsert>,
-): Promise<Me> {
-  const rows = await tx
-    .insert(users)
-    .values({
-      ...profile,
-      id: newId(now()),
-      authId: newId(now()),
-      createdAt: now(),
-      notify: { email: false },
-    })
-    .returning(accountColumns);
-  return toMe(only(rows), settings);
-}
+  { email, ...profile }: Partial<typeof users.$inferInsert> & { email: string },
+) => toMe(await findOrAddAccount(tx, email, now(), { ...profile, notify: { email: false } }), settings);
 
 const addPlayer = (w: Write, number: number) =>
   addUser(w, {

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { NewMatch } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { PLACES_BY_FORMAT, type Level } from '../../src/types/rules/limits';
@@ -6,7 +6,7 @@ import { announcePlace } from '../availability/announce';
 import { lockBookingAs } from '../bookings/access';
 import { hintBooking } from '../bookings/hints';
 import type { BookingRow } from '../bookings/view';
-import { only, statement } from '../db/database';
+import { only, statement, type Db } from '../db/database';
 import { newId, newShareCode } from '../db/ids';
 import { matches, pitches } from '../db/schema';
 import { Refusal } from '../refusal';
@@ -15,7 +15,7 @@ import type { Write } from '../writes/write';
 import { writePlace } from './draft';
 import { hintMatch } from './hints';
 import { presentMatch } from './present';
-import { readMatch } from './view';
+import { readMatch, type MatchRow } from './view';
 
 const { placeholder } = sql;
 
@@ -115,3 +115,12 @@ export async function createMatch(w: Write, user: Me, bookingId: string, request
   }
   return presentMatch(w.tx, w, user, await readMatch(tx, matchId));
 }
+
+type InRun = Pick<MatchRow, 'id' | 'runId'>;
+
+/** Makes `next` the same game as `last`, a week on. */
+export const joinRun = (tx: Db, last: InRun, next: InRun) =>
+  tx
+    .update(matches)
+    .set({ runId: last.runId ?? next.runId ?? last.id })
+    .where(inArray(matches.id, [last.id, next.id]));

@@ -1,9 +1,8 @@
 // Changes to locked matches are worked out in memory and saved together, so one costs what thousands do in statements.
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { ONE_ROW, statement, together, type Db } from '../db/database';
-import { anyOf } from '../db/rows';
-import { invites, matchWaiters } from '../db/schema';
-import { endInvites } from '../invites/store';
+import { matchWaiters } from '../db/schema';
+import { endInvites, markAccepted } from '../invites/store';
 import { notifyAll, retractAll, type Like, type Notice } from '../notifications/notify';
 import type { Write } from '../writes/write';
 import type { Party, RosterEntry } from './people';
@@ -59,13 +58,6 @@ const deleteWaits = statement<{ waits: string }>('delete_waits')((db) =>
   ),
 );
 
-const acceptInvites = statement<{ ids: string[] }>('accept_invites')((db) =>
-  db
-    .update(invites)
-    .set({ status: 'accepted' })
-    .where(eq(invites.id, anyOf(sql.placeholder('ids')))),
-);
-
 /** Returns the match, whose organiser or count of places has changed. */
 export function keepHead(draft: Draft, match: MatchRow) {
   const { id, organiserId, capacity, occupied } = match;
@@ -90,7 +82,7 @@ export async function inDraft<Result>(w: Write, change: (draft: Draft) => Result
   await together(
     heads.size > 0 && writePlaces(tx, [...heads.values()], draft.places, w.now()),
     endedWaits.length > 0 && deleteWaits(tx, { waits: JSON.stringify(endedWaits) }),
-    acceptedInviteIds.length > 0 && acceptInvites(tx, { ids: acceptedInviteIds }),
+    acceptedInviteIds.length > 0 && markAccepted(tx, { ids: acceptedInviteIds }),
     retractAll(w, draft.retractions),
     notifyAll(w, draft.notices),
     endInvites(w, draft.endedInviteIds),

@@ -1,5 +1,5 @@
 // The statements behind notify.ts. Each is one, for any number of people and events.
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { NotificationType } from '../../src/types/api/notifications';
 import { NOTICES_PER_HOUR } from '../../src/types/rules/alerts';
 import { statement } from '../db/database';
@@ -127,4 +127,13 @@ const deleteUnreadLike = statement<{ rows: string }>('delete_unread_like')((db) 
 /** Takes back those that are unread or held. No push follows. */
 export async function retractAll(w: Write, likes: Like[]) {
   if (likes.length > 0) hintReaders(w, await deleteUnreadLike(w.tx, { rows: JSON.stringify(likes) }));
+}
+
+/** Makes these unread notifications name another player, and takes back those for which there is none. */
+export async function renameUnread({ tx }: Write, type: NotificationType, which: SQL, playerId: SQL) {
+  const isAffected = sql`read_at is null and type = ${sql.raw(`'${type}'`)} and ${which}`;
+  await tx.execute(sql`delete from notifications where ${isAffected} and ${playerId} is null`);
+  await tx.execute(
+    sql`update notifications set player_id = coalesce(${playerId}, player_id) where ${isAffected}`,
+  );
 }

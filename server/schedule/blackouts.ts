@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Centre, Pitch } from '../../src/types/api/centres';
 import type { Blackout } from '../../src/types/api/schedule';
 import type { Me } from '../../src/types/api/users';
@@ -94,4 +94,20 @@ export async function keepBlackoutsOnTheClock(
       .set({ startAt: new Date(start), endAt: new Date(end) })
       .where(eq(blackouts.id, id));
   }
+}
+
+/** A blackout's note that repeats the reason why one of these bookings was cancelled then refers to that reason. */
+export async function eraseRepeatedReasons(tx: Db, whichBookings: SQL) {
+  const repeatsReason = and(
+    eq(blackouts.centreId, bookings.centreId),
+    eq(blackouts.pitchId, bookings.pitchId),
+    gt(blackouts.endAt, bookings.startAt),
+    gt(bookings.endAt, blackouts.startAt),
+    eq(blackouts.reason, bookings.cancelReason),
+  );
+  await tx
+    .update(blackouts)
+    .set({ reason: null, bookingId: bookings.id })
+    .from(bookings)
+    .where(and(whichBookings, isNotNull(bookings.cancelReason), repeatsReason));
 }

@@ -6,6 +6,7 @@ import { newId } from '../db/ids';
 import { pendingStaff, smallPhotoUrl, users } from '../db/schema';
 import { ADMINS, toUser } from '../live/hints';
 import type { Services } from '../services';
+import { setStaffCentre } from '../users/accounts';
 import { storedAddress } from '../users/addresses';
 import { lockMailbox } from '../users/mailboxes';
 import { contactColumns } from '../users/names';
@@ -51,11 +52,7 @@ export async function assignStaff(w: Write, centreId: string, typedEmail: string
   // A first sign-in takes this lock too, so it either finds the pending row or has made its account.
   await lockMailbox(w.tx, typedEmail);
   const email = await storedAddress(w.tx, typedEmail);
-  const [account] = await w.tx
-    .update(users)
-    .set({ staffCentreId: centreId })
-    .where(eq(users.email, email))
-    .returning(memberColumns);
+  const [account] = await setStaffCentre(w.tx, eq(users.email, email), centreId).returning(memberColumns);
   const member = account ? { ...account, hasSignedIn: true } : await addPending(w, centreId, email);
   hintRole(w, member.userId);
   return member;
@@ -66,9 +63,6 @@ export async function removeStaff(w: Write, centreId: string, userId: string) {
   await w.tx
     .delete(pendingStaff)
     .where(and(eq(pendingStaff.id, userId), eq(pendingStaff.centreId, centreId)));
-  await w.tx
-    .update(users)
-    .set({ staffCentreId: null })
-    .where(and(eq(users.id, userId), eq(users.staffCentreId, centreId)));
+  await setStaffCentre(w.tx, and(eq(users.id, userId), eq(users.staffCentreId, centreId)), null);
   hintRole(w, userId);
 }

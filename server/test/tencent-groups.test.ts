@@ -146,6 +146,32 @@ test('a group is destroyed 7 days after its match, and its last messages are kep
   assert.ok(!(await existsAfter(8 * DAY_MS)));
 });
 
+test('a group closes by its match’s new time, also if it was moved while Tencent was turned off', async () => {
+  const [on, off] = [await setGroup(world, tencent), await setGroup(world, tencent)];
+  const move = ({ match }, localDate) =>
+    world.admin.post(`/bookings/${match.bookingId}/move`, {
+      pitchId: match.pitchId,
+      localDate,
+      localStart: '18:00',
+      minutes: 60,
+    });
+  async function standingAt(instant) {
+    world.setNow(instant);
+    await doChores(services, world.app.log);
+    await world.jobsDone();
+    return [on, off].map(({ channelId }) => tencent.groups.has(channelId));
+  }
+  await move(on, '2027-01-20');
+  await whileOff(() => move(off, '2027-01-11'));
+  await resumeTencent(services);
+  await world.jobsDone();
+
+  assert.deepEqual(await standingAt('2027-01-18T17:59:59Z'), [true, true]);
+  assert.deepEqual(await standingAt('2027-01-18T18:00:00Z'), [true, false]);
+  assert.deepEqual(await standingAt('2027-01-27T17:59:59Z'), [true, false]);
+  assert.deepEqual(await standingAt('2027-01-27T18:00:00Z'), [false, false]);
+});
+
 test('the settings go together, and only with them may the web app reach Tencent', async () => {
   assert.throws(
     () => readSettings({ ...tencent.settings, TENCENT_WEBHOOK_TOKEN: '' }),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Me, ProfileChanges } from '../../src/types/api/users';
 import { accountColumns, toMe } from '../auth/callers';
 import { suspended } from '../auth/roles';
@@ -85,3 +85,6 @@ export async function changeAccount(
   hint([toUser(user.id)], { topic: 'me' });
   return toMe(only(rows), settings);
 }
+
+export const setStaffCentre = (tx: Db, whose: SQL | undefined, staffCentreId: string | null) =>
+  tx.update(users).set({ staffCentreId }).where(whose);

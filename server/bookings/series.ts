@@ -3,13 +3,13 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Move } from '../../src/types/api/desk';
 import { daysBetween } from '../../src/types/rules/dates';
 import type { SeriesTerm } from '../../src/types/rules/desk';
-import type { HeldBooking } from '../bookings/access';
-import { isConfirmed } from '../bookings/view';
 import { only, type Db } from '../db/database';
 import { bookings, series } from '../db/schema';
 import { idsOf } from '../lists';
 import { found, invalidField } from '../refusal';
 import { addDays, timesOf } from '../time';
+import type { HeldBooking } from './access';
+import { isConfirmed } from './view';
 
 export type SeriesRow = Omit<typeof series.$inferSelect, 'notedForIds'>;
 type Rhythm = Pick<SeriesRow, 'everyWeeks' | 'lastDate' | 'lastWeek'>;
@@ -20,6 +20,8 @@ export const readSeries = async (db: Db, id: string) => found((await selectSerie
 /** Its lock comes after those of pitches, and before those of bookings. */
 export const lockSeries = async (tx: Db, id: string) =>
   found((await selectSeries(tx, id).for('no key update'))[0], 'series');
+
+export const addSeries = (tx: Db, row: SeriesRow) => tx.insert(series).values(row);
 
 export const changeSeries = (tx: Db, id: string, changes: Partial<SeriesRow>) =>
   tx.update(series).set(changes).where(eq(series.id, id));
