@@ -1,7 +1,12 @@
 import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
+import type { receipts } from './schema';
 
-const CIPHER = 'aes-256-ctr';
-const IV_BYTES = 16;
+/** Its row says which cipher sealed a text, so that no change to the text can pass it off as unauthenticated. */
+type Cipher = typeof receipts.$inferSelect.cipher;
+
+export const CIPHER = 'aes-256-gcm';
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
 
 export const digestOf = (secret: string) => hash('sha512', secret);
 
@@ -14,19 +19,32 @@ export const sealedBy = (secret: string) => sealedByDigest(digestOf(secret));
 /** For when the secret is gone and only its digest was kept. */
 export function sealedByDigest(hex: string) {
   const digest = Buffer.from(hex, 'hex');
-  const cipherKey = digest.subarray(32);
+  const ctrKey = digest.subarray(32);
+  // With one key for both, CTR would read a GCM text without checking it.
+  const gcmKey = hash('sha256', ctrKey, 'buffer');
   return {
     key: digest.toString('base64url', 0, 32),
 
     seal(text: string) {
       const iv = randomBytes(IV_BYTES);
-      return Buffer.concat([iv, createCipheriv(CIPHER, cipherKey, iv).update(text)]).toString('base64');
+      const cipher = createCipheriv(CIPHER, gcmKey, iv);
+      return Buffer.concat([iv, cipher.update(text), cipher.final(), cipher.getAuthTag()]).toString('base64');
     },
 
-    unseal(sealed: string) {
+    /** Throws if the text was changed. */
+    unseal(sealed: string, cipher: Cipher) {
       const bytes = Buffer.from(sealed, 'base64');
-      const decipher = createDecipheriv(CIPHER, cipherKey, bytes.subarray(0, IV_BYTES));
-      return decipher.update(bytes.subarray(IV_BYTES)).toString();
+      // Nothing writes this form. No migration can reseal it, since the keys are not stored.
+      if (cipher === 'aes-256-ctr')
+        return createDecipheriv(cipher, ctrKey, bytes.subarray(0, 16)).update(bytes.subarray(16)).toString();
+
+      const iv = bytes.subarray(0, IV_BYTES);
+      const decipher = createDecipheriv(cipher, gcmKey, iv, { authTagLength: TAG_BYTES });
+      decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
+      return Buffer.concat([
+        decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)),
+        decipher.final(),
+      ]).toString();
     },
   };
 }

@@ -30,6 +30,13 @@ test('the invites of 0.2 show as answered or not, and can still be accepted', as
   assert.deepEqual(await answers(), ['in', 'out']);
 });
 
+test('a suspension of 0.2 gives a new account of its mailbox the reason, also once that is replaced', async () => {
+  await assert.rejects(world.signIn({ email: 'player7+1@example.com' }), /suspended.*Abuse/s);
+  const [{ account }] = (await world.admin.get('/suspensions')).items;
+  await world.admin.post(`/users/${account.userId}/suspend`, { reason: 'Threats' });
+  await assert.rejects(world.signIn({ email: 'player7+2@example.com' }), /suspended.*Threats/s);
+});
+
 testNewFeatures(upgraded);
 
 test('a deletion erases what both releases stored of a player', async () => {

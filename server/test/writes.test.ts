@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sealedBy } from '../db/sealed';
 import { addMatch, clientOf, PARIS, times, unique } from './support/client';
 import { arranged, requestFor, ROUTES, setScene } from './support/routes';
 import { startWorld } from './support/world';
@@ -91,4 +92,14 @@ test('an app older than MIN_APP_VERSION is told so, and a program that names no 
     'ok',
     'ok',
   ]);
+});
+
+test('a stored reply with a changed byte is not given out', async () => {
+  const key = unique();
+  await withKey(admin, key).post('/centres', { ...PARIS, name: `Sealed ${unique()}` });
+  // A byte inside the id, so that the reply would still be well formed.
+  await world.rows(`update receipts set sealed_reply = encode(set_byte(bytes, 24, get_byte(bytes, 24) # 1), 'base64')
+    from (select key_hash as hash, decode(sealed_reply, 'base64') as bytes from receipts) stored
+    where key_hash = hash and hash = '${sealedBy(`${admin.id} ${key}`).key}'`);
+  assert.equal((await admin.call('POST', '/writes/settle', { key })).status, 500);
 });

@@ -3,7 +3,7 @@ import { mailboxOf } from '../auth/address';
 import { only, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { suspensions, users, type HashedMailbox } from '../db/schema';
-import { digestOf, sealedByDigest } from '../db/sealed';
+import { CIPHER, digestOf, sealedByDigest } from '../db/sealed';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
 import { lockMailbox, mailboxHashOf } from './mailboxes';
@@ -24,7 +24,12 @@ export async function inheritedSuspension(tx: Db, email: string) {
   await lockMailbox(tx, email);
   const { key, unseal } = await lockAndSeal(tx, hashedMailboxOf(email));
   const [suspension] = await tx.select().from(suspensions).where(eq(suspensions.mailboxHash, key));
-  return suspension && { suspensionId: suspension.id, suspendedFor: unseal(suspension.sealedReason) };
+  return (
+    suspension && {
+      suspensionId: suspension.id,
+      suspendedFor: unseal(suspension.sealedReason, suspension.cipher),
+    }
+  );
 }
 
 /** Suspends every account of the user's mailbox, and returns them locked. Doing it again replaces the reason. */
@@ -48,7 +53,7 @@ export async function suspendMailbox(
     await tx
       .insert(suspensions)
       .values({ id: newId(now()), mailboxHash: key, sealedReason, userId, createdAt: now() })
-      .onConflictDoUpdate({ target: suspensions.mailboxHash, set: { sealedReason, userId } })
+      .onConflictDoUpdate({ target: suspensions.mailboxHash, set: { sealedReason, cipher: CIPHER, userId } })
       .returning({ id: suspensions.id }),
   );
   await tx

@@ -66,7 +66,9 @@ export function receiptFor(userId: string, key: string) {
 
     async read(db: Db): Promise<Receipt | undefined> {
       const [row] = await selectReceipt(db, { keyHash });
-      return row && { requestHash: row.requestHash, reply: row.sealedReply && unseal(row.sealedReply) };
+      return (
+        row && { requestHash: row.requestHash, reply: row.sealedReply && unseal(row.sealedReply, row.cipher) }
+      );
     },
   };
 }
