@@ -1,6 +1,12 @@
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { SMTPConnection } from 'smtp-server/lib/smtp-connection';
 import { listen } from './ports';
+
+// It would wait 100 ms before each greeting, to catch spammers who talk early, and no option turns that off.
+SMTPConnection.prototype.init = function () {
+  this._setListeners(() => this.connectionReady());
+};
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox() {

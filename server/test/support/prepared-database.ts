@@ -32,6 +32,12 @@ async function nameOfPrepared() {
 async function makeDump(name) {
   const database = await openEmbedded({});
   await openQueue(database, JOBS);
+  // Or each copy would replay the whole log, and carry two more databases.
+  for (const template of ['template0', 'template1']) {
+    await database.client.exec(`alter database ${template} is_template false`);
+    await database.client.exec(`drop database ${template}`);
+  }
+  await database.client.exec('checkpoint');
   const dump = Buffer.from(await (await database.client.dumpDataDir('none')).arrayBuffer());
   await database.close();
 

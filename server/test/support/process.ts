@@ -9,7 +9,7 @@ export const FROM_BUILD = ['dist/server/main.js'];
 export type Environment = Record<string, string | undefined>;
 
 export async function waitFor<Found>(look: () => Found | Promise<Found>, limitMs = 90_000) {
-  for (const deadline = Date.now() + limitMs; Date.now() < deadline; await sleep(50)) {
+  for (const deadline = Date.now() + limitMs; Date.now() < deadline; await sleep(20)) {
     const found = await look();
     if (found) return found;
   }

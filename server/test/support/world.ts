@@ -14,13 +14,22 @@ import { waitFor } from './process';
 /** A Monday, 10:00 in Paris. */
 export const START = '2027-01-11T09:00:00Z';
 
+let sharedEmulator;
+
+/** Lets this process's new worlds use one Auth emulator. Their users have random ids, so they never meet. */
+export async function shareEmulator() {
+  const database = await openPrepared();
+  sharedEmulator = await startEmulator(0, database.db).finally(database.close);
+  return sharedEmulator;
+}
+
 /**
  * The real server, database, Auth emulator and SMTP, with a clock that tests can set.
  * The database is PostgreSQL under `npm run test:postgres`, and the embedded one otherwise.
  */
 export async function startWorld(environment = {}, opened = undefined, start = START) {
   const database = opened ?? (await openPrepared());
-  const emulator = await startEmulator(0, database.db);
+  const emulator = (!opened && sharedEmulator) || (await startEmulator(0, database.db));
   const mailbox = await startMailbox();
   const settings = readSettings({ CODES_PER_IP_HOUR: '100000', LOG_LEVEL: 'info', ...environment });
 
@@ -48,7 +57,7 @@ export async function startWorld(environment = {}, opened = undefined, start = S
   });
   after(async () => {
     await Promise.all([app.close(), stopBackground()]);
-    await Promise.all([emulator.close(), mailbox.close(), database.close()]);
+    await Promise.all([emulator !== sharedEmulator && emulator.close(), mailbox.close(), database.close()]);
   });
 
   const rows = async (text) => (await database.db.execute(sql.raw(text))).rows;
