@@ -1,5 +1,6 @@
 import type {
   FastifyBaseLogger,
+  FastifyContextConfig,
   FastifyInstance,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
@@ -19,16 +20,26 @@ export type Api = FastifyInstance<
 >;
 
 export const PUBLIC = { access: 'public' } as const;
-export const EVEN_SUSPENDED = { access: 'even-suspended' } as const;
-export const STAFF = { access: 'staff' } as const;
-export const ADMIN = { access: 'admin' } as const;
 
 export const replyWith = <Reply extends z.ZodType>(reply: Reply) => ({ 200: reply, default: RefusalReply });
 export const NO_REPLY = { 204: NoContent, default: RefusalReply };
 
-/** The options of a route for staff, whose address has an `:id` unless `schema` says more. */
+/** A route's options begin with who may call it. */
+const forAccess =
+  (access: FastifyContextConfig['access']) =>
+  <Schema extends object>(summary: string, schema: Schema) => ({
+    config: { access },
+    schema: { summary, ...schema },
+  });
+
+export const forAnyone = forAccess('public');
+export const forUsers = forAccess(undefined);
+export const forSuspendedToo = forAccess('even-suspended');
+export const forAdmins = forAccess('admin');
+
+/** Its address has an `:id`, unless `schema` says more. */
 export const forStaff = <Schema extends object>(summary: string, schema: Schema) => ({
-  config: STAFF,
+  config: { access: 'staff' } as const,
   schema: { summary, params: IdParams, ...schema } as Omit<
     { summary: string; params: typeof IdParams },
     keyof Schema

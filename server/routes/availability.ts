@@ -2,26 +2,22 @@ import { Availabilities, Availability, AvailabilityBody } from '../../src/types/
 import { IdParams } from '../../src/types/api/inputs';
 import { addAvailability, listAvailabilities, removeAvailability } from '../availability/availabilities';
 import { readVenue } from '../centres/catalogue';
-import { NO_REPLY, replyWith, type Api } from '../http/api';
+import { forUsers, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 
 export function availabilityRoutes(api: Api, services: Services) {
   api.get(
     '/me/availability',
-    { schema: { summary: 'When and where the user can play', response: replyWith(Availabilities) } },
+    forUsers('When and where the user can play', { response: replyWith(Availabilities) }),
     (request) => listAvailabilities(services, request),
   );
 
   api.post(
     '/me/availability',
-    {
-      schema: {
-        summary:
-          'Be told, once a match, when a listed one of the user’s level has a place within these hours',
-        body: AvailabilityBody,
-        response: replyWith(Availability),
-      },
-    },
+    forUsers('Be told, once a match, when a listed one of the user’s level has a place within these hours', {
+      body: AvailabilityBody,
+      response: replyWith(Availability),
+    }),
     async (request) => {
       const { write, user, body } = request;
       const venues = await Promise.all(
@@ -34,7 +30,7 @@ export function availabilityRoutes(api: Api, services: Services) {
 
   api.delete(
     '/me/availability/:id',
-    { schema: { summary: 'Stop being told about these hours', params: IdParams, response: NO_REPLY } },
+    forUsers('Stop being told about these hours', { params: IdParams, response: NO_REPLY }),
     ({ write, user, params }) => write((w) => removeAvailability(w, user, params.id)),
   );
 }

@@ -2,7 +2,7 @@ import { listOf } from '../../src/types/api/common';
 import { PlayerParams } from '../../src/types/api/friends';
 import { Player } from '../../src/types/api/users';
 import { blockPlayer } from '../accounts/block-player';
-import { NO_REPLY, replyWith, type Api } from '../http/api';
+import { forUsers, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { listBlocked, removeBlock } from '../users/blocked-players';
 
@@ -11,19 +11,19 @@ export function blockedPlayerRoutes(api: Api, services: Services) {
 
   api.get(
     '/me/blocked',
-    { schema: { summary: 'The players whom the user has blocked', response: replyWith(listOf(Player)) } },
+    forUsers('The players whom the user has blocked', { response: replyWith(listOf(Player)) }),
     async ({ user }) => ({ items: await listBlocked(db, user.id) }),
   );
 
   api.delete(
     '/me/blocked/:userId',
-    { schema: { summary: 'Unblock a player', params: PlayerParams, response: NO_REPLY } },
+    forUsers('Unblock a player', { params: PlayerParams, response: NO_REPLY }),
     ({ write, user, params }) => write((w) => removeBlock(w, user.id, params.userId)),
   );
 
   api.put(
     '/me/blocked/:userId',
-    { schema: { summary: 'Block a player', params: PlayerParams, response: NO_REPLY } },
+    forUsers('Block a player', { params: PlayerParams, response: NO_REPLY }),
     ({ write, user, params }) => write((w) => blockPlayer(w, user, params.userId)),
   );
 }

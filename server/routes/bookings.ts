@@ -12,25 +12,20 @@ import { previewFollowing } from '../desk/following';
 import { moveBooking } from '../desk/move';
 import { previewMove } from '../desk/move-plan';
 import { readReservation } from '../desk/reservations';
-import { forStaff, replyWith, type Api } from '../http/api';
+import { forStaff, forUsers, replyWith, type Api } from '../http/api';
 import { bookWithMatch } from '../matches/book-with-match';
 import type { Services } from '../services';
 
 export function bookingRoutes(api: Api, services: Services) {
   api.get(
     '/me/bookings',
-    {
-      schema: {
-        summary: 'The user’s confirmed bookings that have not ended',
-        response: replyWith(listOf(Booking)),
-      },
-    },
+    forUsers('The user’s confirmed bookings that have not ended', { response: replyWith(listOf(Booking)) }),
     async ({ user }) => ({ items: await listUpcomingBookings(services, user) }),
   );
 
   api.get(
     '/bookings/:id',
-    { schema: { summary: 'One booking', params: IdParams, response: replyWith(Booking) } },
+    forUsers('One booking', { params: IdParams, response: replyWith(Booking) }),
     async ({ user, params }) =>
       toBooking(await readBookingAs(services.database.db, user, params.id), services.now()),
   );
@@ -81,21 +76,18 @@ export function bookingRoutes(api: Api, services: Services) {
 
   api.post(
     '/bookings/:id/cancel',
-    {
-      schema: {
-        summary: 'Cancel a booking and its match',
-        params: IdParams,
-        body: CancelBody,
-        response: replyWith(Booking),
-      },
-    },
+    forUsers('Cancel a booking and its match', {
+      params: IdParams,
+      body: CancelBody,
+      response: replyWith(Booking),
+    }),
     ({ write, user, params, body }) =>
       write((w) => (body?.following ? cancelFollowing : cancelBooking)(w, user, params.id, body ?? {})),
   );
 
   api.post(
     '/bookings',
-    { schema: { summary: 'Book a slot', body: BookingBody, response: replyWith(Booking) } },
+    forUsers('Book a slot', { body: BookingBody, response: replyWith(Booking) }),
     ({ write, user, body }) => write((w) => bookWithMatch(w, user, body)),
   );
 }

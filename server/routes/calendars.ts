@@ -2,32 +2,23 @@ import { z } from 'zod';
 import { CalendarFeed, FeedParams, FeedQuery } from '../../src/types/api/calendar';
 import { readFeed, readOwnerId, replaceFeed } from '../calendar/address';
 import { writeCalendar } from '../calendar/events';
-import { PUBLIC, replyWith, type Api } from '../http/api';
+import { forAnyone, forUsers, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 
 export function calendarRoutes(api: Api, services: Services) {
   api.get(
     '/me/calendar',
-    {
-      schema: {
-        summary: 'The private address of the user’s calendar feed',
-        response: replyWith(CalendarFeed),
-      },
-    },
+    forUsers('The private address of the user’s calendar feed', { response: replyWith(CalendarFeed) }),
     ({ user }) => readFeed(services, user),
   );
 
   api.get(
     '/calendars/:name',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: 'A user’s bookings and matches as iCalendar, at the address from /me/calendar',
-        params: FeedParams,
-        querystring: FeedQuery,
-        response: replyWith(z.unknown()),
-      },
-    },
+    forAnyone('A user’s bookings and matches as iCalendar, at the address from /me/calendar', {
+      params: FeedParams,
+      querystring: FeedQuery,
+      response: replyWith(z.unknown()),
+    }),
     async ({ params, query }, reply) => {
       const userId = await readOwnerId(services.database.db, params.name);
       const calendar = await writeCalendar(services, userId, query.bookingId);
@@ -41,12 +32,7 @@ export function calendarRoutes(api: Api, services: Services) {
 
   api.post(
     '/me/calendar',
-    {
-      schema: {
-        summary: 'Replace the feed’s address. The old one stops working',
-        response: replyWith(CalendarFeed),
-      },
-    },
+    forUsers('Replace the feed’s address. The old one stops working', { response: replyWith(CalendarFeed) }),
     ({ write, user }) => write((w) => replaceFeed(w, user)),
   );
 }

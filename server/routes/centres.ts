@@ -13,27 +13,25 @@ import { setHours, updateCentre } from '../centre-changes/update-centre';
 import { setBands } from '../centres/bands';
 import { listCentres, readVenue } from '../centres/catalogue';
 import { createCentre } from '../centres/centres';
-import { ADMIN, replyWith, STAFF, type Api } from '../http/api';
+import { forAdmins, forStaff, forUsers, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 
 export function centreRoutes(api: Api, services: Services) {
   api.get(
     '/centres',
-    {
-      schema: { summary: 'The centres that the user may see, by name', response: replyWith(listOf(Centre)) },
-    },
+    forUsers('The centres that the user may see, by name', { response: replyWith(listOf(Centre)) }),
     async (request) => ({ items: await listCentres(services, request) }),
   );
 
   api.get(
     '/centres/:id',
-    { schema: { summary: 'One centre, listed or not', params: IdParams, response: replyWith(Centre) } },
+    forUsers('One centre, listed or not', { params: IdParams, response: replyWith(Centre) }),
     async (request) => (await readVenue(services, request, request.params.id)).centre,
   );
 
   api.get(
     '/centres/:id/prices',
-    { config: STAFF, schema: { summary: 'The price bands', params: IdParams, response: replyWith(Prices) } },
+    forStaff('The price bands', { response: replyWith(Prices) }),
     async (request) => {
       requireStaffOf(request.user, request.params.id);
       return { bands: (await readVenue(services, request, request.params.id)).centre.priceBands };
@@ -42,52 +40,25 @@ export function centreRoutes(api: Api, services: Services) {
 
   api.post(
     '/centres',
-    {
-      config: ADMIN,
-      schema: { summary: 'Create a centre', body: NewCentreBody, response: replyWith(Centre) },
-    },
+    forAdmins('Create a centre', { body: NewCentreBody, response: replyWith(Centre) }),
     ({ write, body }) => write((w) => createCentre(w, body)),
   );
 
   api.put(
     '/centres/:id/prices',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Replace the price bands',
-        params: IdParams,
-        body: PricesBody,
-        response: replyWith(Prices),
-      },
-    },
+    forStaff('Replace the price bands', { body: PricesBody, response: replyWith(Prices) }),
     ({ write, user, params, body }) => write((w) => setBands(w, user, params.id, body.bands, body.shown)),
   );
 
   api.patch(
     '/centres/:id',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Change a centre',
-        params: IdParams,
-        body: CentreChangesBody,
-        response: replyWith(Centre),
-      },
-    },
+    forStaff('Change a centre', { body: CentreChangesBody, response: replyWith(Centre) }),
     ({ write, user, params, body }) => write((w) => updateCentre(w, user, params.id, body)),
   );
 
   api.put(
     '/centres/:id/hours',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Set the hours of each weekday',
-        params: IdParams,
-        body: HoursBody,
-        response: replyWith(Centre),
-      },
-    },
+    forStaff('Set the hours of each weekday', { body: HoursBody, response: replyWith(Centre) }),
     ({ write, user, params, body }) => write((w) => setHours(w, user, params.id, body.days)),
   );
 }

@@ -16,7 +16,7 @@ import { sendMessage } from '../chat/send';
 import { reserveGroup } from '../chat/tencent-groups';
 import { readThread } from '../chat/threads';
 import { listOwnThreads, markThreadRead } from '../chat/unread';
-import { ADMIN, NO_REPLY, replyWith, type Api } from '../http/api';
+import { forAdmins, forUsers, NO_REPLY, replyWith, type Api } from '../http/api';
 import { closingOf } from '../matches/view';
 import type { Services } from '../services';
 
@@ -25,13 +25,7 @@ export function chatRoutes(api: Api, services: Services) {
 
   api.get(
     '/matches/:id/chat',
-    {
-      schema: {
-        summary: 'A match’s thread and its transport',
-        params: IdParams,
-        response: replyWith(Thread),
-      },
-    },
+    forUsers('A match’s thread and its transport', { params: IdParams, response: replyWith(Thread) }),
     async ({ user, params: { id } }): Promise<Thread> => {
       const closesAt = closingOf(await readThread(db, user.id, id));
       const group = services.settings.tencent && (await reserveGroup(db, id, closesAt));
@@ -46,61 +40,42 @@ export function chatRoutes(api: Api, services: Services) {
 
   api.get(
     '/matches/:id/messages',
-    {
-      schema: {
-        summary: 'A match’s messages, newest first',
-        params: IdParams,
-        querystring: MessagesQuery,
-        response: replyWith(pageOf(Message)),
-      },
-    },
+    forUsers('A match’s messages, newest first', {
+      params: IdParams,
+      querystring: MessagesQuery,
+      response: replyWith(pageOf(Message)),
+    }),
     ({ user, params, query }) => listMessages(db, user, params.id, query.cursor),
   );
 
   api.get(
     '/me/chats',
-    {
-      schema: {
-        summary: 'The caller’s open threads, and their unread messages counted up to 99',
-        response: replyWith(OwnThreads),
-      },
-    },
+    forUsers('The caller’s open threads, and their unread messages counted up to 99', {
+      response: replyWith(OwnThreads),
+    }),
     ({ user }) => listOwnThreads(services, user),
   );
 
   api.post(
     '/matches/:id/messages',
-    {
-      schema: {
-        summary: `Send a message, up to ${MESSAGES_PER_MINUTE} a minute`,
-        params: IdParams,
-        body: MessageBody,
-        response: replyWith(Message),
-      },
-    },
+    forUsers(`Send a message, up to ${MESSAGES_PER_MINUTE} a minute`, {
+      params: IdParams,
+      body: MessageBody,
+      response: replyWith(Message),
+    }),
     ({ write, user, params, body }) =>
       write((w) => sendMessage(w, { ...body, matchId: params.id, userId: user.id, sentAt: w.now() })),
   );
 
   api.delete(
     '/messages/:messageId',
-    {
-      config: ADMIN,
-      schema: { summary: 'Remove a message from its thread', params: MessageIdParams, response: NO_REPLY },
-    },
+    forAdmins('Remove a message from its thread', { params: MessageIdParams, response: NO_REPLY }),
     ({ write, params }) => write((w) => removeMessage(w, params.messageId)),
   );
 
   api.post(
     '/matches/:id/chat/read',
-    {
-      schema: {
-        summary: 'Mark a thread as read',
-        params: IdParams,
-        body: ReadThreadBody,
-        response: NO_REPLY,
-      },
-    },
+    forUsers('Mark a thread as read', { params: IdParams, body: ReadThreadBody, response: NO_REPLY }),
     ({ write, user, params, body }) => write((w) => markThreadRead(w, user, params.id, body?.upToId)),
   );
 }

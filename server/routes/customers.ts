@@ -15,7 +15,7 @@ import { readCustomerRecord } from '../customers/record';
 import { readCustomerPage } from '../desk/customer-page';
 import { correctCustomer } from '../desk/edit-customer';
 import { suggestCustomers } from '../desk/search';
-import { forStaff, NO_REPLY, replyWith, STAFF, type Api } from '../http/api';
+import { forStaff, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 
 export function customerRoutes(api: Api, services: Services) {
@@ -31,13 +31,7 @@ export function customerRoutes(api: Api, services: Services) {
 
   api.get(
     '/erasures',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Those of your centres that have erased a caller',
-        response: replyWith(listOf(Erasure)),
-      },
-    },
+    forStaff('Those of your centres that have erased a caller', { response: replyWith(listOf(Erasure)) }),
     async ({ user }) => ({ items: await listErasures(db, user) }),
   );
 

@@ -5,7 +5,7 @@ import { ShareCodeParams } from '../../src/types/api/matches';
 import { MatchPreview } from '../../src/types/api/preview';
 import { REFUSAL_STATUS } from '../../src/types/protocol/refusals';
 import { readShareCode } from '../../src/types/rules/readers';
-import { PUBLIC, replyWith, type Api } from '../http/api';
+import { forAnyone, replyWith, type Api } from '../http/api';
 import { previewLink } from '../matches/links';
 import { withPreview } from '../matches/preview-page';
 import { Refusal } from '../refusal';
@@ -14,14 +14,10 @@ import type { Services } from '../services';
 export function previewRoutes(api: Api, services: Services) {
   api.get(
     '/match-links/:shareCode/preview',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: 'What a share link shows before sign-in',
-        params: ShareCodeParams,
-        response: replyWith(MatchPreview),
-      },
-    },
+    forAnyone('What a share link shows before sign-in', {
+      params: ShareCodeParams,
+      response: replyWith(MatchPreview),
+    }),
     ({ ip, params }) => previewLink(services, ip, params.shareCode),
   );
 }

@@ -4,7 +4,7 @@ import { IdParams, UserParams } from '../../src/types/api/inputs';
 import { GuestsBody, JoinBody, Match, PaidBody, StopWaitingBody } from '../../src/types/api/matches';
 import { OwedBack } from '../../src/types/api/owed';
 import { ShownMatch, ShownMatchBody } from '../../src/types/api/shown';
-import { NO_REPLY, replyWith, type Api } from '../http/api';
+import { forUsers, NO_REPLY, replyWith, type Api } from '../http/api';
 import { handOver } from '../matches/hand-over';
 import { countWrongLink } from '../matches/links';
 import { listAwaitedMatches } from '../matches/lists';
@@ -20,24 +20,21 @@ export function matchPlayerRoutes(api: Api, services: Services) {
 
   api.get(
     '/me/waiting',
-    { schema: { summary: 'The matches that the user waits for', response: replyWith(listOf(Match)) } },
+    forUsers('The matches that the user waits for', { response: replyWith(listOf(Match)) }),
     ({ user }) => listAwaitedMatches(services, user),
   );
 
   api.get(
     '/me/owed-back',
-    {
-      schema: {
-        summary: 'Money that the user is to get back, or as an organiser to give back',
-        response: replyWith(listOf(OwedBack)),
-      },
-    },
+    forUsers('Money that the user is to get back, or as an organiser to give back', {
+      response: replyWith(listOf(OwedBack)),
+    }),
     async ({ user }) => ({ items: await listOwedBack(services, user) }),
   );
 
   api.post(
     '/matches/:id/join',
-    { schema: { summary: 'Join a match', ...oneMatch, body: JoinBody } },
+    forUsers('Join a match', { ...oneMatch, body: JoinBody }),
     async ({ write, user, ip, params, body }) => {
       if (body.shareCode) await countWrongLink(services, user, ip, body.shareCode);
       return write((w) => joinMatch(w, user, params.id, body));
@@ -46,13 +43,10 @@ export function matchPlayerRoutes(api: Api, services: Services) {
 
   api.post(
     '/matches/:id/waitlist',
-    {
-      schema: {
-        summary: 'Wait for places, or change the waiting party. A new party that fits joins',
-        ...oneMatch,
-        body: JoinBody,
-      },
-    },
+    forUsers('Wait for places, or change the waiting party. A new party that fits joins', {
+      ...oneMatch,
+      body: JoinBody,
+    }),
     async ({ write, user, ip, params, body }) => {
       if (body.shareCode) await countWrongLink(services, user, ip, body.shareCode);
       return write((w) => waitForPlaces(w, user, params.id, body));
@@ -61,7 +55,7 @@ export function matchPlayerRoutes(api: Api, services: Services) {
 
   api.delete(
     '/matches/:id/waitlist',
-    { schema: { summary: 'Leave the waiting list', ...oneMatch, body: StopWaitingBody } },
+    forUsers('Leave the waiting list', { ...oneMatch, body: StopWaitingBody }),
     async ({ write, user, ip, params, body }) => {
       if (body?.shareCode) await countWrongLink(services, user, ip, body.shareCode);
       return write((w) => stopWaiting(w, user, params.id, body?.shareCode));
@@ -70,44 +64,38 @@ export function matchPlayerRoutes(api: Api, services: Services) {
 
   api.put(
     '/matches/:id/guests',
-    { schema: { summary: 'Change the number of guests, or their names', ...oneMatch, body: GuestsBody } },
+    forUsers('Change the number of guests, or their names', { ...oneMatch, body: GuestsBody }),
     ({ write, user, params, body }) => write((w) => changeGuests(w, user, params.id, body)),
   );
 
   api.post(
     '/matches/:id/leave',
-    { schema: { summary: 'Leave a match', params: IdParams, body: ShownMatchBody, response: NO_REPLY } },
+    forUsers('Leave a match', { params: IdParams, body: ShownMatchBody, response: NO_REPLY }),
     ({ write, user, params, body }) => write((w) => leaveMatch(w, user, params.id, body?.shown)),
   );
 
   api.put(
     '/matches/:id/organiser',
-    {
-      schema: {
-        summary: 'Hand the match to another member. The booking stays whose it was',
-        ...oneMatch,
-        body: PlayerBody.extend({ shown: ShownMatch.optional() }),
-      },
-    },
+    forUsers('Hand the match to another member. The booking stays whose it was', {
+      ...oneMatch,
+      body: PlayerBody.extend({ shown: ShownMatch.optional() }),
+    }),
     ({ write, user, params, body }) => write((w) => handOver(w, user, params.id, body.userId, body.shown)),
   );
 
   api.put(
     '/matches/:id/players/:userId/paid',
-    {
-      schema: {
-        summary: 'Tick what a player has paid the organiser, or has been given back',
-        ...oneMatch,
-        params: UserParams,
-        body: PaidBody,
-      },
-    },
+    forUsers('Tick what a player has paid the organiser, or has been given back', {
+      ...oneMatch,
+      params: UserParams,
+      body: PaidBody,
+    }),
     ({ write, user, params, body }) => write((w) => tickPlayer(w, user, params.id, params.userId, body)),
   );
 
   api.delete(
     '/matches/:id/players/:userId',
-    { schema: { summary: 'Remove a player', ...oneMatch, params: UserParams, body: ShownMatchBody } },
+    forUsers('Remove a player', { ...oneMatch, params: UserParams, body: ShownMatchBody }),
     ({ write, user, params, body }) =>
       write((w) => removePlayer(w, user, params.id, params.userId, body?.shown)),
   );

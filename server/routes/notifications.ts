@@ -5,7 +5,7 @@ import {
   ReadNotificationsBody,
   UnreadCount,
 } from '../../src/types/api/notifications';
-import { NO_REPLY, replyWith, type Api } from '../http/api';
+import { forUsers, NO_REPLY, replyWith, type Api } from '../http/api';
 import { countUnread, listNotifications, markRead } from '../notifications/inbox';
 import type { Services } from '../services';
 import { unsubscribeRoutes } from './unsubscribe';
@@ -15,25 +15,22 @@ export function notificationRoutes(api: Api, services: Services) {
 
   api.get(
     '/notifications',
-    {
-      schema: {
-        summary: 'Notifications, newest first',
-        querystring: NotificationsQuery,
-        response: replyWith(pageOf(Notification)),
-      },
-    },
+    forUsers('Notifications, newest first', {
+      querystring: NotificationsQuery,
+      response: replyWith(pageOf(Notification)),
+    }),
     ({ user, query }) => listNotifications(services, user, query.cursor),
   );
 
   api.get(
     '/notifications/unread',
-    { schema: { summary: 'How many notifications are unread, up to 99', response: replyWith(UnreadCount) } },
+    forUsers('How many notifications are unread, up to 99', { response: replyWith(UnreadCount) }),
     ({ user }) => countUnread(services, user),
   );
 
   api.post(
     '/notifications/read',
-    { schema: { summary: 'Mark notifications as read', body: ReadNotificationsBody, response: NO_REPLY } },
+    forUsers('Mark notifications as read', { body: ReadNotificationsBody, response: NO_REPLY }),
     ({ write, user, body }) => write((w) => markRead(w, user, body?.upToId)),
   );
 }

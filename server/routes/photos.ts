@@ -5,7 +5,7 @@ import { Me } from '../../src/types/api/users';
 import { PHOTO, PHOTOS_PER_HOUR } from '../../src/types/rules/limits';
 import { changePhoto, removePhotoOf } from '../accounts/profile';
 import { spendAllowances } from '../auth/allowances';
-import { ADMIN, NO_REPLY, PUBLIC, replyWith, type Api } from '../http/api';
+import { forAdmins, forAnyone, forUsers, NO_REPLY, replyWith, type Api } from '../http/api';
 import { toJpegs } from '../photos/decode';
 import { readPhoto } from '../photos/photos';
 import type { Services } from '../services';
@@ -39,14 +39,10 @@ export function photoRoutes(api: Api, services: Services) {
 
   api.get(
     '/photos/:name',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: 'The JPEG of a photoUrl. Its address cannot be guessed, and ends with the photo',
-        params: z.object({ name: z.string() }),
-        response: { 200: z.unknown(), default: RefusalReply },
-      },
-    },
+    forAnyone('The JPEG of a photoUrl. Its address cannot be guessed, and ends with the photo', {
+      params: z.object({ name: z.string() }),
+      response: { 200: z.unknown(), default: RefusalReply },
+    }),
     async ({ params }, reply) => {
       const jpeg = await readPhoto(db, params.name);
       // Private, so that no proxy goes on serving a photo that was removed.
@@ -59,15 +55,13 @@ export function photoRoutes(api: Api, services: Services) {
 
   void api.register(async (uploads) => uploadRoute(uploads, services));
 
-  api.delete(
-    '/me/photo',
-    { schema: { summary: 'Remove the photo', response: replyWith(Me) } },
-    ({ write, user }) => write((w) => changePhoto(w, user, null)),
+  api.delete('/me/photo', forUsers('Remove the photo', { response: replyWith(Me) }), ({ write, user }) =>
+    write((w) => changePhoto(w, user, null)),
   );
 
   api.delete(
     '/users/:id/photo',
-    { config: ADMIN, schema: { summary: 'Remove a player’s photo', params: IdParams, response: NO_REPLY } },
+    forAdmins('Remove a player’s photo', { params: IdParams, response: NO_REPLY }),
     ({ write, params }) => write((w) => removePhotoOf(w, params.id)),
   );
 }

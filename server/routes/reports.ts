@@ -1,11 +1,10 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Centre } from '../../src/types/api/centres';
-import { IdParams } from '../../src/types/api/inputs';
 import { CentreReport, ChainReport, CsvQuery, RangeQuery } from '../../src/types/api/report';
 import { requireStaffOf } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
-import { ADMIN, forStaff, replyWith, STAFF, type Api } from '../http/api';
+import { forAdmins, forStaff, replyWith, type Api } from '../http/api';
 import { BOOKINGS } from '../reports/bookings-csv';
 import { csvOf, type Sheet } from '../reports/csv';
 import { PAYMENTS } from '../reports/payments-csv';
@@ -37,7 +36,7 @@ function csvRoutes<Row>(api: Api, services: Services, file: string, what: string
 
   api.get(
     `/${file}`,
-    { config: ADMIN, schema: { summary: `${what} of the chain, for a spreadsheet`, ...CSV } },
+    forAdmins(`${what} of the chain, for a spreadsheet`, { ...CSV }),
     async (request, reply) => sendCsv(reply, (await readCatalogue(services, request)).centres, request.query),
   );
 }
@@ -45,28 +44,19 @@ function csvRoutes<Row>(api: Api, services: Services, file: string, what: string
 export function reportRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/report',
-    {
-      config: STAFF,
-      schema: {
-        summary: 'Hours sold, takings and no-shows of a centre',
-        params: IdParams,
-        querystring: RangeQuery,
-        response: replyWith(CentreReport),
-      },
-    },
+    forStaff('Hours sold, takings and no-shows of a centre', {
+      querystring: RangeQuery,
+      response: replyWith(CentreReport),
+    }),
     (request) => readCentreReport(services, request, request.params.id, request.query),
   );
 
   api.get(
     '/report',
-    {
-      config: ADMIN,
-      schema: {
-        summary: 'Hours sold, takings and no-shows of the chain',
-        querystring: RangeQuery,
-        response: replyWith(ChainReport),
-      },
-    },
+    forAdmins('Hours sold, takings and no-shows of the chain', {
+      querystring: RangeQuery,
+      response: replyWith(ChainReport),
+    }),
     (request) => readChainReport(services, request, request.query),
   );
 

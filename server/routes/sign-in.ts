@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { EmailBody, SignInConfig, VerifyBody, VerifyHeaders } from '../../src/types/api/sign-in';
 import { CODE_DIGITS_HEADER } from '../../src/types/rules/limits';
-import { NO_REPLY, PUBLIC, replyWith, type Api } from '../http/api';
+import { forAnyone, NO_REPLY, replyWith, type Api } from '../http/api';
 import { unavailable } from '../refusal';
 import type { Services } from '../services';
 import { sendCode } from '../sign-in/send';
@@ -10,7 +10,7 @@ import { exchangeCode } from '../sign-in/verify';
 export function signInRoutes(api: Api, services: Services) {
   api.get(
     '/auth/config',
-    { config: PUBLIC, schema: { summary: 'What the Firebase SDK needs', response: replyWith(SignInConfig) } },
+    forAnyone('What the Firebase SDK needs', { response: replyWith(SignInConfig) }),
     async () => {
       const { signInConfig } = services.firebase;
       if (!signInConfig)
@@ -21,15 +21,11 @@ export function signInRoutes(api: Api, services: Services) {
 
   api.post(
     '/auth/code',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: 'Email a sign-in code',
-        description: `The ${CODE_DIGITS_HEADER} header of the reply is the length of the code.`,
-        body: EmailBody,
-        response: NO_REPLY,
-      },
-    },
+    forAnyone('Email a sign-in code', {
+      description: `The ${CODE_DIGITS_HEADER} header of the reply is the length of the code.`,
+      body: EmailBody,
+      response: NO_REPLY,
+    }),
     async ({ body, ip }, reply) => {
       const digits = await sendCode(services, body.email, ip);
       reply.header(CODE_DIGITS_HEADER, digits);
@@ -39,15 +35,11 @@ export function signInRoutes(api: Api, services: Services) {
 
   api.post(
     '/auth/verify',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: 'Exchange a code for a Firebase custom token',
-        headers: VerifyHeaders,
-        body: VerifyBody,
-        response: replyWith(z.object({ customToken: z.string() })),
-      },
-    },
+    forAnyone('Exchange a code for a Firebase custom token', {
+      headers: VerifyHeaders,
+      body: VerifyBody,
+      response: replyWith(z.object({ customToken: z.string() })),
+    }),
     ({ body, ip, headers }) =>
       exchangeCode(services, { ...body, ip, idempotencyKey: headers['idempotency-key'] }),
   );

@@ -8,7 +8,7 @@ import {
   Suspension,
 } from '../../src/types/api/moderation';
 import { reinstate, suspendAccount } from '../accounts/suspend';
-import { ADMIN, NO_REPLY, replyWith, type Api } from '../http/api';
+import { forAdmins, NO_REPLY, replyWith, type Api } from '../http/api';
 import { findAccount, listSuspensions } from '../moderation/accounts';
 import type { Services } from '../services';
 
@@ -17,48 +17,31 @@ export function suspensionRoutes(api: Api, services: Services) {
 
   api.get(
     '/accounts',
-    {
-      config: ADMIN,
-      schema: {
-        summary: 'The account of an email address',
-        querystring: AccountQuery,
-        response: replyWith(Account),
-      },
-    },
+    forAdmins('The account of an email address', { querystring: AccountQuery, response: replyWith(Account) }),
     ({ query }) => findAccount(db, query.email),
   );
 
   api.get(
     '/suspensions',
-    {
-      config: ADMIN,
-      schema: {
-        summary: 'The suspensions, newest first',
-        querystring: ModerationQuery,
-        response: replyWith(pageOf(Suspension)),
-      },
-    },
+    forAdmins('The suspensions, newest first', {
+      querystring: ModerationQuery,
+      response: replyWith(pageOf(Suspension)),
+    }),
     ({ query }) => listSuspensions(db, query.cursor),
   );
 
   api.post(
     '/users/:id/suspend',
-    {
-      config: ADMIN,
-      schema: {
-        summary:
-          'Suspend an account’s mailbox, a deleted one’s too while it is reported, and close the reports',
-        params: IdParams,
-        body: ReasonBody,
-        response: NO_REPLY,
-      },
-    },
+    forAdmins(
+      'Suspend an account’s mailbox, a deleted one’s too while it is reported, and close the reports',
+      { params: IdParams, body: ReasonBody, response: NO_REPLY },
+    ),
     ({ write, user, params, body }) => write((w) => suspendAccount(w, user, params.id, body.reason)),
   );
 
   api.delete(
     '/suspensions/:id',
-    { config: ADMIN, schema: { summary: 'Lift a suspension', params: IdParams, response: NO_REPLY } },
+    forAdmins('Lift a suspension', { params: IdParams, response: NO_REPLY }),
     ({ write, params }) => write((w) => reinstate(w, params.id)),
   );
 }

@@ -1,20 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { AppConfig } from '../../src/types/api/config';
-import { PUBLIC, replyWith, type Api } from '../http/api';
+import { forAnyone, replyWith, type Api } from '../http/api';
 import { mapTilesOf } from '../providers/here';
 import type { Services } from '../services';
 
 export function systemRoutes(api: Api, { database, settings, now }: Services) {
   api.get(
     '/health',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: 'Whether the API and its database answer',
-        response: replyWith(z.object({ status: z.string() })),
-      },
-    },
+    forAnyone('Whether the API and its database answer', {
+      response: replyWith(z.object({ status: z.string() })),
+    }),
     async () => {
       await database.db.execute(sql`select 1`);
       return { status: 'ok' };
@@ -23,10 +19,7 @@ export function systemRoutes(api: Api, { database, settings, now }: Services) {
 
   api.get(
     '/config',
-    {
-      config: PUBLIC,
-      schema: { summary: 'What the operator has turned on', response: replyWith(AppConfig) },
-    },
+    forAnyone('What the operator has turned on', { response: replyWith(AppConfig) }),
     async () => ({
       termsUrl: settings.termsUrl ?? null,
       privacyUrl: settings.privacyUrl ?? null,
@@ -36,7 +29,5 @@ export function systemRoutes(api: Api, { database, settings, now }: Services) {
     }),
   );
 
-  api.get('/openapi.json', { config: PUBLIC, schema: { summary: 'This document' } }, async () =>
-    api.swagger(),
-  );
+  api.get('/openapi.json', forAnyone('This document', {}), async () => api.swagger());
 }

@@ -4,7 +4,7 @@ import { findUnimported, importAtTencent } from '../chat/tencent-accounts';
 import { sharedMirror } from '../chat/tencent-mirror';
 import { tencentWebhooks } from '../chat/tencent-webhooks';
 import { readThread } from '../chat/threads';
-import { NO_REPLY, replyWith, type Api } from '../http/api';
+import { forUsers, NO_REPLY, replyWith, type Api } from '../http/api';
 import { userSigFor } from '../providers/tencent';
 import { Refusal, unavailable } from '../refusal';
 import type { Services } from '../services';
@@ -18,7 +18,7 @@ export function tencentRoutes(api: Api, services: Services) {
 
   api.get(
     '/chat/sig',
-    { schema: { summary: 'What Tencent’s SDK logs in with, for a day', response: replyWith(ChatSig) } },
+    forUsers('What Tencent’s SDK logs in with, for a day', { response: replyWith(ChatSig) }),
     async ({ user: { id: userId } }) => {
       if (!tencent) throw new Refusal('not_found', 'This server’s chat does not use Tencent.');
       if ((await findUnimported(db, [userId])).length > 0)
@@ -29,13 +29,10 @@ export function tencentRoutes(api: Api, services: Services) {
 
   api.post(
     '/matches/:id/chat/sync',
-    {
-      schema: {
-        summary: 'Bring in the messages that were sent through Tencent, if it is in use',
-        params: IdParams,
-        response: NO_REPLY,
-      },
-    },
+    forUsers('Bring in the messages that were sent through Tencent, if it is in use', {
+      params: IdParams,
+      response: NO_REPLY,
+    }),
     async ({ write, user, params }) => {
       await readThread(db, user.id, params.id);
       await mirror(params.id).catch((cause: unknown) => {
