@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { listOf } from '../../src/types/api/common';
 import {
   CorrectionBody,
@@ -31,7 +32,10 @@ export function customerRoutes(api: Api, services: Services) {
 
   api.get(
     '/erasures',
-    forStaff('Those of your centres that have erased a caller', { response: replyWith(listOf(Erasure)) }),
+    forStaff('Those of your centres that have erased a caller', {
+      params: z.object({}),
+      response: replyWith(listOf(Erasure)),
+    }),
     async ({ user }) => ({ items: await listErasures(db, user) }),
   );
 
