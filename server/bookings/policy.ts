@@ -5,10 +5,11 @@ import type { Pitch } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { BOOKABLE_DAYS } from '../../src/types/rules/limits';
 import type { CentreRow } from '../centres/centres';
+import { lockPitch } from '../centres/pitches';
 import { only, statement, together } from '../db/database';
-import { bookings, centres, users } from '../db/schema';
+import { bookings, centres, pitches, users } from '../db/schema';
 import { Refusal } from '../refusal';
-import { readOccupationsOfPitch } from '../schedule/occupancy';
+import { pitchShutFrom } from '../schedule/occupancy';
 import { slotPriceOf } from '../schedule/prices';
 import { calendarOf, openingDayAt, type Span } from '../time';
 import { mailboxHashOf } from '../users/mailboxes';
@@ -26,7 +27,6 @@ const { placeholder } = sql;
 const selectSituation = statement<{
   userId: string;
   mailboxHash: string;
-  centreId: string;
   pitchId: string;
   startAt: Date;
   now: Date;
@@ -47,11 +47,34 @@ const selectSituation = statement<{
       notStarted: held.notStarted,
       repeatedId: held.repeatedId,
       cancelCount: cancelsInLastHour,
+      shutFrom: pitchShutFrom(placeholder('startAt')),
     })
-    .from(centres)
+    .from(pitches)
+    .innerJoin(centres, eq(centres.id, pitches.centreId))
     .crossJoin(held)
-    .where(eq(centres.id, placeholder('centreId')));
+    .where(eq(pitches.id, placeholder('pitchId')));
 });
+
+/** Locks the pitch, and then reads what decides a booking. Needs the user's mailbox locked. */
+export async function lockSlot(
+  { tx, now }: Write,
+  user: Me,
+  { pitchId, startAt }: Pick<NewBooking, 'pitchId' | 'startAt'>,
+) {
+  const [pitch, situations] = await together(
+    lockPitch(tx, pitchId),
+    selectSituation(tx, {
+      userId: user.id,
+      mailboxHash: mailboxHashOf(user.email),
+      pitchId,
+      startAt,
+      now: now(),
+    }),
+  );
+  return { pitch, ...only(situations) };
+}
+
+type LockedSlot = Awaited<ReturnType<typeof lockSlot>>;
 
 function slotOnGrid(centre: CentreRow, pitch: Pitch, startAt: Date, now: Date) {
   const refuse = (message: string) => new Refusal('slot_unavailable', message);
@@ -96,13 +119,9 @@ async function placeSlot(
   slot: { pitch: Pitch; span: Span; priceCents: number },
 ): Promise<BookingRow> {
   const drafts = draftBookings(w.now(), centre, { userId: user.id }, [slot]);
-  const [inTheWay] = await together(
-    readOccupationsOfPitch(w.tx, slot.pitch, slot.span),
-    placeBookings(w, drafts, [
-      { centreId: centre.id, ownerId: user.id, name: user.displayName, email: user.email },
-    ]),
-  );
-  if (inTheWay.length > 0) throw slotTaken();
+  await placeBookings(w, drafts, [
+    { centreId: centre.id, ownerId: user.id, name: user.displayName, email: user.email },
+  ]);
   return {
     ...only(drafts),
     centreName: centre.name,
@@ -122,34 +141,29 @@ async function placeSlot(
   };
 }
 
-/** Needs the user's mailbox and the pitch locked. A slot that the user already holds returns that booking. */
-export async function bookSlot(w: Write, user: Me, pitch: Pitch, request: NewBooking): Promise<BookingRow> {
-  const { startAt } = request;
-  const now = w.now();
-  const { centre, notStarted, repeatedId, cancelCount } = only(
-    await selectSituation(w.tx, {
-      userId: user.id,
-      mailboxHash: mailboxHashOf(user.email),
-      centreId: pitch.centreId,
-      pitchId: pitch.id,
-      startAt,
-      now,
-    }),
-  );
+/** A slot that the user already holds returns that booking. */
+export async function bookSlot(
+  w: Write,
+  user: Me,
+  locked: LockedSlot,
+  request: NewBooking,
+): Promise<BookingRow> {
+  const { pitch, centre, notStarted, repeatedId, cancelCount, shutFrom } = locked;
   if (repeatedId) {
     const repeated = await lockBookingAs(w.tx, user, repeatedId);
-    if (repeated.status !== 'confirmed') return bookSlot(w, user, pitch, request);
+    if (repeated.status !== 'confirmed') return bookSlot(w, user, await lockSlot(w, user, request), request);
     requireHeldAsShown(request, repeated);
     return repeated;
   }
 
-  const slot = slotOnGrid(centre, pitch, startAt, now);
+  const slot = slotOnGrid(centre, pitch, request.startAt, w.now());
   const atLimit = refusalAtLimit(notStarted);
   if (atLimit) throw atLimit;
   requireFewCancels(cancelCount);
   const priceCents = slotPriceOf(centre, pitch, slot.start);
   if (request.isHeld) refuseChanges(['You no longer have this slot.']);
   requireSameTerms(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
+  if (shutFrom && shutFrom.getTime() < slot.end) throw slotTaken();
   const booking = await placeSlot(w, user, centre, { pitch, span: slot, priceCents });
   if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: booking.id });
   return booking;

@@ -137,20 +137,25 @@ function withTyped(known: CustomerRow, { name, phone, email }: CustomerDetails, 
   return latest ? { ...all, phone: latest, otherPhones: phonesOf(all).filter((one) => one !== latest) } : all;
 }
 
-/** The customer that staff picked, or that the details mean, or else a new one. */
-export async function findOrAddCustomer(
+/** The customer that staff picked, or that the details mean, if there is one. */
+export const lockMeant = (tx: Db, centre: CentreRow, typed: Typed, { pickedId, ruledOutIds }: Choice) =>
+  // A suggestion may be a player who has only booked in the app, whom the email then finds.
+  pickedId && pickedId !== typed.userId
+    ? lockPicked(tx, centre.id, pickedId, typed)
+    : lockSamePerson(tx, centre, typed, ruledOutIds);
+
+/** Adds the details to the customer whom `lockMeant` found, or else makes a new one. */
+export async function saveCustomer(
   w: Write,
   centre: CentreRow,
   typed: Typed,
-  { pickedId, ruledOutIds }: Choice,
+  known?: CustomerRow,
 ): Promise<Holder> {
-  // A suggestion may be a player who has only booked in the app, whom the email then finds.
-  const known =
-    pickedId && pickedId !== typed.userId
-      ? await lockPicked(w.tx, centre.id, pickedId, typed)
-      : await lockSamePerson(w.tx, centre, typed, ruledOutIds);
   if (known) return changeCustomer(w, known, withTyped(known, typed, countryOf(centre)));
   const row = { ...typed, id: newId(w.now()), centreId: centre.id };
   await insertCustomer(w.tx, { ...row, ...termValues([{ ...row, ownerId: row.id }]) });
   return { customerId: row.id, userId: typed.userId };
 }
+
+export const findOrAddCustomer = async (w: Write, centre: CentreRow, typed: Typed, choice: Choice) =>
+  saveCustomer(w, centre, typed, await lockMeant(w.tx, centre, typed, choice));

@@ -5,7 +5,7 @@ import { draftBookings, placeBookings } from '../bookings/place';
 import { addSeries, weekOfDate, type SeriesRow } from '../bookings/series';
 import { readCentre, type CentreRow } from '../centres/centres';
 import { lockPitches, requirePayable } from '../centres/pitches';
-import { findOrAddCustomer, lockAddressee } from '../customers/find-or-add';
+import { lockAddressee, lockMeant, saveCustomer } from '../customers/find-or-add';
 import type { Holder } from '../customers/rows';
 import { tellOfBooked } from '../customers/tell';
 import { together, type Db } from '../db/database';
@@ -75,16 +75,13 @@ export async function bookAtDesk(w: Write, staff: Me, centreId: string, request:
   if (priceCents !== null) requirePayable(priceCents, centre.currency, 'priceCents');
 
   const dates = repeat ? datesOfSeries(centre, now, localDate, repeat, 'repeat') : [localDate];
-  const [plan, holder] = await together(
+  const typed = { ...request.customer, ...addressee };
+  const [plan, known] = await together(
     planBookings(tx, centre, pitches, dates, request),
-    findOrAddCustomer(
-      w,
-      centre,
-      { ...request.customer, ...addressee },
-      { pickedId: request.customerId, ruledOutIds: [request.otherThanId] },
-    ),
+    lockMeant(tx, centre, typed, { pickedId: request.customerId, ruledOutIds: [request.otherThanId] }),
   );
   const free = freePartOf(plan, request.skipClashes);
+  const holder = await saveCustomer(w, centre, typed, known);
   const terms = { customerId: holder.customerId, note, priceCents };
   const regular = repeat && {
     ...repeat,

@@ -18,8 +18,7 @@ import { presentMatch } from '../matches/present';
 import { aboutMatch, entryOf, type MatchRow } from '../matches/view';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
-import { lockAccount, lockWithOther } from '../users/accounts';
-import { lockMailbox } from '../users/mailboxes';
+import { lockMailboxAndAccount, lockWithOther } from '../users/accounts';
 import type { Write } from '../writes/write';
 import { readInvitable } from './invitable';
 
@@ -112,7 +111,7 @@ async function lockReceived(tx: Db, user: Me, id: string) {
     return invite;
   }
   // Accepting is a join, whose first lock is the mailbox.
-  await together(lockMailbox(tx, user.email), lockAccount(tx, user));
+  await lockMailboxAndAccount(tx, user);
   const match = await lockMatch(tx, (await read()).matchId);
   return { match, invite: await read() };
 }

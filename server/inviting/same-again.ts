@@ -4,11 +4,10 @@ import type { Me } from '../../src/types/api/users';
 import { BOOKABLE_DAYS } from '../../src/types/rules/limits';
 import type { Caller } from '../auth/roles';
 import { readRefusalAtLimit } from '../bookings/limit';
-import { bookSlot } from '../bookings/policy';
+import { bookSlot, lockSlot } from '../bookings/policy';
 import { differs, refuseChanges } from '../bookings/shown';
 import { listUpcomingBookings } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
-import { lockPitch } from '../centres/pitches';
 import type { Db } from '../db/database';
 import { users } from '../db/schema';
 import { insertMatch, joinRun } from '../matches/create';
@@ -125,11 +124,16 @@ export async function playAgain(w: Write, user: Me, id: string, request: AgainRe
   const made = await readAlreadyMade(tx, await readMatch(tx, id), user, w.now());
   if (made) return presentMatch(tx, w, user, made);
 
-  const pitch = await lockPitch(tx, request.pitchId ?? seen.pitchId);
+  const wanted = {
+    ...request,
+    pitchId: request.pitchId ?? seen.pitchId,
+    startAt: nextStartOf(seen, w.now()),
+  };
+  const slot = await lockSlot(w, user, wanted);
+  const { pitch } = slot;
   if (pitch.centreId !== seen.centreId) throw invalidField('pitchId', 'Choose a pitch of the same centre.');
-  const startAt = nextStartOf(seen, w.now());
-  refuseChanges([differs(request.startAt, startAt) && 'The next match would now be at another time.']);
-  const booking = await bookSlot(w, user, pitch, { ...request, pitchId: pitch.id, startAt });
+  refuseChanges([differs(request.startAt, wanted.startAt) && 'The next match would now be at another time.']);
+  const booking = await bookSlot(w, user, slot, wanted);
   const match = await lockMatch(tx, id);
   requireMayRepeat(match, user);
   const next = await lockMatch(

@@ -1,46 +1,44 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { DayClose } from '../../src/types/api/till';
-import { statement, type Db } from '../db/database';
+import { only, statement, type Db } from '../db/database';
 import { dayCloses } from '../db/schema';
 import { momentOf } from '../time';
 import { nameOfUser } from '../users/names';
+import type { Till } from './days';
 
 const { placeholder } = sql;
-const isOfCentre = eq(dayCloses.centreId, placeholder('centreId'));
+
+const closeColumns = {
+  ...getTableColumns(dayCloses),
+  byName: sql<string>`${nameOfUser(sql`day_closes.closed_by_id`)}`,
+};
 
 const selectClose = statement<{ centreId: string; date: string }>('select_day_close')((db) =>
   db
-    .select({
-      ...getTableColumns(dayCloses),
-      byName: sql<string>`${nameOfUser(sql`day_closes.closed_by_id`)}`,
-    })
+    .select(closeColumns)
     .from(dayCloses)
-    .where(and(isOfCentre, eq(dayCloses.openingDay, placeholder('date')))),
+    .where(
+      and(eq(dayCloses.centreId, placeholder('centreId')), eq(dayCloses.openingDay, placeholder('date'))),
+    ),
 );
 
-export async function readClose(
-  db: Db,
-  { id, timezone }: { id: string; timezone: string },
-  date: string,
-): Promise<DayClose | undefined> {
-  const [row] = await selectClose(db, { centreId: id, date });
-  return (
-    row && {
-      ...row,
-      ...momentOf(timezone, row.closedAt),
-      date,
-      expectedCashCents: row.countedCashCents - row.differenceCents,
-    }
-  );
+type CloseRow = typeof dayCloses.$inferSelect;
+
+const toClose = (row: CloseRow & { byName: string }, timezone: string): DayClose => ({
+  ...row,
+  ...momentOf(timezone, row.closedAt),
+  date: row.openingDay,
+  expectedCashCents: row.countedCashCents - row.differenceCents,
+});
+
+export async function readClose(db: Db, { centre, lastClose }: Till, date: string) {
+  if (!lastClose || lastClose.date < date) return undefined;
+  const [row] = await selectClose(db, { centreId: centre.id, date });
+  return row && toClose(row, centre.timezone);
 }
 
-const selectLast = statement<{ centreId: string }>('select_last_close')((db) =>
-  db.select().from(dayCloses).where(isOfCentre).orderBy(desc(dayCloses.openingDay)).limit(1),
-);
-
-export const readLastClose = async (db: Db, centreId: string) => (await selectLast(db, { centreId }))[0];
-
 /** Needs the till locked. */
-export async function appendClose(tx: Db, close: typeof dayCloses.$inferInsert) {
-  await tx.insert(dayCloses).values(close);
+export async function appendClose(tx: Db, { centre }: Till, close: CloseRow) {
+  const row = only(await tx.insert(dayCloses).values(close).returning(closeColumns));
+  return toClose(row, centre.timezone);
 }

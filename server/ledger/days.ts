@@ -1,5 +1,6 @@
 // Which day's takings money goes to.
 import { eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
+import type { DayClose } from '../../src/types/api/till';
 import { CLOSING_UP_MINUTES } from '../../src/types/rules/till';
 import { statement, together, type Db } from '../db/database';
 import { centres } from '../db/schema';
@@ -9,6 +10,8 @@ import type { Write } from '../writes/write';
 
 const { placeholder } = sql;
 
+type LastClose = Pick<DayClose, 'date' | 'currency' | 'floatCents'>;
+
 const selectTillOf = (name: string, centreId: SQLWrapper) =>
   statement<{ id: string }>(name)((db) =>
     db
@@ -17,9 +20,9 @@ const selectTillOf = (name: string, centreId: SQLWrapper) =>
         lastEnded: sql<
           string | null
         >`(select max(last_date) from earlier_openings where centre_id = centres.id)::text`,
-        lastClosed: sql<
-          string | null
-        >`(select max(opening_day) from day_closes where centre_id = centres.id)::text`,
+        lastClose: sql<LastClose | null>`(
+          select json_build_object('date', opening_day, 'currency', currency, 'floatCents', float_cents)
+          from day_closes where centre_id = centres.id order by opening_day desc limit 1)`,
       })
       .from(centres)
       .where(eq(centres.id, centreId)),
@@ -29,7 +32,7 @@ const ofBooking = sql`(select centre_id from bookings where id = ${placeholder('
 const selectTillOfCentre = selectTillOf('select_till', placeholder('id'));
 const selectTillOfBooking = selectTillOf('select_till_of_booking', ofBooking);
 
-const atLeastAfter = (date: string, last: string | null) => (last && last >= date ? addDays(last, 1) : date);
+const atLeastAfter = (date: string, last?: string | null) => (last && last >= date ? addDays(last, 1) : date);
 
 /** The opening day, or the one before it while that is being closed up. */
 function moneyDateAt(hours: Hours, now: Date) {
@@ -41,10 +44,10 @@ function moneyDateAt(hours: Hours, now: Date) {
 
 /** Later hours or another zone can turn the clock's day back, but a day that has ended stays ended. */
 function toTill([row]: Awaited<ReturnType<typeof selectTillOfCentre>>, now: Date, what: string) {
-  const { centre, lastEnded, lastClosed } = found(row, what);
+  const { centre, lastEnded, lastClose } = found(row, what);
   const today = atLeastAfter(openingDayAt(centre, now).date, lastEnded);
-  const tillDate = atLeastAfter(atLeastAfter(moneyDateAt(centre, now), lastEnded), lastClosed);
-  return { centre, today, tillDate };
+  const tillDate = atLeastAfter(atLeastAfter(moneyDateAt(centre, now), lastEnded), lastClose?.date);
+  return { centre, today, tillDate, lastClose };
 }
 export type Till = ReturnType<typeof toTill>;
 

@@ -5,6 +5,7 @@ import type { Entry, TakingsTotals } from '../../src/types/api/till';
 import { currenciesAmong, sumOf } from '../../src/types/rules/money';
 import type { DateRange } from '../../src/types/rules/reports';
 import type { PaymentMethod } from '../../src/types/rules/till';
+import { ONE_ROW, only, statement, type Db } from '../db/database';
 import { listOfRows } from '../db/rows';
 
 const { placeholder } = sql;
@@ -58,6 +59,12 @@ const sold = listOfRows<Sold>(
 
 /** The `Amounts` of the days in `dayValues`. */
 export const amountColumns = { taken, sold };
+
+const selectTaken = statement<DayValues>('select_taken')((db) => db.select({ taken }).from(ONE_ROW));
+
+/** A day's entries, summed by currency and method. */
+export const readTakenOn = async (db: Db, centreId: string, date: string) =>
+  only(await selectTaken(db, dayValues(centreId, { from: date, to: date }))).taken;
 
 export function takingsIn(currency: string, all: Taken[]): TakingsTotals {
   const own = all.filter((entry) => entry.currency === currency);

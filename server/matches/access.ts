@@ -18,9 +18,9 @@ export function requireMember(match: MatchRow, user: Me) {
 }
 
 /** To someone whom a block keeps apart from the organiser, a match looks private, so that nobody is told. */
-export async function requireNotApart(db: Db, match: MatchRow, user: Me, now: Date) {
-  if (entryOf(match, user.id)?.status !== 'joined' && (await areApart(db, user.id, match.organiserId)))
-    throw await shutOut(db, match, user, now);
+export async function requireNotApart(db: Db, match: MatchRow, user: Me, now: Date, isApart?: boolean) {
+  if (entryOf(match, user.id)?.status === 'joined') return;
+  if (isApart ?? (await areApart(db, user.id, match.organiserId))) throw await shutOut(db, match, user, now);
 }
 
 export async function requireAccess(db: Db, match: MatchRow, user: Me, now: Date, shareCode?: string) {

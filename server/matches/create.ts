@@ -6,7 +6,7 @@ import { announcePlace } from '../availability/announce';
 import { lockBookingAs } from '../bookings/access';
 import { hintBooking } from '../bookings/hints';
 import type { BookingRow } from '../bookings/view';
-import { only, statement, type Db } from '../db/database';
+import { only, statement, together, type Db } from '../db/database';
 import { newId, newShareCode } from '../db/ids';
 import { matches, pitches } from '../db/schema';
 import { Refusal } from '../refusal';
@@ -58,29 +58,31 @@ export async function insertMatch(
   const now = w.now();
   const id = newId(now);
   const shareCode = newShareCode();
-  await insertMatchRow(tx, {
-    id,
-    bookingId,
-    centreId,
-    organiserId: organiser.id,
-    startAt,
-    endAt,
-    level,
-    listed: isPublic,
-    capacity,
-    shareCode,
-  });
-  await writePlace(tx, {
-    matchId: id,
-    matchEndAt: endAt,
-    userId: organiser.id,
-    guestCount: 0,
-    guestNames: [],
-    status: 'joined',
-    capacity,
-    occupied: 1,
-    now,
-  });
+  await together(
+    insertMatchRow(tx, {
+      id,
+      bookingId,
+      centreId,
+      organiserId: organiser.id,
+      startAt,
+      endAt,
+      level,
+      listed: isPublic,
+      capacity,
+      shareCode,
+    }),
+    writePlace(tx, {
+      matchId: id,
+      matchEndAt: endAt,
+      userId: organiser.id,
+      guestCount: 0,
+      guestNames: [],
+      status: 'joined',
+      capacity,
+      occupied: 1,
+      now,
+    }),
+  );
   hintMatch(w, {
     id,
     centreId,

@@ -1,26 +1,27 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Guests, JoinRequest } from '../../src/types/api/matches';
 import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
 import { JOINS_PER_MATCH_HOUR } from '../../src/types/rules/limits';
-import { together, only } from '../db/database';
-import { matchPlayers } from '../db/schema';
+import { only, statement, together } from '../db/database';
+import { matches, matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { invalidField, Refusal } from '../refusal';
 import { HOUR_MS } from '../time';
-import { lockAccount } from '../users/accounts';
-import { lockMailbox } from '../users/mailboxes';
+import { lockMailboxAndAccount } from '../users/accounts';
+import { apartFrom } from '../users/blocked-players';
+import { mailboxHashOf } from '../users/mailboxes';
 import { NAMELESS_PLAYER } from '../users/names';
 import type { Write } from '../writes/write';
 import { requireAccess, requireMember, requireNotApart, wasRemoved } from './access';
 import { lockMatch } from './locks';
 import type { Appearance, Party } from './people';
-import { readHeld, requireUnderPlaceLimit } from './place-limit';
+import { heldByMailbox, requireUnderPlaceLimit } from './place-limit';
 import { admit, changePlace, giveUpPlace, requireNotStarted } from './places';
 import { presentMatch } from './present';
 import { isRemovedFrom } from './removed';
 import { requireMatchAsShown } from './shown';
-import { aboutMatch, entryOf, waiterOf } from './view';
+import { aboutMatch, entryOf, isThisMatch, waiterOf } from './view';
 
 /** Each join tells the organiser, so coming back is limited. A first join costs no query here. */
 async function countReturn({ tx, now }: Write, matchId: string, userId: string) {
@@ -52,15 +53,28 @@ export function partyOf(user: Me, { guestCount, guestNames }: Guests, before?: P
   };
 }
 
+const selectStanding = statement<{ id: string; userId: string; mailboxHash: string; now: Date }>(
+  'select_joiner_standing',
+)((db) =>
+  db
+    .select({
+      held: heldByMailbox,
+      isApart: sql<boolean>`matches.organiser_id in ${apartFrom(sql.placeholder('userId'))}`,
+    })
+    .from(matches)
+    .where(isThisMatch),
+);
+
 /** Locks a match that the user may open and wants a place in. */
-export async function lockToJoin(w: Write, user: Me, id: string, shareCode?: string) {
-  const [, , held, match] = await together(
-    lockMailbox(w.tx, user.email),
-    lockAccount(w.tx, user),
-    readHeld(w, user),
-    lockMatch(w.tx, id),
+export async function lockToJoin({ tx, now }: Write, user: Me, id: string, shareCode?: string) {
+  const [, match, standings] = await together(
+    lockMailboxAndAccount(tx, user),
+    lockMatch(tx, id),
+    selectStanding(tx, { id, userId: user.id, mailboxHash: mailboxHashOf(user.email), now: now() }),
   );
-  await requireAccess(w.tx, match, user, w.now(), shareCode);
+  const { held, isApart } = only(standings);
+  await requireAccess(tx, match, user, now(), shareCode);
+  await requireNotApart(tx, match, user, now(), isApart);
   return { match, held };
 }
 
@@ -83,12 +97,7 @@ export async function takePlace(w: Write, user: Me, joinable: Joinable, guests: 
 
 export async function joinMatch(w: Write, user: Me, id: string, request: JoinRequest) {
   const joinable = await lockToJoin(w, user, id, request.shareCode);
-  // A block's refusal comes before any other, and undoes the place.
-  const [, after] = await together(
-    requireNotApart(w.tx, joinable.match, user, w.now()),
-    takePlace(w, user, joinable, request),
-  );
-  return presentMatch(w.tx, w, user, after);
+  return presentMatch(w.tx, w, user, await takePlace(w, user, joinable, request));
 }
 
 export async function changeGuests(w: Write, user: Me, id: string, guests: Guests) {

@@ -2,38 +2,31 @@
 import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { MAX_COMING_PLACES } from '../../src/types/rules/matches';
-import { only, statement } from '../db/database';
 import { Refusal } from '../refusal';
-import { mailboxHashOf } from '../users/mailboxes';
-import type { Write } from '../writes/write';
 import { waiterOf, type MatchRow } from './view';
 
 const { placeholder } = sql;
 
-const selectHeld = statement<{ mailboxHash: string; now: Date }>('select_held_places')((db) =>
-  db
-    .select({
-      accountIds: sql<string[]>`own.ids`,
-      count: sql<number>`(
-        select count(*)::int from (
-          select match_id from match_players
-          where user_id = any(own.ids) and match_end_at > ${placeholder('now')} and status = 'joined'
-          union all select match_id from match_waiters
-          where user_id = any(own.ids) and match_start_at > ${placeholder('now')}) held
-        where (select cancelled_at is null and start_at > ${placeholder('now')}
-            and (select coalesce(user_id <> all(own.ids), true) from bookings where id = booking_id)
-          from matches where id = held.match_id))`,
-    })
-    .from(
-      sql`(select array_agg(id) as ids from users where mailbox_hash = ${placeholder('mailboxHash')}) own`,
-    ),
-);
+export interface Held {
+  accountIds: string[];
+  count: number;
+}
 
-/** What the user's mailbox holds on other people's bookings. It stays true for as long as the mailbox is locked. */
-export const readHeld = async ({ tx, now }: Write, user: Me) =>
-  only(await selectHeld(tx, { mailboxHash: mailboxHashOf(user.email), now: now() }));
-
-export type Held = Awaited<ReturnType<typeof readHeld>>;
+/**
+ * What a mailbox holds on other people's bookings, for the placeholders `mailboxHash` and `now`.
+ * It stays true for as long as the mailbox is locked.
+ */
+export const heldByMailbox = sql<Held>`(
+  select json_build_object('accountIds', own.ids, 'count', (
+    select count(*) from (
+      select match_id from match_players
+      where user_id = any(own.ids) and match_end_at > ${placeholder('now')} and status = 'joined'
+      union all select match_id from match_waiters
+      where user_id = any(own.ids) and match_start_at > ${placeholder('now')}) held
+    where (select cancelled_at is null and start_at > ${placeholder('now')}
+        and (select coalesce(user_id <> all(own.ids), true) from bookings where id = booking_id)
+      from matches where id = held.match_id)))
+  from (select array_agg(id) as ids from users where mailbox_hash = ${placeholder('mailboxHash')}) own)`;
 
 /** A wait that changes, or becomes a place, is counted already. */
 export function requireUnderPlaceLimit({ count, accountIds }: Held, match: MatchRow, user: Me) {

@@ -6,19 +6,12 @@ import { MAX_WAITING_PARTIES } from '../../src/types/rules/matches';
 import { matches, matchWaiters } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Write } from '../writes/write';
-import { requireNotApart } from './access';
 import { hintMatch } from './hints';
 import { lockMatches } from './locks';
 import { lockToJoin, partyOf, requireMayJoin, takePlace, type Joinable } from './membership';
 import { admitWaiters, dropWaiters, endWaits } from './places';
 import { presentMatch } from './present';
 import { freePlacesOf, placesOf, readMatch, waiterOf } from './view';
-
-async function lockAccessible(w: Write, user: Me, id: string, shareCode?: string) {
-  const joinable = await lockToJoin(w, user, id, shareCode);
-  await requireNotApart(w.tx, joinable.match, user, w.now());
-  return joinable;
-}
 
 async function wait(w: Write, user: Me, joinable: Joinable, guests: Guests) {
   const { match } = joinable;
@@ -42,13 +35,13 @@ async function wait(w: Write, user: Me, joinable: Joinable, guests: Guests) {
 
 /** A party that changes keeps its position. A new one that fits joins, as the place may have come free a moment ago. */
 export async function waitForPlaces(w: Write, user: Me, id: string, request: JoinRequest) {
-  const joinable = await lockAccessible(w, user, id, request.shareCode);
+  const joinable = await lockToJoin(w, user, id, request.shareCode);
   return presentMatch(w.tx, w, user, await wait(w, user, joinable, request));
 }
 
 /** A party that was let in a moment earlier stays in, which the reply shows. */
 export async function stopWaiting(w: Write, user: Me, id: string, shareCode?: string) {
-  const { match } = await lockAccessible(w, user, id, shareCode);
+  const { match } = await lockToJoin(w, user, id, shareCode);
   return presentMatch(w.tx, w, user, await dropWaiters(w, match, [user.id]));
 }
 

@@ -47,6 +47,13 @@ export const spanValues = (centre: string, { start, end }: Span) => ({
 });
 export type SpanValues = ReturnType<typeof spanValues>;
 
+/** The earliest start of the blackouts and closures of a pitch that end after `from`, as SQL over `pitches`. */
+export const pitchShutFrom = (from: SQLWrapper) =>
+  sql`least(
+    (select min(start_at) from blocks where centre_id = pitches.centre_id and end_at > ${from} and pitch_id = pitches.id),
+    (select min(start_at) from closures where centre_id = pitches.centre_id and end_at > ${from}
+      and coalesce(pitches.id = any(pitch_ids), true)))`.mapWith(closures.startAt) as SQL<Date | null>;
+
 const occupations = (source: SQL) =>
   packed(
     {

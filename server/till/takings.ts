@@ -5,10 +5,10 @@ import { requireStaffOf } from '../auth/roles';
 import { requirePayable } from '../centres/pitches';
 import { statement, type Db } from '../db/database';
 import { ledgerEntries } from '../db/schema';
-import { appendClose, readClose, readLastClose } from '../ledger/closes';
+import { appendClose, readClose } from '../ledger/closes';
 import { lockTill, readTill, type Till } from '../ledger/days';
-import { dayValues, takenOnTheDays, takingsIn, type DayValues } from '../ledger/totals';
-import { found, invalidField, Refusal } from '../refusal';
+import { dayValues, readTakenOn, takenOnTheDays, takingsIn, type DayValues } from '../ledger/totals';
+import { invalidField, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
 import type { Services } from '../services';
 import { addDays, hasOpenedBy, openingDay } from '../time';
@@ -19,12 +19,10 @@ const selectOfDays = statement<DayValues>('select_entries_of_days')((db) =>
   selectEntries(db).where(takenOnTheDays).orderBy(ledgerEntries.id),
 );
 
-const readEntriesOn = (db: Db, centreId: string, date: string) =>
-  selectOfDays(db, dayValues(centreId, { from: date, to: date }));
-
-async function isLeftToClose(db: Db, centre: Till['centre'], date: string, now: Date) {
-  if (await readClose(db, centre, date)) return false;
-  return hasOpenedBy(openingDay(centre, date), now) || (await readEntriesOn(db, centre.id, date)).length > 0;
+async function isLeftToClose(db: Db, till: Till, date: string, now: Date) {
+  const { centre, lastClose } = till;
+  if (lastClose?.date === date || (await readClose(db, till, date))) return false;
+  return hasOpenedBy(openingDay(centre, date), now) || (await readTakenOn(db, centre.id, date)).length > 0;
 }
 
 export async function readTakings(
@@ -35,17 +33,15 @@ export async function readTakings(
 ): Promise<Takings> {
   requireStaffOf(staff, centreId);
   const at = now();
-  const [{ centre, today, tillDate }, last] = await Promise.all([
-    readTill(db, centreId, at),
-    readLastClose(db, centreId),
-  ]);
+  const till = await readTill(db, centreId, at);
+  const { centre, today, tillDate, lastClose } = till;
   const date = asked ?? today;
   const hasOpened = hasOpenedBy(openingDay(centre, date), at);
   const eve = addDays(today, -1);
   const [entries, close, isEveLeft] = await Promise.all([
-    readEntriesOn(db, centreId, date),
-    last && last.openingDay >= date ? readClose(db, centre, date) : undefined,
-    date === today && !hasOpened && isLeftToClose(db, centre, eve, at),
+    selectOfDays(db, dayValues(centreId, { from: date, to: date })),
+    readClose(db, till, date),
+    date === today && !hasOpened && isLeftToClose(db, till, eve, at),
   ]);
   return {
     date,
@@ -56,7 +52,7 @@ export async function readTakings(
     items: entries.map((row) => toEntry(row, centre.timezone)),
     totals: currenciesAmong(entries, centre.currency).map((currency) => takingsIn(currency, entries)),
     close: close ?? null,
-    lastFloatCents: last?.currency === centre.currency ? last.floatCents : null,
+    lastFloatCents: lastClose?.currency === centre.currency ? lastClose.floatCents : null,
   };
 }
 
@@ -64,24 +60,25 @@ export async function readTakings(
 export async function closeDay(w: Write, staff: Me, centreId: string, request: NewClose): Promise<DayClose> {
   requireStaffOf(staff, centreId);
   const { date, floatCents, countedCashCents } = request;
-  const { centre, today } = await lockTill(w, centreId);
-  const { currency } = centre;
-  if (date > today) throw invalidField('date', 'This day has not begun. Close today or an earlier day.');
+  const till = await lockTill(w, centreId);
+  const { currency } = till.centre;
+  if (date > till.today) throw invalidField('date', 'This day has not begun. Close today or an earlier day.');
 
-  const earlier = await readClose(w.tx, centre, date);
+  const earlier = await readClose(w.tx, till, date);
   if (earlier?.floatCents === floatCents && earlier.countedCashCents === countedCashCents) return earlier;
   if (earlier) throw new Refusal('day_closed', `${earlier.byName} has already closed this day.`);
 
   requirePayable(floatCents, currency, 'floatCents');
   requirePayable(countedCashCents, currency, 'countedCashCents');
-  const { cashCents } = takingsIn(currency, await readEntriesOn(w.tx, centreId, date));
+  const { cashCents } = takingsIn(currency, await readTakenOn(w.tx, centreId, date));
   if ((request.cashCents ?? cashCents) !== cashCents) {
     throw new Refusal(
       'money_changed',
       `The day’s cash has just changed to ${formatMoney(cashCents, currency)}. Count again, then close.`,
     );
   }
-  await appendClose(w.tx, {
+  hintDesk(w, centreId);
+  return appendClose(w.tx, till, {
     centreId,
     openingDay: date,
     currency,
@@ -91,6 +88,4 @@ export async function closeDay(w: Write, staff: Me, centreId: string, request: N
     closedAt: w.now(),
     closedById: staff.id,
   });
-  hintDesk(w, centreId);
-  return found(await readClose(w.tx, centre, date), 'close');
 }

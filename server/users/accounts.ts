@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Me, ProfileChanges } from '../../src/types/api/users';
 import { accountColumns, toMe } from '../auth/callers';
 import { suspended } from '../auth/roles';
@@ -8,6 +8,7 @@ import { users } from '../db/schema';
 import { toUser } from '../live/hints';
 import { found, signInAgain } from '../refusal';
 import type { Write } from '../writes/write';
+import { mailboxHashOf, mailboxLock } from './mailboxes';
 import { playerColumns } from './names';
 import { inheritedSuspension } from './suspensions';
 
@@ -53,6 +54,21 @@ function requireActive<Account extends { suspendedFor: string | null }>(account:
 /** Makes one user's writes take turns. */
 export const lockAccount = async (tx: Db, user: Pick<Me, 'id'>) =>
   requireActive(await lockEvenSuspended(tx, user.id));
+
+// A row is locked only once it has met the conditions, so the mailbox's lock comes first.
+const lockMailboxThenAccount = statement<{ userId: string; mailboxHash: string }>('lock_mailbox_and_account')(
+  (db) =>
+    db
+      .select({ suspendedFor: users.suspendedFor })
+      .from(users)
+      .where(and(isLiveAccount, isNotNull(mailboxLock)))
+      .for('no key update'),
+);
+
+/** For a write that counts toward a limit of the user's mailbox. */
+export async function lockMailboxAndAccount(tx: Db, { id, email }: Me) {
+  requireActive((await lockMailboxThenAccount(tx, { userId: id, mailboxHash: mailboxHashOf(email) }))[0]);
+}
 
 /** Locks the user's account and another's, and returns the other as players see them. */
 export async function lockWithOther(tx: Db, user: Pick<Me, 'id'>, otherId: string) {

@@ -21,12 +21,11 @@ export async function lockAccountsOf(tx: Db, ...emails: string[]) {
   return hashes.map((own) => idsOf(accounts.filter(({ mailboxHash }) => mailboxHash === own)));
 }
 
+/** Takes the lock of the placeholder `mailboxHash`, as SQL that is never null. */
+export const mailboxLock = sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('mailboxHash')}, 1))::text`;
+
 const lockMailboxRow = statement<{ mailboxHash: string }>('lock_mailbox')((db) =>
-  db
-    .select({
-      lock: sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('mailboxHash')}, 1))::text`,
-    })
-    .from(ONE_ROW),
+  db.select({ lock: mailboxLock }).from(ONE_ROW),
 );
 
 /** Makes the accounts of one mailbox take turns. It comes before the lock of any account. */
