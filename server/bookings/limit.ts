@@ -1,6 +1,6 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { MAX_FUTURE_BOOKINGS } from '../../src/types/rules/limits';
+import { problemAtBookingLimit } from '../../src/types/rules/limits';
 import { only, statement, type Db } from '../db/database';
 import { bookings, users } from '../db/schema';
 import { Refusal } from '../refusal';
@@ -18,13 +18,10 @@ export const isHeldByMailbox = and(
 export const countTowardLimit = sql<number>`count(*) filter (where start_at > ${now} and customer_id is null)::int`;
 
 /** Why a mailbox with that many can book no more, if so. */
-export const refusalAtLimit = (count: number) =>
-  count >= MAX_FUTURE_BOOKINGS
-    ? new Refusal(
-        'booking_limit',
-        `You can hold at most ${MAX_FUTURE_BOOKINGS} upcoming bookings. Play or cancel one before you book another.`,
-      )
-    : undefined;
+export function refusalAtLimit(count: number) {
+  const problem = problemAtBookingLimit(count);
+  return problem ? new Refusal('booking_limit', problem) : undefined;
+}
 
 const selectCount = statement<{ mailboxHash: string; now: Date }>('count_toward_booking_limit')((db) =>
   db

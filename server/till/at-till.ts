@@ -8,16 +8,18 @@ import type { BookingRow } from '../bookings/view';
 import { only, statement, together } from '../db/database';
 import { readReservations } from '../desk/reservations';
 import { openTill, type Till } from '../ledger/days';
+import { appendEntries, type NewLine } from '../ledger/entries';
 import { toUser } from '../live/hints';
 import { hintDesk } from '../schedule/hints';
 import type { Write } from '../writes/write';
 
-/** A locked booking, with the member of staff and the open till that its money passes through. */
+/** A locked booking, with the member of staff who changes its money. */
 export interface AtTill {
   w: Write;
   staff: Me;
-  till: Till;
   booking: BookingRow;
+  /** Entered in the ledger once the change has passed all its checks. */
+  lines: NewLine[];
 }
 
 const ids = sql`any(${sql.placeholder('ids')}::text[])`;
@@ -37,12 +39,14 @@ async function hintPlayers({ tx, hint }: Write, ids: string[]) {
     hint([toUser(userId)], { topic: 'match', id: matchId ?? undefined }, { topic: 'my-matches' });
 }
 
-/** Tells whoever sees these bookings' money, and returns them as they now are. */
-export async function showChanged(w: Write, { centre }: Till, changed: Changed[]) {
+/** Enters the lines, tells whoever sees these bookings' money, and returns the bookings as they now are. */
+export async function enterAndShow(w: Write, till: Till, staff: Me, lines: NewLine[], changed: Changed[]) {
+  const { centre } = till;
   hintDesk(w, centre.id);
   hintBookings(w, changed);
   const ids = changed.map(({ id }) => id);
-  const [, reservations] = await together(
+  const [, , reservations] = await together(
+    lines.length > 0 && appendEntries(w, till, staff, lines),
     hintPlayers(w, ids),
     readReservations(w.tx, { centre, now: w.now() }, ids),
   );
@@ -52,6 +56,7 @@ export async function showChanged(w: Write, { centre }: Till, changed: Changed[]
 export async function atTill(w: Write, staff: Me, id: string, change: (at: AtTill) => Promise<void>) {
   const [booking, till] = await together(lockBookingAs(w.tx, staff, id), openTill(w, id));
   requireStaffOf(staff, booking.centreId);
-  await change({ w, staff, till, booking });
-  return only(await showChanged(w, till, [booking]));
+  const lines: NewLine[] = [];
+  await change({ w, staff, booking, lines });
+  return only(await enterAndShow(w, till, staff, lines, [booking]));
 }

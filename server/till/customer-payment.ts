@@ -7,9 +7,8 @@ import { lockHeldBookings } from '../bookings/access';
 import { only } from '../db/database';
 import { readBookingsOfCustomer } from '../desk/customer-page';
 import { openTill } from '../ledger/days';
-import { appendEntries } from '../ledger/entries';
 import type { Write } from '../writes/write';
-import { showChanged } from './at-till';
+import { enterAndShow } from './at-till';
 import { requireAtMostDue } from './payments';
 
 /** One amount settles a customer's bookings, oldest first, with an entry for each. */
@@ -36,15 +35,11 @@ export async function takeCustomerPayment(
     currency,
   );
   const parts = spreadOver(unpaid, amountCents);
-  await appendEntries(
+  return enterAndShow(
     w,
     till,
     staff,
     parts.map(({ booking, amountCents }) => ({ bookingId: booking.id, amountCents, currency, method })),
-  );
-  return showChanged(
-    w,
-    till,
     parts.map(({ booking }) => booking),
   );
 }

@@ -14,7 +14,7 @@ export async function takeMarkOff({ w, staff, booking }: AtTill, mark: BookingMa
 
 async function correctMethod(at: AtTill, method: 'cash' | 'card') {
   const payment = lastPaymentOf(await readEntriesOf(at.w.tx, at.booking.id));
-  if (payment && payment.method !== 'transfer') await remake(at, payment, method);
+  if (payment && payment.method !== 'transfer') remake(at, payment, method);
 }
 
 /** Whoever pays for what was waived is charged after all. */
@@ -35,7 +35,7 @@ async function undoLastMark(at: AtTill) {
     marks.some((mark) => mark === kind),
   );
   const mark = marks.find((one) => one === marked?.kind);
-  if (payment && payment.id > (marked?.id ?? 0)) await undo(at, entries, payment);
+  if (payment && payment.id > (marked?.id ?? 0)) undo(at, entries, payment);
   else if (mark) await takeMarkOff(at, mark);
 }
 

@@ -6,7 +6,7 @@ import type { PaymentMethod } from '../../src/types/rules/till';
 import { adjustBooking } from '../bookings/change';
 import { requireAsShown } from '../bookings/shown';
 import { requirePayable } from '../centres/pitches';
-import { appendEntries, oppositeOf, paidBy, readEntriesOf, type EntryRow } from '../ledger/entries';
+import { oppositeOf, paidBy, readEntriesOf, type EntryRow } from '../ledger/entries';
 import { memberIdsOf, readMatchesOf } from '../matches/view';
 import { found, invalidField, Refusal } from '../refusal';
 import type { AtTill } from './at-till';
@@ -34,7 +34,7 @@ export async function takePayment(at: AtTill, { amountCents, method, payerId }: 
   requireAtMostDue(amountCents, dueCents, currency);
   if (payerId) await requireMayPay(at, payerId);
   const payer = payerId ? { payerId, matchId } : {};
-  await appendEntries(at.w, at.till, at.staff, [{ bookingId, currency, amountCents, method, ...payer }]);
+  at.lines.push({ bookingId, currency, amountCents, method, ...payer });
 }
 
 /** The most that can go back: of all that was paid, or under one name. */
@@ -44,7 +44,7 @@ export function refundableOf(entries: Pick<EntryRow, 'payerId' | 'amountCents'>[
 }
 
 export async function giveRefund(
-  { w, staff, till, booking }: AtTill,
+  { w, booking, lines }: AtTill,
   { amountCents, method, payerId, paidCents = booking.paidCents }: NewRefund,
 ) {
   const { id: bookingId, currency } = booking;
@@ -69,20 +69,19 @@ export async function giveRefund(
   const payer = payerId
     ? { payerId, matchId: entries.findLast((one) => one.payerId === payerId)?.matchId }
     : {};
-  await appendEntries(w, till, staff, [{ bookingId, currency, amountCents: -amountCents, method, ...payer }]);
+  lines.push({ bookingId, currency, amountCents: -amountCents, method, ...payer });
 }
 
 /** The opposite entry goes into today's takings, and the mistake stays in its own day's. */
-export async function undo({ w, staff, till }: AtTill, entries: EntryRow[], mistake: EntryRow) {
+export function undo({ lines }: AtTill, entries: EntryRow[], mistake: EntryRow) {
   if (mistake.amountCents > refundableOf(entries, mistake.payerId))
     throw new Refusal('too_much', 'Some of this payment has been refunded. Undo the refund first.');
-  await appendEntries(w, till, staff, [oppositeOf(mistake)]);
+  lines.push(oppositeOf(mistake));
 }
 
 /** The entry is undone and made again by the other method, with its payer and its VAT. */
-export async function remake({ w, staff, till }: AtTill, mistake: EntryRow, method: PaymentMethod) {
-  if (mistake.method !== method)
-    await appendEntries(w, till, staff, [oppositeOf(mistake), { ...mistake, method }]);
+export function remake({ lines }: AtTill, mistake: EntryRow, method: PaymentMethod) {
+  if (mistake.method !== method) lines.push(oppositeOf(mistake), { ...mistake, method });
 }
 
 /** Undoes an entry, or with a method corrects that alone. Once it is undone, asking again changes nothing. */
@@ -94,7 +93,9 @@ export async function mendEntry(at: AtTill, entryId: number, method?: PaymentMet
   );
   if (mistake.undoesId !== null)
     throw invalidField('entryId', 'This entry undoes another. Enter the payment or refund again instead.');
-  if (!mistake.isUndone) await (method ? remake(at, mistake, method) : undo(at, entries, mistake));
+  if (mistake.isUndone) return;
+  if (method) remake(at, mistake, method);
+  else undo(at, entries, mistake);
 }
 
 /** What is paid on a cancelled booking becomes its fee. */
