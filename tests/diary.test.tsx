@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { deskOf } from '../server/test/support/desk';
 import { formatDate } from '../src/types/wording/phrases';
 import { admin, launchAs, newRegular, newUser } from './support/app';
@@ -21,6 +22,26 @@ test('a press books the slot under the finger, and the booking is then settled',
   await app.tap('Pitch A, 19:00–20:00, Caller 1, Unpaid');
   await app.tap('Paid card');
   await app.find('button', 'Pitch A, 19:00–20:00, Caller 1, Paid');
+});
+
+test('a refused booking says once what is not free', async () => {
+  const [{ centre }, staff] = await Promise.all([newRegular(), newUser()]);
+  await admin.post(`/centres/${centre.id}/staff`, { email: staff.email });
+  await deskOf(admin, centre).book({ localDate: (await centre.schedule()).dates[3] });
+  const app = await launchAs(staff);
+  await app.tab('Centre');
+  await app.chooseDay(7 + 3);
+  const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
+  fireEvent.press(await app.find('button', 'Pitch A, 20:00–23:00, free'), { nativeEvent: { locationY: 1 } });
+  await app.type('Name', 'Caller 2');
+  const timesSpoken = () =>
+    AccessibilityInfo.announceForAccessibility.mock.calls.filter(([words]) => /Not free/.test(words)).length;
+  await app.type('Start', '19:00');
+  await app.waitFor(() => expect(timesSpoken()).toBe(1));
+
+  await app.tap('Book');
+  await app.waitFor(() => expect(timesSpoken()).toBe(2));
+  expect(app.screen.getAllByText(/not free/i)).toHaveLength(1);
 });
 
 test('a deposit is taken, and its receipt goes to the phone’s printing', async () => {

@@ -59,6 +59,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
   const count = quote?.items.length ?? 0;
   // While the booking is on its way, a fresh quote would name it as its own clash.
   const clashes = form.isBusy ? [] : (quote?.clashes ?? []);
+  const isRefusalListed = form.failure?.code === 'slot_taken' && clashes.length > 0;
   // A refusal may name a field that is folded away.
   if (!showsAll && (form.field('localDate').problem ?? form.field('pitchIds').problem)) setShowsAll(true);
 
@@ -72,7 +73,7 @@ export function NewBookingSheet({ centre, day, space }: Props) {
       )}
       closeLabel="Close"
       hasUnsavedText={form.isDirty}
-      submission={form}
+      submission={isRefusalListed ? { ...form, failure: undefined } : form}
     >
       <CustomerFields autoFocus centreId={centre.id} form={form} choice={choice} />
       <FieldRow>
