@@ -2,15 +2,11 @@
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 import type { Deadline, Times } from '../src/types/api/common';
-import { addDays } from '../src/types/rules/dates';
-import { turnOfDayOf, weekdayBefore, weekdayOf, type Week } from '../src/types/rules/hours';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS } from '../src/types/rules/dates';
+import { turnAfter, weekdayBefore, weekdayOf, type Week } from '../src/types/rules/hours';
 import { BOOKABLE_DAYS, CANCEL_NOTICE_HOURS, MAX_BOOKING_MINUTES } from '../src/types/rules/limits';
 
-export { addDays };
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export { addDays, DAY_MS, HOUR_MS, MINUTE_MS };
 
 export interface Hours {
   timezone: string;
@@ -161,11 +157,6 @@ export function deadlineOf(timezone: string, start: number, now: Date, movedAt?:
   };
 }
 
-const hoursOn = ({ days }: Hours, weekday: number) => days[weekday - 1];
-
-/** The time at which a weekday's opening day becomes the next. */
-export const turnAfter = (hours: Hours, weekday: number) => turnOfDayOf(hoursOn(hours, weekday));
-
 function slotsOf({ timezone, slotMinutes }: Hours, open: Span) {
   const length = slotMinutes * MINUTE_MS;
   const slots = [];
@@ -180,16 +171,16 @@ export const openingDay = remembered(
   4000,
   (hours: Hours, date: string) => {
     const weekday = weekdayOf(date);
-    const own = hoursOn(hours, weekday);
+    const own = hours.days[weekday - 1];
     const begins = turnAfter(hours, weekdayBefore(weekday));
     return `${hours.timezone} ${begins} ${own?.openTime} ${own?.closeTime} ${hours.slotMinutes} ${date}`;
   },
   (hours, date): OpeningDay => {
     const { timezone } = hours;
     const weekday = weekdayOf(date);
-    const own = hoursOn(hours, weekday);
+    const own = hours.days[weekday - 1];
     const start = instantOf(timezone, date, turnAfter(hours, weekdayBefore(weekday)));
-    const end = instantOf(timezone, addDays(date, 1), turnOfDayOf(own));
+    const end = instantOf(timezone, addDays(date, 1), turnAfter(hours, weekday));
     const open = own
       ? {
           start: instantOf(timezone, date, own.openTime),

@@ -1,12 +1,12 @@
 // Tells those who can play. A match and an availability each look for the other after their own commit,
 // so two that are saved at the same moment cannot miss each other.
-import { and, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { only, statement } from '../db/database';
 import { availabilities, matches, users } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
-import { apartFrom } from '../users/blocked-players';
+import { hasPlaceFor } from '../users/kept-out';
 import { runWrite, type Write } from '../writes/write';
 
 const { placeholder } = sql;
@@ -33,11 +33,8 @@ const selectUntold = <Values>(name: string, which: SQL) =>
         and(
           which,
           gt(matches.startAt, placeholder('now')),
-          lt(matches.occupied, matches.capacity),
           isNull(users.suspendedFor),
-          sql`matches.listed and matches.cancelled_at is null
-            and users.id not in ${apartFrom(matches.organiserId)}
-            and users.mailbox_hash <> all(matches.removed_mailboxes)
+          sql`matches.listed and ${hasPlaceFor(sql`users.id`)}
             and not exists (select from match_players where match_id = matches.id and user_id = users.id)
             and not exists (select from match_waiters where match_id = matches.id and user_id = users.id)
             and not exists (select from notifications

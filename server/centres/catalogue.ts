@@ -1,13 +1,14 @@
 // Centres and pitches are read on most requests and seldom change, so each process keeps a copy.
 // A trigger gives them a new revision with every change, and each request reads that with its account.
 import type { Pitch } from '../../src/types/api/centres';
-import { WEEKDAYS } from '../../src/types/rules/hours';
+import { turnAfter, WEEKDAYS } from '../../src/types/rules/hours';
 import { isStaffOf, type Caller } from '../auth/roles';
 import type { Db } from '../db/database';
 import { centres, pitches } from '../db/schema';
+import { groupsOf, idsOf } from '../lists';
 import { found } from '../refusal';
 import type { Services } from '../services';
-import { turnAfter, type Hours } from '../time';
+import type { Hours } from '../time';
 import { toCentre, type PricedCentre } from './centres';
 import { toPitch } from './pitches';
 
@@ -37,8 +38,11 @@ async function loadCatalogue(db: Db) {
   return {
     centres: venues.map(({ centre }) => centre),
     venues: new Map(venues.map((venue) => [venue.centre.id, venue])),
-    /** One centre's hours for each way that a week is cut into days, however many centres share it. */
-    weekKinds: [...new Map(centreRows.map((row) => [weekKindOf(row), row])).values()],
+    /** The centres that cut their weeks into days alike, with the hours of one of them. */
+    weekKinds: groupsOf(centreRows, weekKindOf).map((alike) => ({
+      hours: alike[0],
+      centreIds: idsOf(alike),
+    })),
   };
 }
 

@@ -4,10 +4,10 @@ import type { Uninvitable } from '../../src/types/api/invites';
 import type { Me } from '../../src/types/api/users';
 import { statement, type Db } from '../db/database';
 import { friendships, matches, matchPlayers, users } from '../db/schema';
-import { isRemoved } from '../matches/removed';
 import { joinedAndEndingAfter } from '../matches/view';
 import type { Services } from '../services';
 import { apartFrom } from '../users/blocked-players';
+import { isRemoved } from '../users/kept-out';
 
 const { placeholder } = sql;
 const me = placeholder('userId');
@@ -15,7 +15,7 @@ const me = placeholder('userId');
 const canPlayWith = (organiserId: SQLWrapper) =>
   sql`(users.deleted_at is null and users.suspended_for is null and users.id not in ${apartFrom(organiserId)})`;
 
-const isInvitable = sql`(${canPlayWith(matches.organiserId)} and not ${isRemoved})`;
+const isInvitable = sql`(${canPlayWith(matches.organiserId)} and not ${isRemoved(sql`users.id`)})`;
 
 /** Those of `userIds` who can be invited to a match. */
 export async function readInvitable(db: Db, matchId: string, userIds: string[]) {

@@ -1,6 +1,5 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { FoundMatches, MatchSearch } from '../../src/types/api/matches';
-import { weekdayBefore, weekdayOf } from '../../src/types/rules/hours';
 import { LEVELS, type Level } from '../../src/types/rules/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
@@ -8,18 +7,8 @@ import { statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
-import {
-  ALWAYS,
-  calendarOf,
-  openingDay,
-  rangeOf,
-  spanOfDays,
-  turnAfter,
-  type Hours,
-  type Span,
-} from '../time';
-import { apartFrom } from '../users/blocked-players';
-import { mailboxHashOf } from '../users/mailboxes';
+import { ALWAYS, calendarOf, openingDay, rangeOf, type Hours, type Span } from '../time';
+import { hasPlaceFor } from '../users/kept-out';
 import { selectMatches } from './row';
 import { toMatch } from './view';
 
@@ -27,23 +16,21 @@ const PAGE_SIZE = 20;
 const { placeholder } = sql;
 
 // One lower bound, so that the index scan starts there and never in the history.
-const isOffered = sql`matches.listed and matches.cancelled_at is null and matches.occupied < matches.capacity
+const isOffered = sql`matches.listed and ${hasPlaceFor(placeholder('userId'))}
   and matches.level = any(${placeholder('levels')})
   and (matches.start_at, matches.id) > (${placeholder('afterStart')}, ${placeholder('afterId')})
-  and matches.start_at < ${placeholder('before')}
-  and matches.organiser_id not in ${apartFrom(placeholder('userId'))}
-  and ${placeholder('mailboxHash')} <> all(matches.removed_mailboxes)`;
+  and matches.start_at < ${placeholder('before')}`;
 
 interface Wanted {
   userId: string;
-  mailboxHash: string;
   levels: readonly Level[];
   afterStart: Date;
   afterId: string;
   before: Date;
 }
 type Somewhere = { centreIds?: string[] };
-type OnADay = Somewhere & ReturnType<typeof dayAcross>['values'];
+type OnADay = Somewhere & { days: string };
+type Kind = { hours: Hours; centreIds: string[] };
 
 const search = <Values>(name: string, where: SQL | undefined) =>
   statement<Wanted & Values>(name)((db) =>
@@ -58,19 +45,9 @@ const searchCentre = search<{ centreId: string }>(
   and(isOffered, sql`matches.centre_id = ${placeholder('centreId')}`),
 );
 
-/** `turnAfter` in SQL, for the weekday in a placeholder. */
-function turnAfterIn(name: string) {
-  const hours = sql`(own.days -> (${placeholder(name)}::int - 1))`;
-  return sql`case when ${hours} ->> 'closeTime' <= ${hours} ->> 'openTime' then ${hours} ->> 'closeTime' else '00:00' end`;
-}
-
-// `days` has the date's span for each zone and pair of times at which an opening day begins and ends.
-// `shared` is what those spans have in common, where no centre need be looked up.
-const onItsOwnDay = sql`(matches.start_at <@ ${placeholder('shared')}::tstzrange or matches.start_at <@ (
-    select (${placeholder('days')}::jsonb ->> concat_ws(' ', timezone, ${turnAfterIn('eve')}, ${turnAfterIn('weekday')}))::tstzrange
-    from centres own where own.id = matches.centre_id))`;
-
-const isOfferedThatDay = sql`${isOffered} and ${onItsOwnDay}`;
+const isOfferedThatDay = sql`${isOffered} and matches.start_at <@ (
+  select span from json_to_recordset(${placeholder('days')}::json) day (span tstzrange, "centreIds" text[])
+  where matches.centre_id = any("centreIds") limit 1)`;
 const onePage = sql.raw(`order by start_at, id limit ${PAGE_SIZE + 1}`);
 
 /** Reads a page at each centre, since a filter over the chain's matches would pass those of every other. */
@@ -87,31 +64,19 @@ const ALL_CENTRES = {
   oneDay: search<OnADay>('find_day_everywhere', isOfferedThatDay),
 };
 
-/** What `onItsOwnDay` needs, and the span that holds the date at all of these centres. */
-function dayAcross(kinds: Hours[], date: string) {
-  const weekday = weekdayOf(date);
-  const eve = weekdayBefore(weekday);
-  const days = kinds.map((hours) => ({
-    kind: `${hours.timezone} ${turnAfter(hours, eve)} ${turnAfter(hours, weekday)}`,
-    ...spanOfDays(hours, date, date),
-  }));
-  const [starts, ends] = [days.map(({ start }) => start), days.map(({ end }) => end)];
-  const shared = { start: Math.max(ALWAYS.start, ...starts), end: Math.min(ALWAYS.end, ...ends) };
+/** The date's span at each kind of centre, and the span that holds them all. */
+function dayAcross(kinds: Kind[], date: string) {
+  const days = kinds.map(({ hours, centreIds }) => ({ centreIds, span: openingDay(hours, date) }));
   return {
-    values: {
-      shared: shared.start < shared.end ? rangeOf(shared) : 'empty',
-      eve,
-      weekday,
-      days: JSON.stringify(Object.fromEntries(days.map((day) => [day.kind, rangeOf(day)]))),
-    },
-    start: Math.min(ALWAYS.end, ...starts),
-    end: Math.max(ALWAYS.start, ...ends),
+    days: JSON.stringify(days.map((day) => ({ ...day, span: rangeOf(day.span) }))),
+    start: Math.min(ALWAYS.end, ...days.map(({ span }) => span.start)),
+    end: Math.max(ALWAYS.start, ...days.map(({ span }) => span.end)),
   };
 }
 
 /** Every date that is bookable at one of these centres. */
-function datesAcross(kinds: Hours[], now: Date) {
-  const calendars = new Set(kinds.map((hours) => calendarOf(hours, now).dates));
+function datesAcross(kinds: Kind[], now: Date) {
+  const calendars = new Set(kinds.map(({ hours }) => calendarOf(hours, now).dates));
   return [...new Set([...calendars].flat())].sort();
 }
 
@@ -133,7 +98,6 @@ export async function findMatches(
   const now = services.now();
   const within = ({ start, end }: Span) => ({
     userId: caller.user.id,
-    mailboxHash: mailboxHashOf(caller.user.email),
     levels: level?.length ? level : LEVELS,
     before: new Date(end),
     ...startOfPage(cursor, Math.max(start, now.getTime() + 1)),
@@ -141,7 +105,8 @@ export async function findMatches(
 
   const centre = centreId ? (await readVenue(services, caller, centreId)).centre : undefined;
   const { venues, weekKinds } = await readCatalogue(services, caller);
-  const kinds = centreIds?.flatMap((id) => venues.get(id)?.centre ?? []) ?? weekKinds;
+  const chosen = centreIds?.flatMap((id) => venues.get(id)?.centre ?? []);
+  const kinds = chosen?.map((hours) => ({ hours, centreIds: [hours.id] })) ?? weekKinds;
   const { anyDay, oneDay } = centreIds ? SOME_CENTRES : ALL_CENTRES;
   let rows;
   if (centre) {
@@ -151,7 +116,7 @@ export async function findMatches(
     });
   } else if (date) {
     const day = dayAcross(kinds, date);
-    rows = await oneDay(db, { centreIds, ...day.values, ...within(day) });
+    rows = await oneDay(db, { centreIds, days: day.days, ...within(day) });
   } else {
     rows = await anyDay(db, { centreIds, ...within(ALWAYS) });
   }

@@ -1,6 +1,5 @@
 // A removal holds for the player's whole mailbox. Its other accounts keep a place that they have, since
 // putting them out would show the organiser whose they are. The booker is never kept from their own pitch.
-import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { mailboxHashOf } from '../users/mailboxes';
 import type { MatchRow } from './row';
@@ -11,7 +10,3 @@ export function isRemovedFrom({ roster, removedMailboxes, bookerId }: MatchRow, 
   if (status === 'joined' || removedMailboxes.length === 0 || user.id === bookerId) return false;
   return removedMailboxes.includes(mailboxHashOf(user.email));
 }
-
-/** The same as SQL, for a row of `users` that has no place in a row of `matches`. */
-export const isRemoved = sql`(users.mailbox_hash = any(matches.removed_mailboxes)
-  and users.id is distinct from (select user_id from bookings where bookings.id = matches.booking_id))`;

@@ -14,7 +14,7 @@ import {
 } from '../db/schema';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS } from '../time';
-import { apartFrom } from '../users/blocked-players';
+import { hasPlaceFor } from '../users/kept-out';
 
 /** The hours before kick-off between which each reminder is due. */
 const REMINDER_WINDOWS = {
@@ -52,7 +52,7 @@ async function readSituation(db: Db, userId: string, { bookingId, matchId, playe
         isListed: sql<boolean>`${matches.listed}`,
         hasPlace: sql<boolean>`${matches.occupied} < ${matches.capacity}`,
         isOrganiser: sql<boolean>`${matches.organiserId} = ${userId}`,
-        isApart: sql<boolean>`${matches.organiserId} in ${apartFrom(sql`${userId}`)}`,
+        hasPlaceForReader: sql<boolean>`${hasPlaceFor(sql`${userId}`)}`,
         isInvited: sql<boolean>`exists (select from ${invites} where ${isOpenInvite})`,
         place: matchPlayers.status,
         isNamedOrganiser: sql<boolean>`${matches.organiserId} = ${playerId}`,
@@ -75,7 +75,7 @@ interface Rule {
 }
 
 const isIn = (it: Situation) => it.isOn && it.place === 'joined';
-const canJoin = (it: Situation) => it.isOn && it.hasPlace && !it.isApart && (it.place ?? 'left') === 'left';
+const canJoin = (it: Situation) => it.hasPlaceForReader && (it.place ?? 'left') === 'left';
 
 function isDue(type: ReminderType, { startAt }: Situation, now: Date) {
   const { after, until } = remindedStarts(type, now);

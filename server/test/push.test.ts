@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addMatch, befriend, times } from './support/client';
+import { twinOf } from './support/mailboxes';
 import { startOneSignal } from './support/onesignal';
 import { waitFor } from './support/process';
 import { START, startWorld } from './support/world';
@@ -131,16 +132,19 @@ test('deletion removes the user at OneSignal, also after an outage', async () =>
   assert.deepEqual(oneSignal.deleted, [leaver.pushId]);
 });
 
-test('a delayed push of a free place is dropped after a block, or once the player has joined', async () => {
+test('a delayed push of a free place is dropped after a block or a removal, or once the player has joined', async () => {
   const [centre, [organiser, ...players]] = await Promise.all([addCentre(), times(4, () => signIn())]);
   const [, blocker, joiner] = players;
+  const rude = await signIn();
+  players.push(await signIn({ email: twinOf(rude) }));
   const evening = { localDate: '2027-01-14', localStart: '18:00', localEnd: '22:00', centreIds: [centre.id] };
   for (const player of players) await player.post('/me/availability', evening);
   let match;
   const recover = await during(500, async () => (match = await addMatch(organiser, await centre.slot())));
   await blocker.put(`/me/blocked/${organiser.id}`);
-  await joiner.post(`/matches/${match.id}/join`, {});
+  for (const user of [joiner, rude]) await user.post(`/matches/${match.id}/join`, {});
+  await organiser.delete(`/matches/${match.id}/players/${rude.id}`);
   await waitFor(async () => (await rows(`select from pgboss.job where state = 'active'`)).length === 0);
   recover();
-  assert.deepEqual(await Promise.all(players.map(typesPushedTo)), [['match_available'], [], []]);
+  assert.deepEqual(await Promise.all(players.map(typesPushedTo)), [['match_available'], [], [], []]);
 });

@@ -1,14 +1,14 @@
 import type { Centre } from '../../types/api/centres';
 import type { Times } from '../../types/api/common';
 import { addDays } from '../../types/rules/dates';
-import { turnOfDayOf, weekdayBefore, weekdayOf } from '../../types/rules/hours';
+import { turnAfter, weekdayBefore, weekdayOf } from '../../types/rules/hours';
 
 /** The diary's page for a time: after midnight it may be that of the day before. */
-export function openingDayOf({ days }: Pick<Centre, 'days'>, times: Pick<Times, 'localDate' | 'localStart'>) {
-  const turn = turnOfDayOf(days[weekdayBefore(weekdayOf(times.localDate)) - 1]);
-  return addDays(times.localDate, times.localStart < turn ? -1 : 0);
-}
+export const openingDayOf = (
+  centre: Pick<Centre, 'days'>,
+  { localDate, localStart }: Pick<Times, 'localDate' | 'localStart'>,
+) => addDays(localDate, localStart < turnAfter(centre, weekdayBefore(weekdayOf(localDate))) ? -1 : 0);
 
 /** The date on the calendar of a start that is typed for a page: after midnight it may be the next. */
-export const calendarDateOf = ({ days }: Pick<Centre, 'days'>, page: string, localStart: string) =>
-  addDays(page, localStart < turnOfDayOf(days[weekdayOf(page) - 1]) ? 1 : 0);
+export const calendarDateOf = (centre: Pick<Centre, 'days'>, page: string, localStart: string) =>
+  addDays(page, localStart < turnAfter(centre, weekdayOf(page)) ? 1 : 0);

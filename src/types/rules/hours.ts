@@ -37,6 +37,9 @@ export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
 export const turnOfDayOf = (hours: DayHours | null | undefined) =>
   hours && hours.closeTime <= hours.openTime ? hours.closeTime : '00:00';
 
+/** The time at which a weekday's opening day becomes the next. */
+export const turnAfter = ({ days }: { days: Week }, weekday: number) => turnOfDayOf(days[weekday - 1]);
+
 const DAY_MINUTES = 24 * 60;
 const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
