@@ -1,5 +1,5 @@
 // The one way each that a locked booking is moved, repriced, marked and cancelled, whoever asks.
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import type { BookingMark } from '../../src/types/rules/till';
 import type { CentreRow } from '../centres/centres';
@@ -17,7 +17,7 @@ import type { BookingRow } from './view';
 
 type Changed = Pick<BookingRow, 'id' | 'centreId' | 'userId'>;
 
-const isAmong = (some: Changed[]) =>
+const isAmong = (some: { id: string }[]) =>
   inArray(
     bookings.id,
     some.map(({ id }) => id),
@@ -94,8 +94,12 @@ export const repriceBookings = <Booking extends Priced>(
     held.map((booking) => ({ booking, priceCents })),
   );
 
-export const noteBookings = ({ tx }: Write, noted: Changed[], note: string | null) =>
-  tx.update(bookings).set({ note }).where(isAmong(noted));
+export const noteBookings = (
+  { tx }: Write,
+  noted: { id: string }[],
+  note: string | null,
+  notedForIds: string[] | SQL,
+) => tx.update(bookings).set({ note, notedForIds }).where(isAmong(noted));
 
 export const hasMark = (booking: Pick<BookingRow, 'isNoShow' | 'isWaived'>, mark: BookingMark) =>
   mark === 'no_show' ? booking.isNoShow : booking.isWaived;

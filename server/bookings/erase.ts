@@ -1,29 +1,21 @@
-import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
-import { anyOf } from '../db/rows';
+import { sql } from 'drizzle-orm';
 import { bookings, series } from '../db/schema';
 import { eraseRepeatedReasons } from '../schedule/blackouts';
 import type { Write } from '../writes/write';
-import { selectLentNotes } from './lent-notes';
+import { selectNoted, selectWithReason, wasNotedFor } from './staff-text';
 
-/** Staff write a note and a cancellation's reason freely, so they may name the booker. */
-export async function eraseStaffText({ tx }: Write, whichBookings: SQL) {
-  await eraseRepeatedReasons(tx, whichBookings);
+/** Clears the notes and cancellation reasons that may name these customers, or the owner of an account. */
+export async function eraseStaffText({ tx }: Write, customerIds: string[], userId: string | null = null) {
+  const customers = sql`${sql.param(customerIds)}::text[]`;
+  const ofAccount = sql`select id from bookings where user_id = ${userId}`;
+  const hasReason = sql`bookings.id = any(array(${selectWithReason(customers)} union ${ofAccount} and cancel_reason is not null))`;
+  const hasNote = sql`bookings.id = any(array(${selectNoted(customers)} union ${ofAccount} and note is not null))`;
+  await eraseRepeatedReasons(tx, hasReason);
+  await tx.update(bookings).set({ cancelReason: null }).where(hasReason);
+  // Before the series' note goes, since that is how some are found.
+  await tx.update(bookings).set({ note: null, notedForIds: null }).where(hasNote);
   await tx
-    .update(bookings)
-    .set({ cancelReason: null, note: null })
-    .where(and(whichBookings, or(isNotNull(bookings.cancelReason), isNotNull(bookings.note))));
-}
-
-export async function eraseNotesOf(w: Write, customerIds: string[]) {
-  const lent = selectLentNotes(eq(sql`series.customer_id`, anyOf(customerIds)));
-  // Before the series' note goes, since that is how these are found.
-  await w.tx
-    .update(bookings)
-    .set({ note: null })
-    .where(sql`id = any(array(${lent}))`);
-  await w.tx
     .update(series)
-    .set({ note: null })
-    .where(eq(sql`customer_id`, anyOf(customerIds)));
-  await eraseStaffText(w, eq(sql`bookings.customer_id`, anyOf(customerIds)));
+    .set({ note: null, notedForIds: null })
+    .where(sql`customer_id = any(${customers}) or ${wasNotedFor(customers)}`);
 }

@@ -7,10 +7,13 @@ import { idsOf } from '../lists';
 
 type Holder = { userId: string | null; customerId?: string };
 
+// A note goes along, and may name whoever had the booking.
+const withLastCustomer = sql`case when note is not null then noted_for_ids || customer_id end`;
+
 export const giveBookings = (tx: Db, given: { id: string }[], { userId, customerId }: Holder) =>
   tx
     .update(bookings)
-    .set({ userId, customerId })
+    .set({ userId, customerId, notedForIds: customerId ? withLastCustomer : undefined })
     .where(eq(bookings.id, anyOf(idsOf(given))));
 
 /** Puts those bookings of some customers that are in no account into this one. */

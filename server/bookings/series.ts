@@ -1,5 +1,6 @@
 // A series holds the terms that its next weeks get. A booking lists those that staff set for it alone.
 import { eq, inArray, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Move } from '../../src/types/api/desk';
 import { daysBetween } from '../../src/types/rules/dates';
 import type { SeriesTerm } from '../../src/types/rules/desk';
@@ -23,7 +24,7 @@ export const lockSeries = async (tx: Db, id: string) =>
 
 export const addSeries = (tx: Db, row: SeriesRow) => tx.insert(series).values(row);
 
-export const changeSeries = (tx: Db, id: string, changes: Partial<SeriesRow>) =>
+export const changeSeries = (tx: Db, id: string, changes: PgUpdateSetSource<typeof series>) =>
   tx.update(series).set(changes).where(eq(series.id, id));
 
 const dateOfWeek = ({ everyWeeks, lastDate, lastWeek }: Rhythm, week: number) =>
@@ -86,6 +87,9 @@ export async function noteEdit(tx: Db, row: SeriesRow, first: HeldBooking, edit:
     await changeSeries(tx, row.id, {
       customerId: holder?.customerId ?? row.customerId,
       note,
+      ...((holder || note !== undefined) && {
+        notedForIds: sql`(select noted_for_ids from bookings where id = ${first.id})`,
+      }),
       ...(priceCents !== undefined && { priceCents, currency: first.currency }),
     });
   }

@@ -2,7 +2,7 @@
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { takeOutOfAccount } from '../bookings/change';
-import { eraseNotesOf, eraseStaffText } from '../bookings/erase';
+import { eraseStaffText } from '../bookings/erase';
 import { only, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { bookings, customers, users } from '../db/schema';
@@ -67,8 +67,7 @@ async function eraseUnneeded(w: Write, lockedIds: string[]) {
 export async function eraseDeskDetails(w: Write, { id, email }: Pick<Me, 'id' | 'email'>) {
   const own = await lockCustomersOf(w.tx, email);
   await dropEmailOf(w, own);
-  await eraseNotesOf(w, idsOf(own));
-  await eraseStaffText(w, eq(bookings.userId, id));
+  await eraseStaffText(w, idsOf(own), id);
   await eraseUnneeded(w, idsOf(own));
   await removeTerms(w.tx, [id]);
 }

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Erasure } from '../../src/types/api/customers';
 import type { Me } from '../../src/types/api/users';
 import { requireStaffOf } from '../auth/roles';
-import { eraseNotesOf } from '../bookings/erase';
+import { eraseStaffText } from '../bookings/erase';
 import type { Db } from '../db/database';
 import { newId } from '../db/ids';
 import { anyOf } from '../db/rows';
@@ -26,7 +26,7 @@ export async function eraseCustomers(w: Write, locked: CustomerRow[]) {
     tx,
     erased.map((row) => ({ ...row, ...NO_DETAILS, isToErase: false })),
   );
-  await eraseNotesOf(w, ids);
+  await eraseStaffText(w, ids);
 
   // A backup from before a merge holds the person under each of their ids.
   const mergedIn = await tx

@@ -1,9 +1,9 @@
-import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { CustomerRecord } from '../../src/types/api/customers';
 import type { Me } from '../../src/types/api/users';
 import { ERASED_CUSTOMER, MAX_NAMESAKES } from '../../src/types/rules/desk';
 import { requireStaffOf } from '../auth/roles';
-import { selectLentNotes } from '../bookings/lent-notes';
+import { selectNoted, selectWithReason } from '../bookings/staff-text';
 import type { Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { customers } from '../db/schema';
@@ -13,8 +13,7 @@ import { namesOf } from './details';
 import { lastDateOfCustomer } from './holders';
 import { isReachedBy } from './rows';
 
-const countBookings = (condition: SQL) =>
-  sql<number>`(select count(*)::int from bookings where customer_id = customers.id and ${condition})`;
+const thisCustomer = sql`array[customers.id]`;
 
 const selectRecords = (db: Db) =>
   db
@@ -27,9 +26,8 @@ const selectRecords = (db: Db) =>
       otherNames: customers.otherNames,
       otherPhones: customers.otherPhones,
       isErased: sql<boolean>`name is null`,
-      bookingCount: countBookings(sql`true`),
-      noteCount: sql<number>`${countBookings(sql`(note is not null or cancel_reason is not null)`)}
-        + cardinality(array(${selectLentNotes(sql`series.customer_id = customers.id`)}))`,
+      bookingCount: sql<number>`(select count(*)::int from bookings where customer_id = customers.id)`,
+      noteCount: sql<number>`cardinality(array(${selectNoted(thisCustomer)} union ${selectWithReason(thisCustomer)}))`,
       lastDate: lastDateOfCustomer,
     })
     .from(customers);

@@ -7,6 +7,7 @@ import { hintBookings } from '../bookings/hints';
 import { giveBookings } from '../bookings/holder';
 import { lockSeries, noteEdit, withOwnTerms } from '../bookings/series';
 import { changeOfCustomer, refuseChanges, requireAsShown } from '../bookings/shown';
+import { notedForAfterEdit } from '../bookings/staff-text';
 import { lockAddressee } from '../customers/find-or-add';
 import { accountOf, forgetUnusedCustomers, requireNoMatchLost } from '../customers/rows';
 import { tellOfBooked, tellOfReassigned } from '../customers/tell';
@@ -62,8 +63,8 @@ export async function changeBooking(
   if (holder) requireNoMatchLost(given, holder.userId, 'it cannot go to someone else');
   if (priceCents !== undefined)
     await repriceMatches(w, await repriceBookings(w, staff, takingPriceOf(first, following), priceCents));
-  if (note !== undefined) await noteBookings(w, held, note);
   if (holder) await giveBookings(tx, given, holder);
+  if (note !== undefined) await noteBookings(w, held, note, notedForAfterEdit(id, note));
   if (regular) await noteEdit(tx, regular, first, edit, isWithRest);
   if (holder) {
     await forgetUnusedCustomers(

@@ -6,6 +6,7 @@ import type { Me } from '../../src/types/api/users';
 import { SERIES_WARNING_WEEKS } from '../../src/types/rules/desk';
 import { formatDate } from '../../src/types/wording/phrases';
 import { requireStaffOf, type Caller } from '../auth/roles';
+import { noteBookings } from '../bookings/change';
 import { changeSeries, lockSeries, readSeries, weekOfDate, type SeriesRow } from '../bookings/series';
 import { isConfirmed } from '../bookings/view';
 import { readVenue } from '../centres/catalogue';
@@ -151,7 +152,9 @@ export async function extendSeries(
   await changeSeries(tx, id, { until, lastDate, lastWeek: weekOfDate(row, lastDate), isLetGo: false });
   const priceCents = row.currency === centre.currency ? row.priceCents : null;
   const chosenOutside = await readChosenOutside(tx, id);
-  return placePlanned(w, staff, centre, free, { ...row, userId, priceCents, chosenOutside }, row);
+  const made = await placePlanned(w, staff, centre, free, { ...row, userId, priceCents, chosenOutside }, row);
+  if (row.notedForIds) await noteBookings(w, made, row.note, row.notedForIds);
+  return made;
 }
 
 export async function dismissSeries(w: Write, staff: Me, id: string) {
