@@ -1,26 +1,17 @@
 import { addDays } from '../src/types/rules/dates';
 import { formatDate } from '../src/types/wording/phrases';
-import { entry, reserve, tapFreeTime } from './support/desk';
+import { entry, openDesk, tapFreeTime } from './support/desk';
 import { test as base, expect } from './support/fixtures';
 
 const [PHONE, NEW_PHONE] = ['06 39 98 12 34', '06 39 98 00 99'];
 
 const test = base.extend({
   async desk({ openPhone, product }, provide) {
-    const centre = await product.addCentre();
-    const staff = await product.staffOf(centre);
-    const date = (await centre.schedule()).dates[3];
-    const app = await openPhone(staff);
-    await app.openDiary();
-    const bookingsOn = async (day) =>
-      (await staff.get(`/centres/${centre.id}/reservations?date=${day}`)).items;
+    const desk = await openDesk({ openPhone, product });
+    const { app, staff, date } = desk;
     await provide({
-      app,
-      staff,
-      date,
+      ...desk,
       dialog: app.page.getByRole('dialog'),
-      bookingsOn,
-      book: (name, fields) => reserve(staff, centre, name, fields),
       threeWeeks: { repeat: { everyWeeks: 1, until: addDays(date, 14) } },
       give: ({ id }, customer) => staff.patch(`/bookings/${id}`, { customer, customerId: null }),
       async open(step, name = '') {

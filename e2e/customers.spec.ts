@@ -1,26 +1,15 @@
 import { addDays } from '../src/types/rules/dates';
-import { entry, reserve, tapFreeTime } from './support/desk';
+import { entry, openDesk, tapFreeTime } from './support/desk';
 import { test as base, expect } from './support/fixtures';
 
 const PHONE = '06 39 98 12 34';
 
 const test = base.extend({
   async desk({ openPhone, product }, provide) {
-    const centre = await product.addCentre();
-    const staff = await product.staffOf(centre);
-    const date = (await centre.schedule()).dates[3];
-    const app = await openPhone(staff);
-    await app.openDiary();
+    const desk = await openDesk({ openPhone, product });
     await provide({
-      app,
-      centre,
-      staff,
-      date,
-      book: (name, fields) => reserve(staff, centre, name, fields),
-      customersOn: async (day = date) =>
-        (await staff.get(`/centres/${centre.id}/reservations?date=${day}`)).items.map(
-          ({ customer }) => customer,
-        ),
+      ...desk,
+      customersOn: async (day?) => (await desk.bookingsOn(day)).map(({ customer }) => customer),
     });
   },
 });

@@ -2,24 +2,18 @@
 import { addDays } from '../src/types/rules/dates';
 import { formatDate } from '../src/types/wording/phrases';
 import { figure } from './support/books';
-import { DESK_SIZE, entry, reserve } from './support/desk';
+import { DESK_SIZE, entry, openDesk } from './support/desk';
 import { test as base, expect } from './support/fixtures';
 import { leaveToRefund, view } from './support/till';
 
 const test = base.extend({
   look: [{}, { option: true }],
   async desk({ openPhone, product, look }, provide) {
-    const centre = await product.addCentre();
-    const staff = await product.staffOf(centre);
-    const date = (await centre.schedule()).dates[3];
-    const app = await openPhone(staff, look);
-    await app.openDiary();
-    const book = (fields?, name = 'Caller 1') => reserve(staff, centre, name, fields);
+    const desk = await openDesk({ openPhone, product }, look);
+    const { app, staff, date } = desk;
+    const book = (fields?, name = 'Caller 1') => desk.book(name, fields);
     await provide({
-      app,
-      centre,
-      staff,
-      date,
+      ...desk,
       book,
       bookWeeks: (weeks, fields?, name?) =>
         book({ ...fields, repeat: { everyWeeks: 1, until: addDays(date, 7 * (weeks - 1)) } }, name),
@@ -160,10 +154,11 @@ for (const [name, look] of Object.entries({ 'at a desk': DESK_SIZE, 'on a phone'
       await cash.click({ trial: true });
       const { x, y, width, height } = await cash.boundingBox();
       const click = () => app.page.mouse.click(x + width / 2, y + height / 2);
+      await app.page.clock.install();
       await click();
       await expect(app.text('Caller 1 paid €80.00 by cash.')).toBeVisible();
       // Past the guard against quick double taps.
-      await app.page.waitForTimeout(700);
+      await app.page.clock.runFor(700);
       await click();
       await expect(app.button(/^Caller 1.*Paid$/)).toBeVisible();
       await expect(app.heading('Not paid · 1')).toBeVisible();

@@ -35,11 +35,7 @@ const test = base.extend({
     const app = await openPhone();
     const socket = await tapSocket(app.page);
     const employ = ({ id }) => far.admin.post(`/centres/${id}/staff`, { email: user.email });
-    async function open(who = user) {
-      await app.page.goto('/');
-      await app.signIn(who.email);
-      await expect(app.heading(`Hi, ${who.displayName}`)).toBeVisible();
-    }
+    const open = (who = user) => app.openAs(who);
     await provide({
       near,
       far,
@@ -141,14 +137,14 @@ const CASES = {
   async 'the desk lists a new reservation'({ app, openDesk, far, book }) {
     const other = await far.signIn();
     await openDesk();
-    await expect(app.text('0 reservations')).toBeVisible();
+    await expect(app.text('0 bookings')).toBeVisible();
     return [() => book(other), () => soon(app.text(other.displayName)).toBeVisible()];
   },
 
   async 'the clash notice appears'({ app, openDesk, far, book, admin, centre }) {
     await book(await far.signIn(), '22:00');
     await openDesk();
-    await expect(app.text('1 reservation')).toBeVisible();
+    await expect(app.text('1 booking')).toBeVisible();
     return [
       () => admin.patch(`/centres/${centre.id}`, { closeTime: '21:00' }),
       () => soon(app.button('Review clashes')).toBeVisible(),
@@ -305,14 +301,15 @@ test('a change made during a slow refetch is not lost', async ({ scene }) => {
     /reservations\?date=/,
     async (route) => {
       const response = await route.fetch();
+      const before = socket.messages();
       await book(second, '19:00');
-      await app.page.waitForTimeout(500);
+      await expect.poll(socket.messages).toBeGreaterThan(before);
       await route.fulfill({ response });
     },
     { times: 1 },
   );
   await book(first);
-  await soon(app.text('2 reservations')).toBeVisible();
+  await soon(app.text('2 bookings')).toBeVisible();
 });
 
 test('data whose refresh fails says how old it is, until a refresh works', async ({ scene }) => {
@@ -327,7 +324,7 @@ test('data whose refresh fails says how old it is, until a refresh works', async
   await expect(app.text(/^Last updated (just now|1 min ago)/)).toBeVisible();
 
   await app.page.unroute(/\/reservations/);
-  await expect(app.text('1 reservation')).toBeVisible({ timeout: 25_000 });
+  await expect(app.text('1 booking')).toBeVisible({ timeout: 25_000 });
   await expect(app.text('Last updated')).toBeHidden();
 });
 

@@ -1,5 +1,5 @@
-import axe from 'axe-core';
 import { expect, test as plainTest } from './support/fixtures';
+import { inspector, LOOKS } from './support/looks';
 import { testWith } from './support/services';
 import { startTileServer } from './support/tiles';
 
@@ -48,11 +48,6 @@ test.describe('with tiles', () => {
     return app;
   }
 
-  const LOOKS = {
-    light: { colorScheme: 'light' },
-    dark: { colorScheme: 'dark' },
-    narrow: { colorScheme: 'light', viewport: { width: 320, height: 568 } },
-  };
   for (const [look, options] of Object.entries(LOOKS)) {
     test(`it opens on every centre and the user, in its style, and passes axe: ${look}`, async ({
       openPhone,
@@ -64,18 +59,9 @@ test.describe('with tiles', () => {
         permissions: ['geolocation'],
         deviceScaleFactor: 2,
       });
-      async function see(name) {
-        await app.page.waitForTimeout(700);
-        await app.page.screenshot({ path: `test-results/screens/${look}-${name}.png` });
-        await app.page.evaluate(axe.source);
-        const { violations } = await app.page.evaluate('axe.run()');
-        const faults = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect.soft(faults.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-      }
-
+      const see = inspector(app, look);
       await expect(app.role('img', 'You are here')).toBeInViewport({ ratio: 1 });
-      await expect(app.text(/^© \d{4} HERE$/)).toBeVisible();
-      await see('map');
+      await see('map', app.text(/^© \d{4} HERE$/));
       for (const pin of await pins(app).all()) await expect(pin).toBeInViewport({ ratio: 1 });
       expect(new Set(tiles.served.map(({ style }) => style))).toEqual(
         new Set([look === 'dark' ? 'explore.night' : 'explore.day']),
@@ -85,7 +71,7 @@ test.describe('with tiles', () => {
         .button(/ and \d more$/)
         .first()
         .click();
-      await see('map-cards');
+      await see('map-cards', app.button(/^Book /));
     });
   }
 
@@ -128,12 +114,14 @@ test.describe('with tiles', () => {
     await app.page.unroute('**/CentresMap*');
     await app.tap('Try again');
 
+    await app.page.clock.install();
     await app.button('Zoom in').evaluate(async (zoomIn) => {
       zoomIn.click();
       while (!document.querySelector('.leaflet-zoom-anim')) await new Promise(requestAnimationFrame);
       document.querySelector('[aria-label="View"] [role="radio"]').click();
-      await new Promise((resolve) => setTimeout(resolve, 500));
     });
+    // Past the timer with which the map ends a zoom.
+    await app.page.clock.runFor(500);
     await expect(app.button('Book Example Upper Hall')).toBeVisible();
   });
 

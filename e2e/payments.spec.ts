@@ -1,7 +1,7 @@
 // Money on one booking, as the desk takes, corrects and refunds it.
 import { addMatch } from '../server/test/support/client';
 import { addDays } from '../src/types/rules/dates';
-import { entry, reserve } from './support/desk';
+import { entry, openDesk } from './support/desk';
 import { test as base, expect } from './support/fixtures';
 import { DESK_LOOKS, inspector, LOOKS } from './support/looks';
 import { lossyNetwork } from './support/lossy';
@@ -11,17 +11,13 @@ import { holdRequests, rewriteReplies } from './support/scenes';
 const test = base.extend({
   look: [{}, { option: true }],
   async desk({ openPhone, product, look }, provide) {
-    const centre = await product.addCentre();
-    const staff = await product.staffOf(centre);
-    const app = await openPhone(staff, look);
-    await app.openDiary();
+    const desk = await openDesk({ openPhone, product }, look);
+    const { app, staff } = desk;
     const tile = (says = '', time = '18:00') => entry(app, 'Pitch A', time, says && `[^,]*, ${says}$`);
     await provide({
-      app,
-      centre,
-      staff,
+      ...desk,
       tile,
-      book: (fields) => reserve(staff, centre, 'Caller 1', fields),
+      book: (fields) => desk.book('Caller 1', fields),
       pay: ({ id }, amountCents, method = 'cash', payerId = undefined) =>
         staff.post(`/bookings/${id}/payments`, { amountCents, method, payerId }),
       entriesOf: async ({ id }) =>
@@ -182,7 +178,7 @@ test('cancelling says what was paid, of which a part is refunded and the rest ke
   await app.role('radio', 'Only this one').click();
   await expect(app.text('€80.00 was paid. It goes under To refund')).toBeVisible();
   await app.field('Reason').fill('Called off');
-  await app.tap('Cancel reservation');
+  await app.tap('Yes, cancel booking');
 
   await openCancelled('Caller 1');
   await expectFigure(app, 'To refund: €80.00');
@@ -311,7 +307,7 @@ for (const [name, look] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
       await open('Cancel booking', '', '20:00');
       await app.field('Reason').fill('Called off');
       await see('money-cancel', app.text('€80.00 was paid'));
-      await app.tap('Cancel reservation');
+      await app.tap('Yes, cancel booking');
       await app.role('radio', 'List').click();
       await see('money-list', app.text('€50 still due'));
       await openCancelled('Caller 1');

@@ -1,8 +1,12 @@
 import sharp from 'sharp';
 import { addMatch, newEmail } from '../server/test/support/client';
 import { aPhoto, plainPicture } from '../server/test/support/photos';
+import { launchOptions } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { setUp } from './support/scenes';
+
+// Only the whole browser grants and refuses a camera.
+test.use({ launchOptions });
 
 /** A player in Edit profile, and the organiser looking at their row in the roster. */
 async function openBoth({ openPhone, product }, options?) {

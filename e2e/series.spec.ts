@@ -1,22 +1,20 @@
 import { addDays } from '../src/types/rules/dates';
 import { formatDate } from '../src/types/wording/phrases';
-import { DESK_SIZE, entry, reserve, tapFreeTime } from './support/desk';
+import { DESK_SIZE, entry, openDesk, reserve, tapFreeTime } from './support/desk';
 import { expect, test } from './support/fixtures';
 
-async function openDesk({ product, openPhone }, fields = {}) {
-  const centre = await product.addCentre(fields);
-  const staff = await product.staffOf(centre);
-  const date = (await centre.schedule()).dates[3];
-  const app = await openPhone(staff, DESK_SIZE);
-  await app.openDiary();
-  const bookingsOf = async (q) => (await staff.get(`/centres/${centre.id}/bookings?q=${q}`)).items;
-  const bookRegular = () =>
-    reserve(staff, centre, 'Regular', { repeat: { everyWeeks: 1, until: addDays(date, 21) } });
-  return { centre, staff, app, date, bookingsOf, bookRegular };
+async function openWideDesk(fixtures, centreFields = {}) {
+  const desk = await openDesk(fixtures, DESK_SIZE, centreFields);
+  const { centre, staff, date, book } = desk;
+  return {
+    ...desk,
+    bookingsOf: async (q) => (await staff.get(`/centres/${centre.id}/bookings?q=${q}`)).items,
+    bookRegular: () => book('Regular', { repeat: { everyWeeks: 1, until: addDays(date, 21) } }),
+  };
 }
 
 test('a regular moves for good, past a week that is not free', async ({ product, openPhone }) => {
-  const { centre, staff, app, date, bookingsOf, bookRegular } = await openDesk({ product, openPhone });
+  const { centre, staff, app, date, bookingsOf, bookRegular } = await openWideDesk({ product, openPhone });
   await bookRegular();
   await reserve(staff, centre, 'Party', { daysAhead: 10, localStart: '20:00' });
 
@@ -41,7 +39,7 @@ test('a regular moves for good, past a week that is not free', async ({ product,
 });
 
 test('a longer league keeps each pitch’s rate, as Move says beforehand', async ({ product, openPhone }) => {
-  const { centre, staff, app, date, bookingsOf } = await openDesk({ product, openPhone });
+  const { centre, staff, app, date, bookingsOf } = await openWideDesk({ product, openPhone });
   const pitchIds = centre.pitches.slice(0, 2).map(({ id }) => id);
   await product.admin.patch(`/pitches/${pitchIds[1]}`, { pricePerSlotCents: 12_000 });
   await reserve(staff, centre, 'League', { pitchIds, repeat: { everyWeeks: 1, until: addDays(date, 7) } });
@@ -61,7 +59,7 @@ test('a longer league keeps each pitch’s rate, as Move says beforehand', async
 });
 
 test('Extend asks again after a colleague has cut the series short', async ({ product, openPhone }) => {
-  const { staff, app, date, bookingsOf, bookRegular } = await openDesk({ product, openPhone });
+  const { staff, app, date, bookingsOf, bookRegular } = await openWideDesk({ product, openPhone });
   await bookRegular();
   await entry(app, 'Pitch A', '18:00').click();
   await app.tap('Extend');
@@ -77,7 +75,7 @@ test('Extend asks again after a colleague has cut the series short', async ({ pr
 });
 
 test('Extend says that its weeks are outside the hours', async ({ product, openPhone }) => {
-  const { centre, app, bookRegular } = await openDesk({ product, openPhone });
+  const { centre, app, bookRegular } = await openWideDesk({ product, openPhone });
   await bookRegular();
   await product.admin.patch(`/centres/${centre.id}`, { closeTime: '18:00' });
   await entry(app, 'Pitch A', '18:00').click();
@@ -87,7 +85,7 @@ test('Extend says that its weeks are outside the hours', async ({ product, openP
 });
 
 test('Edit names the week that was changed alone, and keeps it', async ({ product, openPhone }) => {
-  const { staff, app, date, bookingsOf, bookRegular } = await openDesk({ product, openPhone });
+  const { staff, app, date, bookingsOf, bookRegular } = await openWideDesk({ product, openPhone });
   const first = await bookRegular();
   await staff.patch(`/bookings/${first.id}`, { priceCents: 7000 });
   await staff.patch(`/bookings/${(await bookingsOf('regular'))[2].id}`, { priceCents: 1000 });
@@ -107,7 +105,7 @@ test('a time after midnight is in the night of the page that it is typed on', as
   product,
   openPhone,
 }) => {
-  const { app, date, bookingsOf } = await openDesk({ product, openPhone }, { closeTime: '02:00' });
+  const { app, date, bookingsOf } = await openWideDesk({ product, openPhone }, { closeTime: '02:00' });
   const startsOf = async (q) => (await bookingsOf(q)).map((one) => `${one.localDate} ${one.localStart}`);
   await tapFreeTime(app, 'Pitch A', '10:00');
   await app.field('Name').fill('Owl');
@@ -124,7 +122,7 @@ test('a time after midnight is in the night of the page that it is typed on', as
 });
 
 test('a typed price stays, though it was once the proposal', async ({ product, openPhone }) => {
-  const { app, bookingsOf } = await openDesk({ product, openPhone });
+  const { app, bookingsOf } = await openWideDesk({ product, openPhone });
   await tapFreeTime(app, 'Pitch A', '10:00');
   await app.field('Name').fill('Agreed');
   const price = app.field('Price, in EUR');

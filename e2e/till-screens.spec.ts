@@ -1,12 +1,10 @@
 import { figure } from './support/books';
-import { DESK_SIZE, reserve } from './support/desk';
+import { reserve } from './support/desk';
 import { test } from './support/fixtures';
-import { inspector, LOOKS } from './support/looks';
+import { DESK_LOOKS, inspector, LOOKS } from './support/looks';
 import { bookLeague, enterAmount, leaveToRefund, view } from './support/till';
 
-const AT_A_DESK = { desk: DESK_SIZE, 'desk-dark': { ...DESK_SIZE, ...LOOKS.dark } };
-
-for (const [look, options] of Object.entries({ ...LOOKS, ...AT_A_DESK })) {
+for (const [look, options] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
   test(`the till’s screens pass the scan: ${look}`, async ({ openPhone, product }) => {
     const centre = await product.addCentre({ name: 'Example Arena', vatPercent: 20 });
     const staff = await product.staffOf(centre);

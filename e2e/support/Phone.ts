@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { storedSession } from './stored-session';
 
 type Name = string | RegExp;
 
@@ -61,6 +62,16 @@ export class Phone {
   async signIn(email: string) {
     await this.askForCode(email);
     await this.enterCode(email);
+  }
+
+  /** Opens the app on a phone where this user has signed in before. */
+  async openAs(user: Parameters<typeof storedSession>[0] & { displayName: string }, address = '/') {
+    const stored = JSON.stringify(await storedSession(user));
+    await this.page.addInitScript(
+      `if (location.protocol === 'http:' && !localStorage.session) Object.assign(localStorage, ${stored})`,
+    );
+    await this.page.goto(address);
+    if (address === '/') await expect(this.heading(`Hi, ${user.displayName}`)).toBeVisible();
   }
 
   async setUpProfile(name: string, level = 'Intermediate') {

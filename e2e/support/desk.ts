@@ -33,6 +33,24 @@ export async function reserve(
   return items[0];
 }
 
+/** A new centre, with its diary open three days ahead on the phone of its staff. */
+export async function openDesk({ product, openPhone }, look = {}, centreFields = {}) {
+  const centre = await product.addCentre(centreFields);
+  const staff = await product.staffOf(centre);
+  const date = (await centre.schedule()).dates[3];
+  const app = await openPhone(staff, look);
+  await app.openDiary();
+  return {
+    app,
+    centre,
+    staff,
+    date,
+    book: (name, fields?) => reserve(staff, centre, name, fields),
+    bookingsOn: async (day = date) =>
+      (await staff.get(`/centres/${centre.id}/reservations?date=${day}`)).items,
+  };
+}
+
 /** For a lost-reply scene. */
 export async function openDiary({ app, openAsStaff }) {
   await openAsStaff('/desk');

@@ -12,7 +12,7 @@ export const test = base.extend({
 
   product: [
     async ({ settings }, provide) => {
-      const product = await startLocalProduct(FROM_BUILD, settings);
+      const product = await startLocalProduct(FROM_BUILD, settings, process.env.PREPARED_DATA_DIR);
       await provide(product);
       await product.remove();
     },
@@ -33,11 +33,7 @@ export const test = base.extend({
         (message) => message.text().includes('Content Security Policy') && errors.push(message.text()),
       );
       const opened = new Phone(page, product.mailbox.codeFor);
-      if (user) {
-        await page.goto('/');
-        await opened.signIn(user.email);
-        await expect(opened.heading(`Hi, ${user.displayName}`)).toBeVisible();
-      }
+      if (user) await opened.openAs(user);
       return opened;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -13,14 +13,26 @@ export const DESK_LOOKS = {
   'desk-dark': { ...DESK_SIZE, ...LOOKS.dark },
 };
 
+// A hidden spinner never ends, and is not waited for.
+const isAtRest = () =>
+  document
+    .getAnimations()
+    .every(
+      ({ playState, effect }) => playState !== 'running' || effect.getTiming().iterations === Infinity,
+    ) &&
+  !document.querySelector('.leaflet-pan-anim, .leaflet-zoom-anim') &&
+  [...document.images].every(({ complete }) => complete);
+
 /** Gives a function that waits for a screen, takes its picture, scans it with axe and checks that it fits. */
 export const inspector = (app, look) => async (screen, landmark) => {
   await expect(landmark.first()).toBeVisible();
   await expect(app.page.getByRole('progressbar')).toHaveCount(0);
-  await app.page.waitForTimeout(350);
+  await app.page.waitForFunction(isAtRest);
   await app.page.screenshot({ path: `test-results/screens/${look}-${screen}.png` });
-  await app.page.evaluate(axe.source);
-  const { violations } = await app.page.evaluate('axe.run()');
+  if (await app.page.evaluate('!window.axe')) await app.page.evaluate(axe.source);
+  const violations = await app.page.evaluate(
+    `axe.run({ resultTypes: ['violations'] }).then(({ violations }) => violations)`,
+  );
   const faults = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect
     .soft(

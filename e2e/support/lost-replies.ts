@@ -12,12 +12,7 @@ export const test = base.extend({
     const user = await product.signIn({ favouriteCentreId: centre.id });
     const app = await openPhone();
     const socket = await tapSocket(app.page);
-    async function open(address = '/', who = user) {
-      await app.page.goto('/');
-      await app.signIn(who.email);
-      await expect(app.heading(`Hi, ${who.displayName}`)).toBeVisible();
-      if (address !== '/') await app.page.goto(address);
-    }
+    const open = (address = '/', who = user) => app.openAs(who, address);
     const slot = await centre.slot();
     const { dates } = await centre.schedule();
     await provide({

@@ -1,5 +1,3 @@
-import { startLocalProduct } from '../../server/test/support/local-product';
-import { FROM_BUILD } from '../../server/test/support/process';
 import { test } from './fixtures';
 
 /** Tests whose product is set to use an outside service's stand-in, which they get as `standIn`. */
@@ -13,12 +11,5 @@ export const testWith = (startStandIn) =>
       },
       { scope: 'worker' },
     ],
-    product: [
-      async ({ standIn }, provide) => {
-        const product = await startLocalProduct(FROM_BUILD, standIn.settings);
-        await provide(product);
-        await product.remove();
-      },
-      { scope: 'worker', timeout: 120_000 },
-    ],
+    settings: [({ standIn }, provide) => provide(standIn.settings), { scope: 'worker' }],
   });

@@ -5,6 +5,7 @@ export async function tapSocket(page: Page) {
   let isCut = false;
   let isReady = false;
   let connections = 0;
+  let messages = 0;
   let hangUp = async (_code: number) => undefined;
   await page.routeWebSocket('**/api/live', async (app) => {
     if (isCut) return app.close({ code: 1011 });
@@ -12,6 +13,7 @@ export async function tapSocket(page: Page) {
     server.onMessage((message) => {
       isReady ||= JSON.parse(String(message)).type === 'ready';
       app.send(message);
+      messages++;
     });
     connections++;
     hangUp = async (code) => void (await Promise.all([app.close({ code }), server.close()]));
@@ -30,6 +32,7 @@ export async function tapSocket(page: Page) {
   return {
     requests: () => requests,
     connections: () => connections,
+    messages: () => messages,
     /** Connected, and done with the refetch that connecting causes, which would hide a missing hint. */
     async settled() {
       await expect.poll(() => isReady).toBe(true);

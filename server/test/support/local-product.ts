@@ -1,13 +1,14 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addCentre, signInAt } from './client';
 import { startMailbox } from './mailbox';
 import { startServer } from './process';
 
-/** The product in local mode, with its real emulator and an SMTP server. */
-export async function startLocalProduct(args?: string[], moreSettings = {}) {
+/** The product in local mode, with its real emulator and an SMTP server. It can start from a copy of a data folder. */
+export async function startLocalProduct(args?: string[], moreSettings = {}, copyOf?: string) {
   const folder = mkdtempSync(join(tmpdir(), 'football-product-'));
+  if (copyOf) cpSync(copyOf, folder, { recursive: true });
   const mailbox = await startMailbox();
   const admins = Array.from({ length: 20 }, (_, index) => `admin${index}@example.com`);
   const settings = {
