@@ -1,6 +1,5 @@
-import { formatFullDate } from '../src/screens/Desk/wording';
 import { addDays } from '../src/types/rules/dates';
-import { formatDate } from '../src/types/wording/phrases';
+import { formatDate, formatFullDate } from '../src/types/wording/phrases';
 import { exportCsv, figure } from './support/books';
 import { DESK_SIZE, entry, reserve } from './support/desk';
 import { expect } from './support/fixtures';
