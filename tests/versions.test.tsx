@@ -1,7 +1,7 @@
 // The app meets what an older app stored, and what a newer server sends.
 import manifest from '../package.json';
 import { addMatch } from '../server/test/support/client';
-import { admin, launch, launchAs, newRegular, newUser } from './support/app';
+import { kill, launch, launchAs, newRegular, newUser } from './support/app';
 import { device, setNetwork, storedText } from './support/device';
 
 /** Changes the real server's reply to one path. */
@@ -12,43 +12,6 @@ function alter(path, change) {
   };
 }
 
-/** A query as release 0.1 stored it: without rules. */
-const storedBy01 = (queryKey, data) => ({
-  queryKey,
-  queryHash: JSON.stringify(queryKey),
-  dehydratedAt: Date.now(),
-  state: {
-    data,
-    dataUpdateCount: 1,
-    dataUpdatedAt: Date.now(),
-    error: null,
-    errorUpdateCount: 0,
-    errorUpdatedAt: 0,
-    fetchFailureCount: 0,
-    fetchFailureReason: null,
-    fetchMeta: null,
-    isInvalidated: true,
-    status: 'success',
-    fetchStatus: 'idle',
-  },
-});
-
-const without = (object, ...names) =>
-  Object.fromEntries(Object.entries(object).filter(([name]) => !names.includes(name)));
-
-const NEW_IN_03 = [
-  'days',
-  'countsTowardLimit',
-  'pricePerHeadNowCents',
-  'shareCents',
-  'isPaid',
-  'guestNames',
-  'isOwnBooking',
-  'bookerId',
-  'waitingCount',
-  'waitingPosition',
-  'fillsFromWaitingList',
-];
 const NEW_IN_04 = [
   'paidCents',
   'dueCents',
@@ -64,129 +27,88 @@ const NEW_IN_04 = [
   'businessDetails',
   'vatPercent',
 ];
-const lacking = (names) => (value) =>
-  JSON.stringify(value, (key, part) => (names.includes(key) ? undefined : part));
-const before03 = lacking([...NEW_IN_03, ...NEW_IN_04]);
-const before04 = lacking(NEW_IN_04);
-
-/** Puts the stored cache in an earlier format, in which nothing was owed back. */
-function rewindCache(buster, encode, addedQueries = []) {
-  const key = [...device.storage.keys()].find((name) => name.startsWith('cache:'));
-  const cache = JSON.parse(device.storage.get(key));
-  const kept = cache.clientState.queries.filter(({ queryKey }) => queryKey[0] !== 'owed-back');
-  const clientState = { mutations: [], queries: [...kept, ...addedQueries] };
-  device.storage.set(key, encode({ ...cache, buster, clientState }));
-}
+const before04 = (value) =>
+  JSON.stringify(value, (key, part) => (NEW_IN_04.includes(key) ? undefined : part));
 
 const CLAIMS_ABOUT_MONEY = /NaN|undefined|^Paid$|· Paid|Everyone has paid|to come|to pay|Pay at|owe/;
 
-/** Signs in, then puts the session and the cache in 0.1's shapes. Firebase's own record has not changed. */
-async function storeAs01({ centre, player }, session = {}) {
+const storedQuery = (queryKey, data, meta?) => ({
+  queryKey,
+  queryHash: JSON.stringify(queryKey),
+  meta,
+  dehydratedAt: Date.now(),
+  state: {
+    data,
+    dataUpdatedAt: Date.now(),
+    error: null,
+    isInvalidated: true,
+    status: 'success',
+    fetchStatus: 'idle',
+  },
+});
+
+/** Signs in, and then leaves the device as an earlier release would have. Firebase's own record has not changed. */
+async function storeAsEarlier(player, { format, sessionVersion, session, queries = [] }) {
   await launchAs(player);
+  kill();
   const { authId, signInConfig } = JSON.parse(device.storage.get('session')).state;
-  const schedule = await centre.schedule();
-  const oldCentre = without(schedule.centre, 'phone', 'info', 'hidden', 'isListed');
-  const pitches = schedule.pitches.map((pitch) => ({
-    ...pitch,
-    slots: pitch.slots.map((slot) => without(slot, 'priceCents')),
-  }));
-  const queries = [
-    storedBy01(
-      ['me'],
-      without(await player.get('/me'), 'photoUrl', 'thumbnailUrl', 'profileUrl', 'pushId', 'notify'),
-    ),
-    storedBy01(['centres'], { items: [oldCentre] }),
-    storedBy01(['my-bookings'], await player.get('/me/bookings')),
-    storedBy01(['my-matches'], await player.get('/me/matches')),
-    storedBy01(['schedule', centre.id, null], { ...schedule, centre: oldCentre, pitches }),
-  ];
-  const state = { authId, signInConfig, codeRequest: null, pendingShareCode: null, ...session };
-  return () => {
-    device.storage.set('session', JSON.stringify({ state, version: 1 }));
-    device.storage.set(
-      `cache:${authId}`,
-      before03({ buster: '1', timestamp: Date.now(), clientState: { mutations: [], queries } }),
-    );
-    return launch();
-  };
+  const state = { authId, signInConfig, codeRequest: null, ...session };
+  device.storage.set('session', JSON.stringify({ state, version: sessionVersion }));
+  const me = storedQuery(['me'], { ...(await player.get('/me')), displayName: 'Old copy' });
+  const clientState = { mutations: [], queries: [me, ...queries] };
+  device.storage.set(
+    `cache:${authId}`,
+    JSON.stringify({ buster: format, timestamp: Date.now(), clientState }),
+  );
 }
 
-test('a phone updated from 0.1 starts offline, signed in and with its lists, and then goes online', async () => {
+const storeAs01 = (player, pendingShareCode = null) =>
+  storeAsEarlier(player, { format: '1', sessionVersion: 1, session: { pendingShareCode } });
+
+async function startOfflineWithoutReplies(player) {
+  setNetwork(false);
+  const app = launch();
+  await app.find('button', 'Sign out');
+  await app.see('Nothing saved here yet');
+  setNetwork(true);
+  await app.see(`Hi, ${player.displayName}`);
+  await app.waitFor(() => expect(storedText()).not.toContain('Old copy'));
+  return app;
+}
+
+test('a phone updated from 0.1 drops its copies of replies, and stays signed in', async () => {
   const { centre, player } = await newRegular();
   await player.post('/bookings', await centre.slot('18:00'));
-  const update = await storeAs01({ centre, player });
-  setNetwork(false);
-  const app = update();
-  await app.see(`Hi, ${player.displayName}`);
+  await storeAs01(player);
+  const app = await startOfflineWithoutReplies(player);
   await app.see('Booked');
-  await app.tab('Settings');
-  await app.screen.findByRole('checkbox', { name: 'Email', checked: true });
-  await app.tab('Home');
-  await app.tap(/^Your centre/);
-  await app.see('Nothing saved here yet');
-
-  setNetwork(true);
-  await app.chooseDay(3);
-  expect(await app.find('button', /^Pitch B, 18:00, free.*80/)).toBeTruthy();
 });
 
-test('a phone updated from 0.2 opens its stored match and centres offline', async () => {
+test.each([
+  ['0.2', '2'],
+  ['0.3', '3'],
+])('a phone updated from %s also keeps its draft, unsent message and unanswered write', async (_, format) => {
   const { centre, player } = await newRegular();
-  const match = await addMatch(player, await centre.slot('18:00'), { guests: 3 });
-  const { waitFor } = await launchAs(player);
-  await waitFor(() => expect(storedText()).toContain(match.id));
-  await waitFor(() => expect(storedText()).toContain('slotMinutes'));
-  rewindCache('2', before03);
-  setNetwork(false);
-  const app = launch();
-  await app.tap(/Your match/);
-  await app.see(/€20.00 each now/);
-  await app.tap('Back');
-  await app.tab('Centres');
-  await app.screen.findAllByText(/09:00–23:00/);
-});
-
-test('a phone updated from 0.3 opens offline, and says what was paid only once it knows', async () => {
-  const [{ centre, player }, other] = await Promise.all([newRegular(), newUser()]);
   const match = await addMatch(player, await centre.slot('18:00'));
-  await other.post(`/matches/${match.id}/join`, {});
-  await player.put(`/matches/${match.id}/players/${other.id}/paid`, { isPaid: true });
-  const booking = await player.post('/bookings', await centre.slot('20:00'));
-  await admin.post(`/bookings/${booking.id}/payments`, { amountCents: 8000, method: 'card' });
-  const { waitFor } = await launchAs(player);
-  for (const text of [match.shareCode, booking.id, 'slotMinutes'])
-    await waitFor(() => expect(storedText()).toContain(text));
-  const storedAs = (stored, ...query) => ({ ...storedBy01(...query), meta: { follows: [], stored } });
-  const unsent = { draft: '', written: [{ clientId: 'a', text: 'Bring the bibs', afterId: '0' }] };
-  rewindCache('3', before04, [
-    storedAs('always', ['chat', 'outbox', match.id], unsent),
-    ...['reservations', 'clashes', 'desk-feed', 'report'].map((kind) =>
-      storedAs('recent', [kind, centre.id], { items: ['reshaped'] }),
-    ),
-  ]);
-
-  setNetwork(false);
-  const app = launch();
-  const expectNoClaim = () => expect(app.screen.queryAllByText(CLAIMS_ABOUT_MONEY)).toEqual([]);
-  await app.tap(/Your match/);
-  await app.see('The pitch costs €80.00.');
-  await app.tap('More');
-  await app.tap('Who has paid');
-  await app.see('Payments show once this match has been refreshed.');
-  expect(app.screen.queryAllByRole('checkbox', { name: /has paid/ })).toEqual([]);
-  expectNoClaim();
-  await app.tap('Done');
-  await app.tap('Back');
-  await app.tap(/Booked/);
-  await app.see('Price');
-  expectNoClaim();
-  await app.waitFor(() => expect(storedText()).toContain('"buster":"4"'));
-  expect(storedText()).toMatch(/"vatPercent":null/);
+  const unsent = { draft: 'And a ball', written: [{ clientId: 'a', text: 'Bring the bibs', afterId: '0' }] };
+  await storeAsEarlier(player, {
+    format,
+    sessionVersion: 2,
+    session: { pendingWrites: [{ key: 'left-unanswered', target: 'POST /bookings', what: 'Your booking' }] },
+    queries: [storedQuery(['chat', 'outbox', match.id], unsent, { follows: [], stored: 'always' })],
+  });
+  const app = await startOfflineWithoutReplies(player);
+  await app.see('Your booking did not go through.');
   expect(storedText()).toContain('Bring the bibs');
-  expect(storedText()).not.toMatch(/reshaped|isPaid/);
 
-  setNetwork(true);
-  await app.see('Paid');
+  await app.tap(/Your match/);
+  await app.tap('Chat');
+  await app.screen.findByDisplayValue('And a ball');
+  await app.tap('Send again');
+  await app.waitFor(async () => {
+    const { items } = await player.get(`/matches/${match.id}/messages`);
+    expect(items.map(({ text }) => text)).toEqual(['Bring the bibs']);
+  });
 });
 
 test('a write that is answered in 0.3’s shape breaks no screen', async () => {
@@ -212,8 +134,8 @@ test('a write that is answered in 0.3’s shape breaks no screen', async () => {
 test('a share link that 0.1 had not opened yet opens after the update', async () => {
   const regular = await newRegular();
   const match = await addMatch(await newUser(), await regular.centre.slot(), { isPublic: false });
-  const update = await storeAs01(regular, { pendingShareCode: match.shareCode });
-  expect(await update().find('button', 'Join match')).toBeTruthy();
+  await storeAs01(regular.player, match.shareCode);
+  expect(await launch().find('button', 'Join match')).toBeTruthy();
 });
 
 test('a notification of an unknown type, and an unknown role, get a plain fallback', async () => {

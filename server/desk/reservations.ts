@@ -100,17 +100,15 @@ export function stateOf({
 function toReservation(row: Row, setting: Setting): Reservation {
   const { centre, now } = setting;
   const span = { start: row.startAt.getTime(), end: row.endAt.getTime() };
-  const customer = toCustomer(row);
   const clash: Reservation['clash'] = clashOf(row, span, setting);
   const { id: centreId, name: centreName, addressText, timezone } = centre;
   return Object.assign(toBooking(Object.assign(row, { centreId, centreName, addressText, timezone }), now), {
-    bookedBy: { userId: customer.userId ?? customer.id, displayName: customer.name, email: customer.email },
     date: row.date,
     hasEnded: row.endAt <= now,
     clash,
     isDesk: row.customerId !== null,
     minutes: (span.end - span.start) / MINUTE_MS,
-    customer,
+    customer: toCustomer(row),
     note: row.note,
     series: row.series,
     settlement: { state: stateOf(row), byName: row.settledBy, at: row.settledAt?.toISOString() ?? null },

@@ -39,8 +39,8 @@ test('a booking reaches its player and the centre’s staff, who see the email',
   assert.deepEqual(await player.get(`/bookings/${booking.id}`), booking);
   const { items } = await (await staffOf(centre)).get(`/centres/${centre.id}/reservations?date=2027-01-14`);
   assert.deepEqual(
-    items.map(({ id, bookedBy }) => [id, bookedBy]),
-    [[booking.id, { userId: player.id, displayName: player.displayName, email: player.email }]],
+    items.map(({ id, customer }) => [id, customer.userId, customer.name, customer.email]),
+    [[booking.id, player.id, player.displayName, player.email]],
   );
 });
 

@@ -62,8 +62,12 @@ test('deletion cancels the future, anonymises the past and leaves no name or ema
   );
   assert.equal((await friend.get(`/matches/${past.id}`)).players[0].displayName, 'Deleted player');
   assert.deepEqual(
-    (await admin.get(`/centres/${centre.id}/reservations`)).items.map(({ bookedBy }) => bookedBy),
-    [{ userId: leaver.id, displayName: 'Deleted player', email: null }],
+    (await admin.get(`/centres/${centre.id}/reservations`)).items.map(({ customer }) => [
+      customer.userId,
+      customer.name,
+      customer.email,
+    ]),
+    [[leaver.id, 'Deleted player', null]],
   );
   assert.deepEqual((await admin.get(`/centres/${centre.id}/staff`)).items, []);
 });

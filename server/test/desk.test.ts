@@ -26,8 +26,8 @@ test('one member of staff books four callers by name alone, and can still book a
     await desk.book({ localStart: `1${index}:00`, customer: { name } });
   const { items } = await desk.day();
   assert.deepEqual(
-    items.map(({ customer, bookedBy, isDesk }) => [customer.name, bookedBy.displayName, isDesk]),
-    names.map((name) => [name, name, true]),
+    items.map(({ customer, isDesk }) => [customer.name, customer.userId, isDesk]),
+    names.map((name) => [name, null, true]),
   );
   assert.deepEqual((await staff.get('/me/bookings')).items, []);
   assert.equal(await staff.outcome('POST', '/bookings', await centre.slot()), 'ok');

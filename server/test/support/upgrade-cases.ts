@@ -43,6 +43,13 @@ const amended = (reply, amend) =>
     return value;
   });
 
+function bookedByIsTheCustomer(part) {
+  if (!part.bookedBy) return;
+  const { userId, displayName: name, email } = part.bookedBy;
+  part.customer ??= { userId, name, email };
+  delete part.bookedBy;
+}
+
 /** `changesOfMeaning` give the fields whose meaning has changed their new values. Each gets every object of a reply. */
 export function testKeptWhole({ world, users, recorded }, changesOfMeaning = []) {
   test(`each user of ${recorded.version} gets every reply that it gave, field for field`, async () => {
@@ -50,7 +57,8 @@ export function testKeptWhole({ world, users, recorded }, changesOfMeaning = [])
       for (const [path, reply] of Object.entries(replies)) {
         // Its dates were empty without a centre.
         const expected = amended(path === '/matches' ? { items: reply.items } : reply, (part) => {
-          for (const change of changesOfMeaning) change(part, { path, user: users[email] });
+          for (const change of [bookedByIsTheCustomer, ...changesOfMeaning])
+            change(part, { path, user: users[email] });
         });
         assert.deepEqual(asOf(expected, await users[email].get(path)), expected, `${email} ${path}`);
       }

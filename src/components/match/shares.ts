@@ -1,4 +1,4 @@
-// Who owes whom in a match. A copy from release 0.3 has no amounts, and then nothing is said.
+// Who owes whom in a match. Where the server gives the viewer no amount, nothing is said.
 import type { Payer } from '../../hooks/matches/useMatches';
 import type { Match, MatchPlayer, PlayerMoney } from '../../types/api/matches';
 import { formatMoney, sumOf } from '../../types/rules/money';

@@ -1,9 +1,11 @@
 // How the cache is written as one text, and read back.
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
-import { UPGRADES, type StoredQuery } from './cacheUpgrades';
+import { isOutbox } from '../chat/storedThreads';
 
-/** Raise it when a reply's shape changes. An older cache is dropped, unless `UPGRADES` has its format. */
-export const CACHE_FORMAT = '4';
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** Raise it when a reply's shape changes. The replies in a cache of another format are dropped. */
+export const CACHE_FORMAT = '5';
 
 /** Android cannot read back an entry over 2 MB. */
 export const MAX_CACHE_BYTES = 1_500_000;
@@ -52,10 +54,7 @@ export function encodeCache(client: PersistedClient) {
 }
 
 export function decodeCache(text: string): PersistedClient {
-  let client: PersistedClient = JSON.parse(text);
-  for (let upgrade; (upgrade = UPGRADES[client.buster]);) {
-    const buster = String(Number(client.buster) + 1);
-    client = withQueries({ ...client, buster }, client.clientState.queries.flatMap(upgrade));
-  }
-  return client;
+  const client: PersistedClient = JSON.parse(text);
+  if (client.buster === CACHE_FORMAT) return client;
+  return withQueries({ ...client, buster: CACHE_FORMAT }, client.clientState.queries.filter(isOutbox));
 }

@@ -9,7 +9,8 @@ type Part = 'thread' | 'newest' | 'history' | 'outbox';
 export const chatKey = (matchId: string, part: Part) => ['chat', part, matchId];
 
 /** Drafts and unsent messages, the one thing in the cache that the server cannot send again. */
-export const isOutbox = ({ queryKey: [kind, part] }: Query) => kind === 'chat' && part === 'outbox';
+export const isOutbox = ({ queryKey: [kind, part] }: Pick<Query, 'queryKey'>) =>
+  kind === 'chat' && part === 'outbox';
 
 export function forgetThread(client: QueryClient, matchId: unknown) {
   const parts = client

@@ -79,7 +79,7 @@ export function Payments({ match }: { match: Match }) {
   return (
     <>
       <Text preset="label" role="status">
-        {describePayments(match) ?? 'Payments show once this match has been refreshed.'}
+        {describePayments(match)}
       </Text>
       {Boolean(match.toGiveBackCents || match.leavers?.length) && (
         <>

@@ -17,7 +17,6 @@ import { Clash, clockText, count, listOf, pageOf, text, Times } from './common';
 import { clockTime, cursor, date, id, idsInQuery, priceCents, typed, wholeNumber } from './inputs';
 import { Blackout, Closure } from './schedule';
 import { ShownBooking } from './shown';
-import { Contact } from './users';
 
 const settlementState = z.enum(SETTLEMENT_STATES, `Choose ${SETTLEMENT_STATES.join(', ')}.`);
 
@@ -41,7 +40,6 @@ const Series = z.object({
 });
 
 export const Reservation = Booking.omit({ toPlayersCents: true }).extend({
-  bookedBy: Contact.describe('For a caller without an account, `userId` is the customer’s id'),
   date: clockText.describe('The opening day that it belongs to, whatever the hours have become'),
   hasEnded: z.boolean(),
   clash: z.enum(['outside_hours', 'pitch_inactive', 'closure']).nullable(),
@@ -63,7 +61,6 @@ export const Reservation = Booking.omit({ toPlayersCents: true }).extend({
   isWaived: z.boolean(),
   isToldByApp: z
     .boolean()
-    .optional()
     .describe(
       'It is in an account, also after its customer was erased. Staff must tell anyone else themselves',
     ),
