@@ -25,11 +25,12 @@ function asOf(then, now) {
 
 // Signing in and the waiting jobs change these.
 const PASSING = ['sign_in_codes', 'attempts', 'deletion_requests'];
-// Other columns hold what these did.
-const DROPPED = [
+// What these held is now stored in another form, which the replies check.
+const RESHAPED = [
   'bookings.is_outside_hours',
   'bookings.settlement',
   'centres.close_time',
+  'centres.days',
   'centres.open_time',
   'customers.person_id',
   'match_players.is_paid',
@@ -56,10 +57,11 @@ export function testKeptWhole({ world, users, recorded }, changesOfMeaning = [])
     for (const [email, replies] of Object.entries(recorded.replies)) {
       for (const [path, reply] of Object.entries(replies)) {
         // Its dates were empty without a centre.
-        const expected = amended(path === '/matches' ? { items: reply.items } : reply, (part) => {
-          for (const change of [bookedByIsTheCustomer, ...changesOfMeaning])
+        const meant = amended(path === '/matches' ? { items: reply.items } : reply, (part) => {
+          for (const change of changesOfMeaning)
             change(part, { path, user: users[email] });
         });
+        const expected = amended(meant, bookedByIsTheCustomer);
         assert.deepEqual(asOf(expected, await users[email].get(path)), expected, `${email} ${path}`);
       }
     }
@@ -69,7 +71,7 @@ export function testKeptWhole({ world, users, recorded }, changesOfMeaning = [])
     for (const [table, stored] of Object.entries(recorded.tables)) {
       if (stored.length === 0 || PASSING.includes(table)) continue;
       const columns = Object.keys(stored[0])
-        .filter((column) => !DROPPED.includes(`${table}.${column}`))
+        .filter((column) => !RESHAPED.includes(`${table}.${column}`))
         .join();
       const lost =
         await world.rows(`select ${columns} from json_populate_recordset(null::${table}, $json$${JSON.stringify(stored)}$json$)

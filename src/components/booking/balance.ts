@@ -3,7 +3,7 @@ import type { Booking } from '../../types/api/bookings';
 import { formatMoney } from '../../types/rules/money';
 import { bookersRefundOf } from '../../types/rules/till';
 
-/** A copy from release 0.3 does not say what was paid, and neither does a match to a visitor. */
+/** A match does not tell a visitor what was paid. */
 export type Balance = Pick<Booking, 'priceCents' | 'currency'> &
   Partial<Pick<Booking, 'paidCents' | 'dueCents' | 'toPlayersCents'>> & { isCancelled?: boolean };
 

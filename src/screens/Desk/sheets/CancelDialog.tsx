@@ -11,7 +11,7 @@ import type { Reservation } from '../../../types/api/desk';
 import type { SeriesHolder } from '../../../types/api/till';
 import { formatDate, formatHours, formatKickOff, plural } from '../../../types/wording/phrases';
 import { refundWarningOf } from '../wording';
-import { describeUntold, isToldByApp, namesThat } from './isToldByApp';
+import { describeUntold, namesThat } from './untold';
 
 const SCOPES = [
   { value: 'one', label: 'Only this one' },
@@ -21,7 +21,7 @@ const SCOPES = [
 const MAX_DATES_LISTED = 4;
 
 function hintFor(reservation: Reservation) {
-  if (isToldByApp(reservation)) return 'The booker and the players see it.';
+  if (reservation.isToldByApp) return 'The booker and the players see it.';
   return sentences(reservation.matchId && 'The players see it.', describeUntold(reservation));
 }
 

@@ -22,7 +22,7 @@ import { priceAsTyped } from '../../ManageCentre/wording';
 import { calendarDateOf, openingDayOf } from '../days';
 import { ClashingDates } from './ClashingDates';
 import { FieldRow, LengthPicker, readNumber, StartField, valueOf } from './fields';
-import { describeUntold } from './isToldByApp';
+import { describeUntold } from './untold';
 import { KeptWeeks } from './KeptWeeks';
 import { PriceField } from './money/PriceField';
 import { NightNotice } from './NightNotice';

@@ -1,10 +1,6 @@
 import type { Reservation } from '../../../types/api/desk';
 import type { SeriesHolder } from '../../../types/api/till';
 
-/** An erased customer's bookings stay in their account. A copy that release 0.3 stored does not say so. */
-export const isToldByApp = (reservation: Reservation) =>
-  reservation.isToldByApp ?? reservation.customer.userId !== null;
-
 /** "Ann has", or "Ann, Bob and Cy have". Empty for nobody. */
 export function namesThat(holders: SeriesHolder[], singular: string, plural: string) {
   const names = holders.map(({ name }) => name);
@@ -17,6 +13,6 @@ export function namesThat(holders: SeriesHolder[], singular: string, plural: str
 export function describeUntold(reservation: Reservation, holders: SeriesHolder[] = []) {
   const untold = holders.filter((one) => !one.isToldByApp);
   const who =
-    holders.length > 1 ? namesThat(untold, 'has', 'have') : !isToldByApp(reservation) && 'This customer has';
+    holders.length > 1 ? namesThat(untold, 'has', 'have') : !reservation.isToldByApp && 'This customer has';
   return who ? `${who} no account, so tell them yourself.` : '';
 }
