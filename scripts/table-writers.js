@@ -20,6 +20,7 @@ export const TABLES_BY_WRITER = {
   'search-index': ['customerTerms'],
   'sign-in': ['signInCodes'],
   staff: ['pendingStaff'],
+  upgrades: ['pendingUpgrades'],
   users: ['users', 'blockedPlayers', 'keptApart', 'suspensions', 'deletionRequests'],
   writes: ['receipts'],
 };

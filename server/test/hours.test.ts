@@ -73,6 +73,9 @@ test('a centre’s own times are those of its first open day', async () => {
   await setHours(centre, days);
   const renamed = await admin.patch(`/centres/${centre.id}`, { name: 'Renamed' });
   assert.deepEqual([renamed.openTime, renamed.closeTime, renamed.days], ['10:00', '20:00', days]);
+  await setHours(centre, Array(7).fill(null));
+  const shut = await admin.get(`/centres/${centre.id}`);
+  assert.deepEqual([shut.openTime, shut.closeTime], ['00:00', '00:00']);
 });
 
 test('a booking on a day that is then closed stands, as a clash', async () => {

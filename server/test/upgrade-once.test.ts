@@ -13,8 +13,8 @@ const { services } = world;
 test('an upgrade that ends before its commit leaves nothing half done', async () => {
   const before = await world.dump();
   const transaction = (work, deadline) =>
-    services.database.transaction(async (tx) => {
-      await work(tx);
+    services.database.transaction(async (...handles) => {
+      await work(...handles);
       throw new Error('Killed');
     }, deadline);
   await assert.rejects(

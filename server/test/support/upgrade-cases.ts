@@ -58,8 +58,7 @@ export function testKeptWhole({ world, users, recorded }, changesOfMeaning = [])
       for (const [path, reply] of Object.entries(replies)) {
         // Its dates were empty without a centre.
         const meant = amended(path === '/matches' ? { items: reply.items } : reply, (part) => {
-          for (const change of changesOfMeaning)
-            change(part, { path, user: users[email] });
+          for (const change of changesOfMeaning) change(part, { path, user: users[email] });
         });
         const expected = amended(meant, bookedByIsTheCustomer);
         assert.deepEqual(asOf(expected, await users[email].get(path)), expected, `${email} ${path}`);
