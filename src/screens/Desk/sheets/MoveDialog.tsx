@@ -22,11 +22,11 @@ import { priceAsTyped } from '../../ManageCentre/wording';
 import { calendarDateOf, openingDayOf } from '../days';
 import { ClashingDates } from './ClashingDates';
 import { FieldRow, LengthPicker, readNumber, StartField, valueOf } from './fields';
-import { describeUntold } from './untold';
 import { KeptWeeks } from './KeptWeeks';
 import { PriceField } from './money/PriceField';
 import { NightNotice } from './NightNotice';
 import { SeriesMoveNotices } from './SeriesMoveNotices';
+import { describeUntold } from './untold';
 import { pricingOf, useSeriesMove } from './useSeriesMove';
 
 const READERS = {
