@@ -28,4 +28,5 @@ ALTER TABLE "suspensions" ALTER COLUMN "cipher" SET DEFAULT 'aes-256-gcm';--> st
 ALTER TABLE "bookings" ADD COLUMN "noted_for_ids" text[];--> statement-breakpoint
 ALTER TABLE "series" ADD COLUMN "noted_for_ids" text[];--> statement-breakpoint
 CREATE INDEX "bookings_noted_for" ON "bookings" USING gin ("noted_for_ids") WHERE noted_for_ids is not null;--> statement-breakpoint
-CREATE INDEX "series_noted_for" ON "series" USING gin ("noted_for_ids") WHERE noted_for_ids is not null;
+CREATE INDEX "series_noted_for" ON "series" USING gin ("noted_for_ids") WHERE noted_for_ids is not null;--> statement-breakpoint
+CREATE INDEX "matches_booking" ON "matches" USING btree ("booking_id");

@@ -38,6 +38,7 @@ export const matches = pgTable(
     removedMailboxes: text('removed_mailboxes').array().notNull().default([]),
   },
   (match) => [
+    index('matches_booking').on(match.bookingId),
     uniqueIndex('matches_live')
       .on(match.bookingId)
       .where(sql`cancelled_at is null`),
