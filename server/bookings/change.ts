@@ -1,33 +1,23 @@
-// The one way each that a locked booking is moved, repriced, marked and cancelled, whoever asks.
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+// The one way each that a locked booking is moved, repriced and marked, whoever asks.
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import type { BookingMark } from '../../src/types/rules/till';
 import type { CentreRow } from '../centres/centres';
 import { requirePayable } from '../centres/pitches';
 import { only } from '../db/database';
-import { updateOfRows } from '../db/rows';
+import { anyOf, updateOfRows } from '../db/rows';
 import { bookings } from '../db/schema';
 import { recordAdjustments } from '../ledger/adjustments';
+import { idsOf } from '../lists';
 import { hintDesk, hintOccupancy } from '../schedule/hints';
 import type { Write } from '../writes/write';
-import type { HeldBooking } from './access';
 import { hintBookings } from './hints';
 import { columnsOfPosition, type Position } from './place';
 import type { BookingRow } from './view';
 
-type Changed = Pick<BookingRow, 'id' | 'centreId' | 'userId'>;
+export type Changed = Pick<BookingRow, 'id' | 'centreId' | 'userId'>;
 
-const isAmong = (some: { id: string }[]) =>
-  inArray(
-    bookings.id,
-    some.map(({ id }) => id),
-  );
-
-/** Each group is one line of the desk's feed: its first booking gets their number, and the rest 0. */
-function countsOf(groups: Changed[][]) {
-  const counts = Object.fromEntries(groups.map((group) => [only(group).id, group.length]));
-  return sql`coalesce((${JSON.stringify(counts)}::jsonb ->> ${bookings.id})::int, 0)`;
-}
+export const isAmong = (some: { id: string }[]) => eq(bookings.id, anyOf(idsOf(some)));
 
 const relocation = updateOfRows(
   bookings,
@@ -130,34 +120,4 @@ export async function adjustBooking(w: Write, staff: Me, booking: Adjusted, kind
     .update(bookings)
     .set({ ...changes, settledById: staff.id, settledAt: w.now() })
     .where(eq(bookings.id, booking.id));
-}
-
-/** Frees their time, and leaves all that was paid to refund. With a reason, it is the centre that cancels. */
-export async function releaseBookings(w: Write, groups: HeldBooking[][], actorId: string, reason?: string) {
-  const released = groups.flat();
-  if (released.length === 0) return;
-  await w.tx
-    .update(bookings)
-    .set({
-      status: reason ? 'cancelled_by_centre' : 'cancelled_by_user',
-      keptCents: 0,
-      cancelReason: reason ?? null,
-      cancelledAt: w.now(),
-      cancelledById: actorId,
-      cancelledCount: countsOf(groups),
-    })
-    .where(isAmong(released));
-  for (const centreId of new Set(released.map(({ centreId }) => centreId))) hintOccupancy(w, centreId);
-  hintBookings(w, released);
-}
-
-/** Takes desk bookings out of their account. They stand. */
-export async function takeOutOfAccount(w: Write, groups: Changed[][]) {
-  const taken = groups.flat();
-  await w.tx
-    .update(bookings)
-    .set({ userId: null, leftAccountAt: w.now(), leftAccountCount: countsOf(groups) })
-    .where(isAmong(taken));
-  for (const centreId of new Set(taken.map(({ centreId }) => centreId))) hintDesk(w, centreId);
-  hintBookings(w, taken);
 }

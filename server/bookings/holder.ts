@@ -3,7 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { bookings } from '../db/schema';
-import { idsOf } from '../lists';
+import { isAmong } from './change';
 
 type Holder = { userId: string | null; customerId?: string };
 
@@ -14,7 +14,7 @@ export const giveBookings = (tx: Db, given: { id: string }[], { userId, customer
   tx
     .update(bookings)
     .set({ userId, customerId, notedForIds: customerId ? withLastCustomer : undefined })
-    .where(eq(bookings.id, anyOf(idsOf(given))));
+    .where(isAmong(given));
 
 /** Puts those bookings of some customers that are in no account into this one. */
 export const claimBookings = (tx: Db, customerIds: string[], userId: string) =>

@@ -1,5 +1,5 @@
 import { lockHeldBookings, type HeldBooking } from '../bookings/access';
-import { releaseBookings } from '../bookings/change';
+import { markCancelled } from '../bookings/cancel';
 import { groupsOf, soonestFirst } from '../lists';
 import { callOffMatches } from '../matches/organise';
 import { aboutMatch, concernedIdsOf, inviteeIdsOf, type MatchRow } from '../matches/view';
@@ -24,7 +24,7 @@ export async function cancelTogether(w: Write, ids: string[], actorId: string, r
   const now = w.now();
   const held = await lockHeldBookings(w.tx, ids);
   const groups = bySeries(held.filter(({ status }) => status === 'confirmed'));
-  await releaseBookings(w, groups, actorId, reason);
+  await markCancelled(w, groups, actorId, reason);
 
   const coming = groups.map((group) => group.filter(({ endAt }) => endAt > now));
   const matchIds = coming.flat().flatMap(({ matchId }) => matchId ?? []);

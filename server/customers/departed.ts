@@ -1,7 +1,7 @@
 // What becomes of the desk's bookings and details when their account is deleted or suspended.
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { takeOutOfAccount } from '../bookings/change';
+import { takeOutOfAccount } from '../bookings/cancel';
 import { eraseStaffText } from '../bookings/erase';
 import { only, type Db } from '../db/database';
 import { anyOf } from '../db/rows';

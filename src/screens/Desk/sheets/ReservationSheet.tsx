@@ -15,11 +15,11 @@ import type { Reservation } from '../../../types/api/desk';
 import { addDays } from '../../../types/rules/dates';
 import { formatFullDate, formatHours, plural } from '../../../types/wording/phrases';
 import { clashOf, dotted, rhythmOf } from '../wording';
-import { CancelAndBlackOutDialog, CancelDialog } from './CancelDialog';
+import { CancelAndBlackOutDialog, CancelDialog } from './CancelBookingDialogs';
 import { EditDialog } from './EditDialog';
 import { EraseDialog } from './EraseDialog';
 import { ExtendDialog } from './ExtendDialog';
-import { Settling } from './money/Settling';
+import { PaymentButtons } from './money/PaymentButtons';
 import { MoveDialog } from './MoveDialog';
 
 /** "This and following" ends a series on the day before, which may be before it ever began. */
@@ -96,7 +96,7 @@ export function ReservationSheet({ reservation: tapped, leadsToDiary = false }: 
           )}
         />
       )}
-      <Settling reservation={reservation} onStep={setStep} />
+      <PaymentButtons reservation={reservation} onStep={setStep} />
       <Divider />
       {(isConfirmed || isExtendable) && (
         <Row gap="s" wraps>

@@ -9,8 +9,8 @@ import type { Reservation } from '../../../types/api/desk';
 import type { ScreenProps } from '../../../types/app/routes';
 import { formatKickOff } from '../../../types/wording/phrases';
 import { ReservationRow } from '../ReservationRow';
-import { KeepDialog } from '../sheets/KeepDialog';
-import { RefundDialog } from '../sheets/RefundDialog';
+import { KeepDialog } from '../sheets/money/KeepDialog';
+import { RefundDialog } from '../sheets/money/RefundDialog';
 
 function RefundCard({ reservation }: { reservation: Reservation }) {
   const { customer, status } = reservation;

@@ -14,11 +14,11 @@ import { useTaps } from '../../../../hooks/ui/useTaps';
 import type { Reservation } from '../../../../types/api/desk';
 import type { Payer } from '../../../../types/api/till';
 import { formatMoney } from '../../../../types/rules/money';
-import { RefundDialog } from '../RefundDialog';
 import { Balance } from './Balance';
 import { EntryFields, useEntryForm } from './entryForm';
 import { History } from './History';
 import { nameBooking } from './ledger';
+import { RefundDialog } from './RefundDialog';
 
 /** Takes a part, a transfer or one player's share, and stays open for the next. */
 export function PaymentsSheet({ reservation: tapped }: { reservation: Reservation }) {

@@ -1,8 +1,8 @@
-import { ConfirmDialog } from '../../../components/primitives/Dialog';
-import { useReservation } from '../../../hooks/desk/useReservations';
-import { usePaymentWrites } from '../../../hooks/money/usePayments';
-import type { Reservation } from '../../../types/api/desk';
-import { formatMoney } from '../../../types/rules/money';
+import { ConfirmDialog } from '../../../../components/primitives/Dialog';
+import { useReservation } from '../../../../hooks/desk/useReservations';
+import { usePaymentWrites } from '../../../../hooks/money/usePayments';
+import type { Reservation } from '../../../../types/api/desk';
+import { formatMoney } from '../../../../types/rules/money';
 
 export function KeepDialog({ reservation }: { reservation: Reservation }) {
   const { id, customer, paidCents, currency } = useReservation(reservation);

@@ -1,14 +1,14 @@
-import { Dialog } from '../../../components/primitives/Dialog';
-import { showToast } from '../../../contexts/display/toast';
-import { useReservation } from '../../../hooks/desk/useReservations';
-import { useLedger, usePaymentWrites } from '../../../hooks/money/usePayments';
-import { useFinishDialog } from '../../../hooks/ui/useDialog';
-import type { Reservation } from '../../../types/api/desk';
-import type { NewEntry } from '../../../types/api/till';
-import { formatMoney, sumOf } from '../../../types/rules/money';
-import { lastPaymentOf } from '../../../types/rules/till';
-import { EntryFields, useEntryForm } from './money/entryForm';
-import { describeMethods, nameBooking } from './money/ledger';
+import { Dialog } from '../../../../components/primitives/Dialog';
+import { showToast } from '../../../../contexts/display/toast';
+import { useReservation } from '../../../../hooks/desk/useReservations';
+import { useLedger, usePaymentWrites } from '../../../../hooks/money/usePayments';
+import { useFinishDialog } from '../../../../hooks/ui/useDialog';
+import type { Reservation } from '../../../../types/api/desk';
+import type { NewEntry } from '../../../../types/api/till';
+import { formatMoney, sumOf } from '../../../../types/rules/money';
+import { lastPaymentOf } from '../../../../types/rules/till';
+import { EntryFields, useEntryForm } from './entryForm';
+import { describeMethods, nameBooking } from './ledger';
 
 /** It follows the booking, so that what a colleague has just refunded is not proposed again. */
 export function RefundDialog({ reservation: tapped }: { reservation: Reservation }) {

@@ -14,10 +14,10 @@ import type { Reservation } from '../../../../types/api/desk';
 import type { BookingMark } from '../../../../types/rules/till';
 import { statesOf } from '../../states';
 import { dotted } from '../../wording';
-import { KeepDialog } from '../KeepDialog';
-import { RefundDialog } from '../RefundDialog';
 import { Balance } from './Balance';
+import { KeepDialog } from './KeepDialog';
 import { PaymentsSheet } from './PaymentsSheet';
+import { RefundDialog } from './RefundDialog';
 
 const Choice = (button: ComponentProps<typeof Button>) => (
   <Stack style={styles.choice}>
@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** The money on a booking's sheet: where it stands, and the tap or two that settle it. */
-export function Settling({ reservation, onStep }: Props) {
+export function PaymentButtons({ reservation, onStep }: Props) {
   const { pay, mark, unmark } = usePaymentWrites();
   const finish = useFinishDialog();
   const { tapFor, failure } = useTaps();
