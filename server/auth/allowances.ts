@@ -2,7 +2,7 @@
 import { hash } from 'node:crypto';
 import { and, count, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { attempts } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -31,10 +31,7 @@ const countAttempts = statement<{ subjectHash: string; now: Date }>('count_attem
     .select({ used: count() })
     .from(attempts)
     .where(
-      and(
-        eq(attempts.subjectHash, sql.placeholder('subjectHash')),
-        gt(attempts.expiresAt, sql.placeholder('now')),
-      ),
+      and(eq(attempts.subjectHash, placeholder('subjectHash')), gt(attempts.expiresAt, placeholder('now'))),
     ),
 );
 

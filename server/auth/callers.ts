@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { largePhotoUrl, smallPhotoUrl, users } from '../db/schema';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
@@ -57,7 +57,7 @@ const selectAccounts = statement<{ authIds: readonly string[] }>('select_account
   db
     .select({ ...accountColumns, catalogueRevision: sql<string>`(select revision from catalogue)` })
     .from(users)
-    .where(sql`${users.authId} = any(${sql.placeholder('authIds')})`),
+    .where(sql`${users.authId} = any(${placeholder('authIds')})`),
 );
 
 /** Reads the account afresh for every request. Requests that arrive together share one query. */

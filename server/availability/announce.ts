@@ -1,15 +1,13 @@
 // Tells those who can play. A match and an availability each look for the other after their own commit,
 // so two that are saved at the same moment cannot miss each other.
 import { and, eq, gt, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
-import { only, statement } from '../db/database';
+import { only, placeholder, statement } from '../db/database';
 import { availabilities, matches, users } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
 import { hasPlaceFor } from '../users/kept-out';
 import { runWrite, type Write } from '../writes/write';
-
-const { placeholder } = sql;
 
 /** Each player who can play all of a match and could join it, but has not joined, left, waited or been told. */
 const selectUntold = <Values>(name: string, which: SQL) =>

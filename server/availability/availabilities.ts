@@ -6,7 +6,7 @@ import { MAX_AVAILABILITIES } from '../../src/types/rules/alerts';
 import { BOOKABLE_DAYS } from '../../src/types/rules/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue } from '../centres/catalogue';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { availabilities } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -17,7 +17,6 @@ import { lockAccount } from '../users/accounts';
 import type { Write } from '../writes/write';
 import { announceMatchesTo } from './announce';
 
-const { placeholder } = sql;
 const lastExpiry = max(availabilities.expiresAt);
 
 const selectOwn = statement<{ userId: string; now: Date }>('select_availabilities')((db) =>

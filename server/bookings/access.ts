@@ -1,12 +1,12 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { isStaffOf, requireStaffOf } from '../auth/roles';
-import { together, statement, type Db } from '../db/database';
+import { placeholder, statement, together, type Db } from '../db/database';
 import { bookings, matches } from '../db/schema';
 import { found, Refusal } from '../refusal';
 import { isItsLiveMatch, selectBookings } from './view';
 
-const isThisBooking = eq(bookings.id, sql.placeholder('id'));
+const isThisBooking = eq(bookings.id, placeholder('id'));
 const selectBooking = statement<{ id: string }>('select_booking')((db) =>
   selectBookings(db).where(isThisBooking),
 );
@@ -35,7 +35,7 @@ export async function readBookingAsStaff(db: Db, user: Me, id: string) {
   return row;
 }
 
-const isOneOfThese = sql`${bookings.id} = any(${sql.placeholder('ids')}::text[])`;
+const isOneOfThese = sql`${bookings.id} = any(${placeholder('ids')}::text[])`;
 const lockBookingRows = statement<{ ids: string[] }>('lock_bookings')((db) =>
   db.select({ id: bookings.id }).from(bookings).where(isOneOfThese).orderBy(bookings.id).for('no key update'),
 );

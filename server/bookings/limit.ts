@@ -1,17 +1,17 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { problemAtBookingLimit } from '../../src/types/rules/limits';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { bookings, users } from '../db/schema';
 import { Refusal } from '../refusal';
 import { mailboxHashOf } from '../users/mailboxes';
 import { isConfirmed } from './view';
 
-const now = sql.placeholder('now');
+const now = placeholder('now');
 
 /** Over `users` and their `bookings`, for the placeholders `mailboxHash` and `now`. */
 export const isHeldByMailbox = and(
-  eq(users.mailboxHash, sql.placeholder('mailboxHash')),
+  eq(users.mailboxHash, placeholder('mailboxHash')),
   isConfirmed,
   gt(bookings.endAt, now),
 );

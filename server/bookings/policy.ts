@@ -6,7 +6,7 @@ import type { Me } from '../../src/types/api/users';
 import { BOOKABLE_DAYS } from '../../src/types/rules/limits';
 import type { CentreRow } from '../centres/centres';
 import { lockPitch } from '../centres/pitches';
-import { only, statement, together } from '../db/database';
+import { only, placeholder, statement, together } from '../db/database';
 import { bookings, centres, pitches, users } from '../db/schema';
 import { Refusal } from '../refusal';
 import { pitchShutFrom } from '../schedule/occupancy';
@@ -21,8 +21,6 @@ import { countTowardLimit, isHeldByMailbox, refusalAtLimit } from './limit';
 import { draftBookings, placeBookings, slotTaken } from './place';
 import { refuseChanges } from './shown';
 import type { BookingRow } from './view';
-
-const { placeholder } = sql;
 
 const selectSituation = statement<{
   userId: string;

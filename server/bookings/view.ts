@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Booking } from '../../src/types/api/bookings';
 import type { Me } from '../../src/types/api/users';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { bookings, centres, matches, pitches } from '../db/schema';
 import type { Services } from '../services';
 import { deadlineOf, timesOf } from '../time';
@@ -113,11 +113,7 @@ export function toBooking(
 const selectUpcoming = statement<{ userId: string; now: Date }>('select_upcoming_bookings')((db) =>
   selectBookings(db)
     .where(
-      and(
-        eq(bookings.userId, sql.placeholder('userId')),
-        isConfirmed,
-        gt(bookings.endAt, sql.placeholder('now')),
-      ),
+      and(eq(bookings.userId, placeholder('userId')), isConfirmed, gt(bookings.endAt, placeholder('now'))),
     )
     .orderBy(bookings.startAt, bookings.id),
 );

@@ -1,8 +1,8 @@
 // A calendar app cannot sign in, so the feed's address is its own permission.
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { CalendarFeed } from '../../src/types/api/calendar';
 import type { Me } from '../../src/types/api/users';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { newSecret } from '../db/ids';
 import { calendarFeeds, users } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -10,8 +10,6 @@ import { found } from '../refusal';
 import type { Services } from '../services';
 import { lockAccount } from '../users/accounts';
 import { runWrite, type Write } from '../writes/write';
-
-const { placeholder } = sql;
 
 const toFeed = ({ settings }: Pick<Services, 'settings'>, { secret }: { secret: string }): CalendarFeed => ({
   url: `${settings.publicUrl}/api/calendars/${secret}.ics`,

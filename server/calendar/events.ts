@@ -4,14 +4,13 @@ import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import { CALENDAR_PAST_DAYS } from '../../src/types/rules/alerts';
 import { eventWordingOf } from '../../src/types/wording/calendar-event';
 import { isConfirmed, isItsLiveMatch, sessionColumns } from '../bookings/view';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { bookings, calendarRevisions, centres, matches, matchPlayers, pitches } from '../db/schema';
 import { joinedAndEndingAfter } from '../matches/view';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
 import { DAY_MS } from '../time';
 
-const { placeholder } = sql;
 const REFRESH_SECONDS = 3600;
 
 // A calendar must hold a component (RFC 5545, 3.6), and this one shows nothing.

@@ -6,15 +6,13 @@ import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
 import { requireOwnPitches } from '../centres/centres';
 import { holderName, joinHolder } from '../customers/holders';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { bookings, callersToRing } from '../db/schema';
 import { invalidField } from '../refusal';
 import { spanToClose } from '../schedule/closures';
 import { bookingsInSpan, spanValues, type SpanValues } from '../schedule/occupancy';
 import type { Services } from '../services';
 import { timesOf, type Hours } from '../time';
-
-const { placeholder } = sql;
 
 const affectedWhere = <Values extends object>(name: string, condition: SQL) =>
   statement<Values>(name)((db) =>

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Centre, CentreChanges, NewCentre } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { COUNTRY_PROBLEM, isKnownCurrency } from '../../src/types/rules/centres';
@@ -14,7 +14,7 @@ import {
 } from '../../src/types/rules/hours';
 import { CURRENCY_PROBLEM, TIME_ZONE_PROBLEM } from '../../src/types/rules/readers';
 import { requireStaffOf } from '../auth/roles';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { centres, pitches } from '../db/schema';
 import { EVERYONE } from '../live/hints';
@@ -40,7 +40,7 @@ const thisCentre = (db: Db) =>
   db
     .select()
     .from(centres)
-    .where(eq(centres.id, sql.placeholder('id')));
+    .where(eq(centres.id, placeholder('id')));
 const selectCentre = statement<{ id: string }>('select_centre')(thisCentre);
 const lockCentreRow = statement<{ id: string }>('lock_centre')((db) => thisCentre(db).for('no key update'));
 

@@ -1,5 +1,5 @@
 import { and, eq, gte, sql } from 'drizzle-orm';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { centres, earlierOpenings, pitches } from '../db/schema';
 import { addDays, openingDayAt } from '../time';
 import type { Write } from '../writes/write';
@@ -41,8 +41,8 @@ const selectSince = statement<{ centreId: string; date: string }>('select_earlie
     .from(earlierOpenings)
     .where(
       and(
-        eq(earlierOpenings.centreId, sql.placeholder('centreId')),
-        gte(earlierOpenings.lastDate, sql.placeholder('date')),
+        eq(earlierOpenings.centreId, placeholder('centreId')),
+        gte(earlierOpenings.lastDate, placeholder('date')),
       ),
     )
     .orderBy(earlierOpenings.lastDate),

@@ -1,10 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { NewPitch, Pitch, PitchChanges } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
 import { MAX_PITCHES, PLACES_BY_FORMAT } from '../../src/types/rules/limits';
 import { checkPrice } from '../../src/types/rules/readers';
 import { requireStaffOf } from '../auth/roles';
-import { statement, together, type Db } from '../db/database';
+import { placeholder, statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { pitches } from '../db/schema';
 import { found, invalidField, Refusal } from '../refusal';
@@ -20,7 +20,7 @@ const lockPitchRow = statement<{ id: string }>('lock_pitch')((db) =>
   db
     .select()
     .from(pitches)
-    .where(eq(pitches.id, sql.placeholder('id')))
+    .where(eq(pitches.id, placeholder('id')))
     .for('no key update'),
 );
 

@@ -3,7 +3,7 @@ import type { Message } from '../../src/types/api/chat';
 import type { Page } from '../../src/types/api/common';
 import type { Me } from '../../src/types/api/users';
 import { ERASED_MESSAGE } from '../../src/types/rules/limits';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { matches, messages, smallPhotoUrl } from '../db/schema';
 import { toPage } from '../http/paging';
 import { isThisMatch } from '../matches/view';
@@ -15,7 +15,6 @@ import type { Write } from '../writes/write';
 import { asMember, isShownTo, readThread, threadColumns } from './threads';
 
 const PAGE_SIZE = 30;
-const { placeholder } = sql;
 
 export interface MessageRow extends Pick<Message, 'userId' | 'displayName' | 'photoUrl'> {
   id: number;

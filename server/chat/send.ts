@@ -3,7 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Message, NewMessage } from '../../src/types/api/chat';
 import { MESSAGES_PER_MINUTE, THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
 import { suspended } from '../auth/roles';
-import { only, statement, together } from '../db/database';
+import { only, placeholder, statement, together } from '../db/database';
 import { COMMIT_WITHIN_MS } from '../db/deadline';
 import { matches, smallPhotoUrl, users } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -24,7 +24,6 @@ export interface Draft extends NewMessage {
   sentAt: Date;
 }
 
-const { placeholder } = sql;
 const [sender, match] = [placeholder('userId'), placeholder('id')];
 
 const lockSenderAndMatch = statement<{ id: string; userId: string; clientId: string | null }>(

@@ -1,6 +1,6 @@
 // Copies a group's messages into the thread. They are fetched from Tencent, since a webhook's body proves nothing.
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { tencentGroups, tencentOriginals } from '../db/schema';
 import type { Job } from '../jobs/queue';
 import { groupAt, HISTORY_PAGE, type GroupMessage, type TencentGroup } from '../providers/tencent';
@@ -12,7 +12,7 @@ import { sendMessage, storeAdmitted } from './send';
 import { readContent, takeOriginal } from './tencent-originals';
 import { noteCopy, recallRemoved } from './tencent-recall';
 
-const isThisGroup = eq(tencentGroups.matchId, sql.placeholder('matchId'));
+const isThisGroup = eq(tencentGroups.matchId, placeholder('matchId'));
 
 const selectGroup = statement<{ matchId: string }>('select_group')((db) =>
   db.select().from(tencentGroups).where(isThisGroup),
@@ -23,8 +23,8 @@ export const readGroup = async (db: Db, matchId: string) => (await selectGroup(d
 const advanceTo = statement<{ matchId: string; seq: number }>('advance_mirror')((db) =>
   db
     .update(tencentGroups)
-    .set({ mirroredSeq: sql`${sql.placeholder('seq')}` })
-    .where(and(isThisGroup, lt(tencentGroups.mirroredSeq, sql.placeholder('seq'))))
+    .set({ mirroredSeq: sql`${placeholder('seq')}` })
+    .where(and(isThisGroup, lt(tencentGroups.mirroredSeq, placeholder('seq'))))
     .returning({ matchId: tencentGroups.matchId }),
 );
 

@@ -1,6 +1,6 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import { isThisMatch } from '../matches/view';
 import { found, Refusal } from '../refusal';
@@ -16,7 +16,7 @@ export const threadColumns = {
   timezone: sql<string>`(select timezone from centres where centres.id = matches.centre_id)`,
   isMember: sql<boolean>`exists (
     select from match_players
-    where match_id = matches.id and user_id = ${sql.placeholder('userId')} and status = 'joined')`,
+    where match_id = matches.id and user_id = ${placeholder('userId')} and status = 'joined')`,
 };
 
 /** The ids of a match's members, as SQL. A deleted or suspended account keeps its place in a past match, but not in its thread. */

@@ -2,7 +2,7 @@ import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { OwnThreads } from '../../src/types/api/chat';
 import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/rules/limits';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { centres, matches, matchPlayers, unreadThreads } from '../db/schema';
 import { toUser } from '../live/hints';
 import { isThisMatch, joinedAndEndingAfter } from '../matches/view';
@@ -12,8 +12,6 @@ import type { Services } from '../services';
 import { timesOf } from '../time';
 import type { Write } from '../writes/write';
 import { asMember, isShownTo, membersOf, oldestOpenEnd, threadColumns } from './threads';
-
-const { placeholder } = sql;
 
 /** When a member last joined, as SQL. What was sent before then is history, and never unread. */
 export const joinedAtOf = (matchId: SQLWrapper, userId: SQLWrapper) =>

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { CustomerDetails } from '../../src/types/api/desk';
 import type { CentreRow } from '../centres/centres';
 import { countryOf } from '../centres/country';
-import { ONE_ROW, statement, together, type Db } from '../db/database';
+import { ONE_ROW, placeholder, statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { customers, users } from '../db/schema';
 import { keyOf } from '../folding';
@@ -15,8 +15,6 @@ import type { Write } from '../writes/write';
 import { combine, hasName, hasPhone, haveTwoEmails, NO_DETAILS, phonesOf, type CustomerRow } from './details';
 import { endingOf, phoneKeyOf, type Country } from './phones';
 import { changeCustomer, lockReached, type Holder } from './rows';
-
-const { placeholder } = sql;
 
 const lockAccountOf = statement<{ email: string }>('lock_account_of_email')((db) =>
   db

@@ -4,7 +4,7 @@ import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
 import { lockHeldBookings, type HeldBooking } from '../bookings/access';
 import { hintBookings } from '../bookings/hints';
 import { followMerges, giveBookings } from '../bookings/holder';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { anyOf, updateOfRows } from '../db/rows';
 import { bookings, customers, series, users } from '../db/schema';
 import { idsOf } from '../lists';
@@ -69,7 +69,7 @@ const selectAccount = statement<{ email: string }>('select_account_of_email')((d
   db
     .select({ id: users.id })
     .from(users)
-    .where(eq(users.email, sql.placeholder('email'))),
+    .where(eq(users.email, placeholder('email'))),
 );
 
 /** Holds while the customer is locked, since a first sign-in and a deletion both wait for that lock. */

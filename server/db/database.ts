@@ -32,6 +32,9 @@ export interface Database {
 
 export const migrationsFolder = fileURLToPath(new URL('./migrations', import.meta.url));
 
+/** Stands for one of a statement's values. */
+export const { placeholder } = sql;
+
 interface Prepared<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }

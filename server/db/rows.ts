@@ -1,6 +1,7 @@
 // Typed rows on their way into and out of one statement.
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { placeholder } from './database';
 
 type KeyOf<Table extends PgTable> = keyof Table['_']['columns'] & string;
 
@@ -17,7 +18,7 @@ function givenRows(table: PgTable, keys: readonly string[], json: unknown) {
 export function insertOfRows<Table extends PgTable>(table: Table, keys: readonly KeyOf<Table>[]) {
   const names = columnsOf(table, keys).map(([, { name }]) => `"${name}"`);
   return sql`insert into ${sql.identifier(getTableName(table))} (${sql.raw(names.join())})
-    select * from ${givenRows(table, keys, sql.placeholder('rows'))}`;
+    select * from ${givenRows(table, keys, placeholder('rows'))}`;
 }
 
 /** Gives each row, found by its `id`, its own values for these keys in one statement. `more` is set on all. */

@@ -1,12 +1,12 @@
 // Why a booking that has not ended no longer fits, since its pitch was closed or the hours changed.
 import { sql } from 'drizzle-orm';
 import { CLASH_WEEKS } from '../../src/types/rules/desk';
+import { placeholder } from '../db/database';
 import { bookings, pitches } from '../db/schema';
 import { bookingsEndingAfter, bookingsInSpan, closuresInSpan, spanValues } from '../schedule/occupancy';
 import { minutesOutsideHours } from '../schedule/outside-hours';
 import { ALWAYS, DAY_MS, openSpansWithin, rangeOf, type Hours, type Span } from '../time';
 
-const { placeholder } = sql;
 const HOURS_AHEAD_MS = CLASH_WEEKS * 7 * DAY_MS;
 
 const isCoveredByClosure = sql`closures.end_at > bookings.start_at and closures.start_at < bookings.end_at

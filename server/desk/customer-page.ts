@@ -4,7 +4,7 @@ import { currenciesAmong, sumOf } from '../../src/types/rules/money';
 import { MAX_PAST_LINES, MAX_UNPAID_LISTED } from '../../src/types/rules/till';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { bookings, pitches } from '../db/schema';
 import { groupsOf } from '../lists';
 import { found, notFound } from '../refusal';
@@ -12,7 +12,6 @@ import type { Services } from '../services';
 import { timesOf } from '../time';
 import { readReservations } from './reservations';
 
-const { placeholder } = sql;
 const [centre, holder] = [placeholder('centreId'), placeholder('customerId')];
 
 // The id is that of a customer, or of an account that has booked in the app. An email ties the two together.

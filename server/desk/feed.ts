@@ -3,7 +3,7 @@ import type { Page } from '../../src/types/api/common';
 import type { FeedItem } from '../../src/types/api/desk';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { epochMs } from '../db/packed';
 import { toPage } from '../http/paging';
 import { found } from '../refusal';
@@ -12,7 +12,6 @@ import { momentOf } from '../time';
 import { nameOfUser } from '../users/names';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
 
-const { placeholder } = sql;
 const PAGE_SIZE = 30;
 const onePage = sql.raw(`limit ${PAGE_SIZE + 1}`);
 

@@ -7,7 +7,7 @@ import { readBookingAsStaff } from '../bookings/access';
 import { isChangeable, isItsLiveMatch, toBooking } from '../bookings/view';
 import { readCentre } from '../centres/centres';
 import { holderEmail, holderName, noShowsOf } from '../customers/holders';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { bookings, customers, matches, pitches, users } from '../db/schema';
 import { lastMethod } from '../ledger/entries';
 import { MINUTE_MS, type Hours, type Span } from '../time';
@@ -133,7 +133,7 @@ export function reservationsWhere<Values extends object>(
 /** A bound for pages that are ordered by a time and then by id. */
 export const AFTER_EVERY_ID = '~';
 
-const ids = sql`${sql.placeholder('ids')}::text[]`;
+const ids = sql`${placeholder('ids')}::text[]`;
 const readByIds = reservationsWhere<{ ids: string[] }>(
   'select_reservations_by_id',
   sql`bookings.id = any(${ids})`,

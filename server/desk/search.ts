@@ -9,7 +9,7 @@ import type { CentreRow } from '../centres/centres';
 import { countryOf } from '../centres/country';
 import { lastDateOfCustomer, noShowsOf } from '../customers/holders';
 import { nationalStartsOf } from '../customers/phones';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { epochMs } from '../db/packed';
 import { rotationsOf } from '../folding';
 import { toPage } from '../http/paging';
@@ -17,7 +17,6 @@ import type { Services } from '../services';
 import { shownName } from '../users/names';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
 
-const { placeholder } = sql;
 const centreId = sql`${placeholder('centreId')}`;
 const PAGE_SIZE = 50;
 // A customer has several terms, of which more than one may match.

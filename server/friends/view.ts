@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Friendship, Profile } from '../../src/types/api/friends';
 import type { Me } from '../../src/types/api/users';
 import { QUIET_DAYS_AFTER_DECLINE } from '../../src/types/rules/limits';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { friendships, largePhotoUrl, matches, matchPlayers, users } from '../db/schema';
 import { found } from '../refusal';
 import type { Services } from '../services';
@@ -15,7 +15,6 @@ export type FriendshipRow = typeof friendships.$inferSelect;
 
 const RECENT_DAYS = 60;
 const SUGGESTIONS = 20;
-const { placeholder } = sql;
 const me = placeholder('userId');
 
 /** A request that was declined before this may be sent again. */

@@ -1,7 +1,7 @@
 // An open invite lets its receiver read a match, so it follows the roster. Who may send and answer one is in inviting/.
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
-import { statement, together, type Db } from '../db/database';
+import { placeholder, statement, together, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { invites, pastInvites } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -33,7 +33,7 @@ export const markAccepted = statement<{ ids: string[] }>('accept_invites')((db) 
   db
     .update(invites)
     .set({ status: 'accepted' })
-    .where(eq(invites.id, anyOf(sql.placeholder('ids')))),
+    .where(eq(invites.id, anyOf(placeholder('ids')))),
 );
 
 export const markDeclined = (tx: Db, matchId: string, toUserId: string) =>

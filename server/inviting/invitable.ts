@@ -2,14 +2,13 @@
 import { and, eq, gt, inArray, isNull, ne, not, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Uninvitable } from '../../src/types/api/invites';
 import type { Me } from '../../src/types/api/users';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { friendships, matches, matchPlayers, users } from '../db/schema';
 import { joinedAndEndingAfter } from '../matches/view';
 import type { Services } from '../services';
 import { apartFrom } from '../users/blocked-players';
 import { isRemoved } from '../users/kept-out';
 
-const { placeholder } = sql;
 const me = placeholder('userId');
 
 const canPlayWith = (organiserId: SQLWrapper) =>

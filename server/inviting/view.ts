@@ -1,15 +1,13 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Invite, ReceivedInvite, SentInvite } from '../../src/types/api/invites';
 import type { Me } from '../../src/types/api/users';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { invites, matches, users } from '../db/schema';
 import { requireMember } from '../matches/access';
 import { selectMatches } from '../matches/row';
 import { memberIdsOf, readMatch, toMatch, waiterIdsOf, type MatchRow } from '../matches/view';
 import type { Services } from '../services';
 import { playerColumns } from '../users/names';
-
-const { placeholder } = sql;
 
 const inviteColumns = {
   id: invites.id,

@@ -1,6 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { adjustments } from '../db/schema';
 import { nameOfUser } from '../users/names';
 import type { Write } from '../writes/write';
@@ -15,7 +15,7 @@ const selectOfBooking = statement<{ bookingId: string }>('select_adjustments')((
   db
     .select({ ...getTableColumns(adjustments), byName: nameOfUser(sql`adjustments.made_by_id`) })
     .from(adjustments)
-    .where(eq(adjustments.bookingId, sql.placeholder('bookingId')))
+    .where(eq(adjustments.bookingId, placeholder('bookingId')))
     .orderBy(adjustments.id),
 );
 

@@ -1,12 +1,10 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { DayClose } from '../../src/types/api/till';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { dayCloses } from '../db/schema';
 import { momentOf } from '../time';
 import { nameOfUser } from '../users/names';
 import type { Till } from './days';
-
-const { placeholder } = sql;
 
 const closeColumns = {
   ...getTableColumns(dayCloses),

@@ -2,13 +2,11 @@
 import { eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 import type { DayClose } from '../../src/types/api/till';
 import { CLOSING_UP_MINUTES } from '../../src/types/rules/till';
-import { statement, together, type Db } from '../db/database';
+import { placeholder, statement, together, type Db } from '../db/database';
 import { centres } from '../db/schema';
 import { found } from '../refusal';
 import { addDays, hasOpenedBy, MINUTE_MS, openingDay, openingDayAt, type Hours } from '../time';
 import type { Write } from '../writes/write';
-
-const { placeholder } = sql;
 
 type LastClose = Pick<DayClose, 'date' | 'currency' | 'floatCents'>;
 

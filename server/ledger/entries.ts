@@ -3,7 +3,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { sumOf } from '../../src/types/rules/money';
 import { vatIn, type PaymentMethod } from '../../src/types/rules/till';
-import { ONE_ROW, statement, type Db } from '../db/database';
+import { ONE_ROW, placeholder, statement, type Db } from '../db/database';
 import { insertOfRows } from '../db/rows';
 import { ledgerEntries } from '../db/schema';
 import type { Write } from '../writes/write';
@@ -64,7 +64,7 @@ const selectOfBooking = statement<{ bookingId: string }>('select_entries_of_book
   db
     .select({ ...getTableColumns(ledgerEntries), isUndone })
     .from(ledgerEntries)
-    .where(eq(ledgerEntries.bookingId, sql.placeholder('bookingId')))
+    .where(eq(ledgerEntries.bookingId, placeholder('bookingId')))
     .orderBy(ledgerEntries.id),
 );
 

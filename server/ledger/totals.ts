@@ -5,10 +5,8 @@ import type { Entry, TakingsTotals } from '../../src/types/api/till';
 import { currenciesAmong, sumOf } from '../../src/types/rules/money';
 import type { DateRange } from '../../src/types/rules/reports';
 import type { PaymentMethod } from '../../src/types/rules/till';
-import { ONE_ROW, only, statement, type Db } from '../db/database';
+import { ONE_ROW, only, placeholder, statement, type Db } from '../db/database';
 import { listOfRows } from '../db/rows';
-
-const { placeholder } = sql;
 
 /** One entry, or the sum of several. */
 type Taken = Pick<Entry, 'currency' | 'method' | 'amountCents' | 'vatCents'>;

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Hint, Topic, Watch } from '../../src/types/protocol/live';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 
 export const CHANNEL = 'hints';
 
@@ -26,7 +26,7 @@ const MOST_IDS = 8;
 const notifyAll = statement<{ payloads: string }>('send_hints')((db) =>
   db
     .select({ sent: sql`pg_notify(${CHANNEL}, payload)::text` })
-    .from(sql`json_array_elements_text(${sql.placeholder('payloads')}) payload`),
+    .from(sql`json_array_elements_text(${placeholder('payloads')}) payload`),
 );
 
 /** Each audience hears each hint once, and those who hear the same share an announcement. */

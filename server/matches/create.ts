@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { NewMatch } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { PLACES_BY_FORMAT, type Level } from '../../src/types/rules/limits';
@@ -6,7 +6,7 @@ import { announcePlace } from '../availability/announce';
 import { lockBookingAs } from '../bookings/access';
 import { hintBooking } from '../bookings/hints';
 import type { BookingRow } from '../bookings/view';
-import { only, statement, together, type Db } from '../db/database';
+import { only, placeholder, statement, together, type Db } from '../db/database';
 import { newId, newShareCode } from '../db/ids';
 import { matches, pitches } from '../db/schema';
 import { Refusal } from '../refusal';
@@ -16,8 +16,6 @@ import { writePlace } from './draft';
 import { hintMatch } from './hints';
 import { presentMatch } from './present';
 import { readMatch, type MatchRow } from './view';
-
-const { placeholder } = sql;
 
 const insertMatchRow = statement<{
   id: string;

@@ -1,6 +1,6 @@
 // Changes to locked matches are worked out in memory and saved together, so one costs what thousands do in statements.
 import { sql } from 'drizzle-orm';
-import { ONE_ROW, statement, together, type Db } from '../db/database';
+import { ONE_ROW, placeholder, statement, together, type Db } from '../db/database';
 import { matchWaiters } from '../db/schema';
 import { endInvites, markAccepted } from '../invites/store';
 import { notifyAll, retractAll, type Like, type Notice } from '../notifications/notify';
@@ -22,7 +22,7 @@ export interface Draft extends Omit<Write, 'tx'> {
   notices: Notice[];
 }
 
-const given = (name: string) => sql`${sql.placeholder(name)}::json`;
+const given = (name: string) => sql`${placeholder(name)}::json`;
 
 const upsertPlaces = statement<{ heads: string; places: string; now: Date }>('write_places')((db) =>
   db
@@ -33,7 +33,7 @@ const upsertPlaces = statement<{ heads: string; places: string; now: Date }>('wr
         where matches.id = head.id`),
       db.$with('placed', {}).as(sql`
         insert into match_players (match_id, user_id, guest_count, guest_names, status, match_end_at, joined_at)
-        select *, ${sql.placeholder('now')}::timestamptz from json_to_recordset(${given('places')}) place (
+        select *, ${placeholder('now')}::timestamptz from json_to_recordset(${given('places')}) place (
           "matchId" text, "userId" text, "guestCount" int, "guestNames" text[], status text, "matchEndAt" timestamptz)
         on conflict (match_id, user_id) do update set
           guest_count = excluded.guest_count, guest_names = excluded.guest_names, status = excluded.status,

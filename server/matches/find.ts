@@ -3,7 +3,7 @@ import type { FoundMatches, MatchSearch } from '../../src/types/api/matches';
 import { LEVELS, type Level } from '../../src/types/rules/limits';
 import type { Caller } from '../auth/roles';
 import { readCatalogue, readVenue } from '../centres/catalogue';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { matches } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
@@ -13,7 +13,6 @@ import { selectMatches } from './row';
 import { toMatch } from './view';
 
 const PAGE_SIZE = 20;
-const { placeholder } = sql;
 
 // One lower bound, so that the index scan starts there and never in the history.
 const isOffered = sql`matches.listed and ${hasPlaceFor(placeholder('userId'))}

@@ -1,8 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { MatchPreview } from '../../src/types/api/preview';
 import type { Me } from '../../src/types/api/users';
 import { checkAllowances, networkOf, spendAllowances } from '../auth/allowances';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -18,7 +18,7 @@ const NOBODY = { id: '', email: '', role: 'player' } as Me;
 const noSuchLink = () =>
   new Refusal('not_found', 'No match has this link. Check that you have all of it, or ask for the newest.');
 
-const hasShareCode = eq(matches.shareCode, sql.placeholder('shareCode'));
+const hasShareCode = eq(matches.shareCode, placeholder('shareCode'));
 const selectByShareCode = statement<{ shareCode: string }>('select_match_by_code')((db) =>
   selectMatches(db).where(hasShareCode),
 );

@@ -1,6 +1,6 @@
 import { and, desc, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { matches, matchPlayers, matchWaiters } from '../db/schema';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
@@ -9,7 +9,6 @@ import { selectMatches } from './row';
 import { readUpcomingMatches } from './view';
 
 const PAGE_SIZE = 20;
-const { placeholder } = sql;
 
 const selectPast = statement<{ userId: string; untilEnd: Date; beforeId: string }>('select_past_matches')(
   (db) =>

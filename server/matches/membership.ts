@@ -3,7 +3,7 @@ import type { Guests, JoinRequest } from '../../src/types/api/matches';
 import type { ShownMatch } from '../../src/types/api/shown';
 import type { Me } from '../../src/types/api/users';
 import { JOINS_PER_MATCH_HOUR } from '../../src/types/rules/limits';
-import { only, statement, together } from '../db/database';
+import { only, placeholder, statement, together } from '../db/database';
 import { matches, matchPlayers } from '../db/schema';
 import { notify } from '../notifications/notify';
 import { invalidField, Refusal } from '../refusal';
@@ -59,7 +59,7 @@ const selectStanding = statement<{ id: string; userId: string; mailboxHash: stri
   db
     .select({
       held: heldByMailbox,
-      isApart: sql<boolean>`matches.organiser_id in ${apartFrom(sql.placeholder('userId'))}`,
+      isApart: sql<boolean>`matches.organiser_id in ${apartFrom(placeholder('userId'))}`,
     })
     .from(matches)
     .where(isThisMatch),

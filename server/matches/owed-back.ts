@@ -5,15 +5,13 @@ import type { Me } from '../../src/types/api/users';
 import { sumOf } from '../../src/types/rules/money';
 import { bookersRefundOf, OWED_BACK_DAYS } from '../../src/types/rules/till';
 import { selectBookings, type BookingRow } from '../bookings/view';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { bookings, matches, matchPlayers } from '../db/schema';
 import type { Services } from '../services';
 import { DAY_MS, timesOf } from '../time';
 import { selectMatches, type MatchRow } from './row';
 import { accountsOf, organisersBalanceOf, type Account } from './shares';
 import { entryOf } from './view';
-
-const { placeholder } = sql;
 
 const selectToRefund = statement<{ userId: string }>('select_own_to_refund')((db) =>
   selectBookings(db).where(and(eq(bookings.userId, placeholder('userId')), sql`${bookings.dueCents} < 0`)),

@@ -2,10 +2,9 @@
 import { sql } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
 import { MAX_COMING_PLACES } from '../../src/types/rules/matches';
+import { placeholder } from '../db/database';
 import { Refusal } from '../refusal';
 import { waiterOf, type MatchRow } from './view';
-
-const { placeholder } = sql;
 
 export interface Held {
   accountIds: string[];

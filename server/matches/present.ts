@@ -3,7 +3,7 @@ import { and, gt, isNull, sql } from 'drizzle-orm';
 import type { Match } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { isStaffOf } from '../auth/roles';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { matches } from '../db/schema';
 import type { Services } from '../services';
 import { areApart } from '../users/blocked-players';
@@ -17,8 +17,8 @@ const selectComing = statement<{ runIds: (string | null)[]; now: Date }>('select
   selectMatches(db)
     .where(
       and(
-        sql`${matches.runId} = any(${sql.placeholder('runIds')})`,
-        gt(matches.endAt, sql.placeholder('now')),
+        sql`${matches.runId} = any(${placeholder('runIds')})`,
+        gt(matches.endAt, placeholder('now')),
         isNull(matches.cancelledAt),
       ),
     )

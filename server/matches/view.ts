@@ -4,7 +4,7 @@ import type { Me } from '../../src/types/api/users';
 import { PLACES_BY_FORMAT, THREAD_DAYS_AFTER_MATCH } from '../../src/types/rules/limits';
 import { WAITING_CUTOFF_HOURS } from '../../src/types/rules/matches';
 import { isStaffOf } from '../auth/roles';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { bookings, matches, matchPlayers } from '../db/schema';
 import { found } from '../refusal';
@@ -174,28 +174,28 @@ export const joinedAndEndingAfter = (userId: string | SQLWrapper, instant: Date 
     eq(matchPlayers.status, 'joined'),
   );
 
-export const isThisMatch = eq(matches.id, sql.placeholder('id'));
+export const isThisMatch = eq(matches.id, placeholder('id'));
 const selectMatch = statement<{ id: string }>('select_match')((db) => selectMatches(db).where(isThisMatch));
 const selectJoined = <Values>(name: string, userId: SQLWrapper, more?: SQL) =>
   statement<Values & { after: Date }>(name)((db) =>
     selectMatches(db)
       .innerJoin(matchPlayers, eq(matchPlayers.matchId, matches.id))
-      .where(and(joinedAndEndingAfter(userId, sql.placeholder('after')), more))
+      .where(and(joinedAndEndingAfter(userId, placeholder('after')), more))
       .orderBy(bookings.startAt, matches.id),
   );
 const selectUpcoming = selectJoined<{ userId: string }>(
   'select_upcoming_matches',
-  sql.placeholder('userId'),
+  placeholder('userId'),
   isNull(matches.cancelledAt),
 );
 const selectRecent = selectJoined<{ userIds: string[] }>(
   'select_recent_matches',
-  anyOf(sql.placeholder('userIds')),
+  anyOf(placeholder('userIds')),
 );
 
 export const readMatch = async (db: Db, id: string) => found((await selectMatch(db, { id }))[0], 'match');
 
-export const isOneOfTheseMatches = eq(matches.id, anyOf(sql.placeholder('ids')));
+export const isOneOfTheseMatches = eq(matches.id, anyOf(placeholder('ids')));
 const selectSome = statement<{ ids: string[] }>('select_matches')((db) =>
   selectMatches(db).where(isOneOfTheseMatches).orderBy(matches.startAt, matches.id),
 );
@@ -205,7 +205,7 @@ export const readMatches = async (db: Db, ids: string[]) => (ids.length > 0 ? se
 
 const selectOfBookings = statement<{ ids: string[] }>('select_matches_of_bookings')((db) =>
   selectMatches(db).where(
-    and(sql`${matches.bookingId} = any(${sql.placeholder('ids')}::text[])`, isNull(matches.cancelledAt)),
+    and(sql`${matches.bookingId} = any(${placeholder('ids')}::text[])`, isNull(matches.cancelledAt)),
   ),
 );
 

@@ -3,7 +3,7 @@ import type { Page } from '../../src/types/api/common';
 import type { Notification } from '../../src/types/api/notifications';
 import type { Me } from '../../src/types/api/users';
 import { MAX_UNREAD_COUNT } from '../../src/types/rules/limits';
-import { only, statement } from '../db/database';
+import { only, placeholder, statement } from '../db/database';
 import { notifications } from '../db/schema';
 import { toPage } from '../http/paging';
 import { toUser } from '../live/hints';
@@ -12,7 +12,6 @@ import type { Write } from '../writes/write';
 import { selectNotifications, toNotification } from './view';
 
 const PAGE_SIZE = 20;
-const { placeholder } = sql;
 
 const isOwn = eq(notifications.userId, placeholder('userId'));
 const isUnread = and(isOwn, isNull(notifications.readAt));

@@ -2,7 +2,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { NotificationType } from '../../src/types/api/notifications';
 import { NOTICES_PER_HOUR } from '../../src/types/rules/alerts';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import type { heldNotifications } from '../db/schema';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
@@ -17,8 +17,8 @@ type Stored = Pick<Held, 'userId' | 'type'> &
 /** Only the latest of these is news. */
 const REPLACING: NotificationType[] = ['guests_changed', 'place_free', 'reminder', 'short_of_players'];
 
-const rows = sql`${sql.placeholder('rows')}::json`;
-const now = sql`${sql.placeholder('now')}::timestamptz`;
+const rows = sql`${placeholder('rows')}::json`;
+const now = sql`${placeholder('now')}::timestamptz`;
 const COLUMNS = sql.raw(
   'user_id, type, booking_id, match_id, player_id, guest_count, following_count, was_start_at',
 );

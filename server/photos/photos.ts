@@ -1,5 +1,5 @@
-import { eq, inArray, sql } from 'drizzle-orm';
-import { statement, type Db } from '../db/database';
+import { eq, inArray } from 'drizzle-orm';
+import { placeholder, statement, type Db } from '../db/database';
 import { newSecret } from '../db/ids';
 import { photos, users } from '../db/schema';
 import { found } from '../refusal';
@@ -11,7 +11,7 @@ const selectSize = (size: keyof Jpegs) =>
     db
       .select({ bytes: photos[size] })
       .from(photos)
-      .where(eq(photos.id, sql.placeholder('id'))),
+      .where(eq(photos.id, placeholder('id'))),
   );
 const [selectLarge, selectSmall] = [selectSize('large'), selectSize('small')];
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { csvNameOf } from '../../src/types/rules/reports';
 import { METHOD_NAMES } from '../../src/types/rules/till';
 import { holderEmail, holderName, joinHolder } from '../customers/holders';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { bookings } from '../db/schema';
 import { stateOf } from '../desk/reservations';
 import { lastMethod } from '../ledger/entries';
@@ -11,8 +11,6 @@ import { MINUTE_MS } from '../time';
 import { nameOfUser } from '../users/names';
 import { clockCells, ROWS_PER_PAGE, type Sheet } from './csv';
 import { asAmount, asText } from './spreadsheet';
-
-const { placeholder } = sql;
 
 const selectPage = statement<DayValues & { afterStart: Date; afterId: string }>('select_csv_page')((db) =>
   db

@@ -1,14 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { METHOD_NAMES, paymentsCsvNameOf } from '../../src/types/rules/till';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { ledgerEntries } from '../db/schema';
 import { dayValues, takenOnTheDays, type DayValues } from '../ledger/totals';
 import { kindOf, selectEntries, type NamedEntry } from '../till/entry-view';
 import { timesOf } from '../time';
 import { clockCells, ROWS_PER_PAGE, type Sheet } from './csv';
 import { asAmount, asText } from './spreadsheet';
-
-const { placeholder } = sql;
 
 const selectPage = statement<DayValues & { afterId: number }>('select_payments_csv_page')((db) =>
   selectEntries(db)

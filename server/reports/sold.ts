@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { ONE_ROW, only, statement, type Db } from '../db/database';
+import { ONE_ROW, only, placeholder, statement, type Db } from '../db/database';
 import { epochMs } from '../db/packed';
 import { listOfRows } from '../db/rows';
 import { amountColumns, dayValues, soldOnTheDays, type DayValues } from '../ledger/totals';
 import type { Repeated } from './heat-map';
 import type { Period } from './range';
 
-const changes = sql`${sql.placeholder('changes')}::timestamptz[]`;
+const changes = sql`${placeholder('changes')}::timestamptz[]`;
 
 // Between two changes of the clock, bookings of one length that are whole weeks apart fill the same hours.
 // So a year comes back as a few hundred spans, each standing for `count` bookings.

@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import { MAX_BOOKING_MINUTES } from '../../src/types/rules/limits';
-import { ONE_ROW, only, statement, type Db } from '../db/database';
+import { ONE_ROW, only, placeholder, statement, type Db } from '../db/database';
 import { epochMs, packed } from '../db/packed';
 import { blackouts, bookings, closures } from '../db/schema';
 import type { Span } from '../time';
@@ -13,8 +13,6 @@ export interface Occupation extends Span {
   /** The account that holds a booking, if one does. */
   userId: string | null;
 }
-
-const { placeholder } = sql;
 
 type Scope = Record<'centreId' | 'from' | 'to', SQLWrapper>;
 

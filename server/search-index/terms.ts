@@ -1,11 +1,9 @@
 // Keeps the index in which a centre's staff look people up. An owner is a customer, or a user who has booked there.
 import { eq, sql, type WithSubquery } from 'drizzle-orm';
-import { ONE_ROW, statement, type Db } from '../db/database';
+import { ONE_ROW, placeholder, statement, type Db } from '../db/database';
 import { anyOf } from '../db/rows';
 import { customerTerms } from '../db/schema';
 import { termsOf, type Searchable } from '../folding';
-
-const { placeholder } = sql;
 
 export type TermOwner = Searchable & { centreId: string; ownerId: string };
 

@@ -5,7 +5,7 @@ import { requireStaffOf } from '../auth/roles';
 import { lockBookingAs } from '../bookings/access';
 import { hintBookings } from '../bookings/hints';
 import type { BookingRow } from '../bookings/view';
-import { only, statement, together } from '../db/database';
+import { only, placeholder, statement, together } from '../db/database';
 import { readReservations } from '../desk/reservations';
 import { openTill, type Till } from '../ledger/days';
 import { appendEntries, type NewLine } from '../ledger/entries';
@@ -22,7 +22,7 @@ export interface AtTill {
   lines: NewLine[];
 }
 
-const ids = sql`any(${sql.placeholder('ids')}::text[])`;
+const ids = sql`any(${placeholder('ids')}::text[])`;
 const selectPlayers = statement<{ ids: string[] }>('select_players_to_hint')((db) =>
   db.select({ userId: sql<string>`user_id`, matchId: sql<string | null>`match_id` }).from(
     sql`(select user_id, match_id from matches join match_players on match_id = matches.id

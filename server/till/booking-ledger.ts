@@ -1,8 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { BookingLedger, Payer } from '../../src/types/api/till';
 import type { Me } from '../../src/types/api/users';
 import { readBookingAsStaff } from '../bookings/access';
-import { statement, type Db } from '../db/database';
+import { placeholder, statement, type Db } from '../db/database';
 import { ledgerEntries } from '../db/schema';
 import { readAdjustmentsOf } from '../ledger/adjustments';
 import { accountsOf, type Account } from '../matches/shares';
@@ -13,7 +13,7 @@ import { refundableOf } from './payments';
 
 const selectOfBooking = statement<{ id: string }>('select_named_entries_of_booking')((db) =>
   selectEntries(db)
-    .where(eq(ledgerEntries.bookingId, sql.placeholder('id')))
+    .where(eq(ledgerEntries.bookingId, placeholder('id')))
     .orderBy(ledgerEntries.id),
 );
 

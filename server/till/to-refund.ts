@@ -3,13 +3,12 @@ import type { ToRefund } from '../../src/types/api/till';
 import { sumOf } from '../../src/types/rules/money';
 import { requireStaffOf, type Caller } from '../auth/roles';
 import { readVenue } from '../centres/catalogue';
-import { statement } from '../db/database';
+import { placeholder, statement } from '../db/database';
 import { bookings } from '../db/schema';
 import { reservationsWhere } from '../desk/reservations';
 import { toPage } from '../http/paging';
 import type { Services } from '../services';
 
-const { placeholder } = sql;
 const PAGE_SIZE = 50;
 
 const isToRefund = sql`centre_id = ${placeholder('centreId')} and due_cents < 0`;

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, isNull, sql, type SQL } from 'drizzle-orm'
 import type { Me, ProfileChanges } from '../../src/types/api/users';
 import { accountColumns, toMe } from '../auth/callers';
 import { suspended } from '../auth/roles';
-import { only, statement, type Db } from '../db/database';
+import { only, placeholder, statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { users } from '../db/schema';
 import { toUser } from '../live/hints';
@@ -29,7 +29,7 @@ export async function findOrAddAccount(
   return account;
 }
 
-const isLiveAccount = and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt));
+const isLiveAccount = and(eq(users.id, placeholder('userId')), isNull(users.deletedAt));
 
 const selectAccount = statement<{ userId: string }>('select_account')((db) =>
   db.select(accountColumns).from(users).where(isLiveAccount),

@@ -1,14 +1,12 @@
 // A block names one account, and holds between all the accounts of both mailboxes.
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Me } from '../../src/types/api/users';
-import { ONE_ROW, only, statement, type Db } from '../db/database';
+import { ONE_ROW, only, placeholder, statement, type Db } from '../db/database';
 import { blockedPlayers, keptApart, users } from '../db/schema';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
 import { mailboxHashOf } from './mailboxes';
 import { playerColumns } from './names';
-
-const { placeholder } = sql;
 
 /** The ids of those whom a block keeps apart from the user, as SQL. A block always works both ways. */
 export const apartFrom = (userId: SQLWrapper) => sql`(

@@ -2,7 +2,7 @@
 import { hash } from 'node:crypto';
 import { inArray, sql } from 'drizzle-orm';
 import { mailboxOf } from '../auth/address';
-import { ONE_ROW, statement, type Db } from '../db/database';
+import { ONE_ROW, placeholder, statement, type Db } from '../db/database';
 import { users } from '../db/schema';
 import { idsOf } from '../lists';
 
@@ -22,7 +22,7 @@ export async function lockAccountsOf(tx: Db, ...emails: string[]) {
 }
 
 /** Takes the lock of the placeholder `mailboxHash`, as SQL that is never null. */
-export const mailboxLock = sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('mailboxHash')}, 1))::text`;
+export const mailboxLock = sql`pg_advisory_xact_lock(hashtextextended(${placeholder('mailboxHash')}, 1))::text`;
 
 const lockMailboxRow = statement<{ mailboxHash: string }>('lock_mailbox')((db) =>
   db.select({ lock: mailboxLock }).from(ONE_ROW),

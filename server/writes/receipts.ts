@@ -1,12 +1,11 @@
-import { eq, lte, sql } from 'drizzle-orm';
-import { statement, type Db } from '../db/database';
+import { eq, lte } from 'drizzle-orm';
+import { placeholder, statement, type Db } from '../db/database';
 import { receipts } from '../db/schema';
 import { sealedBy } from '../db/sealed';
 import type { Services } from '../services';
 import { DAY_MS } from '../time';
 
 const KEPT_MS = 30 * DAY_MS;
-const { placeholder } = sql;
 
 export interface Receipt {
   /** Null if the key was withdrawn before any request with it had been carried out. */

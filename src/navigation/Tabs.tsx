@@ -9,7 +9,7 @@ import { CentresScreen } from '../screens/Centres/CentresScreen';
 import { FindMatchesScreen } from '../screens/Find/FindMatchesScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import type { TabParams } from '../types/app/routes';
-import { CentreTab, preloadDesk } from './desk';
+import { DeskTab, preloadDesk } from './desk';
 import { SettingsTab } from './laterScreens';
 import { screenLayout } from './screenLayout';
 
@@ -49,7 +49,7 @@ export function Tabs() {
         component={FindMatchesScreen}
         options={{ ...withIcon('search'), lazy: isFirstFrame }}
       />
-      {isStaff && <Tab.Screen name="Centre" component={CentreTab} options={withIcon('desk')} />}
+      {isStaff && <Tab.Screen name="Centre" component={DeskTab} options={withIcon('desk')} />}
       <Tab.Screen name="Settings" component={SettingsTab} options={withIcon('settings')} />
     </Tab.Navigator>
   );

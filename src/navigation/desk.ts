@@ -3,7 +3,7 @@ import { screenOnDemand } from '../components/primitives/onDemand';
 
 const load = () => import('../screens/deskScreens');
 
-export const CentreTab = screenOnDemand('Centre', async () => (await load()).DeskScreen);
+export const DeskTab = screenOnDemand('Centre', async () => (await load()).DeskScreen);
 
 export const staffScreens = {
   Clashes: screenOnDemand('Centre', async () => (await load()).ClashesScreen),
@@ -28,5 +28,5 @@ export const adminScreens = {
 };
 
 export function preloadDesk() {
-  for (const screen of Object.values({ CentreTab, ...staffScreens, ...adminScreens })) screen.preload();
+  for (const screen of Object.values({ DeskTab, ...staffScreens, ...adminScreens })) screen.preload();
 }

@@ -95,7 +95,6 @@ interface ListProps<Item> {
   pages?: Pages;
 }
 
-/** The body of a screen whose list can be long. With `pages`, it loads more as the end comes near. */
 /** Waits for the first of a query's pages, and lists them all. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -108,6 +107,7 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
+/** The body of a screen whose list can be long. With `pages`, it loads more as the end comes near. */
 export function List<Item extends { id: string }>({
   items,
   renderItem,
