@@ -20,6 +20,13 @@ export interface Span {
   end: number;
 }
 
+type Timed = { startAt: Date; endAt: Date };
+export const spanOf = ({ startAt, endAt }: Timed): Span => ({
+  start: startAt.getTime(),
+  end: endAt.getTime(),
+});
+export const minutesOf = ({ startAt, endAt }: Timed) => (endAt.getTime() - startAt.getTime()) / MINUTE_MS;
+
 export const ALWAYS: Span = { start: 0, end: Date.parse('2200-01-01') };
 
 /** A span as PostgreSQL writes a `tstzrange`. */

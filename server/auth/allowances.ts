@@ -8,7 +8,7 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { DAY_MS, HOUR_MS } from '../time';
 
-export interface Allowance {
+interface Allowance {
   /** Who is counted and for what. Only its hash is stored. */
   subject: string;
   limit: number;

@@ -34,7 +34,7 @@ type AccountRow = Omit<Me, 'role' | 'profileUrl' | 'notify' | 'terms'> & {
 
 const ALL_ON = { matches: true, friends: true, chat: true, email: true };
 
-export const isAdminAddress = (email: string, { adminEmails }: Settings) =>
+const isAdminAddress = (email: string, { adminEmails }: Settings) =>
   adminEmails.includes(canonicalAddress(email));
 
 /** Terms at another address are other terms. */

@@ -12,6 +12,7 @@ import { bookings } from '../db/schema';
 import { invalidField } from '../refusal';
 import { placeBlackout } from '../schedule/blackouts';
 import { readOccupationsOfPitch } from '../schedule/occupancy';
+import { spanOf } from '../time';
 import type { Write } from '../writes/write';
 
 /** Cancels only the bookings that staff were shown, so a note meant for staff never reaches a player. */
@@ -23,7 +24,7 @@ export async function blackOut(
 ) {
   const pitch = await lockPitch(w.tx, pitchId);
   requireStaffOf(user, pitch.centreId);
-  const span = { start: startAt.getTime(), end: endAt.getTime() };
+  const span = spanOf({ startAt, endAt });
   if (span.end <= span.start) throw invalidField('endAt', 'A block must end after it starts.');
 
   if (cancelBookingIds.length === 0) return placeBlackout(w, pitch, span, { reason });

@@ -12,7 +12,7 @@ import { StartupError } from '../startup-error';
 import { runWrite } from '../writes/write';
 import { findErasedCallers } from './erased-callers';
 
-export interface EraseOptions {
+interface EraseOptions {
   /** The digest that was printed under the list. */
   confirm?: string;
   includeUnused?: boolean;

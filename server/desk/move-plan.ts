@@ -12,9 +12,10 @@ import type { Db } from '../db/database';
 import { soonestFirst } from '../lists';
 import { found, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { minutesOf } from '../time';
 import { goesWith, MOVED_TERMS, nameBooking, readFollowing, sortOut } from './following';
 import { deskSpan, spanAt, type When } from './hours';
-import { minutesOf, priceMove } from './move-prices';
+import { priceMove } from './move-prices';
 import { requireBookable } from './plan';
 import { isThereAlready, sortByRoom, type Target } from './relocate';
 

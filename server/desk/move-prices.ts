@@ -7,7 +7,7 @@ import type { NewPrice } from '../bookings/change';
 import { placeByRule, type SeriesRow } from '../bookings/series';
 import type { CentreRow } from '../centres/centres';
 import { priceOfSpan } from '../schedule/prices';
-import { MINUTE_MS, type Span } from '../time';
+import { minutesOf, spanOf, type Span } from '../time';
 import { passesPriceInMove, takingPriceOf } from './following';
 import { spanAt, type When } from './hours';
 
@@ -26,13 +26,8 @@ type Size = ReturnType<typeof sizeOf>;
 const sizeAt = (venue: Venue, place: Place) =>
   sizeOf(venue, place.pitchId, place.minutes, spanAt(venue.centre, place));
 
-export const minutesOf = ({ startAt, endAt }: HeldBooking) =>
-  (endAt.getTime() - startAt.getTime()) / MINUTE_MS;
-
-function sizeNow(venue: Venue, booking: HeldBooking) {
-  const span = { start: booking.startAt.getTime(), end: booking.endAt.getTime() };
-  return sizeOf(venue, booking.pitchId, minutesOf(booking), span);
-}
+const sizeNow = (venue: Venue, booking: HeldBooking) =>
+  sizeOf(venue, booking.pitchId, minutesOf(booking), spanOf(booking));
 
 const resize = ({ centre }: Venue, priced: Priced, from: Size, to: Size) =>
   resizedPrice(priced, priced.currency === centre.currency ? from : { ...from, listCents: undefined }, to);

@@ -14,10 +14,10 @@ import { readOccupations } from '../schedule/occupancy';
 import { minutesOutsideHours } from '../schedule/outside-hours';
 import { priceOfSpan } from '../schedule/prices';
 import type { Services } from '../services';
-import { addDays, timesOf, type Hours, type Span } from '../time';
+import { addDays, spanOf, timesOf, type Hours, type Span } from '../time';
 import { deskSpan, requireWithinAYear, spanAt, type When } from './hours';
 
-export type DeskCentre = Hours & Pick<CentreRow, 'id' | 'currency' | 'priceBands'>;
+type DeskCentre = Hours & Pick<CentreRow, 'id' | 'currency' | 'priceBands'>;
 
 export interface Plan {
   free: { pitch: Pitch; localDate: string; span: Span; priceCents: number }[];
@@ -95,7 +95,7 @@ async function listPriceOfBooking(db: Db, centre: DeskCentre, pitches: Pitch[], 
     .where(eq(bookings.id, bookingId));
   const pitch = pitches.find(({ id }) => id === booking?.pitchId);
   if (!booking || !pitch) return undefined;
-  return priceOfSpan(centre, pitch, { start: booking.startAt.getTime(), end: booking.endAt.getTime() });
+  return priceOfSpan(centre, pitch, spanOf(booking));
 }
 
 export async function quote(

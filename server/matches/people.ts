@@ -18,7 +18,7 @@ export type RosterEntry = Party &
   };
 
 /** One that is unanswered, or else one of "same again", which keeps the match open to its receiver. */
-export type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId' | 'status'> & { isSquad: boolean };
+type OpenInvite = Pick<Invite, 'id' | 'fromUserId' | 'toUserId' | 'status'> & { isSquad: boolean };
 
 const party = { userId: sql`user_id`, guestCount: sql`guest_count`, guestNames: sql`guest_names` };
 

@@ -29,7 +29,7 @@ export const entryOf = (match: MatchRow, userId: string) =>
 export const isAhead = (match: MatchRow, now: number) => !match.cancelledBy && match.startAt.getTime() > now;
 
 /** An invite is open until its match starts or is cancelled. */
-export const inviteOf = (match: MatchRow, userId: string, now: number) =>
+const inviteOf = (match: MatchRow, userId: string, now: number) =>
   isAhead(match, now)
     ? match.invites.find(({ toUserId, status }) => toUserId === userId && status === 'sent')
     : undefined;

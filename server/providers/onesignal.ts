@@ -1,4 +1,4 @@
-export interface OneSignalSettings {
+interface OneSignalSettings {
   appId: string;
   apiKey: string;
   apiUrl: string;

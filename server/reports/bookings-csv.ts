@@ -7,7 +7,7 @@ import { bookings } from '../db/schema';
 import { stateOf } from '../desk/reservations';
 import { lastMethod } from '../ledger/entries';
 import { dayValues, soldOnTheDays, type DayValues } from '../ledger/totals';
-import { MINUTE_MS } from '../time';
+import { minutesOf } from '../time';
 import { nameOfUser } from '../users/names';
 import { clockCells, ROWS_PER_PAGE, type Sheet } from './csv';
 import { asAmount, asText } from './spreadsheet';
@@ -86,7 +86,7 @@ export const BOOKINGS: Sheet<Row> = {
     row.openingDay,
     ...clockCells(period, row.startAt),
     clockCells(period, row.endAt)[1],
-    (row.endAt.getTime() - row.startAt.getTime()) / MINUTE_MS,
+    minutesOf(row),
     ...[row.pitchName, row.name, row.phone, row.email].map(asText),
     row.isDesk ? 'Desk' : 'App',
     asAmount(row.priceCents, separator),

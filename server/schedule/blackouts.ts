@@ -7,7 +7,7 @@ import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { blackouts, bookings } from '../db/schema';
 import { found, Refusal } from '../refusal';
-import { onSameClock, timesOf, type Span } from '../time';
+import { onSameClock, spanOf, timesOf, type Span } from '../time';
 import type { Write } from '../writes/write';
 import { hintOccupancy } from './hints';
 import { blackoutsInSpan, readOccupationsOfPitch, spanValues, type SpanValues } from './occupancy';
@@ -88,7 +88,7 @@ export async function keepBlackoutsOnTheClock(
     .from(blackouts)
     .where(and(eq(blackouts.centreId, centreId), gt(blackouts.endAt, now())));
   for (const { id, startAt, endAt } of ahead) {
-    const { start, end } = onSameClock({ start: startAt.getTime(), end: endAt.getTime() }, from, to);
+    const { start, end } = onSameClock(spanOf({ startAt, endAt }), from, to);
     await tx
       .update(blackouts)
       .set({ startAt: new Date(start), endAt: new Date(end) })

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** `refused` means that only the phone's settings can change it. */
-export type PushPermission = 'granted' | 'askable' | 'refused';
+type PushPermission = 'granted' | 'askable' | 'refused';
 
 /** Null while there is no push: in a browser, or with a server that has no OneSignal app. */
 export const usePushPermission = create(() => ({ permission: null as PushPermission | null }));

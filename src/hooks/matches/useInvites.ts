@@ -12,7 +12,7 @@ import { forgetVisitsExcept, invitingKey, matchHints, matchKey, storeMatch } fro
 export const INVITES: Hint = { topic: 'invites' };
 const sentKey = (matchId: string) => ['sent-invites', matchId];
 
-export type InvitingMatch = Match & { invitedBy: Player };
+type InvitingMatch = Match & { invitedBy: Player };
 
 /** Several friends may invite to one match, and one answer goes to them all. */
 const onePerMatch = (invites: ReceivedInvite[]): InvitingMatch[] =>

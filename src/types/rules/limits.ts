@@ -2,7 +2,7 @@ export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
 
 export const PITCH_FORMATS = ['5v5', '6v6'] as const;
-export type PitchFormat = (typeof PITCH_FORMATS)[number];
+type PitchFormat = (typeof PITCH_FORMATS)[number];
 export const PLACES_BY_FORMAT: Record<PitchFormat, number> = { '5v5': 10, '6v6': 12 };
 
 export const BOOKING_STATUSES = ['confirmed', 'cancelled_by_user', 'cancelled_by_centre'] as const;

@@ -253,7 +253,7 @@ function degreesReader(max: number, example: string, signs: Record<string, strin
 }
 
 export const readLatitude = degreesReader(MAX_LATITUDE, '48.8566', { N: '+', S: '-' });
-export const readLongitude = degreesReader(MAX_LONGITUDE, '2.3522', { E: '+', W: '-' });
+const readLongitude = degreesReader(MAX_LONGITUDE, '2.3522', { E: '+', W: '-' });
 
 /** The angles of a pair, the latitude first. */
 function anglesIn(text: string) {

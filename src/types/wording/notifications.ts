@@ -2,7 +2,7 @@
 import type { Notification } from '../api/notifications';
 import { formatDate, formatDeadline, formatHours, formatKickOff, plural } from './phrases';
 
-export interface Wording {
+interface Wording {
   headline: string;
   details: string[];
   /** What a tap opens. */

@@ -22,7 +22,7 @@ export type Entry = Stretch & { id: string } & (
     | { kind: 'free'; hours: string }
   );
 
-export interface Lane {
+interface Lane {
   pitch: Pitch;
   entries: Entry[];
 }
