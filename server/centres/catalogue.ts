@@ -38,11 +38,10 @@ async function loadCatalogue(db: Db) {
   return {
     centres: venues.map(({ centre }) => centre),
     venues: new Map(venues.map((venue) => [venue.centre.id, venue])),
-    /** The centres that cut their weeks into days alike, with the hours of one of them. */
-    weekKinds: groupsOf(centreRows, weekKindOf).map((alike) => ({
-      hours: alike[0],
-      centreIds: idsOf(alike),
-    })),
+    /** Each way that a week is cut into days. The commonest names no centres, and is that of all the rest. */
+    weekKinds: groupsOf(centreRows, weekKindOf)
+      .sort((a, b) => b.length - a.length)
+      .map((alike, rank) => ({ hours: alike[0], centreIds: rank > 0 ? idsOf(alike) : null })),
   };
 }
 

@@ -29,7 +29,7 @@ interface Wanted {
 }
 type Somewhere = { centreIds?: string[] };
 type OnADay = Somewhere & { days: string };
-type Kind = { hours: Hours; centreIds: string[] };
+type Kind = { hours: Hours; centreIds: string[] | null };
 
 const search = <Values>(name: string, where: SQL | undefined) =>
   statement<Wanted & Values>(name)((db) =>
@@ -46,7 +46,7 @@ const searchCentre = search<{ centreId: string }>(
 
 const isOfferedThatDay = sql`${isOffered} and matches.start_at <@ (
   select span from json_to_recordset(${placeholder('days')}::json) day (span tstzrange, "centreIds" text[])
-  where matches.centre_id = any("centreIds") limit 1)`;
+  where matches.centre_id = any("centreIds") or "centreIds" is null order by "centreIds" is null limit 1)`;
 const onePage = sql.raw(`order by start_at, id limit ${PAGE_SIZE + 1}`);
 
 /** Reads a page at each centre, since a filter over the chain's matches would pass those of every other. */
