@@ -1,10 +1,21 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { expo, installIfNeeded, root } from './tools.js';
 
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/build.js'];
+const WEB_INPUTS = [
+  'App.tsx',
+  'index.ts',
+  'app.config.ts',
+  'metro.config.cjs',
+  'scripts/dropdown-lodash.js',
+  'assets',
+  'public',
+  'src',
+];
 
 const filesIn = (path) =>
   statSync(path).isFile()
@@ -30,16 +41,17 @@ async function buildIfChanged(name, inputs, build) {
   writeFileSync(stamp, digest);
 }
 
-function buildWeb(folder) {
+async function compress(file) {
+  const content = readFileSync(file);
+  writeFileSync(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, { params }));
+}
+
+async function buildWeb(folder) {
   expo('export', '--platform', 'web', '--output-dir', folder);
-  for (const file of filesIn(folder).filter((path) => /\.(js|css|html|ttf)$/.test(path))) {
-    const content = readFileSync(file);
-    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-    writeFileSync(
-      `${file}.br`,
-      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
-    );
-  }
+  const compressible = filesIn(folder).filter((path) => /\.(js|css|html|ttf)$/.test(path));
+  await Promise.all(compressible.map(compress));
 }
 
 const EMULATOR_SOURCE = 'firebase-tools/lib/emulator/auth/server.js';
@@ -72,19 +84,8 @@ async function buildServer(folder) {
 
 export async function build() {
   installIfNeeded();
-  await buildIfChanged(
-    'web',
-    [
-      'App.tsx',
-      'index.ts',
-      'app.config.ts',
-      'metro.config.cjs',
-      'scripts/dropdown-lodash.js',
-      'assets',
-      'public',
-      'src',
-    ],
-    buildWeb,
-  );
-  await buildIfChanged('server', ['server', 'src/types'], buildServer);
+  await Promise.all([
+    buildIfChanged('web', WEB_INPUTS, buildWeb),
+    buildIfChanged('server', ['server', 'src/types'], buildServer),
+  ]);
 }
