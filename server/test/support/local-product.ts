@@ -10,7 +10,7 @@ export async function startLocalProduct(args?: string[], moreSettings = {}, copy
   const folder = mkdtempSync(join(tmpdir(), 'football-product-'));
   if (copyOf) cpSync(copyOf, folder, { recursive: true });
   const mailbox = await startMailbox();
-  const admins = Array.from({ length: 20 }, (_, index) => `admin${index}@example.com`);
+  const admins = Array.from({ length: 100 }, (_, index) => `admin${index}@example.com`);
   const settings = {
     DATA_DIR: folder,
     SMTP_URL: mailbox.url,
