@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { newEmail, times } from './support/client';
 import { startWorld } from './support/world';
 
-const { admin, signIn, addCentre, dump } = await startWorld();
+const { admin, nobody, mailbox, signIn, addCentre, dump } = await startWorld();
 
 const add = (centre, email) => admin.post(`/centres/${centre.id}/staff`, { email });
 const listed = async (centre) =>
@@ -51,8 +51,13 @@ test('being added during the first sign-in is not lost', async () => {
   const centre = await addCentre();
   await times(12, async (index) => {
     const email = newEmail();
-    const later = new Promise((resolve) => setTimeout(resolve, 40 * index));
-    await Promise.all([signIn({ email }), later.then(() => add(centre, email))]);
+    await nobody.post('/auth/code', { email });
+    // Each comes a request later than the one before, and so meets another step of the sign-in.
+    async function addLater() {
+      for (let turn = 0; turn < index; turn++) await nobody.get('/health');
+      await add(centre, email);
+    }
+    await Promise.all([nobody.post('/auth/verify', { email, code: mailbox.codeFor(email) }), addLater()]);
   });
   assert.deepEqual(
     (await listed(centre)).map(([, , hasSignedIn]) => hasSignedIn),

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { connect } from 'node:net';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { addCentre, clientOf, newEmail, tally, times } from '../support/client';
 import { newKeyPair, WITH_GOOGLE_STAND_IN } from '../support/google';
 import { freePort } from '../support/ports';
@@ -50,7 +49,7 @@ test('a remembered token stops working when it expires or its account is deleted
   const exp = Math.floor(Date.now() / 1000) + 3;
   const brief = clientOf(url, google.idToken(user.id, { exp }));
   assert.equal(await brief.outcome('GET', '/me'), 'ok');
-  await sleep(exp * 1000 + 100 - Date.now());
+  await waitFor(() => Date.now() > exp * 1000 + 100);
   assert.equal(await brief.outcome('GET', '/me'), '401 unauthenticated');
 
   await times(4, () => user.get('/me'));
@@ -139,7 +138,12 @@ test('replies carry security and cache headers, and large ones are compressed', 
 test('SIGTERM lets an open request finish, then ends the process', async () => {
   const server = await addServer({ TRUST_PROXY: '127.0.0.1' });
   const email = newEmail();
-  mailbox.state.beforeAccepting = () => sleep(1000);
+  const hasStoppedListening = () =>
+    fetch(`${server.url}/api/health`).then(
+      () => false,
+      () => true,
+    );
+  mailbox.state.beforeAccepting = () => waitFor(hasStoppedListening);
   const open = askForCode(server, '203.0.113.70', email);
   const code = await waitFor(() => mailbox.codeFor(email));
   assert.deepEqual(await Promise.all([server.stop('SIGTERM'), open]), [0, 'ok']);
