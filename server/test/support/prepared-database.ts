@@ -1,8 +1,10 @@
 // Making and migrating a database takes seconds, so it is done once and each test file starts from a copy.
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
+import { lock } from 'proper-lockfile';
 import { JOBS } from '../../background';
 import { migrationsFolder } from '../../db/database';
 import { openEmbedded } from '../../db/embedded';
@@ -29,34 +31,44 @@ async function nameOfPrepared() {
   return `prepared_${hash.digest('hex').slice(0, 16)}`;
 }
 
-async function makeDump(name) {
+async function makeDump(file) {
   const database = await openEmbedded({});
   await openQueue(database, JOBS);
-  // Or each copy would replay the whole log, and carry two more databases.
+  // Or each copy would carry two more databases, and replay the whole log.
   for (const template of ['template0', 'template1']) {
     await database.client.exec(`alter database ${template} is_template false`);
     await database.client.exec(`drop database ${template}`);
   }
   await database.client.exec('checkpoint');
-  const dump = Buffer.from(await (await database.client.dumpDataDir('none')).arrayBuffer());
+  const dump = await database.client.dumpDataDir('none');
   await database.close();
 
-  await mkdir(DUMPS, { recursive: true });
-  for (const file of await readdir(DUMPS))
-    if (file.endsWith('.tar') && file !== `${name}.tar`) await rm(join(DUMPS, file), { force: true });
-  // Files that start together may each make one. Renaming keeps a half-written one from being read.
-  const draft = join(DUMPS, `${name}.${process.pid}`);
-  await writeFile(draft, dump);
-  await rename(draft, join(DUMPS, `${name}.tar`));
-  return dump;
+  for (const old of await readdir(DUMPS)) await rm(join(DUMPS, old));
+  // Renaming keeps a half-written one from being read.
+  await writeFile(`${file}.new`, dump.stream());
+  await rename(`${file}.new`, file);
 }
 
-async function copyEmbedded(name) {
-  const dump = await readFile(join(DUMPS, `${name}.tar`)).catch(() => makeDump(name));
-  return openEmbedded({ loadDataDir: new Blob([dump]) });
+/** The files of the prepared embedded database. Of processes that start together, one makes them. */
+export async function preparedDump() {
+  const file = join(DUMPS, `${await nameOfPrepared()}.tar`);
+  if (!existsSync(file)) {
+    await mkdir(DUMPS, { recursive: true });
+    const unlock = await lock(DUMPS, {
+      stale: 120_000,
+      retries: { retries: 2400, factor: 1, minTimeout: 100 },
+    });
+    try {
+      if (!existsSync(file)) await makeDump(file);
+    } finally {
+      await unlock();
+    }
+  }
+  return new Blob([await readFile(file)]);
 }
 
-async function copyOnPostgres(name, serverUrl) {
+async function copyOnPostgres(serverUrl) {
+  const name = await nameOfPrepared();
   const client = new pg.Client(serverUrl);
   await client.connect();
   try {
@@ -77,6 +89,5 @@ async function copyOnPostgres(name, serverUrl) {
 
 /** A database with its tables and job queues: on PostgreSQL under `npm run test:postgres`, and embedded otherwise. */
 export async function openPrepared(serverUrl = process.env.TEST_DATABASE_URL) {
-  const name = await nameOfPrepared();
-  return serverUrl ? copyOnPostgres(name, serverUrl) : copyEmbedded(name);
+  return serverUrl ? copyOnPostgres(serverUrl) : openEmbedded({ loadDataDir: await preparedDump() });
 }

@@ -13,6 +13,7 @@ import { migrationsFolder } from '../../db/database';
 import { openEmbedded } from '../../db/embedded';
 import { openPostgres } from '../../db/postgres';
 import { createDatabase } from './postgres-cluster';
+import { preparedDump } from './prepared-database';
 
 const releaseOf = (version, migrations) => ({
   version,
@@ -74,7 +75,13 @@ export async function openUpgraded(release) {
     return openPostgres(url);
   }
   const dataDir = join(folder, 'postgres');
-  const client = await PGlite.create({ dataDir, extensions: { btree_gist } });
+  // Emptying a copy is much quicker than making a database.
+  const client = await PGlite.create({
+    dataDir,
+    loadDataDir: await preparedDump(),
+    extensions: { btree_gist },
+  });
+  await client.exec('drop schema public, pgboss, drizzle cascade; create schema public');
   await migrateEmbedded(overEmbedded(client), released);
   await fill(
     client,
