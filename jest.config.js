@@ -21,16 +21,7 @@ const project = (platform) => ({
     // The real one connects to Tencent as soon as it is created.
     '^@tencentcloud/chat$': '<rootDir>/tests/support/tencent-sdk.ts',
   },
-  transform: {
-    '\\.m?[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['babel-preset-expo'],
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'jest', platform },
-      },
-    ],
-  },
+  transform: { '\\.m?[jt]sx?$': ['<rootDir>/tests/support/transformer.cjs', { platform }] },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 

@@ -2,6 +2,9 @@
 import { runInThisContext } from 'node:vm';
 import { device as mockDevice } from './device';
 
+// React takes a stack trace for each element, and Jest would make each 100 frames deep.
+Error.stackTraceLimit = 10;
+
 // Expo's fetch needs a phone, so the app's requests go through Node's.
 const node = runInThisContext('globalThis');
 for (const name of ['Request', 'Response', 'Headers', 'ReadableStream', 'URL', 'URLSearchParams'])
