@@ -50,7 +50,7 @@ async function runScript(script) {
 }
 
 /**
- * Runs scripts in their order, and fails if any does. Only two run at once, since the test runners
+ * Runs scripts in their order, and fails if any does. Only three run at once, since the test runners
  * spread over the cores themselves and a starved server misses its deadlines.
  */
 export async function runSideBySide(scripts) {
@@ -60,7 +60,7 @@ export async function runSideBySide(scripts) {
     while (waiting.length > 0 && !results.some(({ wasStopped }) => wasStopped))
       results.push(await runScript(waiting.shift()));
   }
-  await Promise.all([work(), work()]);
+  await Promise.all([work(), work(), work()]);
   console.log(results.map(({ verdict }) => verdict).join('\n'));
   if (waiting.length > 0 || results.some(({ hasPassed }) => !hasPassed)) process.exitCode = 1;
 }
