@@ -26,6 +26,8 @@ export const test = base.extend({
     await provide(async (user, options = {}) => {
       const context = await browser.newContext({ ...phone, baseURL: product.url, ...options });
       contexts.push(context);
+      // The headless shell tells this of no change. Without it the app hears `offline`, as it does in Safari.
+      await context.addInitScript('delete Navigator.prototype.connection');
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.message));
       page.on(
