@@ -287,7 +287,7 @@ for (const [name, look] of Object.entries({ ...LOOKS, ...DESK_LOOKS })) {
       const paid = await book({ localStart: '20:00', customer: { phone: '06 12 34 56 78' } });
       await pay(paid, 8000);
 
-      await tile('', '20:00').scrollIntoViewIfNeeded();
+      await tile('Paid.*', '20:00').scrollIntoViewIfNeeded();
       await see('money-diary', tile('Paid.*', '20:00'));
       await tile().click();
       await see('money-booking', app.button('Paid cash'));
