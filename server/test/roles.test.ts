@@ -57,7 +57,7 @@ for (const [
     const outcomeAs = (role) => own.callers[role].outcome(...requestFor(route, own));
 
     await world.jobsDone();
-    const before = await world.dump();
+    const before = await world.digest();
     for (const role of ROLES.filter((each) => !allowed.includes(each))) {
       assert.equal(
         await outcomeAs(role),
@@ -65,7 +65,7 @@ for (const [
         role,
       );
     }
-    assert.equal(await world.dump(), before, 'a refusal changes nothing');
+    assert.equal(await world.digest(), before, 'a refusal changes nothing');
 
     for (const role of allowed) {
       assert.equal(await outcomeAs(role), gives, role);

@@ -22,13 +22,13 @@ for (const [route, { allowed, countsRepeats }] of signedInWrites) {
     const first = await send();
     assert.ok(first.status < 300, first.text);
     await world.jobsDone();
-    const stored = await world.dump();
+    const stored = await world.digest();
 
     const again = await send();
     assert.deepEqual([again.status, again.body], [first.status, first.body]);
     const { isDone, reply } = await caller.post('/writes/settle', { key });
     assert.deepEqual([isDone, reply], [true, first.body]);
-    if (!countsRepeats) assert.equal(await world.dump(), stored);
+    if (!countsRepeats) assert.equal(await world.digest(), stored);
   });
 }
 

@@ -9,7 +9,10 @@ export const FROM_BUILD = ['dist/server/main.js'];
 export type Environment = Record<string, string | undefined>;
 
 export async function waitFor<Found>(look: () => Found | Promise<Found>, limitMs = 90_000) {
-  for (const deadline = Date.now() + limitMs; Date.now() < deadline; await sleep(20)) {
+  const startedAt = Date.now();
+  const waitedMs = () => Date.now() - startedAt;
+  // Most waits are over at once, and a long one must not take the processor from what it waits for.
+  for (; waitedMs() < limitMs; await sleep(Math.min(10 + waitedMs() / 20, 100))) {
     const found = await look();
     if (found) return found;
   }

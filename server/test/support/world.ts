@@ -61,6 +61,10 @@ export async function startWorld(environment = {}, opened = undefined, start = S
   });
 
   const rows = async (text) => (await database.db.execute(sql.raw(text))).rows;
+  const tables = () =>
+    rows(
+      `select schemaname || '.' || tablename as name from pg_tables where schemaname in ('public', 'pgboss') order by 1`,
+    );
   return {
     app,
     url,
@@ -84,13 +88,17 @@ export async function startWorld(environment = {}, opened = undefined, start = S
     jobsDone: () => waitFor(async () => (await rows('select 1 from pgboss.job')).length === 0),
     /** Every row of every table, as text. */
     async dump() {
-      const tables = await rows(
-        `select schemaname || '.' || tablename as tablename from pg_tables where schemaname in ('public', 'pgboss') order by 1`,
-      );
       const contents = await Promise.all(
-        tables.map(({ tablename }) => rows(`select t::text from ${tablename} t order by 1`)),
+        (await tables()).map(({ name }) => rows(`select t::text from ${name} t order by 1`)),
       );
       return JSON.stringify(contents);
+    },
+    /** A hash of each table's rows. It is much quicker than `dump`, to tell whether anything changed. */
+    async digest() {
+      const hashes = (await tables()).map(
+        ({ name }) => `(select sum(hashtextextended(t::text, 0)) from ${name} t) as "${name}"`,
+      );
+      return JSON.stringify(await rows(`select ${hashes.join()}`), null, 1);
     },
   };
 }
