@@ -1,10 +1,13 @@
 // Visits the screens of profiles, friends, invites and reports, scans each with axe, and leaves its picture.
 import sharp from 'sharp';
 import { addMatch, befriend, times } from '../server/test/support/client';
+import { launchOptions } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { LOOKS, inspector } from './support/looks';
 
 test.use({
+  // Only the whole browser has a camera.
+  launchOptions,
   settings: {
     TERMS_URL: 'https://example.com/terms',
     PRIVACY_URL: 'https://example.com/privacy',

@@ -174,6 +174,7 @@ test('To refund holds bookings of any day, and only a cancelled one can be kept'
   await app.tap('Keep as fee');
   await expect(app.button(/^Keep: /)).toHaveCount(0);
   await app.tap(/^Refund: Caller 2/);
+  await expect(app.role('radio', 'Card')).toBeChecked();
   await app.tap('Refund €20.00');
   await expect(app.heading('Nothing to refund')).toBeVisible();
   await app.tap('Back');
