@@ -20,7 +20,7 @@ import { api, newIdempotencyKey, type Change } from './client';
 import { describeWrite } from './describeWrite';
 import { findOut } from './findOut';
 
-export interface Write<Reply> extends Pick<PendingWrite, 'what' | 'endsAccount'> {
+interface WriteRequest<Reply> extends Pick<PendingWrite, 'what' | 'endsAccount'> {
   request: Change;
   /** What it changes. Those queries are refreshed after a refusal too, as the screen was out of date. */
   hints: Hint[];
@@ -56,7 +56,7 @@ export function useWrite() {
   const client = useQueryClient();
   const navigation = use(NavigationContext);
 
-  return async <Reply = void>({ request, hints, store, ...wording }: Write<Reply>) => {
+  return async <Reply = void>({ request, hints, store, ...wording }: WriteRequest<Reply>) => {
     const { authId } = useSession.getState();
     const isSameUser = () => useSession.getState().authId === authId;
     const whereabouts = trackScreen(navigation);

@@ -1,7 +1,6 @@
-import type { List } from '../../types/api/common';
 import type { CustomerCorrection, CustomerRecord } from '../../types/api/customers';
-import type { Customer, Reservation } from '../../types/api/desk';
-import type { CustomerPage, CustomerPayment } from '../../types/api/till';
+import type { Customer } from '../../types/api/desk';
+import type { CustomerPage } from '../../types/api/till';
 import { api, path } from '../api/client';
 import { bookingMoments } from '../api/moments';
 import { useRead } from '../api/useServer';
@@ -65,14 +64,4 @@ export function useCustomerWrites() {
         hints: [...BOOKING_HINTS, { topic: 'erasures' }],
       }),
   };
-}
-
-export function useTakePayment(centreId: string, customerId: string) {
-  const write = useWrite();
-  return (payment: CustomerPayment) =>
-    write<List<Reservation>>({
-      what: 'The payment',
-      request: ['POST', path`/centres/${centreId}/customers/${customerId}/payments`, payment],
-      hints: BOOKING_HINTS,
-    });
 }

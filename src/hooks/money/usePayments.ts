@@ -1,5 +1,12 @@
+import type { List } from '../../types/api/common';
 import type { Reservation } from '../../types/api/desk';
-import type { BookingLedger, FollowingBookings, NewEntry, NewRefund } from '../../types/api/till';
+import type {
+  BookingLedger,
+  CustomerPayment,
+  FollowingBookings,
+  NewEntry,
+  NewRefund,
+} from '../../types/api/till';
 import type { BookingMark, PaymentMethod } from '../../types/rules/till';
 import { api, path, type Change } from '../api/client';
 import { useRead } from '../api/useServer';
@@ -46,4 +53,15 @@ export function usePaymentWrites() {
     unmark: (bookingId: string, mark: BookingMark) =>
       writeMoney('Taking the mark off', 'DELETE', path`/bookings/${bookingId}/marks/${mark}`),
   };
+}
+
+/** One payment, spread over what a customer owes. */
+export function usePayBalance(centreId: string, customerId: string) {
+  const write = useWrite();
+  return (payment: CustomerPayment) =>
+    write<List<Reservation>>({
+      what: 'The payment',
+      request: ['POST', path`/centres/${centreId}/customers/${customerId}/payments`, payment],
+      hints: BOOKING_HINTS,
+    });
 }

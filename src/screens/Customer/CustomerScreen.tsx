@@ -9,7 +9,7 @@ import type { CustomerLine, CustomerPage } from '../../types/api/till';
 import type { ScreenProps } from '../../types/app/routes';
 import { BookingLine } from './BookingLine';
 import { CustomerCard } from './CustomerCard';
-import { TakePaymentDialog } from './TakePaymentDialog';
+import { PayBalanceDialog } from './PayBalanceDialog';
 
 const rowsOf = (lines: CustomerLine[]) =>
   lines.map((line) => <BookingLine key={line.reservation.id} line={line} />);
@@ -35,7 +35,7 @@ function CustomerBody({ centreId, page }: { centreId: string; page: CustomerPage
             <DialogButton
               key={balance.currency}
               label={payable.length > 1 ? `Take a payment in ${balance.currency}` : 'Take a payment'}
-              dialog={<TakePaymentDialog centreId={centreId} page={page} balance={balance} />}
+              dialog={<PayBalanceDialog centreId={centreId} page={page} balance={balance} />}
             />
           ))}
           <OfflineReason />

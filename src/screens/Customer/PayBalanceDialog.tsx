@@ -2,7 +2,8 @@ import { Dialog } from '../../components/primitives/Dialog';
 import { Row, Stack } from '../../components/primitives/layout';
 import { Hint, Text } from '../../components/primitives/Text';
 import { showToast } from '../../contexts/display/toast';
-import { useCustomer, useTakePayment } from '../../hooks/desk/useCustomer';
+import { useCustomer } from '../../hooks/desk/useCustomer';
+import { usePayBalance } from '../../hooks/money/usePayments';
 import { useFinishDialog } from '../../hooks/ui/useDialog';
 import type { List } from '../../types/api/common';
 import type { Reservation } from '../../types/api/desk';
@@ -48,7 +49,7 @@ interface Props {
 }
 
 /** It starts with what is owed, or else with the next booking. What that settles follows colleagues' payments. */
-export function TakePaymentDialog({ centreId, page, balance: opened }: Props) {
+export function PayBalanceDialog({ centreId, page, balance: opened }: Props) {
   const { currency } = opened;
   const { customer } = page;
   const now = useCustomer(centreId, customer.id).data ?? page;
@@ -57,7 +58,7 @@ export function TakePaymentDialog({ centreId, page, balance: opened }: Props) {
   const dueCents = owedCents + comingCents;
   const usualCents = opened.owedCents || (page.unpaid.find(isInCurrency)?.dueCents ?? 0);
 
-  const takePayment = useTakePayment(centreId, customer.id);
+  const takePayment = usePayBalance(centreId, customer.id);
   const finish = useFinishDialog(({ items }: List<Reservation>) =>
     showToast(`Payment taken for ${plural(items.length, 'booking')}.`),
   );
