@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMatch, clientOf, exchangeAtEmulator, times } from './support/client';
+import { addMatch, clientOf, exchangeAtEmulator, newEmail, times } from './support/client';
 import { startWorld } from './support/world';
 
 const world = await startWorld();
@@ -18,7 +18,7 @@ const requestOf = async ({ id }) =>
 test('deletion cancels the future, anonymises the past and leaves no name or email', async () => {
   const [centre, leaver, [friend, host]] = await Promise.all([
     world.addCentre(),
-    signIn({ displayName: 'Unmistakable Name' }),
+    signIn({ email: newEmail(), displayName: 'Unmistakable Name' }),
     times(2, () => signIn()),
   ]);
   const refused = await leaver.post('/bookings', await centre.slot('10:00', 5));

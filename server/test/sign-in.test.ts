@@ -89,7 +89,7 @@ test('neither the code nor the address is stored before sign-in', async () => {
 });
 
 test('no reply reveals whether an address has an account', async () => {
-  const { email } = await world.signIn();
+  const { email } = await world.signIn({ email: newEmail() });
   const repliesFor = async (address) =>
     [
       await nobody.call('POST', '/auth/code', { email: address }),

@@ -85,6 +85,11 @@ export async function signInAt(
   const nobody = clientOf(url);
   await nobody.post('/auth/code', { email });
   const { customToken } = await nobody.post('/auth/verify', { email, code: await codeFor(email) });
+  return enterWith(url, customToken, profile);
+}
+
+/** What follows the emailed code. */
+export async function enterWith(url: string, customToken: string, profile = {}) {
   const { idToken, refreshToken } = await exchangeAtEmulator(url, customToken);
   const client = clientOf(url, idToken);
   const me = await client.patch('/me', {

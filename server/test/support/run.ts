@@ -14,6 +14,9 @@ const taken = mkdtempSync(join(tmpdir(), 'football-tests-'));
 process.once('exit', () => rmSync(taken, { recursive: true }));
 process.env.TEST_PLAN = JSON.stringify({ files, taken });
 
+// A worker makes much short-lived garbage, which a larger young generation collects less often.
+process.execArgv.push('--max-semi-space-size=64');
+
 const workers = Math.min(availableParallelism(), files.length, 8);
 run({ files: Array(workers).fill(join(import.meta.dirname, 'worker.ts')), concurrency: workers })
   .on('test:fail', () => (process.exitCode = 1))

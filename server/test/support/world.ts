@@ -6,7 +6,8 @@ import { openQueue } from '../../jobs/queue';
 import { startEmulator } from '../../local/emulator';
 import { smtpMailer } from '../../providers/mail';
 import { readSettings } from '../../settings';
-import { addCentre, clientOf, signInAt } from './client';
+import { findOrCreateAccount } from '../../sign-in/account';
+import { addCentre, clientOf, enterWith, newEmail, signInAt } from './client';
 import { startMailbox } from './mailbox';
 import { openPrepared } from './prepared-database';
 import { waitFor } from './process';
@@ -48,7 +49,12 @@ export async function startWorld(environment = {}, opened = undefined, start = S
 
   const stopBackground = await startBackground(services, app.log);
 
-  const signIn = (profile?) => signInAt(url, mailbox.codeFor, profile);
+  /** The emailed code is most of what a sign-in costs, so a user whose address does not matter skips it. */
+  async function signIn({ email = undefined, ...profile } = {}) {
+    if (email) return signInAt(url, mailbox.codeFor, { email, ...profile });
+    const authId = await database.transaction((tx) => findOrCreateAccount(tx, newEmail(), now));
+    return enterWith(url, await emulator.firebase.createCustomToken(authId), profile);
+  }
   const signInAgain = (email) => signIn({ email, displayName: undefined, level: undefined });
   const admin = await (opened ? signInAgain('admin@example.com') : signIn({ email: 'admin@example.com' }));
 
