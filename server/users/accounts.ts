@@ -12,7 +12,7 @@ import { mailboxHashOf, mailboxLock } from './mailboxes';
 import { playerColumns } from './names';
 import { inheritedSuspension } from './suspensions';
 
-/** The account of this address, which starts with `columns` if it is new. */
+/** The account of this address, which starts with `columns` if it is new. Lock its mailbox first. */
 export async function findOrAddAccount(
   tx: Db,
   email: string,

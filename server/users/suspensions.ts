@@ -6,7 +6,7 @@ import { suspensions, users, type HashedMailbox } from '../db/schema';
 import { CIPHER, digestOf, sealedByDigest } from '../db/sealed';
 import { toUser } from '../live/hints';
 import type { Write } from '../writes/write';
-import { lockMailbox, mailboxHashOf } from './mailboxes';
+import { mailboxHashOf } from './mailboxes';
 
 export const hashedMailboxOf = (email: string): HashedMailbox => ({
   digest: digestOf(`suspension of ${mailboxOf(email)}`),
@@ -19,9 +19,8 @@ async function lockAndSeal(tx: Db, { digest }: HashedMailbox) {
   return sealedByDigest(digest);
 }
 
-/** The columns that a new account of this address starts with, if its mailbox is suspended. */
+/** The columns that a new account of this address starts with, if its mailbox is suspended. Lock that first. */
 export async function inheritedSuspension(tx: Db, email: string) {
-  await lockMailbox(tx, email);
   const { key, unseal } = await lockAndSeal(tx, hashedMailboxOf(email));
   const [suspension] = await tx.select().from(suspensions).where(eq(suspensions.mailboxHash, key));
   return (
