@@ -105,10 +105,7 @@ test('Home to a confirmed booking takes 3 taps', async ({ openPhone, product }) 
   const { player } = await setUp(product);
   const app = await openPhone(player);
   await app.tap(/^Your centre/);
-  await app
-    .button(/^Pitch A, .*, free/)
-    .last()
-    .click();
+  await app.tap(/^Pitch A, 22:00, free/);
   await app.tap(/^Confirm booking/);
   await expect(app.heading('Coming up')).toBeVisible();
   expect((await player.get('/me/bookings')).items).toMatchObject([

@@ -95,12 +95,9 @@ export function useForm<Values extends object, Reply>(
   const action = useAction([JSON.stringify(formik.values)]);
 
   function field(name: keyof Values & string): FieldState {
-    const value = formik.values[name] ?? current[name];
-    // Formik checks again only after an edit, but `current` can mend a field too.
-    const isRefused = formik.submitCount > 0 && 'problem' in readers[name](value);
     return {
-      value,
-      problem: (isRefused ? formik.errors[name] : undefined) ?? action.failure?.fields[name],
+      value: formik.values[name] ?? current[name],
+      problem: (formik.submitCount > 0 ? formik.errors[name] : undefined) ?? action.failure?.fields[name],
       onValueChange: (text) => formik.setFieldValue(name, isOwn(name, text) ? text : undefined),
     };
   }

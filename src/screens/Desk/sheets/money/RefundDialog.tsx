@@ -14,7 +14,8 @@ import { describeMethods, nameBooking } from './ledger';
 export function RefundDialog({ reservation: tapped }: { reservation: Reservation }) {
   const reservation = useReservation(tapped);
   const { id, currency, paidCents, dueCents, status, isWaived } = reservation;
-  const { entries = [], payers = [] } = useLedger(tapped).data ?? {};
+  const ledger = useLedger(tapped);
+  const { entries = [], payers = [] } = ledger.data ?? {};
   const { refund } = usePaymentWrites();
   const money = (cents: number) => formatMoney(cents, currency);
   const finish = useFinishDialog(({ amountCents }: NewEntry) => showToast(`Refunded ${money(amountCents)}.`));
@@ -48,6 +49,7 @@ export function RefundDialog({ reservation: tapped }: { reservation: Reservation
       confirmLabel={form.amountCents ? `Refund ${money(form.amountCents)}` : 'Refund'}
       closeLabel="Close"
       hasUnsavedText={form.hasTypedAmount}
+      isDisabled={ledger.isLoading}
       submission={form}
     >
       <EntryFields
