@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { times } from './support/client';
+import { newEmail, times } from './support/client';
 import { startWorld } from './support/world';
 
 const world = await startWorld({ PUBLIC_URL: 'https://localhost' });
@@ -12,7 +12,7 @@ const mailsTo = ({ email }) =>
 const isEmailed = async (user) => (await user.get('/me')).notify.email;
 
 async function userWithEmail() {
-  const [centre, user] = await Promise.all([world.addCentre(), world.signIn()]);
+  const [centre, user] = await Promise.all([world.addCentre(), world.signIn({ email: newEmail() })]);
   const booking = await user.post('/bookings', await centre.slot());
   await world.jobsDone();
   const [, path] = /^List-Unsubscribe: <https:\/\/localhost(\S+)>\r$/m.exec(mailsTo(user).at(-1)) ?? [];
