@@ -57,7 +57,7 @@ async function buildWeb(folder) {
 const EMULATOR_SOURCE = 'firebase-tools/lib/emulator/auth/server.js';
 const EMULATOR_BUILD = './auth-emulator.cjs';
 
-async function buildServer(folder) {
+export async function buildServer(folder) {
   const esbuild = await import('esbuild');
   const forNode = { bundle: true, platform: 'node', target: 'node20' };
   // firebase-tools installs 330 MB, so the package carries only its Auth emulator.

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import pg from 'pg';
 import { createDatabase } from '../support/postgres-cluster';
-import { FROM_SOURCE, spawnServer } from '../support/process';
+import { serverFromSource, spawnServer } from '../support/process';
 
 const DATABASE_URL = await createDatabase();
 
 async function run(...args) {
-  const { exited, printed } = await spawnServer({ DATABASE_URL }, [...FROM_SOURCE, ...args]);
+  const { exited, printed } = await spawnServer({ DATABASE_URL }, [await serverFromSource(), ...args]);
   return `${await exited} ${printed.stdout}${printed.stderr}`;
 }
 

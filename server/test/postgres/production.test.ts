@@ -7,7 +7,7 @@ import { addCentre, clientOf, newEmail, tally, times } from '../support/client';
 import { newKeyPair, WITH_GOOGLE_STAND_IN } from '../support/google';
 import { freePort } from '../support/ports';
 import { createDatabase, query } from '../support/postgres-cluster';
-import { FROM_SOURCE, spawnServer, startServer, waitFor } from '../support/process';
+import { serverFromSource, spawnServer, startServer, waitFor } from '../support/process';
 import { startProduction } from '../support/production';
 
 const { google, mailbox, servers, addServer, addUser, admin, rows } = await startProduction({
@@ -173,7 +173,11 @@ test(
     const fullDisk = openSync('/dev/full', 'w');
     const [{ env }] = servers;
     const PORT = String(await freePort());
-    const server = await spawnServer({ ...env, PORT }, [...WITH_GOOGLE_STAND_IN, ...FROM_SOURCE], fullDisk);
+    const server = await spawnServer(
+      { ...env, PORT },
+      [...WITH_GOOGLE_STAND_IN, await serverFromSource()],
+      fullDisk,
+    );
     t.after(() => server.stop('SIGKILL').then(() => closeSync(fullDisk)));
     await server.ready();
     const client = clientOf(server.url, admin.token);

@@ -1,10 +1,10 @@
 import { WITH_GOOGLE_STAND_IN } from './google';
-import { FROM_SOURCE, spawnServer, type Environment } from './process';
+import { serverFromSource, spawnServer, type Environment } from './process';
 
 export async function eraseDeleted(settings: Environment, args: string[]) {
   const command = await spawnServer(settings, [
     ...WITH_GOOGLE_STAND_IN,
-    ...FROM_SOURCE,
+    await serverFromSource(),
     'erase-deleted',
     ...args,
   ]);

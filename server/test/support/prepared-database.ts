@@ -1,36 +1,23 @@
 // Making and migrating a database takes seconds, so it is done once and each test file starts from a copy.
-import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile, writeFile } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
 import pg from 'pg';
-import { lock } from 'proper-lockfile';
 import { JOBS } from '../../background';
 import { migrationsFolder } from '../../db/database';
 import { connectEmbedded, startEmbedded } from '../../db/embedded';
 import { openPostgres } from '../../db/postgres';
 import { limitSecondsOf, openQueue } from '../../jobs/queue';
+import { digestOf, filesUnder, madeOnce } from './made-once';
 import { createDatabase } from './postgres-cluster';
 
-const DUMPS = 'node_modules/.cache/test-databases';
 const TEMPLATE_LOCK = 1;
 
 /** Changes with whatever decides what a new database holds. */
-async function nameOfPrepared() {
-  const migrations = (await readdir(migrationsFolder)).filter((name) => name.endsWith('.sql')).sort();
-  const hash = createHash('sha256').update(
+const digestOfPrepared = async () =>
+  digestOf(
+    [...(await filesUnder(migrationsFolder)), 'server/db/embedded.ts', 'server/jobs/queue.ts'],
     JSON.stringify(JOBS.map((job) => [job.name, limitSecondsOf(job)])),
   );
-  for (const file of [
-    ...[...migrations, 'meta/_journal.json'].map((name) => join(migrationsFolder, name)),
-    'server/db/embedded.ts',
-    'server/jobs/queue.ts',
-    'package-lock.json',
-  ])
-    hash.update(await readFile(file));
-  return `prepared_${hash.digest('hex').slice(0, 16)}`;
-}
 
 async function makeDump(file) {
   const client = await startEmbedded({});
@@ -43,31 +30,14 @@ async function makeDump(file) {
     await client.exec(`drop database ${template}`);
   }
   await client.exec('checkpoint');
-  const dump = await client.dumpDataDir('none');
+  await writeFile(file, (await client.dumpDataDir('none')).stream());
   await client.close();
-
-  for (const old of await readdir(DUMPS)) await rm(join(DUMPS, old));
-  // Renaming keeps a half-written one from being read.
-  await writeFile(`${file}.new`, dump.stream());
-  await rename(`${file}.new`, file);
 }
 
-/** The files of the prepared embedded database. Of processes that start together, one makes them. */
-export async function preparedDump() {
-  const file = join(DUMPS, `${await nameOfPrepared()}.tar`);
-  if (!existsSync(file)) {
-    await mkdir(DUMPS, { recursive: true });
-    const unlock = await lock(DUMPS, {
-      stale: 120_000,
-      retries: { retries: 2400, factor: 1, minTimeout: 100 },
-    });
-    try {
-      if (!existsSync(file)) await makeDump(file);
-    } finally {
-      await unlock();
-    }
-  }
-  return new Blob([await readFile(file)]);
+/** A copy of the prepared embedded database, in memory. */
+export async function startPreparedCopy() {
+  const file = await madeOnce('test-database', await digestOfPrepared(), makeDump);
+  return startEmbedded({ loadDataDir: new Blob([await readFile(file)]) });
 }
 
 const CATALOGUES = ['class', 'attribute', 'constraint', 'trigger', 'proc', 'namespace'];
@@ -75,8 +45,8 @@ const SCHEMA = `select ${CATALOGUES.map((name) => `(select count(*) from pg_${na
   (select string_agg(tgenabled, '' order by oid) from pg_trigger) as enabled`;
 const TABLES = `select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname in ('public', 'pgboss')`;
 
-async function startCopy() {
-  const client = await startEmbedded({ loadDataDir: await preparedDump() });
+async function startReusable() {
+  const client = await startPreparedCopy();
   const read = async (text) => (await client.query(text)).rows;
   const schema = await read(SCHEMA);
   const empty = [];
@@ -99,7 +69,7 @@ const spareCopies = [];
 
 /** Loading a copy costs more than most files' tests do, so one that is closed is emptied and used again. */
 async function copyEmbedded() {
-  const copy = spareCopies.pop() ?? (await startCopy());
+  const copy = spareCopies.pop() ?? (await startReusable());
   const database = await connectEmbedded(copy.client);
   async function close() {
     await database.close();
@@ -111,7 +81,7 @@ async function copyEmbedded() {
 }
 
 async function copyOnPostgres(serverUrl) {
-  const name = await nameOfPrepared();
+  const name = `prepared_${await digestOfPrepared()}`;
   const client = new pg.Client(serverUrl);
   await client.connect();
   try {

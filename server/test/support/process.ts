@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { digestOf, filesUnder, madeOnce } from './made-once';
 import { freePort } from './ports';
 
-export const FROM_SOURCE = ['--import', 'tsx', 'server/main.ts'];
 export const FROM_BUILD = ['dist/server/main.js'];
 
 export type Environment = Record<string, string | undefined>;
@@ -19,19 +20,30 @@ export async function waitFor<Found>(look: () => Found | Promise<Found>, limitMs
   throw new Error(`Gave up waiting for ${look.toString()}`);
 }
 
+/** The server as its source now stands, without the web app. It is bundled, since loading the source costs each start seconds. */
+export async function serverFromSource() {
+  const source = [...(await filesUnder('server')), ...(await filesUnder('src/types'))];
+  const digest = await digestOf([
+    ...source.filter((file) => !file.startsWith(join('server', 'test'))),
+    'package.json',
+    'scripts/build.js',
+  ]);
+  const { buildServer } = await import(new URL('../../../scripts/build.js', import.meta.url).href);
+  return join(await madeOnce('test-server', digest, buildServer), 'main.js');
+}
+
 /** Runs the product as a process of its own, with only the given settings. */
-export async function spawnServer(
-  settings: Environment,
-  args = FROM_SOURCE,
-  output: 'pipe' | number = 'pipe',
-) {
+export async function spawnServer(settings: Environment, args?: string[], output: 'pipe' | number = 'pipe') {
   const env = {
     PATH: process.env.PATH,
     PORT: String(await freePort()),
     AUTH_EMULATOR_PORT: String(await freePort()),
     ...settings,
   };
-  const child = spawn(process.execPath, args, { env, stdio: ['ignore', output, 'pipe'] });
+  const child = spawn(process.execPath, args ?? [await serverFromSource()], {
+    env,
+    stdio: ['ignore', output, 'pipe'],
+  });
   const killAtExit = () => child.kill('SIGKILL');
   process.once('exit', killAtExit);
   const printed = { stdout: '', stderr: '' };

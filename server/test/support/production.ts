@@ -3,7 +3,7 @@ import { clientOf, newEmail, unique } from './client';
 import { startGoogle, WITH_GOOGLE_STAND_IN } from './google';
 import { startMailbox } from './mailbox';
 import { createDatabase, query } from './postgres-cluster';
-import { FROM_SOURCE, startServer } from './process';
+import { serverFromSource, startServer } from './process';
 
 /** API processes in production mode on one new PostgreSQL database, all started at the same moment. */
 export async function startProduction({ processes = 1, postgresUrl = undefined, ...settings } = {}) {
@@ -21,7 +21,7 @@ export async function startProduction({ processes = 1, postgresUrl = undefined, 
       ...settings,
       ...more,
     };
-    const server = await startServer(environment, [...WITH_GOOGLE_STAND_IN, ...FROM_SOURCE]);
+    const server = await startServer(environment, [...WITH_GOOGLE_STAND_IN, await serverFromSource()]);
     servers.push(server);
     return server;
   }

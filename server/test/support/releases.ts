@@ -1,8 +1,6 @@
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
-import { btree_gist } from '@electric-sql/pglite/contrib/btree_gist';
 import { drizzle as overPostgres } from 'drizzle-orm/node-postgres';
 import { migrate as migratePostgres } from 'drizzle-orm/node-postgres/migrator';
 import { drizzle as overEmbedded } from 'drizzle-orm/pglite';
@@ -10,10 +8,10 @@ import { migrate as migrateEmbedded } from 'drizzle-orm/pglite/migrator';
 import pg from 'pg';
 import PgBoss from 'pg-boss';
 import { migrationsFolder } from '../../db/database';
-import { openEmbedded } from '../../db/embedded';
+import { connectEmbedded } from '../../db/embedded';
 import { openPostgres } from '../../db/postgres';
 import { createDatabase } from './postgres-cluster';
-import { preparedDump } from './prepared-database';
+import { startPreparedCopy } from './prepared-database';
 
 const releaseOf = (version, migrations) => ({
   version,
@@ -52,7 +50,7 @@ async function fill(client, executeSql, { tables, queues, jobs }) {
   );
 }
 
-/** Makes a database as a release left it, closes it, and opens it as today's server does. */
+/** Makes a database as a release left it, and opens it as today's server does. */
 export async function openUpgraded(release) {
   const folder = mkdtempSync(join(tmpdir(), 'football-upgrade-'));
   process.once('exit', () => rmSync(folder, { recursive: true }));
@@ -74,13 +72,8 @@ export async function openUpgraded(release) {
     await client.end();
     return openPostgres(url);
   }
-  const dataDir = join(folder, 'postgres');
   // Emptying a copy is much quicker than making a database.
-  const client = await PGlite.create({
-    dataDir,
-    loadDataDir: await preparedDump(),
-    extensions: { btree_gist },
-  });
+  const client = await startPreparedCopy();
   await client.exec('drop schema public, pgboss, drizzle cascade; create schema public');
   await migrateEmbedded(overEmbedded(client), released);
   await fill(
@@ -88,6 +81,6 @@ export async function openUpgraded(release) {
     async (text, values) => (values ? client.query(text, values) : (await client.exec(text)).at(-1)),
     release,
   );
-  await client.close();
-  return openEmbedded({ dataDir });
+  const database = await connectEmbedded(client);
+  return { ...database, close: () => database.close().then(() => client.close()) };
 }
