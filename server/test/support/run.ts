@@ -7,7 +7,8 @@ import { run } from 'node:test';
 import { spec } from 'node:test/reporters';
 
 /** These start first, so that the run does not end on one of them alone. */
-const LONGEST = /\/(model|kill|roles|bad-input|local-mode|production|races|large-writes|push|email)\.test/;
+const LONGEST =
+  /\/(model|kill|local-mode|roles|bad-input|production|races|writes|push|failed-jobs|tencent-groups)\.test/;
 
 const files = process.argv.slice(2).sort((one, other) => +LONGEST.test(other) - +LONGEST.test(one));
 const taken = mkdtempSync(join(tmpdir(), 'football-tests-'));
