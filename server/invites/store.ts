@@ -36,12 +36,19 @@ export const markAccepted = statement<{ ids: string[] }>('accept_invites')((db) 
     .where(eq(invites.id, anyOf(placeholder('ids')))),
 );
 
-export const markDeclined = (tx: Db, matchId: string, toUserId: string) =>
-  tx
+export const markDeclined = statement<{ matchId: string; userId: string }>('decline_invites')((db) =>
+  db
     .update(invites)
     .set({ status: 'declined' })
-    .where(and(eq(invites.matchId, matchId), eq(invites.toUserId, toUserId), eq(invites.status, 'sent')))
-    .returning();
+    .where(
+      and(
+        eq(invites.matchId, placeholder('matchId')),
+        eq(invites.toUserId, placeholder('userId')),
+        eq(invites.status, 'sent'),
+      ),
+    )
+    .returning(),
+);
 
 export const moveInvites = (tx: Db, matchIds: string[]) =>
   tx.execute(sql`update invites set match_start_at = matches.start_at from matches

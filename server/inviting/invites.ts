@@ -4,14 +4,14 @@ import type { Guests } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { DAILY_LIMITS } from '../../src/types/rules/limits';
 import { spendDaily } from '../auth/allowances';
-import { only, together, type Db } from '../db/database';
+import { only, placeholder, statement, together, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { invites, matches } from '../db/schema';
 import { readFriendshipOf } from '../friends/friendships';
 import { endInvites, hintInvites, markDeclined, saveInvites } from '../invites/store';
 import { requireMember } from '../matches/access';
 import { lockMatch } from '../matches/locks';
-import { joinMatch } from '../matches/membership';
+import { lockJoinable, requireOpenTo, takePlace } from '../matches/membership';
 import { isOpenInvite } from '../matches/people';
 import { dropWaiters, requireNotStarted } from '../matches/places';
 import { presentMatch } from '../matches/present';
@@ -101,35 +101,46 @@ export async function inviteSquad(w: Write, user: Me, match: MatchRow, squadIds:
 
 const ended = () => new Refusal('not_found', 'This invite has ended. Ask for a new one.');
 
-async function lockReceived(tx: Db, user: Me, id: string) {
+const selectReceived = statement<{ id: string; userId: string }>('select_received_invite')((db) =>
+  db
+    .select({ matchId: invites.matchId, status: invites.status })
+    .from(invites)
+    .where(and(eq(invites.id, placeholder('id')), eq(invites.toUserId, placeholder('userId')))),
+);
+
+/** Reads the user's invite again once `lock` has locked its match. */
+async function lockReceived<Locked>(
+  tx: Db,
+  user: Me,
+  id: string,
+  lock: (matchId: string) => Promise<Locked>,
+) {
   async function read() {
-    const [invite] = await tx
-      .select()
-      .from(invites)
-      .where(and(eq(invites.id, id), eq(invites.toUserId, user.id)));
+    const [invite] = await selectReceived(tx, { id, userId: user.id });
     if (!invite) throw ended();
     return invite;
   }
-  // Accepting is a join, whose first lock is the mailbox.
-  await lockMailboxAndAccount(tx, user);
-  const match = await lockMatch(tx, (await read()).matchId);
-  return { match, invite: await read() };
+  return together(lock((await read()).matchId), read());
 }
 
 /** A join, with every rule of one. */
 export async function acceptInvite(w: Write, user: Me, id: string, guests: Guests) {
-  const { match, invite } = await lockReceived(w.tx, user, id);
+  const [joinable, invite] = await lockReceived(w.tx, user, id, (matchId) => lockJoinable(w, user, matchId));
+  const { match } = joinable;
   if (entryOf(match, user.id)?.status === 'joined') return presentMatch(w.tx, w, user, match);
   if (invite.status !== 'sent') throw ended();
   requireNotStarted(match, w.now());
-  return joinMatch(w, user, match.id, guests);
+  await requireOpenTo(w, user, joinable);
+  return presentMatch(w.tx, w, user, await takePlace(w, user, joinable, guests));
 }
 
 /** The answer is about the match, so it goes to everyone who invited the user to it. */
 export async function declineInvite(w: Write, user: Me, id: string) {
-  const { match, invite } = await lockReceived(w.tx, user, id);
+  const [[, match], invite] = await lockReceived(w.tx, user, id, (matchId) =>
+    together(lockMailboxAndAccount(w.tx, user), lockMatch(w.tx, matchId)),
+  );
   if (invite.status === 'accepted') throw ended();
-  const declined = await markDeclined(w.tx, match.id, user.id);
+  const declined = await markDeclined(w.tx, { matchId: match.id, userId: user.id });
   hintInvites(
     w,
     declined.map((invite) => ({ ...invite, organiserId: match.organiserId })),

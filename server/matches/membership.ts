@@ -65,20 +65,34 @@ const selectStanding = statement<{ id: string; userId: string; mailboxHash: stri
     .where(isThisMatch),
 );
 
-/** Locks a match that the user may open and wants a place in. */
-export async function lockToJoin({ tx, now }: Write, user: Me, id: string, shareCode?: string) {
+/** Locks the user and the match, and reads what decides whether they may join it. */
+export async function lockJoinable({ tx, now }: Write, user: Me, id: string) {
   const [, match, standings] = await together(
     lockMailboxAndAccount(tx, user),
     lockMatch(tx, id),
     selectStanding(tx, { id, userId: user.id, mailboxHash: mailboxHashOf(user.email), now: now() }),
   );
-  const { held, isApart } = only(standings);
-  await requireAccess(tx, match, user, now(), shareCode);
-  await requireNotApart(tx, match, user, now(), isApart);
-  return { match, held };
+  return { match, ...only(standings) };
 }
 
-export type Joinable = Awaited<ReturnType<typeof lockToJoin>>;
+export type Joinable = Awaited<ReturnType<typeof lockJoinable>>;
+
+export async function requireOpenTo(
+  { tx, now }: Write,
+  user: Me,
+  { match, isApart }: Joinable,
+  shareCode?: string,
+) {
+  await requireAccess(tx, match, user, now(), shareCode);
+  await requireNotApart(tx, match, user, now(), isApart);
+}
+
+/** Locks a match that the user may open and wants a place in. */
+export async function lockToJoin(w: Write, user: Me, id: string, shareCode?: string) {
+  const joinable = await lockJoinable(w, user, id);
+  await requireOpenTo(w, user, joinable, shareCode);
+  return joinable;
+}
 
 export function requireMayJoin({ match, held }: Joinable, user: Me, now: Date) {
   if (isRemovedFrom(match, user)) throw wasRemoved();
