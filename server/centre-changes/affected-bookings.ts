@@ -2,16 +2,14 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { AffectedBooking, ClosureRange } from '../../src/types/api/schedule';
 import { MAX_CANCELLED_BY_CLOSURE } from '../../src/types/rules/hours';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
 import { requireOwnPitches } from '../centres/centres';
+import type { StaffRead } from '../centres/staff-read';
 import { holderName, joinHolder } from '../customers/holders';
 import { placeholder, statement, type Db } from '../db/database';
 import { bookings, callersToRing } from '../db/schema';
 import { invalidField } from '../refusal';
 import { spanToClose } from '../schedule/closures';
 import { bookingsInSpan, spanValues, type SpanValues } from '../schedule/occupancy';
-import type { Services } from '../services';
 import { timesOf, type Hours } from '../time';
 
 const affectedWhere = <Values extends object>(name: string, condition: SQL) =>
@@ -65,16 +63,9 @@ export async function readAffected(db: Db, centre: Hours & { id: string }, range
   return rows;
 }
 
-export async function previewClosure(
-  services: Services,
-  caller: Caller,
-  centreId: string,
-  range: ClosureRange,
-) {
-  requireStaffOf(caller.user, centreId);
-  const { centre, pitches } = await readVenue(services, caller, centreId);
+export async function previewClosure({ db, now, centre, pitches }: StaffRead, range: ClosureRange) {
   requireOwnPitches(pitches, range.pitchIds, 'pitchIds');
-  return withTimes(centre, await readAffected(services.database.db, centre, range, services.now()));
+  return withTimes(centre, await readAffected(db, centre, range, now));
 }
 
 export async function keepCallersToRing(tx: Db, centreId: string, cancelled: Row[]) {
@@ -84,10 +75,8 @@ export async function keepCallersToRing(tx: Db, centreId: string, cancelled: Row
 }
 
 /** Each is listed until the time that they had booked is over, they have it again, or they are erased. */
-export async function listCallersToRing(services: Services, caller: Caller, centreId: string) {
-  requireStaffOf(caller.user, centreId);
-  const { centre } = await readVenue(services, caller, centreId);
-  const rows = await selectCallers(services.database.db, { centreId, now: services.now() });
+export async function listCallersToRing({ db, now, centre }: StaffRead) {
+  const rows = await selectCallers(db, { centreId: centre.id, now });
   // An account made since the closure has had no word of it.
   return withTimes(centre, rows).map((booking) => ({ ...booking, isToldByApp: false }));
 }

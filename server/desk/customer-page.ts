@@ -2,13 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 import type { CustomerLine, CustomerPage } from '../../src/types/api/till';
 import { currenciesAmong, sumOf } from '../../src/types/rules/money';
 import { MAX_PAST_LINES, MAX_UNPAID_LISTED } from '../../src/types/rules/till';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
+import type { StaffRead } from '../centres/staff-read';
 import { only, placeholder, statement, type Db } from '../db/database';
 import { bookings, pitches } from '../db/schema';
 import { groupsOf } from '../lists';
 import { found, notFound } from '../refusal';
-import type { Services } from '../services';
 import { timesOf } from '../time';
 import { readReservations } from './reservations';
 
@@ -78,16 +76,10 @@ function balancesOf(rows: Row[], ownCurrency: string, now: Date) {
 }
 
 export async function readCustomerPage(
-  services: Services,
-  caller: Caller,
-  centreId: string,
+  { db, now, centre }: StaffRead,
   customerId: string,
 ): Promise<CustomerPage> {
-  requireStaffOf(caller.user, centreId);
-  const { db } = services.database;
-  const now = services.now();
-  const { centre } = await readVenue(services, caller, centreId);
-  const rows = await readBookingsOfCustomer(db, centreId, customerId);
+  const rows = await readBookingsOfCustomer(db, centre.id, customerId);
   const timesOfRow = ({ startAt, endAt }: Row) => timesOf(centre.timezone, startAt, endAt);
 
   const isComing = ({ status, endAt }: Row) => status === 'confirmed' && endAt > now;

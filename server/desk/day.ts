@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Mark, Reservation, ReservationDay } from '../../src/types/api/desk';
 import { everyDay, firstHoursOf } from '../../src/types/rules/hours';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
+import type { StaffRead } from '../centres/staff-read';
 import { ONE_ROW, only, statement } from '../db/database';
 import { amountColumns, dayValues, soldOnTheDays, totalsOf, type DayValues } from '../ledger/totals';
 import { readBlackouts } from '../schedule/blackouts';
@@ -14,7 +13,6 @@ import {
   spanValues,
   type SpanValues,
 } from '../schedule/occupancy';
-import type { Services } from '../services';
 import {
   calendarOf,
   HOUR_MS,
@@ -79,25 +77,19 @@ function marksOf(centre: Hours, day: OpeningDay, reservations: Reservation[], bl
 }
 
 export async function readDay(
-  services: Services,
-  caller: Caller,
-  centreId: string,
+  { db, now, centre, pitches }: StaffRead,
   date?: string,
 ): Promise<ReservationDay> {
-  requireStaffOf(caller.user, centreId);
-  const { db } = services.database;
-  const now = services.now();
-  const { centre, pitches } = await readVenue(services, caller, centreId);
   const { day, dates } = calendarOf(centre, now, date);
   const { open } = day;
-  const values = { ...spanValues(centreId, day), ...dayValues(centreId, { from: day.date, to: day.date }) };
+  const values = { ...spanValues(centre.id, day), ...dayValues(centre.id, { from: day.date, to: day.date }) };
   const [{ hasBlackouts, hasClosures, ...amounts }, shown] = await Promise.all([
     selectDay(db, values).then(only),
     readOfDay(db, { centre, now, open }, values),
   ]);
   const [blackouts, closures] = await Promise.all([
     hasBlackouts ? readBlackouts(db, centre, day) : [],
-    hasClosures ? readClosures(db, centreId, day) : [],
+    hasClosures ? readClosures(db, centre.id, day) : [],
   ]);
   return {
     date: day.date,
@@ -113,14 +105,7 @@ export async function readDay(
   };
 }
 
-export async function readClashes(
-  services: Services,
-  caller: Caller,
-  centreId: string,
-): Promise<Reservation[]> {
-  requireStaffOf(caller.user, centreId);
-  const now = services.now();
-  const { centre, pitches } = await readVenue(services, caller, centreId);
+export async function readClashes({ db, now, centre, pitches }: StaffRead): Promise<Reservation[]> {
   const values = mayClashValues(centre, pitches, now);
-  return (await readMayClash(services.database.db, { centre, now }, values)).filter(({ clash }) => clash);
+  return (await readMayClash(db, { centre, now }, values)).filter(({ clash }) => clash);
 }

@@ -1,13 +1,11 @@
 import { sql } from 'drizzle-orm';
 import type { Page } from '../../src/types/api/common';
 import type { FeedItem } from '../../src/types/api/desk';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
+import type { StaffRead } from '../centres/staff-read';
 import { placeholder, statement } from '../db/database';
 import { epochMs } from '../db/packed';
 import { toPage } from '../http/paging';
 import { found } from '../refusal';
-import type { Services } from '../services';
 import { momentOf } from '../time';
 import { nameOfUser } from '../users/names';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
@@ -57,21 +55,13 @@ function boundsOf(cursor?: string) {
   };
 }
 
-export async function readFeed(
-  services: Services,
-  caller: Caller,
-  centreId: string,
-  cursor?: string,
-): Promise<Page<FeedItem>> {
-  requireStaffOf(caller.user, centreId);
-  const { db } = services.database;
-  const { centre } = await readVenue(services, caller, centreId);
-  const rows = await selectEvents(db, { centreId, ...boundsOf(cursor) });
+export async function readFeed({ db, now, centre }: StaffRead, cursor?: string): Promise<Page<FeedItem>> {
+  const rows = await selectEvents(db, { centreId: centre.id, ...boundsOf(cursor) });
   const events = rows.map((row) => ({ ...row, id: `${row.atMs}.${row.kind}.${row.bookingId}` }));
   const { items, nextCursor } = toPage(events, PAGE_SIZE, ({ id }) => id);
   const reservations = await readReservations(
     db,
-    { centre, now: services.now() },
+    { centre, now },
     items.map(({ bookingId }) => bookingId),
   );
   return {

@@ -4,16 +4,14 @@ import type { Pitch } from '../../src/types/api/centres';
 import type { Quote, QuoteRequest } from '../../src/types/api/desk';
 import { MAX_BOOKINGS_AT_ONCE } from '../../src/types/rules/desk';
 import { formatDate } from '../../src/types/wording/phrases';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
 import type { CentreRow } from '../centres/centres';
+import type { StaffRead } from '../centres/staff-read';
 import { together, type Db } from '../db/database';
 import { bookings } from '../db/schema';
 import { found, invalidField, notFound, Refusal } from '../refusal';
 import { readOccupations } from '../schedule/occupancy';
 import { minutesOutsideHours } from '../schedule/outside-hours';
 import { priceOfSpan } from '../schedule/prices';
-import type { Services } from '../services';
 import { addDays, spanOf, timesOf, type Hours, type Span } from '../time';
 import { deskSpan, requireWithinAYear, spanAt, type When } from './hours';
 
@@ -99,14 +97,9 @@ async function listPriceOfBooking(db: Db, centre: DeskCentre, pitches: Pitch[], 
 }
 
 export async function quote(
-  services: Services,
-  caller: Caller,
-  centreId: string,
+  { db, now, centre, pitches }: StaffRead,
   { pitchIds, everyWeeks = 1, until, ...when }: QuoteRequest,
 ): Promise<Quote> {
-  requireStaffOf(caller.user, centreId);
-  const now = services.now();
-  const { centre, pitches } = await readVenue(services, caller, centreId);
   const chosen = pitchIds.map((pitchId) =>
     found(
       pitches.find(({ id }) => id === pitchId),
@@ -117,7 +110,6 @@ export async function quote(
   const dates = until
     ? datesOfSeries(centre, now, when.localDate, { everyWeeks, until }, 'until')
     : [when.localDate];
-  const { db } = services.database;
   const { free, clashes } = await planBookings(db, centre, chosen, dates, when);
   return {
     currency: centre.currency,

@@ -3,17 +3,15 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Suggestion } from '../../src/types/api/customers';
 import type { FoundReservations } from '../../src/types/api/desk';
 import { MAX_CUSTOMERS_SEARCHED, MAX_SUGGESTIONS } from '../../src/types/rules/desk';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
 import type { CentreRow } from '../centres/centres';
 import { countryOf } from '../centres/country';
+import type { StaffRead } from '../centres/staff-read';
 import { lastDateOfCustomer, noShowsOf } from '../customers/holders';
 import { nationalStartsOf } from '../customers/phones';
 import { placeholder, statement, type Db } from '../db/database';
 import { epochMs } from '../db/packed';
 import { rotationsOf } from '../folding';
 import { toPage } from '../http/paging';
-import type { Services } from '../services';
 import { shownName } from '../users/names';
 import { AFTER_EVERY_ID, readReservations } from './reservations';
 
@@ -56,15 +54,8 @@ const selectSuggestions = statement<ReturnType<typeof searchValues>>('select_sug
     .orderBy(sql`owners.term, owners.id desc`),
 );
 
-export async function suggestCustomers(
-  services: Services,
-  caller: Caller,
-  id: string,
-  q: string,
-): Promise<Suggestion[]> {
-  requireStaffOf(caller.user, id);
-  const { centre } = await readVenue(services, caller, id);
-  const all = await selectSuggestions(services.database.db, searchValues(centre, q));
+export async function suggestCustomers({ db, centre }: StaffRead, q: string): Promise<Suggestion[]> {
+  const all = await selectSuggestions(db, searchValues(centre, q));
   // A player whom the desk has booked for too is offered once, as its customer.
   const atDesk = new Set(all.filter(({ isErasable }) => isErasable).map(({ userId }) => userId));
   return all.filter((one) => !atDesk.has(one.id)).slice(0, MAX_SUGGESTIONS);
@@ -104,19 +95,13 @@ const [readAhead, readPast] = [bookingsFrom('ahead'), bookingsFrom('past')];
 
 /** Those still to end, soonest first, and then the past ones, latest first. */
 export async function searchBookings(
-  services: Services,
-  caller: Caller,
-  id: string,
+  { db, now, centre }: StaffRead,
   { q, cursor }: { q: string; cursor?: string },
 ): Promise<FoundReservations> {
-  requireStaffOf(caller.user, id);
-  const { db } = services.database;
-  const now = services.now();
-  const { centre } = await readVenue(services, caller, id);
   const owners = await selectOwners(db, searchValues(centre, q));
   const ownerIds = owners.slice(0, MAX_CUSTOMERS_SEARCHED).map((owner) => owner.id);
 
-  const fromNow = { centreId: id, ownerIds, endAt: now, id: AFTER_EVERY_ID };
+  const fromNow = { centreId: centre.id, ownerIds, endAt: now, id: AFTER_EVERY_ID };
   const [side, end, lastId = ''] = cursor?.split('.') ?? [];
   const from = cursor ? { ...fromNow, endAt: new Date(Number(end)), id: lastId } : fromNow;
   const ahead = side === 'past' ? [] : await readAhead(db, from);

@@ -5,17 +5,16 @@ import type { EndingSeries, Extension, Reservation } from '../../src/types/api/d
 import type { Me } from '../../src/types/api/users';
 import { SERIES_WARNING_WEEKS } from '../../src/types/rules/desk';
 import { formatDate } from '../../src/types/wording/phrases';
-import { requireStaffOf, type Caller } from '../auth/roles';
+import { requireStaffOf } from '../auth/roles';
 import { noteBookings } from '../bookings/change';
 import { changeSeries, lockSeries, readSeries, weekOfDate, type SeriesRow } from '../bookings/series';
 import { isConfirmed } from '../bookings/view';
-import { readVenue } from '../centres/catalogue';
+import type { StaffRead } from '../centres/staff-read';
 import { lockAddressee } from '../customers/find-or-add';
 import { only, type Db } from '../db/database';
 import { bookings, customers, series } from '../db/schema';
 import { found, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
-import type { Services } from '../services';
 import { addDays } from '../time';
 import type { Write } from '../writes/write';
 import { freePartOf, lockForBooking, placePlanned } from './book';
@@ -43,15 +42,7 @@ function nextDateOf({ lastDate, everyWeeks }: SeriesRow, today: string) {
   return date;
 }
 
-export async function listEndingSeries(
-  services: Services,
-  caller: Caller,
-  centreId: string,
-): Promise<EndingSeries[]> {
-  requireStaffOf(caller.user, centreId);
-  const { db } = services.database;
-  const now = services.now();
-  const { centre } = await readVenue(services, caller, centreId);
+export async function listEndingSeries({ db, now, centre }: StaffRead): Promise<EndingSeries[]> {
   const today = todayAt(centre, now);
   const own = alias(bookings, 'own');
   const latest = db
@@ -68,7 +59,7 @@ export async function listEndingSeries(
     .crossJoinLateral(latest)
     .where(
       and(
-        eq(series.centreId, centreId),
+        eq(series.centreId, centre.id),
         not(series.isLetGo),
         exists(selectStanding(db, series.id)),
         between(

@@ -1,8 +1,9 @@
 import type { CentreReport, ChainReport, HeatCell, RangeQuery } from '../../src/types/api/report';
 import { sumOf } from '../../src/types/rules/money';
 import type { DateRange } from '../../src/types/rules/reports';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readCatalogue, readVenue, type Venue } from '../centres/catalogue';
+import type { Caller } from '../auth/roles';
+import { readCatalogue, type Venue } from '../centres/catalogue';
+import type { StaffRead } from '../centres/staff-read';
 import { only, type Db } from '../db/database';
 import { totalsOf, type Amounts } from '../ledger/totals';
 import { readClosures } from '../schedule/closures';
@@ -36,16 +37,12 @@ const figuresOf = ({ heatMap, ...amounts }: Tally, ownCurrency?: string) => ({
 });
 
 export async function readCentreReport(
-  services: Services,
-  caller: Caller,
-  centreId: string,
+  { db, now, centre, pitches }: StaffRead,
   query: RangeQuery,
 ): Promise<CentreReport> {
-  requireStaffOf(caller.user, centreId);
-  const venue = await readVenue(services, caller, centreId);
-  const range = checkedRange(query, venue.centre, services.now());
-  const own = await tally(services.database.db, venue, range);
-  const figures = figuresOf(own, venue.centre.currency);
+  const range = checkedRange(query, centre, now);
+  const own = await tally(db, { centre, pitches }, range);
+  const figures = figuresOf(own, centre.currency);
   const { currency, bookedCents, collectedCents } = only(figures.currencies);
   return { ...range, ...figures, currency, bookedCents, collectedCents, heatMap: own.heatMap };
 }

@@ -8,11 +8,11 @@ import {
 } from '../../src/types/api/centres';
 import { listOf } from '../../src/types/api/common';
 import { IdParams } from '../../src/types/api/inputs';
-import { requireStaffOf } from '../auth/roles';
 import { setHours, updateCentre } from '../centre-changes/update-centre';
 import { setBands } from '../centres/bands';
 import { listCentres, readVenue } from '../centres/catalogue';
 import { createCentre } from '../centres/centres';
+import { readAsStaff } from '../centres/staff-read';
 import { forAdmins, forStaff, forUsers, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 
@@ -32,10 +32,7 @@ export function centreRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/prices',
     forStaff('The price bands', { response: replyWith(Prices) }),
-    async (request) => {
-      requireStaffOf(request.user, request.params.id);
-      return { bands: (await readVenue(services, request, request.params.id)).centre.priceBands };
-    },
+    async (request) => ({ bands: (await readAsStaff(services, request)).centre.priceBands }),
   );
 
   api.post(

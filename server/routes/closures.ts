@@ -2,6 +2,7 @@ import { listOf } from '../../src/types/api/common';
 import { AffectedBooking, Closure, ClosureBody, ClosureQuery, Closures } from '../../src/types/api/schedule';
 import { listCallersToRing, previewClosure } from '../centre-changes/affected-bookings';
 import { closeDays } from '../centre-changes/close-days';
+import { readAsStaff } from '../centres/staff-read';
 import { forStaff, NO_REPLY, replyWith, type Api } from '../http/api';
 import { listClosures, removeClosure } from '../schedule/closures';
 import type { Services } from '../services';
@@ -10,7 +11,7 @@ export function closureRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/closures',
     forStaff('The closures that are not over', { response: replyWith(Closures) }),
-    (request) => listClosures(services, request, request.params.id),
+    async (request) => listClosures(await readAsStaff(services, request)),
   );
 
   api.get(
@@ -19,7 +20,7 @@ export function closureRoutes(api: Api, services: Services) {
       querystring: ClosureQuery,
       response: replyWith(listOf(AffectedBooking)),
     }),
-    async (request) => ({ items: await previewClosure(services, request, request.params.id, request.query) }),
+    async (request) => ({ items: await previewClosure(await readAsStaff(services, request), request.query) }),
   );
 
   api.get(
@@ -27,7 +28,7 @@ export function closureRoutes(api: Api, services: Services) {
     forStaff('The coming bookings that closures cancelled, whose customers staff must tell themselves', {
       response: replyWith(listOf(AffectedBooking)),
     }),
-    async (request) => ({ items: await listCallersToRing(services, request, request.params.id) }),
+    async (request) => ({ items: await listCallersToRing(await readAsStaff(services, request)) }),
   );
 
   api.delete(

@@ -10,6 +10,7 @@ import {
 } from '../../src/types/api/customers';
 import { CustomerQuery } from '../../src/types/api/desk';
 import { CustomerPage, CustomerParams } from '../../src/types/api/till';
+import { readAsStaff } from '../centres/staff-read';
 import { eraseCustomer, listErasures } from '../customers/erase';
 import { mergeCustomers } from '../customers/merge';
 import { readCustomerRecord } from '../customers/record';
@@ -46,7 +47,7 @@ export function customerRoutes(api: Api, services: Services) {
       response: replyWith(listOf(Suggestion)),
     }),
     async (request) => ({
-      items: await suggestCustomers(services, request, request.params.id, request.query.q),
+      items: await suggestCustomers(await readAsStaff(services, request), request.query.q),
     }),
   );
 
@@ -56,7 +57,7 @@ export function customerRoutes(api: Api, services: Services) {
       params: CustomerParams,
       response: replyWith(CustomerPage),
     }),
-    (request) => readCustomerPage(services, request, request.params.id, request.params.customerId),
+    async (request) => readCustomerPage(await readAsStaff(services, request), request.params.customerId),
   );
 
   api.patch(

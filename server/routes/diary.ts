@@ -11,6 +11,7 @@ import {
   SearchQuery,
 } from '../../src/types/api/desk';
 import { DateQuery } from '../../src/types/api/inputs';
+import { readAsStaff } from '../centres/staff-read';
 import { bookAtDesk } from '../desk/book';
 import { readClashes, readDay } from '../desk/day';
 import { readFeed } from '../desk/feed';
@@ -23,7 +24,7 @@ export function diaryRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/reservations',
     forStaff('The diary of an opening day', { querystring: DateQuery, response: replyWith(ReservationDay) }),
-    (request) => readDay(services, request, request.params.id, request.query.date),
+    async (request) => readDay(await readAsStaff(services, request), request.query.date),
   );
 
   api.get(
@@ -31,7 +32,7 @@ export function diaryRoutes(api: Api, services: Services) {
     forStaff('Bookings that the hours have left outside, or on an inactive pitch', {
       response: replyWith(listOf(Reservation)),
     }),
-    async (request) => ({ items: await readClashes(services, request, request.params.id) }),
+    async (request) => ({ items: await readClashes(await readAsStaff(services, request)) }),
   );
 
   api.get(
@@ -40,7 +41,7 @@ export function diaryRoutes(api: Api, services: Services) {
       querystring: QuoteQuery,
       response: replyWith(Quote),
     }),
-    (request) => quote(services, request, request.params.id, request.query),
+    async (request) => quote(await readAsStaff(services, request), request.query),
   );
 
   api.get(
@@ -49,7 +50,7 @@ export function diaryRoutes(api: Api, services: Services) {
       querystring: SearchQuery,
       response: replyWith(FoundReservations),
     }),
-    (request) => searchBookings(services, request, request.params.id, request.query),
+    async (request) => searchBookings(await readAsStaff(services, request), request.query),
   );
 
   api.get(
@@ -58,7 +59,7 @@ export function diaryRoutes(api: Api, services: Services) {
       querystring: FeedQuery,
       response: replyWith(pageOf(FeedItem)),
     }),
-    (request) => readFeed(services, request, request.params.id, request.query.cursor),
+    async (request) => readFeed(await readAsStaff(services, request), request.query.cursor),
   );
 
   api.post(

@@ -1,9 +1,8 @@
 import { NewPitchBody, Pitch, PitchChangesBody } from '../../src/types/api/centres';
 import { listOf } from '../../src/types/api/common';
-import { requireStaffOf } from '../auth/roles';
 import { changePitch } from '../centre-changes/change-pitch';
-import { readVenue } from '../centres/catalogue';
 import { createPitch } from '../centres/pitches';
+import { readAsStaff } from '../centres/staff-read';
 import { forStaff, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 
@@ -11,10 +10,7 @@ export function pitchRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/pitches',
     forStaff('All pitches, the inactive ones too', { response: replyWith(listOf(Pitch)) }),
-    async (request) => {
-      requireStaffOf(request.user, request.params.id);
-      return { items: (await readVenue(services, request, request.params.id)).pitches };
-    },
+    async (request) => ({ items: (await readAsStaff(services, request)).pitches }),
   );
 
   api.post(

@@ -2,8 +2,8 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Centre } from '../../src/types/api/centres';
 import { CentreReport, ChainReport, CsvQuery, RangeQuery } from '../../src/types/api/report';
-import { requireStaffOf } from '../auth/roles';
-import { readCatalogue, readVenue } from '../centres/catalogue';
+import { readCatalogue } from '../centres/catalogue';
+import { readAsStaff } from '../centres/staff-read';
 import { forAdmins, forStaff, replyWith, type Api } from '../http/api';
 import { BOOKINGS } from '../reports/bookings-csv';
 import { csvOf, type Sheet } from '../reports/csv';
@@ -28,8 +28,7 @@ function csvRoutes<Row>(api: Api, services: Services, file: string, what: string
     `/centres/:id/${file}`,
     forStaff(`${what} of a centre, for a spreadsheet`, CSV),
     async (request, reply) => {
-      requireStaffOf(request.user, request.params.id);
-      const { centre } = await readVenue(services, request, request.params.id);
+      const { centre } = await readAsStaff(services, request);
       return sendCsv(reply, [centre], request.query);
     },
   );
@@ -48,7 +47,7 @@ export function reportRoutes(api: Api, services: Services) {
       querystring: RangeQuery,
       response: replyWith(CentreReport),
     }),
-    (request) => readCentreReport(services, request, request.params.id, request.query),
+    async (request) => readCentreReport(await readAsStaff(services, request), request.query),
   );
 
   api.get(

@@ -1,5 +1,6 @@
 import { listOf } from '../../src/types/api/common';
 import { EndingSeries, ExtendBody, Reservation } from '../../src/types/api/desk';
+import { readAsStaff } from '../centres/staff-read';
 import { dismissSeries, extendSeries, listEndingSeries } from '../desk/series';
 import { forStaff, NO_REPLY, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
@@ -8,7 +9,7 @@ export function seriesRoutes(api: Api, services: Services) {
   api.get(
     '/centres/:id/ending-series',
     forStaff('Series that end within four weeks', { response: replyWith(listOf(EndingSeries)) }),
-    async (request) => ({ items: await listEndingSeries(services, request, request.params.id) }),
+    async (request) => ({ items: await listEndingSeries(await readAsStaff(services, request)) }),
   );
 
   api.post(

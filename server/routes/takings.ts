@@ -1,5 +1,6 @@
 import { DateQuery } from '../../src/types/api/inputs';
 import { CloseBody, DayClose, Takings, ToRefund, ToRefundQuery } from '../../src/types/api/till';
+import { readAsStaff } from '../centres/staff-read';
 import { forStaff, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
 import { closeDay, readTakings } from '../till/takings';
@@ -21,7 +22,7 @@ export function takingsRoutes(api: Api, services: Services) {
       querystring: ToRefundQuery,
       response: replyWith(ToRefund),
     }),
-    (request) => listToRefund(services, request, request.params.id, request.query.cursor),
+    async (request) => listToRefund(await readAsStaff(services, request), request.query.cursor),
   );
 
   api.post(

@@ -2,14 +2,13 @@ import { eq } from 'drizzle-orm';
 import type { Closure, ClosureRange, Closures, NewClosure } from '../../src/types/api/schedule';
 import type { Me } from '../../src/types/api/users';
 import { coversPitch, MAX_CLOSURE_DAYS, MAX_UPCOMING_CLOSURES } from '../../src/types/rules/hours';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
+import { requireStaffOf } from '../auth/roles';
 import { lockCentre } from '../centres/centres';
+import type { StaffRead } from '../centres/staff-read';
 import { statement, type Db } from '../db/database';
 import { newId } from '../db/ids';
 import { closures } from '../db/schema';
 import { found, invalidField } from '../refusal';
-import type { Services } from '../services';
 import { addDays, ALWAYS, DAY_MS, openingDayAt, spanOfDays, type Hours, type Span } from '../time';
 import type { Write } from '../writes/write';
 import { hintOccupancy } from './hints';
@@ -36,11 +35,8 @@ export const readClosures = async (db: Db, centreId: string, span: Span) =>
 const readUpcoming = (db: Db, centreId: string, now: Date) =>
   selectClosures(db, spanValues(centreId, { ...ALWAYS, start: now.getTime() }));
 
-export async function listClosures(services: Services, caller: Caller, centreId: string): Promise<Closures> {
-  requireStaffOf(caller.user, centreId);
-  const now = services.now();
-  const { centre } = await readVenue(services, caller, centreId);
-  const rows = await readUpcoming(services.database.db, centreId, now);
+export async function listClosures({ db, now, centre }: StaffRead): Promise<Closures> {
+  const rows = await readUpcoming(db, centre.id, now);
   return { items: rows.map(toClosure), today: openingDayAt(centre, now).date };
 }
 

@@ -1,13 +1,11 @@
 import { sql } from 'drizzle-orm';
 import type { ToRefund } from '../../src/types/api/till';
 import { sumOf } from '../../src/types/rules/money';
-import { requireStaffOf, type Caller } from '../auth/roles';
-import { readVenue } from '../centres/catalogue';
+import type { StaffRead } from '../centres/staff-read';
 import { placeholder, statement } from '../db/database';
 import { bookings } from '../db/schema';
 import { reservationsWhere } from '../desk/reservations';
 import { toPage } from '../http/paging';
-import type { Services } from '../services';
 
 const PAGE_SIZE = 50;
 
@@ -34,19 +32,11 @@ const readPage = reservationsWhere<{ centreId: string; afterStart: Date; afterId
 );
 
 /** The bookings of any day on which more was paid than is charged, oldest first. */
-export async function listToRefund(
-  services: Services,
-  caller: Caller,
-  centreId: string,
-  cursor = '0.',
-): Promise<ToRefund> {
-  requireStaffOf(caller.user, centreId);
-  const { db } = services.database;
-  const { centre } = await readVenue(services, caller, centreId);
-  const totals = await selectTotals(db, { centreId });
+export async function listToRefund({ db, now, centre }: StaffRead, cursor = '0.'): Promise<ToRefund> {
+  const totals = await selectTotals(db, { centreId: centre.id });
   const [start, afterId = ''] = cursor.split('.');
-  const from = { centreId, afterStart: new Date(Number(start)), afterId };
-  const rows = totals.length > 0 ? await readPage(db, { centre, now: services.now() }, from) : [];
+  const from = { centreId: centre.id, afterStart: new Date(Number(start)), afterId };
+  const rows = totals.length > 0 ? await readPage(db, { centre, now }, from) : [];
   return {
     ...toPage(rows, PAGE_SIZE, (last) => `${Date.parse(last.startAt)}.${last.id}`),
     count: sumOf(totals, ({ count }) => count),
