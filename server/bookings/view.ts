@@ -78,7 +78,6 @@ export function toBooking(
     Partial<BookingRow>,
   now: Date,
 ): Booking {
-  const times = timesOf(row.timezone, row.startAt, row.endAt);
   const deadline = deadlineOf(row.timezone, row.startAt.getTime(), now, row.movedAt);
   return {
     id: row.id,
@@ -97,15 +96,8 @@ export function toBooking(
     matchId: row.matchId,
     countsTowardLimit: row.customerId === null,
     hasStarted: row.startAt <= now,
-    // Spelled out, since spreading is slow and a day has a hundred bookings.
-    startAt: times.startAt,
-    endAt: times.endAt,
-    localDate: times.localDate,
-    localStart: times.localStart,
-    localEnd: times.localEnd,
-    cancellableUntil: deadline.cancellableUntil,
-    localCancelDate: deadline.localCancelDate,
-    localCancelTime: deadline.localCancelTime,
+    ...timesOf(row.timezone, row.startAt, row.endAt),
+    ...deadline,
     canCancel: deadline.canCancel && row.status === 'confirmed',
   };
 }

@@ -40,7 +40,7 @@ async function createFeed({ tx }: Write, user: Me) {
 }
 
 /** A feed exists only once its owner has asked for it. */
-export async function readFeed(services: Services, user: Me) {
+export async function readFeedAddress(services: Services, user: Me) {
   const [feed] = await selectOwn(services.database.db, { userId: user.id });
   return toFeed(services, feed ?? (await runWrite(services, (w) => createFeed(w, user))));
 }
@@ -49,7 +49,7 @@ export async function eraseCalendarFeed({ tx }: Write, { id }: Pick<Me, 'id'>) {
   await tx.delete(calendarFeeds).where(eq(calendarFeeds.userId, id));
 }
 
-export async function replaceFeed(w: Write, user: Me) {
+export async function replaceFeedAddress(w: Write, user: Me) {
   await lockAccount(w.tx, user);
   const secret = newSecret();
   await w.tx

@@ -42,21 +42,14 @@ const selectAwaited = statement<{ userId: string; now: Date }>('select_awaited_m
 
 export async function listUpcomingMatches(services: Services, user: Me) {
   const { db } = services.database;
-  return {
-    items: await presentMatches(db, services, user, await readUpcomingMatches(db, user.id, services.now())),
-  };
+  const rows = await readUpcomingMatches(db, user.id, services.now());
+  return { items: await presentMatches(db, services, user, rows) };
 }
 
 export async function listAwaitedMatches(services: Services, user: Me) {
   const { db } = services.database;
-  return {
-    items: await presentMatches(
-      db,
-      services,
-      user,
-      await selectAwaited(db, { userId: user.id, now: services.now() }),
-    ),
-  };
+  const rows = await selectAwaited(db, { userId: user.id, now: services.now() });
+  return { items: await presentMatches(db, services, user, rows) };
 }
 
 export async function listPastMatches(services: Services, user: Me, cursor?: string) {

@@ -84,7 +84,6 @@ export function toMatch(
   nextMatchId?: string,
 ): Match {
   const now = clock().getTime();
-  const { startAt, endAt, localDate, localStart, localEnd } = timesOf(row.timezone, row.startAt, row.endAt);
   const viewer = viewerOf(row, user);
   const isMember = viewer === 'organiser' || viewer === 'player';
   // Staff write it freely, so it may name the booker.
@@ -158,11 +157,7 @@ export function toMatch(
     waitingParty: waiter && { guestCount: waiter.guestCount, guestNames: waiter.guestNames },
     fillsFromWaitingList: fillsUnasked(row, now),
     nextMatchId,
-    startAt,
-    endAt,
-    localDate,
-    localStart,
-    localEnd,
+    ...timesOf(row.timezone, row.startAt, row.endAt),
   };
 }
 

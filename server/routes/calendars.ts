@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CalendarFeed, FeedParams, FeedQuery } from '../../src/types/api/calendar';
-import { readFeed, readOwnerId, replaceFeed } from '../calendar/address';
+import { readFeedAddress, readOwnerId, replaceFeedAddress } from '../calendar/address';
 import { writeCalendar } from '../calendar/events';
 import { forAnyone, forUsers, replyWith, type Api } from '../http/api';
 import type { Services } from '../services';
@@ -9,7 +9,7 @@ export function calendarRoutes(api: Api, services: Services) {
   api.get(
     '/me/calendar',
     forUsers('The private address of the user’s calendar feed', { response: replyWith(CalendarFeed) }),
-    ({ user }) => readFeed(services, user),
+    ({ user }) => readFeedAddress(services, user),
   );
 
   api.get(
@@ -33,6 +33,6 @@ export function calendarRoutes(api: Api, services: Services) {
   api.post(
     '/me/calendar',
     forUsers('Replace the feed’s address. The old one stops working', { response: replyWith(CalendarFeed) }),
-    ({ write, user }) => write((w) => replaceFeed(w, user)),
+    ({ write, user }) => write((w) => replaceFeedAddress(w, user)),
   );
 }

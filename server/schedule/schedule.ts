@@ -22,18 +22,7 @@ function toSlot(
     else if (state !== 'taken') state = 'blocked';
     if (occupation.userId === user.id) bookingId = occupation.id;
   }
-  const { startAt, endAt, localDate, localStart, localEnd } = times;
-  return {
-    startAt,
-    endAt,
-    localDate,
-    localStart,
-    localEnd,
-    state,
-    priceCents,
-    mine: bookingId !== undefined,
-    bookingId,
-  };
+  return { state, priceCents, mine: bookingId !== undefined, bookingId, ...times };
 }
 
 export async function readSchedule(
