@@ -1,40 +1,30 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { addCentre, addMatch, clientOf, signInAt, times } from '../server/test/support/client';
 import { launch } from './support/app';
 import { device, storedText } from './support/device';
 import { tencent } from './support/tencent-sdk';
 
-let child;
+const usualUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 let product;
-let lastId = 0;
 
-const call = (name, ...args) =>
-  new Promise((resolve) => {
-    const id = ++lastId;
-    child.on('message', function listen(reply) {
-      if (reply.id !== id) return;
-      child.off('message', listen);
-      resolve(reply.result);
-    });
-    child.send({ id, name, args });
+/** Calls a function of `support/tencent-product.ts`. */
+async function call(name, ...args) {
+  const reply = await fetch(process.env.TEST_TENCENT_URL, {
+    method: 'POST',
+    body: JSON.stringify([name, args]),
   });
+  return (await reply.json()).result;
+}
 
-beforeAll(async () => {
-  child = fork('tests/support/tencent-product.ts', { execArgv: ['--import', 'tsx'] });
-  await once(child, 'message');
+beforeEach(async () => {
   product = await call('describe');
   process.env.EXPO_PUBLIC_SERVER_URL = product.url;
-});
-
-afterAll(async () => {
-  child.disconnect();
-  await once(child, 'exit');
-});
-
-beforeEach(() => {
-  tencent.instances.length = 0;
   tencent.cloud = { logIn: (login) => call('logIn', login), send: (message) => call('send', message) };
+});
+
+afterEach(() => {
+  process.env.EXPO_PUBLIC_SERVER_URL = usualUrl;
+  tencent.instances.length = 0;
+  tencent.cloud = undefined;
 });
 
 async function openChat() {
