@@ -5,8 +5,8 @@ const { join } = require('node:path');
 const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
 
-/** The rest has Flow's types, Expo's constants, or calls of `jest.mock` to hoist. */
-const PLAIN = /^(src|node_modules\/(@?firebase|@react-navigation|standard-navigation|lucide-react-native))\//;
+/** Flow's types, Expo's constants, a native view's spec, or calls of `jest.mock` to hoist. */
+const NEEDS_BABEL = /@flow|EXPO_|codegenNative|jest\.mock\(/;
 const TOOLS = hash('sha1', readFileSync(module.filename) + readFileSync('package-lock.json'));
 
 const withEsbuild = (source, path) =>
@@ -15,7 +15,7 @@ const withEsbuild = (source, path) =>
     format: 'cjs',
     jsx: 'automatic',
     supported: { 'dynamic-import': false },
-    sourcemap: true,
+    sourcemap: !path.includes('node_modules'),
     // By this ending esbuild would import defaults as Node does, and not as Metro.
     sourcefile: path.replace(/\.mjs$/, '.js'),
   });
@@ -33,7 +33,8 @@ exports.createTransformer = ({ platform }) => {
     getCacheKey,
     process(source, path, options) {
       const { rootDir, cacheDirectory } = options.config;
-      if (PLAIN.test(path.slice(rootDir.length + 1))) return withEsbuild(source, path);
+      if (path.startsWith(join(rootDir, 'src')) || !NEEDS_BABEL.test(source))
+        return withEsbuild(source, path);
       // Jest's own cache is apart for each platform.
       const file = join(cacheDirectory, 'babel', getCacheKey(source, path));
       if (!existsSync(file)) {
