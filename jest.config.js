@@ -10,11 +10,13 @@ const UNCOMPILED = [
   '@firebase',
 ];
 
+const namesFile = process.argv.some((argument) => argument.endsWith('.test.tsx'));
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/tests', '<rootDir>/src'],
-  testMatch: ['<rootDir>/tests/*.test.tsx'],
+  testMatch: [namesFile ? '<rootDir>/tests/*.test.tsx' : '<rootDir>/tests/all.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   moduleNameMapper: {
     '^react-native-keyboard-controller$': '<rootDir>/node_modules/react-native-keyboard-controller/jest',

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native/pure';
 import { AccessibilityInfo } from 'react-native';
 import { deskOf } from '../server/test/support/desk';
 import { formatDate } from '../src/types/wording/phrases';
@@ -13,7 +14,6 @@ test('a press books the slot under the finger, and the booking is then settled',
   const date = (await centre.schedule()).dates[3];
   await app.see(new RegExp(`^${formatDate(date)} .*0 bookings`));
 
-  const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
   const free = await app.find('button', 'Pitch A, 09:00–23:00, free');
   const { height } = Object.assign({}, ...[free.props.style].flat(Infinity));
   fireEvent.press(free, { nativeEvent: { locationY: (height * 10.5) / 14 } });
@@ -31,7 +31,6 @@ test('a refused booking says once what is not free', async () => {
   const app = await launchAs(staff);
   await app.tab('Centre');
   await app.chooseDay(7 + 3);
-  const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
   fireEvent.press(await app.find('button', 'Pitch A, 20:00–23:00, free'), { nativeEvent: { locationY: 1 } });
   await app.type('Name', 'Caller 2');
   const timesSpoken = () =>

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native/pure';
 import { addMatch, newEmail } from '../server/test/support/client';
 import { launch, launchAs, newRegular, newUser } from './support/app';
 import { device } from './support/device';
@@ -20,9 +21,7 @@ test('a new user opens a link, the app is killed during sign-in, and setup lands
   await app.enterCode(email);
   await app.type('Name', "Zoë O'Neil");
   // The dropdown's menu needs a real screen to be measured on, so this goes a screen reader's way.
-  jest
-    .requireActual('@testing-library/react-native/pure')
-    .fireEvent(await app.find('button', 'Level: choose'), 'accessibilityTap');
+  fireEvent(await app.find('button', 'Level: choose'), 'accessibilityTap');
   await app.tap('Beginner', 'radio');
   await app.find('button', 'Level: Beginner');
   await app.tap('Continue');

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native/pure';
 import { addCentre } from '../server/test/support/client';
 import { admin, launchAs, newUser } from './support/app';
 import { serveConfig } from './support/config';
@@ -40,15 +41,14 @@ async function openMap() {
   await app.tap('Continue with location');
   await app.see('Nearest first');
   await app.tap('Map', 'radio');
-  const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
   const layout = { width: 390, height: 600 };
   fireEvent(await app.screen.findByTestId('map'), 'layout', { nativeEvent: { layout } });
   await app.screen.findByLabelText('You are here');
   const all = (type) => app.screen.UNSAFE_root.findAll((node) => node.type === type);
-  return { app, centres, all, fireEvent };
+  return { app, centres, all };
 }
 
-async function expectBothToOpen({ app, centres: [first, second, third], fireEvent }) {
+async function expectBothToOpen({ app, centres: [first, second, third] }) {
   await app.screen.findByLabelText(third.name);
   fireEvent.press(app.screen.getByLabelText(/ and 1 more$/));
   await app.find('button', `Book ${first.name}`);
@@ -74,9 +74,9 @@ test('with both keys, the phone’s map opens on the centres and the user, over 
   }
   expect(region.longitudeDelta).toBeLessThan(0.5);
 
-  map.fireEvent(map.all('MapView')[0], 'regionChangeComplete', { longitudeDelta: 20 });
+  fireEvent(map.all('MapView')[0], 'regionChangeComplete', { longitudeDelta: 20 });
   await map.app.screen.findByText('3 centres');
-  map.fireEvent(map.all('MapView')[0], 'regionChangeComplete', region);
+  fireEvent(map.all('MapView')[0], 'regionChangeComplete', region);
   await expectBothToOpen(map);
 });
 
@@ -90,7 +90,7 @@ test('without a Google key, Android draws the tiles itself and never makes Googl
     expect(map.all('Image').map(({ props }) => props.source.uri)).toContain(
       'https://tiles.example.com/day/12/2074/1409',
     );
-    map.fireEvent(map.all('Image')[0], 'error');
+    fireEvent(map.all('Image')[0], 'error');
     await map.app.see(/could not be loaded/);
   }
   await expectBothToOpen(map);
@@ -122,7 +122,7 @@ test('no marker outlives a change to the set of markers', async () => {
   serveConfig({ mapTiles });
   const map = await openMap();
   const before = map.all('Marker');
-  map.fireEvent(map.all('MapView')[0], 'regionChangeComplete', { longitudeDelta: 20 });
+  fireEvent(map.all('MapView')[0], 'regionChangeComplete', { longitudeDelta: 20 });
   await map.app.screen.findByText('3 centres');
   expect(map.all('Marker').map((marker) => before.includes(marker))).toEqual([false, false]);
 });

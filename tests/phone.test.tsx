@@ -1,11 +1,13 @@
 // What only a phone has: screen readers, the keyboard, the back button, permissions and other apps.
+import { NavigationContainer } from '@react-navigation/native';
+import { fireEvent, render } from '@testing-library/react-native/pure';
+import { createElement } from 'react';
 import config from '../app.config';
 import { addCentre, addMatch } from '../server/test/support/client';
 import { admin, launchAs, newRegular, newUser } from './support/app';
 
-// Each launch loads its own copy of these.
+// Each launch has its own stand-ins for `Linking` and `AccessibilityInfo`.
 const native = () => jest.requireActual('react-native');
-const fire = (...event) => jest.requireActual('@testing-library/react-native/pure').fireEvent(...event);
 const isIos = process.env.EXPO_OS === 'ios';
 
 async function openProfile() {
@@ -32,8 +34,8 @@ test('a screen reader hears a field’s problem, and picks from separate choices
 
   await app.type('Name', 'Sam');
   const picker = await app.find('button', 'Level: Intermediate');
-  if (isIos) fire(picker, 'accessibilityTap');
-  else fire(picker, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  if (isIos) fireEvent(picker, 'accessibilityTap');
+  else fireEvent(picker, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   const choice = await app.find('radio', 'Advanced');
   for (let view = choice.parent; view; view = view.parent)
     if (typeof view.type === 'string') expect(view.props.accessible).not.toBe(true);
@@ -45,12 +47,8 @@ test('a screen reader hears a field’s problem, and picks from separate choices
 });
 
 test('the dropdown’s menu takes back the status bar’s height', async () => {
-  jest.resetModules();
-  native().StatusBar.currentHeight = 24;
+  jest.replaceProperty(native().StatusBar, 'currentHeight', 24);
   const { BarePicker } = jest.requireActual('../src/components/primitives/Picker');
-  const { createElement } = jest.requireActual('react');
-  const { NavigationContainer } = jest.requireActual('@react-navigation/native');
-  const { render } = jest.requireActual('@testing-library/react-native/pure');
   const picker = createElement(BarePicker, { label: 'Level', options: [], value: '' });
   const screen = render(createElement(NavigationContainer, null, picker));
   const { containerStyle } = screen.UNSAFE_getByProps({ labelField: 'label' }).props;
@@ -90,11 +88,15 @@ test('a toast rises above the keyboard', async () => {
   jest.requireActual('../src/contexts/display/toast').showToast('Link copied');
   let host = await app.see('Link copied');
   while (!host.props.onLayout) host = host.parent;
-  fire(host, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } } });
+  fireEvent(host, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } },
+  });
   native().DeviceEventEmitter.emit(isIos ? 'keyboardWillShow' : 'keyboardDidShow', {
     endCoordinates: { screenY: 500, height: 300 },
   });
   await app.waitFor(() => expect(native().StyleSheet.flatten(host.props.style).paddingBottom).toBe(300));
+  native().DeviceEventEmitter.emit(isIos ? 'keyboardWillHide' : 'keyboardDidHide');
 });
 
 test('a refused location is asked for again while the phone allows, then sent to the settings', async () => {

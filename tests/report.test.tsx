@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native/pure';
 import { addCentre } from '../server/test/support/client';
 import { deskOf } from '../server/test/support/desk';
 import { admin, launchAs, newUser } from './support/app';
@@ -16,7 +17,6 @@ async function pickDate(app, label, date) {
     return app.tap(new RegExp(`^${label}: `));
   }
   await app.tap(new RegExp(`^${label}: `));
-  const { fireEvent } = jest.requireActual('@testing-library/react-native/pure');
   const calendar = await app.waitFor(() => app.screen.UNSAFE_getByProps({ displayIOS: 'inline' }));
   fireEvent(calendar, 'change', { nativeEvent: { timestamp: noon.getTime() } });
   await app.tap('Done');

@@ -1,5 +1,10 @@
+import { configure, fireEvent, render, waitFor } from '@testing-library/react-native/pure';
+import { createElement } from 'react';
 import { addCentre, clientOf, signInAt } from '../../server/test/support/client';
 import { device } from './device';
+import { forgetApp } from './modules.cjs';
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const url = process.env.EXPO_PUBLIC_SERVER_URL;
 
@@ -16,8 +21,8 @@ export async function newRegular() {
 let running;
 
 export function kill() {
-  running?.cleanup();
   device.kills++;
+  running?.unmount();
   running = undefined;
 }
 
@@ -26,17 +31,15 @@ afterEach(async () => {
   // What the app put off to the next tick must run while its modules still exist.
   await new Promise((resolve) => setTimeout(resolve, 10));
   jest.restoreAllMocks();
+  forgetApp();
 });
 
-/** A cold start: every module is loaded anew, and only the device is as it was. */
+/** A cold start: the app is loaded anew, and only the device is as it was. */
 export function launch() {
   kill();
-  jest.resetModules();
-  running = jest.requireActual('@testing-library/react-native/pure');
-  const { configure, render, fireEvent, waitFor } = running;
-  configure({ asyncUtilTimeout: 30_000 });
-  const { createElement } = jest.requireActual('react');
+  forgetApp();
   const screen = render(createElement(jest.requireActual('../../App').App));
+  running = screen;
   // Replies come from a real server at their own pace, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 

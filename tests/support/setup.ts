@@ -4,6 +4,8 @@ import { device as mockDevice } from './device';
 
 // React takes a stack trace for each element, and Jest would make each 100 frames deep.
 Error.stackTraceLimit = 10;
+// The preset's clock is a mock, which would record each of React's readings.
+performance.now = Date.now;
 
 // Expo's fetch needs a phone, so the app's requests go through Node's.
 const node = runInThisContext('globalThis');
@@ -142,7 +144,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) })
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 
 // Android's dialogs are native modules, which the library demands as soon as it is imported.
-for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
-  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
-    open: jest.fn(),
-  }));
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  const open = jest.fn();
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({ open }));
+}
