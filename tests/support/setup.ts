@@ -15,7 +15,12 @@ const isCutOff = (url) => !mockDevice.hasNetwork || mockDevice.unreachable?.test
 const phoneFetch = async (input, init) => {
   if (isCutOff(input.url ?? input)) throw new TypeError('Network request failed');
   const request = new node.Request(input, init);
-  return mockDevice.intercept ? mockDevice.intercept(request, node.fetch) : node.fetch(request);
+  const response = await (mockDevice.intercept
+    ? mockDevice.intercept(request, node.fetch)
+    : node.fetch(request));
+  // On a busy machine a reply could come before React has drawn the wait for it, as on no phone.
+  await new Promise((resolve) => setImmediate(resolve));
+  return response;
 };
 
 // By its path, as the package's name leads to a stub under the phone's export conditions.
