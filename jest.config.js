@@ -10,6 +10,7 @@ const UNCOMPILED = [
   '@firebase',
 ];
 
+// Files that are named run each on its own. Otherwise `tests/all.ts` runs them all.
 const namesFile = process.argv.some((argument) => argument.endsWith('.test.tsx'));
 
 const project = (platform) => ({

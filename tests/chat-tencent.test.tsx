@@ -12,6 +12,7 @@ async function call(name, ...args) {
     method: 'POST',
     body: JSON.stringify([name, args]),
   });
+  if (!reply.ok) throw new Error(await reply.text());
   return (await reply.json()).result;
 }
 
