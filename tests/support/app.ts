@@ -48,7 +48,10 @@ export function launch() {
   const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
   async function askForCode(email) {
     await type('Email', email);
-    // It stays disabled until the app has seen that the network is back.
+    // No code is asked for until the app has seen that the network is back, and this screen does not show when.
+    await waitFor(() =>
+      expect(jest.requireActual('@tanstack/react-query').onlineManager.isOnline()).toBe(true),
+    );
     fireEvent.press(await screen.findByRole('button', { name: 'Send code', disabled: false }));
     await screen.findByLabelText('Code');
   }
