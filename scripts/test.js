@@ -1,8 +1,8 @@
 // `npm test` runs the usual checks, and `npm test -- lint typecheck` the scripts that it names.
 import { installIfNeeded, runSideBySide } from './tools.js';
 
-// The longest starts first, and beside it the quick ones, which find the most mistakes.
-const USUAL = ['test:server', 'typecheck', 'lint', 'test:app'];
+// The longest start first.
+const USUAL = ['test:server', 'test:app', 'lint', 'typecheck'];
 const named = process.argv.slice(2);
 
 installIfNeeded();

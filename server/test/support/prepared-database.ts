@@ -65,15 +65,23 @@ async function startReusable() {
   };
 }
 
-const spareCopies = [];
+let spareCopies;
 
-/** Loading a copy costs more than most files' tests do, so one that is closed is emptied and used again. */
+/**
+ * Loading a copy costs more than most files' tests do, so from now on one that is closed is emptied and used again.
+ * Returns a way to close those, which would keep the process alive.
+ */
+export function reuseCopies() {
+  spareCopies = [];
+  return () => Promise.all(spareCopies.map(({ client }) => client.close()));
+}
+
 async function copyEmbedded() {
-  const copy = spareCopies.pop() ?? (await startReusable());
+  const copy = spareCopies?.pop() ?? (await startReusable());
   const database = await connectEmbedded(copy.client);
   async function close() {
     await database.close();
-    if (await copy.makeAsNew()) spareCopies.push(copy);
+    if (spareCopies && (await copy.makeAsNew())) spareCopies.push(copy);
     else await copy.client.close();
   }
   let closing;

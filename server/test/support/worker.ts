@@ -3,9 +3,11 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe } from 'node:test';
 import { pathToFileURL } from 'node:url';
+import { reuseCopies } from './prepared-database';
 import { shareEmulator } from './world';
 
 const { files, taken } = JSON.parse(process.env.TEST_PLAN);
+const closeCopies = reuseCopies();
 const emulator = await shareEmulator();
 
 for (const [index, file] of files.entries()) {
@@ -14,6 +16,6 @@ for (const [index, file] of files.entries()) {
   if (isMine) await describe(file, () => import(pathToFileURL(file).href));
 }
 
-await emulator.close();
+await Promise.all([emulator.close(), closeCopies()]);
 // A file whose set-up failed may have left a server listening.
 setTimeout(() => process.exit(), 10_000).unref();
