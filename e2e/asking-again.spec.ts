@@ -134,3 +134,22 @@ test('Block instead keeps the typed start and length', async ({ openPhone, produ
   await desk.tap('Block slot');
   await expect(desk.button('Pitch A, 19:15–21:15, Blocked, New turf')).toBeVisible();
 });
+
+test('Join asks again when the match moved and no hint of it arrived', async ({ openPhone, product }) => {
+  const { centre, player } = await setUp(product);
+  const match = await addMatch(await product.signIn(), await centre.slot());
+  const app = await openPhone();
+  await app.page.routeWebSocket('**/api/live', (socket) => socket.send('{"type":"ready"}'));
+  await app.openAs(player, `/m/${match.shareCode}`);
+  await expect(app.button('Join match')).toBeEnabled();
+  await app.page.route(
+    '**/join',
+    (route) => move(product, match, { localStart: '20:00', priceCents: 15_000 }).then(() => route.continue()),
+    { times: 1 },
+  );
+  await app.tap('Join match');
+  await expect(alertOf(app)).toContainText(/20:00–21:00\. Its price is now €150\.00/);
+  await expect(app.text('€15.00').first()).toBeVisible();
+  await app.tap('Join match');
+  await expect(app.text('You joined the match.')).toBeVisible();
+});

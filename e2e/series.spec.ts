@@ -74,6 +74,15 @@ test('Extend asks again after a colleague has cut the series short', async ({ pr
   await expect(app.text('Booked Regular: 4 bookings')).toBeVisible();
 });
 
+test('Extend names each pitch that it will book', async ({ product, openPhone }) => {
+  const { centre, app, date, book } = await openWideDesk({ product, openPhone });
+  const pitchIds = centre.pitches.slice(0, 2).map(({ id }) => id);
+  await book('League', { pitchIds, repeat: { everyWeeks: 1, until: addDays(date, 7) } });
+  await entry(app, 'Pitch A', '18:00').click();
+  await app.tap('Extend');
+  await expect(app.text('for its regular customer, on Pitch A and Pitch B.')).toBeVisible();
+});
+
 test('Extend says that its weeks are outside the hours', async ({ product, openPhone }) => {
   const { centre, app, bookRegular } = await openWideDesk({ product, openPhone });
   await bookRegular();

@@ -55,7 +55,7 @@ const selectReservations = (db: Db) =>
       series: sql<
         Reservation['series']
       >`case when bookings.series_id is not null then (select json_build_object(
-        'id', id, 'everyWeeks', every_weeks, 'until', until, 'pitchCount', jsonb_array_length(pitch_ids),
+        'id', id, 'everyWeeks', every_weeks, 'until', until, 'pitchIds', pitch_ids, 'pitchCount', jsonb_array_length(pitch_ids),
         'isCustomerErased', (select name is null from customers regular where regular.id = series.customer_id))
         from series where id = bookings.series_id) end`,
     })

@@ -1,6 +1,6 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Invite } from '../../src/types/api/invites';
-import type { Guests } from '../../src/types/api/matches';
+import type { JoinRequest } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { DAILY_LIMITS } from '../../src/types/rules/limits';
 import { spendDaily } from '../auth/allowances';
@@ -124,14 +124,14 @@ async function lockReceived<Locked>(
 }
 
 /** A join, with every rule of one. */
-export async function acceptInvite(w: Write, user: Me, id: string, guests: Guests) {
+export async function acceptInvite(w: Write, user: Me, id: string, request: JoinRequest) {
   const [joinable, invite] = await lockReceived(w.tx, user, id, (matchId) => lockJoinable(w, user, matchId));
   const { match } = joinable;
   if (entryOf(match, user.id)?.status === 'joined') return presentMatch(w.tx, w, user, match);
   if (invite.status !== 'sent') throw ended();
   requireNotStarted(match, w.now());
   await requireOpenTo(w, user, joinable);
-  return presentMatch(w.tx, w, user, await takePlace(w, user, joinable, guests));
+  return presentMatch(w.tx, w, user, await takePlace(w, user, joinable, request));
 }
 
 /** The answer is about the match, so it goes to everyone who invited the user to it. */

@@ -65,12 +65,14 @@ async function readFreePitches(services: Services, caller: Caller, centreId: str
     return { free: [], problem: `You can book up to ${BOOKABLE_DAYS} days ahead. Come back nearer the day.` };
   const atLimit = await readRefusalAtLimit(services.database.db, caller.user, services.now());
   if (atLimit) return { free: [], problem: atLimit.message };
-  const free = (centre.hidden ? [] : pitches).flatMap(({ id: pitchId, name: pitchName, slots }) =>
+  if (centre.hidden) return { free: [], problem: 'This centre is not taking bookings. Pick another one.' };
+  const then = pitches.flatMap(({ id: pitchId, name: pitchName, slots }) =>
     slots
-      .filter((slot) => slot.state === 'free' && slot.startAt === startAt.toISOString())
-      .map((slot): AgainPitch => ({ ...slot, pitchId, pitchName, currency: centre.currency, isHeld: false })),
+      .filter((slot) => slot.startAt === startAt.toISOString())
+      .map((slot) => ({ ...slot, pitchId, pitchName, currency: centre.currency, isHeld: false })),
   );
-  return { free, problem: 'No pitch is free at this time. Book another slot.' };
+  const why = then.length > 0 ? 'No pitch is free at this time.' : 'No slot starts at this time that day.';
+  return { free: then.filter(({ state }) => state === 'free'), problem: `${why} Book another slot.` };
 }
 
 async function readPitches(services: Services, caller: Caller, match: MatchRow, startAt: Date) {

@@ -94,19 +94,20 @@ export async function lockToJoin(w: Write, user: Me, id: string, shareCode?: str
   return joinable;
 }
 
-export function requireMayJoin({ match, held }: Joinable, user: Me, now: Date) {
+export function requireMayJoin({ match, held }: Joinable, user: Me, { shown }: JoinRequest, now: Date) {
   if (isRemovedFrom(match, user)) throw wasRemoved();
   requireNotStarted(match, now);
   if (entryOf(match, user.id)?.status === 'joined')
     throw new Refusal('already_member', 'You are already in this match.');
   requireUnderPlaceLimit(held, match, user);
+  requireMatchAsShown(match, shown);
 }
 
-export async function takePlace(w: Write, user: Me, joinable: Joinable, guests: Guests) {
+export async function takePlace(w: Write, user: Me, joinable: Joinable, request: JoinRequest) {
   const { match } = joinable;
-  requireMayJoin(joinable, user, w.now());
+  requireMayJoin(joinable, user, request, w.now());
   if (entryOf(match, user.id)?.status === 'left') await countReturn(w, match.id, user.id);
-  return admit(w, match, partyOf(user, guests, waiterOf(match, user.id)));
+  return admit(w, match, partyOf(user, request, waiterOf(match, user.id)));
 }
 
 export async function joinMatch(w: Write, user: Me, id: string, request: JoinRequest) {

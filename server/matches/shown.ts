@@ -36,7 +36,7 @@ export function requireTicksAsShown(match: MatchRow, userId: string, heldCents: 
   ]);
 }
 
-/** Needs the match locked, and the caller checked: its organiser, or else the member who leaves. */
+/** Needs the match locked, and the caller checked: its organiser, the member who leaves, or a player who joins. */
 export function requireMatchAsShown(match: MatchRow, shown: ShownMatch | undefined, leaver?: Leaver) {
   if (!shown) return;
   if (match.cancelledBy) throw bookingChanged('This match has already been cancelled.');

@@ -1,6 +1,6 @@
 // Joining and leaving a waiting list. Its parties get their places in places.ts.
 import { and, eq, inArray } from 'drizzle-orm';
-import type { Guests, JoinRequest } from '../../src/types/api/matches';
+import type { JoinRequest } from '../../src/types/api/matches';
 import type { Me } from '../../src/types/api/users';
 import { MAX_WAITING_PARTIES } from '../../src/types/rules/matches';
 import { matches, matchWaiters } from '../db/schema';
@@ -13,15 +13,15 @@ import { admitWaiters, dropWaiters, endWaits } from './places';
 import { presentMatch } from './present';
 import { freePlacesOf, placesOf, readMatch, waiterOf } from './view';
 
-async function wait(w: Write, user: Me, joinable: Joinable, guests: Guests) {
+async function wait(w: Write, user: Me, joinable: Joinable, request: JoinRequest) {
   const { match } = joinable;
   const before = waiterOf(match, user.id);
-  if (!before && placesOf(guests) <= freePlacesOf(match)) return takePlace(w, user, joinable, guests);
-  requireMayJoin(joinable, user, w.now());
+  if (!before && placesOf(request) <= freePlacesOf(match)) return takePlace(w, user, joinable, request);
+  requireMayJoin(joinable, user, request, w.now());
   if (!before && match.waiters.length >= MAX_WAITING_PARTIES)
     throw new Refusal('match_full', 'This match is full, and so is its waiting list.');
 
-  const { guestCount, guestNames } = partyOf(user, guests, before);
+  const { guestCount, guestNames } = partyOf(user, request, before);
   await w.tx
     .insert(matchWaiters)
     .values({ matchId: match.id, userId: user.id, guestCount, guestNames, matchStartAt: match.startAt })

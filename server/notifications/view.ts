@@ -28,6 +28,8 @@ export const selectNotifications = (db: Db) =>
       startAt: bookings.startAt,
       endAt: bookings.endAt,
       movedAt: bookings.movedAt,
+      priceCents: bookings.priceCents,
+      currency: bookings.currency,
       centreName: centres.name,
       timezone: centres.timezone,
       pitchName: pitches.name,
@@ -57,10 +59,13 @@ function particularsOf(row: Row, timezone: string, startAt: Date) {
   const following = followingCount ? { followingCount } : undefined;
   if (type === 'booking_moved') {
     const was = wasStartAt && timesOf(timezone, wasStartAt, wasStartAt);
-    const couldCancel = row.movedAt && row.movedAt < startAt && row.bookerId === row.userId;
+    const isOwn = row.bookerId === row.userId;
+    const couldCancel = row.movedAt && row.movedAt < startAt && isOwn;
     return {
       was: was && { localDate: was.localDate, localStart: was.localStart },
       pitchFormat: row.pitchFormat,
+      // A booking that has since gone to someone else has their price.
+      price: isOwn || row.matchId ? { cents: row.priceCents, currency: row.currency } : undefined,
       deadline: couldCancel ? deadlineIn(row, timezone, startAt) : undefined,
       ...following,
     };

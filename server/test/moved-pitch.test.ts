@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { wordingOf } from '../../src/types/wording/notifications';
-import { moveBody } from './support/desk';
-import { noticesOf } from './support/squad';
+import { deskOf, moveBody } from './support/desk';
+import { addSquad, noticesOf } from './support/squad';
 import { startWorld } from './support/world';
 
-const { admin, signIn, addCentre } = await startWorld();
+const world = await startWorld();
+const { admin, signIn, addCentre } = world;
 
 test('a move that keeps the kick-off says so, and names the format of the pitch', async () => {
   const [centre, player] = await Promise.all([addCentre(), signIn()]);
@@ -17,4 +18,26 @@ test('a move that keeps the kick-off says so, and names the format of the pitch'
     `${name} · ${format} · ${booking.centreName}`,
     'Same kick-off as before',
   ]);
+});
+
+test('a move tells the booker and the players its new price', async () => {
+  const { match, members } = await addSquad(world, [0, 0]);
+  await admin.post(
+    `/bookings/${match.bookingId}/move`,
+    moveBody(match, { localStart: '20:00', priceCents: 15_000 }),
+  );
+  for (const member of members) {
+    const [notice] = await noticesOf(member, 'booking_moved');
+    assert.equal(wordingOf(notice).details[3], 'The pitch costs €150.00');
+  }
+});
+
+test('whoever has lost a moved booking is not shown its price', async () => {
+  const [centre, player] = await Promise.all([addCentre(), signIn()]);
+  const booking = await deskOf(admin, centre).book({ customer: { name: 'Caller 1', email: player.email } });
+  await admin.post(`/bookings/${booking.id}/move`, moveBody(booking, { localStart: '20:00' }));
+  const priceTold = async () => (await noticesOf(player, 'booking_moved'))[0].payload.price;
+  assert.deepEqual(await priceTold(), { cents: 8000, currency: 'EUR' });
+  await admin.patch(`/bookings/${booking.id}`, { customerId: null, customer: { name: 'Caller 2' } });
+  assert.equal(await priceTold(), undefined);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMatch, times } from './support/client';
+import { moveBody } from './support/desk';
 import { listenAs } from './support/socket';
 import { addSquad, noticesOf } from './support/squad';
 import { startWorld } from './support/world';
@@ -228,4 +229,12 @@ test('past matches come newest first in pages, without those that were left or c
     [played, 1, null],
   );
   assert.deepEqual(idsOf((await player.get('/me/matches?past=false')).items), [coming.id]);
+});
+
+test('a start that is not a slot’s, and a hidden centre, are each given as the reason', async () => {
+  const { centre, match, organiser, path } = await addSquad(world, [0]);
+  await admin.post(`/bookings/${match.bookingId}/move`, moveBody(match, { localStart: '20:15' }));
+  assert.match((await organiser.get(`${path}/again`)).problem, /^No slot starts at this time/);
+  await admin.patch(`/centres/${centre.id}`, { hidden: true });
+  assert.match((await organiser.get(`${path}/again`)).problem, /not taking bookings/);
 });

@@ -1,6 +1,7 @@
 // A request that says what its user saw is refused once that has changed, and changes nothing.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { befriend } from './support/client';
 import { deskOf, moveBody } from './support/desk';
 import { addSquad } from './support/squad';
 import { startWorld } from './support/world';
@@ -246,4 +247,33 @@ test('leaving, removing, handing over and calling off ask again once the match h
   shown = await seen();
   await desk.cancel({ id: match.bookingId });
   await assertChanged(callOff(shown), /already been cancelled/);
+});
+
+for (const way of ['join', 'waitlist', 'accept']) {
+  test(`${way} asks again once the match has moved or its price has changed`, async () => {
+    const { match, path, organiser, others, playerIds } = await addSquad(world, [0]);
+    const [friend] = others;
+    await befriend(organiser, friend);
+    const invite = await organiser.post(`${path}/invites`, { userId: friend.id });
+    const address = way === 'accept' ? `/invites/${invite.id}/accept` : `${path}/${way}`;
+    const shown = shownOfMatch(await friend.get(path));
+    await move(match, { localStart: '20:00', priceCents: 15_000 });
+
+    await assertChanged(friend.call('POST', address, { shown }), /20:00–21:00\. Its price is now €150\.00/);
+    assert.deepEqual(await playerIds(), [organiser.id]);
+    // What is paid and ticked is for members, so a guess at it is not compared.
+    const guesses = { paidCents: 1, heldCents: 1 };
+    await friend.post(address, { shown: { ...shownOfMatch(await friend.get(path)), ...guesses } });
+    assert.ok((await playerIds()).includes(friend.id));
+  });
+}
+
+test('a party is not put on the waiting list of a match that has moved', async () => {
+  const { match, path, organiser, others } = await addSquad(world, [4, 4]);
+  await move(match, { localStart: '20:00' });
+  await assertChanged(
+    others[0].call('POST', `${path}/waitlist`, { shown: { startAt: match.startAt } }),
+    /moved/,
+  );
+  assert.equal((await organiser.get(path)).waitingCount, 0);
 });

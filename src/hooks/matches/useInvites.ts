@@ -1,6 +1,6 @@
 import type { List } from '../../types/api/common';
 import type { Invite, ReceivedInvite, SentInvite, Uninvitable } from '../../types/api/invites';
-import type { Match } from '../../types/api/matches';
+import type { JoinJson, Match } from '../../types/api/matches';
 import type { Player } from '../../types/api/users';
 import type { Hint } from '../../types/protocol/live';
 import { api, path } from '../api/client';
@@ -79,10 +79,10 @@ export function useInviteWrites() {
             answer: wasDeclined(invite) ? 'out' : 'none',
           }),
       }),
-    accept: (matchId: string, inviteId: string, guestCount: number) =>
+    accept: (matchId: string, inviteId: string, request: JoinJson) =>
       write<Match>({
         what: 'Accepting the invite',
-        request: ['POST', path`/invites/${inviteId}/accept`, { guestCount }],
+        request: ['POST', path`/invites/${inviteId}/accept`, request],
         hints: [INVITES, ...matchHints(matchId)],
         store(client, match) {
           storeMatch(client, match);

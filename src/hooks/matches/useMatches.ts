@@ -5,7 +5,7 @@ import { watch } from '../../contexts/network/liveSocket';
 import type { List, Page } from '../../types/api/common';
 import type {
   Guests,
-  JoinRequest,
+  JoinJson,
   Match,
   MatchChanges,
   MatchPlayer,
@@ -173,9 +173,9 @@ export function useMatchWrites() {
       startOrEnd('Cancelling the match', 'POST', path`/matches/${match.id}/cancel`, {
         shown: shownOfMatch(match),
       }),
-    join: (id: string, request: JoinRequest) =>
+    join: (id: string, request: JoinJson) =>
       change('Joining the match', id, 'POST', path`/matches/${id}/join`, request),
-    wait: (id: string, request: JoinRequest) =>
+    wait: (id: string, request: JoinJson) =>
       write<Match>({
         what: 'Joining the waiting list',
         request: ['POST', path`/matches/${id}/waitlist`, request],

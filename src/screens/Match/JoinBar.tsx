@@ -4,6 +4,7 @@ import { Button } from '../../components/primitives/Button';
 import { Row, Stack } from '../../components/primitives/layout';
 import { FailureNotice, Notice, OfflineReason } from '../../components/primitives/Notice';
 import { showToast } from '../../contexts/display/toast';
+import { shownOfMatch } from '../../hooks/api/useShown';
 import { useInviteWrites } from '../../hooks/matches/useInvites';
 import { isMember, isWaiting, useMatchWrites } from '../../hooks/matches/useMatches';
 import { useAction } from '../../hooks/ui/useAction';
@@ -38,9 +39,9 @@ export function JoinBar({ match, shareCode }: { match: Match; shareCode?: string
   const { run, isBusy, failure } = useAction([guestCount, freePlaces]);
 
   function send() {
-    const party = { guestCount, shareCode: waitingParty ? undefined : shareCode };
-    if (!fits) return wait(id, party);
-    return inviteId ? accept(id, inviteId, guestCount) : join(id, party);
+    const request = { guestCount, shown: shownOfMatch(match) };
+    if (fits && inviteId) return accept(id, inviteId, request);
+    return (fits ? join : wait)(id, { ...request, shareCode: waitingParty ? undefined : shareCode });
   }
   const submit = async () =>
     showToast(isMember(await send()) ? 'You joined the match.' : 'You are on the waiting list.');

@@ -36,6 +36,7 @@ const Series = z.object({
   id: text,
   everyWeeks: count,
   until: clockText,
+  pitchIds: z.array(text).describe('Where an extension books its new weeks'),
   pitchCount: count.describe('A series is one, on however many pitches'),
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { text } from './common';
-import { guestCount, guestNames, Match } from './matches';
+import { JoinBody, Match } from './matches';
 import { Player } from './users';
 
 export const Invite = z.object({
@@ -26,4 +26,4 @@ export type SentInvite = z.infer<typeof SentInvite>;
 export const Uninvitable = z.object({ matchId: text, userId: text });
 export type Uninvitable = z.infer<typeof Uninvitable>;
 
-export const AcceptInviteBody = z.object({ guestCount: guestCount.default(0), guestNames }).nullish();
+export const AcceptInviteBody = JoinBody.omit({ shareCode: true }).nullish();

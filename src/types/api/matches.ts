@@ -4,6 +4,7 @@ import { readGuestName, WAITING_CUTOFF_HOURS } from '../rules/matches';
 import { readCurrency, readShareCode } from '../rules/readers';
 import { count, Deadline, level, listOf, pageOf, place, price, text, Times } from './common';
 import { cursor, date, id, idsInQuery, instant, priceCents, typed, wholeNumber } from './inputs';
+import { ShownTerms } from './shown';
 
 /** For the organiser, and each player's own. */
 const PlayerMoney = z.object({
@@ -146,8 +147,10 @@ export const JoinBody = z.object({
   guestCount: guestCount.default(0),
   guestNames,
   shareCode: shareCode.optional(),
+  shown: ShownTerms.optional(),
 });
 export type JoinRequest = z.output<typeof JoinBody>;
+export type JoinJson = z.input<typeof JoinBody>;
 
 export const StopWaitingBody = JoinBody.pick({ shareCode: true }).nullish();
 

@@ -57,6 +57,7 @@ export const Notification = z.discriminatedUnion('type', [
         .nullable()
         .describe('The start before this move'),
       pitchFormat: text.optional().describe('Of the pitch that it is on now'),
+      price: z.object({ cents: count, currency: text }).optional().describe('Of the whole booking, now'),
       deadline: Deadline.omit({ canCancel: true })
         .optional()
         .describe('For its booker: when free cancellation ends'),

@@ -47,5 +47,11 @@ export const ShownMatch = z
 export type ShownMatch = z.output<typeof ShownMatch>;
 export type ShownMatchJson = z.input<typeof ShownMatch>;
 
+export const ShownTerms = z
+  .object(terms, SEND_AN_OBJECT)
+  .omit({ paidCents: true })
+  .partial()
+  .describe(IF_CHANGED);
+
 export const ShownBookingBody = z.object({ shown: ShownBooking.optional() }).nullish();
 export const ShownMatchBody = z.object({ shown: ShownMatch.optional() }).nullish();

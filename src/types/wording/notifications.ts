@@ -1,5 +1,6 @@
 // What a notification says and where it leads, for the list, a push and an email alike.
 import type { Notification } from '../api/notifications';
+import { formatMoney } from '../rules/money';
 import { formatDate, formatDeadline, formatHours, formatKickOff, plural } from './phrases';
 
 interface Wording {
@@ -94,7 +95,7 @@ function bookingCancelled(payload: AboutBooking): Wording {
 }
 
 function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
-  const { matchId, localDate, localStart, was } = payload;
+  const { matchId, localDate, localStart, was, price } = payload;
   const before = (old: NonNullable<typeof was>) =>
     old.localDate === localDate && old.localStart === localStart
       ? 'Same kick-off as before'
@@ -106,6 +107,7 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
       `Now ${formatDate(localDate)}, ${formatHours(payload)}`,
       [payload.pitchName, payload.pitchFormat, payload.centreName].filter(Boolean).join(' · '),
       ...(was ? [before(was)] : []),
+      ...(price ? [`The pitch costs ${formatMoney(price.cents, price.currency)}`] : []),
       ...andFollowing('moved', payload),
       ...(payload.deadline ? [`Free cancellation ends ${formatDeadline(payload.deadline)}`] : []),
     ],

@@ -41,13 +41,15 @@ export function ExtendDialog({ centreId, series }: Props) {
   if (form.failure?.until && form.failure.until !== shownUntil) showUntil(form.failure.until);
   const until = form.field('until');
   const clashes = useRefusedClashes(form.failure, [shownUntil, until.value].join());
+  const names = pitches.filter(({ id }) => series.pitchIds.includes(id)).map(({ name }) => name);
+  const where = names.length > 0 ? `, on ${names.join(' and ')}` : '';
   const skip = asTick(form.field('skipClashes'));
   const isSkipOffered = form.failure?.code === 'slot_taken' && clashes.length > 0 && !skip.isOn;
 
   return (
     <Dialog
       title="Extend this series"
-      message={`It runs until ${formatFullDate(shownUntil)}. New weeks are booked for its regular customer.`}
+      message={`It runs until ${formatFullDate(shownUntil)}. New weeks are booked for its regular customer${where}.`}
       confirmLabel="Extend series"
       closeLabel="Close"
       submission={isSkipOffered ? { ...form, failure: undefined } : form}

@@ -32,7 +32,7 @@ export function CloseDayDialog({ centre, takings: opened }: { centre: Centre; ta
   const countedCents = valueOf(readAmount, counted.value);
   const expectedCents = floatCents === undefined ? undefined : floatCents + cashCents;
   const day = formatFullDate(date);
-  const warning = hasOpened ? '' : 'The centre has not opened on this day. ';
+  const warning = hasOpened ? '' : 'The centre has not yet opened on this day. ';
   const later =
     date < tillDate
       ? 'This day has ended, so leave any cash that was taken since out of the count.'
