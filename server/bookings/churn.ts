@@ -1,22 +1,18 @@
 // Each booking emails its booker and fills the desk's feed, and each cancellation frees the limit for the next.
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import { CANCELS_PER_HOUR } from '../../src/types/rules/alerts';
 import { placeholder } from '../db/database';
-import { bookings, users } from '../db/schema';
+import { bookings } from '../db/schema';
 import { Refusal } from '../refusal';
 
 const anHourAgo = sql`${placeholder('now')}::timestamptz - interval '1 hour'`;
 
-/** A mailbox's own, as SQL with the placeholders `mailboxHash` and `now`. */
-export const cancelsInLastHour = sql<number>`(
-  select count(*)::int from ${users} join ${bookings} on ${eq(bookings.userId, users.id)}
-  where ${and(
-    eq(users.mailboxHash, placeholder('mailboxHash')),
-    eq(bookings.status, 'cancelled_by_user'),
-    gt(bookings.cancelledAt, anHourAgo),
-    // Implied, but it is the end that has an index.
-    gt(bookings.endAt, anHourAgo),
-  )})`;
+/** Leaves in every booking that was cancelled in the last hour, and it is the end that has an index. */
+export const endsAfterAnHourAgo = gt(bookings.endAt, anHourAgo);
+
+/** Over `bookings`, for the placeholder `now`. */
+export const countRecentCancels = sql<number>`count(*) filter (
+  where status = 'cancelled_by_user' and cancelled_at > ${anHourAgo})::int`;
 
 /** It is the next booking that is refused, so that nobody is held to one that they want to cancel. */
 export function requireFewCancels(count: number) {

@@ -9,13 +9,12 @@ import { isConfirmed } from './view';
 
 const now = placeholder('now');
 
-/** Over `users` and their `bookings`, for the placeholders `mailboxHash` and `now`. */
-export const isHeldByMailbox = and(
-  eq(users.mailboxHash, placeholder('mailboxHash')),
-  isConfirmed,
-  gt(bookings.endAt, now),
-);
-export const countTowardLimit = sql<number>`count(*) filter (where start_at > ${now} and customer_id is null)::int`;
+export const isOfMailbox = eq(users.mailboxHash, placeholder('mailboxHash'));
+
+/** Over `bookings`, for the placeholder `now`. */
+export const isHeld = and(isConfirmed, gt(bookings.endAt, now));
+export const countTowardLimit = sql<number>`count(*) filter (
+  where ${isHeld} and start_at > ${now} and customer_id is null)::int`;
 
 /** Why a mailbox with that many can book no more, if so. */
 export function refusalAtLimit(count: number) {
@@ -28,7 +27,7 @@ const selectCount = statement<{ mailboxHash: string; now: Date }>('count_toward_
     .select({ count: countTowardLimit })
     .from(users)
     .innerJoin(bookings, eq(bookings.userId, users.id))
-    .where(isHeldByMailbox),
+    .where(and(isOfMailbox, isHeld)),
 );
 
 export const readRefusalAtLimit = async (db: Db, user: Me, now: Date) =>

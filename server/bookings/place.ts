@@ -2,7 +2,7 @@
 import { sql } from 'drizzle-orm';
 import type { Pitch } from '../../src/types/api/centres';
 import type { CentreRow } from '../centres/centres';
-import { only, statement } from '../db/database';
+import { ONE_ROW, only, statement, violated } from '../db/database';
 import { newId } from '../db/ids';
 import { insertOfRows } from '../db/rows';
 import { bookings } from '../db/schema';
@@ -80,10 +80,11 @@ const insertion = insertOfRows(bookings, [
   'createdCount',
 ]);
 
+// `on conflict` would search the pitch's times once before the insert and again after it.
 const insertBookings = statement<TermValues & { rows: string }>('insert_bookings')((db) =>
-  withTerms(db, db.$with('placed', {}).as(sql`${insertion} on conflict do nothing returning id`))
-    .select({ count: sql<number>`count(*)::int` })
-    .from(sql`placed`),
+  withTerms(db, db.$with('placed', {}).as(insertion))
+    .select({ done: sql`1` })
+    .from(ONE_ROW),
 );
 
 export const slotTaken = () => new Refusal('slot_taken', 'Slot just taken. Pick another time or pitch.');
@@ -94,11 +95,11 @@ export async function placeBookings(
   drafts: ReturnType<typeof draftBookings>,
   bookers: TermOwner[] = [],
 ) {
-  const { count } = only(
-    await insertBookings(w.tx, { rows: JSON.stringify(drafts), ...termValues(bookers) }),
-  );
-  if (count < drafts.length) throw slotTaken();
+  const values = { rows: JSON.stringify(drafts), ...termValues(bookers) };
+  await insertBookings(w.tx, values).catch((error: unknown) => {
+    throw violated('bookings_no_overlap', error) ? slotTaken() : error;
+  });
   const { id, centreId, userId } = only(drafts);
   hintOccupancy(w, centreId);
-  if (userId) w.hint([toUser(userId)], { topic: 'booking', id: count === 1 ? id : undefined });
+  if (userId) w.hint([toUser(userId)], { topic: 'booking', id: drafts.length === 1 ? id : undefined });
 }

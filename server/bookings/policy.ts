@@ -1,5 +1,5 @@
 // What a player may book: a slot of the grid, inside the window, within their limit, as it was shown.
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { NewBooking } from '../../src/types/api/bookings';
 import type { Pitch } from '../../src/types/api/centres';
 import type { Me } from '../../src/types/api/users';
@@ -11,16 +11,25 @@ import { bookings, centres, pitches, users } from '../db/schema';
 import { Refusal } from '../refusal';
 import { pitchShutFrom } from '../schedule/occupancy';
 import { slotPriceOf } from '../schedule/prices';
-import { calendarOf, openingDayAt, type Span } from '../time';
+import { calendarOf, openingDayAt } from '../time';
 import { mailboxHashOf } from '../users/mailboxes';
 import type { Write } from '../writes/write';
 import { lockBookingAs } from './access';
-import { cancelsInLastHour, requireFewCancels } from './churn';
+import { countRecentCancels, endsAfterAnHourAgo, requireFewCancels } from './churn';
 import { emailConfirmation } from './confirmation';
-import { countTowardLimit, isHeldByMailbox, refusalAtLimit } from './limit';
+import { countTowardLimit, isHeld, isOfMailbox, refusalAtLimit } from './limit';
 import { draftBookings, placeBookings, slotTaken } from './place';
 import { refuseChanges } from './shown';
-import type { BookingRow } from './view';
+import { isConfirmed, type BookingRow } from './view';
+
+const ownOfSlot = sql<
+  string | null
+>`min(bookings.id) filter (where ${isHeld} and user_id = ${placeholder('userId')}
+  and pitch_id = ${placeholder('pitchId')} and start_at = ${placeholder('startAt')})`;
+
+const slotIsBooked = sql<boolean>`exists (select from bookings where ${isConfirmed} and pitch_id = pitches.id
+  and tstzrange(start_at, end_at) && tstzrange(${placeholder('startAt')},
+    ${placeholder('startAt')}::timestamptz + make_interval(mins => centres.slot_minutes)))`;
 
 const selectSituation = statement<{
   userId: string;
@@ -29,27 +38,28 @@ const selectSituation = statement<{
   startAt: Date;
   now: Date;
 }>('select_booking_situation')((db) => {
-  const held = db
+  const own = db
     .select({
       notStarted: countTowardLimit.as('not_started'),
-      repeatedId: sql<string | null>`min(bookings.id) filter (where user_id = ${placeholder('userId')}
-        and pitch_id = ${placeholder('pitchId')} and start_at = ${placeholder('startAt')})`.as('repeated_id'),
+      cancelCount: countRecentCancels.as('cancel_count'),
+      repeatedId: ownOfSlot.as('repeated_id'),
     })
     .from(users)
     .innerJoin(bookings, eq(bookings.userId, users.id))
-    .where(isHeldByMailbox)
-    .as('held');
+    .where(and(isOfMailbox, endsAfterAnHourAgo))
+    .as('own');
   return db
     .select({
       centre: centres,
-      notStarted: held.notStarted,
-      repeatedId: held.repeatedId,
-      cancelCount: cancelsInLastHour,
+      notStarted: own.notStarted,
+      repeatedId: own.repeatedId,
+      cancelCount: own.cancelCount,
       shutFrom: pitchShutFrom(placeholder('startAt')),
+      isBooked: slotIsBooked,
     })
     .from(pitches)
     .innerJoin(centres, eq(centres.id, pitches.centreId))
-    .crossJoin(held)
+    .crossJoin(own)
     .where(eq(pitches.id, placeholder('pitchId')));
 });
 
@@ -110,43 +120,15 @@ function requireHeldAsShown(
     refuseChanges(['You already have this slot, from the centre.']);
 }
 
-async function placeSlot(
-  w: Write,
-  user: Me,
-  centre: CentreRow,
-  slot: { pitch: Pitch; span: Span; priceCents: number },
-): Promise<BookingRow> {
-  const drafts = draftBookings(w.now(), centre, { userId: user.id }, [slot]);
-  await placeBookings(w, drafts, [
-    { centreId: centre.id, ownerId: user.id, name: user.displayName, email: user.email },
-  ]);
-  return {
-    ...only(drafts),
-    centreName: centre.name,
-    addressText: centre.addressText,
-    timezone: centre.timezone,
-    pitchName: slot.pitch.name,
-    cancelReason: null,
-    matchId: null,
-    customerId: null,
-    seriesId: null,
-    paidCents: 0,
-    dueCents: slot.priceCents,
-    toPlayersCents: null,
-    isWaived: false,
-    isNoShow: false,
-    movedAt: null,
-  };
-}
-
-/** A slot that the user already holds returns that booking. */
+/** A slot that the user already holds returns that booking. A new one is stored through `db`. */
 export async function bookSlot(
   w: Write,
   user: Me,
   locked: LockedSlot,
   request: NewBooking,
+  db = w.tx,
 ): Promise<BookingRow> {
-  const { pitch, centre, notStarted, repeatedId, cancelCount, shutFrom } = locked;
+  const { pitch, centre, notStarted, repeatedId, cancelCount, shutFrom, isBooked } = locked;
   if (repeatedId) {
     const repeated = await lockBookingAs(w.tx, user, repeatedId);
     if (repeated.status !== 'confirmed') return bookSlot(w, user, await lockSlot(w, user, request), request);
@@ -161,8 +143,27 @@ export async function bookSlot(
   const priceCents = slotPriceOf(centre, pitch, slot.start);
   if (request.isHeld) refuseChanges(['You no longer have this slot.']);
   requireSameTerms(request, { priceCents, currency: centre.currency, endAt: slot.times.endAt });
-  if (shutFrom && shutFrom.getTime() < slot.end) throw slotTaken();
-  const booking = await placeSlot(w, user, centre, { pitch, span: slot, priceCents });
-  if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: booking.id });
-  return booking;
+  if (isBooked || (shutFrom && shutFrom.getTime() < slot.end)) throw slotTaken();
+
+  const drafts = draftBookings(w.now(), centre, { userId: user.id }, [{ pitch, span: slot, priceCents }]);
+  const booker = { centreId: centre.id, ownerId: user.id, name: user.displayName, email: user.email };
+  await placeBookings({ ...w, tx: db }, drafts, [booker]);
+  if (user.notify.email) w.enqueue(emailConfirmation, { bookingId: only(drafts).id });
+  return {
+    ...only(drafts),
+    centreName: centre.name,
+    addressText: centre.addressText,
+    timezone: centre.timezone,
+    pitchName: pitch.name,
+    cancelReason: null,
+    matchId: null,
+    customerId: null,
+    seriesId: null,
+    paidCents: 0,
+    dueCents: priceCents,
+    toPlayersCents: null,
+    isWaived: false,
+    isNoShow: false,
+    movedAt: null,
+  };
 }

@@ -60,6 +60,10 @@ export function only<Row>([row]: Row[]): Row {
   return row;
 }
 
+/** Whether a statement failed on this constraint, which has also failed its transaction. */
+export const violated = (constraint: string, error: unknown) =>
+  error instanceof Error && (error.cause as { constraint?: string } | undefined)?.constraint === constraint;
+
 /** The source of a query that only computes values. */
 export const ONE_ROW = sql`(select) one`;
 

@@ -55,12 +55,8 @@ async function readAlreadyMade(db: Db, match: MatchRow, user: Me, now: Date) {
 
 async function readFreePitches(services: Services, caller: Caller, centreId: string, startAt: Date) {
   const { centre } = await readVenue(services, caller, centreId);
-  const { date, dates, pitches } = await readSchedule(
-    services,
-    caller,
-    centreId,
-    openingDayAt(centre, startAt).date,
-  );
+  const { date } = openingDayAt(centre, startAt);
+  const { dates, pitches } = await readSchedule(services, caller, centreId, date);
   if (!dates.includes(date))
     return { free: [], problem: `You can book up to ${BOOKABLE_DAYS} days ahead. Come back nearer the day.` };
   const atLimit = await readRefusalAtLimit(services.database.db, caller.user, services.now());

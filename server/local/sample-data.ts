@@ -145,7 +145,9 @@ export function addSampleData(services: Services) {
     async (w) => {
       await w.tx.execute(sql`select pg_advisory_xact_lock(${SAMPLE_LOCK})`);
       if ((await w.tx.$count(centres)) > 0 || (await w.tx.$count(users)) > 0) return;
-      for (const [index, centre] of SAMPLE_CENTRES.entries()) await addCentre(w, index, centre);
+      // Each step reads what the one before it wrote.
+      const atOnce = { ...w, atCommit: w.tx };
+      for (const [index, centre] of SAMPLE_CENTRES.entries()) await addCentre(atOnce, index, centre);
     },
     { deadline: Infinity },
   );

@@ -9,7 +9,8 @@ import { insertMatch } from './create';
 
 export async function bookWithMatch(w: Write, user: Me, request: NewBooking) {
   const [, slot] = await together(lockMailboxAndAccount(w.tx, user), lockSlot(w, user, request));
-  const booking = await bookSlot(w, user, slot, request);
+  // With no match to follow it, a new booking is the last change.
+  const booking = await bookSlot(w, user, slot, request, request.match ? w.tx : w.atCommit);
   if (request.match && !booking.matchId && booking.startAt > w.now())
     booking.matchId = await insertMatch(w, user, booking, slot.pitch.capacity, request.match);
   return toBooking(booking, w.now());

@@ -13,7 +13,7 @@ export function takingsRoutes(api: Api, services: Services) {
       querystring: DateQuery,
       response: replyWith(Takings),
     }),
-    ({ user, params, query }) => readTakings(services, user, params.id, query.date),
+    async (request) => readTakings(await readAsStaff(services, request), request.query.date),
   );
 
   api.get(

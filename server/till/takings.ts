@@ -3,6 +3,7 @@ import type { Me } from '../../src/types/api/users';
 import { currenciesAmong, formatMoney } from '../../src/types/rules/money';
 import { requireStaffOf } from '../auth/roles';
 import { requirePayable } from '../centres/pitches';
+import type { StaffRead } from '../centres/staff-read';
 import { statement, type Db } from '../db/database';
 import { ledgerEntries } from '../db/schema';
 import { appendClose, readClose } from '../ledger/closes';
@@ -10,7 +11,6 @@ import { lockTill, readTill, type Till } from '../ledger/days';
 import { dayValues, readTakenOn, takenOnTheDays, takingsIn, type DayValues } from '../ledger/totals';
 import { invalidField, Refusal } from '../refusal';
 import { hintDesk } from '../schedule/hints';
-import type { Services } from '../services';
 import { addDays, hasOpenedBy, openingDay } from '../time';
 import type { Write } from '../writes/write';
 import { selectEntries, toEntry } from './entry-view';
@@ -25,23 +25,16 @@ async function isLeftToClose(db: Db, till: Till, date: string, now: Date) {
   return hasOpenedBy(openingDay(centre, date), now) || (await readTakenOn(db, centre.id, date)).length > 0;
 }
 
-export async function readTakings(
-  { database: { db }, now }: Services,
-  staff: Me,
-  centreId: string,
-  asked?: string,
-): Promise<Takings> {
-  requireStaffOf(staff, centreId);
-  const at = now();
-  const till = await readTill(db, centreId, at);
+export async function readTakings({ db, now, centre: { id } }: StaffRead, asked?: string): Promise<Takings> {
+  const till = await readTill(db, id, now);
   const { centre, today, tillDate, lastClose } = till;
   const date = asked ?? today;
-  const hasOpened = hasOpenedBy(openingDay(centre, date), at);
+  const hasOpened = hasOpenedBy(openingDay(centre, date), now);
   const eve = addDays(today, -1);
   const [entries, close, isEveLeft] = await Promise.all([
-    selectOfDays(db, dayValues(centreId, { from: date, to: date })),
+    selectOfDays(db, dayValues(id, { from: date, to: date })),
     readClose(db, till, date),
-    date === today && !hasOpened && isLeftToClose(db, till, eve, at),
+    date === today && !hasOpened && isLeftToClose(db, till, eve, now),
   ]);
   return {
     date,

@@ -1,5 +1,5 @@
 import { eq, lte } from 'drizzle-orm';
-import { placeholder, statement, type Db } from '../db/database';
+import { placeholder, statement, violated, type Db } from '../db/database';
 import { receipts } from '../db/schema';
 import { sealedBy } from '../db/sealed';
 import type { Services } from '../services';
@@ -36,9 +36,7 @@ const selectReceipt = statement<{ keyHash: string }>('select_receipt')((db) =>
 
 const expiryOf = (now: Date) => new Date(now.getTime() + KEPT_MS);
 
-export const metReceipt = (error: unknown) =>
-  error instanceof Error &&
-  (error.cause as { constraint?: string } | undefined)?.constraint === 'receipts_pkey';
+export const metReceipt = (error: unknown) => violated('receipts_pkey', error);
 
 export function receiptFor(userId: string, key: string) {
   // A reply may hold other people's names.

@@ -8,6 +8,8 @@ import type { Services } from '../services';
 /** One transaction, with what happens only if it commits. */
 export interface Write extends Pick<Services, 'settings' | 'now'> {
   tx: Db;
+  /** For a last change that cannot be refused and that nothing reads back. It travels with the commit. */
+  atCommit: Db;
   /** Whose doing it is. Its notifications count against their mailbox. */
   actor?: Pick<Me, 'id' | 'email'>;
   /** Tells these people's open apps what to fetch again. */
@@ -32,6 +34,7 @@ export async function runWrite<Result>(
     const orders: Order[] = [];
     const result = await work({
       tx,
+      atCommit,
       actor,
       settings,
       now,
