@@ -40,9 +40,7 @@ export function bookingRoutes(api: Api, services: Services) {
     '/bookings/:id/following',
     forStaff(
       'What cancelling, moving or changing this and the following bookings of its series would reach',
-      {
-        response: replyWith(FollowingBookings),
-      },
+      { response: replyWith(FollowingBookings) },
     ),
     ({ user, params }) => previewFollowing(services, user, params.id),
   );
