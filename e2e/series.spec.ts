@@ -1,3 +1,4 @@
+import { moveBody } from '../server/test/support/desk';
 import { addDays } from '../src/types/rules/dates';
 import { formatDate } from '../src/types/wording/phrases';
 import { DESK_SIZE, entry, openDesk, reserve, tapFreeTime } from './support/desk';
@@ -80,7 +81,25 @@ test('Extend names each pitch that it will book', async ({ product, openPhone })
   await book('League', { pitchIds, repeat: { everyWeeks: 1, until: addDays(date, 7) } });
   await entry(app, 'Pitch A', '18:00').click();
   await app.tap('Extend');
-  await expect(app.text('for its regular customer, on Pitch A and Pitch B.')).toBeVisible();
+  await expect(app.text('for its regular customer, on Pitch A, Pitch B.')).toBeVisible();
+});
+
+test('Extend asks again after a colleague has moved the series', async ({ product, openPhone }) => {
+  const { centre, staff, app, bookRegular } = await openWideDesk({ product, openPhone });
+  const first = await bookRegular();
+  await entry(app, 'Pitch A', '18:00').click();
+  await app.tap('Extend');
+  await expect(app.text('customer, on Pitch A.')).toBeVisible();
+  await staff.post(
+    `/bookings/${first.id}/move`,
+    moveBody(first, { pitchId: centre.pitches[1].id, following: true }),
+  );
+
+  await app.tap('Extend series');
+  await expect(app.text('This series has been moved to another pitch')).toBeVisible();
+  await expect(app.text('customer, on Pitch B.')).toBeVisible();
+  await app.tap('Extend series');
+  await expect(app.text('Booked Regular: 10 bookings')).toBeVisible();
 });
 
 test('Extend says that its weeks are outside the hours', async ({ product, openPhone }) => {

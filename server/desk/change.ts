@@ -45,11 +45,7 @@ export async function changeBooking(
       { ...customer, ...addressee },
       { id, isWithRest, pickedId, otherThanId, corrected },
     ));
-  const typed = {
-    holder: named,
-    note: changes.note,
-    priceCents: changes.priceCents,
-  };
+  const typed = { holder: named, note: changes.note, priceCents: changes.priceCents };
   const { first, rest } = await lockFollowing(tx, id, isWithRest);
   if (changes.shown) requireAsShown(await readBookingAsStaff(tx, staff, id), changes.shown);
   const { following, kept } = sortOut(rest, EDITED_TERMS);

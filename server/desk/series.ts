@@ -83,11 +83,20 @@ export async function listEndingSeries({ db, now, centre }: StaffRead): Promise<
   }));
 }
 
-function requireEndAsShown({ until }: SeriesRow, shownUntil = until) {
-  if (shownUntil === until) return;
-  const how = until < shownUntil ? 'cut short' : 'extended';
+function requireSeriesAsShown(
+  row: SeriesRow,
+  { shownUntil = row.until, shownPitchIds = row.pitchIds }: Extension,
+) {
+  const { until, pitchIds } = row;
+  const isMoved = shownPitchIds.join() !== pitchIds.join();
+  if (shownUntil === until && !isMoved) return;
+  const how = isMoved
+    ? `moved to another pitch, at ${row.localStart}`
+    : until < shownUntil
+      ? 'cut short'
+      : 'extended';
   const message = `This series has been ${how}, and now runs until ${formatDate(until)}. Check it and confirm again.`;
-  throw new Refusal('booking_changed', message, { until });
+  throw new Refusal('booking_changed', message, { until, pitchIds });
 }
 
 function requireOpen(pitches: Pitch[]) {
@@ -131,7 +140,7 @@ export async function extendSeries(
     throw new Refusal('too_late', 'This series was cancelled or its customer erased. Book a new one.');
   if (customer.email !== email || row.pitchIds.join() !== seen.pitchIds.join())
     return extendSeries(w, staff, id, asked);
-  requireEndAsShown(row, asked.shownUntil);
+  requireSeriesAsShown(row, asked);
   if (until === row.until) return [];
   requireOpen(pitches);
 

@@ -41,3 +41,17 @@ test('whoever has lost a moved booking is not shown its price', async () => {
   await admin.patch(`/bookings/${booking.id}`, { customerId: null, customer: { name: 'Caller 2' } });
   assert.equal(await priceTold(), undefined);
 });
+
+test('the news of a series’ move does not pass one week’s price off as that of all', async () => {
+  const [centre, player] = await Promise.all([addCentre(), signIn()]);
+  const [first] = await deskOf(admin, centre).bookAll({
+    customer: { name: 'Regular', email: player.email },
+    repeat: { everyWeeks: 1, until: '2027-01-26' },
+  });
+  await admin.post(`/bookings/${first.id}/move`, moveBody(first, { localStart: '20:00', following: true }));
+  const [notice] = await noticesOf(player, 'booking_moved');
+  assert.deepEqual(wordingOf(notice).details.slice(3, 5), [
+    'The pitch costs €80.00',
+    'Also moved: 2 more bookings. Prices may differ, so check each',
+  ]);
+});

@@ -134,11 +134,5 @@ const styles = StyleSheet.create({
   },
   shortcut: { position: 'absolute', width: TARGET, height: TARGET },
   line: { alignItems: 'center', justifyContent: 'space-evenly' },
-  disc: {
-    width: 38,
-    height: 38,
-    borderRadius: 19,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  disc: { width: 38, height: 38, borderRadius: 19, alignItems: 'center', justifyContent: 'center' },
 });

@@ -46,11 +46,7 @@ export function BarePicker({ label, problem, options, value, onValueChange }: Pr
         placeholder="Choose"
         autoScroll={false}
         style={useBoxStyle(problem)}
-        selectedTextProps={{
-          role: 'button',
-          'aria-label': name,
-          numberOfLines: 1,
-        }}
+        selectedTextProps={{ role: 'button', 'aria-label': name, numberOfLines: 1 }}
         selectedTextStyle={[styles.text, { color: colors.text }]}
         placeholderStyle={[styles.text, { color: colors.muted }]}
         containerStyle={[styles.menu, { backgroundColor: colors.surface, borderColor: colors.outline }]}

@@ -173,11 +173,7 @@ const styles = StyleSheet.create({
   views: { width: 240 },
   bar: { paddingLeft: space.l, paddingRight: space.s },
   days: { paddingHorizontal: space.s },
-  wideNotices: {
-    flexDirection: 'row-reverse',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-  },
+  wideNotices: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'center' },
   summary: { flexGrow: 1 },
   // However many notices there are, a small phone keeps room for the day.
   aboveDay: { flexGrow: 0, flexShrink: 0, maxHeight: '25%' },

@@ -31,6 +31,7 @@ export const RefusalReply = z.object({
   endAt: text.optional(),
   clashes: z.array(Clash).optional(),
   until: text.optional(),
+  pitchIds: z.array(text).optional(),
 });
 
 /** A date or time that the server has spelled, so a reply's writer need not look in it for anything to escape. */

@@ -212,7 +212,6 @@ export type ReservationChangesJson = z.input<typeof ReservationChangesBody>;
 
 export const EndingSeries = Series.extend({
   customer: Customer,
-  pitchIds: z.array(text),
   localStart: clockText,
   minutes: count,
   lastDate: clockText,
@@ -226,6 +225,7 @@ export const ExtendBody = z.object({
   shownUntil: date
     .optional()
     .describe('The end that its user saw. If it is another now, `booking_changed` gives it as `until`'),
+  shownPitchIds: pitchIds.optional().describe('Likewise the pitches, which a refusal gives as `pitchIds`'),
 });
 export type Extension = z.output<typeof ExtendBody>;
 

@@ -7,7 +7,7 @@ import type { RefusalBody, RefusalCode } from '../protocol/refusals';
  */
 type FailureCode = RefusalCode | 'unreachable' | 'timeout' | 'undecided' | 'not_done' | 'abandoned';
 
-interface Details extends Pick<RefusalBody, 'message' | 'fields' | 'clashes' | 'until'> {
+interface Details extends Pick<RefusalBody, 'message' | 'fields' | 'clashes' | 'until' | 'pitchIds'> {
   code: FailureCode;
   isOutcomeUnknown?: boolean;
 }
@@ -18,6 +18,7 @@ export class Failure extends Error {
   readonly fields: Record<string, string>;
   readonly clashes: NonNullable<RefusalBody['clashes']>;
   readonly until: RefusalBody['until'];
+  readonly pitchIds: RefusalBody['pitchIds'];
   /** The request left and was not refused, so the server may have carried it out. */
   readonly isOutcomeUnknown: boolean;
 
@@ -27,6 +28,7 @@ export class Failure extends Error {
     this.fields = details.fields ?? {};
     this.clashes = details.clashes ?? [];
     this.until = details.until;
+    this.pitchIds = details.pitchIds;
     this.isOutcomeUnknown = details.isOutcomeUnknown ?? false;
   }
 

@@ -46,6 +46,7 @@ export interface RefusalBody {
   endAt?: string;
   /** For the desk's `slot_taken`: what is not free. */
   clashes?: { pitchId: string; localDate: string }[];
-  /** For `booking_changed` on extending: the end of the series as it is now. */
+  /** For `booking_changed` on extending: the end and the pitches of the series as they are now. */
   until?: string;
+  pitchIds?: string[];
 }

@@ -108,7 +108,7 @@ function bookingMoved(payload: PayloadOf<'booking_moved'>): Wording {
       [payload.pitchName, payload.pitchFormat, payload.centreName].filter(Boolean).join(' · '),
       ...(was ? [before(was)] : []),
       ...(price ? [`The pitch costs ${formatMoney(price.cents, price.currency)}`] : []),
-      ...andFollowing('moved', payload),
+      ...andFollowing('moved', payload).map((line) => `${line}. Prices may differ, so check each`),
       ...(payload.deadline ? [`Free cancellation ends ${formatDeadline(payload.deadline)}`] : []),
     ],
     opens: matchId ? { matchId } : ownBooking(payload),

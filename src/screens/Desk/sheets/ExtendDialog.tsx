@@ -26,7 +26,8 @@ function announceExtended({ items }: List<Reservation>) {
 }
 
 export function ExtendDialog({ centreId, series }: Props) {
-  const [shownUntil, showUntil] = useState(series.until);
+  const [shown, show] = useState({ shownUntil: series.until, shownPitchIds: series.pitchIds });
+  const { shownUntil, shownPitchIds } = shown;
   const { date: today, pitches = [] } = useReservations(centreId).data ?? {};
   const lastDate = aYearAfter(today ?? shownUntil);
   const usual = addDays(shownUntil, 7 * USUAL_WEEKS);
@@ -36,13 +37,15 @@ export function ExtendDialog({ centreId, series }: Props) {
     { until: readDate, skipClashes: readTick },
     { until: usual < lastDate ? usual : lastDate, skipClashes: 'false' },
     ({ until, skipClashes }): Promise<void> =>
-      finish(extendSeries(series.id, { until, shownUntil, skipClashes: skipClashes && clashes.length > 0 })),
+      finish(extendSeries(series.id, { until, ...shown, skipClashes: skipClashes && clashes.length > 0 })),
   );
-  if (form.failure?.until && form.failure.until !== shownUntil) showUntil(form.failure.until);
+  const fresh = form.failure;
+  if (fresh?.until && fresh.pitchIds && fresh.pitchIds !== shownPitchIds)
+    show({ shownUntil: fresh.until, shownPitchIds: fresh.pitchIds });
   const until = form.field('until');
-  const clashes = useRefusedClashes(form.failure, [shownUntil, until.value].join());
-  const names = pitches.filter(({ id }) => series.pitchIds.includes(id)).map(({ name }) => name);
-  const where = names.length > 0 ? `, on ${names.join(' and ')}` : '';
+  const clashes = useRefusedClashes(form.failure, [shownUntil, shownPitchIds, until.value].join());
+  const names = pitches.filter(({ id }) => shownPitchIds.includes(id)).map(({ name }) => name);
+  const where = names.length > 0 ? `, on ${names.join(', ')}` : '';
   const skip = asTick(form.field('skipClashes'));
   const isSkipOffered = form.failure?.code === 'slot_taken' && clashes.length > 0 && !skip.isOn;
 
